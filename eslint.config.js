@@ -1,0 +1,82 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/build', '**/.expo', 'test-results'] },
+  expo,
+  {
+    rules: {
+      // The type checker covers these, and far faster.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@mesura/**', group: 'external' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'max-lines': ['error', 300],
+    },
+    settings: { 'import/internal-regex': '^@/' },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { disallowTypeAnnotations: false, fixStyle: 'inline-type-imports' },
+      ],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'phone/**', 'dev/app/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import lucide-react-native/icons/<name>: the whole set is 1.9 MB.',
+            },
+            { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'phone/**', 'core/**', 'backend/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+          message: 'Product code is the same in every build; dev/ hands stand-ins in.',
+        },
+      ],
+    },
+  },
+  {
+    // These rules guard Metro's inlining of settings, which code run by Node never meets.
+    ignores: ['app/**', 'phone/**', 'dev/app/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);
