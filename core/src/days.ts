@@ -1,0 +1,92 @@
+/** A calendar day as `YYYY-MM-DD`. It has no time zone, and days compare as strings. */
+export type Day = string;
+/** Milliseconds since the epoch. */
+export type Instant = number;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const utcMidnight = (day: Day) => Date.parse(`${day}T00:00:00Z`);
+const utcDay = (instant: Instant): Day => new Date(instant).toISOString().slice(0, 10);
+
+export function isDay(text: string): boolean {
+  const midnight = utcMidnight(text);
+  return !Number.isNaN(midnight) && utcDay(midnight) === text;
+}
+
+export const addDays = (day: Day, count: number): Day => utcDay(utcMidnight(day) + count * DAY_MS);
+export const daysBetween = (from: Day, to: Day) => (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+export const yearOf = (day: Day) => Number(day.slice(0, 4));
+/** ISO weekday: Monday is 1 and Sunday is 7. */
+export const weekdayOf = (day: Day) => new Date(utcMidnight(day)).getUTCDay() || 7;
+export const mondayOf = (day: Day): Day => addDays(day, 1 - weekdayOf(day));
+export const daysFrom = (first: Day, count: number): Day[] =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
+
+// Building a formatter costs far more than using one.
+const zoneFormatters = new Map<string, Intl.DateTimeFormat>();
+
+function zoneFormatter(timeZone: string) {
+  const key = timeZone.toLowerCase();
+  let formatter = zoneFormatters.get(key);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    zoneFormatters.set(key, formatter);
+  }
+  return formatter;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    zoneFormatter(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function zoneOffsetMs(instant: Instant, timeZone: string): number {
+  const parts = zoneFormatter(timeZone).formatToParts(instant);
+  const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
+  // With hour12 off, some engines write midnight as 24.
+  const hour = part('hour') % 24;
+  const wall = Date.UTC(part('year'), part('month') - 1, part('day'), hour, part('minute'));
+  return wall - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+/** What a calendar and a clock in that zone show; `minutes` counts from midnight. */
+export function wallClock(instant: Instant, timeZone: string): { day: Day; minutes: number } {
+  const wall = instant + zoneOffsetMs(instant, timeZone);
+  const day = utcDay(wall);
+  return { day, minutes: Math.floor((wall - utcMidnight(day)) / MINUTE_MS) };
+}
+
+export const dayOf = (instant: Instant, timeZone: string): Day => wallClock(instant, timeZone).day;
+
+/** When clocks change, a repeated time means its first occurrence and a skipped one moves forward. */
+export function instantOf(day: Day, minutes: number, timeZone: string): Instant {
+  const wall = utcMidnight(day) + minutes * MINUTE_MS;
+  const before = wall - zoneOffsetMs(wall - DAY_MS, timeZone);
+  const after = wall - zoneOffsetMs(wall + DAY_MS, timeZone);
+  if (before === after) return before;
+  return [before, after].find((each) => each + zoneOffsetMs(each, timeZone) === wall) ?? before;
+}
+
+export const nextMidnight = (instant: Instant, timeZone: string): Instant =>
+  instantOf(addDays(dayOf(instant, timeZone), 1), 0, timeZone);
+
+/** A time of day as `HH:mm`. */
+export type ClockTime = string;
+
+export const minutesOf = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const clockTimeOf = (minutes: number): ClockTime =>
+  new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);

@@ -1,0 +1,28 @@
+/** What sort of thing a food is. Photos are never kept, so this picks the icon of its row. */
+export const foodKinds = [
+  'dish',
+  'poultry',
+  'meat',
+  'fish',
+  'egg',
+  'dairy',
+  'grain',
+  'bread',
+  'legume',
+  'vegetable',
+  'salad',
+  'fruit',
+  'nut',
+  'soup',
+  'sandwich',
+  'pizza',
+  'sauce',
+  'fat',
+  'sweet',
+  'snack',
+  'drink',
+  'coffee',
+  'alcohol',
+  'packaged',
+] as const;
+export type FoodKind = (typeof foodKinds)[number];

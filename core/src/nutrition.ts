@@ -1,0 +1,57 @@
+import { sum, type Range } from './numbers';
+
+export const slots = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+export type Slot = (typeof slots)[number];
+
+export const entrySources = ['photo', 'barcode', 'manual', 'recent', 'idea'] as const;
+export type EntrySource = (typeof entrySources)[number];
+
+export const macros = ['proteinG', 'carbsG', 'fatG'] as const;
+export type Macro = (typeof macros)[number];
+
+export type Nutrients = { kcal: number } & Record<Macro, number>;
+/** A macro that the user left blank is unknown (`null`), which is not the same as zero. */
+export type LoggedNutrients = { kcal: number } & Record<Macro, number | null>;
+
+/** Atwater general factors. */
+export const KCAL_PER_GRAM: Record<Macro, number> = { proteinG: 4, carbsG: 4, fatG: 9 };
+export const GRAMS_RANGE: Range = { min: 1, max: 5000 };
+
+export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients;
+export function scaleNutrients(nutrients: LoggedNutrients, factor: number): LoggedNutrients;
+export function scaleNutrients(nutrients: LoggedNutrients, factor: number): LoggedNutrients {
+  const scale = (grams: number | null) => (grams === null ? null : grams * factor);
+  return {
+    kcal: nutrients.kcal * factor,
+    proteinG: scale(nutrients.proteinG),
+    carbsG: scale(nutrients.carbsG),
+    fatG: scale(nutrients.fatG),
+  };
+}
+
+/** What a portion holds. Only calories are rounded. */
+export function portionOf(per100g: Nutrients, grams: number): Nutrients;
+export function portionOf(per100g: LoggedNutrients, grams: number): LoggedNutrients;
+export function portionOf(per100g: LoggedNutrients, grams: number): LoggedNutrients {
+  return {
+    ...scaleNutrients(per100g, grams / 100),
+    kcal: Math.round((per100g.kcal * grams) / 100),
+  };
+}
+
+export function totalOf(portions: readonly LoggedNutrients[]): Nutrients {
+  const total = (key: keyof Nutrients) => sum(portions.map((portion) => portion[key] ?? 0));
+  return {
+    kcal: total('kcal'),
+    proteinG: total('proteinG'),
+    carbsG: total('carbsG'),
+    fatG: total('fatG'),
+  };
+}
+
+/** Negative where the target has been passed. */
+export const remainingOf = (target: Nutrients, eaten: Nutrients): Nutrients =>
+  totalOf([target, scaleNutrients(eaten, -1)]);
+
+export const kcalFromMacros = (grams: Record<Macro, number>) =>
+  sum(macros.map((macro) => grams[macro] * KCAL_PER_GRAM[macro]));
