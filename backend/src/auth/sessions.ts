@@ -1,0 +1,37 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Sql } from '../db/database';
+import { accounts, sessions } from '../db/schema/accounts';
+import { HttpError } from '../http/HttpError';
+
+export interface Caller {
+  accountId: string;
+  isGuest: boolean;
+}
+
+export const newToken = () => randomBytes(32).toString('base64url');
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export async function startSession(sql: Sql, accountId: string, now: Date): Promise<string> {
+  const token = newToken();
+  await sql.insert(sessions).values({ tokenHash: hashToken(token), accountId, createdAt: now });
+  return token;
+}
+
+export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Caller | undefined> {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) return undefined;
+  const [account] = await sql
+    .select({ id: accounts.id, email: accounts.email })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .where(eq(sessions.tokenHash, hashToken(token)));
+  return account && { accountId: account.id, isGuest: account.email === null };
+}
+
+export async function requireCaller(sql: Sql, request: FastifyRequest): Promise<Caller> {
+  const caller = await findCaller(sql, request);
+  if (!caller) throw new HttpError(401, 'unauthorized', 'Send a valid token as a Bearer header.');
+  return caller;
+}

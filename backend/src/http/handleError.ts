@@ -1,0 +1,23 @@
+import type { Problem } from '@mesura/core/contract/problem';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { HttpError } from './HttpError';
+
+function refusalFor(error: FastifyError | HttpError): HttpError {
+  if (error instanceof HttpError) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new HttpError(413, 'too_large', 'The request is too large.');
+  if (status < 500) return new HttpError(status, 'invalid_request', 'The request is malformed.');
+  return new HttpError(500, 'internal', 'Something went wrong on our side.');
+}
+
+export function handleError(
+  error: FastifyError | HttpError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const { status, code, message, details } = refusalFor(error);
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  return reply
+    .status(status)
+    .send({ code, message, traceId: request.id, ...details } satisfies Problem);
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { TRACE_ID_HEADER } from '@mesura/core/contract/endpoint';
+import Fastify from 'fastify';
+import { serveAuth } from './auth';
+import { serveCoach } from './coach';
+import type { Context, ServerDeps } from './context';
+import { serveHealth } from './health';
+import { handleError } from './http/handleError';
+import { HttpError } from './http/HttpError';
+import { createServe } from './http/serve';
+import { serveIdeas } from './ideas';
+import { serveLabel } from './label';
+import { serveLegal } from './legal';
+import { serveNotifications } from './notifications';
+import { serveScan } from './scan';
+import { serveSubscription } from './subscription';
+import { serveSupport } from './support';
+
+const features = [
+  serveHealth,
+  serveAuth,
+  serveCoach,
+  serveIdeas,
+  serveLabel,
+  serveLegal,
+  serveNotifications,
+  serveScan,
+  serveSubscription,
+  serveSupport,
+];
+
+/** The whole API, not yet listening. */
+export async function buildServer(deps: ServerDeps) {
+  const app = Fastify({ genReqId: () => randomUUID() });
+  await app.register(helmet);
+  await app.register(multipart);
+  app.addHook(
+    'onRequest',
+    async (request, reply) => void reply.header(TRACE_ID_HEADER, request.id),
+  );
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not_found', 'There is no such route.');
+  });
+
+  const context: Context = { ...deps, app, serve: createServe(app, deps.db) };
+  for (const serveFeature of features) await serveFeature(context);
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { Context } from '../context';
+
+export function serveSupport(_context: Context) {} // SLOT
