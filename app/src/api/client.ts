@@ -1,0 +1,102 @@
+import { authDevice } from '@mesura/core/contract/auth';
+import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
+import type { z } from 'zod';
+import { encodeRequest } from './encodeRequest';
+import { failed, failureOf, type ApiResult } from './failure';
+import type { Network } from './network';
+import type { Session } from './session';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+export interface CallOptions {
+  file?: Blob;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+interface ClientOptions {
+  apiUrl: string;
+  network: Network;
+  session: Session;
+  language: () => string;
+  timeZone: () => string;
+}
+
+export type ApiClient = ReturnType<typeof createApiClient>;
+
+export function createApiClient({ apiUrl, network, session, language, timeZone }: ClientOptions) {
+  const currentToken = () => session.store.getState().credentials?.token;
+  let minting: Promise<ApiResult<unknown>> | undefined;
+
+  // Calls that start together share one new guest, or each would get its own allowance.
+  function mintDeviceToken() {
+    minting ??= call(authDevice, {})
+      .then(async (result) => {
+        if (result.ok && !currentToken()) await session.save({ token: result.value.token });
+        return result;
+      })
+      .finally(() => (minting = undefined));
+    return minting;
+  }
+
+  async function exchange(endpoint: Endpoint, input: object, { file, signal }: CallOptions) {
+    if (endpoint.auth === 'required' && !currentToken()) {
+      const minted = await mintDeviceToken();
+      if (!minted.ok) return minted;
+    }
+    const token = endpoint.auth === 'none' ? undefined : currentToken();
+    const { path, headers, body } = encodeRequest(endpoint, input, file);
+    const response = await fetch(apiUrl + path, {
+      method: endpoint.method,
+      headers: {
+        ...headers,
+        ...(token && { authorization: `Bearer ${token}` }),
+        'accept-language': language(),
+        [TIME_ZONE_HEADER]: timeZone(),
+      },
+      body,
+      signal,
+    });
+    const json: unknown = await response.json().catch(() => undefined);
+
+    if (response.ok) {
+      const reply = endpoint.reply.safeParse(json);
+      return reply.success ? { ok: true, value: reply.data } : failed({ kind: 'invalidReply' });
+    }
+    const failure = failureOf(response.status, json);
+    // A late 401 for a token that sign-in has since replaced must not end the new session.
+    if (failure.kind === 'unauthorized' && token && token === currentToken()) await session.end();
+    return failed(failure);
+  }
+
+  /** Never throws: every way that a call can go wrong is an `ApiFailure`. */
+  async function call<Target extends Endpoint>(
+    endpoint: Target,
+    input: z.input<Target['input']> & object,
+    { file, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {},
+  ): Promise<ApiResult<z.output<Target['reply']>>> {
+    if (signal?.aborted) return failed({ kind: 'cancelled' });
+    if (!network.isOnline()) return failed({ kind: 'offline' });
+
+    return new Promise((resolve) => {
+      const request = new AbortController();
+      const giveUp = (kind: 'timeout' | 'cancelled') => {
+        resolve(failed({ kind }));
+        request.abort();
+      };
+      const cancel = () => giveUp('cancelled');
+      const timer = setTimeout(() => giveUp('timeout'), timeoutMs);
+      signal?.addEventListener('abort', cancel);
+
+      void exchange(endpoint, input, { file, signal: request.signal })
+        .catch(() => failed({ kind: network.isOnline() ? 'unreachable' : 'offline' }))
+        .then((result) => {
+          clearTimeout(timer);
+          signal?.removeEventListener('abort', cancel);
+          resolve(result as ApiResult<z.output<Target['reply']>>);
+        });
+    });
+  }
+
+  return { call };
+}

@@ -1,0 +1,21 @@
+import { PRO_REQUIRED, problem, type LimitReason } from '@mesura/core/contract/problem';
+
+export type ApiFailure =
+  | { kind: 'offline' | 'unreachable' | 'timeout' | 'cancelled' }
+  | { kind: 'unauthorized' | 'proRequired' | 'invalidReply' }
+  | { kind: 'limit'; reason: LimitReason; retryAfterSeconds?: number }
+  /** `rejected`: the request itself was refused. `unavailable`: the same request may work later. */
+  | { kind: 'rejected' | 'unavailable'; status: number; code?: string };
+
+export type ApiResult<Value> = { ok: true; value: Value } | { ok: false; failure: ApiFailure };
+
+export const failed = (failure: ApiFailure) => ({ ok: false, failure }) as const;
+
+export function failureOf(status: number, body: unknown): ApiFailure {
+  const { code, reason = 'rate', retryAfterSeconds } = problem.safeParse(body).data ?? {};
+  // A proxy or a Wi-Fi sign-in page can answer 401 too; only our own ends the session.
+  if (status === 401 && code) return { kind: 'unauthorized' };
+  if (status === 429) return { kind: 'limit', reason, retryAfterSeconds };
+  if (code === PRO_REQUIRED) return { kind: 'proRequired' };
+  return { kind: status >= 500 || !code ? 'unavailable' : 'rejected', status, code };
+}

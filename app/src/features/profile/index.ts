@@ -1,0 +1,78 @@
+import type { Day } from '@mesura/core/days';
+import type { Nutrients } from '@mesura/core/nutrition';
+import { gte } from 'drizzle-orm';
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { Sql } from '@/db/database';
+import { profiles, targetPeriods, type Profile, type TargetPeriod } from '@/db/schema/profile';
+import type { Foundation } from '@/runtime/foundation';
+
+export type NewProfile = Omit<typeof profiles.$inferInsert, 'id' | 'createdAt'>;
+export type ProfileFeature = ReturnType<typeof createProfile>;
+
+export interface ProfileState {
+  /** `null` until Onboarding is done. */
+  profile: Profile | null;
+  /** Oldest first. */
+  periods: TargetPeriod[];
+}
+
+export const targetsOf = ({ kcalTarget, proteinG, carbsG, fatG }: Profile): Nutrients => ({
+  kcal: kcalTarget,
+  proteinG,
+  carbsG,
+  fatG,
+});
+
+/** Days before the first period take its targets. */
+export function targetsOn(periods: TargetPeriod[], day: Day): Nutrients | null {
+  const period = periods.findLast(({ since }) => since <= day) ?? periods[0];
+  if (!period) return null;
+  const { since, ...targets } = period;
+  return targets;
+}
+
+async function readState(sql: Sql): Promise<ProfileState> {
+  const [profile = null] = await sql.select().from(profiles).limit(1);
+  return { profile, periods: await sql.select().from(targetPeriods).orderBy(targetPeriods.since) };
+}
+
+export function createProfile({ calendar, clock, db, events, i18n, newId }: Foundation) {
+  const store = createStore<ProfileState>(() => ({ profile: null, periods: [] }));
+
+  async function publish(state: ProfileState) {
+    const language = state.profile?.language;
+    if (language && language !== i18n.language) await i18n.changeLanguage(language);
+    store.setState(state);
+  }
+
+  async function change(write: (sql: Sql) => PromiseLike<unknown>) {
+    const since = calendar.today();
+    const state = await db.write(async (sql) => {
+      await write(sql);
+      const { profile, periods } = await readState(sql);
+      if (!profile || shallow(targetsOn(periods, since), targetsOf(profile))) {
+        return { profile, periods };
+      }
+      // Flying west can put today before a period that has already begun.
+      await sql.delete(targetPeriods).where(gte(targetPeriods.since, since));
+      await sql.insert(targetPeriods).values({ since, ...targetsOf(profile) });
+      return readState(sql);
+    });
+    await publish(state);
+    events.emit('profileChanged');
+  }
+
+  return {
+    store,
+    current: () => store.getState().profile,
+    targetsOn: (day: Day) => targetsOn(store.getState().periods, day),
+    load: async () => publish(await db.read(readState)),
+    create: (values: NewProfile) =>
+      change(async (sql) => {
+        await sql.delete(profiles);
+        await sql.insert(profiles).values({ ...values, id: newId(), createdAt: clock.now() });
+      }),
+    update: (values: Partial<NewProfile>) => change((sql) => sql.update(profiles).set(values)),
+  };
+}

@@ -1,0 +1,6 @@
+import type { Foundation } from '@/runtime/foundation';
+
+// SLOT
+export function createScan<Deps extends Foundation>(_deps: Deps) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { fasting as english } from '../en/fasting';
+
+export const fasting: typeof english = {};

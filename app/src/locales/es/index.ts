@@ -1,0 +1,41 @@
+import { account } from './account';
+import { addFood } from './addFood';
+import { backup } from './backup';
+import { barcode } from './barcode';
+import { coach } from './coach';
+import { common } from './common';
+import { fasting } from './fasting';
+import { health } from './health';
+import { onboarding } from './onboarding';
+import { pantry } from './pantry';
+import { progress } from './progress';
+import { reminders } from './reminders';
+import { review } from './review';
+import { scan } from './scan';
+import { search } from './search';
+import { settings } from './settings';
+import { subscription } from './subscription';
+import { support } from './support';
+import { today } from './today';
+
+export const es = {
+  common,
+  onboarding,
+  settings,
+  today,
+  addFood,
+  search,
+  barcode,
+  scan,
+  review,
+  subscription,
+  account,
+  backup,
+  fasting,
+  progress,
+  reminders,
+  health,
+  coach,
+  pantry,
+  support,
+};

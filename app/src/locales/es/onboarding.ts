@@ -1,0 +1,3 @@
+import type { onboarding as english } from '../en/onboarding';
+
+export const onboarding: typeof english = {};

@@ -1,0 +1,3 @@
+import type { pantry as english } from '../en/pantry';
+
+export const pantry: typeof english = {};

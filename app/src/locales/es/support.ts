@@ -1,0 +1,3 @@
+import type { support as english } from '../en/support';
+
+export const support: typeof english = {};

@@ -1,0 +1,11 @@
+declare module 'moment/locale/*';
+
+declare module '*.jpg' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { useStore } from 'zustand';
+import { useSetting } from '@/db/settings';
+import { OnboardingPage } from '@/pages/onboarding';
+import { WelcomePage } from '@/pages/welcome';
+import { useRuntime } from '@/runtime/context';
+import { screens } from './screens';
+import type { ScreenEntry } from './screens/types';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const { profile, session } = useRuntime();
+  const pastWelcome = useSetting(session.pastWelcome);
+  const onboarded = useStore(profile.store, (state) => state.profile !== null);
+  const stage = !pastWelcome ? 'welcome' : onboarded ? 'diary' : 'onboarding';
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomePage} />}
+      {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingPage} />}
+      {stage === 'diary' && <Stack.Screen name="Tabs" component={Tabs} />}
+      <Stack.Group navigationKey={stage}>
+        {Object.entries<ScreenEntry<never>>(screens)
+          .filter(([, screen]) => stage === 'diary' || screen.beforeOnboarding)
+          .map(([name, { page, options }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={page as () => ComponentType}
+              options={options}
+            />
+          ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,1 @@
+export type AccountParams = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type BackupParams = Record<never, never>; // SLOT

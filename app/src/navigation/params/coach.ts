@@ -1,0 +1,1 @@
+export type CoachParams = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type DiaryParams = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type HabitsParams = Record<never, never>; // SLOT

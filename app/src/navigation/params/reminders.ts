@@ -1,0 +1,1 @@
+export type RemindersParams = Record<never, never>; // SLOT

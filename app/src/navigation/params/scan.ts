@@ -1,0 +1,1 @@
+export type ScanParams = Record<never, never>; // SLOT

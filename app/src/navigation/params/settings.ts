@@ -1,0 +1,1 @@
+export type SettingsParams = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type SubscriptionParams = Record<never, never>; // SLOT

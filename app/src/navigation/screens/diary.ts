@@ -1,0 +1,4 @@
+import type { DiaryParams } from '../params/diary';
+import type { Screens } from './types';
+
+export const diaryScreens: Screens<DiaryParams> = {};

@@ -1,0 +1,21 @@
+import { accountScreens } from './account';
+import { backupScreens } from './backup';
+import { coachScreens } from './coach';
+import { diaryScreens } from './diary';
+import { habitsScreens } from './habits';
+import { remindersScreens } from './reminders';
+import { scanScreens } from './scan';
+import { settingsScreens } from './settings';
+import { subscriptionScreens } from './subscription';
+
+export const screens = {
+  ...accountScreens,
+  ...backupScreens,
+  ...coachScreens,
+  ...diaryScreens,
+  ...habitsScreens,
+  ...remindersScreens,
+  ...scanScreens,
+  ...settingsScreens,
+  ...subscriptionScreens,
+};

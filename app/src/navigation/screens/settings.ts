@@ -1,0 +1,4 @@
+import type { SettingsParams } from '../params/settings';
+import type { Screens } from './types';
+
+export const settingsScreens: Screens<SettingsParams> = {};

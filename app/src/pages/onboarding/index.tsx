@@ -1,0 +1,4 @@
+// SLOT
+export function OnboardingPage() {
+  return null;
+}

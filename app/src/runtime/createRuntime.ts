@@ -1,0 +1,93 @@
+import { AppState } from 'react-native';
+import { createAccount } from '@/features/account';
+import { createAiNotifications } from '@/features/aiNotifications';
+import { createBackup } from '@/features/backup';
+import { createCoach } from '@/features/coach';
+import { createConsent } from '@/features/consent';
+import { createDiary } from '@/features/diary';
+import { createFasting } from '@/features/fasting';
+import { createFoods } from '@/features/foods';
+import { createHealth } from '@/features/health';
+import { createPantry } from '@/features/pantry';
+import { createProfile } from '@/features/profile';
+import { createReminders } from '@/features/reminders';
+import { createScan } from '@/features/scan';
+import { createSubscription } from '@/features/subscription';
+import { createSupport } from '@/features/support';
+import { createWeight } from '@/features/weight';
+import type { Services } from '@/ports/services';
+import { openFoundation, type Foundation, type Lifecycle } from './foundation';
+
+export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
+
+function createFeatures(base: Foundation, reload: () => Promise<void>) {
+  const profile = createProfile(base);
+  const foods = createFoods(base);
+  const diary = createDiary({ ...base, profile, foods });
+  const weight = createWeight({ ...base, profile, diary });
+  const fasting = createFasting({ ...base, diary });
+  const records = { profile, foods, diary, weight, fasting };
+
+  const subscription = createSubscription({ ...base, profile });
+  const consent = createConsent(base);
+  const reminders = createReminders({ ...base, ...records });
+  const shared = { ...base, ...records, subscription, consent, reminders };
+  const coach = createCoach(shared);
+  const backup = createBackup({ ...base, reload });
+
+  return {
+    ...records,
+    subscription,
+    consent,
+    reminders,
+    coach,
+    backup,
+    health: createHealth(shared),
+    scan: createScan(shared),
+    pantry: createPantry({ ...shared, coach }),
+    aiNotifications: createAiNotifications({ ...shared, coach }),
+    support: createSupport(shared),
+    account: createAccount({ ...shared, backup }),
+  };
+}
+
+/** The whole app without its screens, which background tasks never mount. */
+export async function createRuntime(services: Services) {
+  const base = await openFoundation(services);
+  const { calendar, events, network } = base;
+  const features = createFeatures(base, async () => {
+    await load();
+    events.emit('reloaded');
+  });
+  const parts = [network, calendar, ...Object.values(features)] as Lifecycle[];
+
+  async function load() {
+    for (const part of parts) await part.load?.();
+  }
+  await load();
+
+  return {
+    ...base,
+    ...features,
+    start() {
+      const appState = AppState.addEventListener('change', (state) => {
+        if (state === 'active') events.emit('foreground');
+      });
+      const stops = [
+        () => appState.remove(),
+        network.store.subscribe(({ online }, before) => {
+          if (online && !before.online) events.emit('online');
+        }),
+        ...parts.map((part) => part.start?.()),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    /** False if any feature's work failed; the others still get their turn. */
+    async runInBackground() {
+      const outcomes = await Promise.allSettled(
+        parts.map(async (part) => part.runInBackground?.()),
+      );
+      return outcomes.every(({ status }) => status === 'fulfilled');
+    },
+  };
+}

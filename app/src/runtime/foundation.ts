@@ -1,0 +1,54 @@
+import { preferredLanguage } from '@mesura/core/language';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { createApiClient } from '@/api/client';
+import { createNetwork } from '@/api/network';
+import { openSession } from '@/api/session';
+import { openDatabase } from '@/db/database';
+import { openSettings } from '@/db/settings';
+import { createTranslator } from '@/locales/createTranslator';
+import type { Services } from '@/ports/services';
+import { createCalendar } from './calendar';
+import { createEvents } from './events';
+
+/** What every feature is built on. */
+export type Foundation = Awaited<ReturnType<typeof openFoundation>>;
+
+/** The moments at which the runtime calls a feature, in the order that features were created. */
+export interface Lifecycle {
+  /** Reads stored state: before the first screen, and after an import or a wipe. No network. */
+  load?(): Promise<void>;
+  /** Begins listening and syncing, once the first screen is up. Returns the way to stop. */
+  start?(): () => void;
+  /** Runs from the background task, with no screen and without `start`. */
+  runInBackground?(): Promise<void>;
+}
+
+export async function openFoundation(services: Services) {
+  const { apiUrl, clock, secureStorage, system } = services;
+  const settingsOpening = openSettings();
+  const [db, settings, session] = await Promise.all([
+    openDatabase(system.databaseDirectory),
+    settingsOpening,
+    settingsOpening.then((opened) => openSession(secureStorage, opened)),
+  ]);
+  const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
+  const language = () => preferredLanguage([i18n.language]);
+  const events = createEvents();
+  const network = createNetwork();
+
+  return {
+    services,
+    clock,
+    db,
+    settings,
+    session,
+    i18n,
+    language,
+    events,
+    network,
+    calendar: createCalendar(clock, events),
+    api: createApiClient({ apiUrl, network, session, language, timeZone: () => clock.timeZone() }),
+    newId: (): string => randomUUID(),
+  };
+}

@@ -1,0 +1,3 @@
+import type { AppleSignIn } from '@/ports/appleSignIn';
+
+export const createPhoneAppleSignIn = (): AppleSignIn => ({}); // SLOT

@@ -1,0 +1,20 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import type { Runtime } from '@/runtime/createRuntime';
+
+const TASK_NAME = 'mesura-refresh';
+const SHORTEST_INTERVAL_MINUTES = 15;
+
+/** Call it while the bundle loads: the system starts the task without mounting a screen. */
+export function registerBackgroundWork(openRuntime: () => Promise<Runtime>) {
+  defineTask(TASK_NAME, async () => {
+    const runtime = await openRuntime();
+    return (await runtime.runInBackground())
+      ? BackgroundTaskResult.Success
+      : BackgroundTaskResult.Failed;
+  });
+  // Where background refresh is switched off, the same work happens when the app opens.
+  registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES }).catch(
+    () => undefined,
+  );
+}

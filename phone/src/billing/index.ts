@@ -1,0 +1,3 @@
+import type { Billing } from '@/ports/billing';
+
+export const createStoreBilling = (): Billing => ({}); // SLOT

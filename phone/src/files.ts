@@ -1,0 +1,3 @@
+import type { Files } from '@/ports/files';
+
+export const phoneFiles = {} as Files; // SLOT

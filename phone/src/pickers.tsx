@@ -1,0 +1,3 @@
+import type { Pickers } from '@/ports/pickers';
+
+export const phonePickers = {} as Pickers; // SLOT
