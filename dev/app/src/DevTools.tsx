@@ -1,0 +1,30 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { RuntimeContext } from '@/runtime/context';
+import type { Runtime } from '@/runtime/createRuntime';
+import { PurchaseSheet } from './billing/PurchaseSheet';
+import { ScriptedAnswerNotice } from './plates/ScriptedAnswerNotice';
+import { NotificationBanner } from './push/NotificationBanner';
+
+interface DevToolsProps {
+  openRuntime: () => Promise<Runtime>;
+  panel: ReactNode;
+}
+
+/** All that dev/ draws around the app: the panel, and what the phone's system would show. */
+export function DevTools({ openRuntime, panel }: DevToolsProps) {
+  const [runtime, setRuntime] = useState<Runtime>();
+  useEffect(() => {
+    // The app shows a failed launch itself.
+    openRuntime().then(setRuntime, () => undefined);
+  }, [openRuntime]);
+
+  if (!runtime) return null;
+  return (
+    <RuntimeContext value={runtime}>
+      {panel}
+      <ScriptedAnswerNotice />
+      <NotificationBanner />
+      <PurchaseSheet />
+    </RuntimeContext>
+  );
+}

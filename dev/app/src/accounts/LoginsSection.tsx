@@ -1,0 +1,4 @@
+// SLOT
+export function LoginsSection() {
+  return null;
+}

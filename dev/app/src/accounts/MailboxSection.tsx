@@ -1,0 +1,4 @@
+// SLOT
+export function MailboxSection() {
+  return null;
+}

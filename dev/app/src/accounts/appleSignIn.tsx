@@ -1,0 +1,3 @@
+import type { AppleSignIn } from '@/ports/appleSignIn';
+
+export const createLocalAppleSignIn = (): AppleSignIn => ({}); // SLOT

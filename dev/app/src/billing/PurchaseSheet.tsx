@@ -1,0 +1,4 @@
+// SLOT
+export function PurchaseSheet() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT
+export function StoreSection() {
+  return null;
+}

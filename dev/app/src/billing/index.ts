@@ -1,0 +1,3 @@
+import type { Billing } from '@/ports/billing';
+
+export const createLocalBilling = (): Billing => ({}); // SLOT

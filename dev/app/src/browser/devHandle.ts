@@ -1,0 +1,15 @@
+import type { Runtime } from '@/runtime/createRuntime';
+import { devClock } from '../clock/devClock';
+import { closeDrawer, openDrawer } from '../panel/drawer';
+import { skipOnboarding } from '../samples/person';
+
+const tools = { clock: devClock, openDrawer, closeDrawer, skipOnboarding };
+
+declare global {
+  /** For the browser's console and the journeys. */
+  var mesuraDev: typeof tools & { runtime: Runtime };
+}
+
+export function exposeDevHandle(runtime: Runtime) {
+  globalThis.mesuraDev = { ...tools, runtime };
+}

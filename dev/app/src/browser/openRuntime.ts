@@ -1,0 +1,39 @@
+import { createRuntime } from '@/runtime/createRuntime';
+import { openOnce } from '@/runtime/openOnce';
+import { createLocalAppleSignIn } from '../accounts/appleSignIn';
+import { serveBarcodeReader } from '../barcodes/serveBarcodeReader';
+import { createLocalBilling } from '../billing';
+import { devClock } from '../clock/devClock';
+import { apiUrl } from '../devApi';
+import { createLocalHealthStore } from '../health';
+import { createBrowserPush } from '../push/browserPush';
+import { exposeDevHandle } from './devHandle';
+import { browserFiles } from './files';
+import { browserPickers } from './pickers';
+import { installSampleCamera } from './sampleCamera';
+import { browserSecureStorage, browserSystem } from './system';
+import { untilOnlyTab } from './untilOnlyTab';
+
+const prepareBrowser = openOnce(async () => {
+  installSampleCamera();
+  serveBarcodeReader();
+  await Promise.all([untilOnlyTab(), devClock.load()]);
+});
+
+export const openRuntime = openOnce(async () => {
+  await prepareBrowser();
+  const runtime = await createRuntime({
+    apiUrl,
+    appleSignIn: createLocalAppleSignIn(),
+    billing: createLocalBilling(),
+    clock: devClock,
+    files: browserFiles,
+    healthStore: createLocalHealthStore(),
+    pickers: browserPickers,
+    push: createBrowserPush(),
+    secureStorage: browserSecureStorage,
+    system: browserSystem,
+  });
+  exposeDevHandle(runtime);
+  return runtime;
+});

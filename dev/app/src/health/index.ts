@@ -1,0 +1,3 @@
+import type { HealthStore } from '@/ports/healthStore';
+
+export const createLocalHealthStore = (): HealthStore => ({}); // SLOT

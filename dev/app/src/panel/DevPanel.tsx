@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { LoginsSection } from '../accounts/LoginsSection';
+import { MailboxSection } from '../accounts/MailboxSection';
+import { BarcodesSection } from '../barcodes/BarcodesSection';
+import { StoreSection } from '../billing/StoreSection';
+import { ClockSection } from '../clock/ClockSection';
+import { HealthSection } from '../health/HealthSection';
+import { PlatesSection } from '../plates/PlatesSection';
+import { NotificationsSection } from '../push/NotificationsSection';
+import { SamplesSection } from '../samples/SamplesSection';
+import { SupportSection } from '../support/SupportSection';
+import { Note, panelColors } from './parts';
+
+export function DevPanel() {
+  return (
+    <ScrollView
+      role="complementary"
+      aria-label="Dev panel"
+      style={styles.panel}
+      contentContainerStyle={styles.content}
+    >
+      <Note>Mesura dev panel. Nothing here is in the app that ships.</Note>
+      <SamplesSection />
+      <PlatesSection />
+      <BarcodesSection />
+      <LoginsSection />
+      <MailboxSection />
+      <StoreSection />
+      <SupportSection />
+      <ClockSection />
+      <NotificationsSection />
+      <HealthSection />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, backgroundColor: panelColors.page },
+  content: { padding: 12, gap: 10 },
+});

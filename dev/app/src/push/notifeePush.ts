@@ -1,0 +1,3 @@
+import type { Push } from '@/ports/push';
+
+export const createNotifeePush = (): Push => ({}); // SLOT

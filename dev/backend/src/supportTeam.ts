@@ -1,0 +1,3 @@
+import type { SupportDeps } from '@mesura/backend/support/deps';
+
+export const devSupport: SupportDeps = {}; // SLOT

@@ -1,0 +1,71 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { devDatabaseUrl, ensureDatabase, SetupError } from '@mesura/dev-backend/postgres';
+import { startDevBackend } from '@mesura/dev-backend/startDevBackend';
+import { expoCli, expoEnv } from '../../scripts/expoCli';
+import { lanAddress, requireFreePort, untilAnswering } from './addresses';
+
+const ENV_FILE = path.join(__dirname, '../../.env');
+
+async function main() {
+  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+  const forPhone = process.argv.includes('--phone');
+  const publicHost = forPhone ? lanAddress() : '127.0.0.1';
+  const apiPort = await requireFreePort('PORT', 3000);
+  const appPort = await requireFreePort('APP_PORT', 8081);
+  const apiUrl = `http://${publicHost}:${apiPort}`;
+
+  await ensureDatabase(devDatabaseUrl());
+  const backend = await startDevBackend({
+    databaseUrl: devDatabaseUrl(),
+    env: process.env,
+    host: forPhone ? '0.0.0.0' : publicHost,
+    port: apiPort,
+  });
+
+  const metro = spawn(
+    process.execPath,
+    [
+      expoCli,
+      'start',
+      '--dev-client',
+      forPhone ? '--lan' : '--localhost',
+      '--port',
+      String(appPort),
+    ],
+    {
+      cwd: path.join(__dirname, '../app'),
+      env: { ...expoEnv(), EXPO_PUBLIC_API_URL: apiUrl },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  const stopping = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => {
+      stopping.abort();
+      metro.kill();
+    });
+  }
+
+  void untilAnswering(`http://localhost:${appPort}/status`, stopping.signal).then(
+    () => {
+      const app = forPhone
+        ? `In the development build, open http://${publicHost}:${appPort}`
+        : `Open http://localhost:${appPort}`;
+      console.log(`\nMesura is running. ${app}\nIts API is at ${apiUrl}. Ctrl-C stops both.\n`);
+    },
+    () => undefined,
+  );
+
+  const [exitCode] = (await once(metro, 'exit')) as [number | null];
+  process.exitCode = stopping.signal.aborted ? 0 : (exitCode ?? 1);
+  stopping.abort();
+  await backend.close();
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof SetupError ? `\n${error.message}\n` : error);
+  process.exit(1);
+});

@@ -1,0 +1,17 @@
+import which from 'which';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function chromiumOptions(extraArgs: string[] = []) {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream', ...extraArgs],
+  };
+}

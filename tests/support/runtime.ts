@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createRuntime } from '@/runtime/createRuntime';
+
+function createTestClock(startsAt: string, startZone: string) {
+  let [now, zone] = [Date.parse(startsAt), startZone];
+  const listeners = new Set<() => void>();
+  const jump = (to: number, toZone = zone) => {
+    [now, zone] = [to, toZone];
+    listeners.forEach((listener) => listener());
+  };
+  return {
+    now: () => now,
+    timeZone: () => zone,
+    onJump(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    set: (time: string) => jump(Date.parse(time)),
+    advance: (ms: number) => jump(now + ms),
+    travel: (timeZone: string) => jump(now, timeZone),
+  };
+}
+
+/** A port that the test does not care about: listeners never fire and calls resolve to nothing. */
+const idlePort = () =>
+  new Proxy(
+    {},
+    {
+      get: (_, name) =>
+        /^on[A-Z]/.test(String(name)) ? () => () => undefined : async () => undefined,
+    },
+  );
+
+/** A fresh install on real SQLite with a stopped clock. `person: null` leaves Onboarding undone. */
+export async function openTestRuntime({
+  now = '2027-01-07T14:20:00+01:00',
+  timeZone = 'Europe/Madrid',
+  person = {},
+  services: overrides = {},
+} = {}) {
+  await AsyncStorage.clear();
+  const secrets = new Map();
+  const clock = createTestClock(now, timeZone);
+  const services = {
+    apiUrl: 'http://127.0.0.1:0',
+    appleSignIn: idlePort(),
+    billing: idlePort(),
+    clock,
+    files: idlePort(),
+    healthStore: idlePort(),
+    pickers: { DayPicker: () => null, TimePicker: () => null },
+    push: idlePort(),
+    secureStorage: {
+      read: async (key) => secrets.get(key) ?? null,
+      write: async (key, value) => void secrets.set(key, value),
+      remove: async (key) => void secrets.delete(key),
+    },
+    system: { openSettings: async () => undefined, databaseDirectory: randomUUID() },
+    ...overrides,
+  };
+  const runtime = await createRuntime(services);
+  if (person) await skipOnboarding(runtime, person);
+  return { runtime, clock, restart: () => createRuntime(services) };
+}
