@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 // Real SQLite behind the part of expo-sqlite's API that the app uses. A database outlives its
 // connection, so that opening the same directory again is a restart.
