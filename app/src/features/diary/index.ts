@@ -1,6 +1,118 @@
+import { wallClock } from '@mesura/core/days';
+import {
+  portionColumns,
+  portionOfEntry,
+  type FoodEntry,
+  type Placement,
+} from '@mesura/core/diary/entry';
+import { slotAt } from '@mesura/core/diary/mealTimes';
+import type { Portion } from '@mesura/core/diary/portion';
+import type { DiaryRow } from '@mesura/core/diary/rows';
+import type { EntrySource } from '@mesura/core/nutrition';
+import { eq, or } from 'drizzle-orm';
+import type { Sql } from '@/db/database';
+import { foodEntries } from '@/db/schema/diary';
+import type { FoodsFeature } from '@/features/foods';
 import type { Foundation } from '@/runtime/foundation';
+import { createCommit } from './commit';
+import { createQueries, readEntries } from './queries';
+import { createShownDay } from './shownDay';
 
-// SLOT
-export function createDiary<Deps extends Foundation>(_deps: Deps) {
-  return {};
+export type DiaryFeature = ReturnType<typeof createDiary>;
+
+export interface Logging extends Placement {
+  source: EntrySource;
+  /** `leftoverG` is what was served but not eaten; Quick add offers it. */
+  items: (Portion & { leftoverG?: number })[];
+  /** Ties several items into one meal. Without it, each is a row of its own. */
+  mealName?: string;
+  leftoversOf?: string;
+  /** More writes that succeed or fail together with the entries. */
+  alongside?: (sql: Sql) => PromiseLike<unknown>;
+}
+
+const entryOrMeal = (id: string) => or(eq(foodEntries.id, id), eq(foodEntries.mealId, id));
+
+export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(deps: Deps) {
+  const { clock, foods, language, newId } = deps;
+  const shown = createShownDay(deps);
+  const commit = createCommit(deps, shown);
+
+  function newEntries({ date, slot, source, items, mealName, leftoversOf }: Logging): FoodEntry[] {
+    const meal = mealName && items.length > 1 && { mealId: newId(), mealName };
+    const loggedAt = clock.now();
+    return items.map((item, position) => ({
+      ...portionColumns(item),
+      ...(meal || { mealId: null, mealName: null }),
+      id: newId(),
+      date,
+      slot,
+      source,
+      loggedAt,
+      position,
+      syncedToHealth: false,
+      leftoverG: item.leftoverG || null,
+      leftoversOf: leftoversOf ?? null,
+    }));
+  }
+
+  const log = (logging: Logging) =>
+    commit({
+      logged: true,
+      async by(_, sql) {
+        await foods.markUsed(sql, logging.items);
+        await logging.alongside?.(sql);
+        return newEntries(logging);
+      },
+    });
+
+  const update = (id: string, values: Partial<FoodEntry>) =>
+    commit({
+      replace: entryOrMeal(id),
+      by: (entries) => entries.map((entry) => ({ ...entry, ...values })),
+    });
+
+  return {
+    ...createQueries(deps),
+    store: shown.store,
+    load: shown.showToday,
+    start: shown.start,
+    show: shown.show,
+    slotNow: () => slotAt(wallClock(clock.now(), clock.timeZone()).minutes, language()),
+    log,
+
+    /** Logs a portion and keeps its food as the user's own. */
+    logOwnFood: (portion: Portion, place: Placement) =>
+      commit({
+        logged: true,
+        async by(_, sql) {
+          const foodId = await foods.keep(sql, portion);
+          const source = portion.barcode ? 'barcode' : 'manual';
+          return newEntries({ ...place, source, items: [{ ...portion, foodId }] });
+        },
+      }),
+
+    repeat: ({ entries, name }: DiaryRow, place: Placement) =>
+      log({ ...place, source: 'recent', mealName: name, items: entries.map(portionOfEntry) }),
+
+    addToMeal: (mealId: string, items: Portion[]) =>
+      commit({
+        async by(_, sql) {
+          const last = (await readEntries(sql, eq(foodEntries.mealId, mealId))).at(-1);
+          if (!last) throw new Error('The meal is no longer in the diary.');
+          const { date, slot, mealName, loggedAt } = last;
+          return newEntries({ date, slot, items, source: 'manual' }).map((entry) => {
+            const position = last.position + 1 + entry.position;
+            return { ...entry, mealId, mealName, loggedAt, position };
+          });
+        },
+      }),
+
+    edit: async (entryId: string, portion: Portion, place?: Placement) =>
+      update(entryId, { ...portionColumns(portion), ...place }),
+    renameMeal: (mealId: string, mealName: string) => update(mealId, { mealName }),
+    /** These two take the id of an entry or of a whole meal. */
+    move: (id: string, { date, slot }: Placement) => update(id, { date, slot }),
+    remove: (id: string) => commit({ replace: entryOrMeal(id), by: () => [] }),
+  };
 }

@@ -1,6 +1,74 @@
+import { foodValuesOf, type Food } from '@mesura/core/diary/food';
+import { per100gOf, type Portion } from '@mesura/core/diary/portion';
+import { and, desc, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { Sql } from '@/db/database';
+import { foods } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
 
-// SLOT
-export function createFoods<Deps extends Foundation>(_deps: Deps) {
-  return {};
+export type FoodsFeature = ReturnType<typeof createFoods>;
+
+interface FoodsState {
+  /** Goes up with each edit, so that open lists read again. */
+  revision: number;
+  /** What the food picker hands back to the page that opened it. */
+  picked: Portion[];
+}
+
+const readFoods = async (sql: Sql, which?: SQL): Promise<Food[]> =>
+  sql.select().from(foods).where(which).orderBy(desc(foods.lastUsedAt));
+
+/** A barcode names one Food. Without one, only the same name and values do: namesakes may differ. */
+async function findSame(sql: Sql, { barcode, name, per100g, unweighed = false }: Portion) {
+  if (barcode) return (await readFoods(sql, eq(foods.barcode, barcode)))[0];
+  const namesakes = await readFoods(sql, and(eq(foods.name, name), isNull(foods.barcode)));
+  return namesakes.find(
+    (food) => food.unweighed === unweighed && shallow(per100gOf(food), per100g),
+  );
+}
+
+export function createFoods({ clock, db, newId }: Foundation) {
+  const store = createStore<FoodsState>(() => ({ revision: 0, picked: [] }));
+  const findOne = async (which: SQL) => (await db.read((sql) => readFoods(sql, which)))[0] ?? null;
+
+  async function change<Result>(work: (sql: Sql) => PromiseLike<Result>) {
+    const result = await db.write(work);
+    store.setState(({ revision }) => ({ revision: revision + 1 }));
+    return result;
+  }
+
+  /** Creates or updates the Food that a portion describes, and returns its id. */
+  async function keep(sql: Sql, portion: Portion) {
+    const id = portion.foodId ?? (await findSame(sql, portion))?.id ?? newId();
+    const set = { ...foodValuesOf(portion), lastUsedAt: clock.now() };
+    await sql
+      .insert(foods)
+      .values({ id, ...set })
+      .onConflictDoUpdate({ target: foods.id, set });
+    return id;
+  }
+
+  return {
+    store,
+    /** Last used first. */
+    all: () => db.read((sql) => readFoods(sql)),
+    byId: (id: string) => findOne(eq(foods.id, id)),
+    /** Takes the key that `parseBarcode` gives. */
+    byBarcode: (key: string) => findOne(eq(foods.barcode, key)),
+    keep,
+    save: (portion: Portion) => change((sql) => keep(sql, portion)),
+
+    async remove(food: Food) {
+      await change((sql) => sql.delete(foods).where(eq(foods.id, food.id)));
+      const restore = (sql: Sql) => sql.insert(foods).values(food).onConflictDoNothing();
+      return { undo: async () => void (await change(restore)) };
+    },
+
+    async markUsed(sql: Sql, portions: Portion[]) {
+      const ids = portions.flatMap(({ foodId }) => foodId ?? []);
+      if (ids.length === 0) return;
+      await sql.update(foods).set({ lastUsedAt: clock.now() }).where(inArray(foods.id, ids));
+    },
+  };
 }

@@ -1,4 +1,4 @@
 import type { DiaryParams } from '../params/diary';
 import type { Screens } from './types';
 
-export const diaryScreens: Screens<DiaryParams> = {};
+export const diaryScreens: Screens<Pick<DiaryParams, never>> = {};

@@ -1,0 +1,62 @@
+import { foodKinds } from '@mesura/core/foodKinds';
+import { entrySources, slots } from '@mesura/core/nutrition';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+const foodColumns = () => ({
+  id: text().primaryKey(),
+  name: text().notNull(),
+  kind: text({ enum: foodKinds }).notNull().default('dish'),
+  kcalPer100g: real('kcal_per_100g').notNull(),
+  proteinPer100g: real('protein_per_100g'),
+  carbsPer100g: real('carbs_per_100g'),
+  fatPer100g: real('fat_per_100g'),
+  servingG: real(),
+  unweighed: integer({ mode: 'boolean' }).notNull().default(false),
+});
+
+/** The user's own foods. Entries copy their values, so an edit here never rewrites the past. */
+export const foods = sqliteTable('foods', {
+  ...foodColumns(),
+  barcode: text().unique(),
+  lastUsedAt: integer().notNull(),
+});
+
+export const foodEntries = sqliteTable(
+  'food_entries',
+  {
+    ...foodColumns(),
+    date: text().notNull(),
+    slot: text({ enum: slots }).notNull(),
+    grams: real().notNull(),
+    kcal: integer().notNull(),
+    proteinG: real(),
+    carbsG: real(),
+    fatG: real(),
+    source: text({ enum: entrySources }).notNull(),
+    barcode: text(),
+    catalogueId: text(),
+    foodId: text(),
+    loggedAt: integer().notNull(),
+    syncedToHealth: integer({ mode: 'boolean' }).notNull().default(false),
+    mealId: text(),
+    mealName: text(),
+    position: integer().notNull().default(0),
+    leftoverG: real(),
+    leftoversOf: text(),
+  },
+  (table) => [
+    index('food_entries_by_date').on(table.date),
+    index('food_entries_by_logged_at').on(table.loggedAt),
+    index('food_entries_by_meal').on(table.mealId),
+  ],
+);
+
+/** Derived from the entries, in the transaction that changes them: one row per logged day. */
+export const dayTotals = sqliteTable('day_totals', {
+  date: text().primaryKey(),
+  kcal: integer().notNull(),
+  proteinG: real().notNull(),
+  carbsG: real().notNull(),
+  fatG: real().notNull(),
+});
+export type DayTotal = typeof dayTotals.$inferSelect;

@@ -1,0 +1,61 @@
+import type { Day, Instant } from '../days';
+import { isWithin } from '../numbers';
+import { GRAMS_RANGE, type EntrySource, type LoggedNutrients, type Slot } from '../nutrition';
+import {
+  nutrientsIn,
+  per100gColumns,
+  per100gOf,
+  type Per100gColumns,
+  type Portion,
+} from './portion';
+
+/** Where in the diary something goes. */
+export type Placement = { date: Day; slot: Slot };
+
+type PortionColumns = Required<Omit<Portion, 'per100g'>> & Per100gColumns & LoggedNutrients;
+
+export interface FoodEntry extends Placement, PortionColumns {
+  id: string;
+  source: EntrySource;
+  loggedAt: Instant;
+  syncedToHealth: boolean;
+  /** Shared by the items of a mixed meal, as is its name. */
+  mealId: string | null;
+  mealName: string | null;
+  /** The order among entries logged at the same instant. */
+  position: number;
+  /** Grams that were served but not eaten. */
+  leftoverG: number | null;
+  /** The diary row whose leftovers this entry ate. */
+  leftoversOf: string | null;
+}
+
+/** Throws on values that no form lets through, so that they can never be stored. */
+export function portionColumns(portion: Portion): PortionColumns {
+  const { grams, kind, per100g } = portion;
+  const name = portion.name.trim();
+  const amounts = Object.values(per100g).filter((amount) => amount !== null);
+  if (!name) throw new RangeError('An entry needs a name.');
+  if (!isWithin(grams, GRAMS_RANGE)) throw new RangeError('An entry weighs from 1 to 5000 g.');
+  if (!amounts.every((amount) => Number.isFinite(amount) && amount >= 0)) {
+    throw new RangeError('Nutrients are zero or more.');
+  }
+  return {
+    name,
+    kind,
+    grams,
+    unweighed: portion.unweighed ?? false,
+    servingG: portion.servingG ?? null,
+    catalogueId: portion.catalogueId ?? null,
+    foodId: portion.foodId ?? null,
+    barcode: portion.barcode ?? null,
+    ...per100gColumns(per100g),
+    ...nutrientsIn(portion),
+  };
+}
+
+export function portionOfEntry(entry: FoodEntry): Portion {
+  const { name, kind, grams, unweighed, servingG, catalogueId, foodId, barcode } = entry;
+  const per100g = per100gOf(entry);
+  return { name, kind, grams, per100g, unweighed, servingG, catalogueId, foodId, barcode };
+}
