@@ -1,3 +1,60 @@
+CREATE TABLE `day_totals` (
+	`date` text PRIMARY KEY NOT NULL,
+	`kcal` integer NOT NULL,
+	`protein_g` real NOT NULL,
+	`carbs_g` real NOT NULL,
+	`fat_g` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `food_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`kind` text DEFAULT 'dish' NOT NULL,
+	`kcal_per_100g` real NOT NULL,
+	`protein_per_100g` real,
+	`carbs_per_100g` real,
+	`fat_per_100g` real,
+	`serving_g` real,
+	`unweighed` integer DEFAULT false NOT NULL,
+	`date` text NOT NULL,
+	`slot` text NOT NULL,
+	`grams` real NOT NULL,
+	`kcal` integer NOT NULL,
+	`protein_g` real,
+	`carbs_g` real,
+	`fat_g` real,
+	`source` text NOT NULL,
+	`barcode` text,
+	`catalogue_id` text,
+	`food_id` text,
+	`logged_at` integer NOT NULL,
+	`synced_to_health` integer DEFAULT false NOT NULL,
+	`meal_id` text,
+	`meal_name` text,
+	`position` integer DEFAULT 0 NOT NULL,
+	`leftover_g` real,
+	`leftovers_of` text
+);
+--> statement-breakpoint
+CREATE INDEX `food_entries_by_date` ON `food_entries` (`date`);--> statement-breakpoint
+CREATE INDEX `food_entries_by_logged_at` ON `food_entries` (`logged_at`);--> statement-breakpoint
+CREATE INDEX `food_entries_by_meal` ON `food_entries` (`meal_id`);--> statement-breakpoint
+CREATE INDEX `food_entries_by_sync` ON `food_entries` (`synced_to_health`,`date`);--> statement-breakpoint
+CREATE TABLE `foods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`kind` text DEFAULT 'dish' NOT NULL,
+	`kcal_per_100g` real NOT NULL,
+	`protein_per_100g` real,
+	`carbs_per_100g` real,
+	`fat_per_100g` real,
+	`serving_g` real,
+	`unweighed` integer DEFAULT false NOT NULL,
+	`barcode` text,
+	`last_used_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `foods_barcode_unique` ON `foods` (`barcode`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`auth_uid` text,

@@ -48,6 +48,7 @@ export const foodEntries = sqliteTable(
     index('food_entries_by_date').on(table.date),
     index('food_entries_by_logged_at').on(table.loggedAt),
     index('food_entries_by_meal').on(table.mealId),
+    index('food_entries_by_sync').on(table.syncedToHealth, table.date),
   ],
 );
 

@@ -78,6 +78,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     load: shown.showToday,
     start: shown.start,
     show: shown.show,
+    showToday: shown.showToday,
     slotNow: () => slotAt(wallClock(clock.now(), clock.timeZone()).minutes, language()),
     log,
 
