@@ -55,6 +55,33 @@ CREATE TABLE `foods` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `foods_barcode_unique` ON `foods` (`barcode`);--> statement-breakpoint
+CREATE TABLE `fast_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`schedule` text NOT NULL,
+	`target_hours` integer NOT NULL,
+	`start_at` integer NOT NULL,
+	`end_at` integer,
+	`state` text NOT NULL,
+	`time_zone` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `fast_sessions_start` ON `fast_sessions` (`start_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `fast_sessions_one_active` ON `fast_sessions` (`state`) WHERE state = 'active';--> statement-breakpoint
+CREATE TABLE `fasting_plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`schedule` text NOT NULL,
+	`target_hours` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `weight_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`kg` real NOT NULL,
+	`source` text NOT NULL,
+	`logged_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `weight_entries_date_unique` ON `weight_entries` (`date`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`auth_uid` text,

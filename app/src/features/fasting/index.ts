@@ -1,6 +1,106 @@
+import type { Instant } from '@mesura/core/days';
+import { stateOf, type Fast, type FastProblem } from '@mesura/core/fasting/fast';
+import { DEFAULT_PLAN, FAST_HOURS_RANGE, type FastingPlan } from '@mesura/core/fasting/plan';
+import { streakOf } from '@mesura/core/fasting/streak';
+import { isWithin } from '@mesura/core/numbers';
+import { eq } from 'drizzle-orm';
+import { createStore } from 'zustand';
+import type { Sql } from '@/db/database';
+import { fastSessions, type FastSession } from '@/db/schema/habits';
 import type { Foundation } from '@/runtime/foundation';
+import {
+  overlapsAnother,
+  readCompleted,
+  readHistory,
+  readState,
+  writePlan,
+  type FastingState,
+} from './queries';
 
-// SLOT
-export function createFasting<Deps extends Foundation>(_deps: Deps) {
-  return {};
+export type FastingFeature = ReturnType<typeof createFasting>;
+/** Without an id it is a new fast. */
+export type FastDraft = Fast & Partial<Pick<FastSession, 'id' | 'timeZone'>>;
+
+export class FastRefused extends Error {
+  constructor(readonly problem: FastProblem) {
+    super(`The fast was refused: ${problem}.`);
+  }
+}
+
+function checkPlan({ targetHours }: FastingPlan) {
+  if (!Number.isInteger(targetHours) || !isWithin(targetHours, FAST_HOURS_RANGE)) {
+    throw new FastRefused('hoursOutOfRange');
+  }
+}
+
+export function createFasting<Deps extends Foundation>({ clock, db, events, newId }: Deps) {
+  const store = createStore<FastingState>(() => ({
+    plan: DEFAULT_PLAN,
+    active: null,
+    latest: null,
+  }));
+
+  async function change<Result>(work: (sql: Sql, before: FastingState) => Promise<Result>) {
+    const { result, after } = await db.write(async (sql) => ({
+      result: await work(sql, await readState(sql)),
+      after: await readState(sql),
+    }));
+    store.setState(after);
+    events.emit('fastChanged');
+    return result;
+  }
+
+  async function put(sql: Sql, draft: FastDraft): Promise<FastSession> {
+    const fast = { id: newId(), timeZone: clock.timeZone(), ...draft, state: stateOf(draft) };
+    checkPlan(fast);
+    if (fast.endAt !== null && fast.endAt < fast.startAt) throw new FastRefused('endsBeforeStart');
+    if (await overlapsAnother(sql, fast)) throw new FastRefused('overlaps');
+    await sql
+      .insert(fastSessions)
+      .values(fast)
+      .onConflictDoUpdate({ target: fastSessions.id, set: fast });
+    return fast;
+  }
+
+  async function putPast(sql: Sql, draft: FastDraft) {
+    if (Math.max(draft.startAt, draft.endAt ?? 0) > clock.now()) throw new FastRefused('inFuture');
+    return put(sql, draft);
+  }
+
+  return {
+    store,
+    load: async () => store.setState(await db.read(readState)),
+
+    /** A running fast takes the new goal too. */
+    choosePlan: (plan: FastingPlan) =>
+      change(async (sql, { active }) => {
+        checkPlan(plan);
+        await writePlan(sql, plan);
+        if (active) await put(sql, { ...active, ...plan });
+      }),
+
+    /** With a fast already running, as after a double tap, that one is the answer. */
+    begin: (startAt: Instant = clock.now()) =>
+      change(
+        async (sql, { active, plan }) => active ?? putPast(sql, { ...plan, startAt, endAt: null }),
+      ),
+
+    /** Gives the ended fast, or `null` if none was running. */
+    end: (at: Instant = clock.now()) =>
+      change(async (sql, { active }) => {
+        if (!active) return null;
+        // A clock that was set back must not trap the user in a fast.
+        const endAt = Math.max(active.startAt, Math.min(at, clock.now()));
+        return put(sql, { ...active, endAt, timeZone: clock.timeZone() });
+      }),
+
+    /** Adds, corrects or restores a fast. Its state follows from its times. */
+    save: (draft: FastDraft) => change((sql) => putPast(sql, draft)),
+    remove: (id: string) =>
+      change(async (sql) => void (await sql.delete(fastSessions).where(eq(fastSessions.id, id)))),
+
+    /** Ended fasts, newest first. */
+    history: (limit: number) => db.read((sql) => readHistory(sql, limit)),
+    streak: async () => streakOf(await db.read(readCompleted), clock.now(), clock.timeZone()),
+  };
 }

@@ -1,6 +1,75 @@
+import { isDay } from '@mesura/core/days';
+import { isWithin } from '@mesura/core/numbers';
+import { lastDays } from '@mesura/core/progress/period';
+import { trendOver } from '@mesura/core/progress/trend';
+import { WEIGHT_KG_RANGE } from '@mesura/core/progress/weight';
+import { eq, or } from 'drizzle-orm';
+import { createStore } from 'zustand';
+import type { Sql } from '@/db/database';
+import { weightEntries, type WeightEntry } from '@/db/schema/habits';
 import type { Foundation } from '@/runtime/foundation';
+import { readDailyTrend, readNewest } from './queries';
 
-// SLOT
-export function createWeight<Deps extends Foundation>(_deps: Deps) {
-  return {};
+export type WeightFeature = ReturnType<typeof createWeight>;
+export type WeightDraft = Pick<WeightEntry, 'kg'> & Partial<WeightEntry>;
+
+interface WeightState {
+  latest: WeightEntry | null;
+  previous: WeightEntry | null;
+}
+
+const RECENT_TREND_DAYS = 30;
+
+async function readState(sql: Sql): Promise<WeightState> {
+  const [latest = null, previous = null] = await readNewest(sql, 2);
+  return { latest, previous };
+}
+
+export function createWeight<Deps extends Foundation>({ calendar, clock, db, events, newId }: Deps) {
+  const store = createStore<WeightState>(() => ({ latest: null, previous: null }));
+
+  async function change(write: (sql: Sql) => PromiseLike<unknown>) {
+    const state = await db.write(async (sql) => {
+      await write(sql);
+      return readState(sql);
+    });
+    store.setState(state);
+    events.emit('weightChanged');
+  }
+
+  return {
+    store,
+    load: async () => store.setState(await db.read(readState)),
+
+    /** Replaces that day's entry. With the id of an entry, it edits or moves that one. */
+    async record({
+      id = newId(),
+      date = calendar.today(),
+      kg,
+      source = 'manual',
+      loggedAt = clock.now(),
+    }: WeightDraft): Promise<WeightEntry> {
+      if (!isWithin(kg, WEIGHT_KG_RANGE) || !isDay(date)) {
+        throw new RangeError('A weigh-in needs a real date and a weight in the accepted range.');
+      }
+      const entry = { id, date, kg, source, loggedAt };
+      await change(async (sql) => {
+        await sql
+          .delete(weightEntries)
+          .where(or(eq(weightEntries.id, id), eq(weightEntries.date, date)));
+        await sql.insert(weightEntries).values(entry);
+      });
+      return entry;
+    },
+    remove: (id: string) =>
+      change((sql) => sql.delete(weightEntries).where(eq(weightEntries.id, id))),
+
+    /** Newest first. */
+    entries: (limit: number) => db.read((sql) => readNewest(sql, limit)),
+    /** Over the last 30 days; `null` with no weigh-in in them. */
+    async trend() {
+      const period = lastDays(RECENT_TREND_DAYS, calendar.today());
+      return trendOver(await db.read((sql) => readDailyTrend(sql, period)));
+    },
+  };
 }

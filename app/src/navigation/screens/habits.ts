@@ -1,4 +1,7 @@
+import { AddWeightPage } from '@/pages/addWeight';
 import type { HabitsParams } from '../params/habits';
-import type { Screens } from './types';
+import { overlay, type Screens } from './types';
 
-export const habitsScreens: Screens<HabitsParams> = {};
+export const habitsScreens: Screens<HabitsParams> = {
+  AddWeight: { page: () => AddWeightPage, options: overlay },
+};

@@ -1,0 +1,62 @@
+import type { Instant } from '@mesura/core/days';
+import { DEFAULT_PLAN, type FastingPlan } from '@mesura/core/fasting/plan';
+import { and, desc, eq, gt, isNotNull, isNull, lt, max, ne, or, sql as raw } from 'drizzle-orm';
+import type { Sql } from '@/db/database';
+import { fastingPlans, fastSessions, type FastSession } from '@/db/schema/habits';
+
+export interface FastingState {
+  /** The chosen schedule, which the next fast takes. */
+  plan: FastingPlan;
+  active: FastSession | null;
+  /** The running fast, or else the one that ended last. */
+  latest: FastSession | null;
+}
+
+const { id, startAt, endAt, state, timeZone } = fastSessions;
+
+export async function readState(sql: Sql): Promise<FastingState> {
+  const { schedule, targetHours } = fastingPlans;
+  const [row] = await sql
+    .select({ plan: { schedule, targetHours }, latest: fastSessions })
+    .from(raw`(select 1)`)
+    .leftJoin(fastingPlans, raw`true`)
+    .leftJoin(fastSessions, eq(startAt, sql.select({ last: max(startAt) }).from(fastSessions)))
+    .orderBy(raw`${endAt} desc nulls first`)
+    .limit(1);
+  const latest = row?.latest ?? null;
+  return {
+    plan: row?.plan ?? DEFAULT_PLAN,
+    latest,
+    active: latest?.endAt === null ? latest : null,
+  };
+}
+
+export async function writePlan(sql: Sql, { schedule, targetHours }: FastingPlan) {
+  await sql.delete(fastingPlans);
+  await sql.insert(fastingPlans).values({ id: 'chosen', schedule, targetHours });
+}
+
+export async function overlapsAnother(sql: Sql, fast: FastSession) {
+  const others = await sql
+    .select({ id })
+    .from(fastSessions)
+    .where(
+      and(
+        ne(id, fast.id),
+        or(isNull(endAt), gt(endAt, fast.startAt)),
+        fast.endAt === null ? undefined : lt(startAt, fast.endAt),
+      ),
+    )
+    .limit(1);
+  return others.length > 0;
+}
+
+export const readHistory = (sql: Sql, limit: number) =>
+  sql.select().from(fastSessions).where(isNotNull(endAt)).orderBy(desc(startAt)).limit(limit);
+
+export const readCompleted = (sql: Sql) =>
+  sql
+    .select({ startAt, endAt: raw<Instant>`${endAt}`, timeZone })
+    .from(fastSessions)
+    .where(eq(state, 'completed'))
+    .orderBy(desc(startAt));

@@ -1,0 +1,24 @@
+import { addDays } from '@mesura/core/days';
+import type { Period } from '@mesura/core/progress/period';
+import { TREND_REACH_DAYS, withTrend } from '@mesura/core/progress/trend';
+import { between, desc } from 'drizzle-orm';
+import type { Sql } from '@/db/database';
+import { weightEntries } from '@/db/schema/habits';
+
+const { date, kg } = weightEntries;
+
+export const readNewest = (sql: Sql, limit: number) =>
+  sql.select().from(weightEntries).orderBy(desc(date)).limit(limit);
+
+export const readWeighIns = (sql: Sql, { from, to }: Period) =>
+  sql
+    .select({ date, kg })
+    .from(weightEntries)
+    .where(between(date, from, to))
+    .orderBy(date);
+
+/** Reads a little before the period, so that a day's trend is the same in every range. */
+export async function readDailyTrend(sql: Sql, { from, to }: Period) {
+  const weighIns = await readWeighIns(sql, { from: addDays(from, -TREND_REACH_DAYS), to });
+  return withTrend(weighIns).filter((point) => point.date >= from);
+}

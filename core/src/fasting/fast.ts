@@ -1,0 +1,40 @@
+import { HOUR_MS, type Instant } from '../days';
+import { eatingHours, type FastingPlan } from './plan';
+
+export const fastStates = ['active', 'completed', 'broken'] as const;
+export type FastState = (typeof fastStates)[number];
+
+export interface FastTimes {
+  startAt: Instant;
+  /** `null` while the fast runs. */
+  endAt: Instant | null;
+}
+export type Fast = FastingPlan & FastTimes;
+
+export type FastProblem = 'inFuture' | 'endsBeforeStart' | 'overlaps' | 'hoursOutOfRange';
+
+export const goalAt = ({ startAt, targetHours }: Pick<Fast, 'startAt' | 'targetHours'>): Instant =>
+  startAt + targetHours * HOUR_MS;
+
+/** Never negative, even if the phone's clock was set back after the start. */
+export const elapsedMs = ({ startAt, endAt }: FastTimes, now: Instant) =>
+  Math.max(0, (endAt ?? now) - startAt);
+
+export function stateOf(fast: Fast): FastState {
+  if (fast.endAt === null) return 'active';
+  return fast.endAt >= goalAt(fast) ? 'completed' : 'broken';
+}
+
+export type Phase =
+  { kind: 'fasting' | 'pastGoal' | 'eating'; from: Instant; until: Instant } | { kind: 'ready' };
+
+/** Where the user is in the daily cycle. The eating window opens when a fast ends. */
+export function phaseAt(now: Instant, latest: Fast | null, plan: FastingPlan): Phase {
+  if (!latest) return { kind: 'ready' };
+  if (latest.endAt === null) {
+    const until = goalAt(latest);
+    return { kind: now < until ? 'fasting' : 'pastGoal', from: latest.startAt, until };
+  }
+  const until = latest.endAt + eatingHours(plan) * HOUR_MS;
+  return now < until ? { kind: 'eating', from: latest.endAt, until } : { kind: 'ready' };
+}
