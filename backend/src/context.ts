@@ -1,13 +1,21 @@
 import type { FastifyInstance } from 'fastify';
+import type { Metered } from './ai/metered';
+import type { Model } from './ai/model';
 import type { Database } from './db/database';
 import type { Serve } from './http/serve';
+import type { Mail } from './mail/Mail';
+import type { RateLimits } from './rateLimits';
+import type { Settings } from './settings';
 import type { SubscriptionDeps } from './subscription/deps';
 import type { SupportDeps } from './support/deps';
 
 /** All that an entry point hands to the server. */
 export interface ServerDeps {
+  settings: Settings;
   db: Database;
   now: () => Date;
+  model: Model;
+  mail: Mail;
   subscription: SubscriptionDeps;
   support: SupportDeps;
 }
@@ -16,4 +24,6 @@ export interface ServerDeps {
 export interface Context extends ServerDeps {
   app: FastifyInstance;
   serve: Serve;
+  metered: Metered;
+  rateLimits: RateLimits;
 }

@@ -1,18 +1,23 @@
+import { createChatModel } from './adapters/chatCompletions';
+import { createSmtpMail } from './adapters/smtp';
 import { openDatabase } from './db/database';
 import { buildServer } from './server';
+import { readSettings } from './settings';
 import { subscriptionDepsFrom } from './subscription/deps';
 import { supportDepsFrom } from './support/deps';
 
 async function main() {
-  const { DATABASE_URL, PORT = '3000', HOST = '127.0.0.1' } = process.env;
-  if (!DATABASE_URL) throw new Error('DATABASE_URL is not set.');
+  const settings = readSettings(process.env);
   const app = await buildServer({
-    db: await openDatabase(DATABASE_URL),
+    settings,
+    db: await openDatabase(settings.databaseUrl),
+    model: createChatModel(settings.model),
+    mail: createSmtpMail(settings.smtp),
     now: () => new Date(),
     subscription: subscriptionDepsFrom(process.env),
     support: supportDepsFrom(process.env),
   });
-  await app.listen({ port: Number(PORT), host: HOST });
+  await app.listen({ port: settings.port, host: settings.host });
 }
 
 void main();

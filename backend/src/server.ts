@@ -3,6 +3,9 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { TRACE_ID_HEADER } from '@mesura/core/contract/endpoint';
 import Fastify from 'fastify';
+import { serveConfig } from './ai/config';
+import { createMetered } from './ai/metered';
+import { serveAllowance } from './allowance';
 import { serveAuth } from './auth';
 import { serveCoach } from './coach';
 import type { Context, ServerDeps } from './context';
@@ -14,13 +17,16 @@ import { serveIdeas } from './ideas';
 import { serveLabel } from './label';
 import { serveLegal } from './legal';
 import { serveNotifications } from './notifications';
+import { createRateLimits } from './rateLimits';
 import { serveScan } from './scan';
 import { serveSubscription } from './subscription';
 import { serveSupport } from './support';
 
 const features = [
   serveHealth,
+  serveConfig,
   serveAuth,
+  serveAllowance,
   serveCoach,
   serveIdeas,
   serveLabel,
@@ -45,7 +51,9 @@ export async function buildServer(deps: ServerDeps) {
     throw new HttpError(404, 'not_found', 'There is no such route.');
   });
 
-  const context: Context = { ...deps, app, serve: createServe(app, deps.db) };
+  const rateLimits = createRateLimits(deps.db, deps.now);
+  const base = { ...deps, app, rateLimits, serve: createServe(app, deps.db, rateLimits) };
+  const context: Context = { ...base, metered: createMetered(base) };
   for (const serveFeature of features) await serveFeature(context);
   return app;
 }

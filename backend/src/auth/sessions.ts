@@ -8,6 +8,7 @@ import { HttpError } from '../http/HttpError';
 export interface Caller {
   accountId: string;
   isGuest: boolean;
+  token: string;
 }
 
 export const newToken = () => randomBytes(32).toString('base64url');
@@ -23,11 +24,13 @@ export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Cal
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) return undefined;
   const [account] = await sql
-    .select({ id: accounts.id, email: accounts.email })
+    .select({ id: accounts.id, email: accounts.email, appleUserId: accounts.appleUserId })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
     .where(eq(sessions.tokenHash, hashToken(token)));
-  return account && { accountId: account.id, isGuest: account.email === null };
+  return (
+    account && { accountId: account.id, isGuest: !account.email && !account.appleUserId, token }
+  );
 }
 
 export async function requireCaller(sql: Sql, request: FastifyRequest): Promise<Caller> {

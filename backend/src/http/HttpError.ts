@@ -7,7 +7,17 @@ export class HttpError extends Error {
     readonly code: string,
     message: string,
     readonly details: Pick<Problem, 'reason' | 'retryAfterSeconds'> = {},
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
+
+export const tooSoon = (seconds: number) =>
+  new HttpError(429, 'rate_limited', 'Too many requests. Wait, then try again.', {
+    reason: 'rate',
+    retryAfterSeconds: Math.ceil(seconds),
+  });
+
+export const notConfigured = (feature: string) =>
+  new HttpError(503, 'not_configured', `${feature} is not set up on this server.`);

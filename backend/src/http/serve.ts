@@ -1,11 +1,17 @@
 import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
-import { isTimeZone } from '@mesura/core/days';
+import { HOUR_MS, isTimeZone } from '@mesura/core/days';
 import { preferredLanguage, type Language } from '@mesura/core/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { findCaller, requireCaller, type Caller } from '../auth/sessions';
 import type { Database } from '../db/database';
+import type { RateLimits } from '../rateLimits';
 import { HttpError } from './HttpError';
+import { storable } from './storable';
+import { createUploadReader, type Shrink } from './upload';
+
+// A photo is decoded before the allowance is asked, and that work needs a bound of its own.
+const UPLOADS = { name: 'uploads', limit: 300, windowMs: HOUR_MS };
 
 /** Who is asking, and how they want to be answered. */
 export interface Visit<Who = Caller> {
@@ -29,22 +35,9 @@ export type Call<Target extends Endpoint> = Visit<CallerOf<Target>> & {
 export type Serve = <Target extends Endpoint>(
   endpoint: Target,
   handle: (call: Call<Target>) => Promise<z.input<Target['reply']>>,
+  /** `shrink` turns the upload into the `file` that is handled, so the original can be freed. */
+  options?: { shrink?: Shrink },
 ) => void;
-
-async function readUpload(
-  request: FastifyRequest,
-  { field, maxBytes }: NonNullable<Endpoint['file']>,
-) {
-  const fields: Record<string, unknown> = {};
-  let file: Buffer | undefined;
-  for await (const part of request.parts({ limits: { files: 1, fileSize: maxBytes } })) {
-    if (part.type === 'field') fields[part.fieldname] = part.value;
-    else if (part.fieldname === field) file = await part.toBuffer();
-    else part.file.resume();
-  }
-  if (!file) throw new HttpError(400, 'invalid_request', `Send a file in the "${field}" field.`);
-  return { fields, file };
-}
 
 function hangUpSignal(reply: FastifyReply) {
   const hangUp = new AbortController();
@@ -55,20 +48,22 @@ function hangUpSignal(reply: FastifyReply) {
 }
 
 /** Serves contract endpoints: authenticates, validates the input, and checks the reply. */
-export function createServe(app: FastifyInstance, db: Database): Serve {
+export function createServe(app: FastifyInstance, db: Database, rateLimits: RateLimits): Serve {
+  const readUpload = createUploadReader();
   const identify = { required: requireCaller, optional: findCaller, none: async () => undefined };
 
-  return (endpoint, handle) =>
+  return (endpoint, handle, { shrink } = {}) =>
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       async handler(request, reply) {
         const signal = hangUpSignal(reply);
         const caller = await identify[endpoint.auth](db, request);
+        if (endpoint.file && caller) await rateLimits.take(UPLOADS, caller.accountId);
         const { fields, file } = endpoint.file
-          ? await readUpload(request, endpoint.file)
+          ? await readUpload(request, endpoint.file, shrink)
           : { fields: endpoint.method === 'POST' ? request.body : request.query };
-        const parsed = endpoint.input.safeParse(fields ?? {});
+        const parsed = endpoint.input.safeParse(storable(fields ?? {}));
         if (!parsed.success)
           throw new HttpError(400, 'invalid_request', z.prettifyError(parsed.error));
 

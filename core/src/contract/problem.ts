@@ -5,6 +5,12 @@ export const limitReasons = ['free_limit', 'fair_use', 'rate'] as const;
 export type LimitReason = (typeof limitReasons)[number];
 
 export const PRO_REQUIRED = 'pro_required';
+/** 502: the model refused, was cut off, or answered in another shape. */
+export const AI_UNUSABLE = 'ai_unusable';
+/** 504: the model did not finish in time. */
+export const AI_TIMEOUT = 'ai_timeout';
+/** 503: the provider is down or refuses us, or today's budget is spent. */
+export const AI_UNAVAILABLE = 'ai_unavailable';
 
 /** The body of every reply that is not a success. */
 export const problem = z.object({

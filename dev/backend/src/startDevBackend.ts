@@ -1,8 +1,13 @@
 import type { AddressInfo } from 'node:net';
 import cors from '@fastify/cors';
+import { createChatModel } from '@mesura/backend/adapters/chatCompletions';
+import { createSmtpMail } from '@mesura/backend/adapters/smtp';
 import { openDatabase } from '@mesura/backend/db/database';
 import { buildServer } from '@mesura/backend/server';
+import { readSettings, type Env } from '@mesura/backend/settings';
 import { createDevClock } from './clock';
+import { startMailbox } from './mailbox';
+import { startScriptedModel } from './model';
 import { createLocalStore } from './store';
 import { devSupport } from './supportTeam';
 
@@ -11,7 +16,7 @@ const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 export interface DevBackendOptions {
   databaseUrl: string;
   /** Settings such as `AI_BASE_URL`; whatever is missing gets a stand-in. */
-  env?: Record<string, string | undefined>;
+  env?: Env;
   host?: string;
   port?: number;
 }
@@ -21,16 +26,28 @@ export type DevBackend = Awaited<ReturnType<typeof startDevBackend>>;
 /** The real server with stand-ins handed in, and their controls under `/dev`. */
 export async function startDevBackend({
   databaseUrl,
+  env = {},
   host = '127.0.0.1',
   port = 0,
 }: DevBackendOptions) {
+  const [model, mailbox] = await Promise.all([startScriptedModel(), startMailbox()]);
+  const scripted = !env.AI_BASE_URL;
+  const settings = readSettings({
+    ...env,
+    DATABASE_URL: databaseUrl,
+    ...(scripted && model.env),
+    ...(!env.SMTP_URL && mailbox.env),
+  });
   const db = await openDatabase(databaseUrl);
   const clock = createDevClock();
   const store = await createLocalStore({ db, clock });
 
   const app = await buildServer({
+    settings,
     db,
     now: clock.now,
+    model: createChatModel(settings.model),
+    mail: createSmtpMail(settings.smtp),
     subscription: store.deps,
     support: devSupport,
   });
@@ -38,6 +55,8 @@ export async function startDevBackend({
   await app.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'DELETE'] });
   clock.addRoutes(app);
   store.addRoutes(app);
+  app.get('/dev/model', async () => ({ scripted }));
+  app.get('/dev/mailbox', async () => mailbox.letters);
   await app.listen({ host, port });
 
   return {
@@ -45,12 +64,14 @@ export async function startDevBackend({
     db,
     clock,
     store,
+    model,
+    mailbox,
     url: `http://127.0.0.1:${(app.server.address() as AddressInfo).port}`,
     async close() {
       const closing = app.close();
       app.server.closeAllConnections();
       await closing;
-      await db.$client.end();
+      await Promise.all([db.$client.end(), model.close(), mailbox.close()]);
     },
   };
 }

@@ -1,9 +1,12 @@
-import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** A guest is an account with no way to sign in. */
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().unique(),
+  appleUserId: text().unique('accounts_apple_user_id_unique'),
+  /** Kept only to be revoked when the account is deleted. */
+  appleRefreshToken: text(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 
@@ -17,4 +20,16 @@ export const sessions = pgTable(
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index().on(table.accountId)],
+);
+
+/** Emailed codes and Apple nonces: secrets that work once, for a short time. */
+export const oneTimeSecrets = pgTable(
+  'one_time_secrets',
+  {
+    holderHash: text().notNull(),
+    purpose: text().notNull(),
+    secretHash: text().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.holderHash, table.purpose] })],
 );

@@ -1,0 +1,82 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { PRO_REQUIRED } from '@mesura/core/contract/problem';
+import pLimit from 'p-limit';
+import { reserve, settle } from '../allowance/ledger';
+import type { Context } from '../context';
+import { HttpError } from '../http/HttpError';
+import type { Visit } from '../http/serve';
+import { isPro } from '../subscription/isPro';
+import { spendBudget } from './budget';
+import { aiFeatures, type AiFeature } from './features';
+import type { Ask } from './model';
+
+/** How long a reservation outlives its call's deadline, for the charge to be written. */
+const SETTLING_MS = 5000;
+
+type AiVisit = Visit & { input: object & { requestId?: string }; file?: Buffer };
+
+/** Runs a route's work with the model. It uses the allowance only if `work` returns. */
+export type Metered = <Result>(
+  call: AiVisit,
+  feature: AiFeature,
+  work: (ask: Ask, plan: { isPro: boolean }) => Promise<Result>,
+) => Promise<Result>;
+
+/** Keyed with the caller's token, which is never stored, so the database cannot confirm a guess. */
+function keysOf({ caller, input, file }: AiVisit, feature: AiFeature) {
+  const keyed = (data: string | Buffer) =>
+    createHmac('sha256', caller.token).update(data).digest('base64url');
+  const photoKey = file ? keyed(file) : null;
+  const body = JSON.stringify([feature, input, photoKey]);
+  return { photoKey, requestKey: input.requestId ? keyed(body) : randomUUID() };
+}
+
+export function createMetered(context: Omit<Context, 'metered'>): Metered {
+  const { db, model, now, settings } = context;
+  // A burst of AI calls gets half the pool at most, so other routes never queue behind it.
+  const inTurn = pLimit(Math.floor(settings.databasePoolSize / 2));
+
+  async function admit(call: AiVisit, feature: AiFeature, timeoutMs: number) {
+    const { accountId } = call.caller;
+    const pro = await isPro(context, accountId);
+    if (aiFeatures[feature].needsPro && !pro) {
+      throw new HttpError(403, PRO_REQUIRED, 'This needs Mesura Pro.');
+    }
+    const attempt = { feature, isPro: pro, ...keysOf(call, feature) };
+    const holdMs = timeoutMs + SETTLING_MS;
+    const id = await reserve(db, { accountId, timeZone: call.timeZone, attempt, holdMs }, now());
+    return { id, pro };
+  }
+
+  return async (call, feature, work) => {
+    const timeoutMs = aiFeatures[feature].timeoutMs ?? settings.model.scanTimeoutMs;
+    // On Node 20, AbortSignal.any lets an AbortSignal.timeout be collected before it fires.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), timeoutMs);
+    const signal = AbortSignal.any([call.signal, deadline.signal]);
+    let reservation: string | undefined;
+    let succeeded = false;
+
+    try {
+      const { id, pro } = await inTurn(() => admit(call, feature, timeoutMs));
+      reservation = id;
+      const tier = pro ? 'pro' : call.caller.isGuest ? 'guest' : 'free';
+      const ask: Ask = async (request) => {
+        await inTurn(() => spendBudget(context, tier));
+        return model.complete(request, signal);
+      };
+      const result = await work(ask, { isPro: pro });
+      succeeded = true;
+      return result;
+    } finally {
+      clearTimeout(timer);
+      const id = reservation;
+      if (id) {
+        // If this fails the reservation lapses uncharged, and the user still gets the answer.
+        await inTurn(() => settle(db, id, succeeded && !call.signal.aborted)).catch(
+          (err: unknown) => call.request.log.error({ err }, 'call not settled'),
+        );
+      }
+    }
+  };
+}

@@ -1,0 +1,38 @@
+import { AI_TIMEOUT, AI_UNAVAILABLE, AI_UNUSABLE } from '@mesura/core/contract/problem';
+import { HttpError } from '../http/HttpError';
+
+export interface ModelRequest {
+  /** Describe a JSON reply's shape here too: some servers never show the model the schema. */
+  system: string;
+  turns: { role: 'user' | 'assistant'; text: string }[];
+  /** A JPEG, shown with the last turn. */
+  photo?: Buffer;
+  /** A strict JSON Schema: every field required, and no others allowed. */
+  schema?: { name: string; json: Record<string, unknown> };
+  maxTokens: number;
+}
+
+export interface Model {
+  /** The whole text of the reply, without reasoning. Rejects with a `ModelError`. */
+  complete(request: ModelRequest, signal: AbortSignal): Promise<string>;
+}
+
+/** The model, with the call's deadline already applied. */
+export type Ask = (request: ModelRequest) => Promise<string>;
+
+// A provider's own 401 or 429 is never passed on: the app would sign out or open the Paywall.
+const failures = {
+  unusable: [502, AI_UNUSABLE, 'The AI gave no usable answer.'],
+  unavailable: [503, AI_UNAVAILABLE, 'The AI is not available right now.'],
+  timeout: [504, AI_TIMEOUT, 'The AI took too long.'],
+} as const;
+
+export class ModelError extends HttpError {
+  constructor(
+    readonly kind: keyof typeof failures,
+    cause?: unknown,
+  ) {
+    const [status, code, message] = failures[kind];
+    super(status, code, message, {}, { cause });
+  }
+}

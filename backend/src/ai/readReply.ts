@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import { ModelError } from './model';
+
+/** Some chat templates open the tag in the prompt, so a reply may hold only its end. */
+export const withoutReasoning = (text: string) =>
+  text
+    .replace(/^[\s\S]*<\/think(?:ing)?>/i, '')
+    .replace(/<think(?:ing)?>[\s\S]*$/i, '')
+    .trim();
+
+/** Each outermost `{…}`. One that never closes yields nothing, so a cut-off reply is not half read. */
+function* objectsIn(text: string) {
+  const opening = /\{\s*"/g;
+  const token = /"(?:[^"\\]|\\[\s\S])*"?|[{}]/g;
+  for (let start = opening.exec(text); start; start = opening.exec(text)) {
+    token.lastIndex = start.index;
+    let depth = 0;
+    do {
+      const next = token.exec(text)?.[0];
+      if (next === undefined) return;
+      if (next === '{') depth += 1;
+      if (next === '}') depth -= 1;
+    } while (depth > 0);
+    opening.lastIndex = token.lastIndex;
+    yield text.slice(start.index, token.lastIndex);
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Reads a JSON object through fences, reasoning and prose. Of several, the last valid one counts. */
+export function readJsonReply<Shape extends z.ZodType>(
+  text: string,
+  shape: Shape,
+): z.output<Shape> {
+  const reply = [...objectsIn(withoutReasoning(text))]
+    .map((candidate) => shape.safeParse(parseJson(candidate)))
+    .findLast((each) => each.success);
+  if (!reply) throw new ModelError('unusable');
+  return reply.data;
+}

@@ -1,0 +1,57 @@
+import type { Endpoint } from '@mesura/core/contract/endpoint';
+import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
+import { HttpError } from './HttpError';
+
+const MEGABYTE = 1024 * 1024;
+const FIELD_LIMITS = { fields: 16, fieldSize: 32 * 1024, parts: 17 };
+const ROOM_FOR_FIELDS = FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
+const LARGE_UPLOADS_AT_ONCE = 6;
+
+type FileRule = NonNullable<Endpoint['file']>;
+export type Shrink = (original: Buffer) => Promise<Buffer>;
+
+const malformed = (message: string) => new HttpError(400, 'invalid_request', message);
+const tooLarge = ({ maxBytes }: FileRule) =>
+  new HttpError(413, 'too_large', `The file is over ${Math.ceil(maxBytes / MEGABYTE)} MB.`);
+
+async function readParts(request: FastifyRequest, rule: FileRule) {
+  const fields: Record<string, unknown> = {};
+  let file: Buffer | undefined;
+  try {
+    const limits = { ...FIELD_LIMITS, files: 1, fileSize: rule.maxBytes };
+    for await (const part of request.parts({ limits })) {
+      if (part.type === 'field') {
+        if (part.valueTruncated) throw new HttpError(413, 'too_large', 'A field is too long.');
+        fields[part.fieldname] = part.value;
+      } else if (part.fieldname === rule.field) file = await part.toBuffer();
+      else part.file.resume();
+    }
+  } catch (error) {
+    if (error instanceof HttpError) throw error;
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw tooLarge(rule);
+    }
+    throw malformed(`Send multipart form data with one file, in the "${rule.field}" field.`);
+  }
+  if (!file) throw malformed(`Send a file in the "${rule.field}" field.`);
+  return { fields, file };
+}
+
+/** Reads uploads into memory. Large ones take turns, and only their shrunken form is kept. */
+export function createUploadReader() {
+  const inTurn = pLimit(LARGE_UPLOADS_AT_ONCE);
+
+  return (request: FastifyRequest, rule: FileRule, shrink?: Shrink) => {
+    const declaredBytes = Number(request.headers['content-length']);
+    if (declaredBytes > rule.maxBytes + ROOM_FOR_FIELDS) throw tooLarge(rule);
+
+    async function read() {
+      if (request.raw.destroyed) throw malformed('The upload was abandoned.');
+      const { fields, file } = await readParts(request, rule);
+      return { fields, file: shrink ? await shrink(file) : file };
+    }
+    // The app's own photos are small, and never wait behind someone's slow upload.
+    return declaredBytes <= MEGABYTE ? read() : inTurn(read);
+  };
+}

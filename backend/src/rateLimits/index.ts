@@ -1,0 +1,56 @@
+import { and, eq, gt, sql as statement } from 'drizzle-orm';
+import { hashToken } from '../auth/sessions';
+import type { Database } from '../db/database';
+import { rateCounters } from '../db/schema/rateLimits';
+import { tooSoon } from '../http/HttpError';
+
+export interface RateRule {
+  name: string;
+  limit: number;
+  /** Runs from the subject's first request. */
+  windowMs: number;
+}
+
+export type RateLimits = ReturnType<typeof createRateLimits>;
+
+/** Counters that every process shares. A subject is an account id, an address or a recipient. */
+export function createRateLimits(db: Database, now: () => Date) {
+  /** Counts one use if there is room for it. Otherwise gives the seconds until there is. */
+  async function secondsToWait({ name, limit, windowMs }: RateRule, subject: string) {
+    const time = now();
+    const resetsAt = new Date(time.getTime() + windowMs);
+    const lapsed = statement`${rateCounters.resetsAt} <= ${time}`;
+    const { rowCount } = await db
+      .insert(rateCounters)
+      .values({ subjectHash: hashToken(subject), rule: name, count: 1, resetsAt })
+      .onConflictDoUpdate({
+        target: [rateCounters.subjectHash, rateCounters.rule],
+        set: {
+          count: statement`CASE WHEN ${lapsed} THEN 1 ELSE ${rateCounters.count} + 1 END`,
+          resetsAt: statement`CASE WHEN ${lapsed} THEN ${resetsAt} ELSE ${rateCounters.resetsAt} END`,
+        },
+        setWhere: statement`${lapsed} OR ${rateCounters.count} < ${limit}`,
+      });
+    if (rowCount) return 0;
+    const [full] = await db.select().from(rateCounters).where(counterOf(name, subject));
+    return Math.max(1, ((full?.resetsAt ?? time).getTime() - time.getTime()) / 1000);
+  }
+
+  return {
+    secondsToWait,
+    /** Counts one use, or refuses with a 429 that says how long to wait. */
+    async take(rule: RateRule, subject: string) {
+      const seconds = await secondsToWait(rule, subject);
+      if (seconds > 0) throw tooSoon(seconds);
+    },
+    async giveBack({ name }: RateRule, subject: string) {
+      await db
+        .update(rateCounters)
+        .set({ count: statement`${rateCounters.count} - 1` })
+        .where(and(counterOf(name, subject), gt(rateCounters.count, 0)));
+    },
+  };
+}
+
+const counterOf = (rule: string, subject: string) =>
+  and(eq(rateCounters.subjectHash, hashToken(subject)), eq(rateCounters.rule, rule));

@@ -1,0 +1,20 @@
+/** What the daily allowance counts. */
+export const meters = ['scans', 'coach'] as const;
+export type Meter = (typeof meters)[number];
+
+export const FREE_DAILY = { scans: 3, coach: 5 } as const;
+export const PRO_DAILY_COACH = 200;
+/** Corrections in words that belong to the scan of the same photo. */
+export const FREE_FIXES = 3;
+/** Repeats of one request id that are not charged again. */
+export const FREE_RETRIES = 2;
+
+/** `null` is no cap. */
+export function dailyLimit(meter: Meter, isPro: boolean): number | null {
+  if (!isPro) return FREE_DAILY[meter];
+  return meter === 'coach' ? PRO_DAILY_COACH : null;
+}
+
+/** Use can stand above the limit, as on the day that Pro ends. */
+export const remaining = ({ used, limit }: { used: number; limit: number | null }) =>
+  limit === null ? Infinity : Math.max(0, limit - used);

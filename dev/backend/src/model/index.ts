@@ -1,0 +1,108 @@
+import { EventEmitter, once } from 'node:events';
+import {
+  createServer,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { coachScripts } from './coachScripts';
+import { labelScripts } from './labelScripts';
+import { mealScripts } from './mealScripts';
+import type { ScriptedRequest } from './script';
+import { completionOf, readChatRequest } from './wire';
+
+const TRICKLE_MS = 50;
+
+/** How to answer one request. With no `text` or `refusal`, the scripts write the answer. */
+export interface QueuedReply {
+  text?: string;
+  cutOff?: boolean;
+  refusal?: string;
+  /** An HTTP error, as a provider gives for a bad key or too many requests. */
+  status?: number;
+  /** Sent in place of a completion. */
+  rawBody?: string;
+  hang?: boolean;
+  /** Sends the headers, then spaces without end. */
+  trickle?: boolean;
+  delayMs?: number;
+  /** Holds the answer until this resolves. */
+  until?: Promise<unknown>;
+}
+
+type Received = ScriptedRequest & { body: unknown; headers: IncomingHttpHeaders };
+
+async function scriptedText(request: ScriptedRequest) {
+  for (const script of [...labelScripts, ...coachScripts, ...mealScripts]) {
+    const text = await script(request);
+    if (text !== undefined) return text;
+  }
+  return undefined;
+}
+
+/** A Chat Completions server on loopback that answers from scripts, or as a test tells it to. */
+export async function startScriptedModel() {
+  const queued: QueuedReply[] = [];
+  const requests: Received[] = [];
+  const arrivals = new EventEmitter();
+  let usual: QueuedReply = {};
+
+  async function answer(incoming: IncomingMessage, response: ServerResponse) {
+    const body = await json(incoming);
+    const request = readChatRequest(body);
+    const reply = queued.shift() ?? usual;
+    requests.push({ ...request, body, headers: incoming.headers });
+    arrivals.emit('request');
+
+    if (reply.hang) return;
+    await Promise.all([reply.until, sleep(reply.delayMs ?? 0, undefined, { ref: false })]);
+    response.writeHead(reply.status ?? 200, { 'content-type': 'application/json' });
+    while (reply.trickle && !response.destroyed) {
+      response.write(' ');
+      await sleep(TRICKLE_MS);
+    }
+    if (reply.rawBody !== undefined) response.end(reply.rawBody);
+    else if (reply.status) response.end(JSON.stringify({ error: { message: 'Scripted error' } }));
+    else if (reply.refusal) response.end(completionOf(reply));
+    else
+      response.end(completionOf({ ...reply, text: reply.text ?? (await scriptedText(request)) }));
+  }
+
+  const server = createServer((incoming, response) => {
+    answer(incoming, response).catch((error: unknown) => {
+      if (incoming.complete) console.error('The scripted model failed:', error);
+      response.destroy();
+    });
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const asReply = (reply: QueuedReply | string) =>
+    typeof reply === 'string' ? { text: reply } : reply;
+
+  return {
+    /** The settings that point a backend here. */
+    env: {
+      AI_BASE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+      AI_MODEL: 'scripted',
+    },
+    requests,
+    /** Answers for the next requests, in order. A string is the reply's text. */
+    queue: (...replies: (QueuedReply | string)[]) => void queued.push(...replies.map(asReply)),
+    /** The answer whenever nothing is queued. */
+    always: (reply: QueuedReply | string) => void (usual = asReply(reply)),
+    async untilAsked(count = 1) {
+      while (requests.length < count) await once(arrivals, 'request');
+    },
+    reset() {
+      usual = {};
+      queued.length = 0;
+      requests.length = 0;
+    },
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+
+let usersSoFar = 0;
+
+/** Calls a backend as one phone would, from an address of its own so that no rate limit is shared. */
+export function apiUser(app: FastifyInstance, token?: string) {
+  usersSoFar += 1;
+  const remoteAddress = `10.0.${usersSoFar >> 8}.${usersSoFar & 255}`;
+  const send = (method, url: string, payload?, headers = {}) =>
+    app.inject({
+      method,
+      url,
+      payload,
+      remoteAddress,
+      headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
+    });
+
+  return {
+    token,
+    get: (url: string, headers = {}) => send('GET', url, undefined, headers),
+    post: (url: string, body: unknown = {}, headers = {}) => send('POST', url, body, headers),
+    delete: (url: string) => send('DELETE', url),
+    async upload(url: string, fields: Record<string, string | Buffer>, headers = {}) {
+      const encoded = new Response(formOf(fields));
+      const type = { 'content-type': encoded.headers.get('content-type') };
+      return send('POST', url, Buffer.from(await encoded.arrayBuffer()), { ...type, ...headers });
+    },
+  };
+}
+
+/** Buffers become files. */
+export function formOf(fields: Record<string, string | Buffer>) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (typeof value === 'string') form.append(name, value);
+    else form.append(name, new Blob([value], { type: 'image/jpeg' }), `${name}.jpg`);
+  }
+  return form;
+}
