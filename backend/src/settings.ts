@@ -91,7 +91,7 @@ export const readModelSettings = (env: Env) => modelSettingsOf(parseEnv(modelEnv
 export function readSettings(given: Env) {
   // Mail may be left out, but half of it is a mistake.
   const mail = given.SMTP_URL || given.MAIL_FROM ? mailEnv : mailEnv.partial();
-  const env = parseEnv(z.object({ ...serverEnv.shape, ...mail.shape }), given);
+  const env = parseEnv(serverEnv.and(mail), given);
   return {
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
