@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createRuntime } from '@/runtime/createRuntime';
+import { switchPhone } from './sqliteInMemory';
 
 function createTestClock(startsAt: string, startZone: string) {
   let [now, zone] = [Date.parse(startsAt), startZone];
@@ -57,10 +58,15 @@ export async function openTestRuntime({
       write: async (key, value) => void secrets.set(key, value),
       remove: async (key) => void secrets.delete(key),
     },
-    system: { openSettings: async () => undefined, databaseDirectory: randomUUID() },
+    system: { openSettings: async () => undefined },
     ...overrides,
   };
-  const runtime = await createRuntime(services);
+  const phone = randomUUID();
+  const launch = () => {
+    switchPhone(phone);
+    return createRuntime(services);
+  };
+  const runtime = await launch();
   if (person) await skipOnboarding(runtime, person);
-  return { runtime, clock, restart: () => createRuntime(services) };
+  return { runtime, clock, restart: launch };
 }

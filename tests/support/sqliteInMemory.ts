@@ -1,12 +1,17 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 // Real SQLite behind the part of expo-sqlite's API that the app uses. A database outlives its
-// connection, so that opening the same directory again is a restart.
+// connection, so that opening it again on the same phone is a restart.
 const databases = new Map();
+let phone = '';
 
-export async function openDatabaseAsync(name, _options, directory = '') {
+export function switchPhone(id: string) {
+  phone = id;
+}
+
+export async function openDatabaseAsync(name) {
+  const key = `${phone}/${name}`;
   const { Database } = await initSqlJs();
-  const key = `${directory}/${name}`;
   if (!databases.has(key)) databases.set(key, new Database());
   const database = databases.get(key);
 

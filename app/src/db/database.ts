@@ -28,8 +28,8 @@ async function rowsOf(connection: SQLiteDatabase, query: string, params: SQLiteB
   }
 }
 
-export async function openDatabase(directory?: string): Promise<Database> {
-  const connection = await openDatabaseAsync(FILE_NAME, undefined, directory);
+export async function openDatabase(): Promise<Database> {
+  const connection = await openDatabaseAsync(FILE_NAME);
   // secure_delete overwrites deleted health records instead of leaving them in free pages.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   await migrate(connection);

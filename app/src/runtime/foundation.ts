@@ -25,10 +25,10 @@ export interface Lifecycle {
 }
 
 export async function openFoundation(services: Services) {
-  const { apiUrl, clock, secureStorage, system } = services;
+  const { apiUrl, clock, secureStorage } = services;
   const settingsOpening = openSettings();
   const [db, settings, session] = await Promise.all([
-    openDatabase(system.databaseDirectory),
+    openDatabase(),
     settingsOpening,
     settingsOpening.then((opened) => openSession(secureStorage, opened)),
   ]);
