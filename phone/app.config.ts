@@ -2,7 +2,8 @@
 import 'tsx/cjs';
 import { requireApiUrl } from './config/apiUrl';
 import { appConfig } from './config/appConfig';
+import { withoutLocalNetwork } from './config/plugins';
 
 requireApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
-export default () => appConfig();
+export default () => withoutLocalNetwork(appConfig());

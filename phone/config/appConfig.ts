@@ -30,7 +30,10 @@ export function appConfig({
       bundleIdentifier: APP_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { ...permissionTexts.en },
+      infoPlist: {
+        ...permissionTexts.en,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APP_ID,

@@ -1,4 +1,9 @@
-import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  withAppDelegate,
+  withEntitlementsPlist,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const LAUNCH_LINE = '    let delegate = ReactNativeDelegate()';
 const EXCLUDE_DATABASE = `    var databaseFolder = URL.documentsDirectory.appending(path: "SQLite")
@@ -28,5 +33,13 @@ export const withDatabaseOutOfICloud: ConfigPlugin = (config) =>
 export const withoutRemotePush: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+/** Expo finds the dev launcher in the shared node_modules and adds its permission unasked. */
+export const withoutLocalNetwork: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    delete mod.modResults.NSLocalNetworkUsageDescription;
+    delete mod.modResults.NSBonjourServices;
     return mod;
   });

@@ -1,10 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
 import type { PageProps, RouteParams } from '../params';
 
 export interface ScreenEntry<Props> {
   /** A function, so that a page's code runs when it first opens and not at launch. */
-  page: () => ComponentType<Props>;
+  page: () => (props: Props) => ReactNode;
   options?: NativeStackNavigationOptions;
   /** Also reachable from Welcome and Onboarding, where there may be no profile. */
   beforeOnboarding?: boolean;
