@@ -1,18 +1,43 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { CrashBoundary } from './components/CrashBoundary';
+import { ThemeProvider } from './components/ThemeProvider';
+import { hideToast } from './components/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RuntimeContext } from './runtime/context';
 import type { Runtime } from './runtime/createRuntime';
+import { useTheme } from './styles/theme';
+
+function ThemedNavigation() {
+  const { colors, scheme } = useTheme();
+  const { primary, card, text, page: background, line: border, danger: notification } = colors;
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { primary, card, text, background, border, notification },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
 
 export function App({ runtime }: { runtime: Runtime }) {
   useEffect(() => runtime.start(), [runtime]);
+  // An Undo left on screen must not bring back a record after a wipe.
+  useEffect(() => runtime.events.on(['reloaded'], hideToast), [runtime]);
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        <NavigationContainer documentTitle={{ enabled: false }}>
-          <RootNavigator />
-        </NavigationContainer>
+        <ThemeProvider>
+          <CrashBoundary>
+            <ThemedNavigation />
+          </CrashBoundary>
+        </ThemeProvider>
       </I18nextProvider>
     </RuntimeContext>
   );

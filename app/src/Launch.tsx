@@ -1,6 +1,15 @@
+import { preferredLanguage } from '@mesura/core/language';
+import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { App } from './App';
+import { Recovery } from './components/Recovery';
+import { useSystemTheme } from './components/ThemeProvider';
+import { createTranslator } from './locales/createTranslator';
 import type { Runtime } from './runtime/createRuntime';
+import { loadFonts } from './styles/loadFonts';
+import { watchReducedMotion } from './styles/motion';
+import { ThemeContext } from './styles/theme';
 
 interface LaunchProps {
   openRuntime: () => Promise<Runtime>;
@@ -8,11 +17,38 @@ interface LaunchProps {
   onReady?: () => void;
 }
 
+/** The user's own language and appearance could not be read, so it takes the phone's. */
+function FailedLaunch({ onRetry }: { onRetry: () => void }) {
+  const [i18n] = useState(() =>
+    createTranslator(preferredLanguage(getLocales().map((locale) => locale.languageTag))),
+  );
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeContext value={useSystemTheme()}>
+        <Recovery from="launch" onRetry={onRetry} />
+      </ThemeContext>
+    </I18nextProvider>
+  );
+}
+
 /** What an entry point mounts, inside its `SafeAreaProvider`. */
 export function Launch({ openRuntime, onReady }: LaunchProps) {
-  const [runtime, setRuntime] = useState<Runtime>();
+  const [state, setState] = useState<Runtime | 'opening' | 'failed'>('opening');
+  useEffect(() => watchReducedMotion(), []);
   useEffect(() => {
-    void openRuntime().then(setRuntime).finally(onReady);
-  }, [openRuntime, onReady]);
-  return runtime ? <App runtime={runtime} /> : null;
+    if (state !== 'opening') return;
+    // Without its fonts the app still works, in the system's.
+    void Promise.allSettled([openRuntime(), loadFonts()]).then(([runtime]) => {
+      setState(runtime.status === 'fulfilled' ? runtime.value : 'failed');
+      if (runtime.status === 'rejected') console.error(runtime.reason);
+      onReady?.();
+    });
+  }, [openRuntime, onReady, state]);
+
+  if (state === 'opening') return null;
+  return state === 'failed' ? (
+    <FailedLaunch onRetry={() => setState('opening')} />
+  ) : (
+    <App runtime={state} />
+  );
 }

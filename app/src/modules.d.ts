@@ -1,4 +1,5 @@
 declare module 'moment/locale/*';
+declare module 'intl-pluralrules';
 
 declare module '*.jpg' {
   const asset: number;

@@ -1,5 +1,7 @@
 import type { Language } from '@mesura/core/language';
 import { createInstance } from 'i18next';
+// Hermes has no Intl.PluralRules, which i18next needs for plurals.
+import 'intl-pluralrules';
 import { en } from './en';
 import { es } from './es';
 

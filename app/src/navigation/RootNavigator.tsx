@@ -5,6 +5,7 @@ import { useSetting } from '@/db/settings';
 import { OnboardingPage } from '@/pages/onboarding';
 import { WelcomePage } from '@/pages/welcome';
 import { useRuntime } from '@/runtime/context';
+import { PageFrame } from './PageFrame';
 import { screens } from './screens';
 import type { ScreenEntry } from './screens/types';
 import { Tabs } from './Tabs';
@@ -18,7 +19,10 @@ export function RootNavigator() {
   const stage = !pastWelcome ? 'welcome' : onboarded ? 'diary' : 'onboarding';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
+    >
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomePage} />}
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingPage} />}
       {stage === 'diary' && <Stack.Screen name="Tabs" component={Tabs} />}

@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme, type Tone } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+import { Button, type ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: ButtonProps;
+}
+
+export function Banner({ message, title, tone = 'warning', icon, action }: BannerProps) {
+  const { text: color, tint } = useTheme().tones[tone];
+  const urgent = tone === 'warning' || tone === 'danger';
+  useAnnouncement(urgent ? (title ?? message) : null);
+  return (
+    <View role={urgent ? 'alert' : undefined} style={[styles.banner, { backgroundColor: tint }]}>
+      <Icon icon={icon ?? (urgent ? TriangleAlert : Info)} size={18} tone={tone} />
+      <View style={styles.words}>
+        {!!title && (
+          <Text weight="semibold" style={{ color }}>
+            {title}
+          </Text>
+        )}
+        <Text variant="secondary" weight={title ? 'regular' : 'medium'} style={{ color }}>
+          {message}
+        </Text>
+        {action && <Button variant="secondary" size="small" style={styles.action} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.inset },
+  words: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginTop: space.sm },
+});

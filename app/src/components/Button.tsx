@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { layout } from '@/styles/layout';
+import { makeStyles } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  tint: 'green',
+  text: 'green',
+  danger: 'danger',
+  glass: 'white',
+} as const;
+const LABEL_VARIANTS = { large: 'heading', medium: 'body', small: 'secondary' } as const;
+
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof LABEL_COLORS;
+  /** 52 high when large; the others are 44 and differ in their text and padding. */
+  size?: keyof typeof LABEL_VARIANTS;
+  icon?: LucideIcon;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = variant === 'text' ? 'medium' : 'large',
+  icon,
+  busy,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
+  const styles = useStyles();
+  const color = LABEL_COLORS[variant];
+  const iconSize = size === 'large' ? 20 : 18;
+  return (
+    <Touchable
+      aria-label={props.accessibilityLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      {...props}
+      style={[styles.button, styles[size], styles[variant], style]}
+    >
+      {busy && <Spinner size={iconSize} color={color} />}
+      {!busy && icon && <Icon icon={icon} size={iconSize} color={color} />}
+      <Text
+        variant={LABEL_VARIANTS[size]}
+        weight="semibold"
+        color={color}
+        align="center"
+        style={layout.shrink}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
+  },
+  large: { minHeight: size.button, paddingHorizontal: space.xl, gap: space.sm },
+  medium: { paddingHorizontal: space.lg },
+  small: { paddingHorizontal: 14 },
+  primary: { backgroundColor: colors.primary, boxShadow: shadows.button },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
+  tint: { backgroundColor: colors.greenTint },
+  text: { paddingHorizontal: space.sm },
+  danger: { backgroundColor: colors.dangerTint },
+  glass: { backgroundColor: colors.glassLight, borderWidth: 1, borderColor: colors.glassLine },
+}));

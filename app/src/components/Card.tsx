@@ -1,0 +1,26 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { makeStyles } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+import { Touchable } from './Touchable';
+
+export interface CardProps extends ViewProps {
+  padding?: number;
+  gap?: number;
+  /** Makes the whole card one button, so it must hold no other. */
+  onPress?: () => unknown;
+}
+
+export function Card({ padding = space.lg, gap, onPress, style, ...props }: CardProps) {
+  const look = [useStyles().card, { padding, gap }];
+  // Flattened, so that a caller's style wins over the padding above on every platform.
+  const merged = StyleSheet.flatten([look, style]);
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={merged} />
+  ) : (
+    <View {...props} style={merged} />
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  card: { backgroundColor: colors.card, borderRadius: radius.card, boxShadow: shadows.card },
+}));

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '@/styles/layout';
+import { size } from '@/styles/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface PageHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A cross in place of the back arrow, for a page that was presented. */
+  close?: boolean;
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function PageHeader({ title, subtitle, close, onBack, trailing }: PageHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={layout.row}>
+      <IconButton
+        icon={close ? X : ChevronLeft}
+        label={t(close ? 'close' : 'back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={layout.fill}>
+        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="secondary" align="center">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[layout.row, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ trailing: { minWidth: size.touch } });

@@ -1,0 +1,32 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+interface RecoveryProps {
+  from: 'crash' | 'launch';
+  onRetry: () => void;
+  onLeave?: () => void;
+}
+
+/** It never offers a reset: the diary exists only on this phone. */
+export function Recovery({ from, onRetry, onLeave }: RecoveryProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen contentStyle={{ justifyContent: 'center' }}>
+      <Card role="alert">
+        <EmptyState
+          icon={LifeBuoy}
+          tone="warning"
+          title={t(`recovery.${from}Title`)}
+          message={t(`recovery.${from}Message`)}
+          action={{ label: t('retry'), onPress: onRetry }}
+        >
+          {onLeave && <Button label={t('recovery.goBack')} variant="text" onPress={onLeave} />}
+        </EmptyState>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { Animated, Easing, View } from 'react-native';
+import { layout } from '@/styles/layout';
+import { durations, useTransition } from '@/styles/motion';
+import { useTheme } from '@/styles/theme';
+
+interface ArcTipProps {
+  share: number;
+  stroke: number;
+  moving: boolean;
+}
+
+/** The white dot that rides the end of the arc, at the arc's own even pace. */
+export function ArcTip({ share, stroke, moving }: ArcTipProps) {
+  const { colors } = useTheme();
+  const rotate = useTransition(share, {
+    duration: moving ? durations.value : 0,
+    easing: Easing.linear,
+  }).interpolate({ inputRange: [0, 1], outputRange: ['0deg', '360deg'] });
+  const dot = stroke * 0.45;
+  return (
+    <Animated.View style={[layout.cover, { alignItems: 'center', transform: [{ rotate }] }]}>
+      <View
+        style={{
+          width: dot,
+          height: dot,
+          marginTop: (stroke - dot) / 2,
+          borderRadius: dot,
+          backgroundColor: colors.white,
+          opacity: share > 0 && share < 1 ? 1 : 0,
+        }}
+      />
+    </Animated.View>
+  );
+}

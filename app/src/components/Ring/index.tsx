@@ -1,0 +1,72 @@
+import { clamp, roundTo } from '@mesura/core/numbers';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '@/styles/layout';
+import { useReducedMotion } from '@/styles/motion';
+import type { ColorName } from '@/styles/palette';
+import { useTheme, type Tone } from '@/styles/theme';
+import { ArcTip } from './ArcTip';
+import { MovingArc } from './MovingArc';
+import { StillArc } from './StillArc';
+
+/** The moving arc brings Reanimated with it, so an identical still one is drawn until then. */
+const SETTLE_MS = 600;
+
+interface RingProps {
+  /** From 0 to 1; more draws a full ring. */
+  progress: number;
+  label: string;
+  /** The value as it is spoken, such as "1,077 of 2,226 kcal". */
+  valueText: string;
+  size?: number;
+  stroke?: number;
+  tone?: Tone;
+  trackColor?: ColorName;
+  children?: ReactNode;
+}
+
+export function Ring({
+  progress,
+  label,
+  valueText,
+  size = 130,
+  stroke = 11,
+  tone = 'green',
+  trackColor,
+  children,
+}: RingProps) {
+  const { colors, tones } = useTheme();
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const moving = !useReducedMotion() && settled;
+  const Arc = moving ? MovingArc : StillArc;
+  const share = roundTo(clamp(progress || 0, { min: 0, max: 1 }), 3);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(share * 100)}
+      aria-valuetext={valueText}
+      style={[layout.centre, { width: size, height: size, padding: stroke }]}
+    >
+      <View aria-hidden style={[layout.cover, layout.untouchable, { overflow: 'hidden' }]}>
+        <Arc
+          share={share}
+          size={size}
+          stroke={stroke}
+          color={tones[tone].fill}
+          trackColor={trackColor ? colors[trackColor] : tones[tone].tint}
+        />
+        {stroke >= 10 && <ArcTip share={share} stroke={stroke} moving={moving} />}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { layout } from '@/styles/layout';
+import { useTheme } from '@/styles/theme';
+import { space } from '@/styles/tokens';
+import { BottomBar } from './BottomBar';
+
+interface ScreenProps {
+  /** Pinned above the content. */
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard, in a BottomBar. */
+  footer?: ReactNode;
+  plainFooter?: boolean;
+  /** False for content that scrolls itself, such as a FlatList. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  gap?: number;
+  gutter?: number;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A page on the mint wash, clear of the status bar, the home bar, the tab bar and the keyboard. */
+export function Screen({
+  header,
+  footer,
+  plainFooter,
+  scroll = true,
+  scrollRef,
+  gap = space.sm,
+  gutter = space.gutter,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const paddingTop = Math.max(useSafeAreaInsets().top, space.sm);
+  const bottomInset = useBottomInset();
+  const edges = { paddingHorizontal: gutter, paddingTop: space.xs };
+  const content = [
+    { ...edges, flexGrow: 1, gap },
+    { paddingBottom: (footer ? 0 : bottomInset) + (scroll ? space.md : 0) },
+    contentStyle,
+  ];
+
+  return (
+    <LinearGradient colors={[colors.wash, colors.page]} locations={[0, 0.52]} style={layout.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop }]}>
+        {header && <View style={[layout.stack, edges, { paddingBottom: space.xs }]}>{header}</View>}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={layout.fill}
+            contentContainerStyle={content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[layout.fill, content]}>{children}</View>
+        )}
+        {footer && (
+          <BottomBar plain={plainFooter} style={{ paddingHorizontal: gutter || space.gutter }}>
+            {footer}
+          </BottomBar>
+        )}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,88 @@
+import { clamp, roundTo, type Range } from '@mesura/core/numbers';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { tick } from '@/styles/motion';
+import { size } from '@/styles/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface StepperProps {
+  /** What is being changed: the buttons are "Decrease <label>" and "Increase <label>". */
+  label: string;
+  value: number;
+  step: number;
+  range: Range;
+  onChange: (value: number) => void;
+  /** The value as it is shown, such as "140 g". */
+  text?: string;
+  caption?: string;
+  /** Makes the value a button, to type it. */
+  onPressValue?: () => void;
+  /** In place of the text and its caption. */
+  children?: ReactNode;
+}
+
+export function Stepper({
+  label,
+  value,
+  step,
+  range,
+  onChange,
+  text,
+  caption,
+  onPressValue,
+  children,
+}: StepperProps) {
+  const { t } = useTranslation();
+  const stepButton = (direction: 1 | -1) => (
+    <IconButton
+      icon={direction > 0 ? Plus : Minus}
+      label={t(direction > 0 ? 'increase' : 'decrease', { label })}
+      variant="tint"
+      size={children ? size.touch : size.chip}
+      disabled={direction > 0 ? value >= range.max : value <= range.min}
+      onPress={() => {
+        tick();
+        onChange(clamp(roundTo(value + direction * step, 6), range));
+      }}
+    />
+  );
+  const reading = (
+    <>
+      <Text weight="semibold" align="center">
+        {text}
+      </Text>
+      {!!caption && (
+        <Text variant="caption" color="secondary" align="center">
+          {caption}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.stepper}>
+      {stepButton(-1)}
+      {children ??
+        (onPressValue ? (
+          <Touchable aria-label={`${label}: ${text}`} onPress={onPressValue} style={styles.value}>
+            {reading}
+          </Touchable>
+        ) : (
+          <View aria-live="polite" style={styles.value}>
+            {reading}
+          </View>
+        ))}
+      {stepButton(1)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 60, maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
+});

@@ -1,0 +1,45 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '@/styles/palette';
+import { useTheme } from '@/styles/theme';
+import { fonts, typography, type FontWeight, type TextVariant } from '@/styles/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Digits of one width, for numbers that tick. */
+  tabular?: boolean;
+}
+
+const InsideText = createContext(false);
+const variants = StyleSheet.create(typography);
+
+/** Small text doubles with the system's font size; text that is already large grows less. */
+export const maxFontScale = (variant: TextVariant) =>
+  Math.min(2, Math.max(1, 36 / typography[variant].fontSize));
+
+/** Inside another Text it inherits whatever it does not set. */
+export function Text({ variant, weight, color, align, tabular, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const nested = useContext(InsideText);
+  const ownVariant = variant ?? (nested ? undefined : 'body');
+  const ownColor = color ?? (nested ? undefined : 'text');
+  return (
+    <InsideText value>
+      <NativeText
+        maxFontSizeMultiplier={ownVariant && maxFontScale(ownVariant)}
+        {...props}
+        style={[
+          ownVariant && variants[ownVariant],
+          ownColor && { color: colors[ownColor] },
+          weight && { fontFamily: fonts[weight] },
+          align && { textAlign: align },
+          tabular && { fontVariant: ['tabular-nums'] },
+          style,
+        ]}
+      />
+    </InsideText>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { layout } from '@/styles/layout';
+import { durations, useTransition } from '@/styles/motion';
+import { makeStyles } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
+import { useIsCovered } from '../Layer';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { hideToast, showToast, toastStore, type ToastOptions } from '.';
+
+/** Clears the tab bar's raised button and a page's pinned button. */
+const BOTTOM_CLEARANCE = 88;
+
+function ToastCard({ message, undo, action }: ToastOptions) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const opacity = useTransition(1, { from: 0, duration: durations.fade });
+  const [covered, keyboardOpen] = [useIsCovered(), useKeyboardOpen()];
+  const place =
+    covered || keyboardOpen
+      ? { top: insets.top + space.sm }
+      : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  const button = undo ? { label: t('undo'), onPress: undo } : action;
+
+  async function act() {
+    hideToast();
+    try {
+      await button?.onPress();
+    } catch {
+      showToast({ message: t('saveFailed'), action: button });
+    }
+  }
+
+  // Only the button takes touches, so the toast never blocks what it covers.
+  return (
+    <Animated.View role="status" style={[layout.passThrough, styles.toast, place, { opacity }]}>
+      <View style={[layout.untouchable, styles.message]}>
+        <Text variant="secondary" weight="medium" color="white">
+          {message}
+        </Text>
+      </View>
+      {button && (
+        <Touchable onPress={act} style={styles.button}>
+          <Text weight="semibold" color="forestAccent" align="center">
+            {button.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+/** Mounted by the page in front, so a toast outlives the page that raised it. */
+export function ToastOutlet() {
+  const toast = useStore(toastStore, (state) => state.toast);
+  return toast && <ToastCard {...toast} />;
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  toast: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    borderRadius: radius.inset,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.sheet,
+  },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  button: {
+    maxWidth: '50%',
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
+}));

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import type { Profile } from '@/db/schema/profile';
+import { useRuntime } from '@/runtime/context';
+
+/** `null` until Onboarding is done. */
+export const useOptionalProfile = () =>
+  useStore(useRuntime().profile.store, (state) => state.profile);
+
+/** For pages past Onboarding. After a wipe it holds the last profile while the page leaves. */
+export function useProfile(): Profile {
+  const current = useOptionalProfile();
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
+  const profile = current ?? last;
+  if (!profile) throw new Error('useProfile needs Onboarding to be done.');
+  return profile;
+}

@@ -1,0 +1,34 @@
+import type { Day } from '@mesura/core/days';
+import type { Language } from '@mesura/core/language';
+import type { UnitSystem } from '@mesura/core/units';
+import type { Foundation } from '@/runtime/foundation';
+import { dateFormats } from './dates';
+import { numberFormats } from './numbers';
+
+interface Reader {
+  language: Language;
+  units?: UnitSystem;
+  timeZone: string;
+  today: Day;
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+export const createFormat = ({ language, units = 'metric', timeZone, today }: Reader) => ({
+  language,
+  units,
+  ...numberFormats(language, units),
+  ...dateFormats(language, timeZone, today),
+});
+
+/** For text written outside a screen, such as a notification. */
+export const formatFor = (
+  { language, clock, calendar }: Pick<Foundation, 'language' | 'clock' | 'calendar'>,
+  units?: UnitSystem,
+) =>
+  createFormat({
+    language: language(),
+    units,
+    timeZone: clock.timeZone(),
+    today: calendar.today(),
+  });

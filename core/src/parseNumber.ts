@@ -1,0 +1,88 @@
+import { isWithin, roundTo, type Range } from './numbers';
+import { CM_PER_INCH, INCHES_PER_FOOT, KG_PER_LB, KJ_PER_KCAL } from './units';
+
+const MAX_LENGTH = 32;
+
+const UNITS = {
+  g: { measures: 'mass', size: 1, spelling: /^(g|grs?|gram(me|o)?s?)$/ },
+  kg: { measures: 'mass', size: 1000, spelling: /^(kgs?|kilo(gram(me|o)?)?s?)$/ },
+  lb: { measures: 'mass', size: KG_PER_LB * 1000, spelling: /^(lb|pound|libra)s?$/ },
+  oz: { measures: 'mass', size: (KG_PER_LB * 1000) / 16, spelling: /^(oz|ounces?|onzas?)$/ },
+  kcal: { measures: 'energy', size: 1, spelling: /^(k|kilo)?cal(orie|or[ií]a)?s?$/ },
+  kJ: { measures: 'energy', size: 1 / KJ_PER_KCAL, spelling: /^kj$/ },
+  cm: { measures: 'length', size: 1, spelling: /^(cm|cent[ií]met(re|er|ro))s?$/ },
+  m: { measures: 'length', size: 100, spelling: /^(m|met(re|er|ro)s?)$/ },
+  in: { measures: 'length', size: CM_PER_INCH, spelling: /^(in|inch(es)?|pulg(adas?)?|["”])$/ },
+  ft: {
+    measures: 'length',
+    size: CM_PER_INCH * INCHES_PER_FOOT,
+    spelling: /^(ft|f(oo|ee)t|pies?|['’])$/,
+  },
+  h: { measures: 'time', size: 1, spelling: /^(h|hrs?|hours?|horas?)$/ },
+};
+
+export type NumberUnit = keyof typeof UNITS;
+export interface NumberRule {
+  /** The field's unit. It may be typed after the number, and another of its kind is converted. */
+  unit?: NumberUnit;
+  range?: Range;
+}
+export type NumberProblem = 'empty' | 'notANumber' | 'ambiguous' | 'wrongUnit' | 'outOfRange';
+export type ParsedNumber = { ok: true; value: number } | { ok: false; problem: NumberProblem };
+
+const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+function readDigits(digits: string, unit?: NumberUnit): number | NumberProblem {
+  const fraction = FRACTION.exec(digits);
+  if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
+  if (THOUSANDS_OR_DECIMALS.test(digits)) {
+    // Nobody counts energy in thousandths.
+    return unit && UNITS[unit].measures === 'energy'
+      ? Number(digits.replace(/\D/, ''))
+      : 'ambiguous';
+  }
+  if (DECIMAL.test(digits)) return Number(digits.replace(',', '.'));
+  const [, whole, , decimals = ''] = GROUPED.exec(digits) ?? [];
+  return whole ? Number(`${whole.replace(/\D/g, '')}.${decimals}`) : 'notANumber';
+}
+
+/** What one typed unit is worth in the field's own. */
+function conversion(typed: string, unit?: NumberUnit): number | undefined {
+  if (!typed) return 1;
+  const from = Object.values(UNITS).find(({ spelling }) => spelling.test(typed));
+  const to = unit && UNITS[unit];
+  return from && from.measures === to?.measures ? from.size / to.size : undefined;
+}
+
+const tidy = (text: string) =>
+  text
+    // Normalising would otherwise turn 1½ into 11/2.
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .normalize('NFKC')
+    .replace('⁄', '/')
+    .replace('−', '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+
+/** Reads a number as people type it in English or Spanish. It never guesses between two readings. */
+export function parseNumber(text: string, { unit, range }: NumberRule = {}): ParsedNumber {
+  const refuse = (problem: NumberProblem) => ({ ok: false, problem }) as const;
+  if (!text.trim()) return refuse('empty');
+  if (text.trim().length > MAX_LENGTH) return refuse('notANumber');
+
+  const [, sign, digits = '', typedUnit = ''] =
+    /^([+-]?)([\d.,/ ]+)(\D*?)\.?$/.exec(tidy(text)) ?? [];
+  const amount = readDigits(digits.trim(), unit);
+  if (typeof amount === 'string') return refuse(amount);
+  if (!Number.isFinite(amount)) return refuse('notANumber');
+  const factor = conversion(typedUnit, unit);
+  if (!factor) return refuse('wrongUnit');
+
+  const size = factor === 1 ? amount : roundTo(amount * factor, 9);
+  const value = sign === '-' && size > 0 ? -size : size;
+  return range && !isWithin(value, range) ? refuse('outOfRange') : { ok: true, value };
+}
