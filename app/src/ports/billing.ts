@@ -1,1 +1,31 @@
-export type Billing = object; // SLOT
+import type { PlanId, StoreName } from '@mesura/core/subscription/plans';
+import type { Plan } from '@mesura/core/subscription/pricing';
+
+/** A store's proof of payment, which only the server can judge. */
+export interface Receipt {
+  token: string;
+  /** Tells the store that Pro was delivered. Until then the store keeps handing the receipt over. */
+  finish(): Promise<void>;
+}
+
+export type PurchaseOutcome =
+  | { kind: 'paid'; receipt: Receipt }
+  | { kind: 'pending' | 'cancelled' | 'failed' | 'storeUnreachable' | 'alreadyOwned' };
+
+/** The phone's app store. All but `purchase` reject when it cannot be reached. */
+export interface Billing {
+  store: StoreName;
+  getPlans(): Promise<Plan[]>;
+  /** Shows the store's sheet. For a subscriber, it replaces the plan that they have. */
+  purchase(planId: PlanId): Promise<PurchaseOutcome>;
+  /** The store account's current subscriptions. The store may ask the user to sign in. */
+  restore(): Promise<Receipt[]>;
+  /** Whether the store account holds a subscription. A hint only: the server grants Pro. */
+  isPro(): Promise<boolean>;
+  /** Receipts that were paid and never finished. */
+  unfinished(): Promise<Receipt[]>;
+  /** Hears of payments outside `purchase`, such as renewals and approvals. Returns the way to stop. */
+  onReceipt(listener: (receipt: Receipt) => void): () => void;
+  /** Opens the store's own page for cancelling or changing the way of payment. */
+  manage(planId: PlanId): Promise<void>;
+}

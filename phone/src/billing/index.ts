@@ -1,3 +1,3 @@
 import type { Billing } from '@/ports/billing';
 
-export const createStoreBilling = (): Billing => ({}); // SLOT
+export const createStoreBilling = (): Billing => ({}) as Billing; // SLOT

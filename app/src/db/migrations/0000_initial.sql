@@ -110,3 +110,10 @@ CREATE TABLE `target_periods` (
 	`carbs_g` integer NOT NULL,
 	`fat_g` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `usage` (
+	`date` text PRIMARY KEY NOT NULL,
+	`coach_messages` integer NOT NULL,
+	`photo_scans` integer NOT NULL,
+	`resets_at` integer NOT NULL
+);

@@ -1,4 +1,4 @@
 import type { SubscriptionParams } from '../params/subscription';
 import type { Screens } from './types';
 
-export const subscriptionScreens: Screens<SubscriptionParams> = {};
+export const subscriptionScreens: Partial<Screens<SubscriptionParams>> = {};

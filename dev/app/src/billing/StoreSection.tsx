@@ -1,4 +1,69 @@
-// SLOT
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '@/runtime/context';
+import { devApi } from '../devApi';
+import { Action, Actions, Note, Section } from '../panel/parts';
+import { payOutsideApp } from '.';
+import { storeOnPhone, tellStore } from './storeAccount';
+
+const EVENTS = {
+  renew: 'Renew',
+  cancel: 'Cancel renewal',
+  grace: 'Grace period',
+  hold: 'On hold',
+  pause: 'Pause',
+  resume: 'Payment recovered',
+  expire: 'Expire',
+  refund: 'Refund',
+  signOut: 'New store account',
+};
+
 export function StoreSection() {
-  return null;
+  const { subscription } = useRuntime();
+  const { isPro, entitlement } = useStore(subscription.store);
+  const { reachable, offersTrial, pendingPlan } = useStore(storeOnPhone);
+  const [verifies, setVerifies] = useState(true);
+
+  async function toggleVerification() {
+    await devApi('/store/verification', { available: !verifies });
+    setVerifies(!verifies);
+  }
+
+  return (
+    <Section title="Store">
+      <Note>
+        {`isPro: ${isPro}`}
+        {entitlement && ` (${entitlement.plan}, ${entitlement.status})`}
+      </Note>
+      <Actions>
+        {!isPro && (
+          <Action
+            label={pendingPlan ? 'Approve the payment' : 'Buy outside the app'}
+            onPress={() => payOutsideApp(pendingPlan ?? 'yearly')}
+          />
+        )}
+        {entitlement &&
+          Object.entries(EVENTS).map(([event, label]) => (
+            <Action
+              key={event}
+              label={label}
+              onPress={() => tellStore(event).then(subscription.refresh)}
+            />
+          ))}
+      </Actions>
+      <Actions>
+        <Action
+          label="Offer a trial"
+          selected={offersTrial}
+          onPress={() => storeOnPhone.setState({ offersTrial: !offersTrial })}
+        />
+        <Action
+          label="Store unreachable"
+          selected={!reachable}
+          onPress={() => storeOnPhone.setState({ reachable: !reachable })}
+        />
+        <Action label="Verification down" selected={!verifies} onPress={toggleVerification} />
+      </Actions>
+    </Section>
+  );
 }

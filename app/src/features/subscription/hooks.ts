@@ -1,0 +1,47 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useSetting } from '@/db/settings';
+import type { PaywallReason } from '@/navigation/params/subscription';
+import { useVisit } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+import { readMeter } from '.';
+
+export const useIsPro = () => useStore(useRuntime().subscription.store, (state) => state.isPro);
+
+export const useEntitlement = () =>
+  useStore(useRuntime().subscription.store, (state) => state.entitlement);
+
+export function useAllowance() {
+  const { usageStore, refreshAllowance } = useRuntime().subscription;
+  const used = useStore(usageStore);
+  const isPro = useIsPro();
+  return {
+    scans: readMeter('scans', used.scans, isPro),
+    coach: readMeter('coach', used.coach, isPro),
+    refresh: refreshAllowance,
+  };
+}
+
+/** Whether early features show: the user is Pro and has left the switch on. */
+export function useEarlyAccess() {
+  const wanted = useSetting(useRuntime().subscription.earlyAccess);
+  return useIsPro() && wanted;
+}
+
+/**
+ * Opens the Paywall and resolves, once the user is back, to whether they are Pro. A subscriber
+ * never sees it: if the server confirms their Pro, it resolves to true with no page shown.
+ */
+export function usePaywall() {
+  const { subscription } = useRuntime();
+  const visit = useVisit();
+  return useCallback(
+    async (reason: PaywallReason) => {
+      // The server may have refused a call over a refund that the phone has yet to hear of.
+      if (subscription.isPro()) await subscription.refresh();
+      if (!subscription.isPro()) await visit('Paywall', { reason });
+      return subscription.isPro();
+    },
+    [subscription, visit],
+  );
+}

@@ -1,0 +1,48 @@
+import { getAllowance } from '@mesura/core/contract/allowance';
+import type { Meter } from '@mesura/core/limits';
+import { createStore } from 'zustand';
+import { usage, type Usage } from '@/db/schema/usage';
+import type { Foundation } from '@/runtime/foundation';
+
+/** How much of today's allowance is used. It fills the meters; the server decides each call. */
+export function createUsageCache({ api, calendar, clock, db, session }: Foundation) {
+  const store = createStore<Record<Meter, number>>(() => ({ scans: 0, coach: 0 }));
+  const hasToken = () => session.store.getState().credentials !== null;
+  let counted: Usage | undefined;
+  let questionsAsked = 0;
+  let lastAnswered = 0;
+
+  function publish() {
+    const current = counted && hasToken() && clock.now() < counted.resetsAt ? counted : undefined;
+    store.setState({ scans: current?.photoScans ?? 0, coach: current?.coachMessages ?? 0 });
+  }
+
+  async function load() {
+    [counted] = hasToken() ? await db.read((sql) => sql.select().from(usage).limit(1)) : [];
+    publish();
+  }
+
+  async function refresh() {
+    publish();
+    if (!hasToken()) return;
+    const question = ++questionsAsked;
+    const result = await api.call(getAllowance, {});
+    if (!result.ok || question < lastAnswered || !hasToken()) return;
+    lastAnswered = question;
+
+    const { scans, coach, resetsAt } = result.value;
+    const date = calendar.today();
+    const row = { date, photoScans: scans.used, coachMessages: coach.used, resetsAt };
+    counted = row;
+    publish();
+    await db
+      .write(async (sql) => {
+        await sql.delete(usage);
+        await sql.insert(usage).values(row);
+      })
+      // The server has the count, and the next launch asks for it again.
+      .catch(() => undefined);
+  }
+
+  return { store, load, refresh };
+}
