@@ -1,1 +1,40 @@
-export type HealthStore = object; // SLOT
+import type { Instant } from '@mesura/core/days';
+import type { LoggedNutrients, Slot } from '@mesura/core/nutrition';
+
+/** `granted` when Mesura may write both nutrition and weight. */
+export type HealthAccess = 'granted' | 'denied' | 'unavailable';
+
+export interface SampleRef {
+  /** Chosen by the app. Writing the same id again replaces the sample. */
+  id: string;
+  kind: 'nutrition' | 'weight';
+  at: Instant;
+}
+
+interface Sample extends Omit<SampleRef, 'kind'> {
+  /** Higher with each write, since the stores ignore an older one. */
+  version: number;
+}
+
+export type NutritionSample = Sample & LoggedNutrients & { name: string; slot: Slot };
+export type WeightSample = Sample & { kg: number };
+
+export interface WeightReading {
+  at: Instant;
+  kg: number;
+}
+
+export interface HealthStore {
+  provider: 'appleHealth' | 'healthConnect';
+  /** Never asks. */
+  access(): Promise<HealthAccess>;
+  requestAccess(): Promise<HealthAccess>;
+  /** Opens the place where access is granted once the system no longer asks. */
+  openSettings(): Promise<void>;
+  writeNutrition(sample: NutritionSample): Promise<void>;
+  writeWeight(sample: WeightSample): Promise<void>;
+  /** What scales and other apps recorded from that moment on: never Mesura's own samples. */
+  readWeight(since: Instant): Promise<WeightReading[]>;
+  /** One that is already gone is no error. */
+  deleteSample(sample: SampleRef): Promise<void>;
+}

@@ -1,3 +1,8 @@
-import type { HealthStore } from '@/ports/healthStore';
+import { keepAcrossReloads } from '../browser/keepAcrossReloads';
+import { createMemoryHealthStore } from './memoryHealthStore';
 
-export const createLocalHealthStore = (): HealthStore => ({}); // SLOT
+export function createLocalHealthStore() {
+  const healthStore = createMemoryHealthStore();
+  keepAcrossReloads('mesura.dev.health', healthStore.records);
+  return healthStore;
+}

@@ -1,4 +1,4 @@
 // SLOT
-export function HealthOffer() {
+export function HealthOffer(_props: { accepted: boolean; onChange: (accepted: boolean) => void }) {
   return null;
 }

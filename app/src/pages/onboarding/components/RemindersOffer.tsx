@@ -1,4 +1,7 @@
 // SLOT
-export function RemindersOffer() {
+export function RemindersOffer(_props: {
+  accepted: boolean;
+  onChange: (accepted: boolean) => void;
+}) {
   return null;
 }

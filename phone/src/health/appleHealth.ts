@@ -1,0 +1,106 @@
+import {
+  AuthorizationStatus,
+  authorizationStatusFor,
+  deleteObjects,
+  isHealthDataAvailable,
+  queryQuantitySamples,
+  requestAuthorization,
+  saveCorrelationSample,
+  saveQuantitySample,
+  type QuantitySampleForSaving,
+  type SampleTypeIdentifierWriteable,
+} from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
+import type { HealthAccess, HealthStore } from '@/ports/healthStore';
+import { isOwnId, ownId } from './ownId';
+
+const FOOD = 'HKCorrelationTypeIdentifierFood';
+const WEIGHT = 'HKQuantityTypeIdentifierBodyMass';
+const NUTRIENTS = [
+  { key: 'kcal', type: 'HKQuantityTypeIdentifierDietaryEnergyConsumed', unit: 'kcal' },
+  { key: 'proteinG', type: 'HKQuantityTypeIdentifierDietaryProtein', unit: 'g' },
+  { key: 'carbsG', type: 'HKQuantityTypeIdentifierDietaryCarbohydrates', unit: 'g' },
+  { key: 'fatG', type: 'HKQuantityTypeIdentifierDietaryFatTotal', unit: 'g' },
+] as const;
+// A correlation has no permission of its own, only those of its samples.
+const WRITTEN = [WEIGHT, ...NUTRIENTS.map(({ type }) => type)] as const;
+/** HKErrorNoData, which reaches JavaScript only as text. */
+const NOTHING_MATCHED = /Code=11\b/;
+const NO_LIMIT = 0;
+
+const identity = (id: string, version: number) => ({
+  HKSyncIdentifier: ownId(id),
+  HKSyncVersion: version,
+});
+
+// HealthKit never says whether reading was allowed, so access follows writing.
+async function access(): Promise<HealthAccess> {
+  if (!isHealthDataAvailable()) return 'unavailable';
+  const allowed = WRITTEN.every(
+    (type) => authorizationStatusFor(type) === AuthorizationStatus.sharingAuthorized,
+  );
+  return allowed ? 'granted' : 'denied';
+}
+
+async function remove(type: SampleTypeIdentifierWriteable, id: string) {
+  try {
+    await deleteObjects(type, {
+      metadata: { withMetadataKey: 'HKSyncIdentifier', value: ownId(id) },
+    });
+  } catch (error) {
+    if (!NOTHING_MATCHED.test(String(error))) throw error;
+  }
+}
+
+/** Deleting a correlation leaves its samples behind. */
+async function removeFood(id: string) {
+  await remove(FOOD, id);
+  for (const { key, type } of NUTRIENTS) await remove(type, `${id}:${key}`);
+}
+
+function requireSaved(sample: object | undefined) {
+  if (!sample) throw new Error('HealthKit did not save the sample.');
+}
+
+export const appleHealth: HealthStore = {
+  provider: 'appleHealth',
+  access,
+  async requestAccess() {
+    if (isHealthDataAvailable()) await requestAuthorization({ toShare: WRITTEN, toRead: [WEIGHT] });
+    return access();
+  },
+  openSettings: () => Linking.openURL('x-apple-health://'),
+
+  async writeNutrition({ id, version, at, name, ...nutrients }) {
+    const date = new Date(at);
+    const samples = NUTRIENTS.flatMap(({ key, type, unit }): QuantitySampleForSaving[] => {
+      const quantity = nutrients[key];
+      if (quantity === null) return [];
+      const metadata = { ...identity(`${id}:${key}`, version), HKFoodType: name };
+      return [{ quantityType: type, quantity, unit, startDate: date, endDate: date, metadata }];
+    });
+    // Replacing by id would leave behind a macro that the edit made unknown.
+    await removeFood(id);
+    const metadata = { ...identity(id, version), HKFoodType: name };
+    requireSaved(await saveCorrelationSample(FOOD, samples, date, date, metadata));
+  },
+
+  async writeWeight({ id, version, at, kg }) {
+    const date = new Date(at);
+    const metadata = { ...identity(id, version), HKWasUserEntered: true };
+    requireSaved(await saveQuantitySample(WEIGHT, 'kg', kg, date, date, metadata));
+  },
+
+  async readWeight(since) {
+    const samples = await queryQuantitySamples(WEIGHT, {
+      filter: { date: { startDate: new Date(since) } },
+      unit: 'kg',
+      limit: NO_LIMIT,
+    });
+    return samples
+      .filter(({ metadata }) => !isOwnId(metadata.HKSyncIdentifier))
+      .map(({ startDate, quantity }) => ({ at: startDate.getTime(), kg: quantity }));
+  },
+
+  deleteSample: ({ id, kind }) => (kind === 'weight' ? remove(WEIGHT, id) : removeFood(id)),
+};

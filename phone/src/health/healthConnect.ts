@@ -1,0 +1,127 @@
+import type { Instant } from '@mesura/core/days';
+import {
+  deleteRecordsByUuids,
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  insertRecords,
+  MealType,
+  openHealthConnectSettings,
+  readRecords,
+  RecordingMethod,
+  requestPermission,
+  SdkAvailabilityStatus,
+  type Permission,
+  type ReadRecordsOptions,
+  type RecordResult,
+} from 'react-native-health-connect';
+import type { HealthAccess, HealthStore, SampleRef } from '@/ports/healthStore';
+import { isOwnId, ownId } from './ownId';
+
+const RECORD_TYPES = { nutrition: 'Nutrition', weight: 'Weight' } as const;
+const MEALS = { breakfast: 'BREAKFAST', lunch: 'LUNCH', dinner: 'DINNER', snack: 'SNACK' } as const;
+const WRITING: Permission[] = [
+  { accessType: 'write', recordType: 'Nutrition' },
+  { accessType: 'write', recordType: 'Weight' },
+];
+const READING: Permission[] = [{ accessType: 'read', recordType: 'Weight' }];
+/** A record or a range must start strictly before it ends. */
+const MOMENT_MS = 1000;
+
+const iso = (at: Instant) => new Date(at).toISOString();
+const momentAt = (at: Instant) => ({ startTime: iso(at), endTime: iso(at + MOMENT_MS) });
+const grams = (value: number | null) =>
+  value === null ? undefined : ({ value, unit: 'grams' } as const);
+const identity = (id: string, version: number) => ({
+  clientRecordId: ownId(id),
+  clientRecordVersion: version,
+  recordingMethod: RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY,
+});
+
+const connect = async () =>
+  (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && (await initialize());
+
+async function isAllowed(needed: Permission[]) {
+  const granted = await getGrantedPermissions();
+  return needed.every(({ accessType, recordType }) =>
+    granted.some((each) => each.accessType === accessType && each.recordType === recordType),
+  );
+}
+
+async function access(): Promise<HealthAccess> {
+  if (!(await connect())) return 'unavailable';
+  return (await isAllowed(WRITING)) ? 'granted' : 'denied';
+}
+
+async function readAll<Type extends 'Nutrition' | 'Weight'>(
+  type: Type,
+  timeRangeFilter: ReadRecordsOptions['timeRangeFilter'],
+) {
+  const records: RecordResult<Type>[] = [];
+  let pageToken: string | undefined;
+  do {
+    const page = await readRecords(type, { timeRangeFilter, pageToken });
+    records.push(...page.records);
+    pageToken = page.pageToken;
+  } while (pageToken);
+  return records;
+}
+
+async function isStored({ id, kind, at }: SampleRef) {
+  const records = await readAll(RECORD_TYPES[kind], { operator: 'between', ...momentAt(at) });
+  return records.some(({ metadata }) => metadata?.clientRecordId === ownId(id));
+}
+
+export const healthConnect: HealthStore = {
+  provider: 'healthConnect',
+  access,
+  async requestAccess() {
+    if (await connect()) await requestPermission([...WRITING, ...READING]);
+    return access();
+  },
+  openSettings: async () => openHealthConnectSettings(),
+
+  async writeNutrition({ id, version, at, name, slot, kcal, proteinG, carbsG, fatG }) {
+    await insertRecords([
+      {
+        recordType: 'Nutrition',
+        ...momentAt(at),
+        name,
+        mealType: MealType[MEALS[slot]],
+        energy: { value: kcal, unit: 'kilocalories' },
+        protein: grams(proteinG),
+        totalCarbohydrate: grams(carbsG),
+        totalFat: grams(fatG),
+        metadata: identity(id, version),
+      },
+    ]);
+  },
+
+  async writeWeight({ id, version, at, kg }) {
+    await insertRecords([
+      {
+        recordType: 'Weight',
+        time: iso(at),
+        weight: { value: kg, unit: 'kilograms' },
+        metadata: identity(id, version),
+      },
+    ]);
+  },
+
+  async readWeight(since) {
+    if (!(await isAllowed(READING))) return [];
+    const records = await readAll('Weight', { operator: 'after', startTime: iso(since) });
+    return records
+      .filter(({ metadata }) => !isOwnId(metadata?.clientRecordId))
+      .map(({ time, weight }) => ({ at: Date.parse(time), kg: weight.inKilograms }));
+  },
+
+  async deleteSample(sample) {
+    try {
+      await deleteRecordsByUuids(RECORD_TYPES[sample.kind], [], [ownId(sample.id)]);
+    } catch (error) {
+      // A record that is already gone can fail with the same error as a broken connection.
+      if (await isStored(sample)) throw error;
+    }
+  },
+};
