@@ -29,8 +29,11 @@ const NOTHING_MATCHED = /Code=11\b/;
 const NO_LIMIT = 0;
 
 const identity = (id: string, version: number) => ({
-  HKSyncIdentifier: ownId(id),
-  HKSyncVersion: version,
+  HKExternalUUID: ownId(id),
+  // The library's types shorten these two keys, but it passes keys on as they are, and HealthKit
+  // replaces a sample only under the long names (kingstinct/react-native-healthkit#38).
+  HKMetadataKeySyncIdentifier: ownId(id),
+  HKMetadataKeySyncVersion: version,
 });
 
 // HealthKit never says whether reading was allowed, so access follows writing.
@@ -45,7 +48,7 @@ async function access(): Promise<HealthAccess> {
 async function remove(type: SampleTypeIdentifierWriteable, id: string) {
   try {
     await deleteObjects(type, {
-      metadata: { withMetadataKey: 'HKSyncIdentifier', value: ownId(id) },
+      metadata: { withMetadataKey: 'HKExternalUUID', value: ownId(id) },
     });
   } catch (error) {
     if (!NOTHING_MATCHED.test(String(error))) throw error;
@@ -98,7 +101,7 @@ export const appleHealth: HealthStore = {
       limit: NO_LIMIT,
     });
     return samples
-      .filter(({ metadata }) => !isOwnId(metadata.HKSyncIdentifier))
+      .filter(({ metadata }) => !isOwnId(metadata.HKExternalUUID))
       .map(({ startDate, quantity }) => ({ at: startDate.getTime(), kg: quantity }));
   },
 
