@@ -1,3 +1,75 @@
 import type { addFood as english } from '../en/addFood';
 
-export const addFood: typeof english = {};
+export const addFood: typeof english = {
+  title: 'Añadir',
+  forDay: 'Se añadirá al {{day}}',
+  options: {
+    scan: 'Escanear foto',
+    scansLeft: '{{left}} de {{limit}} para hoy',
+    scanHint: 'También platos mixtos',
+    describe: 'Describir una comida',
+    search: 'Buscar',
+    searchHint: 'Cualquier alimento',
+    manual: 'Manual',
+    manualHint: 'Escribe los valores',
+  },
+  quickCalories: {
+    placeholder: 'Solo las calorías',
+    add: 'Añadir calorías',
+    entryName: 'Calorías sueltas',
+  },
+  quickAdd: {
+    title: 'Añadir rápido',
+    caption: 'Recientes',
+    empty: 'Lo que registres aparecerá aquí para repetirlo con un toque.',
+    add: 'Añadir {{name}}',
+    addLeftovers: 'Añadir las sobras de {{name}}',
+    leftovers: 'Sobras',
+    added_one: 'Añadido',
+    added_other: 'Añadido ×{{count}}',
+    showMore: 'Ver más',
+  },
+  itemCount_one: '{{count}} alimento',
+  itemCount_other: '{{count}} alimentos',
+  addTo: {
+    breakfast: 'Añadir al desayuno',
+    lunch: 'Añadir a la comida',
+    dinner: 'Añadir a la cena',
+    snack: 'Añadir a tentempiés',
+  },
+  addedTo: {
+    breakfast: 'Añadido al desayuno: {{name}}',
+    lunch: 'Añadido a la comida: {{name}}',
+    dinner: 'Añadido a la cena: {{name}}',
+    snack: 'Añadido a tentempiés: {{name}}',
+  },
+  amount: {
+    label: 'Cantidad',
+    ofFood: 'Cantidad de {{name}}',
+    unit: 'Medida',
+    grams: 'gramos',
+    onePortion: '1 porción',
+  },
+  placement: { slot: 'Momento del día', date: 'Fecha' },
+  nutrients: {
+    mismatch:
+      'Estos macros suman {{macroKcal}}, no {{kcal}}. Puedes guardar igualmente: el alcohol y la fibra pueden explicar la diferencia.',
+    tooDense: 'Es más de lo que cabe en {{grams}} de cualquier alimento. Revisa los valores.',
+  },
+  form: {
+    name: 'Nombre',
+    namePlaceholder: 'Avena, sopa de lentejas…',
+    nameRequired: 'Ponle un nombre.',
+    barcode: 'Código de barras',
+    barcodeHint: 'Se guarda en Mis alimentos para el próximo escaneo.',
+    serving: 'Tamaño de la ración',
+    optional: 'Opcional',
+    gramsRequired: 'Escribe los gramos o, si no los sabes, elige «Esta porción».',
+    basis: 'Los valores son',
+    per100g: 'Por 100 g',
+    portion: 'Esta porción',
+    perServing: 'Por ración',
+    macrosHint: 'Deja en blanco los macros que no sepas.',
+  },
+  manual: { title: 'Registro manual' },
+};

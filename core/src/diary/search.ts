@@ -1,0 +1,71 @@
+import { searchCatalogue } from '../catalogue/catalogue';
+import type { CatalogueFood } from '../catalogue/food';
+import { createMatcher } from '../catalogue/matcher';
+import type { Language } from '../language';
+import { clamp } from '../numbers';
+import { GRAMS_RANGE } from '../nutrition';
+import { servingOfFood } from './food';
+import type { Portion } from './portion';
+import { getFoodKey, listRecentFoods, type FoodHistory } from './recents';
+
+export const searchScopes = ['all', 'recent', 'own'] as const;
+export type SearchScope = (typeof searchScopes)[number];
+
+export interface SearchGroup {
+  source: 'recent' | 'own' | 'catalogue' | 'common';
+  portions: Portion[];
+}
+
+/** `preview` limits the user's lists in scope "all", so that catalogue results stay on screen. */
+const RESULT_LIMITS = { preview: 6, catalogue: 15, singleScope: 100 };
+/** Their top catalogue results are shown while the query is empty. */
+const COMMON_FOOD_QUERIES = ['banana', 'egg', 'chicken breast', 'white rice', 'bread', 'apple'];
+
+function buildCataloguePortion(food: CatalogueFood, language: Language): Portion {
+  const { id: catalogueId, kind, per100g, portions } = food;
+  const grams = clamp(portions[0]?.grams ?? 100, GRAMS_RANGE);
+  return { name: food.name[language], kind, grams, per100g, catalogueId };
+}
+
+function createPortionFilter(portions: Portion[]) {
+  const matcher = createMatcher(portions, ({ name }) => [name]);
+  return (query: string) => (query ? matcher.search(query) : portions);
+}
+
+function findCataloguePortions(query: string, language: Language): Portion[] {
+  const foods = query
+    ? searchCatalogue(query, language, RESULT_LIMITS.catalogue)
+    : COMMON_FOOD_QUERIES.flatMap((commonQuery) => searchCatalogue(commonQuery, 'en', 1));
+  return foods.map((food) => buildCataloguePortion(food, language));
+}
+
+function excludeFoods(portions: Portion[], excluded: Portion[]): Portion[] {
+  const excludedKeys = new Set(excluded.map(getFoodKey));
+  return portions.filter((portion) => !excludedKeys.has(getFoodKey(portion)));
+}
+
+/** Returns a search over recent foods, own foods and the catalogue that lists each food once. */
+export function createFoodSearch(history: FoodHistory, language: Language) {
+  const filters = {
+    recent: createPortionFilter(listRecentFoods(history)),
+    own: createPortionFilter(history.ownFoods.map(servingOfFood)),
+  };
+
+  function findGroups(query: string, scope: SearchScope): SearchGroup[] {
+    const { preview, singleScope } = RESULT_LIMITS;
+    if (scope !== 'all') {
+      return [{ source: scope, portions: filters[scope](query).slice(0, singleScope) }];
+    }
+    const recent = filters.recent(query).slice(0, preview);
+    const own = excludeFoods(filters.own(query), recent).slice(0, preview);
+    const catalogue = excludeFoods(findCataloguePortions(query, language), [...recent, ...own]);
+    return [
+      { source: 'recent', portions: recent },
+      { source: 'own', portions: own },
+      { source: query ? 'catalogue' : 'common', portions: catalogue },
+    ];
+  }
+
+  return (query: string, scope: SearchScope) =>
+    findGroups(query.trim(), scope).filter(({ portions }) => portions.length > 0);
+}
