@@ -3,7 +3,7 @@ import { packedDescription, unpackFood, type CatalogueFood } from './food';
 import packed from './foods.generated.json';
 import { createMatcher } from './matcher';
 
-function lazy<Value>(create: () => Value) {
+export function lazy<Value>(create: () => Value) {
   let value: Value | undefined;
   return () => (value ??= create());
 }

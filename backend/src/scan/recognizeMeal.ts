@@ -1,0 +1,30 @@
+import type { ScanReply } from '@mesura/core/contract/scan';
+import { buildScanReply, type MealInput } from '@mesura/core/recognition/buildScanReply';
+import { scanFailures } from '@mesura/core/recognition/limits';
+import { ImplausibleReplyError } from '@mesura/core/recognition/mealItem';
+import { modelReply } from '@mesura/core/recognition/modelReply';
+import { ModelError, type Ask } from '../ai/model';
+import { readJsonReply } from '../ai/readReply';
+import { HttpError } from '../http/HttpError';
+import { buildMealRequest } from './prompt';
+
+function parseMeal(replyText: string, input: MealInput): ScanReply {
+  try {
+    return buildScanReply(readJsonReply(replyText, modelReply), input);
+  } catch (error) {
+    throw error instanceof ImplausibleReplyError ? new ModelError('unusable', error) : error;
+  }
+}
+
+/** The recognition pipeline: one model call, then validation. `photo` comes from `preparePhoto`. */
+export async function recognizeMeal(
+  ask: Ask,
+  input: MealInput,
+  photo?: Buffer,
+): Promise<ScanReply> {
+  const meal = parseMeal(await ask(buildMealRequest(input, photo)), input);
+  if (meal.items.length === 0) {
+    throw new HttpError(422, scanFailures.noFood, 'No food or drink was recognised.');
+  }
+  return meal;
+}

@@ -1,0 +1,101 @@
+import type { FoodKind } from '../foodKinds';
+import type { Language } from '../language';
+import { unpackFood, type CatalogueFood } from './food';
+import { parseFoodName, type FoodState } from './foodName';
+import { everydayFoods, lazy, namesIn, otherFoods } from './shelves';
+import { termsOf } from './words';
+
+/** USDA phrases that mark the default variety of a food, which nobody says when naming it. */
+const DEFAULT_VARIETY_PHRASE =
+  /\([^)]*\)|\b(drained|without (added )?salt( added)?|(dry|moist) heat|mixed species|all (commercial )?(varieties|types|classes)|mature seeds|(un)?enriched|commercially prepared|prepared[ -]from[ -]recipe|ready[ -]to[ -](serve|eat)|regular|meat only|domesticated)\b/gi;
+const CATEGORY_PREFIX =
+  /^(fish|mollusks|crustaceans|nuts|seeds|spices|cheese|game meat|candies|snacks|beverages|alcoholic beverages?|fast foods?|restaurant, \w+|melons|squash, \w+|desserts),/i;
+const UNCOOKED_DESCRIPTION = /\b(raw|uncooked|unprepared|dry(?! (heat|roasted)))\b/i;
+const KINDS_EATEN_RAW: FoodKind[] = ['fruit', 'nut'];
+
+type NameIndex = Map<string, CatalogueFood[]>;
+
+const buildExactKey = (name: string) => termsOf(name).join(' ');
+const buildStateKey = (terms: string[], state: FoodState) =>
+  `${state}:${[...terms].sort().join(' ')}`;
+
+function buildNameIndex(foods: CatalogueFood[], getKeys: (food: CatalogueFood) => string[]) {
+  const index: NameIndex = new Map();
+  for (const food of foods) {
+    for (const key of new Set(getKeys(food))) index.set(key, [...(index.get(key) ?? []), food]);
+  }
+  return index;
+}
+
+/** Keeps every term but the state: "hot" in the label "hot chocolate" is not a neutral word. */
+function buildLabelKeys(label: string) {
+  const { foodTerms, methodTerms, state } = parseFoodName(label);
+  const keyTerms = [...foodTerms, ...methodTerms];
+  const stateTermCount = state !== 'unspecified' && methodTerms.length === 0 ? 1 : 0;
+  const hasNeutralTerm = termsOf(label).length > keyTerms.length + stateTermCount;
+  return [buildExactKey(label), ...(hasNeutralTerm ? [] : [buildStateKey(keyTerms, state)])];
+}
+
+function buildDescriptionKeys({ description, kind }: CatalogueFood) {
+  const name = description.replace(DEFAULT_VARIETY_PHRASE, '');
+  return [name, name.replace(CATEGORY_PREFIX, '')].flatMap((variant) => {
+    const { foodTerms, state } = parseFoodName(variant);
+    const isEatenRaw = state === 'raw' && KINDS_EATEN_RAW.includes(kind);
+    return buildStateKey(foodTerms, isEatenRaw ? 'unspecified' : state);
+  });
+}
+
+const createLabelIndex = (language: Language) =>
+  lazy(() =>
+    buildNameIndex(everydayFoods(), (food) => namesIn(language, food).flatMap(buildLabelKeys)),
+  );
+const getLabelIndex = { en: createLabelIndex('en'), es: createLabelIndex('es') };
+const getDescriptionIndex = lazy(() =>
+  buildNameIndex(otherFoods().map(unpackFood), buildDescriptionKeys),
+);
+
+const isUncooked = ({ description }: CatalogueFood) => UNCOOKED_DESCRIPTION.test(description);
+const isCooked = ({ description }: CatalogueFood) =>
+  description === '' || parseFoodName(description).state === 'cooked';
+
+function lookUpName(index: NameIndex, name: string): CatalogueFood[] {
+  const { foodTerms, methodTerms, state } = parseFoodName(name);
+  const exactMatches = index.get(buildExactKey(name));
+  if (exactMatches || foodTerms.length === 0) return exactMatches ?? [];
+
+  const getFoods = (foodState: FoodState, terms = foodTerms) =>
+    index.get(buildStateKey(terms, foodState)) ?? [];
+  switch (state) {
+    case 'cooked':
+      return [
+        ...getFoods('cooked', [...foodTerms, ...methodTerms]),
+        ...getFoods('cooked'),
+        ...getFoods('unspecified').filter((food) => !isUncooked(food)),
+      ];
+    case 'raw':
+      return [...getFoods('raw'), ...getFoods('unspecified').filter((food) => !isCooked(food))];
+    case 'unspecified':
+      return [
+        ...getFoods('unspecified'),
+        ...getFoods('cooked'),
+        ...getFoods('raw').filter(({ kind }) => kind === 'vegetable'),
+      ];
+  }
+}
+
+/**
+ * Returns the foods that `name` denotes, best first. Unlike search, it accounts for every word of
+ * `name` and accepts no prefix or typo. A name without a state means the food as it is eaten.
+ */
+export function findFoodsByName(name: string, language: Language): CatalogueFood[] {
+  const labelledFoods = lookUpName(getLabelIndex[language](), name);
+  if (labelledFoods.length > 0 || language !== 'en') return labelledFoods;
+  return lookUpName(getDescriptionIndex(), name);
+}
+
+/** Builds the indexes ahead of the first `findFoodsByName` call. */
+export function prepareNameLookup() {
+  getLabelIndex.en();
+  getLabelIndex.es();
+  getDescriptionIndex();
+}

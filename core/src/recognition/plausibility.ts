@@ -1,0 +1,48 @@
+import { sum } from '../numbers';
+import {
+  KCAL_PER_GRAM,
+  kcalFromMacros,
+  macros,
+  scaleNutrients,
+  type Nutrients,
+} from '../nutrition';
+
+export const MAX_KCAL_PER_GRAM = KCAL_PER_GRAM.fatG;
+/** A rounded figure may overshoot a physical limit: 13.5 g of oil reported as 14 g of fat. */
+const ROUNDING_TOLERANCE = 1.05;
+
+const sumMacroGrams = (nutrients: Nutrients) => sum(macros.map((macro) => nutrients[macro]));
+
+const hasPossibleMacros = (per100g: Nutrients) =>
+  macros.every((macro) => per100g[macro] >= 0) &&
+  sumMacroGrams(per100g) <= 100 * ROUNDING_TOLERANCE;
+
+function hasPossibleEnergy(per100g: Nutrients) {
+  if (per100g.kcal === 0) return sumMacroGrams(per100g) < 1;
+  return per100g.kcal > 0 && per100g.kcal <= 100 * MAX_KCAL_PER_GRAM * ROUNDING_TOLERANCE;
+}
+
+export const isPossible = (per100g: Nutrients) =>
+  hasPossibleEnergy(per100g) && hasPossibleMacros(per100g);
+
+/** Limits `per100g` to 900 kcal and 100 g of macros. */
+export function clampNutrients(per100g: Nutrients): Nutrients {
+  const macroFactor = 100 / Math.max(100, sumMacroGrams(per100g));
+  return {
+    ...scaleNutrients(per100g, macroFactor),
+    kcal: Math.min(per100g.kcal, 100 * MAX_KCAL_PER_GRAM),
+  };
+}
+
+/**
+ * Derives impossible energy from the macros, or scales impossible macros to the energy.
+ * Returns undefined when neither can be derived from the other.
+ */
+export function repairNutrients(per100g: Nutrients): Nutrients | undefined {
+  const macroKcal = kcalFromMacros(per100g);
+  if (macroKcal <= 0) return undefined;
+  const repaired = hasPossibleMacros(per100g)
+    ? { ...per100g, kcal: macroKcal }
+    : { ...scaleNutrients(per100g, per100g.kcal / macroKcal), kcal: per100g.kcal };
+  return repaired.kcal > 0 && isPossible(repaired) ? clampNutrients(repaired) : undefined;
+}

@@ -1,0 +1,78 @@
+import { parseFoodName } from '../catalogue/foodName';
+import { namesIn } from '../catalogue/shelves';
+import { termsOf } from '../catalogue/words';
+import { languages, type Language } from '../language';
+import { sum } from '../numbers';
+import { GRAMS_RANGE } from '../nutrition';
+import { parseNumber } from '../parseNumber';
+import { findCandidates } from './catalogueStep';
+import type { MealItem } from './mealItem';
+
+const CLAUSE_SEPARATOR = /[;+\n]|[.,](?!\d)|(?<!\d),|\s(?:and|with|but|y|con|pero)\s/i;
+const WEIGHT =
+  /(?:\d+ )?[\d.½¼¾][\d.,/½¼¾]*\s*(?:g|grs?|gram(?:me|o)?s?|kgs?|kilo\w*|oz|ounces?|onzas?|lbs?|pounds?|libras?)\b/i;
+const FILLER_TERMS = new Set(
+  termsOf(`i it its that thats this there theres is are was were had have ate my weighs weighed
+    exactly about only just actually es son era eran fue fueron hay habia comi mi pesa pesan peso
+    pesaba pese exactamente unos unas solo realidad`),
+);
+/** "30 g protein" gives a nutrient, not the weight of the protein shake. */
+const NUTRIENT_TERMS = new Set(termsOf('protein proteina carbs carbohidratos fat grasa'));
+
+export interface StatedAmount {
+  grams: number;
+  foodTerms: string[];
+  isRawWeight: boolean;
+}
+
+function parseClause(clause: string): StatedAmount | undefined {
+  const weight = parseNumber(WEIGHT.exec(clause)?.[0] ?? '', { unit: 'g', range: GRAMS_RANGE });
+  const name = parseFoodName(clause.replace(WEIGHT, ' '));
+  const foodTerms = name.foodTerms.filter((term) => !FILLER_TERMS.has(term));
+  if (!weight.ok || foodTerms.every((term) => NUTRIENT_TERMS.has(term))) return undefined;
+  return { grams: weight.value, foodTerms, isRawWeight: name.state === 'raw' };
+}
+
+/** Extracts weights such as "180 g rice" or "el pollo pesa 6 oz" from `text`. */
+export const parseStatedAmounts = (text: string): StatedAmount[] =>
+  text.split(CLAUSE_SEPARATOR).flatMap((clause) => parseClause(clause) ?? []);
+
+/** Requires the head noun, so that "rice" refers to "brown rice" but not to "rice pudding". */
+function refersToName({ foodTerms }: StatedAmount, name: string, language: Language) {
+  const nameTerms = parseFoodName(name).foodTerms;
+  const headNoun = language === 'es' ? nameTerms[0] : nameTerms.at(-1);
+  return foodTerms.includes(headNoun ?? '') && foodTerms.every((term) => nameTerms.includes(term));
+}
+
+function refersToItem(amount: StatedAmount, { food, generic = '' }: MealItem, language: Language) {
+  if (amount.isRawWeight && parseFoodName(`${food.name} ${generic}`).state !== 'raw') return false;
+  if (refersToName(amount, food.name, language) || refersToName(amount, generic, 'en')) return true;
+  return findCandidates({ name: food.name, generic }, language).some((candidate) =>
+    languages.some((labelLanguage) =>
+      namesIn(labelLanguage, candidate).some((label) => refersToName(amount, label, labelLanguage)),
+    ),
+  );
+}
+
+/** True when the model split one weight ("300 g de arroz con pollo") between several items. */
+function isSplitBetweenItems(amount: StatedAmount, items: MealItem[]) {
+  const statedGrams = items.filter((item) => item.stated).map((item) => item.grams);
+  return statedGrams.length > 1 && Math.abs(sum(statedGrams) - amount.grams) < 1;
+}
+
+/**
+ * Sets each weight in `text` on the one item that it refers to, whatever the model estimated.
+ * A clause with any other word ("20 g more rice") is left to the model.
+ */
+export function applyStatedAmounts(items: MealItem[], text: string, language: Language) {
+  const statedGrams = new Map<MealItem, number>();
+  for (const amount of parseStatedAmounts(text)) {
+    const [item, ...otherItems] = items.filter((each) => refersToItem(amount, each, language));
+    if (!item || otherItems.length > 0 || isSplitBetweenItems(amount, items)) continue;
+    statedGrams.set(item, (statedGrams.get(item) ?? 0) + amount.grams);
+  }
+  return items.map((item): MealItem => {
+    const grams = statedGrams.get(item);
+    return grams === undefined ? item : { ...item, grams, stated: true };
+  });
+}
