@@ -6,17 +6,18 @@ export interface TextFile {
 
 export interface PickedFile {
   sizeBytes: number;
+  /** Call once: the temporary copy is deleted after the read. */
   text(): Promise<string>;
 }
 
 export interface Files {
-  /** A local file as a multipart part. */
+  /** Returns the file at `uri` as a Blob that `fetch` can upload. */
   read(uri: string): Promise<Blob>;
-  /** Removes a temporary file. One that is already gone is no error. */
+  /** Deletes the temporary file at `uri`. A missing file is not an error. */
   discard(uri: string): Promise<void>;
-  /** Removes whatever photos a closed app left in its cache. */
-  discardLeftoverPhotos(): Promise<void>;
+  /** Deletes every photo and export copy in the cache directory. */
+  clearTemporaryFiles(): Promise<void>;
   share(file: TextFile): Promise<void>;
-  /** Lets the user choose a file; `null` if they back out. */
+  /** Opens the system file picker. Resolves to `null` if the user cancels. */
   pick(): Promise<PickedFile | null>;
 }

@@ -5,8 +5,8 @@ const DOWNLOAD_GRACE_MS = 60_000;
 export const browserFiles: Files = {
   read: async (uri) => (await fetch(uri)).blob(),
   discard: async (uri) => URL.revokeObjectURL(uri),
-  // A page's photos end with the page.
-  discardLeftoverPhotos: async () => undefined,
+  // The browser revokes object URLs on unload.
+  clearTemporaryFiles: async () => undefined,
 
   async share({ name, mimeType, text }) {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
