@@ -26,8 +26,10 @@ export interface NumberRule {
   /** The field's unit. It may be typed after the number, and another of its kind is converted. */
   unit?: NumberUnit;
   range?: Range;
+  integer?: boolean;
 }
-export type NumberProblem = 'empty' | 'notANumber' | 'ambiguous' | 'wrongUnit' | 'outOfRange';
+export type NumberProblem =
+  'empty' | 'notANumber' | 'ambiguous' | 'wrongUnit' | 'notAnInteger' | 'outOfRange';
 export type ParsedNumber = { ok: true; value: number } | { ok: false; problem: NumberProblem };
 
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
@@ -35,11 +37,11 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
-function readDigits(digits: string, unit?: NumberUnit): number | NumberProblem {
+function parseDigits(digits: string, unit?: NumberUnit): number | NumberProblem {
   const fraction = FRACTION.exec(digits);
   if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
   if (THOUSANDS_OR_DECIMALS.test(digits)) {
-    // Nobody counts energy in thousandths.
+    // Energy values never have three decimals, so the separator marks thousands.
     return unit && UNITS[unit].measures === 'energy'
       ? Number(digits.replace(/\D/, ''))
       : 'ambiguous';
@@ -49,15 +51,15 @@ function readDigits(digits: string, unit?: NumberUnit): number | NumberProblem {
   return whole ? Number(`${whole.replace(/\D/g, '')}.${decimals}`) : 'notANumber';
 }
 
-/** What one typed unit is worth in the field's own. */
-function conversion(typed: string, unit?: NumberUnit): number | undefined {
+/** The factor from the `typed` unit to `unit`; `undefined` if their dimensions differ. */
+function getConversionFactor(typed: string, unit?: NumberUnit): number | undefined {
   if (!typed) return 1;
   const from = Object.values(UNITS).find(({ spelling }) => spelling.test(typed));
   const to = unit && UNITS[unit];
   return from && from.measures === to?.measures ? from.size / to.size : undefined;
 }
 
-const tidy = (text: string) =>
+const normalizeText = (text: string) =>
   text
     // Normalising would otherwise turn 1½ into 11/2.
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
@@ -68,21 +70,22 @@ const tidy = (text: string) =>
     .trim()
     .toLowerCase();
 
-/** Reads a number as people type it in English or Spanish. It never guesses between two readings. */
-export function parseNumber(text: string, { unit, range }: NumberRule = {}): ParsedNumber {
-  const refuse = (problem: NumberProblem) => ({ ok: false, problem }) as const;
-  if (!text.trim()) return refuse('empty');
-  if (text.trim().length > MAX_LENGTH) return refuse('notANumber');
+/** Parses `text` in English or Spanish notation. Input with two valid readings is `ambiguous`. */
+export function parseNumber(text: string, { unit, range, integer }: NumberRule = {}): ParsedNumber {
+  const createFailure = (problem: NumberProblem) => ({ ok: false, problem }) as const;
+  if (!text.trim()) return createFailure('empty');
+  if (text.trim().length > MAX_LENGTH) return createFailure('notANumber');
 
   const [, sign, digits = '', typedUnit = ''] =
-    /^([+-]?)([\d.,/ ]+)(\D*?)\.?$/.exec(tidy(text)) ?? [];
-  const amount = readDigits(digits.trim(), unit);
-  if (typeof amount === 'string') return refuse(amount);
-  if (!Number.isFinite(amount)) return refuse('notANumber');
-  const factor = conversion(typedUnit, unit);
-  if (!factor) return refuse('wrongUnit');
+    /^([+-]?)([\d.,/ ]+)(\D*?)\.?$/.exec(normalizeText(text)) ?? [];
+  const amount = parseDigits(digits.trim(), unit);
+  if (typeof amount === 'string') return createFailure(amount);
+  if (!Number.isFinite(amount)) return createFailure('notANumber');
+  const factor = getConversionFactor(typedUnit, unit);
+  if (!factor) return createFailure('wrongUnit');
 
   const size = factor === 1 ? amount : roundTo(amount * factor, 9);
   const value = sign === '-' && size > 0 ? -size : size;
-  return range && !isWithin(value, range) ? refuse('outOfRange') : { ok: true, value };
+  if (integer && !Number.isInteger(value)) return createFailure('notAnInteger');
+  return range && !isWithin(value, range) ? createFailure('outOfRange') : { ok: true, value };
 }

@@ -68,6 +68,7 @@ export const common = {
     notANumber: "That isn't a number. Use digits, like 12.5.",
     ambiguous: 'That could be thousands or decimals. Write it like 1200 or 1.2.',
     wrongUnit: "That unit doesn't fit here. Type just the number.",
+    notAnInteger: 'Enter a whole number.',
     outOfRange: 'Enter between {{min}} and {{max}}.',
   },
   failures: {

@@ -70,6 +70,7 @@ export const common: typeof english = {
     notANumber: 'Eso no es un número. Usa cifras, como 12,5.',
     ambiguous: 'Pueden ser miles o decimales. Escríbelo como 1200 o 1,2.',
     wrongUnit: 'Esa unidad no sirve aquí. Escribe solo el número.',
+    notAnInteger: 'Escribe un número entero.',
     outOfRange: 'Escribe entre {{min}} y {{max}}.',
   },
   failures: {

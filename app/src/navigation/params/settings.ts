@@ -1,1 +1,1 @@
-export type SettingsParams = Record<never, never>; // SLOT
+export type SettingsParams = { Settings: undefined };

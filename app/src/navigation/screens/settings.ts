@@ -1,4 +1,7 @@
+import { SettingsPage } from '@/pages/settings';
 import type { SettingsParams } from '../params/settings';
 import type { Screens } from './types';
 
-export const settingsScreens: Screens<SettingsParams> = {};
+export const settingsScreens: Screens<SettingsParams> = {
+  Settings: { page: () => SettingsPage },
+};

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+import { layout } from '@/styles/layout';
+import { makeStyles, useTheme } from '@/styles/theme';
+import { size, space, typography } from '@/styles/tokens';
+import { Text } from '../Text';
+
+/** Below this window width, five characters in the `ruler` variant do not fit between the steppers. */
+const COMPACT_WINDOW_WIDTH = 370;
+
+interface RulerInputProps {
+  label: string;
+  text: string;
+  unit?: string;
+  invalid: boolean;
+  inputMode: 'numeric' | 'decimal';
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+}
+
+/** The large editable number above a Ruler. */
+export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }: RulerInputProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const variant = useWindowDimensions().width < COMPACT_WINDOW_WIDTH ? 'hero' : 'ruler';
+  // iOS misaligns a single-line TextInput that has a `lineHeight`.
+  const { lineHeight, ...font } = typography[variant];
+  return (
+    <View style={styles.row}>
+      <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
+        {/* This transparent copy sizes the box to the text. */}
+        <Text aria-hidden variant={variant} tabular numberOfLines={1} style={styles.sizer}>
+          {text || '0'}
+        </Text>
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          accessibilityHint={unit}
+          value={text}
+          returnKeyType="done"
+          autoComplete="off"
+          autoCorrect={false}
+          selectTextOnFocus
+          allowFontScaling={false}
+          selectionColor={colors.mint}
+          keyboardAppearance={scheme}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          style={[layout.cover, styles.input, font]}
+        />
+      </View>
+      {!!unit && (
+        <Text
+          aria-hidden
+          variant="title"
+          weight="medium"
+          color="secondary"
+          allowFontScaling={false}
+          style={{ marginBottom: lineHeight / 10 }}
+        >
+          {unit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', flexShrink: 1 },
+  box: { flexShrink: 1, minWidth: size.touch, borderBottomWidth: 2, borderColor: 'transparent' },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  sizer: { opacity: 0, padding: space.xs },
+  input: {
+    width: '100%',
+    padding: 0,
+    color: colors.text,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
