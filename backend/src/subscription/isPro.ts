@@ -1,9 +1,8 @@
-import type { Context } from '../context';
+import { grantsPro } from '@mesura/core/subscription/entitlement';
+import { loadEntitlement } from './loadEntitlement';
+import type { SubscriptionContext } from './reconcile';
 
-// SLOT
-export async function isPro(
-  _context: Pick<Context, 'db' | 'now' | 'subscription'>,
-  _accountId: string,
-): Promise<boolean> {
-  return false;
+/** Derived from verified purchases on every call. No Pro flag is stored. */
+export async function isPro(context: SubscriptionContext, accountId: string): Promise<boolean> {
+  return grantsPro(await loadEntitlement(context, accountId), context.now().getTime());
 }

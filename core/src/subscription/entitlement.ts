@@ -31,10 +31,10 @@ const isProStatus = (status: Status) => proStatuses.some((each) => each === stat
 export const grantsPro = (entitlement: Entitlement | null, now: Instant) =>
   entitlement !== null && isProStatus(entitlement.status) && entitlement.until > now;
 
-function standingOf(purchase: Purchase, now: Instant) {
+function deriveState(purchase: Purchase, now: Instant) {
   const { periods, renewal, sandbox, voidedPeriodIds } = purchase;
   const isRefunded = (period: Period) => period.refunded || voidedPeriodIds?.includes(period.id);
-  const capped = (period: Period, end: Instant) =>
+  const capSandboxEnd = (period: Period, end: Instant) =>
     sandbox ? Math.min(end, period.startsAt + SANDBOX_LIFETIME_MS) : end;
 
   const newestFirst = [...periods].sort((a, b) => b.startsAt - a.startsAt || b.asOf - a.asOf);
@@ -43,45 +43,45 @@ function standingOf(purchase: Purchase, now: Instant) {
   const period =
     newestFirst.find((each) => each.startsAt <= now || !isRefunded(each)) ?? newestFirst[0];
   if (!period) return undefined;
-  const standing = (status: Status, until: Instant) => ({ status, until, plan: period.plan });
+  const buildState = (status: Status, until: Instant) => ({ status, until, plan: period.plan });
 
-  const paidUntil = capped(period, period.endsAt);
+  const paidUntil = capSandboxEnd(period, period.endsAt);
   const endedAt = Math.min(paidUntil, now);
-  // What the store meant to do before it reported this period no longer holds.
+  // Renewal info older than `period` is stale and ignored.
   const intent =
     renewal && renewal.asOf >= Math.min(period.startsAt, period.asOf) && renewal.intent;
 
-  if (isRefunded(period)) return standing('refunded', Math.min(endedAt, period.asOf));
-  if (intent === 'await_first_payment') return standing('pending', endedAt);
-  if (intent === 'pause') return standing('paused', endedAt);
+  if (isRefunded(period)) return buildState('refunded', Math.min(endedAt, period.asOf));
+  if (intent === 'await_first_payment') return buildState('pending', endedAt);
+  if (intent === 'pause') return buildState('paused', endedAt);
   if (paidUntil > now) {
-    if (intent === 'cancel') return standing('cancelled', paidUntil);
-    if (intent !== 'retry_payment') return standing(period.trial ? 'trial' : 'active', paidUntil);
+    if (intent === 'cancel') return buildState('cancelled', paidUntil);
+    if (intent !== 'retry_payment') return buildState(period.trial ? 'trial' : 'active', paidUntil);
   }
-  if (intent !== 'retry_payment') return standing('expired', paidUntil);
-  const graceUntil = Math.max(paidUntil, capped(period, renewal?.graceEndsAt ?? 0));
-  return standing(graceUntil > now ? 'grace' : 'on_hold', graceUntil);
+  if (intent !== 'retry_payment') return buildState('expired', paidUntil);
+  const graceUntil = Math.max(paidUntil, capSandboxEnd(period, renewal?.graceEndsAt ?? 0));
+  return buildState(graceUntil > now ? 'grace' : 'on_hold', graceUntil);
 }
 
-/** What one purchase is worth now. A replaced one is worth nothing. */
-export function entitlementFrom(purchase: Purchase, now: Instant): Entitlement | null {
-  const standing = purchase.replaced ? undefined : standingOf(purchase, now);
-  if (!standing) return null;
-  const renews = standing.status === 'trial' || standing.status === 'active';
-  const renewsAs = purchase.renewal?.plan ?? standing.plan;
+/** The entitlement of one purchase at `now`; null if it was replaced or has no periods. */
+export function deriveEntitlement(purchase: Purchase, now: Instant): Entitlement | null {
+  const state = purchase.replaced ? undefined : deriveState(purchase, now);
+  if (!state) return null;
+  const renews = state.status === 'trial' || state.status === 'active';
+  const renewsAs = purchase.renewal?.plan ?? state.plan;
   return {
-    ...standing,
+    ...state,
     store: purchase.store,
-    nextPlan: renews && renewsAs !== standing.plan ? renewsAs : null,
+    nextPlan: renews && renewsAs !== state.plan ? renewsAs : null,
     sandbox: purchase.sandbox,
   };
 }
 
 /** An account's one entitlement: Pro before lapsed, paid before sandbox, then the longest. */
-export function entitlementOf(purchases: Purchase[], now: Instant): Entitlement | null {
+export function selectEntitlement(purchases: Purchase[], now: Instant): Entitlement | null {
   const [best = null] = [...purchases]
     .sort((a, b) => (a.store + a.id < b.store + b.id ? -1 : 1))
-    .flatMap((purchase) => entitlementFrom(purchase, now) ?? [])
+    .flatMap((purchase) => deriveEntitlement(purchase, now) ?? [])
     .sort(
       (a, b) =>
         Number(grantsPro(b, now)) - Number(grantsPro(a, now)) ||

@@ -8,7 +8,7 @@ export const planIds = ['yearly', 'monthly'] as const;
 export type PlanId = (typeof planIds)[number];
 
 /** Both stores sell the plans under the same product ids. */
-export const productIdOf = (plan: PlanId) => `${APP_ID}.pro.${plan}`;
+export const getProductId = (plan: PlanId) => `${APP_ID}.pro.${plan}`;
 
-export const planOf = (productId: string | null | undefined) =>
-  planIds.find((plan) => productIdOf(plan) === productId);
+export const findPlanId = (productId: string | null | undefined) =>
+  planIds.find((plan) => getProductId(plan) === productId);

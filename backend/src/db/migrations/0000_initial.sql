@@ -43,6 +43,16 @@ CREATE TABLE "allowance_days" (
 	"ends_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"id" text NOT NULL,
+	"account_id" uuid,
+	"purchase" jsonb NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone,
+	CONSTRAINT "purchases_store_id_pk" PRIMARY KEY("store","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"subject_hash" text NOT NULL,
 	"rule" text NOT NULL,
@@ -54,6 +64,9 @@ CREATE TABLE "rate_counters" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowance_days" ADD CONSTRAINT "allowance_days_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "ai_calls_account_id_index" ON "ai_calls" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "ai_calls_counts_until_index" ON "ai_calls" USING btree ("counts_until");
+CREATE INDEX "ai_calls_counts_until_index" ON "ai_calls" USING btree ("counts_until");--> statement-breakpoint
+CREATE INDEX "purchases_account_id_index" ON "purchases" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "purchases_next_check_at_index" ON "purchases" USING btree ("next_check_at");

@@ -1,13 +1,100 @@
-import type { Context } from '@mesura/backend/context';
-import type { SubscriptionDeps } from '@mesura/backend/subscription/deps';
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Database } from '@mesura/backend/db/database';
+import {
+  InvalidReceiptError,
+  type StoreVerifier,
+} from '@mesura/backend/subscription/storeVerifier';
+import { appStoreNotification, verifyReceipt } from '@mesura/core/contract/subscription';
+import { deriveEntitlement, grantsPro } from '@mesura/core/subscription/entitlement';
+import { planIds } from '@mesura/core/subscription/plans';
+import type { Purchase } from '@mesura/core/subscription/purchase';
+import type { FastifyInstance } from 'fastify';
+import { jwtVerify, SignJWT } from 'jose';
+import { z } from 'zod';
 import type { DevClock } from '../clock';
+import { buildPurchase, startPeriod, storeEvents } from './lifecycle';
+import { openStoreAccount } from './storeAccount';
 
-// SLOT
-export async function createLocalStore(_options: { db: Context['db']; clock: DevClock }) {
+const eventRequest = z.object({
+  event: z.enum([...storeEvents, 'buy', 'signOut']),
+  plan: z.enum(planIds).default('yearly'),
+  trial: z.boolean().default(false),
+});
+
+/** A fake App Store. Its signing key is random and only its own verifier knows it. */
+export async function createLocalStore({ db, clock }: { db: Database; clock: DevClock }) {
+  const signingKey = new Uint8Array(randomBytes(32));
+  const account = await openStoreAccount(db, clock);
+  let isVerificationAvailable = true;
+
+  const signPurchase = (purchase: Purchase) =>
+    new SignJWT({ purchase }).setProtectedHeader({ alg: 'HS256' }).sign(signingKey);
+
+  async function verifyToken(token: string) {
+    if (!isVerificationAvailable) throw new Error('Local store verification is disabled');
+    const { payload } = await jwtVerify<{ purchase: Purchase }>(token, signingKey).catch(() => {
+      throw new InvalidReceiptError('invalid signature');
+    });
+    return { purchase: payload.purchase };
+  }
+
+  const verifier: StoreVerifier = {
+    verifyReceipt: verifyToken,
+    verifyNotification: verifyToken,
+    async fetchReport(purchase) {
+      const current = account.readPurchase();
+      return { purchase: current?.id === purchase.id ? current : purchase };
+    },
+  };
+
+  async function describeAccount() {
+    const now = clock.now().getTime();
+    const purchase = account.readPurchase();
+    if (!purchase) return { token: null, entitlement: null };
+    const entitlement = deriveEntitlement(purchase, now);
+    return {
+      token: grantsPro(entitlement, now) ? await signPurchase(purchase) : null,
+      entitlement,
+    };
+  }
+
+  async function sendNotification(app: FastifyInstance) {
+    const purchase = account.readPurchase();
+    if (!purchase) return;
+    const payload = { signedPayload: await signPurchase(purchase) };
+    await app.inject({ method: 'POST', url: appStoreNotification.path, payload });
+  }
+
   return {
-    deps: {} as SubscriptionDeps,
-    addRoutes(_app: Context['app']) {},
-    /** Buys Pro for the holder of that token, through the real verification route. */
-    async subscribe(_app: Context['app'], _token: string) {},
+    deps: { verifiers: { app_store: verifier } },
+    addRoutes(app: FastifyInstance) {
+      app.get('/dev/store', describeAccount);
+      app.post('/dev/store', async (request) => {
+        const { event, ...order } = eventRequest.parse(request.body);
+        if (event === 'buy') account.placeOrder(order);
+        else if (event === 'signOut') account.signOut();
+        else account.applyEvent(event);
+        await sendNotification(app);
+        return describeAccount();
+      });
+      app.post('/dev/store/verification', async (request) => {
+        const { available } = z.object({ available: z.boolean() }).parse(request.body);
+        isVerificationAvailable = available;
+        return { available };
+      });
+    },
+    /** Uploads a new yearly receipt for `sessionToken`, independent of the shared store account. */
+    async subscribe(app: FastifyInstance, sessionToken: string) {
+      const now = clock.now().getTime();
+      const subscription = startPeriod(randomUUID(), { plan: 'yearly', trial: false }, now);
+      const token = await signPurchase(buildPurchase(subscription, now));
+      const { statusCode } = await app.inject({
+        method: 'POST',
+        url: verifyReceipt.path,
+        headers: { authorization: `Bearer ${sessionToken}` },
+        payload: { store: 'app_store', token, takeOver: true },
+      });
+      if (statusCode !== 200) throw new Error(`Receipt upload returned status ${statusCode}`);
+    },
   };
 }

@@ -1,0 +1,57 @@
+import { MINUTE_MS } from '@mesura/core/days';
+import { storeNames, type StoreName } from '@mesura/core/subscription/plans';
+import type { Purchase } from '@mesura/core/subscription/purchase';
+import pLimit from 'p-limit';
+import type { Context } from '../context';
+import { notConfigured } from '../http/HttpError';
+import { listDuePurchases, rescheduleCheck, saveRefund, saveReport, type Claim } from './queries';
+import type { StoreReport } from './storeVerifier';
+
+const RETRY_DELAY_MS = MINUTE_MS;
+const BATCH_SIZE = 5_000;
+const CONCURRENT_CHECKS = 4;
+
+export type SubscriptionContext = Pick<Context, 'app' | 'db' | 'now' | 'subscription'>;
+
+export function requireVerifier({ subscription }: SubscriptionContext, store: StoreName) {
+  const verifier = subscription.verifiers[store];
+  if (!verifier) throw notConfigured(`Purchase verification for ${store}`);
+  return verifier;
+}
+
+export async function applyReport(
+  context: SubscriptionContext,
+  report: StoreReport,
+  claim?: Claim,
+) {
+  await saveReport(context.db, report, context.now(), claim);
+  // The next check retries, within a day; Google Play allows three.
+  await report.acknowledge?.().catch(() => {
+    context.app.log.warn({ code: 'acknowledge_failed', store: report.purchase.store });
+  });
+}
+
+/** If the store is unavailable, the last verified state stays in force and a retry is scheduled. */
+export async function recheckPurchase(context: SubscriptionContext, purchase: Purchase) {
+  try {
+    const report = await requireVerifier(context, purchase.store).fetchReport(purchase);
+    await applyReport(context, report);
+  } catch {
+    context.app.log.warn({ code: 'recheck_failed', store: purchase.store });
+    await rescheduleCheck(context.db, purchase, context.now(), RETRY_DELAY_MS);
+  }
+}
+
+/** Rechecks the purchases that are due, then imports refunds. Safe to run in several processes. */
+export async function reconcilePurchases(context: SubscriptionContext) {
+  const limitConcurrency = pLimit(CONCURRENT_CHECKS);
+  const dueRows = await listDuePurchases(context.db, context.now(), BATCH_SIZE);
+  await Promise.all(
+    dueRows.map(({ purchase }) => limitConcurrency(() => recheckPurchase(context, purchase))),
+  );
+
+  for (const store of storeNames) {
+    const refunds = (await context.subscription.verifiers[store]?.listRefunds?.()) ?? [];
+    for (const refund of refunds) await saveRefund(context.db, store, refund);
+  }
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import type { Database } from '@mesura/backend/db/database';
+import { purchases } from '@mesura/backend/db/schema/purchases';
+import { desc, like } from 'drizzle-orm';
+import type { DevClock } from '../clock';
+import {
+  applyEvent,
+  buildPurchase,
+  changePlan,
+  isActive,
+  startPeriod,
+  type LocalSubscription,
+  type Order,
+  type StoreEvent,
+} from './lifecycle';
+
+const ID_PREFIX = 'local-';
+
+/** Recovers the store account after a restart of the dev backend. */
+async function loadLastSubscription(db: Database): Promise<LocalSubscription | undefined> {
+  const [row] = await db
+    .select()
+    .from(purchases)
+    .where(like(purchases.id, `${ID_PREFIX}%`))
+    .orderBy(desc(purchases.checkedAt))
+    .limit(1);
+  if (!row) return undefined;
+  const { id, periods, renewal } = row.purchase;
+  const [period] = periods.sort((a, b) => b.asOf - a.asOf);
+  return period && renewal && { id, period, renewal };
+}
+
+/** The one store account that every install shares, as phones share an Apple Account. */
+export async function openStoreAccount(db: Database, clock: DevClock) {
+  const getNow = () => clock.now().getTime();
+  let subscription = await loadLastSubscription(db);
+  let lastReportedAt = 0;
+
+  return {
+    readPurchase() {
+      if (!subscription) return undefined;
+      const isRenewalDue =
+        subscription.renewal.intent === 'renew' && subscription.period.endsAt <= getNow();
+      if (isRenewalDue) subscription = applyEvent(subscription, 'renew', getNow());
+      // Strictly increasing, because the dev clock can be set back.
+      lastReportedAt = Math.max(getNow(), lastReportedAt + 1);
+      return buildPurchase(subscription, lastReportedAt);
+    },
+    placeOrder({ plan, trial }: Order) {
+      subscription =
+        subscription && isActive(subscription, getNow())
+          ? changePlan(subscription, plan, getNow())
+          : startPeriod(
+              ID_PREFIX + randomUUID(),
+              { plan, trial: trial && !subscription },
+              getNow(),
+            );
+    },
+    applyEvent(event: StoreEvent) {
+      subscription &&= applyEvent(subscription, event, getNow());
+    },
+    signOut() {
+      subscription = undefined;
+    },
+  };
+}
