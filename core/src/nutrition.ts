@@ -55,3 +55,10 @@ export const remainingOf = (target: Nutrients, eaten: Nutrients): Nutrients =>
 
 export const kcalFromMacros = (grams: Record<Macro, number>) =>
   sum(macros.map((macro) => grams[macro] * KCAL_PER_GRAM[macro]));
+
+export const roundNutrients = ({ kcal, proteinG, carbsG, fatG }: Nutrients): Nutrients => ({
+  kcal: Math.round(kcal),
+  proteinG: Math.round(proteinG),
+  carbsG: Math.round(carbsG),
+  fatG: Math.round(fatG),
+});

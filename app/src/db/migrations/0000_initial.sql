@@ -1,3 +1,28 @@
+CREATE TABLE `chat_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`thread` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`status` text NOT NULL,
+	`request_body` text
+);
+--> statement-breakpoint
+CREATE INDEX `chat_messages_by_thread` ON `chat_messages` (`thread`,`created_at`);--> statement-breakpoint
+CREATE TABLE `dietary_restrictions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`diet` text NOT NULL,
+	`allergens` text NOT NULL,
+	`avoided_foods` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pantry_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`quantity` text,
+	`added_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `day_totals` (
 	`date` text PRIMARY KEY NOT NULL,
 	`kcal` integer NOT NULL,

@@ -2,6 +2,7 @@ import { account } from './account';
 import { addFood } from './addFood';
 import { backup } from './backup';
 import { barcode } from './barcode';
+import { chat } from './chat';
 import { coach } from './coach';
 import { common } from './common';
 import { fasting } from './fasting';
@@ -35,6 +36,7 @@ export const en = {
   progress,
   reminders,
   health,
+  chat,
   coach,
   pantry,
   support,

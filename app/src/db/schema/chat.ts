@@ -1,0 +1,17 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const chatMessages = sqliteTable(
+  'chat_messages',
+  {
+    id: text().primaryKey(),
+    thread: text({ enum: ['coach', 'support'] }).notNull(),
+    role: text({ enum: ['user', 'assistant', 'team'] }).notNull(),
+    text: text().notNull(),
+    createdAt: integer().notNull(),
+    status: text({ enum: ['sending', 'sent', 'failed'] }).notNull(),
+    /** The JSON body of an undelivered request. Only a retry with an identical body is free. */
+    requestBody: text(),
+  },
+  (table) => [index('chat_messages_by_thread').on(table.thread, table.createdAt)],
+);
+export type ChatMessage = typeof chatMessages.$inferSelect;

@@ -1,0 +1,140 @@
+import { desc, eq, max } from 'drizzle-orm';
+import { createStore } from 'zustand';
+import type { ApiResult } from '@/api/failure';
+import type { Sql } from '@/db/database';
+import { chatMessages, type ChatMessage } from '@/db/schema/chat';
+import type { Foundation } from '@/runtime/foundation';
+
+const PAGE_SIZE = 50;
+
+export type ChatThread = ReturnType<typeof createChatThread>;
+
+/** Sends `message` to the server. A string value is stored as the assistant's reply. */
+export type DeliverMessage = (message: ChatMessage) => Promise<ApiResult<string | null>>;
+
+interface ThreadState {
+  /** Newest first. `null` until the first `refresh`, which keeps the query out of app launch. */
+  messages: ChatMessage[] | null;
+  hasOlderMessages: boolean;
+}
+
+/** The stored messages and the outbox of one chat thread. */
+export function createChatThread(
+  { clock, db, newId }: Pick<Foundation, 'clock' | 'db' | 'newId'>,
+  thread: ChatMessage['thread'],
+  deliverMessage: DeliverMessage,
+) {
+  const store = createStore<ThreadState>(() => ({ messages: null, hasOlderMessages: false }));
+  const isInThread = eq(chatMessages.thread, thread);
+  const inFlightIds = new Set<string>();
+  let loadedCount = PAGE_SIZE;
+
+  /** A `sending` row with no request in flight was interrupted when the app closed. */
+  function resolveStatus(message: ChatMessage): ChatMessage {
+    const isInterrupted = message.status === 'sending' && !inFlightIds.has(message.id);
+    return isInterrupted ? { ...message, status: 'failed' } : message;
+  }
+
+  async function readNewestMessages(limit: number) {
+    const rows = await db.read((sql) =>
+      sql
+        .select()
+        .from(chatMessages)
+        .where(isInThread)
+        .orderBy(desc(chatMessages.createdAt))
+        .limit(limit),
+    );
+    return rows.map(resolveStatus);
+  }
+
+  async function refresh() {
+    const messages = await readNewestMessages(loadedCount + 1);
+    store.setState({
+      messages: messages.slice(0, loadedCount),
+      hasOlderMessages: messages.length > loadedCount,
+    });
+  }
+
+  async function writeAndRefresh<Result>(transaction: (sql: Sql) => PromiseLike<Result>) {
+    const result = await db.write(transaction);
+    await refresh();
+    return result;
+  }
+
+  /** Upserts the message as the newest one, even if the device clock has moved backwards. */
+  async function appendMessage(sql: Sql, fields: Omit<ChatMessage, 'thread' | 'createdAt'>) {
+    const [newest] = await sql
+      .select({ createdAt: max(chatMessages.createdAt) })
+      .from(chatMessages)
+      .where(isInThread);
+    const createdAt = Math.max(clock.now(), (newest?.createdAt ?? 0) + 1);
+    const message = { ...fields, thread, createdAt };
+    await sql
+      .insert(chatMessages)
+      .values(message)
+      .onConflictDoUpdate({ target: chatMessages.id, set: message });
+    return message;
+  }
+
+  const appendReply = (sql: Sql, text: string) =>
+    appendMessage(sql, { id: newId(), role: 'assistant', text, status: 'sent', requestBody: null });
+
+  /** Stores and delivers a message. Passing a failed message retries it at the end of the thread. */
+  async function sendMessage({
+    id = newId(),
+    text,
+    requestBody = null,
+  }: Pick<ChatMessage, 'text'> & Partial<Pick<ChatMessage, 'id' | 'requestBody'>>) {
+    inFlightIds.add(id);
+    try {
+      const message = await writeAndRefresh((sql) =>
+        appendMessage(sql, { id, role: 'user', text, status: 'sending', requestBody }),
+      );
+      const result = await deliverMessage(message);
+      await db.write(async (sql) => {
+        const updatedRows = await sql
+          .update(chatMessages)
+          .set(result.ok ? { status: 'sent', requestBody: null } : { status: 'failed' })
+          .where(eq(chatMessages.id, id))
+          .returning({ id: chatMessages.id });
+        // No row means that the user deleted the thread or all data during the request.
+        if (updatedRows.length > 0 && result.ok && result.value)
+          await appendReply(sql, result.value);
+      });
+      return result;
+    } finally {
+      inFlightIds.delete(id);
+      await refresh();
+    }
+  }
+
+  return {
+    store,
+    refresh,
+    readNewestMessages,
+    sendMessage,
+    /** Call from the feature's `load`, so that an import or a wipe reaches a loaded thread. */
+    async reload() {
+      if (store.getState().messages) await refresh();
+    },
+    async loadOlderMessages() {
+      if (!store.getState().hasOlderMessages) return;
+      loadedCount += PAGE_SIZE;
+      await refresh();
+    },
+    addReply: (text: string) => writeAndRefresh((sql) => appendReply(sql, text)),
+    /** Stores messages fetched from the server. A known id is marked `sent`, not duplicated. */
+    mergeMessages: (messages: Pick<ChatMessage, 'id' | 'role' | 'text' | 'createdAt'>[]) =>
+      writeAndRefresh(async (sql) => {
+        for (const message of messages) {
+          await sql
+            .insert(chatMessages)
+            .values({ ...message, thread, status: 'sent' })
+            .onConflictDoUpdate({ target: chatMessages.id, set: { status: 'sent' } });
+        }
+      }),
+    deleteMessage: (id: string) =>
+      writeAndRefresh((sql) => sql.delete(chatMessages).where(eq(chatMessages.id, id))),
+    deleteAllMessages: () => writeAndRefresh((sql) => sql.delete(chatMessages).where(isInThread)),
+  };
+}

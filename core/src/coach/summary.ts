@@ -1,0 +1,32 @@
+import type { ClockTime, Day } from '../days';
+import type { DietaryRestrictions } from '../diet/restrictions';
+import type { Nutrients, Slot } from '../nutrition';
+import type { Goal } from '../targets';
+
+/** The only diary data that reaches the AI. Values are rounded and weights use the user's unit. */
+export type CoachSummary = {
+  localTime: { date: Day; time: ClockTime };
+  goal: Goal;
+  target: Nutrients;
+  eaten: Nutrients;
+  /** Negative where the target is exceeded. */
+  remaining: Nutrients;
+  loggedMeals: Slot[];
+  fasting: {
+    targetHours: number;
+    /** `null` when no fast is active. */
+    elapsedHours: number | null;
+    streakDays: number;
+  };
+  weight: { unit: 'kg' | 'lb'; trend: number | null; changePerWeek: number | null };
+  restrictions: DietaryRestrictions;
+};
+
+/** One day of the 14-day summary (Pro). `null` means that nothing was logged. */
+export type DaySummary = {
+  date: Day;
+  targetKcal: number;
+  eaten: Nutrients | null;
+  fastedHours: number | null;
+  weight: number | null;
+};
