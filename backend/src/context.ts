@@ -1,13 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import type { Metered } from './ai/metered';
 import type { Model } from './ai/model';
+import type { AppleIdentity } from './auth/AppleIdentity';
 import type { Database } from './db/database';
+import type { LogStream } from './http/logging';
 import type { Serve } from './http/serve';
 import type { Mail } from './mail/Mail';
 import type { RateLimits } from './rateLimits';
 import type { Settings } from './settings';
 import type { SubscriptionDeps } from './subscription/deps';
-import type { SupportDeps } from './support/deps';
 
 /** All that an entry point hands to the server. */
 export interface ServerDeps {
@@ -17,7 +18,10 @@ export interface ServerDeps {
   model: Model;
   mail: Mail;
   subscription: SubscriptionDeps;
-  support: SupportDeps;
+  /** Without it, the Sign in with Apple routes answer 503. */
+  appleIdentity?: AppleIdentity;
+  /** Defaults to stdout. */
+  logStream?: LogStream;
 }
 
 /** What each feature gets to add its routes with. */

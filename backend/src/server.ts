@@ -2,16 +2,18 @@ import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { TRACE_ID_HEADER } from '@mesura/core/contract/endpoint';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { serveConfig } from './ai/config';
 import { createMetered } from './ai/metered';
 import { serveAllowance } from './allowance';
 import { serveAuth } from './auth';
 import { serveCoach } from './coach';
 import type { Context, ServerDeps } from './context';
+import { schedulePurge } from './db/purge';
 import { serveHealth } from './health';
 import { handleError } from './http/handleError';
 import { HttpError } from './http/HttpError';
+import { createLoggerOptions, logResponse } from './http/logging';
 import { createServe } from './http/serve';
 import { serveIdeas } from './ideas';
 import { serveLabel } from './label';
@@ -21,6 +23,9 @@ import { createRateLimits } from './rateLimits';
 import { serveScan } from './scan';
 import { serveSubscription } from './subscription';
 import { serveSupport } from './support';
+
+/** The time allowed for receiving a request, including a photo on a slow connection. */
+const REQUEST_TIMEOUT_MS = 60_000;
 
 const features = [
   serveHealth,
@@ -39,7 +44,14 @@ const features = [
 
 /** The whole API, not yet listening. */
 export async function buildServer(deps: ServerDeps) {
-  const app = Fastify({ genReqId: () => randomUUID() });
+  const app = Fastify({
+    genReqId: () => randomUUID(),
+    logger: createLoggerOptions(deps.logStream),
+    logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: 'traceId' }),
+    trustProxy: deps.settings.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  app.addHook('onResponse', logResponse);
   await app.register(helmet);
   await app.register(multipart);
   app.addHook(
@@ -55,5 +67,6 @@ export async function buildServer(deps: ServerDeps) {
   const base = { ...deps, app, rateLimits, serve: createServe(app, deps.db, rateLimits) };
   const context: Context = { ...base, metered: createMetered(base) };
   for (const serveFeature of features) await serveFeature(context);
+  schedulePurge(context);
   return app;
 }

@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+import { emailAddress } from '@mesura/core/contract/auth';
 import { z } from 'zod';
 
 export type Env = Record<string, string | undefined>;
@@ -62,6 +64,12 @@ const serverEnv = z.object({
       "expected the proxy's addresses or ranges, such as 10.0.0.0/8",
     )
     .optional(),
+  SUPPORT_TEAM_EMAILS: z
+    .string()
+    .default('')
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(emailAddress)),
+  PUBLIC_URL: address(/^https?$/, 'https://api.example.com').optional(),
   ...modelEnv.shape,
 });
 
@@ -69,6 +77,35 @@ const mailEnv = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'expected a sender such as Mesura <hello@example.com>'),
 });
+
+const privateKey = z.string().transform((pem, context) => {
+  try {
+    // Many deployment tools store a multi-line value with literal "\n" sequences.
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('expected the PEM contents of a .p8 key file');
+    return z.NEVER;
+  }
+});
+
+const appleSignInEnv = z.object({
+  APPLE_SIGN_IN_CLIENT_ID: z.string(),
+  APPLE_SIGN_IN_TEAM_ID: z.string(),
+  APPLE_SIGN_IN_KEY_ID: z.string(),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKey,
+});
+
+/** The group is optional, but setting any of its variables requires all of them. */
+function readAppleSignInSettings(given: Env) {
+  if (!Object.keys(appleSignInEnv.shape).some((name) => given[name]?.trim())) return undefined;
+  const env = parseEnv(appleSignInEnv, given);
+  return {
+    clientId: env.APPLE_SIGN_IN_CLIENT_ID,
+    teamId: env.APPLE_SIGN_IN_TEAM_ID,
+    keyId: env.APPLE_SIGN_IN_KEY_ID,
+    privateKey: env.APPLE_SIGN_IN_PRIVATE_KEY,
+  };
+}
 
 const modelSettingsOf = (env: z.output<typeof modelEnv>) => ({
   baseUrl: env.AI_BASE_URL,
@@ -98,6 +135,9 @@ export function readSettings(given: Env) {
     port: env.PORT,
     host: env.HOST,
     trustProxy: env.TRUST_PROXY,
+    publicUrl: env.PUBLIC_URL,
+    supportTeamEmails: env.SUPPORT_TEAM_EMAILS,
+    appleSignIn: readAppleSignInSettings(given),
     model: modelSettingsOf(env),
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
   };

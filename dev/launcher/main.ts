@@ -23,6 +23,7 @@ async function main() {
     env: process.env,
     host: forPhone ? '0.0.0.0' : publicHost,
     port: apiPort,
+    onLogWarning: console.error,
   });
 
   const metro = spawn(

@@ -20,6 +20,10 @@ export async function startSession(sql: Sql, accountId: string, now: Date): Prom
   return token;
 }
 
+export async function revokeSession(sql: Sql, token: string) {
+  await sql.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
 export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Caller | undefined> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) return undefined;

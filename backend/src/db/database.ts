@@ -23,8 +23,12 @@ async function applyMigrations(pool: Pool) {
 }
 
 /** Connects and migrates. Close it with `db.$client.end()`. */
-export async function openDatabase(connectionString: string): Promise<Database> {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+export async function openDatabase(connectionString: string, poolSize?: number): Promise<Database> {
+  const pool = new Pool({
+    connectionString,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
   // A dropped connection fails its own query and is replaced; unheard, it would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -2,7 +2,7 @@ import type { Problem } from '@mesura/core/contract/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from './HttpError';
 
-function refusalFor(error: FastifyError | HttpError): HttpError {
+function convertToHttpError(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) return error;
   const status = error.statusCode ?? 500;
   if (status === 413) return new HttpError(413, 'too_large', 'The request is too large.');
@@ -15,7 +15,10 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const { status, code, message, details } = refusalFor(error);
+  const { status, code, message, details } = convertToHttpError(error);
+  // Adds the code to the line that `logResponse` writes.
+  reply.log = reply.log.child({ errorCode: code });
+  if (status >= 500) reply.log.error({ err: error }, 'request failed');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply
     .status(status)

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql as statement } from 'drizzle-orm';
+import { and, eq, sql as statement } from 'drizzle-orm';
 import { hashToken } from '../auth/sessions';
 import type { Database } from '../db/database';
 import { rateCounters } from '../db/schema/rateLimits';
@@ -32,7 +32,7 @@ export function createRateLimits(db: Database, now: () => Date) {
         setWhere: statement`${lapsed} OR ${rateCounters.count} < ${limit}`,
       });
     if (rowCount) return 0;
-    const [full] = await db.select().from(rateCounters).where(counterOf(name, subject));
+    const [full] = await db.select().from(rateCounters).where(matchCounter(name, subject));
     return Math.max(1, ((full?.resetsAt ?? time).getTime() - time.getTime()) / 1000);
   }
 
@@ -43,14 +43,11 @@ export function createRateLimits(db: Database, now: () => Date) {
       const seconds = await secondsToWait(rule, subject);
       if (seconds > 0) throw tooSoon(seconds);
     },
-    async giveBack({ name }: RateRule, subject: string) {
-      await db
-        .update(rateCounters)
-        .set({ count: statement`${rateCounters.count} - 1` })
-        .where(and(counterOf(name, subject), gt(rateCounters.count, 0)));
+    async resetCounter({ name }: RateRule, subject: string) {
+      await db.delete(rateCounters).where(matchCounter(name, subject));
     },
   };
 }
 
-const counterOf = (rule: string, subject: string) =>
+const matchCounter = (rule: string, subject: string) =>
   and(eq(rateCounters.subjectHash, hashToken(subject)), eq(rateCounters.rule, rule));

@@ -6,11 +6,13 @@ import { openDatabase } from '@mesura/backend/db/database';
 import { buildServer } from '@mesura/backend/server';
 import { readSettings, type Env } from '@mesura/backend/settings';
 import { createDevClock } from './clock';
+import { startFakeApple } from './fakeApple';
+import { createLogBuffer } from './logBuffer';
 import { startMailbox } from './mailbox';
 import { startScriptedModel } from './model';
 import { createLocalStore } from './store';
-import { devSupport } from './supportTeam';
 
+export const DEV_TEAM_EMAIL = 'team@mesura.test';
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 export interface DevBackendOptions {
@@ -19,6 +21,8 @@ export interface DevBackendOptions {
   env?: Env;
   host?: string;
   port?: number;
+  /** Receives log lines at level warn or above. */
+  onLogWarning?: (line: string) => void;
 }
 
 export type DevBackend = Awaited<ReturnType<typeof startDevBackend>>;
@@ -29,16 +33,23 @@ export async function startDevBackend({
   env = {},
   host = '127.0.0.1',
   port = 0,
+  onLogWarning,
 }: DevBackendOptions) {
-  const [model, mailbox] = await Promise.all([startScriptedModel(), startMailbox()]);
+  const [model, mailbox, apple] = await Promise.all([
+    startScriptedModel(),
+    startMailbox(),
+    startFakeApple(),
+  ]);
+  const log = createLogBuffer(onLogWarning);
   const scripted = !env.AI_BASE_URL;
   const settings = readSettings({
+    SUPPORT_TEAM_EMAILS: DEV_TEAM_EMAIL,
     ...env,
     DATABASE_URL: databaseUrl,
     ...(scripted && model.env),
     ...(!env.SMTP_URL && mailbox.env),
   });
-  const db = await openDatabase(databaseUrl);
+  const db = await openDatabase(databaseUrl, settings.databasePoolSize);
   const clock = createDevClock();
   const store = await createLocalStore({ db, clock });
 
@@ -49,12 +60,14 @@ export async function startDevBackend({
     model: createChatModel(settings.model),
     mail: createSmtpMail(settings.smtp),
     subscription: store.deps,
-    support: devSupport,
+    appleIdentity: apple.identity,
+    logStream: log,
   });
   // Phones need no CORS, so only this entry lets a browser in.
   await app.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'DELETE'] });
   clock.addRoutes(app);
   store.addRoutes(app);
+  apple.addRoutes(app);
   app.get('/dev/model', async () => ({ scripted }));
   app.get('/dev/mailbox', async () => mailbox.letters);
   await app.listen({ host, port });
@@ -66,12 +79,14 @@ export async function startDevBackend({
     store,
     model,
     mailbox,
+    apple,
+    log,
     url: `http://127.0.0.1:${(app.server.address() as AddressInfo).port}`,
     async close() {
       const closing = app.close();
       app.server.closeAllConnections();
       await closing;
-      await Promise.all([db.$client.end(), model.close(), mailbox.close()]);
+      await Promise.all([db.$client.end(), model.close(), mailbox.close(), apple.close()]);
     },
   };
 }

@@ -12,6 +12,7 @@ CREATE TABLE "one_time_secrets" (
 	"holder_hash" text NOT NULL,
 	"purpose" text NOT NULL,
 	"secret_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "one_time_secrets_holder_hash_purpose_pk" PRIMARY KEY("holder_hash","purpose")
 );

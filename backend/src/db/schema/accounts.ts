@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** A guest is an account with no way to sign in. */
 export const accounts = pgTable('accounts', {
@@ -9,6 +9,8 @@ export const accounts = pgTable('accounts', {
   appleRefreshToken: text(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+export type Account = typeof accounts.$inferSelect;
 
 export const sessions = pgTable(
   'sessions',
@@ -29,6 +31,7 @@ export const oneTimeSecrets = pgTable(
     holderHash: text().notNull(),
     purpose: text().notNull(),
     secretHash: text().notNull(),
+    attemptCount: integer().notNull(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.holderHash, table.purpose] })],

@@ -1,0 +1,58 @@
+import { authApple, authAppleNonce, INVALID_APPLE_TOKEN } from '@mesura/core/contract/auth';
+import { HOUR_MS } from '@mesura/core/days';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Context } from '../context';
+import { getClientAddress } from '../http/clientAddress';
+import { HttpError, notConfigured } from '../http/HttpError';
+import { upsertAppleAccount } from './accounts';
+import { completeSignIn } from './completeSignIn';
+import { consumeSecret, storeSecret } from './oneTimeSecrets';
+import { newToken } from './sessions';
+
+const REQUESTS_PER_ADDRESS = { name: 'apple_sign_in', limit: 100, windowMs: HOUR_MS };
+
+const createNonceSecret = (nonce: string) => ({
+  purpose: 'apple_nonce',
+  holder: nonce,
+  secret: nonce,
+});
+
+export function serveAppleSignIn({ serve, db, appleIdentity, rateLimits, now }: Context) {
+  function requireAppleIdentity() {
+    if (!appleIdentity) throw notConfigured('Sign in with Apple');
+    return appleIdentity;
+  }
+
+  /** The refresh token is needed only for account deletion, so a failure does not block sign-in. */
+  async function fetchRefreshToken(authorizationCode: string | undefined, log: FastifyBaseLogger) {
+    if (!authorizationCode) return undefined;
+    try {
+      return await requireAppleIdentity().exchangeAuthorizationCode(authorizationCode);
+    } catch (error) {
+      log.error({ err: error }, 'Apple authorization code exchange failed');
+      return undefined;
+    }
+  }
+
+  serve(authAppleNonce, async ({ request }) => {
+    requireAppleIdentity();
+    await rateLimits.take(REQUESTS_PER_ADDRESS, getClientAddress(request));
+    const nonce = newToken();
+    await storeSecret(db, createNonceSecret(nonce), now());
+    return { nonce };
+  });
+
+  serve(authApple, async ({ input, caller, request }) => {
+    await rateLimits.take(REQUESTS_PER_ADDRESS, getClientAddress(request));
+    const user = await requireAppleIdentity().verifyIdentityToken(input.identityToken, input.nonce);
+    if (!(await consumeSecret(db, createNonceSecret(input.nonce), now()))) {
+      throw new HttpError(400, INVALID_APPLE_TOKEN, 'nonce is unknown, expired or already used.');
+    }
+
+    const refreshToken = await fetchRefreshToken(input.authorizationCode, request.log);
+    return db.transaction(async (sql) => {
+      const account = await upsertAppleAccount(sql, { ...user, refreshToken }, now());
+      return completeSignIn(sql, account, caller, now());
+    });
+  });
+}

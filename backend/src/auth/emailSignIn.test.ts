@@ -1,0 +1,156 @@
+import { MINUTE_MS } from '@mesura/core/days';
+import { createEmail, dumpDatabase, setUpBackend } from '../testing/fixtures';
+
+const getBackend = setUpBackend();
+
+const post = (body: object, headers = {}) => getBackend().as().post('/auth/email', body, headers);
+
+async function requestCode(email: string) {
+  await post({ email });
+  return getBackend().mailbox.codeFor(email)!;
+}
+
+async function submitWrongCodes(email: string, correctCode: string, count: number) {
+  const code = correctCode === '000000' ? '000001' : '000000';
+  return Promise.all(Array.from({ length: count }, () => post({ email, code })));
+}
+
+test('the code delivered over SMTP yields a working token', async () => {
+  const email = createEmail();
+  const response = await post({ email, code: await requestCode(email) });
+  const allowance = await getBackend().as(response.json().token).get('/allowance');
+  expect(allowance.statusCode).toBe(200);
+});
+
+test.each([
+  ['en-US', 'Your Mesura sign-in code'],
+  ['es-MX', 'Tu código de acceso a Mesura'],
+])('Accept-Language %s selects the subject "%s"', async (language, subject) => {
+  const email = createEmail();
+  await post({ email }, { 'accept-language': language });
+  expect(getBackend().mailbox.letters[0]).toMatchObject({ to: email, subject });
+});
+
+test('case and surrounding whitespace in the address select the same account', async () => {
+  const email = createEmail();
+  const { accountId } = await getBackend().signIn(email);
+  const response = await post({
+    email: ` ${email.toUpperCase()} `,
+    code: await requestCode(email),
+  });
+  expect(response.json().account).toEqual({ id: accountId, email });
+});
+
+test('accepts a code pasted with spaces', async () => {
+  const email = createEmail();
+  const code = await requestCode(email);
+  const response = await post({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)}\n` });
+  expect(response.statusCode).toBe(200);
+});
+
+test.each([
+  '',
+  'ana',
+  'ana@',
+  'a@mesura.test, b@mesura.test',
+  'a@mesura.test\r\nBcc: b@mesura.test',
+])('rejects the address %j', async (email) => {
+  expect((await post({ email })).json().code).toBe('invalid_request');
+});
+
+test('a code request gives the same response for known and unknown addresses', async () => {
+  const knownEmail = createEmail();
+  await getBackend().signIn(knownEmail);
+  const responses = [await post({ email: knownEmail }), await post({ email: createEmail() })];
+  expect(responses.map((response) => response.json())).toEqual([{ sent: true }, { sent: true }]);
+});
+
+test('an incorrect code gives a 400, which does not end a guest session', async () => {
+  const email = createEmail();
+  const [response] = await submitWrongCodes(email, await requestCode(email), 1);
+  expect([response!.statusCode, response!.json().code]).toEqual([400, 'invalid_code']);
+});
+
+test('a code submitted twice concurrently succeeds once', async () => {
+  const email = createEmail();
+  const code = await requestCode(email);
+  const responses = await Promise.all([post({ email, code }), post({ email, code })]);
+  expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 400]);
+});
+
+test('a code is invalid for another address', async () => {
+  const code = await requestCode(createEmail());
+  expect((await post({ email: createEmail(), code })).statusCode).toBe(400);
+});
+
+test.each([
+  [9, 200],
+  [10, 400],
+])('a code submitted after %i minutes gives %i', async (minutes, expectedStatus) => {
+  const email = createEmail();
+  const code = await requestCode(email);
+  getBackend().clock.advance(minutes * MINUTE_MS);
+  expect((await post({ email, code })).statusCode).toBe(expectedStatus);
+});
+
+test.each([
+  [4, 200],
+  [5, 429],
+])('the correct code after %i incorrect ones gives %i', async (wrongCount, expectedStatus) => {
+  const email = createEmail();
+  const code = await requestCode(email);
+  await submitWrongCodes(email, code, wrongCount);
+  expect((await post({ email, code })).statusCode).toBe(expectedStatus);
+});
+
+test('only 5 of 20 concurrent attempts are compared with the code', async () => {
+  const email = createEmail();
+  const responses = await submitWrongCodes(email, await requestCode(email), 20);
+  expect(responses.filter((response) => response.statusCode === 400)).toHaveLength(5);
+});
+
+test('a new code does not reset the attempt count', async () => {
+  const email = createEmail();
+  await submitWrongCodes(email, await requestCode(email), 5);
+  expect((await post({ email, code: await requestCode(email) })).statusCode).toBe(429);
+});
+
+test('5 incorrect attempts invalidate a code even across two rate-limit windows', async () => {
+  const email = createEmail();
+  await submitWrongCodes(email, await requestCode(email), 1);
+  getBackend().clock.advance(14 * MINUTE_MS);
+  const code = await requestCode(email);
+  await submitWrongCodes(email, code, 3);
+  getBackend().clock.advance(2 * MINUTE_MS);
+  await submitWrongCodes(email, code, 2);
+  expect((await post({ email, code })).json().code).toBe('invalid_code');
+});
+
+test('sign-in works again 15 minutes after a lockout', async () => {
+  const email = createEmail();
+  await submitWrongCodes(email, await requestCode(email), 5);
+  getBackend().clock.advance(15 * MINUTE_MS);
+  expect((await post({ email, code: await requestCode(email) })).statusCode).toBe(200);
+});
+
+test('a recipient gets at most 5 codes an hour, from any client address', async () => {
+  const email = createEmail();
+  await Promise.all(Array.from({ length: 7 }, () => post({ email })));
+  expect(getBackend().mailbox.letters.filter(({ to }) => to === email)).toHaveLength(5);
+});
+
+test('a client address may request at most 30 codes an hour', async () => {
+  const client = getBackend().as();
+  const responses = await Promise.all(
+    Array.from({ length: 31 }, () => client.post('/auth/email', { email: createEmail() })),
+  );
+  expect(responses.filter((response) => response.statusCode === 429)).toHaveLength(1);
+});
+
+test('a pending sign-in stores neither the code nor the address in plain text', async () => {
+  const email = createEmail();
+  const code = await requestCode(email);
+  const dump = await dumpDatabase(getBackend().db);
+  expect(dump).not.toContain(`"${code}"`);
+  expect(dump).not.toContain(email);
+});

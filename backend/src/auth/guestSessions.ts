@@ -1,0 +1,45 @@
+import { authDevice, authSignOut } from '@mesura/core/contract/auth';
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import type { FastifyRequest } from 'fastify';
+import { copyUsage } from '../allowance/copyUsage';
+import type { Context } from '../context';
+import { getClientAddress } from '../http/clientAddress';
+import { tooSoon } from '../http/HttpError';
+import { insertAccount } from './accounts';
+import { revokeSession, startSession } from './sessions';
+
+// Each guest has a free allowance. The limits leave room for phones behind one carrier NAT.
+export const GUESTS_PER_HOUR = { name: 'guests_hourly', limit: 20, windowMs: HOUR_MS };
+export const GUESTS_PER_DAY = { name: 'guests_daily', limit: 60, windowMs: DAY_MS };
+
+/** The two routes that issue device tokens. */
+export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
+  /** Counts a new guest against the client address. Returns the retry delay, or 0 if allowed. */
+  async function countNewGuest(request: FastifyRequest) {
+    for (const rule of [GUESTS_PER_HOUR, GUESTS_PER_DAY]) {
+      const retryAfterSeconds = await rateLimits.secondsToWait(rule, getClientAddress(request));
+      if (retryAfterSeconds > 0) return retryAfterSeconds;
+    }
+    return 0;
+  }
+
+  serve(authDevice, async ({ request }) => {
+    const retryAfterSeconds = await countNewGuest(request);
+    if (retryAfterSeconds > 0) throw tooSoon(retryAfterSeconds);
+    return db.transaction(async (sql) => {
+      const guest = await insertAccount(sql, { createdAt: now() });
+      return { token: await startSession(sql, guest.id, now()) };
+    });
+  });
+
+  serve(authSignOut, async ({ caller, request }) => {
+    const isRateLimited = (await countNewGuest(request)) > 0;
+    return db.transaction(async (sql) => {
+      await revokeSession(sql, caller.token);
+      if (isRateLimited) return {};
+      const guest = await insertAccount(sql, { createdAt: now() });
+      await copyUsage(sql, caller.accountId, guest.id, now());
+      return { token: await startSession(sql, guest.id, now()) };
+    });
+  });
+}

@@ -1,0 +1,25 @@
+import { MINUTE_MS } from '@mesura/core/days';
+import { lte } from 'drizzle-orm';
+import { ledgerHorizon } from '../allowance/ledger';
+import type { Context } from '../context';
+import type { Database } from './database';
+import { oneTimeSecrets } from './schema/accounts';
+import { aiCalls } from './schema/allowance';
+import { rateCounters } from './schema/rateLimits';
+
+const PURGE_INTERVAL_MS = 15 * MINUTE_MS;
+
+export async function purgeExpiredRows(db: Database, now: Date) {
+  await db.delete(aiCalls).where(lte(aiCalls.countsUntil, ledgerHorizon(now)));
+  await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
+  await db.delete(oneTimeSecrets).where(lte(oneTimeSecrets.expiresAt, now));
+}
+
+export function schedulePurge({ app, db, now }: Context) {
+  const timer = setInterval(() => {
+    purgeExpiredRows(db, now()).catch((error: unknown) => {
+      app.log.error({ err: error }, 'purge of expired rows failed');
+    });
+  }, PURGE_INTERVAL_MS).unref();
+  app.addHook('onClose', async () => clearInterval(timer));
+}

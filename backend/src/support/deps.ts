@@ -1,3 +1,0 @@
-export type SupportDeps = object; // SLOT
-
-export const supportDepsFrom = (_env: Record<string, string | undefined>): SupportDeps => ({});
