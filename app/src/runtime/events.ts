@@ -12,6 +12,7 @@ type AppEvents = {
   profileChanged: undefined;
   /** `logged` is true when food was added, and false for an edit, a delete or an undo. */
   diaryChanged: { days: Day[]; logged: boolean };
+  ownFoodsChanged: undefined;
   weightChanged: undefined;
   fastChanged: undefined;
   /** Sign-in or sign-out. */

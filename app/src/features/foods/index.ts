@@ -10,9 +10,7 @@ import type { Foundation } from '@/runtime/foundation';
 export type FoodsFeature = ReturnType<typeof createFoods>;
 
 interface FoodsState {
-  /** Goes up with each edit, so that open lists read again. */
-  revision: number;
-  /** What the food picker hands back to the page that opened it. */
+  /** The result of the PickFood page, until `usePickFoods` reads it. */
   picked: Portion[];
 }
 
@@ -28,13 +26,13 @@ async function findSame(sql: Sql, { barcode, name, per100g, unweighed = false }:
   );
 }
 
-export function createFoods({ clock, db, newId }: Foundation) {
-  const store = createStore<FoodsState>(() => ({ revision: 0, picked: [] }));
+export function createFoods({ clock, db, events, newId }: Foundation) {
+  const store = createStore<FoodsState>(() => ({ picked: [] }));
   const findOne = async (which: SQL) => (await db.read((sql) => readFoods(sql, which)))[0] ?? null;
 
-  async function change<Result>(work: (sql: Sql) => PromiseLike<Result>) {
+  async function writeFoods<Result>(work: (sql: Sql) => PromiseLike<Result>) {
     const result = await db.write(work);
-    store.setState(({ revision }) => ({ revision: revision + 1 }));
+    events.emit('ownFoodsChanged');
     return result;
   }
 
@@ -57,12 +55,12 @@ export function createFoods({ clock, db, newId }: Foundation) {
     /** Takes the key that `parseBarcode` gives. */
     byBarcode: (key: string) => findOne(eq(foods.barcode, key)),
     keep,
-    save: (portion: Portion) => change((sql) => keep(sql, portion)),
+    save: (portion: Portion) => writeFoods((sql) => keep(sql, portion)),
 
     async remove(food: Food) {
-      await change((sql) => sql.delete(foods).where(eq(foods.id, food.id)));
+      await writeFoods((sql) => sql.delete(foods).where(eq(foods.id, food.id)));
       const restore = (sql: Sql) => sql.insert(foods).values(food).onConflictDoNothing();
-      return { undo: async () => void (await change(restore)) };
+      return { undo: async () => void (await writeFoods(restore)) };
     },
 
     async markUsed(sql: Sql, portions: Portion[]) {

@@ -69,5 +69,4 @@ export const addFood = {
     perServing: 'Per serving',
     macrosHint: "Leave a macro blank if you don't know it.",
   },
-  manual: { title: 'Manual entry' },
 };

@@ -1,1 +1,46 @@
-export const today = {}; // SLOT
+export const today = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  settings: 'Settings',
+  week: 'Week',
+  dayStatuses: { logged: 'logged', overTarget: 'over target' },
+  calendar: {
+    title: 'Choose a day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    goToDate: 'Go to date',
+    backToToday: 'Back to today',
+  },
+  summary: {
+    eatenOfTarget: '{{eaten}} of {{target}}',
+    leftToday: 'Left today',
+    left: 'Under target',
+    overTarget: 'Over target',
+  },
+  scannedAt: 'scanned {{time}}',
+  empty: {
+    title: 'Nothing logged yet',
+    firstMessage: 'One photo is enough to get started.',
+    firstAction: 'Scan your first meal',
+    message: 'Scan a photo, or pick a meal below to add food.',
+    action: 'Scan a meal',
+  },
+  deleted: 'Deleted: {{name}}',
+  moved: 'Moved to {{placement}}',
+  missing: { title: 'This has been deleted', message: 'Go back to see the rest of your diary.' },
+  entry: {
+    title: 'Edit entry',
+    nutrients: 'In this portion',
+    saved: 'Changes saved',
+    updateOwnFood: 'Also save to My foods',
+    updateOwnFoodHint: 'Uses these values from now on.',
+  },
+  meal: {
+    title: 'Meal',
+    rename: 'Rename meal',
+    addItem: 'Add an item',
+    move: 'Move',
+    moveMeal: 'Move meal',
+    repeat: 'Repeat',
+    repeatMeal: 'Repeat meal',
+  },
+};

@@ -71,5 +71,4 @@ export const addFood: typeof english = {
     perServing: 'Por ración',
     macrosHint: 'Deja en blanco los macros que no sepas.',
   },
-  manual: { title: 'Registro manual' },
 };

@@ -1,3 +1,48 @@
 import type { today as english } from '../en/today';
 
-export const today: typeof english = {};
+export const today: typeof english = {
+  greetings: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
+  settings: 'Ajustes',
+  week: 'Semana',
+  dayStatuses: { logged: 'con registros', overTarget: 'por encima del objetivo' },
+  calendar: {
+    title: 'Elige un día',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    goToDate: 'Ir a la fecha',
+    backToToday: 'Volver a hoy',
+  },
+  summary: {
+    eatenOfTarget: '{{eaten}} de {{target}}',
+    leftToday: 'Te quedan',
+    left: 'Por debajo',
+    overTarget: 'Por encima',
+  },
+  scannedAt: 'escaneado {{time}}',
+  empty: {
+    title: 'Aún no hay registros',
+    firstMessage: 'Basta una foto para empezar.',
+    firstAction: 'Escanea tu primera comida',
+    message: 'Escanea una foto o elige abajo dónde añadir alimentos.',
+    action: 'Escanear una comida',
+  },
+  deleted: 'Eliminado: {{name}}',
+  moved: 'Movido a {{placement}}',
+  missing: { title: 'Esto se ha eliminado', message: 'Vuelve para ver el resto de tu diario.' },
+  entry: {
+    title: 'Editar registro',
+    nutrients: 'En esta porción',
+    saved: 'Cambios guardados',
+    updateOwnFood: 'Guardar también en Mis alimentos',
+    updateOwnFoodHint: 'Usa estos valores a partir de ahora.',
+  },
+  meal: {
+    title: 'Comida',
+    rename: 'Cambiar nombre',
+    addItem: 'Añadir un alimento',
+    move: 'Mover',
+    moveMeal: 'Mover comida',
+    repeat: 'Repetir',
+    repeatMeal: 'Repetir comida',
+  },
+};

@@ -1,4 +1,27 @@
-// SLOT
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { space } from '@/styles/tokens';
+import { DayMeals } from './components/DayMeals';
+import { DaySummary } from './components/DaySummary';
+import { FastingTile } from './components/FastingTile';
+import { TodayHeader } from './components/TodayHeader';
+import { WeekStrip } from './components/WeekStrip';
+import { WeightTile } from './components/WeightTile';
+
 export function TodayPage() {
-  return null;
+  return (
+    <Screen header={<TodayHeader />}>
+      <WeekStrip />
+      <DaySummary />
+      <View style={styles.tiles}>
+        <FastingTile />
+        <WeightTile />
+      </View>
+      <DayMeals />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: space.sm },
+});

@@ -1,0 +1,67 @@
+import type { Placement } from '@mesura/core/diary/entry';
+import { listSuggestions } from '@mesura/core/diary/quickAdd';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { LoadError } from '@/components/food/LoadError';
+import { ListGroup } from '@/components/ListGroup';
+import { Text } from '@/components/Text';
+import { useFoodHistory } from '@/features/diary/hooks';
+import { useRuntime } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { useQuickAdd } from '../hooks/useQuickAdd';
+import { SuggestionRow } from './SuggestionRow';
+
+const INITIAL_ROW_COUNT = 4;
+const PAGE_SIZE = 8;
+
+export function QuickAdd({ placement }: { placement: Placement }) {
+  const { t } = useTranslation('addFood');
+  const { calendar, clock, diary } = useRuntime();
+  const { data: history, failed, reload } = useFoodHistory();
+  const { logSuggestion, countLogged } = useQuickAdd(placement);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const { date, slot } = placement;
+
+  const suggestions = useMemo(() => {
+    const isCurrentMeal = date === calendar.today() && slot === diary.slotNow();
+    return history ? listSuggestions(history, { now: clock.now(), slot, isCurrentMeal }) : [];
+  }, [calendar, clock, date, diary, history, slot]);
+
+  return (
+    <View>
+      <View style={layout.spread}>
+        <Text role="heading" weight="semibold">
+          {t('quickAdd.title')}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {t('quickAdd.caption')}
+        </Text>
+      </View>
+      {failed && <LoadError onRetry={reload} />}
+      {history && suggestions.length === 0 && (
+        <Text variant="secondary" color="secondary">
+          {t('quickAdd.empty')}
+        </Text>
+      )}
+      <ListGroup plain>
+        {suggestions.slice(0, rowCount).map((suggestion) => (
+          <SuggestionRow
+            key={suggestion.key}
+            suggestion={suggestion}
+            loggedCount={countLogged(suggestion)}
+            onPress={() => logSuggestion(suggestion)}
+          />
+        ))}
+      </ListGroup>
+      {suggestions.length > rowCount && (
+        <Button
+          label={t('quickAdd.showMore')}
+          variant="text"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Placement } from '@mesura/core/diary/entry';
+import type { Portion } from '@mesura/core/diary/portion';
+import { computePortionValues } from '@mesura/core/diary/typedNutrients';
+import Flame from 'lucide-react-native/icons/flame';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { MacroFields } from '@/components/food/NutrientFields';
+import { useNutrientInputs } from '@/components/food/useNutrientInputs';
+import { NumberField } from '@/components/NumberField';
+import { useLogFeedback } from '@/features/diary/hooks';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useRuntime } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+
+/** Logs calories without a food. The optional macro fields appear once the user starts typing. */
+export function QuickCalories({ placement }: { placement: Placement }) {
+  const { t } = useTranslation(['addFood', 'common']);
+  const { diary } = useRuntime();
+  const { returnToToday } = useLogFeedback();
+  const nutrients = useNutrientInputs();
+  const allowLeaving = useLeaveGuard(nutrients.isDirty);
+
+  const save = useAction(async () => {
+    if (!nutrients.value) return nutrients.showErrors();
+    const portion: Portion = {
+      name: t('quickCalories.entryName'),
+      kind: 'dish',
+      ...computePortionValues(nutrients.value, 'portion', null),
+    };
+    const change = await diary.log({ ...placement, source: 'manual', items: [portion] });
+    allowLeaving();
+    await returnToToday(change);
+  });
+
+  const addButton = (
+    <Button
+      label={t('common:add')}
+      accessibilityLabel={t('quickCalories.add')}
+      size="small"
+      busy={save.busy}
+      onPress={save.run}
+    />
+  );
+
+  return (
+    <View style={layout.stack}>
+      <NumberField
+        label={t('common:calories')}
+        pill
+        icon={Flame}
+        placeholder={t('quickCalories.placeholder')}
+        {...nutrients.kcal.field}
+        trailing={nutrients.isDirty && addButton}
+      />
+      {nutrients.isDirty && <MacroFields inputs={nutrients} />}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { SlotPicker } from '@/components/food/SlotPicker';
+import { Sheet } from '@/components/Sheet';
+import { useShownDay } from '@/features/diary/hooks';
+import { useFormat } from '@/hooks/useFormat';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime, useToday } from '@/runtime/context';
+import { LoggingOptions } from './components/LoggingOptions';
+import { QuickAdd } from './components/QuickAdd';
+import { QuickCalories } from './components/QuickCalories';
+
+export function AddFoodPage({ navigation, route }: PageProps<'AddFood'>) {
+  const { t } = useTranslation('addFood');
+  const format = useFormat();
+  const { diary } = useRuntime();
+  const date = useShownDay();
+  const isToday = date === useToday();
+  const [slot, setSlot] = useState(() => route.params?.slot ?? diary.slotNow());
+  const placement = { date, slot };
+
+  return (
+    <Sheet
+      title={t('title')}
+      trailing={<SlotPicker value={slot} onChange={setSlot} tone="green" />}
+      onClose={navigation.goBack}
+    >
+      {!isToday && <Banner tone="green" message={t('forDay', { day: format.day(date, 'long') })} />}
+      <LoggingOptions placement={placement} />
+      <QuickCalories placement={placement} />
+      <QuickAdd placement={placement} />
+    </Sheet>
+  );
+}

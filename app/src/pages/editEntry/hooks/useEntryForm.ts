@@ -1,0 +1,51 @@
+import type { AmountDraft } from '@mesura/core/diary/amounts';
+import { portionOfEntry, type FoodEntry, type Placement } from '@mesura/core/diary/entry';
+import { nutrientsIn, per100gOf } from '@mesura/core/diary/portion';
+import { applyPortionNutrients } from '@mesura/core/diary/typedNutrients';
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { useNutrientInputs } from '@/components/food/useNutrientInputs';
+
+/** Editor state for `entry`. The nutrient inputs hold the portion's values and scale with its amount. */
+export function useEntryForm(entry: FoodEntry) {
+  const [name, setName] = useState(entry.name);
+  const [amount, setAmount] = useState<AmountDraft>({ grams: entry.grams });
+  const [per100g, setPer100g] = useState(() => per100gOf(entry));
+  const [placement, setPlacement] = useState<Placement>({ date: entry.date, slot: entry.slot });
+
+  const scaledPortion = {
+    ...portionOfEntry(entry),
+    name: name.trim(),
+    grams: amount.grams,
+    per100g,
+  };
+  const nutrients = useNutrientInputs(nutrientsIn(scaledPortion));
+  const portion = nutrients.value
+    ? applyPortionNutrients(scaledPortion, nutrients.value)
+    : scaledPortion;
+
+  function changeAmount(newAmount: AmountDraft) {
+    setAmount(newAmount);
+    setPer100g(portion.per100g);
+    nutrients.setValues(nutrientsIn({ ...portion, grams: newAmount.grams }));
+  }
+
+  const isValid = !!portion.name && !!nutrients.value && !amount.problem;
+  const isFoodChanged = portion.name !== entry.name || !shallow(portion.per100g, per100gOf(entry));
+  const isMoved = placement.date !== entry.date || placement.slot !== entry.slot;
+
+  return {
+    /** Null while any field is invalid. */
+    portion: isValid ? portion : null,
+    isDirty: !isValid || isFoodChanged || isMoved || amount.grams !== entry.grams,
+    isFoodChanged,
+    isMoved,
+    name,
+    setName,
+    amount,
+    changeAmount,
+    nutrients,
+    placement,
+    setPlacement,
+  };
+}

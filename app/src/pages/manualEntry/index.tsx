@@ -1,0 +1,55 @@
+import { nutrientsIn, type Portion } from '@mesura/core/diary/portion';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/Button';
+import { FoodFormFields } from '@/components/food/FoodFormFields';
+import { LoggingHeader } from '@/components/food/LoggingHeader';
+import { useFoodForm } from '@/components/food/useFoodForm';
+import { Screen } from '@/components/Screen';
+import { useLogFeedback } from '@/features/diary/hooks';
+import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime } from '@/runtime/context';
+
+export function ManualEntryPage({ route }: PageProps<'ManualEntry'>) {
+  const { date, barcode, name } = route.params;
+  const { t } = useTranslation('addFood');
+  const format = useFormat();
+  const { diary } = useRuntime();
+  const { returnToToday } = useLogFeedback();
+  const [slot, setSlot] = useState(route.params.slot);
+  const form = useFoodForm({ name }, { isEntry: true, isNameRequired: !!barcode });
+  const allowLeaving = useLeaveGuard(form.isDirty);
+
+  /** A named portion is also saved as an own Food. An unnamed one is only logged. */
+  function logPortion(portion: Portion) {
+    if (portion.name) return diary.logOwnFood({ ...portion, barcode }, { date, slot });
+    const items = [{ ...portion, name: t('quickCalories.entryName') }];
+    return diary.log({ date, slot, source: 'manual', items });
+  }
+
+  const save = useAction(async () => {
+    Keyboard.dismiss();
+    if (!form.portion) return form.showErrors();
+    const change = await logPortion(form.portion);
+    allowLeaving();
+    await returnToToday(change);
+  });
+
+  const kcalSuffix = form.portion ? ` · ${format.kcal(nutrientsIn(form.portion).kcal)}` : '';
+  return (
+    <Screen
+      header={
+        <LoggingHeader title={t('options.manual')} date={date} slot={slot} onSlotChange={setSlot} />
+      }
+      footer={
+        <Button label={t(`addTo.${slot}`) + kcalSuffix} busy={save.busy} onPress={save.run} />
+      }
+    >
+      <FoodFormFields form={form} barcode={barcode} />
+    </Screen>
+  );
+}

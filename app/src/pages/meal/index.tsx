@@ -1,0 +1,42 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/food/DeleteButton';
+import { RecordPlaceholder } from '@/components/food/RecordPlaceholder';
+import { usePlacementText } from '@/components/food/usePlacementText';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import { useLoaded } from '@/hooks/useLoaded';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime } from '@/runtime/context';
+import { MealActions } from './components/MealActions';
+import { MealItems } from './components/MealItems';
+import { MealSummary } from './components/MealSummary';
+
+/** A saved mixed meal. Each edit is written immediately. */
+export function MealPage({ navigation, route }: PageProps<'Meal'>) {
+  const { id } = route.params;
+  const { t } = useTranslation('today');
+  const { diary } = useRuntime();
+  const formatPlacement = usePlacementText();
+  const loadMeal = useCallback(() => diary.meal(id), [diary, id]);
+  const query = useLoaded(loadMeal, ['diaryChanged']);
+  const meal = query.data;
+  if (!meal) return <RecordPlaceholder title={t('meal.title')} query={query} />;
+
+  const deleteButton = (
+    <DeleteButton
+      name={meal.name}
+      onDelete={() => diary.remove(id)}
+      onDeleted={navigation.goBack}
+    />
+  );
+  return (
+    <Screen
+      header={<PageHeader title={formatPlacement(meal)} trailing={deleteButton} />}
+      footer={<MealActions meal={meal} />}
+    >
+      <MealSummary meal={meal} />
+      <MealItems meal={meal} />
+    </Screen>
+  );
+}

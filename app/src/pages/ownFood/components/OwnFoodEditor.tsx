@@ -1,0 +1,67 @@
+import type { Food } from '@mesura/core/diary/food';
+import { per100gOf } from '@mesura/core/diary/portion';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/Button';
+import { DeleteButton } from '@/components/food/DeleteButton';
+import { FoodFormFields } from '@/components/food/FoodFormFields';
+import { useFoodForm, type FoodFormValues } from '@/components/food/useFoodForm';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+
+const buildFormValues = (food: Food): FoodFormValues => ({
+  name: food.name,
+  grams: food.servingG,
+  basis: food.unweighed ? 'portion' : 'per100g',
+  nutrients: per100gOf(food),
+});
+
+/** Edits `food`, or creates a new own Food if it is undefined. */
+export function OwnFoodEditor({ food, initialName }: { food?: Food; initialName?: string }) {
+  const { t } = useTranslation(['search', 'common']);
+  const { foods } = useRuntime();
+  const navigation = useNavigator();
+  const form = useFoodForm(food ? buildFormValues(food) : { name: initialName }, {
+    isEntry: false,
+    isNameRequired: true,
+  });
+  const allowLeaving = useLeaveGuard(form.isDirty);
+
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const save = useAction(async () => {
+    Keyboard.dismiss();
+    if (!form.portion) return form.showErrors();
+    await foods.save({ ...form.portion, foodId: food?.id, barcode: food?.barcode });
+    showToast(t('ownFood.saved', { name: form.portion.name }));
+    closeEditor();
+  });
+
+  const deleteButton = food && (
+    <DeleteButton name={food.name} onDelete={() => foods.remove(food)} onDeleted={closeEditor} />
+  );
+  return (
+    <Screen
+      header={
+        <PageHeader title={t(food ? 'ownFood.editTitle' : 'createFood')} trailing={deleteButton} />
+      }
+      footer={<Button label={t('common:save')} busy={save.busy} onPress={save.run} />}
+    >
+      <FoodFormFields form={form} barcode={food?.barcode} />
+      {food && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('ownFood.pastEntriesNote')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

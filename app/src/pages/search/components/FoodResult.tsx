@@ -1,0 +1,96 @@
+import { nutrientsIn, type Portion } from '@mesura/core/diary/portion';
+import { getFoodKey } from '@mesura/core/diary/recents';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AddMark } from '@/components/food/AddMark';
+import { AmountInput } from '@/components/food/AmountInput';
+import { KcalText } from '@/components/food/KcalText';
+import { useAmountText } from '@/components/food/useAmountText';
+import { FoodIcon } from '@/components/FoodIcon';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { useFormat } from '@/hooks/useFormat';
+import { useNavigator } from '@/navigation/useNavigator';
+import { space } from '@/styles/tokens';
+import type { Selection } from '../hooks/useSelection';
+
+interface FoodResultProps {
+  portion: Portion;
+  selection: Selection;
+  /** Adds a button that opens the own Food's editor. */
+  isEditable?: boolean;
+  onPickSingle?: (portion: Portion) => void;
+}
+
+/** A food that can be selected. While it is selected, its amount input is shown below it. */
+export function FoodResult({ portion, selection, isEditable, onPickSingle }: FoodResultProps) {
+  const { t } = useTranslation('search');
+  const format = useFormat();
+  const navigation = useNavigator();
+  const { formatPortion } = useAmountText();
+  const { name, kind, foodId, per100g, unweighed } = portion;
+  const key = getFoodKey(portion);
+  const selected = selection.items.find((item) => item.key === key);
+  const { kcal } = nutrientsIn(selected?.portion ?? portion);
+
+  function formatSubtitle() {
+    if (selected && !unweighed) return t('kcalPer100g', { kcal: format.kcal(per100g.kcal) });
+    const amountText = formatPortion(portion);
+    return isEditable ? `${amountText} · ${format.kcal(kcal)}` : amountText;
+  }
+
+  function handlePress() {
+    if (onPickSingle) onPickSingle(portion);
+    else if (selected) selection.removeFood(key);
+    else selection.addFood(portion);
+  }
+
+  function openEditor(id: string) {
+    // The selection holds a copy of the Food, which the edit would make stale.
+    selection.removeFood(key);
+    navigation.navigate('OwnFood', { id });
+  }
+
+  return (
+    <>
+      <ListRow
+        role={onPickSingle ? 'button' : 'checkbox'}
+        aria-checked={onPickSingle ? undefined : !!selected}
+        title={name}
+        subtitle={formatSubtitle()}
+        leading={<FoodIcon kind={kind} />}
+        trailing={
+          <>
+            {!isEditable && <KcalText kcal={kcal} />}
+            <AddMark isChecked={!!selected} />
+          </>
+        }
+        action={
+          isEditable &&
+          !!foodId && (
+            <IconButton
+              icon={Pencil}
+              label={t('editFood', { name })}
+              variant="plain"
+              onPress={() => openEditor(foodId)}
+            />
+          )
+        }
+        chevron={false}
+        onPress={handlePress}
+      />
+      {selected && !unweighed && (
+        <View style={styles.amount}>
+          <AmountInput
+            food={selected.portion}
+            value={selected.amount}
+            onChange={(amount) => selection.setAmount(key, amount)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ amount: { paddingBottom: space.sm } });

@@ -1,0 +1,79 @@
+import type { Portion } from '@mesura/core/diary/portion';
+import { getFoodKey } from '@mesura/core/diary/recents';
+import { createFoodSearch, type SearchScope } from '@mesura/core/diary/search';
+import { capitalise } from '@mesura/core/text';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadError } from '@/components/food/LoadError';
+import { ListGroup } from '@/components/ListGroup';
+import { useFoodHistory } from '@/features/diary/hooks';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNavigator } from '@/navigation/useNavigator';
+import type { Selection } from '../hooks/useSelection';
+import { FoodResult } from './FoodResult';
+
+interface SearchResultsProps {
+  query: string;
+  scope: SearchScope;
+  selection: Selection;
+  onPickSingle?: (portion: Portion) => void;
+}
+
+export const SearchResults = memo(function SearchResults({
+  query,
+  scope,
+  selection,
+  onPickSingle,
+}: SearchResultsProps) {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  const navigation = useNavigator();
+  const { data: history, failed, reload } = useFoodHistory();
+  const searchFoods = useMemo(
+    () => history && createFoodSearch(history, language),
+    [history, language],
+  );
+  const groups = useMemo(() => searchFoods?.(query, scope), [query, scope, searchFoods]);
+  const emptyReason = query ? 'noMatch' : 'noFoods';
+
+  if (failed) return <LoadError onRetry={reload} />;
+  if (!groups) return null;
+  return (
+    <>
+      {groups.map(({ source, portions }) => (
+        <ListGroup key={source} title={t(`groups.${source}`)}>
+          {portions.map((portion) => (
+            <FoodResult
+              key={getFoodKey(portion)}
+              portion={portion}
+              selection={selection}
+              isEditable={scope === 'own'}
+              onPickSingle={onPickSingle}
+            />
+          ))}
+        </ListGroup>
+      ))}
+      {groups.length === 0 && (
+        <Card>
+          <EmptyState
+            icon={SearchX}
+            tone="carbs"
+            title={t(`${emptyReason}.title`, { query })}
+            message={t(`${emptyReason}.message`)}
+          />
+        </Card>
+      )}
+      <Button
+        label={t('createFood')}
+        icon={PenLine}
+        variant="text"
+        onPress={() => navigation.navigate('OwnFood', { name: capitalise(query) })}
+      />
+    </>
+  );
+});

@@ -1,0 +1,74 @@
+import type { Portion } from '@mesura/core/diary/portion';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoggingHeader } from '@/components/food/LoggingHeader';
+import { PageHeader } from '@/components/PageHeader';
+import { useLogFeedback } from '@/features/diary/hooks';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime } from '@/runtime/context';
+import { FoodSearch } from './components/FoodSearch';
+import { SelectionBar } from './components/SelectionBar';
+import { useSelection } from './hooks/useSelection';
+
+/** Logs the selected foods. */
+export function SearchPage({ route }: PageProps<'Search'>) {
+  const { date } = route.params;
+  const { t } = useTranslation(['search', 'addFood']);
+  const { diary } = useRuntime();
+  const { returnToToday } = useLogFeedback();
+  const [slot, setSlot] = useState(route.params.slot);
+  const selection = useSelection();
+  const allowLeaving = useLeaveGuard(!selection.isEmpty);
+
+  async function logPortions(items: Portion[]) {
+    const change = await diary.log({ date, slot, source: 'recent', items });
+    allowLeaving();
+    await returnToToday(change);
+  }
+
+  return (
+    <FoodSearch
+      header={<LoggingHeader title={t('title')} date={date} slot={slot} onSlotChange={setSlot} />}
+      selection={selection}
+      selectionBar={
+        <SelectionBar
+          selection={selection}
+          submitLabel={t(`addFood:addTo.${slot}`)}
+          onSubmit={logPortions}
+        />
+      }
+    />
+  );
+}
+
+/** Returns the selected foods to the caller of `usePickFoods` without logging them. */
+export function PickFoodPage({ navigation, route }: PageProps<'PickFood'>) {
+  const { query, single } = route.params;
+  const { t } = useTranslation(['search', 'common']);
+  const { foods } = useRuntime();
+  const selection = useSelection();
+  const allowLeaving = useLeaveGuard(!selection.isEmpty);
+
+  function returnPortions(picked: Portion[]) {
+    foods.store.setState({ picked });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <FoodSearch
+      header={<PageHeader title={t('title')} />}
+      initialQuery={query}
+      selection={selection}
+      selectionBar={
+        <SelectionBar
+          selection={selection}
+          submitLabel={t('common:add')}
+          onSubmit={returnPortions}
+        />
+      }
+      onPickSingle={single ? (portion) => returnPortions([portion]) : undefined}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { addDays, daysFrom, mondayOf, type Day } from '@mesura/core/days';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DayField } from '@/components/DayField';
+import { Divider } from '@/components/Divider';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useShownDay } from '@/features/diary/hooks';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import { useDayStatuses } from '../hooks/useDayStatuses';
+import { useSelectDay } from '../hooks/useSelectDay';
+import { DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
+
+/** A fixed row count keeps the month buttons in the same position for every month. */
+const WEEK_ROW_COUNT = 6;
+
+function getMonthRange(day: Day) {
+  const firstDay = `${day.slice(0, 7)}-01`;
+  return { firstDay, lastDay: addDays(firstDay, moment.utc(day).daysInMonth() - 1) };
+}
+
+interface MonthGridProps {
+  firstDay: Day;
+  lastDay: Day;
+  onSelect: (day: Day) => void;
+}
+
+function MonthGrid({ firstDay, lastDay, onSelect }: MonthGridProps) {
+  const format = useFormat();
+  const shownDay = useShownDay();
+  const statuses = useDayStatuses(firstDay, lastDay);
+  const firstMonday = mondayOf(firstDay);
+  const mondays = Array.from({ length: WEEK_ROW_COUNT }, (_, index) =>
+    addDays(firstMonday, 7 * index),
+  );
+
+  return (
+    <View role="radiogroup" aria-label={format.day(firstDay, 'month')} style={styles.grid}>
+      <View aria-hidden style={styles.weekdayRow}>
+        {daysFrom(firstMonday, 7).map((day) => (
+          <Text
+            key={day}
+            variant="caption"
+            color="secondary"
+            align="center"
+            maxFontSizeMultiplier={DAY_CELL_MAX_FONT_SCALE}
+            style={layout.fill}
+          >
+            {format.day(day, 'weekday')}
+          </Text>
+        ))}
+      </View>
+      {mondays.map((monday) => (
+        <View key={monday} style={styles.weekRow}>
+          {daysFrom(monday, 7).map((day) =>
+            day < firstDay || day > lastDay ? (
+              <View key={day} style={layout.fill} />
+            ) : (
+              <DayCell
+                key={day}
+                day={day}
+                status={statuses[day]}
+                isSelected={day === shownDay}
+                onSelect={onSelect}
+              />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function CalendarSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('today');
+  const format = useFormat();
+  const shownDay = useShownDay();
+  const selectDay = useSelectDay();
+  const [month, setMonth] = useState(() => getMonthRange(shownDay));
+
+  function selectAndClose(day: Day) {
+    selectDay(day);
+    onClose();
+  }
+
+  // The platform picker also emits intermediate dates, so this leaves the sheet open.
+  function jumpToDay(day: Day) {
+    selectDay(day);
+    setMonth(getMonthRange(day));
+  }
+
+  return (
+    <Sheet title={t('calendar.title')} onClose={onClose}>
+      <View style={layout.spread}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('calendar.previousMonth')}
+          variant="tint"
+          size={36}
+          onPress={() => setMonth(getMonthRange(addDays(month.firstDay, -1)))}
+        />
+        <Text aria-live="polite" variant="heading">
+          {format.day(month.firstDay, 'month')}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label={t('calendar.nextMonth')}
+          variant="tint"
+          size={36}
+          onPress={() => setMonth(getMonthRange(addDays(month.lastDay, 1)))}
+        />
+      </View>
+      <MonthGrid {...month} onSelect={selectAndClose} />
+      <Divider />
+      <DayField label={t('calendar.goToDate')} value={shownDay} onChange={jumpToDay} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -space.md },
+  weekdayRow: { flexDirection: 'row', marginBottom: space.xs },
+  weekRow: { flexDirection: 'row', minHeight: 44 },
+});

@@ -1,0 +1,119 @@
+import { macros, totalOf, type Macro } from '@mesura/core/nutrition';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Bar } from '@/components/Bar';
+import { Card } from '@/components/Card';
+import { KcalText } from '@/components/food/KcalText';
+import { Ring } from '@/components/Ring';
+import { Text } from '@/components/Text';
+import { targetsOn } from '@/features/profile';
+import { useFormat } from '@/hooks/useFormat';
+import { useRuntime, useToday } from '@/runtime/context';
+import { macroTones } from '@/styles/theme';
+import { space } from '@/styles/tokens';
+
+/** Below this window width the ring shrinks, so that each macro label fits on one line. */
+const COMPACT_WINDOW_WIDTH = 360;
+
+function MacroProgress({ macro, eaten, target }: { macro: Macro; eaten: number; target: number }) {
+  const { t } = useTranslation(['common', 'today']);
+  const format = useFormat();
+  const name = t(`macros.${macro}`);
+  const amounts = { eaten: format.number(eaten), target: format.grams(target, 0) };
+  // The protein target is a minimum, so exceeding it is not flagged.
+  const isOverTarget = macro !== 'proteinG' && Math.round(eaten) > target;
+  const tone = isOverTarget ? 'danger' : macroTones[macro];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}: ${t('today:summary.eatenOfTarget', amounts)}`}
+      style={styles.macro}
+    >
+      <View style={styles.labelRow}>
+        <Text variant="secondary" weight="medium">
+          {name}
+        </Text>
+        <Text variant="secondary" color="secondary">
+          <Text weight="semibold" color={tone}>
+            {amounts.eaten}
+          </Text>
+          {` / ${amounts.target}`}
+        </Text>
+      </View>
+      <Bar progress={eaten / target} tone={tone} />
+    </View>
+  );
+}
+
+export function DaySummary() {
+  const { t } = useTranslation(['common', 'today']);
+  const format = useFormat();
+  const { diary, profile } = useRuntime();
+  const { day, rows } = useStore(diary.store);
+  const periods = useStore(profile.store, (state) => state.periods);
+  const isToday = day === useToday();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const targets = targetsOn(periods, day);
+  if (!targets) return null;
+
+  const eaten = totalOf(rows.map(({ total }) => total));
+  const remainingKcal = targets.kcal - eaten.kcal;
+  const isOverTarget = remainingKcal < 0;
+  const remainingLabel = t(isToday ? 'today:summary.leftToday' : 'today:summary.left');
+  const amounts = { eaten: format.number(eaten.kcal), target: format.kcal(targets.kcal) };
+
+  return (
+    <Card padding={space.md} gap={isCompact ? space.sm : space.lg} style={styles.card}>
+      <Ring
+        label={t('calories')}
+        valueText={t('today:summary.eatenOfTarget', amounts)}
+        progress={eaten.kcal / targets.kcal}
+        tone={isOverTarget ? 'danger' : 'green'}
+        size={isCompact ? 92 : 130}
+        stroke={isCompact ? 7 : 11}
+      >
+        <Text
+          variant={isCompact ? 'title' : 'display'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
+          {amounts.eaten}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
+          {`/ ${amounts.target}`}
+        </Text>
+      </Ring>
+      <View style={styles.details}>
+        <View style={styles.labelRow}>
+          <Text variant="secondary" color={isOverTarget ? 'danger' : 'secondary'}>
+            {isOverTarget ? t('today:summary.overTarget') : remainingLabel}
+          </Text>
+          <KcalText
+            kcal={Math.abs(remainingKcal)}
+            variant="body"
+            color={isOverTarget ? 'danger' : 'text'}
+          />
+        </View>
+        {macros.map((macro) => (
+          <MacroProgress key={macro} macro={macro} eaten={eaten[macro]} target={targets[macro]} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1, gap: space.sm },
+  macro: { gap: 2 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,67 @@
+import type { Day } from '@mesura/core/days';
+import { slots } from '@mesura/core/nutrition';
+import Camera from 'lucide-react-native/icons/camera';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { AddMark } from '@/components/food/AddMark';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useStartScan } from '@/features/scan/useStartScan';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+import { makeStyles } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+
+export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean }) {
+  const { t } = useTranslation(['today', 'common', 'addFood']);
+  const styles = useStyles();
+  const navigation = useNavigator();
+  const { diary } = useRuntime();
+  const startScan = useStartScan();
+
+  return (
+    <Card padding={0}>
+      <EmptyState
+        icon={Utensils}
+        title={t('empty.title')}
+        message={t(isFirstUse ? 'empty.firstMessage' : 'empty.message')}
+        action={{
+          label: t(isFirstUse ? 'empty.firstAction' : 'empty.action'),
+          icon: Camera,
+          onPress: () => startScan({ date: day, slot: diary.slotNow() }),
+        }}
+      />
+      <View style={styles.slotRow}>
+        {slots.map((slot) => (
+          <Touchable
+            key={slot}
+            aria-label={t(`addFood:addTo.${slot}`)}
+            onPress={() => navigation.navigate('AddFood', { slot })}
+            style={styles.slotButton}
+          >
+            <AddMark />
+            <Text variant="tag" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`common:slots.${slot}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  slotRow: { flexDirection: 'row', gap: space.xs, padding: space.sm },
+  slotButton: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.inset,
+  },
+}));

@@ -1,0 +1,99 @@
+import { dayOf } from '@mesura/core/days';
+import type { DiaryRow } from '@mesura/core/diary/rows';
+import { sum } from '@mesura/core/numbers';
+import type { Slot } from '@mesura/core/nutrition';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AddMark } from '@/components/food/AddMark';
+import { KcalText } from '@/components/food/KcalText';
+import { slotIcons } from '@/components/food/slotIcons';
+import { FoodIcon } from '@/components/FoodIcon';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useTimeZone } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { size, space } from '@/styles/tokens';
+
+function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
+  const { t } = useTranslation(['today', 'addFood']);
+  const format = useFormat();
+  const navigation = useNavigator();
+  const timeZone = useTimeZone();
+  const { id, name, entries, isMeal, loggedAt, total } = row;
+
+  const details: string[] = [];
+  if (isMeal) details.push(t('addFood:itemCount', { count: entries.length }));
+  else if (!entries[0].unweighed) details.push(format.grams(entries[0].grams));
+  // `loggedAt` is not a meal time when the entry was logged on another day.
+  if (dayOf(loggedAt, timeZone) === row.date) {
+    const time = format.time(loggedAt);
+    details.push(row.source === 'photo' ? t('scannedAt', { time }) : time);
+  }
+
+  return (
+    <Touchable
+      aria-label={[name, ...details, format.kcal(total.kcal)].join(', ')}
+      onPress={() => navigation.navigate(isMeal ? 'Meal' : 'EditEntry', { id })}
+      style={styles.entry}
+    >
+      <FoodIcon kind={row.kind} />
+      <View style={styles.entryText}>
+        <Text numberOfLines={2}>{name}</Text>
+        {details.length > 0 && (
+          <Text variant="caption" color="secondary">
+            {details.join(' · ')}
+          </Text>
+        )}
+      </View>
+      {showKcal && (
+        <Text variant="secondary" color="secondary">
+          {format.kcal(total.kcal)}
+        </Text>
+      )}
+      <View style={styles.chevron}>
+        <Icon icon={ChevronRight} size={16} color="secondary" />
+      </View>
+    </Touchable>
+  );
+}
+
+export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
+  const { t } = useTranslation(['common', 'addFood']);
+  const navigation = useNavigator();
+  return (
+    <View style={styles.section}>
+      <View style={layout.row}>
+        <Icon icon={slotIcons[slot]} size={16} color="secondary" />
+        <Text role="heading" weight="semibold" style={layout.fill}>
+          {t(`slots.${slot}`)}
+        </Text>
+        <KcalText
+          kcal={sum(rows.map(({ total }) => total.kcal))}
+          color={rows.length > 0 ? 'text' : 'secondary'}
+        />
+        <Touchable
+          aria-label={t(`addFood:addTo.${slot}`)}
+          onPress={() => navigation.navigate('AddFood', { slot })}
+          style={[layout.centre, styles.addButton]}
+        >
+          <AddMark />
+        </Touchable>
+      </View>
+      {rows.map((row) => (
+        <EntryRow key={row.id} row={row} showKcal={rows.length > 1} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingVertical: 2 },
+  addButton: { width: size.touch, height: size.touch, marginHorizontal: -6 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.sm },
+  entryText: { flex: 1, marginLeft: space.xs },
+  chevron: { paddingHorizontal: space.sm },
+});

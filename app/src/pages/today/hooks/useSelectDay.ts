@@ -1,0 +1,15 @@
+import type { Day } from '@mesura/core/days';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/Toast';
+import { useRuntime } from '@/runtime/context';
+
+/** Returns a stable callback that shows `day` on Today and reports a failed read. */
+export function useSelectDay() {
+  const { t } = useTranslation();
+  const { diary } = useRuntime();
+  return useCallback(
+    (day: Day) => void diary.show(day).catch(() => showToast(t('loadFailed'))),
+    [diary, t],
+  );
+}
