@@ -11,131 +11,155 @@ import {
 } from '../days';
 import { quietHoursIn, type QuietHours } from './quietHours';
 import {
-  habitOf,
+  getHabit,
   type Destination,
   type Habit,
+  type NotificationText,
   type Reminder,
   type ScheduledReminder,
 } from './reminder';
 
-/** iOS keeps this many and silently drops the rest. */
-export const MOST_PENDING = 64;
-export const MOST_AI_PER_DAY = 2;
-/** Text written further ahead would be stale, and would crowd out next week's reminders. */
-export const AI_DAYS_AHEAD = 3;
-const DAYS_AHEAD = 28;
+/** iOS keeps this many pending notifications and silently drops the rest. */
+export const MAX_PENDING_COUNT = 64;
+export const MAX_AI_PER_DAY = 2;
+/** Today and tomorrow. Text generated further ahead would not reflect recent logs. */
+export const AI_HORIZON_DAYS = 2;
+const REMINDER_HORIZON_DAYS = 28;
 
-export interface Situation {
-  now: Instant;
+export interface DeliveryRules {
   timeZone: string;
-  /** How late the system may deliver a notification. */
-  slackMs: number;
-  reminders: readonly Reminder[];
   quietHours: QuietHours;
-  /** What needs no reminder any more: meals logged, weigh-ins made and fasts ended. */
-  done: readonly { day: Day; habit: Habit }[];
+  /** The maximum delay with which the OS delivers a scheduled notification. */
+  slackMs: number;
+}
+
+export interface PlannerInput extends DeliveryRules {
+  now: Instant;
+  reminders: readonly Reminder[];
+  /** Logged meals, weigh-ins and ended fasts, which need no reminder on that day. */
+  completedHabits: readonly { day: Day; habit: Habit }[];
   activeFast: { startAt: Instant; targetHours: number } | null;
-  /** Notifications that come with their text: the coach's and support's. */
-  written: readonly ScheduledReminder[];
+  /** Notifications of kind `ai` or `support`, which already have their text. */
+  composed: readonly ScheduledReminder[];
 }
 
-type Text = Pick<ScheduledReminder, 'title' | 'body'>;
-
-export interface Wording {
-  habit(habit: Habit): Text;
-  /** `early` when the alert may arrive before the goal. */
-  fastGoal(goal: { hours: number; at: Instant; early: boolean }): Text;
+export interface TextFormatter {
+  formatHabit(habit: Habit): NotificationText;
+  /** `isEarly` is true when the alert can be delivered before `goalAt`. */
+  formatFastGoal(goal: { hours: number; goalAt: Instant; isEarly: boolean }): NotificationText;
 }
 
-/** When something due at that moment goes out, or `null` if quiet hours drop it. */
-function sendingTime(
+/** Returns the time to schedule a notification for, or `null` if quiet hours drop it. */
+export function resolveDeliveryTime(
   { kind, at }: Pick<ScheduledReminder, 'kind' | 'at'>,
-  { quietHours, slackMs, timeZone }: Situation,
+  { quietHours, slackMs, timeZone }: DeliveryRules,
 ): Instant | null {
   const quiet = quietHoursIn(timeZone, quietHours);
   if (kind === 'support') return quiet.endAfter(at);
   if (quiet.covers(at)) return kind === 'fast_end' ? quiet.endAfter(at) : null;
-  // Early enough that even the latest delivery comes before the window.
+  // Moved earlier if a delivery that is slackMs late would fall inside the window.
   return quiet.endAfter(quiet.startBetween(at, at + slackMs) - slackMs);
 }
 
-/** Something that is due but may still be on its way stays, so that it is not cancelled. */
-const isAhead = (at: Instant | null, { now, slackMs }: Situation): at is Instant =>
+/** A notification stays in the plan for `slackMs` after its time, so a late one is not cancelled. */
+const isDeliverable = (at: Instant | null, { now, slackMs }: PlannerInput): at is Instant =>
   at !== null && at + slackMs >= now;
 
-const timed = (due: readonly ScheduledReminder[], situation: Situation) =>
-  due.flatMap((each) => {
-    const at = sendingTime(each, situation);
-    return isAhead(at, situation) ? [{ ...each, at }] : [];
+const applyDeliveryRules = (notifications: readonly ScheduledReminder[], input: PlannerInput) =>
+  notifications.flatMap((notification) => {
+    const at = resolveDeliveryTime(notification, input);
+    return isDeliverable(at, input) ? [{ ...notification, at }] : [];
   });
 
-const byTime = (a: ScheduledReminder, b: ScheduledReminder) => a.at - b.at;
+const compareByTime = (a: ScheduledReminder, b: ScheduledReminder) => a.at - b.at;
 
-function runningFast({ activeFast, quietHours, timeZone }: Situation) {
+interface FastGoal {
+  hours: number;
+  goalAt: Instant;
+  /** The local day on which the goal alert is delivered. */
+  alertDay: Day;
+}
+
+function getFastGoal({ activeFast, quietHours, timeZone }: PlannerInput): FastGoal | null {
   if (!activeFast) return null;
   const goalAt = activeFast.startAt + activeFast.targetHours * HOUR_MS;
-  const lastDay = dayOf(quietHoursIn(timeZone, quietHours).endAfter(goalAt), timeZone);
-  return { ...activeFast, goalAt, lastDay };
+  const alertDay = dayOf(quietHoursIn(timeZone, quietHours).endAfter(goalAt), timeZone);
+  return { hours: activeFast.targetHours, goalAt, alertDay };
 }
-type RunningFast = ReturnType<typeof runningFast>;
 
-function goalAlert(fast: RunningFast, situation: Situation, wording: Wording): ScheduledReminder[] {
+function planGoalAlert(input: PlannerInput, formatter: TextFormatter): ScheduledReminder[] {
   const kind = 'fast_end';
-  if (!fast || !situation.reminders.some((each) => each.kind === kind && each.enabled)) return [];
-  const at = sendingTime({ kind, at: fast.goalAt }, situation);
-  if (!isAhead(at, situation)) return [];
-  const goal = { hours: fast.targetHours, at: fast.goalAt, early: at < fast.goalAt };
-  return [{ id: 'fast-goal', kind, at, opens: 'fasting', ...wording.fastGoal(goal) }];
+  const goal = getFastGoal(input);
+  const isEnabled = input.reminders.some((reminder) => reminder.kind === kind && reminder.enabled);
+  if (!goal || !isEnabled) return [];
+  const at = resolveDeliveryTime({ kind, at: goal.goalAt }, input);
+  if (!isDeliverable(at, input)) return [];
+  const text = formatter.formatFastGoal({ ...goal, isEarly: at < goal.goalAt });
+  return [{ id: 'fast-goal', kind, at, opens: 'fasting', ...text }];
 }
 
-// A fast silences reminders only up to its goal, since people forget to end it.
-function isSilencedBy(fast: RunningFast, { kind }: Reminder, day: Day, at: Instant) {
-  if (!fast || kind === 'weigh_in') return false;
-  return kind === 'meal' ? at < fast.goalAt : day <= fast.lastDay;
+// An active fast suppresses reminders only up to its goal, because users forget to end it.
+function isSuppressedByFast(goal: FastGoal | null, { kind }: Reminder, day: Day, at: Instant) {
+  if (!goal || kind === 'weigh_in') return false;
+  return kind === 'meal' ? at < goal.goalAt : day <= goal.alertDay;
 }
 
-function destinationOf({ kind, slot }: Reminder): Destination {
-  return slot ?? (kind === 'weigh_in' ? 'weight' : 'fasting');
+const getDestination = ({ kind, slot }: Reminder): Destination =>
+  slot ?? (kind === 'weigh_in' ? 'weight' : 'fasting');
+
+/** Returns the id and time of `reminder` on `day`, or `null` if it does not fire on that day. */
+export function getOccurrence({ id, time, days, enabled }: Reminder, day: Day, timeZone: string) {
+  if (!enabled || !days.includes(weekdayOf(day))) return null;
+  return { id: `${id}@${day}`, at: instantOf(day, minutesOf(time), timeZone) };
 }
 
-function dueOn(day: Day, fast: RunningFast, situation: Situation, wording: Wording) {
-  return situation.reminders.flatMap((reminder): ScheduledReminder[] => {
-    const { id, kind, time, days, enabled } = reminder;
-    const habit = habitOf(reminder);
-    if (!habit || !enabled || !days.includes(weekdayOf(day))) return [];
-    if (situation.done.some((done) => done.day === day && done.habit === habit)) return [];
-    const at = instantOf(day, minutesOf(time), situation.timeZone);
-    if (isSilencedBy(fast, reminder, day, at)) return [];
-    return [
-      { id: `${id}@${day}`, kind, at, opens: destinationOf(reminder), ...wording.habit(habit) },
-    ];
-  });
+function planHabitReminders(today: Day, input: PlannerInput, formatter: TextFormatter) {
+  const goal = getFastGoal(input);
+  const isCompleted = (habit: Habit, day: Day) =>
+    input.completedHabits.some((completed) => completed.day === day && completed.habit === habit);
+
+  function planReminder(reminder: Reminder, day: Day): ScheduledReminder[] {
+    const habit = getHabit(reminder);
+    if (!habit || isCompleted(habit, day)) return [];
+    const occurrence = getOccurrence(reminder, day, input.timeZone);
+    if (!occurrence || isSuppressedByFast(goal, reminder, day, occurrence.at)) return [];
+    const text = formatter.formatHabit(habit);
+    return [{ ...occurrence, ...text, kind: reminder.kind, opens: getDestination(reminder) }];
+  }
+
+  const planned: ScheduledReminder[] = [];
+  // Starts at yesterday, whose fast-end reminder can still be delayed by quiet hours.
+  for (const day of daysFrom(addDays(today, -1), REMINDER_HORIZON_DAYS + 1)) {
+    if (planned.length >= MAX_PENDING_COUNT) break;
+    const due = input.reminders.flatMap((reminder) => planReminder(reminder, day));
+    planned.push(...applyDeliveryRules(due, input));
+  }
+  return planned;
 }
 
-/** Those whose time has passed count towards their day, as they have gone out. */
-function allowedAi(today: Day, { written, quietHours, timeZone }: Situation) {
+/** Delivered notifications count towards their day's `MAX_AI_PER_DAY`. */
+function limitAiNotifications(today: Day, { composed, quietHours, timeZone }: PlannerInput) {
   const quiet = quietHoursIn(timeZone, quietHours);
-  const audible = written.filter(({ kind, at }) => kind === 'ai' && !quiet.covers(at)).sort(byTime);
-  return daysFrom(today, AI_DAYS_AHEAD).flatMap((day) =>
-    audible.filter(({ at }) => dayOf(at, timeZone) === day).slice(0, MOST_AI_PER_DAY),
+  const candidates = composed
+    .filter(({ kind, at }) => kind === 'ai' && !quiet.covers(at))
+    .sort(compareByTime);
+  return daysFrom(today, AI_HORIZON_DAYS).flatMap((day) =>
+    candidates.filter(({ at }) => dayOf(at, timeZone) === day).slice(0, MAX_AI_PER_DAY),
   );
 }
 
-/** Every notification that should be pending, soonest first. */
-export function planNotifications(situation: Situation, wording: Wording): ScheduledReminder[] {
-  const today = dayOf(situation.now, situation.timeZone);
-  const fast = runningFast(situation);
-  const messages = situation.written.filter(({ kind }) => kind === 'support');
-  const plan = [
-    ...goalAlert(fast, situation, wording),
-    ...timed([...messages, ...allowedAi(today, situation)], situation),
-  ];
-
-  const routine: ScheduledReminder[] = [];
-  // From yesterday, whose fast-end reminder may still be waiting for quiet hours to end.
-  for (const day of daysFrom(addDays(today, -1), DAYS_AHEAD + 1)) {
-    if (routine.length >= MOST_PENDING) break;
-    routine.push(...timed(dueOn(day, fast, situation, wording), situation));
-  }
-  return [...plan, ...routine].sort(byTime).slice(0, MOST_PENDING);
+/** Returns every notification that should be pending, in ascending order of time. */
+export function planNotifications(
+  input: PlannerInput,
+  formatter: TextFormatter,
+): ScheduledReminder[] {
+  const today = dayOf(input.now, input.timeZone);
+  const supportReplies = input.composed.filter(({ kind }) => kind === 'support');
+  return [
+    ...planGoalAlert(input, formatter),
+    ...applyDeliveryRules([...supportReplies, ...limitAiNotifications(today, input)], input),
+    ...planHabitReminders(today, input, formatter),
+  ]
+    .sort(compareByTime)
+    .slice(0, MAX_PENDING_COUNT);
 }

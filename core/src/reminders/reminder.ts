@@ -1,5 +1,6 @@
 import type { ClockTime, Instant } from '../days';
-import type { Slot } from '../nutrition';
+import type { Language } from '../language';
+import { slots, type Slot } from '../nutrition';
 
 export const reminderKinds = ['meal', 'weigh_in', 'fast_start', 'fast_end', 'ai'] as const;
 export type ReminderKind = (typeof reminderKinds)[number];
@@ -10,7 +11,7 @@ export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 export interface Reminder {
   id: string;
   kind: ReminderKind;
-  /** Which meal, for that kind alone. */
+  /** Set only when `kind` is `meal`. */
   slot: Slot | null;
   time: ClockTime;
   days: number[];
@@ -18,15 +19,16 @@ export interface Reminder {
 }
 
 /** What a reminder asks the user to do. */
-export type Habit = Slot | Exclude<ReminderKind, 'meal' | 'ai'>;
+export const habits = [...slots, 'weigh_in', 'fast_start', 'fast_end'] as const;
+export type Habit = (typeof habits)[number];
 
-/** An `ai` reminder has none: it is only the time for a text that is written elsewhere. */
-export function habitOf({ kind, slot }: Reminder): Habit | null {
+/** Returns `null` for an `ai` reminder, which only holds the delivery time of generated text. */
+export function getHabit({ kind, slot }: Reminder): Habit | null {
   if (kind === 'ai') return null;
   return kind === 'meal' ? slot : kind;
 }
 
-export const USUAL_TIMES: Record<Habit, ClockTime> = {
+const ENGLISH_DEFAULT_TIMES: Record<Habit, ClockTime> = {
   breakfast: '08:30',
   lunch: '13:00',
   dinner: '19:30',
@@ -36,26 +38,52 @@ export const USUAL_TIMES: Record<Habit, ClockTime> = {
   fast_end: '12:00',
 };
 
-/** The habit's saved reminder, or the one that it starts with. */
-export function reminderFor(habit: Habit, saved: readonly Reminder[]): Reminder {
-  const untouched = { id: habit, time: USUAL_TIMES[habit], days: EVERY_DAY, enabled: false };
-  return (
-    saved.find((reminder) => habitOf(reminder) === habit) ??
-    (habit === 'weigh_in' || habit === 'fast_start' || habit === 'fast_end'
-      ? { ...untouched, kind: habit, slot: null }
-      : { ...untouched, kind: 'meal', slot: habit })
-  );
+export const DEFAULT_TIMES: Record<Language, Record<Habit, ClockTime>> = {
+  en: ENGLISH_DEFAULT_TIMES,
+  es: {
+    ...ENGLISH_DEFAULT_TIMES,
+    lunch: '14:00',
+    dinner: '20:30',
+    fast_start: '21:30',
+    fast_end: '13:30',
+  },
+};
+
+function createDefaultReminder(habit: Habit, language: Language): Reminder {
+  const defaults = {
+    id: habit,
+    time: DEFAULT_TIMES[language][habit],
+    days: EVERY_DAY,
+    enabled: false,
+  };
+  switch (habit) {
+    case 'weigh_in':
+    case 'fast_start':
+      return { ...defaults, kind: habit, slot: null };
+    case 'fast_end':
+      // With no weekdays it fires only at the goal of an active fast.
+      return { ...defaults, kind: habit, slot: null, days: [] };
+    default:
+      return { ...defaults, kind: 'meal', slot: habit };
+  }
 }
 
-/** What a tap on a notification opens. A slot means Add Food for that meal. */
-export type Destination = Slot | 'weight' | 'fasting' | 'today' | 'coach' | 'support';
+/** Returns the saved reminder for `habit`, or a disabled default. */
+export const getReminder = (habit: Habit, saved: readonly Reminder[], language: Language) =>
+  saved.find((reminder) => getHabit(reminder) === habit) ?? createDefaultReminder(habit, language);
 
-/** One notification, with its text, for one moment. */
-export interface ScheduledReminder {
+/** What a tap on a notification opens. A slot means Add Food for that meal. */
+export type Destination = Slot | 'weight' | 'fasting' | 'today' | 'support';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+/** One notification, with its text and delivery time. */
+export interface ScheduledReminder extends NotificationText {
   id: string;
   kind: ReminderKind | 'support';
   at: Instant;
-  title: string;
-  body: string;
   opens: Destination;
 }

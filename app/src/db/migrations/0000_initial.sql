@@ -107,6 +107,24 @@ CREATE TABLE `weight_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `weight_entries_date_unique` ON `weight_entries` (`date`);--> statement-breakpoint
+CREATE TABLE `health_samples` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`at` integer NOT NULL,
+	`version` integer NOT NULL,
+	`is_written` integer NOT NULL,
+	`food_entry_id` text,
+	`weight_entry_id` text,
+	FOREIGN KEY (`food_entry_id`) REFERENCES `food_entries`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`weight_entry_id`) REFERENCES `weight_entries`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `health_samples_by_food_entry` ON `health_samples` (`food_entry_id`,`weight_entry_id`);--> statement-breakpoint
+CREATE INDEX `health_samples_by_weight_entry` ON `health_samples` (`weight_entry_id`);--> statement-breakpoint
+CREATE TABLE `health_weight_imports` (
+	`at` integer PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`auth_uid` text,
@@ -134,6 +152,30 @@ CREATE TABLE `target_periods` (
 	`protein_g` integer NOT NULL,
 	`carbs_g` integer NOT NULL,
 	`fat_g` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ai_notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`at` integer NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`fingerprint` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `quiet_hours` (
+	`id` text PRIMARY KEY NOT NULL,
+	`start_time` text NOT NULL,
+	`end_time` text NOT NULL,
+	`enabled` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`slot` text,
+	`time` text NOT NULL,
+	`days` text NOT NULL,
+	`enabled` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `usage` (

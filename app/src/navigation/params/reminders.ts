@@ -1,1 +1,4 @@
-export type RemindersParams = Record<never, never>; // SLOT
+export type RemindersParams = {
+  Reminders: undefined;
+  QuietHours: undefined;
+};

@@ -1,4 +1,26 @@
-// SLOT
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ListRow';
+import { QuietHoursRow } from '@/features/reminders/components/QuietHoursRow';
+import { useRemindersState } from '@/features/reminders/hooks';
+import { useNavigator } from '@/navigation/useNavigator';
+
 export function ReminderRows() {
-  return null;
+  const { t } = useTranslation(['reminders', 'common']);
+  const navigation = useNavigator();
+  const { permission, reminders } = useRemindersState();
+  const enabledCount = reminders.filter(({ kind, enabled }) => enabled && kind !== 'ai').length;
+  const isActive = enabledCount > 0 && permission === 'granted';
+  return (
+    <>
+      <ListRow
+        icon={Bell}
+        tone="fat"
+        title={t('title')}
+        value={isActive ? t('enabledCount', { count: enabledCount }) : t('common:off')}
+        onPress={() => navigation.navigate('Reminders')}
+      />
+      <QuietHoursRow />
+    </>
+  );
 }

@@ -1,0 +1,53 @@
+import { minutesOf } from '@mesura/core/days';
+import { isQuietTime } from '@mesura/core/reminders/quietHours';
+import type { Reminder } from '@mesura/core/reminders/reminder';
+import Moon from 'lucide-react-native/icons/moon';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { Text } from '@/components/Text';
+import { TimeField } from '@/components/TimeField';
+import { useAction } from '@/hooks/useAction';
+import { useRemindersState } from '../hooks';
+import { WeekdayPicker } from './WeekdayPicker';
+
+interface ReminderFormProps {
+  reminder: Reminder;
+  onSubmit: (reminder: Reminder) => Promise<void>;
+}
+
+export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
+  const { t } = useTranslation(['reminders', 'common']);
+  const { quietHours } = useRemindersState();
+  const { startTime, endTime } = quietHours;
+  const [time, setTime] = useState(reminder.time);
+  const [days, setDays] = useState(reminder.days);
+  const submit = useAction(() => onSubmit({ ...reminder, time, days, enabled: true }));
+  const isFastEnd = reminder.kind === 'fast_end';
+  const isMissingDays = days.length === 0 && !isFastEnd;
+
+  return (
+    <>
+      <Text variant="secondary" color="secondary">
+        {t(`editor.hints.${reminder.kind}`)}
+      </Text>
+      <TimeField label={t('editor.time')} value={time} onChange={setTime} />
+      <WeekdayPicker label={t('editor.days')} value={days} onChange={setDays} />
+      {isMissingDays && <FieldError message={t('editor.missingDays')} />}
+      {isQuietTime(minutesOf(time), quietHours) && (
+        <Banner
+          icon={Moon}
+          message={t(isFastEnd ? 'editor.delayed' : 'editor.dropped', { startTime, endTime })}
+        />
+      )}
+      <Button
+        label={t('common:save')}
+        disabled={isMissingDays}
+        busy={submit.busy}
+        onPress={submit.run}
+      />
+    </>
+  );
+}

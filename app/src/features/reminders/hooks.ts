@@ -1,0 +1,44 @@
+import { addDays, mondayOf } from '@mesura/core/days';
+import { quietMinutes } from '@mesura/core/reminders/quietHours';
+import { EVERY_DAY, type Reminder } from '@mesura/core/reminders/reminder';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormat } from '@/hooks/useFormat';
+import { useRuntime, useToday } from '@/runtime/context';
+
+export const useRemindersState = () => useStore(useRuntime().reminders.store);
+
+/** The localised names of the ISO weekdays, starting at Monday. */
+export function useWeekdays() {
+  const format = useFormat();
+  const monday = mondayOf(useToday());
+  return EVERY_DAY.map((weekday) => {
+    const day = addDays(monday, weekday - 1);
+    return {
+      weekday,
+      shortName: format.day(day, 'weekday'),
+      fullName: format.day(day, 'weekdayLong'),
+    };
+  });
+}
+
+/** For example "13:00 · Every day". */
+export function useScheduleLabel({ time, days }: Reminder) {
+  const { t } = useTranslation('reminders');
+  const selected = useWeekdays().filter(({ weekday }) => days.includes(weekday));
+  if (selected.length === 0) return t('schedule.goalOnly');
+  const presetLabels: Record<string, string> = {
+    '1,2,3,4,5,6,7': t('schedule.everyDay'),
+    '1,2,3,4,5': t('schedule.weekdays'),
+    '6,7': t('schedule.weekends'),
+  };
+  const presetLabel = presetLabels[selected.map(({ weekday }) => weekday).join()];
+  return `${time} · ${presetLabel ?? selected.map(({ shortName }) => shortName).join(', ')}`;
+}
+
+/** For example "22:00–07:00", or "Off" when there is no window. */
+export function useQuietHoursLabel() {
+  const { t } = useTranslation();
+  const { quietHours } = useRemindersState();
+  return quietMinutes(quietHours) > 0 ? `${quietHours.startTime}–${quietHours.endTime}` : t('off');
+}

@@ -1,0 +1,69 @@
+import { MINUTE_MS } from '@mesura/core/days';
+import { DAY_MINUTES, isQuietTime, quietMinutes } from '@mesura/core/reminders/quietHours';
+import Moon from 'lucide-react-native/icons/moon';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Hero } from '@/components/Hero';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useQuietHoursLabel, useRemindersState } from '@/features/reminders/hooks';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { makeStyles } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+
+const BAR_MINUTES = 30;
+const BAR_START_MINUTES = Array.from(
+  { length: DAY_MINUTES / BAR_MINUTES },
+  (_, index) => index * BAR_MINUTES,
+);
+const AXIS_LABELS = ['00', '06', '12', '18', '24'];
+
+export function QuietHoursTimeline() {
+  const { t } = useTranslation('reminders');
+  const styles = useStyles();
+  const format = useFormat();
+  const label = useQuietHoursLabel();
+  const { quietHours } = useRemindersState();
+  const durationMs = quietMinutes(quietHours) * MINUTE_MS;
+
+  return (
+    <Hero>
+      <View style={layout.spread}>
+        <Text variant="display" color="white" style={layout.shrink}>
+          {label}
+        </Text>
+        <Icon icon={Moon} size={28} color="forestAccent" />
+      </View>
+      <Text variant="secondary" color="onForest">
+        {durationMs > 0
+          ? t('quietHours.duration', { duration: format.duration(durationMs) })
+          : t('quietHours.noWindow')}
+      </Text>
+      <View aria-hidden style={styles.chart}>
+        <View style={styles.bars}>
+          {BAR_START_MINUTES.map((minutes) => (
+            <View
+              key={minutes}
+              style={[styles.bar, isQuietTime(minutes, quietHours) && styles.quietBar]}
+            />
+          ))}
+        </View>
+        <View style={layout.spread}>
+          {AXIS_LABELS.map((hour) => (
+            <Text key={hour} variant="caption" color="onForest">
+              {hour}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </Hero>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  chart: { marginTop: space.lg, gap: space.sm },
+  bars: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 32 },
+  bar: { flex: 1, height: '40%', borderRadius: radius.pill, backgroundColor: colors.glassLine },
+  quietBar: { height: '100%', backgroundColor: colors.forestAccent },
+}));
