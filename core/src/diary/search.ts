@@ -21,7 +21,7 @@ const RESULT_LIMITS = { preview: 6, catalogue: 15, singleScope: 100 };
 /** Their top catalogue results are shown while the query is empty. */
 const COMMON_FOOD_QUERIES = ['banana', 'egg', 'chicken breast', 'white rice', 'bread', 'apple'];
 
-function buildCataloguePortion(food: CatalogueFood, language: Language): Portion {
+export function buildCataloguePortion(food: CatalogueFood, language: Language): Portion {
   const { id: catalogueId, kind, per100g, portions } = food;
   const grams = clamp(portions[0]?.grams ?? 100, GRAMS_RANGE);
   return { name: food.name[language], kind, grams, per100g, catalogueId };

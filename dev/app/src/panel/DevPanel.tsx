@@ -4,6 +4,7 @@ import { MailboxSection } from '../accounts/MailboxSection';
 import { BarcodesSection } from '../barcodes/BarcodesSection';
 import { StoreSection } from '../billing/StoreSection';
 import { ClockSection } from '../clock/ClockSection';
+import { DiarySection } from '../diary/DiarySection';
 import { HealthSection } from '../health/HealthSection';
 import { PlatesSection } from '../plates/PlatesSection';
 import { NotificationsSection } from '../push/NotificationsSection';
@@ -21,6 +22,7 @@ export function DevPanel() {
     >
       <Note>Mesura dev panel. Nothing here is in the app that ships.</Note>
       <SamplesSection />
+      <DiarySection />
       <PlatesSection />
       <BarcodesSection />
       <LoginsSection />

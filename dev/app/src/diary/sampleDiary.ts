@@ -1,0 +1,70 @@
+import { searchCatalogue } from '@mesura/core/catalogue/catalogue';
+import { addDays } from '@mesura/core/days';
+import type { Portion } from '@mesura/core/diary/portion';
+import { buildCataloguePortion } from '@mesura/core/diary/search';
+import type { Language } from '@mesura/core/language';
+import type { Slot } from '@mesura/core/nutrition';
+import type { Runtime } from '@/runtime/createRuntime';
+
+interface SampleMeal {
+  slot: Slot;
+  /** Makes the foods one scanned meal. */
+  name?: Record<Language, string>;
+  /** Grams by English catalogue query. */
+  gramsByFood: Record<string, number>;
+  hasLeftovers?: boolean;
+}
+
+const BREAKFAST: SampleMeal = {
+  slot: 'breakfast',
+  gramsByFood: { 'greek yogurt': 170, banana: 118 },
+};
+const LUNCH: SampleMeal = {
+  slot: 'lunch',
+  name: { en: 'Salmon, rice and broccoli', es: 'Salmón con arroz y brócoli' },
+  gramsByFood: { salmon: 140, 'white rice': 160, broccoli: 80, 'olive oil': 9 },
+};
+const DINNER: SampleMeal = {
+  slot: 'dinner',
+  name: { en: 'Chicken pasta', es: 'Pasta con pollo' },
+  gramsByFood: { pasta: 280, 'chicken breast': 150, parmesan: 15 },
+};
+const OVER_TARGET_DINNER: SampleMeal = {
+  slot: 'dinner',
+  gramsByFood: { pizza: 750, beer: 660, 'ice cream': 130 },
+};
+
+function findPortion(query: string, grams: number, language: Language): Portion {
+  const [food] = searchCatalogue(query, 'en', 1);
+  if (!food) throw new Error(`No catalogue food matches query "${query}"`);
+  return { ...buildCataloguePortion(food, language), grams };
+}
+
+async function logSampleMeal(runtime: Runtime, dayOffset: number, meal: SampleMeal) {
+  const language = runtime.language();
+  await runtime.diary.log({
+    date: addDays(runtime.calendar.today(), dayOffset),
+    slot: meal.slot,
+    source: meal.name ? 'photo' : 'recent',
+    mealName: meal.name?.[language],
+    items: Object.entries(meal.gramsByFood).map(([query, grams]) => ({
+      ...findPortion(query, grams, language),
+      leftoverG: meal.hasLeftovers ? grams / 2 : undefined,
+    })),
+  });
+}
+
+export const sampleDiary = {
+  /** Logs the previous six days, with leftovers from yesterday, and today's first two meals. */
+  async logWeek(runtime: Runtime) {
+    for (let dayOffset = -6; dayOffset <= 0; dayOffset++) {
+      await logSampleMeal(runtime, dayOffset, BREAKFAST);
+      await logSampleMeal(runtime, dayOffset, LUNCH);
+      if (dayOffset < 0) {
+        await logSampleMeal(runtime, dayOffset, { ...DINNER, hasLeftovers: dayOffset === -1 });
+      }
+    }
+  },
+  exceedTarget: (runtime: Runtime, dayOffset = 0) =>
+    logSampleMeal(runtime, dayOffset, OVER_TARGET_DINNER),
+};

@@ -1,0 +1,21 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Also matches while a sheet covers Today. */
+export const getCalorieRing = (page: Page) =>
+  page.getByRole('progressbar', { name: /^(Calories|Calorías)$/, includeHidden: true });
+
+/** `expectedKcal` is the formatted number, such as "1,200". */
+export const expectEatenKcal = (page: Page, expectedKcal: string | number) =>
+  expect(getCalorieRing(page)).toHaveAttribute('aria-valuetext', new RegExp(`^${expectedKcal} `));
+
+export const getDiaryRow = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}.* kcal$`) });
+
+export const openDiaryRow = (page: Page, name: string) => getDiaryRow(page, name).click();
+
+/** Logs through the runtime, without the UI. Defaults to a manual entry for today's lunch. */
+export const seedDiary = (page: Page, logging) =>
+  page.evaluate(async (overrides) => {
+    const { calendar, diary } = mesuraDev.runtime;
+    await diary.log({ date: calendar.today(), slot: 'lunch', source: 'manual', ...overrides });
+  }, logging);
