@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { unpackPortions, type CatalogueFood } from '@mesura/core/catalogue/food';
+import type { CatalogueFood } from '@mesura/core/catalogue/food';
+import { parsePortions } from '@mesura/core/catalogue/foodRecord';
 import { isMeasure } from '@mesura/core/catalogue/measures';
 import { foodKinds } from '@mesura/core/foodKinds';
 import { roundTo, sum } from '@mesura/core/numbers';
@@ -18,7 +19,7 @@ const label = z.object({
   es: names,
   portions: z
     .string()
-    .transform(unpackPortions)
+    .transform(parsePortions)
     .refine((portions) => portions.every(({ measure, grams }) => isMeasure(measure) && grams > 0)),
   /** For a dish that USDA lacks: its foods and their parts by weight as served, "20045:60 01129:40". */
   recipe: z.string().optional(),

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { CatalogueFood } from '@mesura/core/catalogue/food';
 import { roundTo } from '@mesura/core/numbers';
+import { MAX_KCAL_PER_GRAM } from '@mesura/core/recognition/plausibility';
 import { parse } from 'csv-parse/sync';
 import { kindOf } from './kinds';
 import { portionsOf } from './portions';
@@ -31,7 +32,8 @@ export function readUsdaFoods(): CatalogueFood[] {
       description,
       kind: kindOf(group, description),
       per100g: {
-        kcal: value(COLUMN.kcal),
+        // USDA gives animal fats 902 kcal, above the app's limit of 9 kcal per gram.
+        kcal: Math.min(value(COLUMN.kcal), 100 * MAX_KCAL_PER_GRAM),
         proteinG: value(COLUMN.proteinG),
         carbsG: value(COLUMN.carbsG),
         fatG: value(COLUMN.fatG),

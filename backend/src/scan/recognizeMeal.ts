@@ -8,23 +8,20 @@ import { readJsonReply } from '../ai/readReply';
 import { HttpError } from '../http/HttpError';
 import { buildMealRequest } from './prompt';
 
-function parseMeal(replyText: string, input: MealInput): ScanReply {
+/** Validates the text of a model reply. Throws a 502 if it is unusable, and a 422 for no food. */
+export function parseMeal(replyText: string, input: MealInput): ScanReply {
+  let meal: ScanReply;
   try {
-    return buildScanReply(readJsonReply(replyText, modelReply), input);
+    meal = buildScanReply(readJsonReply(replyText, modelReply), input);
   } catch (error) {
     throw error instanceof ImplausibleReplyError ? new ModelError('unusable', error) : error;
   }
-}
-
-/** The recognition pipeline: one model call, then validation. `photo` comes from `preparePhoto`. */
-export async function recognizeMeal(
-  ask: Ask,
-  input: MealInput,
-  photo?: Buffer,
-): Promise<ScanReply> {
-  const meal = parseMeal(await ask(buildMealRequest(input, photo)), input);
   if (meal.items.length === 0) {
     throw new HttpError(422, scanFailures.noFood, 'No food or drink was recognised.');
   }
   return meal;
 }
+
+/** The recognition pipeline: one model call, then validation. `photo` comes from `preparePhoto`. */
+export const recognizeMeal = async (ask: Ask, input: MealInput, photo?: Buffer) =>
+  parseMeal(await ask(buildMealRequest(input, photo)), input);

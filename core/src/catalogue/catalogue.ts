@@ -1,30 +1,33 @@
 import type { Language } from '../language';
-import { unpackFood, type CatalogueFood } from './food';
-import { everydayFoods, everydayMatcher, otherFoods, otherMatcher } from './shelves';
+import type { CatalogueFood } from './food';
+import { descriptionMatcher, everydayFoods, everydayMatcher, otherFoods } from './foodTables';
+import { splitWords } from './words';
 
-const MIN_LENGTH_FOR_OTHERS = 3;
+/** A shorter prefix matches thousands of USDA descriptions, none of them usefully. */
+const MIN_DESCRIPTION_WORD_LENGTH = 3;
 
-export function catalogueFood(id: string): CatalogueFood | undefined {
-  const everyday = everydayFoods().find((food) => food.id === id);
-  if (everyday) return everyday;
-  const other = otherFoods().find((food) => food.startsWith(`${id}|`));
-  return other ? unpackFood(other) : undefined;
+export const catalogueFood = (id: string): CatalogueFood | undefined =>
+  everydayFoods.findById(id) ?? otherFoods.findById(id);
+
+function searchTables(query: string, language: Language, limit: number, allowTypos: boolean) {
+  const searchLabels = (labelLanguage: Language) =>
+    everydayMatcher[labelLanguage]().search(query, limit, { allowTypos });
+  const ownLanguageFoods = searchLabels(language);
+  const foods =
+    ownLanguageFoods.length > 0 ? ownLanguageFoods : searchLabels(language === 'en' ? 'es' : 'en');
+
+  // USDA's descriptions are English, so in Spanish they are only a fallback.
+  const remainingCount = language === 'en' || foods.length === 0 ? limit - foods.length : 0;
+  const hasLongWord = splitWords(query).some((word) => word.length >= MIN_DESCRIPTION_WORD_LENGTH);
+  if (remainingCount === 0 || !hasLongWord) return foods;
+  return [...foods, ...descriptionMatcher.search(query, remainingCount, { allowTypos })];
 }
 
-/** Everyday foods first, by their names in either language, then the rest of USDA's. */
+/**
+ * Returns everyday foods by their names in either language, then the other USDA foods.
+ * Typos are considered only when `query` as written matches nothing.
+ */
 export function searchCatalogue(query: string, language: Language, limit = 20): CatalogueFood[] {
-  const own = everydayMatcher[language]().search(query, limit);
-  const everyday =
-    own.length > 0 ? own : everydayMatcher[language === 'en' ? 'es' : 'en']().search(query, limit);
-  // USDA's descriptions are English, so in Spanish they are a last resort.
-  const room = language === 'en' || everyday.length === 0 ? limit - everyday.length : 0;
-  if (room === 0 || query.trim().length < MIN_LENGTH_FOR_OTHERS) return everyday;
-  return [...everyday, ...otherMatcher().search(query, room).map(unpackFood)];
-}
-
-/** Builds the indexes, so that a screen can do it on opening and no keystroke has to. */
-export function prepareCatalogue() {
-  everydayMatcher.en();
-  everydayMatcher.es();
-  otherMatcher();
+  const foods = searchTables(query, language, limit, false);
+  return foods.length > 0 ? foods : searchTables(query, language, limit, true);
 }

@@ -1,96 +1,152 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { sum } from '../numbers';
+import { buildSearchIndex, decodePostings, type SearchIndex } from './searchIndex';
 import { splitWords, termOf, termsOf } from './words';
 
-const LIKENESS = { same: 1, begun: 0.7, mistyped: 0.4 };
+const SIMILARITY = { exact: 1, prefix: 0.7, typo: 0.4 };
+/** Tie-breakers added to a name's mean similarity to the query words. */
+const BONUS = { coverage: 0.3, firstTerm: 0.05, primaryName: 0.02 };
 const MAX_QUERY_WORDS = 12;
 
-/** The known terms that one typed word may stand for, each with how like it they are. */
-type Readings = Map<string, number>;
-
 export interface Matcher<Item> {
-  /** The items whose names hold every word of the query, whole, begun or mistyped. Best first. */
-  search(query: string, limit?: number): Item[];
-  /** Whether any name holds this very term. */
+  /** Returns the items with a name that matches every word of `query`, best first. */
+  search(query: string, limit?: number, options?: { allowTypos: boolean }): Item[];
+  /** Whether any name contains exactly `term`. */
   knows(term: string): boolean;
 }
 
-const typosAllowed = ({ length }: string) => (length >= 8 ? 2 : length >= 4 ? 1 : 0);
+interface TermMatch {
+  termIndex: number;
+  similarity: number;
+}
 
-/** Edit distance counts two swapped letters as two slips, though fingers make it as one. */
-const withLettersSwapped = (word: string) =>
-  [...word.slice(1)].map((next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2));
+interface NameMatch {
+  similarity: number;
+  isFirstTerm: boolean;
+}
 
-function indexByTerm<Item>(items: readonly Item[], namesOf: (item: Item) => readonly string[]) {
-  const byWord = new Map<string, number[]>();
-  items.forEach((item, position) => {
-    for (const word of splitWords(namesOf(item).join(' '))) {
-      const positions = byWord.get(word);
-      if (positions) positions.push(position);
-      else byWord.set(word, [position]);
+const getMaxEditDistance = ({ length }: string) => (length >= 8 ? 2 : length >= 4 ? 1 : 0);
+
+/** Levenshtein distance counts a transposition as two edits, although it is a single typo. */
+const listTranspositions = (word: string) =>
+  [...word.slice(1)].map(
+    (nextLetter, index) => word.slice(0, index) + nextLetter + word[index] + word.slice(index + 2),
+  );
+
+function matchMisspelledTerms(terms: string[], word: string): TermMatch[] {
+  const maxDistance = getMaxEditDistance(word);
+  if (maxDistance === 0) return [];
+  // After one edit, a word still shares one of its first two letters. This keeps the tree small.
+  const leadingLetters = word.slice(0, 2);
+  const candidates = new SearchableMap<number>();
+  terms.forEach((term, termIndex) => {
+    if (Math.abs(term.length - word.length) > maxDistance + 2) return;
+    if (leadingLetters.includes(term.charAt(0)) || leadingLetters.includes(term.charAt(1))) {
+      candidates.set(term, termIndex);
     }
   });
-  const byTerm = new SearchableMap<number[]>();
-  for (const [word, positions] of byWord) {
-    byTerm.update(termOf(word) ?? word, (known) => known?.concat(positions) ?? positions);
-  }
-  return byTerm;
+
+  const spellings = [word, ...termsOf(word)];
+  const editMatches = spellings.flatMap((spelling) => [
+    ...candidates.fuzzyGet(spelling, maxDistance).values(),
+  ]);
+  const transpositionMatches = listTranspositions(word)
+    .flatMap(termsOf)
+    .flatMap((term) => candidates.get(term) ?? []);
+  return [
+    ...editMatches.map(([termIndex, edits]) => ({
+      termIndex,
+      similarity: SIMILARITY.typo / edits,
+    })),
+    ...transpositionMatches.map((termIndex) => ({ termIndex, similarity: SIMILARITY.typo })),
+  ];
 }
 
-/** Highest for a name that holds all of the query, begins as it does and says nothing more. */
-function fitOf(terms: string[], query: Readings[]) {
-  const found = query.map((readings) => Math.max(0, ...terms.map((t) => readings.get(t) ?? 0)));
-  const opening = query[0]?.get(terms[0] ?? '') ?? 0;
-  const coverage = sum(found) / Math.max(terms.length, query.length);
-  return sum(found) / query.length + 0.3 * coverage + 0.05 * opening;
+function matchTerms(terms: string[], word: string, allowTypos: boolean): TermMatch[] {
+  const queryTerm = termOf(word);
+  const matches: TermMatch[] = [];
+  terms.forEach((term, termIndex) => {
+    if (term === queryTerm) matches.push({ termIndex, similarity: SIMILARITY.exact });
+    else if (term.startsWith(word)) matches.push({ termIndex, similarity: SIMILARITY.prefix });
+  });
+  // A correctly spelled word is not a typo: "beer" must not match "beef".
+  return matches.length === 0 && allowTypos ? matchMisspelledTerms(terms, word) : matches;
 }
 
-/**
- * Finds items by name, blind to accents, case, plurals, word order and small typos. An item's
- * first name counts a little more than its others, and ties keep the order of `items`.
- */
-export function createMatcher<Item>(
-  items: readonly Item[],
-  namesOf: (item: Item) => readonly string[],
-): Matcher<Item> {
-  const index = indexByTerm(items, namesOf);
-  const termsByPosition: string[][][] = [];
-
-  function readingsOf(word: string): Readings {
-    const term = termOf(word) ?? word;
-    const readings: Readings = new Map();
-    // A word that is spelt right is no typo: "beer" must not find beef.
-    if (!index.has(term) && typosAllowed(word) > 0) {
-      const near = [
-        ...index.fuzzyGet(term, typosAllowed(term)).keys(),
-        ...index.fuzzyGet(word, 1).keys(),
-        ...withLettersSwapped(word).flatMap(termsOf),
-      ];
-      for (const known of near) if (index.has(known)) readings.set(known, LIKENESS.mistyped);
+/** Returns the best match of one query word in each name, keyed by name index. */
+function matchNames(index: SearchIndex, word: string, allowTypos: boolean) {
+  const matches = new Map<number, NameMatch>();
+  for (const { termIndex, similarity } of matchTerms(index.terms, word, allowTypos)) {
+    for (const { nameIndex, isFirstTerm } of decodePostings(index.postings[termIndex] ?? '')) {
+      if (similarity > (matches.get(nameIndex)?.similarity ?? 0)) {
+        matches.set(nameIndex, { similarity, isFirstTerm });
+      }
     }
-    for (const known of index.atPrefix(word).keys()) readings.set(known, LIKENESS.begun);
-    return readings.set(term, LIKENESS.same);
   }
-
-  function search(text: string, limit = Infinity) {
-    const typed = splitWords(text).slice(0, MAX_QUERY_WORDS);
-    const meaningful = typed.filter(termOf);
-    const query = (meaningful.length > 0 ? meaningful : typed).map(readingsOf);
-    const [first = [], ...others] = query.map(
-      (readings) => new Set([...readings.keys()].flatMap((term) => index.get(term) ?? [])),
-    );
-    return [...first]
-      .filter((position) => others.every((holders) => holders.has(position)))
-      .map((position) => {
-        const item = items[position] as Item;
-        const names = (termsByPosition[position] ??= namesOf(item).map(termsOf));
-        const fits = names.map((terms, nth) => fitOf(terms, query) + (nth === 0 ? 0.02 : 0));
-        return { item, position, fit: Math.max(...fits) };
-      })
-      .sort((a, b) => b.fit - a.fit || a.position - b.position)
-      .slice(0, limit)
-      .map(({ item }) => item);
-  }
-
-  return { search, knows: (term) => index.has(term) };
+  return matches;
 }
+
+/** Returns the names that match all of `words`, with the similarities summed. */
+function matchAllWords(index: SearchIndex, words: string[], allowTypos: boolean) {
+  const [firstWord, ...otherWords] = words;
+  if (!firstWord) return new Map<number, NameMatch>();
+  const matches = matchNames(index, firstWord, allowTypos);
+  for (const word of otherWords) {
+    if (matches.size === 0) break;
+    const wordMatches = matchNames(index, word, allowTypos);
+    matches.forEach((match, nameIndex) => {
+      const wordMatch = wordMatches.get(nameIndex);
+      if (wordMatch) match.similarity += wordMatch.similarity;
+      else matches.delete(nameIndex);
+    });
+  }
+  return matches;
+}
+
+/** Returns item indexes, ordered by the score of each item's best name and then by index. */
+function rankItems(index: SearchIndex, matches: Map<number, NameMatch>, wordCount: number) {
+  const scores = new Map<number, number>();
+  matches.forEach(({ similarity, isFirstTerm }, nameIndex) => {
+    const itemIndex = index.itemIndexes[nameIndex] ?? 0;
+    const isPrimaryName = index.itemIndexes[nameIndex - 1] !== itemIndex;
+    const coverage = similarity / Math.max(index.termCounts[nameIndex] ?? 0, wordCount);
+    const score =
+      similarity / wordCount +
+      BONUS.coverage * coverage +
+      (isFirstTerm ? BONUS.firstTerm : 0) +
+      (isPrimaryName ? BONUS.primaryName : 0);
+    scores.set(itemIndex, Math.max(score, scores.get(itemIndex) ?? 0));
+  });
+  return Array.from(scores, ([itemIndex, score]) => ({ itemIndex, score }))
+    .sort((a, b) => b.score - a.score || a.itemIndex - b.itemIndex)
+    .map(({ itemIndex }) => itemIndex);
+}
+
+/** Drops joining words, unless there is nothing else: "la" is also the start of "lasagna". */
+function parseQuery(query: string) {
+  const words = splitWords(query).slice(0, MAX_QUERY_WORDS);
+  const significantWords = words.filter(termOf);
+  return significantWords.length > 0 ? significantWords : words;
+}
+
+/** Searches a prebuilt index, ignoring accents, case, plurals, word order and small typos. */
+export const createIndexedMatcher = <Item>(
+  index: SearchIndex,
+  getItem: (itemIndex: number) => Item,
+): Matcher<Item> => ({
+  search(query, limit = Infinity, { allowTypos } = { allowTypos: true }) {
+    const words = parseQuery(query);
+    const matches = matchAllWords(index, words, allowTypos);
+    return rankItems(index, matches, words.length).slice(0, limit).map(getItem);
+  },
+  knows: (term) => index.terms.includes(term),
+});
+
+/** Indexes `items` by their names and returns a matcher over them. */
+export const createMatcher = <Item>(
+  items: readonly Item[],
+  getNames: (item: Item) => readonly string[],
+) =>
+  createIndexedMatcher(
+    buildSearchIndex(items.map(getNames)),
+    (itemIndex) => items[itemIndex] as Item,
+  );

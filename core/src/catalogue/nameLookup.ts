@@ -1,8 +1,8 @@
 import type { FoodKind } from '../foodKinds';
 import type { Language } from '../language';
-import { unpackFood, type CatalogueFood } from './food';
+import { listNames, type CatalogueFood } from './food';
 import { parseFoodName, type FoodState } from './foodName';
-import { everydayFoods, lazy, namesIn, otherFoods } from './shelves';
+import { everydayFoods, otherFoods } from './foodTables';
 import { termsOf } from './words';
 
 /** USDA phrases that mark the default variety of a food, which nobody says when naming it. */
@@ -45,13 +45,20 @@ function buildDescriptionKeys({ description, kind }: CatalogueFood) {
   });
 }
 
+function memoizeIndex(buildIndex: () => NameIndex) {
+  let index: NameIndex | undefined;
+  return () => (index ??= buildIndex());
+}
+
 const createLabelIndex = (language: Language) =>
-  lazy(() =>
-    buildNameIndex(everydayFoods(), (food) => namesIn(language, food).flatMap(buildLabelKeys)),
+  memoizeIndex(() =>
+    buildNameIndex(everydayFoods.getAll(), (food) =>
+      listNames(food, language).flatMap(buildLabelKeys),
+    ),
   );
 const getLabelIndex = { en: createLabelIndex('en'), es: createLabelIndex('es') };
-const getDescriptionIndex = lazy(() =>
-  buildNameIndex(otherFoods().map(unpackFood), buildDescriptionKeys),
+const getDescriptionIndex = memoizeIndex(() =>
+  buildNameIndex(otherFoods.getAll(), buildDescriptionKeys),
 );
 
 const isUncooked = ({ description }: CatalogueFood) => UNCOOKED_DESCRIPTION.test(description);

@@ -13,7 +13,7 @@ function normalizeName(name: string) {
 }
 
 /** Accepts a number, or a string such as "100" or "100 g". Null and "" are not zero. */
-const createNumberSchema = (unit?: NumberUnit) =>
+export const createNumberSchema = (unit?: NumberUnit) =>
   z.preprocess((value) => {
     if (typeof value !== 'string') return value;
     const parsed = parseNumber(value, { unit });

@@ -1,5 +1,5 @@
+import { listNames } from '../catalogue/food';
 import { parseFoodName } from '../catalogue/foodName';
-import { namesIn } from '../catalogue/shelves';
 import { termsOf } from '../catalogue/words';
 import { languages, type Language } from '../language';
 import { sum } from '../numbers';
@@ -49,7 +49,9 @@ function refersToItem(amount: StatedAmount, { food, generic = '' }: MealItem, la
   if (refersToName(amount, food.name, language) || refersToName(amount, generic, 'en')) return true;
   return findCandidates({ name: food.name, generic }, language).some((candidate) =>
     languages.some((labelLanguage) =>
-      namesIn(labelLanguage, candidate).some((label) => refersToName(amount, label, labelLanguage)),
+      listNames(candidate, labelLanguage).some((label) =>
+        refersToName(amount, label, labelLanguage),
+      ),
     ),
   );
 }

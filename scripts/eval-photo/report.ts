@@ -1,0 +1,62 @@
+import { quantile } from '@mesura/core/numbers';
+import { computeBias, computeError, computeRangeCoverage, type Prediction } from './metrics';
+
+type Columns = Record<string, (predictions: Prediction[]) => string>;
+
+const MEAL_GROUPS: Record<string, (prediction: Prediction) => boolean> = {
+  'All meals': () => true,
+  'Single foods': ({ meal }) => meal.ingredients.length === 1,
+  'Mixed plates': ({ meal }) => meal.ingredients.length > 1,
+};
+
+export const formatPercent = (ratio: number) =>
+  Number.isFinite(ratio) ? `${(ratio * 100).toFixed(1)}%` : '–';
+
+function formatLatency(predictions: Prediction[], fraction: number) {
+  const latenciesMs = predictions.flatMap(({ latencyMs }) => latencyMs ?? []);
+  return latenciesMs.length > 0 ? `${(quantile(latenciesMs, fraction) / 1000).toFixed(1)} s` : '–';
+}
+
+export const ERROR_COLUMNS: Columns = {
+  kcal: (predictions) => formatPercent(computeError(predictions, 'kcal')),
+  Bias: (predictions) => formatPercent(computeBias(predictions)),
+  Protein: (predictions) => formatPercent(computeError(predictions, 'proteinG')),
+  Carbs: (predictions) => formatPercent(computeError(predictions, 'carbsG')),
+  Fat: (predictions) => formatPercent(computeError(predictions, 'fatG')),
+};
+
+export const PHOTO_COLUMNS: Columns = {
+  ...ERROR_COLUMNS,
+  Mass: (predictions) => formatPercent(computeError(predictions, 'grams')),
+  'In range': (predictions) => formatPercent(computeRangeCoverage(predictions)),
+  Failures: (predictions) => String(predictions.filter(({ hasFailed }) => hasFailed).length),
+  p50: (predictions) => formatLatency(predictions, 0.5),
+  p95: (predictions) => formatLatency(predictions, 0.95),
+};
+
+/** Aligns the first column left and the others right. */
+export function formatTable(header: string[], rows: string[][]) {
+  const widths = header.map((title, index) =>
+    Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),
+  );
+  const padCell = (cell: string, index: number) =>
+    index === 0 ? cell.padEnd(widths[index] ?? 0) : cell.padStart(widths[index] ?? 0);
+  return [header, ...rows].map((row) => row.map(padCell).join('  ')).join('\n');
+}
+
+function formatGroupTable(title: string, predictions: Prediction[], columns: Columns) {
+  const methods = [...new Set(predictions.map(({ method }) => method))];
+  const mealCount = predictions.length / methods.length;
+  const rows = methods.map((method) => {
+    const methodPredictions = predictions.filter((prediction) => prediction.method === method);
+    return [method, ...Object.values(columns).map((formatCell) => formatCell(methodPredictions))];
+  });
+  return formatTable([`${title} (${mealCount})`, ...Object.keys(columns)], rows);
+}
+
+/** Formats one table per non-empty meal group, with one row per method. */
+export const formatPredictions = (predictions: Prediction[], columns: Columns) =>
+  Object.entries(MEAL_GROUPS)
+    .filter(([, isInGroup]) => predictions.some(isInGroup))
+    .map(([title, isInGroup]) => formatGroupTable(title, predictions.filter(isInGroup), columns))
+    .join('\n\n');
