@@ -1,4 +1,5 @@
 import { authDevice } from '@mesura/core/contract/auth';
+import { getConfig } from '@mesura/core/contract/config';
 import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
 import type { z } from 'zod';
 import { encodeRequest } from './encodeRequest';
@@ -7,6 +8,8 @@ import type { Network } from './network';
 import type { Session } from './session';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+/** Added to the server's model timeout, which starts only after the upload. */
+const UPLOAD_TIMEOUT_MS = 15_000;
 
 export interface CallOptions {
   file?: Blob;
@@ -98,5 +101,17 @@ export function createApiClient({ apiUrl, network, session, language, timeZone }
     });
   }
 
-  return { call };
+  let modelTimeoutMs: number | undefined;
+
+  /** Like `call`, for a route that may take as long as the server's `AI_SCAN_TIMEOUT_MS`. */
+  const callWithModelTimeout: typeof call = async (endpoint, input, options = {}) => {
+    if (modelTimeoutMs === undefined) {
+      const config = await call(getConfig, {}, { signal: options.signal });
+      if (!config.ok) return config;
+      modelTimeoutMs = config.value.scanTimeoutMs;
+    }
+    return call(endpoint, input, { ...options, timeoutMs: modelTimeoutMs + UPLOAD_TIMEOUT_MS });
+  };
+
+  return { call, callWithModelTimeout };
 }

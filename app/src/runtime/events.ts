@@ -10,6 +10,7 @@ type AppEvents = {
   /** Midnight passed, or the time or zone may have jumped. */
   timeChanged: undefined;
   profileChanged: undefined;
+  restrictionsChanged: undefined;
   /** `logged` is true when food was added, and false for an edit, a delete or an undo. */
   diaryChanged: { days: Day[]; logged: boolean };
   ownFoodsChanged: undefined;

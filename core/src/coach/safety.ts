@@ -20,7 +20,7 @@ const EATING_DISORDER_PATTERNS = [
   /\b(laxative|diuretic)s? (\w+ ){0,4}(weight|thin|slim|skinny|after (eating|meals))/,
   /\b(tra[ns]+torno|desorden)\w* (\w+ ){0,3}aliment/,
   /\batracon(es)?\b(?! de (series|peliculas|netflix|tele|estudi|trabaj))/,
-  /\bme (he )?purg|\bpurga(rme|ndome|s)\b|\bcom(o|er|iendo) (de forma )?compulsiv/,
+  /\bme (he )?purg(o|ue|aba|ado)\b|\bpurga(rme|ndome|s)\b|\bcom(o|er|iendo) (de forma )?compulsiv/,
   /\b(provo[cq]|indu[zcj]|oblig|fuerz|forz)\w* (\w+ ){0,2}vomit|\b(me hago|hacerme) vomitar/,
   /\bvomit\w* (\w+ ){0,3}(despues de (comer|cenar|(cada|las?) comida)|a proposito|lo que como|para (no engordar|adelgazar|bajar))/,
   /\b(me mato|matarme|matandome) de hambre/,

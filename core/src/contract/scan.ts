@@ -14,7 +14,7 @@ const nutrients = z.object({ kcal: amount, proteinG: amount, carbsG: amount, fat
 const grams = z.number().min(GRAMS_RANGE.min).max(GRAMS_RANGE.max);
 const clientId = z.string().min(1).max(64);
 
-const scanFood = z.object({
+export const scanFood = z.object({
   name: z.string().min(1),
   kind: z.enum(foodKinds),
   per100g: nutrients,

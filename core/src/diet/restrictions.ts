@@ -31,8 +31,12 @@ export const NO_RESTRICTIONS: DietaryRestrictions = {
 export const MAX_AVOIDED_FOODS = 20;
 export const AVOIDED_FOOD_MAX_LENGTH = 40;
 
+const NEGATION_PREFIX = /^(no|sin|nada de|allergic to|al[eé]rgi(a|c[ao]) al?)\s+/i;
+
 /** Splits a typed list such as "kiwi, peach and mango" or "kiwi y melocotón". */
 export function parseFoodList(text: string): string[] {
-  const names = text.split(/[,;./&+\n]|\s(?:and|or|y|e|o|ni)\s/i).map((name) => name.trim());
+  const names = text
+    .split(/[,;./&+\n]|\s(?:and|or|y|e|o|ni)\s/i)
+    .map((name) => name.trim().replace(NEGATION_PREFIX, ''));
   return [...new Set(names)].filter((name) => name !== '');
 }

@@ -25,7 +25,7 @@ interface MessageListProps {
   onRetry: (message: ChatMessage) => unknown;
 }
 
-/** Loads and lists a thread. Place it in a `Screen` with `scroll={false}` and `gutter={0}`. */
+/** Loads and lists a thread. It scrolls, and has its own horizontal padding. */
 export function MessageList({
   thread,
   emptyState,
@@ -79,6 +79,7 @@ export function MessageList({
       contentContainerStyle={styles.content}
       // An inverted list draws its header at the bottom.
       ListHeaderComponent={footer}
+      onEndReached={thread.loadOlderMessages}
       renderItem={({ item, index }) => (
         <View style={layout.stack}>
           {getDay(item) !== getDay(messages[index + 1]) && (

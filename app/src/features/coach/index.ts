@@ -25,7 +25,7 @@ export function createCoach(deps: CoachDeps) {
     if (!request) throw new Error(`Expected a requestBody on coach message ${message.id}.`);
     const result =
       request.kind === 'review'
-        ? await api.call(coachReview, request.input)
+        ? await api.callWithModelTimeout(coachReview, request.input)
         : await api.call(coachMessage, request.input);
     void subscription.refreshAllowance();
     return result.ok ? { ok: true, value: result.value.text } : result;

@@ -17,5 +17,5 @@ export async function saveRestrictions(
     await sql.delete(dietaryRestrictions);
     await sql.insert(dietaryRestrictions).values({ ...restrictions, id: newId() });
   });
-  events.emit('profileChanged');
+  events.emit('restrictionsChanged');
 }

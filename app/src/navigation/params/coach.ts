@@ -1,1 +1,4 @@
-export type CoachParams = Record<never, never>; // SLOT
+export type CoachParams = {
+  Diet: undefined;
+  Pantry: undefined;
+};

@@ -1,4 +1,76 @@
-// SLOT
+import { MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/Banner';
+import { MessageInput } from '@/components/chat/MessageInput';
+import { MessageList } from '@/components/chat/MessageList';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useOnline, useRuntime } from '@/runtime/context';
+import { AllowanceChip } from './components/AllowanceChip';
+import { SuggestionChips } from './components/SuggestionChips';
+import { SummaryCard } from './components/SummaryCard';
+import { TypingIndicator } from './components/TypingIndicator';
+import { useCoachChat } from './hooks/useCoachChat';
+
 export function CoachPage() {
-  return null;
+  const { t } = useTranslation(['coach', 'common']);
+  const { thread } = useRuntime().coach;
+  const chat = useCoachChat();
+  const isOnline = useOnline();
+  const isKeyboardOpen = useKeyboardOpen();
+  const isAwaitingReply = useStore(
+    thread.store,
+    (state) => state.messages?.[0]?.status === 'sending',
+  );
+
+  const header = (
+    <>
+      <TabHeader title={t('title')} subtitle={t('subtitle')} trailing={<AllowanceChip />} />
+      {!isKeyboardOpen && <SummaryCard />}
+      {!isOnline && <Banner icon={WifiOff} message={t('common:failures.offline')} />}
+    </>
+  );
+  const footer = (
+    <>
+      {!isKeyboardOpen && chat.draft === '' && (
+        <SuggestionChips
+          disabled={chat.isBusy}
+          onSelect={chat.sendSuggestion}
+          onWeeklyReview={chat.requestWeeklyReview}
+        />
+      )}
+      <MessageInput
+        placeholder={t('placeholder')}
+        value={chat.draft}
+        maxLength={MESSAGE_MAX_LENGTH}
+        disabled={chat.isBusy}
+        onChangeText={chat.setDraft}
+        onSend={chat.sendDraft}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={footer}
+      plainFooter
+      scroll={false}
+      contentStyle={{ paddingHorizontal: 0 }}
+    >
+      <MessageList
+        thread={thread}
+        emptyState={
+          <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')} />
+        }
+        footer={isAwaitingReply ? <TypingIndicator /> : null}
+        onRetry={chat.retryMessage}
+      />
+    </Screen>
+  );
 }

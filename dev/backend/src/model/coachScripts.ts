@@ -1,3 +1,79 @@
-import type { Script } from './script';
+import { needsProfessionalAdvice } from '@mesura/core/coach/safety';
+import type { CoachSummary } from '@mesura/core/coach/summary';
+import type { WeeklyStats } from '@mesura/core/coach/weeklyStats';
+import type { Language } from '@mesura/core/language';
+import { foldText } from '@mesura/core/text';
+import { readPromptLanguage, type Script } from './script';
 
-export const coachScripts: Script[] = []; // SLOT
+type Translations = Record<Language, string>;
+
+interface CoachQuestion {
+  summary: CoachSummary;
+  message?: string;
+  lastWeek?: WeeklyStats;
+}
+
+function describeToday({ eaten, target, remaining }: CoachSummary): Translations {
+  const proteinG = Math.max(0, remaining.proteinG);
+  if (remaining.kcal < 0) {
+    return {
+      en: `You're **${-remaining.kcal} kcal** over today's ${target.kcal}. One day changes little, so eat as usual tomorrow.`,
+      es: `Hoy te has pasado **${-remaining.kcal} kcal** de tus ${target.kcal}. Un día cambia poco: mañana come como siempre.`,
+    };
+  }
+  return {
+    en: `You've eaten ${eaten.kcal} kcal and have **${remaining.kcal} kcal** left, with **${proteinG} g** of protein to go.`,
+    es: `Llevas ${eaten.kcal} kcal y te quedan **${remaining.kcal} kcal**, con **${proteinG} g** de proteína por cubrir.`,
+  };
+}
+
+function suggestNextStep(message: string, { fasting, target }: CoachSummary): Translations {
+  if (/\bfast|\bayun/.test(foldText(message))) {
+    const elapsedHours = Math.floor(fasting.elapsedHours ?? 0);
+    return {
+      en: `You've fasted **${elapsedHours} of ${fasting.targetHours} hours**. Keep any training easy, drink water, and stop if you feel dizzy.`,
+      es: `Llevas **${elapsedHours} de ${fasting.targetHours} horas** de ayuno. Entrena suave, bebe agua y para si te mareas.`,
+    };
+  }
+  const proteinPerMealG = Math.round(target.proteinG / 3);
+  return {
+    en: `- Aim for **${proteinPerMealG} g** of protein at each main meal.\n- Fill half the plate with vegetables.`,
+    es: `- Busca **${proteinPerMealG} g** de proteína en cada comida principal.\n- Llena medio plato de verduras.`,
+  };
+}
+
+function reviewWeek(week: WeeklyStats): Translations {
+  if (week.loggedDayCount === 0) {
+    return {
+      en: 'You logged **0 of 7 days** last week. Log a few meals and I can review them.',
+      es: 'La semana pasada registraste **0 de 7 días**. Registra algunas comidas y podré repasarlas.',
+    };
+  }
+  return {
+    en: `You logged **${week.loggedDayCount} of 7 days** last week.\n- Intake: **${week.averageKcal} kcal** a day, against ${week.averageTargetKcal}\n- Protein: **${week.averageProteinG} g** a day\n- Fasts: **${week.fastCount}**\nNext week, put protein in your first meal.`,
+    es: `La semana pasada registraste **${week.loggedDayCount} de 7 días**.\n- Ingesta: **${week.averageKcal} kcal** al día, frente a ${week.averageTargetKcal}\n- Proteína: **${week.averageProteinG} g** al día\n- Ayunos: **${week.fastCount}**\nLa próxima semana, incluye proteína en tu primera comida.`,
+  };
+}
+
+function writeParagraphs({ summary, message = '', lastWeek }: CoachQuestion): Translations[] {
+  if (lastWeek) return [reviewWeek(lastWeek)];
+  if (needsProfessionalAdvice(message))
+    return [{ en: 'Thank you for telling me.', es: 'Gracias por contármelo.' }];
+  // An HTTP client may send a summary in its own shape.
+  if (!(summary.eaten && summary.target && summary.remaining && summary.fasting)) {
+    const summaryJson = JSON.stringify(summary);
+    return [{ en: `Your day so far: ${summaryJson}`, es: `Tu día hasta ahora: ${summaryJson}` }];
+  }
+  return [describeToday(summary), suggestNextStep(message, summary)];
+}
+
+const answerCoachQuestion: Script = (request) => {
+  if (request.schemaName || !request.system.startsWith('You are the coach')) return undefined;
+  const question = JSON.parse(request.turns.at(-1)?.text.split('\n').at(-1) ?? '') as CoachQuestion;
+  const language = readPromptLanguage(request);
+  return writeParagraphs(question)
+    .map((paragraph) => paragraph[language])
+    .join('\n\n');
+};
+
+export const coachScripts: Script[] = [answerCoachQuestion];

@@ -9,6 +9,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { coachScripts } from './coachScripts';
+import { ideaScripts } from './ideaScripts';
 import { labelScripts } from './labelScripts';
 import { mealScripts } from './mealScripts';
 import type { ScriptedRequest } from './script';
@@ -36,7 +37,7 @@ export interface QueuedReply {
 type Received = ScriptedRequest & { body: unknown; headers: IncomingHttpHeaders };
 
 async function scriptedText(request: ScriptedRequest) {
-  for (const script of [...labelScripts, ...coachScripts, ...mealScripts]) {
+  for (const script of [...labelScripts, ...coachScripts, ...ideaScripts, ...mealScripts]) {
     const text = await script(request);
     if (text !== undefined) return text;
   }

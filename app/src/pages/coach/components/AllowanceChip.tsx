@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/Chip';
+import { Tag } from '@/components/Tag';
+import { useAllowance, useIsPro, usePaywall } from '@/features/subscription/hooks';
+
+/** A subscriber sees the fair-use count only when this few messages remain. */
+const PRO_COUNT_THRESHOLD = 20;
+
+export function AllowanceChip() {
+  const { t } = useTranslation(['coach', 'common']);
+  const { left, limit } = useAllowance().coach;
+  const isPro = useIsPro();
+  const openPaywall = usePaywall();
+  const label = t('messagesLeft', { left, limit });
+
+  if (isPro)
+    return <Tag tone="gold" label={left > PRO_COUNT_THRESHOLD ? t('common:pro') : label} />;
+  return (
+    <Chip
+      accent
+      tone={left === 0 ? 'warning' : undefined}
+      label={label}
+      style={{ maxWidth: '55%' }}
+      onPress={() => openPaywall(left === 0 ? 'coach' : 'settings')}
+    />
+  );
+}

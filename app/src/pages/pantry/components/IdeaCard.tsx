@@ -1,0 +1,90 @@
+import type { MealIdea } from '@mesura/core/contract/ideas';
+import { capitalise } from '@mesura/core/text';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { KcalText } from '@/components/food/KcalText';
+import { FoodIcon } from '@/components/FoodIcon';
+import { Icon } from '@/components/Icon';
+import { MacroLine } from '@/components/MacroLine';
+import { Sheet } from '@/components/Sheet';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { size, space } from '@/styles/tokens';
+import { Recipe } from './Recipe';
+
+interface IdeaCardProps {
+  idea: MealIdea;
+  isLogged: boolean;
+  onLog: () => Promise<void>;
+}
+
+export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
+  const { t } = useTranslation('pantry');
+  const format = useFormat();
+  const [isRecipeOpen, setIsRecipeOpen] = useState(false);
+  const ingredientNames = capitalise(
+    idea.ingredients.map(({ name }) => name.toLowerCase()).join(', '),
+  );
+
+  async function logFromRecipe() {
+    await onLog();
+    setIsRecipeOpen(false);
+  }
+
+  return (
+    <Card padding={14} gap={10}>
+      <Touchable
+        style={[layout.row, { gap: space.md, minHeight: size.touch }]}
+        onPress={() => setIsRecipeOpen(true)}
+      >
+        <FoodIcon kind={idea.kind} />
+        <View style={layout.fill}>
+          <Text weight="semibold">{idea.name}</Text>
+          <Text variant="secondary" color="secondary" numberOfLines={2}>
+            {ingredientNames} · {format.grams(idea.grams)}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} size={16} color="secondary" />
+      </Touchable>
+      <Divider />
+      <View style={[layout.spread, { minHeight: size.touch }]}>
+        <View style={layout.fill}>
+          <KcalText kcal={idea.kcal} variant="heading" />
+          <MacroLine nutrients={idea} />
+        </View>
+        {isLogged ? (
+          <Tag icon={Check} label={t('ideas.logged')} />
+        ) : (
+          <Button
+            variant="tint"
+            size="medium"
+            icon={Plus}
+            label={t('ideas.log')}
+            accessibilityLabel={t('ideas.logNamed', { name: idea.name })}
+            onPress={onLog}
+          />
+        )}
+      </View>
+      <Sheet
+        visible={isRecipeOpen}
+        title={idea.name}
+        footer={
+          !isLogged && <Button icon={Plus} label={t('ideas.logMeal')} onPress={logFromRecipe} />
+        }
+        onClose={() => setIsRecipeOpen(false)}
+      >
+        <Recipe idea={idea} />
+      </Sheet>
+    </Card>
+  );
+}

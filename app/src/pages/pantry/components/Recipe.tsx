@@ -1,0 +1,55 @@
+import type { MealIdea } from '@mesura/core/contract/ideas';
+import { nutrientsIn } from '@mesura/core/diary/portion';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KcalText } from '@/components/food/KcalText';
+import { FoodIcon } from '@/components/FoodIcon';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { MacroLine } from '@/components/MacroLine';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+export function Recipe({ idea }: { idea: MealIdea }) {
+  const { t } = useTranslation('pantry');
+  const format = useFormat();
+  return (
+    <>
+      <View style={layout.spread}>
+        <KcalText kcal={idea.kcal} variant="title" />
+        <MacroLine nutrients={idea} />
+      </View>
+      <ListGroup plain title={t('ideas.ingredients')}>
+        {idea.ingredients.map((ingredient, index) => (
+          <ListRow
+            key={index}
+            leading={<FoodIcon kind={ingredient.kind} size={36} />}
+            title={ingredient.name}
+            subtitle={format.kcal(nutrientsIn(ingredient).kcal)}
+            badge={
+              ingredient.values === 'estimate' && <Tag tone="neutral" label={t('ideas.estimate')} />
+            }
+            trailing={<Text weight="semibold">{format.grams(ingredient.grams)}</Text>}
+          />
+        ))}
+      </ListGroup>
+      <ListGroup plain title={t('ideas.method')}>
+        {idea.method.map((step, index) => (
+          <View key={index} style={styles.step}>
+            <Text weight="semibold" color="green">
+              {index + 1}.
+            </Text>
+            <Text style={layout.fill}>{step}</Text>
+          </View>
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
+});

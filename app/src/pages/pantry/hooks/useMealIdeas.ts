@@ -1,0 +1,59 @@
+import { MIN_REMAINING_KCAL } from '@mesura/core/ideas/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { ApiFailure } from '@/api/failure';
+import { showToast } from '@/components/Toast';
+import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
+import { usePaywall } from '@/features/subscription/hooks';
+import { useAction } from '@/hooks/useAction';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useRuntime, useToday } from '@/runtime/context';
+
+export function useMealIdeas() {
+  const { t } = useTranslation('pantry');
+  const { coach, pantry, subscription } = useRuntime();
+  const today = useToday();
+  const openPaywall = usePaywall();
+  const requireConsent = useRequireAiConsent();
+  const getFailureMessage = useFailureMessage();
+  const { data: summary } = useLoaded(coach.buildSummary, ['diaryChanged', 'timeChanged']);
+  const batch = useStore(pantry.ideaStore, (state) =>
+    state.batch?.date === today ? state.batch : null,
+  );
+  const [isLoading, setIsLoading] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function describeFailure(failure: ApiFailure) {
+    const isAllExcluded = failure.kind === 'rejected' && failure.code === 'empty_pantry';
+    return isAllExcluded ? t('ideas.allExcluded') : getFailureMessage(failure);
+  }
+
+  async function fetchIdeas() {
+    setErrorMessage(null);
+    setIsLoading(true);
+    const result = await pantry.requestIdeas().finally(() => setIsLoading(false));
+    if (!result.ok) setErrorMessage(describeFailure(result.failure));
+    return result;
+  }
+
+  const requesting = useAction(async () => {
+    if (!pantry.itemStore.getState().items?.length) return showToast(t('ideas.emptyPantry'));
+    if (!subscription.isPro() && !(await openPaywall('ideas'))) return;
+    if (!(await requireConsent())) return;
+
+    const result = await fetchIdeas();
+    const hasProEnded = !result.ok && result.failure.kind === 'proRequired';
+    if (hasProEnded && (await openPaywall('ideas'))) await fetchIdeas();
+  });
+
+  return {
+    summary,
+    batch,
+    isLoading,
+    isTargetReached: summary !== undefined && summary.remaining.kcal < MIN_REMAINING_KCAL,
+    errorMessage,
+    requestIdeas: requesting.run,
+  };
+}

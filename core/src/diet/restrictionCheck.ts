@@ -1,0 +1,64 @@
+import { findFoodsByName } from '../catalogue/nameLookup';
+import { termsOf } from '../catalogue/words';
+import { languages, type Language } from '../language';
+import { GROUP_KEYWORDS, GROUPS_EXCLUDED_BY_DIET, type FoodGroup } from './foodGroups';
+import type { DietaryRestrictions } from './restrictions';
+
+/** Stems each word and pads the result with spaces, so that `includes` matches whole words. */
+const normalizePhrase = (phrase: string) => ` ${termsOf(phrase).join(' ')} `;
+
+const normalizePhrases = (phrases: string[]) =>
+  phrases.map(normalizePhrase).filter((phrase) => phrase.trim() !== '');
+
+const parseKeywords = (commaSeparated = '') => normalizePhrases(commaSeparated.split(','));
+
+export function listExcludedGroups({
+  diet,
+  allergens,
+  avoidedFoods,
+}: DietaryRestrictions): FoodGroup[] {
+  const avoidedPhrases = normalizePhrases(avoidedFoods);
+  const typedGroups = (Object.keys(GROUP_KEYWORDS) as FoodGroup[]).filter((group) =>
+    parseKeywords(GROUP_KEYWORDS[group].groupNames).some((name) => avoidedPhrases.includes(name)),
+  );
+  return [...GROUPS_EXCLUDED_BY_DIET[diet], ...allergens, ...typedGroups];
+}
+
+function parseGroupKeywords(group: FoodGroup) {
+  const { en, es, exceptions } = GROUP_KEYWORDS[group];
+  return { en: parseKeywords(en), es: parseKeywords(es), exceptions: parseKeywords(exceptions) };
+}
+
+function mentionsGroup(
+  normalizedText: string,
+  keywords: ReturnType<typeof parseGroupKeywords>,
+  language: Language,
+) {
+  let remainingText = normalizedText;
+  for (const exception of keywords.exceptions)
+    remainingText = remainingText.replaceAll(exception, ' ');
+  return keywords[language].some((keyword) => remainingText.includes(keyword));
+}
+
+/** "durazno" also yields "melocotón" and "peach". */
+function listSynonyms(foodName: string): string[] {
+  const foods = languages.flatMap((language) => findFoodsByName(foodName, language).slice(0, 1));
+  return [
+    foodName,
+    ...foods.flatMap(({ name, synonyms }) => [name.en, name.es, ...synonyms.en, ...synonyms.es]),
+  ];
+}
+
+/** Returns a predicate that is true for text that names a food excluded by `restrictions`. */
+export function createRestrictionCheck(restrictions: DietaryRestrictions) {
+  const excludedGroups = listExcludedGroups(restrictions).map(parseGroupKeywords);
+  const avoidedPhrases = normalizePhrases(restrictions.avoidedFoods.flatMap(listSynonyms));
+
+  // Clauses are checked separately, or "almonds, milk" would match the exception "almond milk".
+  return (text: string, language: Language) =>
+    normalizePhrases(text.split(/[,;.]| (?:and|with|in|y|con|en) /i)).some(
+      (clause) =>
+        excludedGroups.some((group) => mentionsGroup(clause, group, language)) ||
+        avoidedPhrases.some((phrase) => clause.includes(phrase)),
+    );
+}
