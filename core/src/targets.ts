@@ -11,6 +11,9 @@ export type ActivityLevel = (typeof activityLevels)[number];
 export const KCAL_TARGET_RANGE: Range = { min: 1200, max: 4500 };
 export const ACTIVITY_FACTOR = { 1: 1.2, 2: 1.375, 3: 1.55, 4: 1.725, 5: 1.9 } as const;
 export const GOAL_FACTOR = { fat_loss: 0.8, muscle_gain: 1.1, performance: 1, habits: 1 } as const;
+export const AGE_YEARS_RANGE: Range = { min: 18, max: 110 };
+/** The World Health Organization's threshold for adults. */
+const UNDERWEIGHT_BMI = 18.5;
 const PROTEIN_G_PER_KG = 1.8;
 const FAT_SHARE = 0.25;
 
@@ -45,3 +48,21 @@ export function targetsForKcal(wantedKcal: number, weightKg: number): Nutrients 
 
 export const targetsFor = (person: Person): Nutrients =>
   targetsForKcal(maintenanceKcal(person) * GOAL_FACTOR[person.goal], person.weightKg);
+
+/** The steps from resting energy to the kcal target, rounded so that they add up exactly. */
+export function computeTargetBreakdown(person: Person) {
+  const resting = Math.round(restingKcal(person));
+  const maintenance = Math.round(maintenanceKcal(person));
+  const unclampedTarget = Math.round(maintenanceKcal(person) * GOAL_FACTOR[person.goal]);
+  return {
+    restingKcal: resting,
+    activityKcal: maintenance - resting,
+    maintenanceKcal: maintenance,
+    goalKcal: unclampedTarget - maintenance,
+    clampKcal: targetsFor(person).kcal - unclampedTarget,
+  };
+}
+
+export function isUnderweight({ weightKg, heightCm }: Pick<Person, 'weightKg' | 'heightCm'>) {
+  return weightKg / (heightCm / 100) ** 2 < UNDERWEIGHT_BMI;
+}

@@ -1,4 +1,4 @@
-import { roundTo, type Range } from '@mesura/core/numbers';
+import { clamp, roundTo, type Range } from '@mesura/core/numbers';
 import { parseNumber, type NumberRule } from '@mesura/core/parseNumber';
 import { useState } from 'react';
 import { useFormat } from '@/hooks/useFormat';
@@ -6,17 +6,22 @@ import { useNumberMessage } from '@/hooks/useNumberInput';
 import { RulerFieldLayout } from './Ruler/RulerFieldLayout';
 import { RulerInput } from './Ruler/RulerInput';
 
-interface RulerFieldProps {
-  label: string;
+export interface MeasurementFieldProps {
   /** Read on mount only. Change `key` to reset the field, for example when the unit changes. */
   defaultValue: number;
+  /** Shows a validation error without waiting for blur. Set it after a submit attempt. */
+  showError?: boolean;
+  /** Receives `null` while the input is invalid. */
+  onChange: (value: number | null) => void;
+}
+
+interface RulerFieldProps extends MeasurementFieldProps {
+  label: string;
   rule: NumberRule & { range: Range };
   /** Also sets the ruler's step: 1 for 0 decimals, 0.1 for 1. */
   decimals: 0 | 1;
-  /** Shows a validation error without waiting for blur. Set it after a submit attempt. */
-  showError?: boolean;
-  /** Receives `null` while the typed text is invalid. */
-  onChange: (value: number | null) => void;
+  /** Returns an error message to reject a value that satisfies `rule`. */
+  validate?: (value: number) => string | null;
 }
 
 /** A number that can be dragged on a ruler, stepped or typed. */
@@ -26,6 +31,7 @@ export function RulerField({
   rule,
   decimals,
   showError,
+  validate,
   onChange,
 }: RulerFieldProps) {
   const format = useFormat();
@@ -33,37 +39,33 @@ export function RulerField({
   // `format.fixed` would group the digits of a year.
   const formatValue = (amount: number) =>
     decimals === 0 ? format.input(amount, 0) : format.fixed(amount, decimals);
-  const [lastValidValue, setLastValidValue] = useState(defaultValue);
-  const [text, setText] = useState(formatValue(defaultValue));
+  const [rulerValue, setRulerValue] = useState(clamp(defaultValue, rule.range));
+  const [text, setText] = useState(formatValue(rulerValue));
   const [isEditing, setIsEditing] = useState(false);
 
-  const parsed = parseNumber(text, rule);
-  const error =
-    !parsed.ok && (showError || !isEditing) ? formatProblem(parsed.problem, rule) : null;
-
-  function selectValue(value: number) {
-    setText(formatValue(value));
-    setLastValidValue(value);
-    onChange(value);
+  function getError(inputText: string) {
+    const parsed = parseNumber(inputText, rule);
+    return parsed.ok ? (validate?.(parsed.value) ?? null) : formatProblem(parsed.problem, rule);
   }
 
-  function changeText(nextText: string) {
-    const result = parseNumber(nextText, rule);
+  function changeText(nextText: string, source: 'keyboard' | 'ruler') {
+    const parsed = parseNumber(nextText, rule);
     setText(nextText);
-    setIsEditing(true);
-    if (result.ok) setLastValidValue(result.value);
-    onChange(result.ok ? result.value : null);
+    setIsEditing(source === 'keyboard');
+    if (parsed.ok) setRulerValue(parsed.value);
+    onChange(parsed.ok && getError(nextText) === null ? parsed.value : null);
   }
 
+  const error = showError || !isEditing ? getError(text) : null;
   return (
     <RulerFieldLayout
       label={label}
-      value={roundTo(lastValidValue, decimals)}
-      valueText={`${formatValue(lastValidValue)} ${rule.unit ?? ''}`.trim()}
+      value={roundTo(rulerValue, decimals)}
+      valueText={`${formatValue(rulerValue)} ${rule.unit ?? ''}`.trim()}
       range={rule.range}
       step={1 / 10 ** decimals}
       error={error}
-      onChange={selectValue}
+      onChange={(value) => changeText(formatValue(value), 'ruler')}
     >
       <RulerInput
         label={label}
@@ -71,7 +73,7 @@ export function RulerField({
         unit={rule.unit}
         invalid={error !== null}
         inputMode={rule.integer ? 'numeric' : 'decimal'}
-        onChangeText={changeText}
+        onChangeText={(nextText) => changeText(nextText, 'keyboard')}
         onBlur={() => setIsEditing(false)}
       />
     </RulerFieldLayout>

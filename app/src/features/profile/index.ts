@@ -6,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 import type { Sql } from '@/db/database';
 import { profiles, targetPeriods, type Profile, type TargetPeriod } from '@/db/schema/profile';
 import type { Foundation } from '@/runtime/foundation';
+import { computeTargets, toTargetColumns, type PersonalDetails } from './personalDetails';
 
 export type NewProfile = Omit<typeof profiles.$inferInsert, 'id' | 'createdAt'>;
 export type ProfileFeature = ReturnType<typeof createProfile>;
@@ -63,6 +64,17 @@ export function createProfile({ calendar, clock, db, events, i18n, newId }: Foun
     events.emit('profileChanged');
   }
 
+  const update = (values: Partial<NewProfile>) => change((sql) => sql.update(profiles).set(values));
+
+  /** Recomputes the targets from the resulting details, unless they are marked as edited. */
+  const updateAndRecompute = (values: Partial<NewProfile>) =>
+    change(async (sql) => {
+      await sql.update(profiles).set(values);
+      const { profile } = await readState(sql);
+      if (!profile || profile.targetsEdited) return;
+      await sql.update(profiles).set(toTargetColumns(computeTargets(profile, calendar.today())));
+    });
+
   return {
     store,
     current: () => store.getState().profile,
@@ -73,6 +85,13 @@ export function createProfile({ calendar, clock, db, events, i18n, newId }: Foun
         await sql.delete(profiles);
         await sql.insert(profiles).values({ ...values, id: newId(), createdAt: clock.now() });
       }),
-    update: (values: Partial<NewProfile>) => change((sql) => sql.update(profiles).set(values)),
+    update,
+    updateDetails: (details: Partial<PersonalDetails>) => updateAndRecompute(details),
+    /** Replaces the targets, edited or not, with those computed for `weightKg`. */
+    resetTargets: (weightKg: number) => updateAndRecompute({ weightKg, targetsEdited: false }),
+    /** Declines the targets computed for `weightKg`; the current ones then count as edited. */
+    keepTargets: (weightKg: number) => update({ weightKg, targetsEdited: true }),
+    setCustomTargets: (targets: Nutrients) =>
+      update({ ...toTargetColumns(targets), targetsEdited: true }),
   };
 }

@@ -8,4 +8,51 @@ export const settings = {
   },
   language: { title: 'Language', en: 'English', es: 'Español' },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  goals: {
+    title: 'Goals and targets',
+    details: 'Your details',
+    edited: "You set these targets yourself, so Mesura won't change them.",
+    reset: 'Use suggested: {{kcal}}',
+    updated: 'Targets updated',
+  },
+  targetOffer: {
+    title: 'New weight, new targets?',
+    message: 'At {{weight}}, Mesura suggests {{suggested}} a day. Your target is {{current}}.',
+    accept: 'Use new targets',
+    decline: 'Keep mine',
+  },
+  about: {
+    title: 'About Mesura',
+    version: 'Version {{version}}',
+    disclaimer:
+      'Mesura gives estimates and general guidance, not medical advice. Ask a doctor or dietitian before you change how you eat if you are pregnant or have a health condition.',
+    formulas: 'Formulas',
+    foodData: 'Food data',
+    legal: 'Legal',
+    sources: {
+      resting: {
+        title: 'Resting energy',
+        credit: 'Mifflin, St Jeor and others, American Journal of Clinical Nutrition 51(2), 1990.',
+      },
+      energy: {
+        title: 'Calories in macros',
+        credit: 'Atwater general factors: 4 kcal per gram of protein or carbs, 9 per gram of fat.',
+      },
+      bmi: {
+        title: 'Underweight warning',
+        credit:
+          "A body mass index under 18.5, the World Health Organization's threshold for adults.",
+      },
+      usda: {
+        title: 'Everyday foods',
+        credit:
+          'USDA National Nutrient Database for Standard Reference, Release 28. Public domain.',
+      },
+      openFoodFacts: {
+        title: 'Packaged products',
+        credit:
+          'Product labels and Open Food Facts (openfoodfacts.org), available under the Open Database License (ODbL).',
+      },
+    },
+  },
 };

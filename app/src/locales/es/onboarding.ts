@@ -1,3 +1,104 @@
 import type { onboarding as english } from '../en/onboarding';
 
-export const onboarding: typeof english = {};
+export const onboarding: typeof english = {
+  welcome: {
+    tagline: 'Fotografía tus comidas, mide tus ayunos y encuentra tu equilibrio.',
+    continueAsGuest: 'Continuar sin cuenta',
+    privacyNotice: 'Tus datos de salud se quedan en este teléfono.',
+    kcalLeft: 'kcal restantes',
+    fastLeft: '16:8 · faltan 3:36',
+    mealName: 'Plato de salmón',
+  },
+  stepCounter: '{{current}} de {{total}}',
+  choiceRequired: 'Elige una opción para continuar.',
+  changeLater: 'Puedes cambiarlo cuando quieras en Ajustes.',
+  rulerHint: 'Desliza la regla o toca el número',
+  whyWeAsk: 'Por qué lo preguntamos',
+  preferences: {
+    title: 'Mesura, a tu medida',
+    subtitle: 'Unas preguntas y tendrás tus objetivos diarios.',
+  },
+  goal: {
+    title: '¿Qué quieres lograr?',
+    subtitle: 'Tu meta define tus objetivos diarios.',
+    label: 'Meta',
+    fat_loss: {
+      description: 'Baja de peso a un ritmo constante',
+      effect: '20 % menos que tu gasto',
+    },
+    muscle_gain: { description: 'Crece con un pequeño superávit', effect: '10 % más que tu gasto' },
+    performance: {
+      description: 'Energía para entrenar y recuperarte',
+      effect: 'Igual que tu gasto',
+    },
+    habits: { description: 'Come de forma más consciente', effect: 'Igual que tu gasto' },
+  },
+  demographics: {
+    title: 'Un poco sobre ti',
+    subtitle: 'El sexo y la edad influyen en lo que gastas en reposo.',
+  },
+  sex: { label: 'Sexo', female: 'Mujer', male: 'Hombre' },
+  birthYear: { label: 'Año de nacimiento', tooYoung: 'Mesura es para personas de 18 años o más.' },
+  height: {
+    title: '¿Cuánto mides?',
+    subtitle: 'Sin zapatos; basta con una medida aproximada.',
+    label: 'Estatura',
+    feet: 'Pies',
+    inches: 'Pulgadas',
+    reason: 'Un cuerpo más alto gasta más energía en reposo.',
+    inchesOutOfRange: 'Las pulgadas van de 0 a menos de 12.',
+  },
+  weight: {
+    title: '¿Cuánto pesas?',
+    subtitle: 'Basta con un valor aproximado. Podrás actualizarlo.',
+    label: 'Peso',
+    reason: 'Define tus objetivos de calorías y proteínas.',
+  },
+  activity: {
+    title: '¿Cuánto te mueves?',
+    subtitle: 'Piensa en una semana normal.',
+    label: 'Actividad',
+    1: { name: 'Vida sedentaria', description: 'Poco o nada de ejercicio' },
+    2: { name: 'Actividad ligera', description: 'Ejercicio 1–2 días por semana' },
+    3: { name: 'Actividad moderada', description: 'Ejercicio 3–5 días por semana' },
+    4: { name: 'Actividad alta', description: 'Ejercicio 6–7 días por semana' },
+    5: { name: 'Actividad muy alta', description: 'Trabajo físico y entrenamiento' },
+  },
+  targets: {
+    title: 'Tus objetivos diarios',
+    subtitle: 'Pensados para tu meta. Toca un número para cambiarlo.',
+    confirm: 'Usar objetivos',
+    kcalPerDay: 'kcal al día',
+    editLabel: 'Editar {{name}}: {{value}}',
+    editHints: {
+      kcal: 'Las grasas y los carbohidratos se ajustan solos.',
+      proteinG: 'Los carbohidratos se ajustan y las calorías no cambian.',
+      carbsG: 'Las calorías se ajustan a este cambio.',
+      fatG: 'Los carbohidratos se ajustan y las calorías no cambian.',
+    },
+    tooLow:
+      'Comer menos de 1200 kcal al día requiere la supervisión de un profesional de la salud.',
+  },
+  breakdown: {
+    title: 'Cómo lo calculamos',
+    resting: 'Energía en reposo',
+    restingDetail: 'Mifflin–St Jeor: {{sex}}, {{age}} años, {{height}}, {{weight}}',
+    activity: 'Actividad diaria',
+    goalDetail: '{{effect}} ({{maintenance}})',
+    clamp: 'Margen seguro',
+    clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
+    total: 'Objetivo sugerido',
+    note: 'Son 1,8 g de proteína por kg, un 25 % de las calorías en grasas y el resto en carbohidratos. Es una estimación, no un consejo médico.',
+  },
+  underweight: {
+    title: 'Quizá no te convenga perder grasa',
+    message:
+      'Tu peso está por debajo de lo saludable para tu estatura (IMC inferior a 18,5). Consulta a un médico antes de bajar más.',
+    switchGoal: 'Cambiar a mejores hábitos',
+  },
+  permissions: {
+    title: 'Dos cosas más',
+    subtitle: 'Las dos son opcionales. Puedes omitirlas.',
+    confirm: 'Empezar',
+  },
+};

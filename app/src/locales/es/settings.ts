@@ -10,4 +10,52 @@ export const settings: typeof english = {
   },
   language: { title: 'Idioma', en: 'English', es: 'Español' },
   appearance: { title: 'Apariencia', system: 'Automática', light: 'Clara', dark: 'Oscura' },
+  goals: {
+    title: 'Meta y objetivos',
+    details: 'Tus datos',
+    edited: 'Tú elegiste estos objetivos, así que Mesura no los cambiará.',
+    reset: 'Usar lo sugerido: {{kcal}}',
+    updated: 'Objetivos actualizados',
+  },
+  targetOffer: {
+    title: 'Nuevo peso, ¿nuevos objetivos?',
+    message: 'Con {{weight}}, Mesura sugiere {{suggested}} al día. Tu objetivo es de {{current}}.',
+    accept: 'Usar los nuevos',
+    decline: 'Dejar los míos',
+  },
+  about: {
+    title: 'Acerca de Mesura',
+    version: 'Versión {{version}}',
+    disclaimer:
+      'Mesura ofrece estimaciones y orientación general, no consejo médico. Si estás embarazada o tienes algún problema de salud, consulta a un profesional antes de cambiar tu alimentación.',
+    formulas: 'Fórmulas',
+    foodData: 'Datos de alimentos',
+    legal: 'Información legal',
+    sources: {
+      resting: {
+        title: 'Energía en reposo',
+        credit: 'Mifflin, St Jeor y otros, American Journal of Clinical Nutrition 51(2), 1990.',
+      },
+      energy: {
+        title: 'Calorías de los macros',
+        credit:
+          'Factores generales de Atwater: 4 kcal por gramo de proteína o carbohidratos y 9 por gramo de grasa.',
+      },
+      bmi: {
+        title: 'Aviso de bajo peso',
+        credit:
+          'Índice de masa corporal inferior a 18,5, el umbral de la Organización Mundial de la Salud para adultos.',
+      },
+      usda: {
+        title: 'Alimentos comunes',
+        credit:
+          'Base de datos de nutrientes de referencia del USDA, versión 28 (SR28). Dominio público.',
+      },
+      openFoodFacts: {
+        title: 'Productos envasados',
+        credit:
+          'Etiquetas de productos y Open Food Facts (openfoodfacts.org), disponible bajo la licencia Open Database License (ODbL).',
+      },
+    },
+  },
 };

@@ -1,1 +1,1 @@
-export type SettingsParams = { Settings: undefined };
+export type SettingsParams = { Settings: undefined; Goals: undefined; About: undefined };

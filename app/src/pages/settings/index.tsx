@@ -4,12 +4,14 @@ import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/styles/tokens';
+import { AboutRow } from './components/AboutRow';
 import { AccountHeader } from './components/AccountHeader';
 import { AiConsentRow } from './components/AiConsentRow';
 import { AiNotificationsRow } from './components/AiNotificationsRow';
 import { BackupRow } from './components/BackupRow';
 import { DeleteRow } from './components/DeleteRow';
 import { DietRow } from './components/DietRow';
+import { GoalsRow } from './components/GoalsRow';
 import { HealthSyncRow } from './components/HealthSyncRow';
 import { MembershipCard } from './components/MembershipCard';
 import { PreferenceRows } from './components/PreferenceRows';
@@ -24,6 +26,7 @@ export function SettingsPage() {
       <AccountHeader />
       <MembershipCard />
       <ListGroup>
+        <GoalsRow />
         <DietRow />
         <PreferenceRows />
         <HealthSyncRow />
@@ -35,6 +38,7 @@ export function SettingsPage() {
       <ListGroup>
         <SubscriptionRows />
         <SupportRow />
+        <AboutRow />
       </ListGroup>
       <ListGroup>
         <AiConsentRow />

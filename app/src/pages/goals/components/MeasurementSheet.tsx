@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import type { MeasurementFieldProps } from '@/components/RulerField';
+import { Sheet } from '@/components/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
+
+interface MeasurementSheetProps {
+  title: string;
+  defaultValue: number;
+  renderField: (props: MeasurementFieldProps) => ReactNode;
+  onSave: (value: number) => Promise<void>;
+  onClose: () => void;
+}
+
+export function MeasurementSheet({
+  title,
+  defaultValue,
+  renderField,
+  onSave,
+  onClose,
+}: MeasurementSheetProps) {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const [value, setValue] = useState<number | null>(defaultValue);
+  const [showError, setShowError] = useState(false);
+
+  const saveValue = useAction(async () => {
+    if (value === null) return setShowError(true);
+    await onSave(value);
+    onClose();
+  });
+
+  async function requestClose() {
+    if (value === defaultValue || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={requestClose}
+      footer={<Button label={t('save')} busy={saveValue.busy} onPress={saveValue.run} />}
+    >
+      {renderField({ defaultValue, showError, onChange: setValue })}
+    </Sheet>
+  );
+}

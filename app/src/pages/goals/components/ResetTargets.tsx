@@ -1,0 +1,37 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useResetTargets } from '@/components/targets/useResetTargets';
+import { Text } from '@/components/Text';
+import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { space } from '@/styles/tokens';
+
+export function ResetTargets() {
+  const { t } = useTranslation('settings');
+  const format = useFormat();
+  const { targetsEdited } = useProfile();
+  const { targets, weightKg, isDifferent, shouldOffer } = useSuggestedTargets();
+  const resetTargets = useResetTargets(weightKg);
+  // TargetOffer provides the same action while it is visible.
+  if (shouldOffer || !(isDifferent || targetsEdited)) return null;
+  return (
+    <Card padding={space.md} gap={space.sm}>
+      {targetsEdited && (
+        <Text variant="secondary" color="secondary" align="center">
+          {t('goals.edited')}
+        </Text>
+      )}
+      <Button
+        label={t('goals.reset', { kcal: format.kcal(targets.kcal) })}
+        icon={RotateCcw}
+        variant="tint"
+        size="small"
+        busy={resetTargets.busy}
+        onPress={resetTargets.run}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ListRow';
+import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { useNavigator } from '@/navigation/useNavigator';
+
+export function GoalsRow() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigator();
+  const format = useFormat();
+  const { kcalTarget } = useProfile();
+  const { shouldOffer } = useSuggestedTargets();
+  return (
+    <ListRow
+      icon={Target}
+      title={t('goals.title')}
+      subtitle={shouldOffer ? t('targetOffer.title') : undefined}
+      value={format.kcal(kcalTarget)}
+      onPress={() => navigation.navigate('Goals')}
+    />
+  );
+}
