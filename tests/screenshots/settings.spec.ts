@@ -1,6 +1,35 @@
 import { tour } from '../support/tour';
 
-tour('settings', async ({ app, shot }) => {
+tour('settings', async ({ app, page, t, shot }) => {
+  const openRow = (key) => app.tap(new RegExp(`^${t(key)}`));
+
   await app.open();
-  await shot('tab-bar');
+  await app.tap(t('settings:title'));
+  await shot('settings');
+  for (const preference of ['units', 'language', 'appearance']) {
+    await openRow(`settings:${preference}.title`);
+    await shot(`settings-${preference}`);
+    await app.tap(t('close'));
+  }
+  await openRow('settings:about.title');
+  await shot('settings-about');
+  await app.tap(t('back'));
+
+  await openRow('settings:goals.title');
+  await shot('goals');
+  for (const detail of ['goal', 'activity', 'height', 'birthYear', 'sex']) {
+    await openRow(`onboarding:${detail}.label`);
+    await shot(`goals-${detail}`);
+    await app.tap(t('close'));
+  }
+  await app.tap(new RegExp(`${t('calories')}:`));
+  await page.getByRole('textbox').fill('900');
+  await app.tap(t('save'));
+  await shot('goals-target-too-low');
+  await page.getByRole('textbox').fill('2000');
+  await app.tap(t('save'));
+  await shot('goals-edited');
+  await page.evaluate(() => mesuraDev.runtime.weight.record({ kg: 80 }));
+  await app.text(t('settings:targetOffer.title')).scrollIntoViewIfNeeded();
+  await shot('goals-offer');
 });

@@ -56,7 +56,7 @@ export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownP
         />
         <BreakdownRow
           title={t('breakdown.activity')}
-          subtitle={`${t(`activity.${person.activity}.name`)}, × ${activityFactor}`}
+          subtitle={`${t(`activity.level${person.activity}.name`)}, × ${activityFactor}`}
           amount={format.signed(breakdown.activityKcal)}
         />
         <BreakdownRow

@@ -44,8 +44,8 @@ export function DetailsSection() {
           title={t('activity.label')}
           options={activityLevels.map((value) => ({
             value,
-            label: t(`activity.${value}.name`),
-            description: t(`activity.${value}.description`),
+            label: t(`activity.level${value}.name`),
+            description: t(`activity.level${value}.description`),
           }))}
           value={profile.activity}
           onChange={(activity) => updateDetails({ activity })}

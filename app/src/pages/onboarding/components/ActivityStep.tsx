@@ -25,8 +25,8 @@ export function ActivityStep({ onboarding: { answers, updateAnswers } }: StepPro
         <OptionCard
           key={activity}
           {...ACTIVITY_ICONS[activity]}
-          title={t(`activity.${activity}.name`)}
-          subtitle={t(`activity.${activity}.description`)}
+          title={t(`activity.level${activity}.name`)}
+          subtitle={t(`activity.level${activity}.description`)}
           selected={activity === answers.activity}
           onPress={() => updateAnswers({ activity })}
           style={{ minHeight: 88 }}
