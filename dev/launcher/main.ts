@@ -20,7 +20,7 @@ async function main() {
   await ensureDatabase(devDatabaseUrl());
   const backend = await startDevBackend({
     databaseUrl: devDatabaseUrl(),
-    env: process.env,
+    env: { PUBLIC_URL: apiUrl, ...process.env },
     host: forPhone ? '0.0.0.0' : publicHost,
     port: apiPort,
     onLogWarning: console.error,

@@ -6,6 +6,7 @@ import type { Database } from './database';
 import { oneTimeSecrets } from './schema/accounts';
 import { aiCalls } from './schema/allowance';
 import { rateCounters } from './schema/rateLimits';
+import { inboxSessions } from './schema/support';
 
 const PURGE_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -13,6 +14,7 @@ export async function purgeExpiredRows(db: Database, now: Date) {
   await db.delete(aiCalls).where(lte(aiCalls.countsUntil, ledgerHorizon(now)));
   await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
   await db.delete(oneTimeSecrets).where(lte(oneTimeSecrets.expiresAt, now));
+  await db.delete(inboxSessions).where(lte(inboxSessions.expiresAt, now));
 }
 
 export function schedulePurge({ app, db, now }: Context) {

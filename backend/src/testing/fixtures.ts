@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { escapeIdentifier } from 'pg';
 import { startTestBackend, type TestBackend } from '../../../tests/support/backend';
 import type { Database } from '../db/database';
@@ -29,4 +30,9 @@ export async function dumpDatabase({ $client }: Database) {
     rowsByTable[tablename] = rows;
   }
   return JSON.stringify(rowsByTable);
+}
+
+/** Polls `condition` until it is true. Jest's test timeout is the upper bound. */
+export async function waitUntil(condition: () => boolean | Promise<boolean>) {
+  while (!(await condition())) await sleep(10, undefined, { ref: false });
 }

@@ -10,6 +10,7 @@ import { startFakeApple } from './fakeApple';
 import { createLogBuffer } from './logBuffer';
 import { startMailbox } from './mailbox';
 import { startScriptedModel } from './model';
+import { addPanelRoutes } from './panelRoutes';
 import { createLocalStore } from './store';
 
 export const DEV_TEAM_EMAIL = 'team@mesura.test';
@@ -68,6 +69,7 @@ export async function startDevBackend({
   clock.addRoutes(app);
   store.addRoutes(app);
   apple.addRoutes(app);
+  addPanelRoutes(app, { db, clock, store });
   app.get('/dev/model', async () => ({ scripted }));
   app.get('/dev/mailbox', async () => mailbox.letters);
   await app.listen({ host, port });

@@ -62,12 +62,41 @@ CREATE TABLE "rate_counters" (
 	CONSTRAINT "rate_counters_subject_hash_rule_pk" PRIMARY KEY("subject_hash","rule")
 );
 --> statement-breakpoint
+CREATE TABLE "inbox_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"thread_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"cursor" bigint NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "support_messages_thread_id_id_pk" PRIMARY KEY("thread_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "support_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"last_cursor" bigint DEFAULT 0 NOT NULL,
+	"unanswered_since" timestamp with time zone,
+	CONSTRAINT "support_threads_account_id_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowance_days" ADD CONSTRAINT "allowance_days_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_thread_id_support_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."support_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "ai_calls_account_id_index" ON "ai_calls" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "ai_calls_counts_until_index" ON "ai_calls" USING btree ("counts_until");--> statement-breakpoint
 CREATE INDEX "purchases_account_id_index" ON "purchases" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "purchases_next_check_at_index" ON "purchases" USING btree ("next_check_at");
+CREATE INDEX "purchases_next_check_at_index" ON "purchases" USING btree ("next_check_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "support_messages_thread_id_cursor_index" ON "support_messages" USING btree ("thread_id","cursor");--> statement-breakpoint
+CREATE INDEX "support_threads_unanswered_since_last_cursor_index" ON "support_threads" USING btree ("unanswered_since","last_cursor" DESC NULLS FIRST);
