@@ -1,5 +1,6 @@
 import { DAY_MS } from '@mesura/core/days';
 import type { Page } from '@playwright/test';
+import type { App } from './journey';
 
 /** In a journey or a tour: buys in the local store, and has the backend verify the receipt. */
 export async function becomePro(page: Page, { plan = 'yearly', trial = false } = {}) {
@@ -31,4 +32,21 @@ export async function setCachedPro(runtime, isPro = true) {
     sandbox: false,
   });
   await runtime.subscription.load();
+}
+
+/** Clicks a button in the dev panel's Store section. */
+export const pressStoreControl = (app: App, name: string) =>
+  app.inDevPanel((panel) =>
+    panel
+      .getByRole('group', { name: 'Store', exact: true })
+      .getByRole('button', { name, exact: true })
+      .click(),
+  );
+
+/** On the open Paywall, in English: buys the yearly plan and returns to the previous page. */
+export async function buyOnPaywall(app: App) {
+  await app.tap(/^Subscribe for/);
+  await app.tap('Pay');
+  await app.text('Welcome to Pro').waitFor();
+  await app.tap('Continue');
 }

@@ -26,7 +26,7 @@ export interface Entitlement {
   sandbox: boolean;
 }
 
-const isProStatus = (status: Status) => proStatuses.some((each) => each === status);
+export const isProStatus = (status: Status) => proStatuses.some((each) => each === status);
 
 export const grantsPro = (entitlement: Entitlement | null, now: Instant) =>
   entitlement !== null && isProStatus(entitlement.status) && entitlement.until > now;

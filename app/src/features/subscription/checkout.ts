@@ -6,24 +6,18 @@ import type { Foundation } from '@/runtime/foundation';
 import type { EntitlementCache } from './entitlementCache';
 import { createReceiptOutbox } from './receiptOutbox';
 
-/** No store says when a pending payment is turned down, so it counts as over after this long. */
-const PENDING_LIFETIME_MS = 3 * DAY_MS;
+/** No store reports a declined pending payment, so an open order expires after this time. */
+const ORDER_TTL_MS = 3 * DAY_MS;
+
+export type CheckoutError =
+  'failed' | 'rejected' | 'nothingToRestore' | 'storeUnreachable' | 'offline';
 
 export type CheckoutResult =
-  | 'subscribed'
-  | 'restored'
-  | 'cancelled'
-  | 'pending'
-  | 'unverified'
-  | 'failed'
-  | 'rejected'
-  | 'nothingToRestore'
-  | 'storeUnreachable'
-  | 'offline';
+  CheckoutError | 'subscribed' | 'restored' | 'cancelled' | 'pending' | 'unverified';
 
 export interface CheckoutState {
-  busy: 'buying' | 'restoring' | null;
-  /** Paid, and the server has yet to confirm it. */
+  operation: 'buying' | 'restoring' | null;
+  /** A receipt from this phone's purchase or restore is awaiting server verification. */
   confirming: boolean;
   /** The store is waiting for a parent's approval or a slow payment. */
   pending: boolean;
@@ -34,93 +28,107 @@ interface Order {
   pending: boolean;
 }
 
-/** Buying and restoring, and seeing each payment through to Pro. */
+/** The purchase and restore workflows, from the store's sheet to a verified entitlement. */
 export function createCheckout(base: Foundation, cache: EntitlementCache) {
   const { clock, events, network, services, settings } = base;
   const { billing } = services;
   const outbox = createReceiptOutbox(base, cache);
-  // It outlives the app, so a payment that lands later is still known to be this phone's. Without
-  // one, a receipt is a mere renewal, and must not take Pro back from the user's new phone.
-  const openOrder = settings.define<Order | null>('openOrder', null);
+  // Persisted, so a payment that completes after a restart is still attributed to this phone.
+  // Without an open order a receipt is a renewal, which must not take Pro from a newer phone.
+  const savedOrder = settings.define<Order | null>('openOrder', null);
   const store = createStore<CheckoutState>(() => ({
-    busy: null,
+    operation: null,
     confirming: false,
     pending: false,
   }));
 
-  function publishOrder() {
-    const order = openOrder.get();
-    const recent = order !== null && clock.now() - order.placedAt < PENDING_LIFETIME_MS;
-    store.setState({ pending: recent && order.pending });
+  function getOpenOrder() {
+    const order = savedOrder.get();
+    return order && clock.now() - order.placedAt < ORDER_TTL_MS ? order : null;
   }
 
-  async function setOrder(order: Order | null) {
-    // A full disk must not stop a purchase; Restore covers the rare loss.
-    await openOrder.set(order).catch(() => undefined);
+  const publishOrder = () => store.setState({ pending: getOpenOrder()?.pending ?? false });
+
+  async function saveOrder(order: Order | null) {
+    // A storage failure must not block the purchase; Restore recovers it.
+    await savedOrder.set(order).catch(() => undefined);
     publishOrder();
   }
 
-  outbox.store.subscribe(({ confirming }, before) => {
+  outbox.store.subscribe(({ confirming }, previous) => {
     store.setState({ confirming });
-    if (before.confirming && !confirming) void setOrder(null);
+    if (previous.confirming && !confirming) void saveOrder(null);
   });
 
-  async function restore(): Promise<CheckoutResult> {
+  async function restorePurchases(): Promise<CheckoutResult> {
     const receipts = await billing.restore().catch(() => undefined);
     if (!receipts) return 'storeUnreachable';
-    const verdicts = await outbox.send(async () => receipts, true);
-    if (verdicts.includes('unverified')) return 'unverified';
+    const statuses = await outbox.uploadReceipts(async () => receipts, { takeOver: true });
+    if (statuses.includes('unverified')) return 'unverified';
     // The account may hold Pro from the other store.
     if (receipts.length === 0) await cache.refresh();
     if (cache.store.getState().isPro) return 'restored';
-    return verdicts.includes('rejected') ? 'rejected' : 'nothingToRestore';
+    return statuses.includes('rejected') ? 'rejected' : 'nothingToRestore';
   }
 
-  async function buy(planId: PlanId): Promise<CheckoutResult> {
-    const earlier = openOrder.get();
-    await setOrder(earlier ?? { placedAt: clock.now(), pending: false });
+  async function verifyPayment(receipt: Receipt): Promise<CheckoutResult> {
+    const [status] = await outbox.uploadReceipts(async () => [receipt], { takeOver: true });
+    if (status !== 'verified') return status ?? 'unverified';
+    // A store can return an old, expired transaction instead of a new one.
+    return cache.store.getState().isPro ? 'subscribed' : 'failed';
+  }
+
+  async function buyPlan(planId: PlanId): Promise<CheckoutResult> {
+    const previousOrder = getOpenOrder();
+    await saveOrder(previousOrder ?? { placedAt: clock.now(), pending: false });
     const outcome = await billing.purchase(planId);
-    if (outcome.kind === 'paid') {
-      const [verdict = 'unverified'] = await outbox.send(async () => [outcome.receipt], true);
-      if (verdict !== 'verified') return verdict;
-      // A store can answer with an old, lapsed transaction in place of a new one.
-      return cache.store.getState().isPro ? 'subscribed' : 'failed';
-    }
-    await setOrder(outcome.kind === 'pending' ? { placedAt: clock.now(), pending: true } : earlier);
-    return outcome.kind === 'alreadyOwned' ? restore() : outcome.kind;
+    if (outcome.kind === 'paid') return verifyPayment(outcome.receipt);
+
+    const isPending = outcome.kind === 'pending';
+    await saveOrder(isPending ? { placedAt: clock.now(), pending: true } : previousOrder);
+    return outcome.kind === 'alreadyOwned' ? restorePurchases() : outcome.kind;
   }
 
-  async function oneAtATime(busy: CheckoutState['busy'], work: () => Promise<CheckoutResult>) {
-    if (store.getState().busy) return 'cancelled';
+  /** A call during another operation, such as a double tap, resolves to `cancelled`. */
+  async function runOperation(
+    operation: CheckoutState['operation'],
+    callback: () => Promise<CheckoutResult>,
+  ): Promise<CheckoutResult> {
+    if (store.getState().operation) return 'cancelled';
     if (!network.isOnline()) return 'offline';
-    store.setState({ busy });
-    return work().finally(() => store.setState({ busy: null }));
+    store.setState({ operation });
+    return callback().finally(() => store.setState({ operation: null }));
   }
 
-  const deliver = (collect: () => Promise<Receipt[]>) =>
-    void outbox.send(collect, openOrder.get() !== null).catch(outbox.retryNow);
+  function uploadInBackground(getReceipts: () => Promise<Receipt[]>) {
+    // If the store is unreachable, receipts that are already queued are still retried.
+    void outbox
+      .uploadReceipts(getReceipts, { takeOver: !!getOpenOrder() })
+      .catch(outbox.flushQueue);
+  }
+
+  function uploadUnfinished() {
+    // Closing the store's sheet emits `foreground`; `buyPlan` uploads that receipt itself.
+    if (!store.getState().operation) uploadInBackground(() => billing.unfinished());
+  }
 
   function start() {
-    const collectUnfinished = () => {
-      // The store's sheet sends the app to the back and front again; `buy` has that receipt.
-      if (!store.getState().busy) deliver(() => billing.unfinished());
-    };
-    const stops = [
+    const cleanups = [
       outbox.start(),
-      billing.onReceipt((receipt) => deliver(async () => [receipt])),
-      events.on(['foreground', 'online'], collectUnfinished),
+      billing.onReceipt((receipt) => uploadInBackground(async () => [receipt])),
+      events.on(['foreground', 'online'], uploadUnfinished),
       events.on(['timeChanged'], publishOrder),
     ];
-    collectUnfinished();
-    return () => stops.forEach((stop) => stop());
+    uploadUnfinished();
+    return () => cleanups.forEach((cleanup) => cleanup());
   }
 
   return {
     store,
     load: publishOrder,
     start,
-    buy: (planId: PlanId) => oneAtATime('buying', () => buy(planId)),
-    restore: () => oneAtATime('restoring', restore),
-    retryNow: outbox.retryNow,
+    buyPlan: (planId: PlanId) => runOperation('buying', () => buyPlan(planId)),
+    restore: () => runOperation('restoring', restorePurchases),
+    retryVerification: outbox.flushQueue,
   };
 }

@@ -1,3 +1,4 @@
+import { isProStatus } from '@mesura/core/subscription/entitlement';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useSetting } from '@/db/settings';
@@ -24,8 +25,8 @@ export function useAllowance() {
 
 /** Whether early features show: the user is Pro and has left the switch on. */
 export function useEarlyAccess() {
-  const wanted = useSetting(useRuntime().subscription.earlyAccess);
-  return useIsPro() && wanted;
+  const isEnabled = useSetting(useRuntime().subscription.earlyAccess);
+  return useIsPro() && isEnabled;
 }
 
 /**
@@ -37,8 +38,9 @@ export function usePaywall() {
   const visit = useVisit();
   return useCallback(
     async (reason: PaywallReason) => {
-      // The server may have refused a call over a refund that the phone has yet to hear of.
-      if (subscription.isPro()) await subscription.refresh();
+      const { entitlement } = subscription.store.getState();
+      // The cached entitlement may predate a refund or a renewal.
+      if (entitlement && isProStatus(entitlement.status)) await subscription.refresh();
       if (!subscription.isPro()) await visit('Paywall', { reason });
       return subscription.isPro();
     },

@@ -6,83 +6,91 @@ import type { Receipt } from '@/ports/billing';
 import type { Foundation } from '@/runtime/foundation';
 import type { EntitlementCache } from './entitlementCache';
 
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = MINUTE_MS;
+const INITIAL_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
-export type Verdict = 'verified' | 'rejected' | 'unverified';
+type UploadStatus = 'verified' | 'rejected' | 'unverified';
 
 interface Upload {
   receipt: Receipt;
   /** The user bought or restored on this phone, so the purchase moves to its account. */
   takeOver: boolean;
-  verdict: Verdict;
+  status: UploadStatus;
 }
 
 /**
- * Sends receipts to the server until it has judged each. It stores none: the store itself hands an
- * unfinished receipt over again after a restart.
+ * Uploads receipts with exponential backoff until the server verifies or rejects each. The queue is
+ * not persisted, because the store redelivers an unfinished receipt after a restart.
  */
 export function createReceiptOutbox({ api, services }: Foundation, cache: EntitlementCache) {
-  const waiting = new Map<string, Upload>();
-  /** `confirming`: the user is waiting on a receipt of theirs. */
+  const queue = new Map<string, Upload>();
+  /** `confirming` is true while the queue holds an upload that the user initiated. */
   const store = createStore(() => ({ confirming: false }));
-  const inTurn = pLimit(1);
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let retryMs = FIRST_RETRY_MS;
-  let running = false;
+  const runSerially = pLimit(1);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let isStarted = false;
 
-  const publish = () =>
-    store.setState({ confirming: [...waiting.values()].some(({ takeOver }) => takeOver) });
+  const publishState = () =>
+    store.setState({ confirming: [...queue.values()].some(({ takeOver }) => takeOver) });
 
-  async function upload({ receipt, takeOver }: Upload): Promise<Verdict> {
-    const { token } = receipt;
-    const result = await api.call(verifyReceipt, {
-      store: services.billing.store,
-      token,
-      takeOver,
-    });
-    // A rejected receipt stays unfinished, so the store refunds it or offers it again.
+  async function sendUpload({ receipt, takeOver }: Upload): Promise<UploadStatus> {
+    const request = { store: services.billing.store, token: receipt.token, takeOver };
+    const result = await api.call(verifyReceipt, request);
+    // A rejected receipt stays unfinished, so the store refunds or redelivers it.
     if (!result.ok) return result.failure.kind === 'rejected' ? 'rejected' : 'unverified';
     await cache.save(result.value.entitlement);
     await receipt.finish().catch(() => undefined);
     return 'verified';
   }
 
-  async function uploadWaiting() {
-    clearTimeout(retry);
-    for (const [token, each] of waiting) {
-      each.verdict = await upload(each);
-      if (each.verdict !== 'unverified') waiting.delete(token);
+  function scheduleRetry() {
+    if (queue.size === 0) retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    if (queue.size === 0 || !isStarted) return;
+    retryTimer = setTimeout(() => void flushQueue(), retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  async function sendQueuedUploads() {
+    clearTimeout(retryTimer);
+    for (const [token, upload] of queue) {
+      upload.status = await sendUpload(upload);
+      if (upload.status !== 'unverified') queue.delete(token);
     }
-    publish();
-    if (waiting.size > 0 && running) retry = setTimeout(() => void inTurn(uploadWaiting), retryMs);
-    retryMs = waiting.size > 0 ? Math.min(retryMs * 2, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
+    publishState();
+    scheduleRetry();
+  }
+
+  const flushQueue = () => runSerially(sendQueuedUploads);
+
+  function enqueueReceipt(receipt: Receipt, takeOver: boolean) {
+    const upload = queue.get(receipt.token) ?? { receipt, takeOver, status: 'unverified' };
+    upload.takeOver ||= takeOver;
+    queue.set(receipt.token, upload);
+    return upload;
   }
 
   /**
-   * Resolves after one try of these and of all still waiting. `collect` runs in turn too, so it
-   * never returns a receipt that an upload under way is about to finish.
+   * Resolves after one attempt. `getReceipts` runs serially with the uploads, so it never returns a
+   * receipt that an upload in flight is about to finish.
    */
-  const send = (collect: () => Promise<Receipt[]>, takeOver: boolean): Promise<Verdict[]> =>
-    inTurn(async () => {
-      const uploads = (await collect()).map((receipt) => {
-        const each = waiting.get(receipt.token) ?? { receipt, takeOver, verdict: 'unverified' };
-        each.takeOver ||= takeOver;
-        waiting.set(receipt.token, each);
-        return each;
-      });
-      publish();
-      await uploadWaiting();
-      return uploads.map(({ verdict }) => verdict);
+  function uploadReceipts(getReceipts: () => Promise<Receipt[]>, options: { takeOver: boolean }) {
+    return runSerially(async () => {
+      const receipts = await getReceipts();
+      const uploads = receipts.map((receipt) => enqueueReceipt(receipt, options.takeOver));
+      publishState();
+      await sendQueuedUploads();
+      return uploads.map(({ status }) => status);
     });
+  }
 
   function start() {
-    running = true;
+    isStarted = true;
     return () => {
-      running = false;
-      clearTimeout(retry);
+      isStarted = false;
+      clearTimeout(retryTimer);
     };
   }
 
-  return { store, send, retryNow: () => inTurn(uploadWaiting), start };
+  return { store, uploadReceipts, flushQueue, start };
 }

@@ -1,1 +1,199 @@
-export const subscription = {}; // SLOT
+export const subscription = {
+  title: 'Subscription',
+  productName: 'Mesura Pro',
+  free: 'Free',
+  unlimited: 'Unlimited',
+  stores: { app_store: 'the App Store', google_play: 'Google Play' },
+  reasons: {
+    scans: {
+      title: "You've used today's {{scans}} scans",
+      message: 'Go unlimited now, or get {{scans}} more at midnight.',
+    },
+    coach: {
+      title: "You've used today's {{coach}} messages",
+      message: 'Keep talking now, or get {{coach}} more at midnight.',
+    },
+    weeklyReview: {
+      title: 'Your week, reviewed',
+      message: 'With Pro, your coach sees 14 days, not just today.',
+    },
+    ideas: {
+      title: 'Meals from what you have',
+      message: 'Three pantry ideas that fit the macros you have left.',
+    },
+    aiNotifications: {
+      title: 'Nudges that know your day',
+      message: 'Up to two a day, written from what you log.',
+    },
+    suggestedTarget: {
+      title: 'A target that learns from you',
+      message: 'Worked out from your own intake and weight trend.',
+    },
+    earlyAccess: {
+      title: 'Try new features first',
+      message: 'Out now: describe a meal in words, no photo needed.',
+    },
+    settings: {
+      title: 'Get more from every meal',
+      message: 'Unlimited scans and a coach that knows your week.',
+    },
+  },
+  comparison: {
+    heading: 'What you get',
+    perDay: '{{limit}} a day',
+    advancedCoach: '14-day coach, weekly review',
+    included: 'Included',
+    excluded: 'Not included',
+    rowLabel: '{{benefit}}. Free: {{free}}. Pro: {{pro}}.',
+  },
+  benefits: {
+    scans: { title: 'Photo scans', detail: 'As many as you like' },
+    coach: { title: 'Coach messages', detail: 'Up to {{limit}} a day' },
+    weeklyReview: { title: 'Weekly review', detail: 'Your coach sees your last 14 days' },
+    ideas: { title: 'Meal ideas from pantry', detail: 'Fitted to the macros you have left' },
+    aiNotifications: { title: 'Adaptive AI notifications', detail: 'Turn them on in Settings' },
+    suggestedTarget: {
+      title: 'Suggested calorie target',
+      detail: 'From your intake and weight trend',
+    },
+    earlyAccess: { title: 'Early access to features', detail: 'Now: describe a meal in words' },
+  },
+  plans: {
+    label: 'Plans',
+    loading: 'Loading prices…',
+    saving: 'Save {{percent}}',
+    current: 'Current plan',
+    trial: '{{duration}} free',
+    startTrial: 'Try {{duration}} free',
+    yearly: {
+      name: 'Yearly',
+      billing: 'billed every year',
+      equivalent: 'Works out at {{amount}} / mo',
+      rate: '{{price}} a year',
+    },
+    monthly: {
+      name: 'Monthly',
+      billing: 'billed every month',
+      equivalent: '{{amount}} over a year',
+      rate: '{{price}} a month',
+    },
+    subscribe: 'Subscribe for {{rate}}',
+    renewalTerms:
+      'Renews automatically at {{rate}} unless you cancel in {{store}} at least 24 hours before.',
+    trialTerms:
+      'Free for {{duration}}, then {{rate}}. Renews automatically unless you cancel in {{store}} at least 24 hours before.',
+  },
+  durations: {
+    day_one: '{{count}} day',
+    day_other: '{{count}} days',
+    week_one: '{{count}} week',
+    week_other: '{{count}} weeks',
+    month_one: '{{count}} month',
+    month_other: '{{count}} months',
+    year_one: '{{count}} year',
+    year_other: '{{count}} years',
+  },
+  actions: {
+    restore: 'Restore',
+    restorePurchases: 'Restore purchases',
+    waitingForStore: 'Waiting for the store…',
+    confirming: 'Confirming…',
+    checkNow: 'Check now',
+    getPro: 'Get Pro',
+    manage: 'Manage',
+    manageInStore: 'Manage in {{store}}',
+    updatePayment: 'Update payment',
+    changePlan: 'Change plan',
+  },
+  notices: {
+    offline: {
+      title: "You're offline",
+      message: 'Connect to see prices, subscribe or restore. Your diary still works.',
+    },
+    storeUnreachable: {
+      title: "Can't reach the store",
+      message: "Check that you're signed in to {{store}}, then try again.",
+    },
+    failed: {
+      title: "The purchase didn't go through",
+      message: 'Nothing has changed. Check your payment method and try again.',
+    },
+    rejected: {
+      title: "We couldn't verify that purchase",
+      message: 'If you were charged, write to us in Support chat in Settings.',
+    },
+    nothingToRestore: {
+      title: 'Nothing to restore',
+      message: 'This store account has no active Pro. Did you subscribe with another one?',
+    },
+    pending: {
+      title: 'Waiting for approval',
+      message: 'Pro starts by itself once {{store}} approves the payment.',
+    },
+    unverified: {
+      title: 'Payment received',
+      message: "We're still confirming it. Pro starts by itself, and you won't be charged again.",
+    },
+    restorable: {
+      title: 'You already have Pro',
+      message: 'Your store account has a subscription. Restore it to use it on this phone.',
+    },
+    grace: {
+      title: "There's a problem with your payment",
+      message: 'Update it in {{store}} by {{date}} to keep Pro.',
+    },
+    on_hold: {
+      title: 'Pro is on hold',
+      message: 'Your last payment failed. Update it in {{store}} and Pro comes back.',
+    },
+    paused: { title: 'Pro is paused', message: 'You can resume it in {{store}} at any time.' },
+    unconfirmed: {
+      title: "We haven't confirmed your renewal yet",
+      message: 'If it renewed, Pro comes back as soon as Mesura can connect.',
+    },
+  },
+  welcome: {
+    title: 'Welcome to Pro',
+    restoredTitle: 'Welcome back to Pro',
+    message: "Everything's unlocked and ready.",
+  },
+  statuses: {
+    trial: 'Free trial until {{date}}',
+    active: 'Renews on {{date}}',
+    cancelled: 'Ends on {{date}}',
+    grace: 'Payment due by {{date}}',
+    pending: 'Waiting for approval',
+    on_hold: 'On hold since {{date}}',
+    paused: 'Paused since {{date}}',
+    expired: 'Ended on {{date}}',
+    refunded: 'Refunded',
+    unconfirmed: 'Renewal was due on {{date}}',
+  },
+  membership: {
+    freePlan: 'Free plan',
+    resets: 'Allowances reset at midnight',
+    scans: 'Scans',
+    coach: 'Coach',
+    remaining_one: '{{count}} of {{limit}} left',
+    remaining_other: '{{count}} of {{limit}} left',
+    used: '{{used}} of {{limit}} used',
+  },
+  details: {
+    plan: 'Plan',
+    nextPlan: 'From the next renewal',
+    status: 'Status',
+    testPurchase: 'Test purchase',
+    paymentProblem: 'Check payment',
+    manageHint: 'Cancel or change how you pay',
+    otherStore: 'You subscribed in {{store}}. Change or cancel your plan there.',
+    earlyAccess: 'Early access',
+    included: 'Included in Pro',
+    restored: 'Pro is active on this phone.',
+    dataIsKept: 'If Pro ends, everything you logged stays on your phone, with nothing locked.',
+  },
+  changePlan: {
+    confirm: 'Switch to {{rate}}',
+    message: 'It replaces your current plan. The store shows when it starts before you confirm.',
+    done: 'Your plan change is confirmed.',
+  },
+};

@@ -1,3 +1,201 @@
 import type { subscription as english } from '../en/subscription';
 
-export const subscription: typeof english = {};
+export const subscription: typeof english = {
+  title: 'Suscripción',
+  productName: 'Mesura Pro',
+  free: 'Gratis',
+  unlimited: 'Sin límite',
+  stores: { app_store: 'App Store', google_play: 'Google Play' },
+  reasons: {
+    scans: {
+      title: 'Has usado tus {{scans}} escaneos de hoy',
+      message: 'Escanea sin límite o recibe {{scans}} más a medianoche.',
+    },
+    coach: {
+      title: 'Has usado tus {{coach}} mensajes de hoy',
+      message: 'Sigue hablando o recibe {{coach}} más a medianoche.',
+    },
+    weeklyReview: {
+      title: 'Tu semana, a fondo',
+      message: 'Con Pro, tu coach ve 14 días, no solo el de hoy.',
+    },
+    ideas: {
+      title: 'Cocina con lo que tienes',
+      message: 'Tres ideas de tu despensa para los macros que te quedan.',
+    },
+    aiNotifications: {
+      title: 'Avisos que conocen tu día',
+      message: 'Hasta dos al día, según lo que registras.',
+    },
+    suggestedTarget: {
+      title: 'Un objetivo que aprende de ti',
+      message: 'Calculado con lo que comes y la tendencia de tu peso.',
+    },
+    earlyAccess: {
+      title: 'Prueba antes las novedades',
+      message: 'Ya disponible: describe una comida, sin foto.',
+    },
+    settings: {
+      title: 'Saca más de cada comida',
+      message: 'Escaneos sin límite y un coach que conoce tu semana.',
+    },
+  },
+  comparison: {
+    heading: 'Qué incluye',
+    perDay: '{{limit}} al día',
+    advancedCoach: 'Coach de 14 días y resumen',
+    included: 'Incluido',
+    excluded: 'No incluido',
+    rowLabel: '{{benefit}}. Gratis: {{free}}. Pro: {{pro}}.',
+  },
+  benefits: {
+    scans: { title: 'Escaneos de fotos', detail: 'Todos los que quieras' },
+    coach: { title: 'Mensajes al coach', detail: 'Hasta {{limit}} al día' },
+    weeklyReview: { title: 'Resumen semanal', detail: 'Tu coach ve tus últimos 14 días' },
+    ideas: { title: 'Ideas con tu despensa', detail: 'Ajustadas a los macros que te quedan' },
+    aiNotifications: { title: 'Notificaciones con IA', detail: 'Actívalas en Ajustes' },
+    suggestedTarget: {
+      title: 'Objetivo calórico sugerido',
+      detail: 'Según lo que comes y tu peso',
+    },
+    earlyAccess: { title: 'Acceso anticipado', detail: 'Ahora: describe una comida con palabras' },
+  },
+  plans: {
+    label: 'Planes',
+    loading: 'Cargando precios…',
+    saving: 'Ahorra un {{percent}}',
+    current: 'Plan actual',
+    trial: '{{duration}} gratis',
+    startTrial: 'Probar {{duration}} gratis',
+    yearly: {
+      name: 'Anual',
+      billing: 'cada año',
+      equivalent: 'Equivale a {{amount}} / mes',
+      rate: '{{price}} al año',
+    },
+    monthly: {
+      name: 'Mensual',
+      billing: 'cada mes',
+      equivalent: '{{amount}} en un año',
+      rate: '{{price}} al mes',
+    },
+    subscribe: 'Suscribirme: {{rate}}',
+    renewalTerms:
+      'Se renueva automáticamente por {{rate}} si no cancelas en {{store}} al menos 24 horas antes.',
+    trialTerms:
+      '{{duration}} gratis y después {{rate}}. Se renueva automáticamente si no cancelas en {{store}} al menos 24 horas antes.',
+  },
+  durations: {
+    day_one: '{{count}} día',
+    day_other: '{{count}} días',
+    week_one: '{{count}} semana',
+    week_other: '{{count}} semanas',
+    month_one: '{{count}} mes',
+    month_other: '{{count}} meses',
+    year_one: '{{count}} año',
+    year_other: '{{count}} años',
+  },
+  actions: {
+    restore: 'Restaurar',
+    restorePurchases: 'Restaurar compras',
+    waitingForStore: 'Esperando a la tienda…',
+    confirming: 'Confirmando…',
+    checkNow: 'Comprobar ahora',
+    getPro: 'Hazte Pro',
+    manage: 'Gestionar',
+    manageInStore: 'Gestionar en {{store}}',
+    updatePayment: 'Actualizar el pago',
+    changePlan: 'Cambiar de plan',
+  },
+  notices: {
+    offline: {
+      title: 'No tienes conexión',
+      message: 'Conéctate para ver precios, suscribirte o restaurar. Tu diario sigue funcionando.',
+    },
+    storeUnreachable: {
+      title: 'La tienda no responde',
+      message: 'Comprueba que has iniciado sesión en {{store}} y vuelve a intentarlo.',
+    },
+    failed: {
+      title: 'La compra no se completó',
+      message: 'No ha cambiado nada. Revisa tu forma de pago y vuelve a intentarlo.',
+    },
+    rejected: {
+      title: 'No pudimos verificar esa compra',
+      message: 'Si te han cobrado, escríbenos en el chat de soporte, en Ajustes.',
+    },
+    nothingToRestore: {
+      title: 'Nada que restaurar',
+      message: 'Esta cuenta de la tienda no tiene Pro activo. ¿Te suscribiste con otra?',
+    },
+    pending: {
+      title: 'Pendiente de aprobación',
+      message: 'Pro se activará solo cuando {{store}} apruebe el pago.',
+    },
+    unverified: {
+      title: 'Pago recibido',
+      message: 'Aún lo estamos confirmando. Pro se activará solo y no se te cobrará otra vez.',
+    },
+    restorable: {
+      title: 'Ya tienes Pro',
+      message: 'Tu cuenta de la tienda tiene una suscripción. Restáurala para usarla aquí.',
+    },
+    grace: {
+      title: 'Hay un problema con tu pago',
+      message: 'Actualízalo en {{store}} antes del {{date}} para conservar Pro.',
+    },
+    on_hold: {
+      title: 'Pro está suspendido',
+      message: 'Tu último pago falló. Actualízalo en {{store}} y recuperarás Pro.',
+    },
+    paused: { title: 'Pro está en pausa', message: 'Reanúdalo en {{store}} cuando quieras.' },
+    unconfirmed: {
+      title: 'Aún no hemos confirmado tu renovación',
+      message: 'Si se renovó, recuperarás Pro en cuanto Mesura pueda conectarse.',
+    },
+  },
+  welcome: {
+    title: 'Ya eres Pro',
+    restoredTitle: 'Vuelves a ser Pro',
+    message: 'Todo está desbloqueado y listo.',
+  },
+  statuses: {
+    trial: 'Prueba gratis hasta el {{date}}',
+    active: 'Se renueva el {{date}}',
+    cancelled: 'Termina el {{date}}',
+    grace: 'Pago pendiente hasta el {{date}}',
+    pending: 'Pendiente de aprobación',
+    on_hold: 'Suspendida desde el {{date}}',
+    paused: 'En pausa desde el {{date}}',
+    expired: 'Terminó el {{date}}',
+    refunded: 'Reembolsada',
+    unconfirmed: 'Debía renovarse el {{date}}',
+  },
+  membership: {
+    freePlan: 'Plan gratis',
+    resets: 'Se recarga a medianoche',
+    scans: 'Escaneos',
+    coach: 'Coach',
+    remaining_one: 'Queda {{count}}/{{limit}}',
+    remaining_other: 'Quedan {{count}}/{{limit}}',
+    used: '{{used}} de {{limit}} usados',
+  },
+  details: {
+    plan: 'Plan',
+    nextPlan: 'Desde la renovación',
+    status: 'Estado',
+    testPurchase: 'Compra de prueba',
+    paymentProblem: 'Revisa el pago',
+    manageHint: 'Cancela o cambia tu forma de pago',
+    otherStore: 'Te suscribiste en {{store}}. Cambia o cancela tu plan allí.',
+    earlyAccess: 'Acceso anticipado',
+    included: 'Incluido en Pro',
+    restored: 'Pro está activo en este teléfono.',
+    dataIsKept: 'Si Pro termina, todo lo que registraste sigue en tu teléfono, sin bloqueos.',
+  },
+  changePlan: {
+    confirm: 'Cambiar a {{rate}}',
+    message: 'Sustituye a tu plan actual. La tienda te dice cuándo empieza antes de confirmar.',
+    done: 'Cambio de plan confirmado.',
+  },
+};

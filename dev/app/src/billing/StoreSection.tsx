@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { devApi } from '../devApi';
 import { Action, Actions, Note, Section } from '../panel/parts';
@@ -18,15 +18,18 @@ const EVENTS = {
   signOut: 'New store account',
 };
 
+const fetchVerification = () => devApi<{ available: boolean }>('/store/verification');
+
 export function StoreSection() {
   const { subscription } = useRuntime();
   const { isPro, entitlement } = useStore(subscription.store);
   const { reachable, offersTrial, pendingPlan } = useStore(storeOnPhone);
-  const [verifies, setVerifies] = useState(true);
+  const verification = useLoaded(fetchVerification);
+  const isVerificationDown = verification.data?.available === false;
 
   async function toggleVerification() {
-    await devApi('/store/verification', { available: !verifies });
-    setVerifies(!verifies);
+    await devApi('/store/verification', { available: isVerificationDown });
+    verification.reload();
   }
 
   return (
@@ -62,7 +65,13 @@ export function StoreSection() {
           selected={!reachable}
           onPress={() => storeOnPhone.setState({ reachable: !reachable })}
         />
-        <Action label="Verification down" selected={!verifies} onPress={toggleVerification} />
+        {verification.data && (
+          <Action
+            label="Verification down"
+            selected={isVerificationDown}
+            onPress={toggleVerification}
+          />
+        )}
       </Actions>
     </Section>
   );

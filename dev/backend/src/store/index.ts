@@ -77,6 +77,7 @@ export async function createLocalStore({ db, clock }: { db: Database; clock: Dev
         await sendNotification(app);
         return describeAccount();
       });
+      app.get('/dev/store/verification', async () => ({ available: isVerificationAvailable }));
       app.post('/dev/store/verification', async (request) => {
         const { available } = z.object({ available: z.boolean() }).parse(request.body);
         isVerificationAvailable = available;

@@ -1,4 +1,7 @@
-// SLOT
+import { MembershipSummary } from '@/components/subscription/MembershipSummary';
+import { useNavigator } from '@/navigation/useNavigator';
+
 export function MembershipCard() {
-  return null;
+  const navigation = useNavigator();
+  return <MembershipSummary onManage={() => navigation.navigate('Subscription')} />;
 }

@@ -1,0 +1,117 @@
+import {
+  computeMonthlyCost,
+  computeYearlyCost,
+  formatAmount,
+  type Plan,
+} from '@mesura/core/subscription/pricing';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+import { usePlanText } from '@/features/subscription/usePlanText';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { makeStyles } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+import { RadioMark } from '../RadioMark';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface PlanCardProps {
+  plan: Plan;
+  savingPercent: number;
+  isSelected: boolean;
+  isCurrent: boolean;
+  onPress: () => void;
+  style: ViewStyle;
+}
+
+/** Keeps a long price such as "$ 179.900,00" on one line. */
+function selectPriceVariant(displayPrice: string) {
+  if (displayPrice.length <= 7) return 'display';
+  return displayPrice.length <= 9 ? 'title' : 'heading';
+}
+
+export function PlanCard(props: PlanCardProps) {
+  const { plan, savingPercent, isSelected, isCurrent, onPress, style } = props;
+  const { t } = useTranslation('subscription');
+  const format = useFormat();
+  const styles = useStyles();
+  const describePlan = usePlanText();
+  const { trialLabel } = describePlan(plan);
+  const equivalentCost = plan.id === 'yearly' ? computeMonthlyCost(plan) : computeYearlyCost(plan);
+  const amount = formatAmount(plan, equivalentCost);
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={isCurrent}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selected, style]}
+    >
+      <View style={layout.spread}>
+        <Text weight="semibold" style={layout.shrink}>
+          {t(`plans.${plan.id}.name`)}
+        </Text>
+        <RadioMark selected={isSelected} />
+      </View>
+      <Text variant={selectPriceVariant(plan.displayPrice)}>{plan.displayPrice}</Text>
+      <Text variant="secondary" weight="medium">
+        {t(`plans.${plan.id}.billing`)}
+      </Text>
+      {!!amount && (
+        <Text variant="caption" color="secondary">
+          {t(`plans.${plan.id}.equivalent`, { amount })}
+        </Text>
+      )}
+      {!!trialLabel && (
+        <Text variant="caption" weight="semibold" color="green">
+          {trialLabel}
+        </Text>
+      )}
+      <View style={styles.tagAnchor}>
+        {isCurrent && <Tag tone="neutral" label={t('plans.current')} />}
+        {!isCurrent && savingPercent > 0 && (
+          <Tag
+            tone="gold"
+            label={t('plans.saving', { percent: format.percent(savingPercent / 100) })}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function PlanCardSkeleton({ style }: { style: ViewStyle }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, styles.skeleton, style]}>
+      <View style={[styles.skeletonLine, { width: '40%' }]} />
+      <View style={[styles.skeletonLine, { width: '65%', height: 26 }]} />
+      <View style={[styles.skeletonLine, { width: '75%' }]} />
+      <View style={[styles.skeletonLine, { width: '90%' }]} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    minHeight: 118,
+    padding: space.md,
+    borderWidth: 2,
+    borderRadius: radius.card,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary },
+  // Anchored by its bottom edge, so large text grows away from the plan's name.
+  tagAnchor: {
+    position: 'absolute',
+    top: -31,
+    left: space.md,
+    height: 40,
+    justifyContent: 'flex-end',
+  },
+  skeleton: { justifyContent: 'space-around' },
+  skeletonLine: { height: 12, borderRadius: space.sm, backgroundColor: colors.track },
+}));

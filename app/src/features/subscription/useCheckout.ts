@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAction } from '@/hooks/useAction';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useRuntime } from '@/runtime/context';
+import type { CheckoutError, CheckoutResult } from './checkout';
+
+const CHECKOUT_ERRORS: CheckoutError[] = [
+  'failed',
+  'rejected',
+  'nothingToRestore',
+  'storeUnreachable',
+  'offline',
+];
+
+export const findCheckoutError = (result?: CheckoutResult) =>
+  CHECKOUT_ERRORS.find((error) => error === result);
+
+export const useCheckoutState = () => useStore(useRuntime().subscription.checkout.store);
+
+/** The store's plans. `plans` is undefined while loading and after an error. */
+export function usePlans() {
+  const { network, services } = useRuntime();
+  const isOnline = useStore(network.store, (state) => state.online);
+  const loadPlans = useCallback(() => services.billing.getPlans(), [services]);
+  const { data, failed, reload } = useLoaded(loadPlans, ['online']);
+
+  if (!isOnline) return { error: 'offline', reload } as const;
+  if (failed || data?.length === 0) return { error: 'storeUnreachable', reload } as const;
+  return { plans: data, reload };
+}
+
+/** Opens the store's subscription settings, then refreshes the entitlement. */
+export function useManageInStore() {
+  const { t } = useTranslation('subscription');
+  const { services, subscription } = useRuntime();
+  return useAction(async () => {
+    const { entitlement } = subscription.store.getState();
+    if (entitlement) await services.billing.manage(entitlement.plan);
+    await subscription.refresh();
+  }, t('notices.storeUnreachable.title'));
+}

@@ -1,0 +1,12 @@
+import { useIsPro } from '@/features/subscription/hooks';
+import type { PageProps } from '@/navigation/params';
+import { Offer } from './components/Offer';
+import { WelcomeToPro } from './components/WelcomeToPro';
+import { usePaywallState } from './hooks/usePaywallState';
+
+export function PaywallPage({ route }: PageProps<'Paywall'>) {
+  const paywall = usePaywallState();
+  const isPro = useIsPro();
+  if (isPro) return <WelcomeToPro wasRestored={paywall.wasRestored} />;
+  return <Offer reason={route.params.reason} paywall={paywall} />;
+}

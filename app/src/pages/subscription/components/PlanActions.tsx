@@ -1,0 +1,80 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Spinner } from '@/components/Spinner';
+import { NoticeBanner } from '@/components/subscription/SubscriptionNotice';
+import { showToast } from '@/components/Toast';
+import type { CheckoutError } from '@/features/subscription/checkout';
+import { useIsPro } from '@/features/subscription/hooks';
+import {
+  findCheckoutError,
+  useCheckoutState,
+  useManageInStore,
+} from '@/features/subscription/useCheckout';
+import { useMembership } from '@/features/subscription/useMembership';
+import { useRuntime } from '@/runtime/context';
+import { ChangePlanSheet } from './ChangePlanSheet';
+
+export function PlanActions() {
+  const { t } = useTranslation('subscription');
+  const { checkout } = useRuntime().subscription;
+  const isRestoring = useCheckoutState().operation === 'restoring';
+  const isPro = useIsPro();
+  const membership = useMembership();
+  const manageInStore = useManageInStore();
+  const [isChangingPlan, setIsChangingPlan] = useState(false);
+  const [restoreError, setRestoreError] = useState<CheckoutError>();
+  const store = membership ? t(`stores.${membership.store}`) : '';
+
+  async function restorePurchases() {
+    setRestoreError(undefined);
+    const result = await checkout.restore();
+    setRestoreError(findCheckoutError(result));
+    if (result === 'restored') showToast(t('details.restored'));
+  }
+
+  return (
+    <>
+      {isPro && !membership?.isManageable && (
+        <Banner tone="protein" message={t('details.otherStore', { store })} />
+      )}
+      <ListGroup>
+        {isPro && membership?.isManageable && (
+          <ListRow
+            icon={ArrowLeftRight}
+            title={t('actions.changePlan')}
+            onPress={() => setIsChangingPlan(true)}
+          />
+        )}
+        {membership?.isManageable && (
+          <ListRow
+            icon={ExternalLink}
+            title={t('actions.manageInStore', { store })}
+            subtitle={t('details.manageHint')}
+            onPress={manageInStore.run}
+          />
+        )}
+        <ListRow
+          icon={RotateCcw}
+          title={t('actions.restorePurchases')}
+          trailing={isRestoring && <Spinner size={18} />}
+          chevron={false}
+          onPress={restorePurchases}
+        />
+      </ListGroup>
+      {restoreError && <NoticeBanner name={restoreError} />}
+      {membership && (
+        <ChangePlanSheet
+          visible={isChangingPlan}
+          currentId={membership.nextPlan ?? membership.plan}
+          onClose={() => setIsChangingPlan(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import type { Membership } from '@/features/subscription/useMembership';
+
+export function PlanDetails({ membership }: { membership: Membership }) {
+  const { t } = useTranslation('subscription');
+  const { plan, nextPlan, sandbox, statusText } = membership;
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('details.plan')}
+        badge={sandbox && <Tag tone="neutral" label={t('details.testPurchase')} />}
+        value={t(`plans.${plan}.name`)}
+      />
+      <ListRow title={t('details.status')} value={statusText} />
+      {nextPlan && <ListRow title={t('details.nextPlan')} value={t(`plans.${nextPlan}.name`)} />}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,127 @@
+import type { LegalDocument } from './document';
+
+const en: LegalDocument = {
+  title: 'Privacy Policy',
+  updated: 'Updated 8 January 2027',
+  summary:
+    'Your diary stays on your phone. Photos are not kept after a scan. Mesura has no ads or trackers, and we never sell your data.',
+  sections: [
+    {
+      id: 'device',
+      heading: 'What stays on your phone',
+      paragraphs: [
+        'Your profile, meals, fasts, weight, pantry and coach conversation are stored only on your phone, and are left out of cloud backups. We hold no copy.',
+      ],
+    },
+    {
+      id: 'ai',
+      heading: 'What the AI receives',
+      paragraphs: [
+        'Nothing, until you agree. We ask first and name who runs the AI model. You can withdraw your consent in Settings and keep logging by hand.',
+        'A scan sends the photo, without its location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. Meal ideas send your pantry, food preferences and remaining macros.',
+        'Our server passes this to the model and stores neither it nor the answer. The model never receives your email address or account.',
+      ],
+    },
+    {
+      id: 'server',
+      heading: 'What our server keeps',
+      paragraphs: [
+        'To provide the service you ask for: a random account number; your email address or Apple identifier if you sign in; your subscription’s plan, dates and store reference; and your support messages. These are kept until you delete your account. We never see your payment details.',
+        'To apply daily limits and prevent abuse: your time zone, and short-lived records of when you used an AI feature, with scrambled fingerprints of requests and network addresses. Error logs hold no messages, photos or health data.',
+      ],
+    },
+    {
+      id: 'health',
+      heading: 'Health sync',
+      paragraphs: [
+        "If you turn it on, Mesura writes nutrition and weight to your phone's health store and reads weight from it, so that your progress stays up to date. That weight counts towards the trend in the coach's summary. Health data is never used for advertising or sold. You can turn sync off in Settings at any time.",
+      ],
+    },
+    {
+      id: 'recipients',
+      heading: 'Who else is involved',
+      paragraphs: [
+        'Our hosting, email and AI providers process data on our behalf, and may do so outside your country. Apple and Google handle payments, and Apple its sign-in, under their own policies. We disclose data to no one else unless the law requires it.',
+      ],
+    },
+    {
+      id: 'rights',
+      heading: 'Your choices and rights',
+      paragraphs: [
+        'In Settings you can correct, export or delete your data. Deleting your account erases the diary on your phone and your records on our server. We keep only the store’s purchase record, no longer linked to you, so that restores and refunds still work.',
+        'You can also ask us for a copy of what we hold, object to its use, or complain to your data protection authority.',
+      ],
+    },
+    {
+      id: 'contact',
+      heading: 'Changes and contact',
+      paragraphs: [
+        'Mesura is for adults and does not knowingly collect data from anyone under 18. When this policy changes, we update this page and its date. Write to us in Settings, under Support chat.',
+      ],
+    },
+  ],
+};
+
+const es: LegalDocument = {
+  title: 'Política de privacidad',
+  updated: 'Actualizada el 8 de enero de 2027',
+  summary:
+    'Tu diario se queda en tu teléfono. Las fotos no se guardan tras el escaneo. Mesura no tiene anuncios ni rastreadores, y nunca vendemos tus datos.',
+  sections: [
+    {
+      id: 'device',
+      heading: 'Qué se queda en tu teléfono',
+      paragraphs: [
+        'Tu perfil, tus comidas, ayunos, peso, despensa y la conversación con el coach se guardan solo en tu teléfono y quedan fuera de las copias en la nube. No tenemos ninguna copia.',
+      ],
+    },
+    {
+      id: 'ai',
+      heading: 'Qué recibe la IA',
+      paragraphs: [
+        'Nada, hasta que aceptes. Antes te preguntamos y te decimos quién opera el modelo de IA. Puedes retirar tu consentimiento en Ajustes y seguir registrando a mano.',
+        'Un escaneo envía la foto, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. Las ideas de comidas envían tu despensa, tus preferencias y los macros que te quedan.',
+        'Nuestro servidor se lo pasa al modelo y no guarda ni eso ni la respuesta. El modelo nunca recibe tu correo ni tu cuenta.',
+      ],
+    },
+    {
+      id: 'server',
+      heading: 'Qué guarda nuestro servidor',
+      paragraphs: [
+        'Para darte el servicio que pides: un número de cuenta aleatorio; tu correo o identificador de Apple si inicias sesión; el plan, las fechas y la referencia de tu suscripción; y tus mensajes de soporte. Se conservan hasta que elimines tu cuenta. Nunca vemos tus datos de pago.',
+        'Para aplicar los límites diarios y evitar abusos: tu zona horaria y registros temporales de cuándo usaste una función de IA, con huellas codificadas de las solicitudes y de las direcciones de red. Los registros de errores no contienen mensajes, fotos ni datos de salud.',
+      ],
+    },
+    {
+      id: 'health',
+      heading: 'Sincronización de salud',
+      paragraphs: [
+        'Si la activas, Mesura escribe tu nutrición y tu peso en la app de salud de tu teléfono y lee de ella tu peso, para mantener tu progreso al día. Ese peso cuenta para la tendencia del resumen del coach. Los datos de salud nunca se venden ni se usan para publicidad. Puedes desactivarla en Ajustes cuando quieras.',
+      ],
+    },
+    {
+      id: 'recipients',
+      heading: 'Quién más interviene',
+      paragraphs: [
+        'Nuestros proveedores de alojamiento, correo e IA tratan datos por encargo nuestro, y pueden hacerlo fuera de tu país. Apple y Google gestionan los pagos, y Apple su inicio de sesión, según sus propias políticas. No damos datos a nadie más, salvo que la ley lo exija.',
+      ],
+    },
+    {
+      id: 'rights',
+      heading: 'Tus opciones y derechos',
+      paragraphs: [
+        'En Ajustes puedes corregir, exportar o eliminar tus datos. Al eliminar tu cuenta se borran el diario de tu teléfono y tus registros de nuestro servidor. Solo conservamos el registro de compra de la tienda, ya sin vínculo contigo, para que sigan funcionando las restauraciones y los reembolsos.',
+        'También puedes pedirnos una copia de lo que guardamos, oponerte a su uso o reclamar ante tu autoridad de protección de datos.',
+      ],
+    },
+    {
+      id: 'contact',
+      heading: 'Cambios y contacto',
+      paragraphs: [
+        'Mesura es para personas adultas y no recoge a sabiendas datos de menores de 18 años. Cuando esta política cambie, actualizaremos esta página y su fecha. Escríbenos en el chat de soporte, en Ajustes.',
+      ],
+    },
+  ],
+};
+
+export const privacy = { en, es };
