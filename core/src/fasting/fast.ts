@@ -1,4 +1,4 @@
-import { HOUR_MS, type Instant } from '../days';
+import { HOUR_MS, MINUTE_MS, type Instant } from '../days';
 import { eatingHours, type FastingPlan } from './plan';
 
 export const fastStates = ['active', 'completed', 'broken'] as const;
@@ -37,4 +37,13 @@ export function phaseAt(now: Instant, latest: Fast | null, plan: FastingPlan): P
   }
   const until = latest.endAt + eatingHours(plan) * HOUR_MS;
   return now < until ? { kind: 'eating', from: latest.endAt, until } : { kind: 'ready' };
+}
+
+/**
+ * Time pickers have minute precision. Copies the seconds of `startAt` to `pickedAt`, so that a
+ * fast shown as 20:00 to 12:00 lasts exactly 16 h. Never moves a past `pickedAt` beyond `now`.
+ */
+export function alignEndWithStart(pickedAt: Instant, startAt: Instant, now: Instant): Instant {
+  const alignedAt = pickedAt + (startAt % MINUTE_MS);
+  return pickedAt <= now ? Math.min(alignedAt, now) : alignedAt;
 }

@@ -23,3 +23,11 @@ export const customPlan = (targetHours: number): FastingPlan => ({
 export const DEFAULT_PLAN = presetPlan('16_8');
 
 export const eatingHours = ({ targetHours }: FastingPlan) => 24 - targetHours;
+
+/** Returns the preset with `targetHours`, or a custom plan if there is none. */
+export function findPlanByHours(targetHours: number): FastingPlan {
+  const preset = schedules.find(
+    (schedule) => schedule !== 'custom' && PRESET_HOURS[schedule] === targetHours,
+  );
+  return { schedule: preset ?? 'custom', targetHours };
+}

@@ -5,7 +5,12 @@ export interface WeighIn {
   date: Day;
   kg: number;
 }
-export type TrendPoint = WeighIn & { trendKg: number };
+
+export interface TrendPoint extends WeighIn {
+  trendKg: number;
+  /** True if `date` and `kg` are the means of a bucket of weigh-ins. */
+  isAverage?: boolean;
+}
 
 export interface Trend {
   kg: number;
@@ -26,10 +31,10 @@ export function fitLine(points: readonly { x: number; y: number; weight: number 
   const total = sum(points.map(({ weight }) => weight));
   const meanX = sum(points.map(({ x, weight }) => x * weight)) / total;
   const meanY = sum(points.map(({ y, weight }) => y * weight)) / total;
-  const spreadX = sum(points.map(({ x, weight }) => weight * (x - meanX) ** 2));
+  const sumSquaresX = sum(points.map(({ x, weight }) => weight * (x - meanX) ** 2));
   const covariance = sum(points.map(({ x, y, weight }) => weight * (x - meanX) * (y - meanY)));
-  const slope = covariance / (spreadX + damping);
-  return { slope, intercept: meanY - slope * meanX, spreadX };
+  const slope = covariance / (sumSquaresX + damping);
+  return { slope, intercept: meanY - slope * meanX, sumSquaresX };
 }
 
 /**
@@ -38,18 +43,22 @@ export function fitLine(points: readonly { x: number; y: number; weight: number 
  */
 export function withTrend(
   weighIns: readonly WeighIn[],
-  reachDays = TREND_REACH_DAYS,
+  bandwidthDays = TREND_REACH_DAYS,
 ): TrendPoint[] {
-  const placed = weighIns.map((each) => ({ ...each, at: daysBetween('1970-01-01', each.date) }));
-  return placed.map(({ date, kg, at }) => {
-    const near = placed
-      .filter((other) => Math.abs(other.at - at) < reachDays)
+  const samples = weighIns.map(({ date, kg }) => ({
+    date,
+    kg,
+    epochDay: daysBetween('1970-01-01', date),
+  }));
+  return samples.map(({ date, kg, epochDay }) => {
+    const neighbours = samples
+      .filter((other) => Math.abs(other.epochDay - epochDay) < bandwidthDays)
       .map((other) => ({
-        x: other.at - at,
+        x: other.epochDay - epochDay,
         y: other.kg,
-        weight: (1 - Math.abs((other.at - at) / reachDays) ** 3) ** 3,
+        weight: (1 - Math.abs((other.epochDay - epochDay) / bandwidthDays) ** 3) ** 3,
       }));
-    return { date, kg, trendKg: fitLine(near, SLOPE_DAMPING).intercept };
+    return { date, kg, trendKg: fitLine(neighbours, SLOPE_DAMPING).intercept };
   });
 }
 

@@ -1,18 +1,18 @@
-import type { Instant } from '@mesura/core/days';
+import { addDays, dayOf, type Instant } from '@mesura/core/days';
 import { stateOf, type Fast, type FastProblem } from '@mesura/core/fasting/fast';
 import { DEFAULT_PLAN, FAST_HOURS_RANGE, type FastingPlan } from '@mesura/core/fasting/plan';
-import { streakOf } from '@mesura/core/fasting/streak';
 import { isWithin } from '@mesura/core/numbers';
 import { eq } from 'drizzle-orm';
 import { createStore } from 'zustand';
 import type { Sql } from '@/db/database';
 import { fastSessions, type FastSession } from '@/db/schema/habits';
+import type { DiaryFeature } from '@/features/diary';
 import type { Foundation } from '@/runtime/foundation';
 import {
   overlapsAnother,
-  readCompleted,
   readHistory,
   readState,
+  readStreak,
   writePlan,
   type FastingState,
 } from './queries';
@@ -20,6 +20,9 @@ import {
 export type FastingFeature = ReturnType<typeof createFasting>;
 /** Without an id it is a new fast. */
 export type FastDraft = Fast & Partial<Pick<FastSession, 'id' | 'timeZone'>>;
+
+/** Entries up to this energy, such as black coffee or tea, do not interrupt a fast. */
+const MAX_FASTING_KCAL = 10;
 
 export class FastRefused extends Error {
   constructor(readonly problem: FastProblem) {
@@ -33,7 +36,8 @@ function checkPlan({ targetHours }: FastingPlan) {
   }
 }
 
-export function createFasting<Deps extends Foundation>({ clock, db, events, newId }: Deps) {
+export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
+  const { calendar, clock, db, diary, events, newId, settings } = deps;
   const store = createStore<FastingState>(() => ({
     plan: DEFAULT_PLAN,
     active: null,
@@ -67,8 +71,21 @@ export function createFasting<Deps extends Foundation>({ clock, db, events, newI
     return put(sql, draft);
   }
 
+  /** An entry logged for another date is ignored: its `loggedAt` is not when it was eaten. */
+  async function findLastMealTime(): Promise<Instant | null> {
+    const entries = await diary.entriesBetween(addDays(calendar.today(), -1), calendar.today());
+    const mealTimes = entries
+      .filter(
+        ({ kcal, date, loggedAt }) =>
+          kcal > MAX_FASTING_KCAL && dayOf(loggedAt, clock.timeZone()) === date,
+      )
+      .map(({ loggedAt }) => loggedAt);
+    return mealTimes.length > 0 ? Math.max(...mealTimes) : null;
+  }
+
   return {
     store,
+    safetyNoteAccepted: settings.define('fastingSafetyNoteAccepted', false),
     load: async () => store.setState(await db.read(readState)),
 
     /** A running fast takes the new goal too. */
@@ -99,8 +116,22 @@ export function createFasting<Deps extends Foundation>({ clock, db, events, newI
     remove: (id: string) =>
       change(async (sql) => void (await sql.delete(fastSessions).where(eq(fastSessions.id, id)))),
 
+    /** Returns the time of the last meal if a new fast can start then without overlap, else `null`. */
+    async findBackdatedStart() {
+      const mealAt = await findLastMealTime();
+      const { active, latest } = store.getState();
+      return !active && mealAt !== null && mealAt >= (latest?.endAt ?? 0) ? mealAt : null;
+    },
+
+    /** Returns the time of the last meal if it is inside the active fast, else `null`. */
+    async findMealDuringFast() {
+      const mealAt = await findLastMealTime();
+      const { active } = store.getState();
+      return active && mealAt !== null && mealAt > active.startAt ? mealAt : null;
+    },
+
     /** Ended fasts, newest first. */
     history: (limit: number) => db.read((sql) => readHistory(sql, limit)),
-    streak: async () => streakOf(await db.read(readCompleted), clock.now(), clock.timeZone()),
+    streak: () => db.read((sql) => readStreak(sql, clock.now(), clock.timeZone())),
   };
 }

@@ -1,5 +1,6 @@
 import type { Instant } from '@mesura/core/days';
 import { DEFAULT_PLAN, type FastingPlan } from '@mesura/core/fasting/plan';
+import { selectStreakFasts, streakOf } from '@mesura/core/fasting/streak';
 import { and, desc, eq, gt, isNotNull, isNull, lt, max, ne, or, sql as raw } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { fastingPlans, fastSessions, type FastSession } from '@/db/schema/habits';
@@ -11,6 +12,8 @@ export interface FastingState {
   /** The running fast, or else the one that ended last. */
   latest: FastSession | null;
 }
+
+const INITIAL_STREAK_LIMIT = 64;
 
 const { id, startAt, endAt, state, timeZone } = fastSessions;
 
@@ -54,9 +57,17 @@ export async function overlapsAnother(sql: Sql, fast: FastSession) {
 export const readHistory = (sql: Sql, limit: number) =>
   sql.select().from(fastSessions).where(isNotNull(endAt)).orderBy(desc(startAt)).limit(limit);
 
-export const readCompleted = (sql: Sql) =>
-  sql
-    .select({ startAt, endAt: raw<Instant>`${endAt}`, timeZone })
-    .from(fastSessions)
-    .where(eq(state, 'completed'))
-    .orderBy(desc(startAt));
+/** Widens the query until it includes the start of the streak, so older fasts are not read. */
+export async function readStreak(sql: Sql, now: Instant, currentZone: string) {
+  for (let limit = INITIAL_STREAK_LIMIT; ; limit *= 4) {
+    const fasts = await sql
+      .select({ startAt, endAt, timeZone })
+      .from(fastSessions)
+      .where(ne(state, 'broken'))
+      .orderBy(desc(startAt))
+      .limit(limit);
+    if (selectStreakFasts(fasts, now, currentZone).length < limit) {
+      return streakOf(fasts, now, currentZone);
+    }
+  }
+}

@@ -1,14 +1,17 @@
-import { isDay } from '@mesura/core/days';
+import { isDay, type Day } from '@mesura/core/days';
 import { isWithin } from '@mesura/core/numbers';
-import { lastDays } from '@mesura/core/progress/period';
+import { EXPENDITURE_WINDOW_DAYS, type EnergyRecords } from '@mesura/core/progress/expenditure';
+import { lastDays, type ProgressRange } from '@mesura/core/progress/period';
 import { trendOver } from '@mesura/core/progress/trend';
-import { WEIGHT_KG_RANGE } from '@mesura/core/progress/weight';
+import { WEIGHT_KG_RANGE } from '@mesura/core/units';
 import { eq, or } from 'drizzle-orm';
 import { createStore } from 'zustand';
 import type { Sql } from '@/db/database';
 import { weightEntries, type WeightEntry } from '@/db/schema/habits';
+import { readTotals } from '@/features/diary/totals';
 import type { Foundation } from '@/runtime/foundation';
-import { readDailyTrend, readNewest } from './queries';
+import { readProgress } from './progress';
+import { readDailyTrend, readEntryByDate, readNewest, readWeighIns } from './queries';
 
 export type WeightFeature = ReturnType<typeof createWeight>;
 export type WeightDraft = Pick<WeightEntry, 'kg'> & Partial<WeightEntry>;
@@ -25,7 +28,13 @@ async function readState(sql: Sql): Promise<WeightState> {
   return { latest, previous };
 }
 
-export function createWeight<Deps extends Foundation>({ calendar, clock, db, events, newId }: Deps) {
+export function createWeight<Deps extends Foundation>({
+  calendar,
+  clock,
+  db,
+  events,
+  newId,
+}: Deps) {
   const store = createStore<WeightState>(() => ({ latest: null, previous: null }));
 
   async function change(write: (sql: Sql) => PromiseLike<unknown>) {
@@ -66,6 +75,16 @@ export function createWeight<Deps extends Foundation>({ calendar, clock, db, eve
 
     /** Newest first. */
     entries: (limit: number) => db.read((sql) => readNewest(sql, limit)),
+    findEntry: (date: Day) => db.read((sql) => readEntryByDate(sql, date)),
+    loadProgress: (range: ProgressRange) =>
+      db.read((sql) => readProgress(sql, range, calendar.today())),
+    loadEnergyRecords(): Promise<EnergyRecords> {
+      const period = lastDays(EXPENDITURE_WINDOW_DAYS, calendar.today());
+      return db.read(async (sql) => ({
+        weighIns: await readWeighIns(sql, period),
+        intakes: await readTotals(sql, period.from, period.to),
+      }));
+    },
     /** Over the last 30 days; `null` with no weigh-in in them. */
     async trend() {
       const period = lastDays(RECENT_TREND_DAYS, calendar.today());

@@ -1,7 +1,7 @@
-import { addDays } from '@mesura/core/days';
+import { addDays, type Day } from '@mesura/core/days';
 import type { Period } from '@mesura/core/progress/period';
 import { TREND_REACH_DAYS, withTrend } from '@mesura/core/progress/trend';
-import { between, desc } from 'drizzle-orm';
+import { between, desc, eq } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { weightEntries } from '@/db/schema/habits';
 
@@ -10,6 +10,11 @@ const { date, kg } = weightEntries;
 export const readNewest = (sql: Sql, limit: number) =>
   sql.select().from(weightEntries).orderBy(desc(date)).limit(limit);
 
+export async function readEntryByDate(sql: Sql, day: Day) {
+  const [entry = null] = await sql.select().from(weightEntries).where(eq(date, day));
+  return entry;
+}
+
 export const readWeighIns = (sql: Sql, { from, to }: Period) =>
   sql
     .select({ date, kg })
@@ -17,8 +22,11 @@ export const readWeighIns = (sql: Sql, { from, to }: Period) =>
     .where(between(date, from, to))
     .orderBy(date);
 
-/** Reads a little before the period, so that a day's trend is the same in every range. */
+/** Pads the period by TREND_REACH_DAYS, so that a day's trend value is the same in every range. */
 export async function readDailyTrend(sql: Sql, { from, to }: Period) {
-  const weighIns = await readWeighIns(sql, { from: addDays(from, -TREND_REACH_DAYS), to });
-  return withTrend(weighIns).filter((point) => point.date >= from);
+  const weighIns = await readWeighIns(sql, {
+    from: addDays(from, -TREND_REACH_DAYS),
+    to: addDays(to, TREND_REACH_DAYS),
+  });
+  return withTrend(weighIns).filter((point) => point.date >= from && point.date <= to);
 }

@@ -1,0 +1,26 @@
+import { sum } from '../numbers';
+import { scaleNutrients, totalOf, type Nutrients } from '../nutrition';
+
+/** Sums over `dayCount` logged days. Each day contributes the target that applied on it. */
+export interface IntakeSum {
+  dayCount: number;
+  eaten: Nutrients;
+  target: Nutrients;
+}
+
+/** Food logs are imprecise, so an intake within this fraction of the target counts as on target. */
+const TARGET_TOLERANCE = 0.03;
+
+/** Returns the mean per logged day, or `null` if `sums` has no logged day. */
+export function computeAverageIntake(sums: readonly IntakeSum[]): IntakeSum | null {
+  const dayCount = sum(sums.map((intake) => intake.dayCount));
+  if (dayCount === 0) return null;
+  const computeMean = (key: 'eaten' | 'target') =>
+    scaleNutrients(totalOf(sums.map((intake) => intake[key])), 1 / dayCount);
+  return { dayCount, eaten: computeMean('eaten'), target: computeMean('target') };
+}
+
+export function compareWithTarget({ eaten, target }: IntakeSum): 'under' | 'onTarget' | 'over' {
+  if (Math.abs(eaten.kcal - target.kcal) <= target.kcal * TARGET_TOLERANCE) return 'onTarget';
+  return eaten.kcal < target.kcal ? 'under' : 'over';
+}
