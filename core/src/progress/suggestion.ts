@@ -1,5 +1,5 @@
-import type { Nutrients } from '../nutrition';
-import { GOAL_FACTOR, maintenanceKcal, targetsFor, targetsForKcal, type Person } from '../targets';
+import { clamp } from '../numbers';
+import { GOAL_FACTOR, KCAL_TARGET_RANGE, maintenanceKcal, type Person } from '../targets';
 import {
   estimateExpenditure,
   type EnergyRecords,
@@ -15,30 +15,22 @@ export interface ReadySuggestion {
   goalAdjustmentKcal: number;
   /** The change made by clamping to KCAL_TARGET_RANGE. */
   clampAdjustmentKcal: number;
-  targets: Nutrients;
+  targetKcal: number;
 }
 export type Suggestion = ReadySuggestion | { isReady: false; sampleCounts: SampleCounts };
-
-const MIN_WEIGHT_CHANGE_KG = 1;
 
 export function suggestTarget(person: Person, records: EnergyRecords): Suggestion {
   const { sampleCounts, expenditure } = estimateExpenditure(records, maintenanceKcal(person));
   if (!expenditure) return { isReady: false, sampleCounts };
 
   const unclampedKcal = Math.round(expenditure.kcal * GOAL_FACTOR[person.goal]);
-  const targets = targetsForKcal(unclampedKcal, person.weightKg);
+  const targetKcal = clamp(unclampedKcal, KCAL_TARGET_RANGE);
   return {
     isReady: true,
     sampleCounts,
     expenditure,
     goalAdjustmentKcal: unclampedKcal - expenditure.kcal,
-    clampAdjustmentKcal: targets.kcal - unclampedKcal,
-    targets,
+    clampAdjustmentKcal: targetKcal - unclampedKcal,
+    targetKcal,
   };
-}
-
-/** Returns the formula's targets at `weightKg`, or `null` within 1 kg of `person.weightKg`. */
-export function recomputeTargets(person: Person, weightKg: number): Nutrients | null {
-  if (Math.abs(weightKg - person.weightKg) < MIN_WEIGHT_CHANGE_KG) return null;
-  return targetsFor({ ...person, weightKg });
 }

@@ -1,3 +1,81 @@
 import type { fasting as english } from '../en/fasting';
 
-export const fasting: typeof english = {};
+export const fasting: typeof english = {
+  title: 'Ayuno',
+  planSummary: '{{fasting}} h de ayuno, {{eating}} h para comer',
+  streak_zero: 'Sin racha aún',
+  streak_one: 'Racha de 1 día',
+  streak_other: 'Racha de {{count}} días',
+  schedule: 'Horario de ayuno',
+  schedules: { '16_8': '16:8', '18_6': '18:6', omad: 'OMAD', custom: 'A medida' },
+  omadSpoken: 'OMAD, una comida al día',
+  omadSummary: 'Una comida al día: 23 h de ayuno',
+  fastingHours: 'Horas de ayuno',
+  start: 'Empezar ayuno',
+  end: 'Terminar ayuno',
+  sinceLastMeal: 'Desde mi última comida ({{time}})',
+  startedEarlier: 'Empecé antes',
+  timer: {
+    label: 'Temporizador de ayuno',
+    ready: 'Cuando quieras',
+    fasting: 'Tiempo restante',
+    pastGoal: 'Meta alcanzada',
+    eating: 'Tiempo para comer',
+    elapsed: 'Llevas {{duration}}',
+    wouldEndAt: 'fin: {{time}}',
+    untilNextFast: 'hasta el próximo ayuno',
+  },
+  times: { started: 'Inicio', goal: 'Meta', ended: 'Fin', nextFast: 'Próximo ayuno' },
+  safety: {
+    title: 'Antes de tu primer ayuno',
+    message:
+      'El ayuno no es para todo el mundo. Consulta antes a tu médico en caso de embarazo o lactancia, si tienes diabetes, si tomas medicamentos con las comidas o si alguna vez has tenido un trastorno alimentario. Bebe agua y para si te sientes mal.',
+    confirm: 'Entendido, empezar',
+  },
+  endEarly: {
+    title: '¿Terminar antes de tiempo?',
+    message: 'Tiempo restante: {{duration}}. El ayuno se guardará, pero no sumará a tu racha.',
+    confirm: 'Terminar ahora',
+  },
+  endOffer: {
+    title: '¿Terminar el ayuno?',
+    message: 'Registraste comida ({{time}}) tras {{duration}} de tu ayuno de {{hours}} h.',
+    confirm: 'Terminar ({{time}})',
+  },
+  keepFasting: 'Seguir ayunando',
+  endedToast: {
+    completed: 'Ayuno completado: {{duration}}',
+    broken: 'Ayuno terminado: {{duration}}',
+  },
+  states: { active: 'En curso', completed: 'Completado', broken: 'Interrumpido' },
+  history: {
+    title: 'Historial',
+    pageTitle: 'Historial de ayunos',
+    emptyTitle: 'Aún no hay ayunos',
+    emptyMessage: 'Aquí verás los ayunos que termines. Completa uno al día para crear una racha.',
+    add: 'Añadir un ayuno pasado',
+  },
+  editor: {
+    addTitle: 'Añadir un ayuno',
+    editTitle: 'Editar ayuno',
+    start: { label: 'Inicio', date: 'Fecha de inicio', time: 'Hora de inicio' },
+    end: { label: 'Fin', date: 'Fecha de fin', time: 'Hora de fin' },
+    stillFasting: 'Sigo ayunando',
+    delete: 'Eliminar ayuno',
+    deleted: 'Ayuno eliminado',
+  },
+  problems: {
+    inFuture: 'Esa hora aún no ha llegado.',
+    endsBeforeStart: 'El fin debe ser posterior al inicio.',
+    overlaps: 'Esas horas coinciden con otro ayuno.',
+    hoursOutOfRange: 'Elige una meta de 12 a 23 horas.',
+  },
+  tile: {
+    start: 'Empezar',
+    end: 'Terminar',
+    firstFast: 'Primer ayuno',
+    ready: 'Todo listo',
+    ofHours: 'de {{hours}} h',
+    goalReached: 'Logrado',
+  },
+};

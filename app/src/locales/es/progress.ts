@@ -1,3 +1,75 @@
 import type { progress as english } from '../en/progress';
 
-export const progress: typeof english = {};
+export const progress: typeof english = {
+  title: 'Progreso',
+  weight: 'Peso',
+  addWeight: 'Añadir peso',
+  range: 'Periodo',
+  ranges: { '7d': '7 d', '30d': '30 d', '90d': '90 d', all: 'Todo' },
+  rangesSpoken: { '7d': '7 días', '30d': '30 días', '90d': '90 días', all: 'Todo el historial' },
+  chartValue: '{{date}}: {{value}}',
+  chartAverage: 'Hacia el {{date}}: {{value}}',
+  trend: {
+    title: 'Tendencia de peso',
+    lastWeight: 'Último peso',
+    startingWeight: 'Peso inicial',
+    perWeek: '{{change}} por semana',
+    chart: 'Gráfica de peso',
+    noWeighIns: 'No hay registros en este periodo. Añade uno para ver tu gráfica.',
+    oneWeighIn: 'Pésate otro día para ver tu tendencia.',
+  },
+  intake: {
+    title: 'Consumo promedio',
+    dayCount_one: 'De 1 día registrado, sin contar hoy',
+    dayCount_other: 'De {{count}} días registrados, sin contar hoy',
+    under: '{{kcal}} bajo el objetivo',
+    over: '{{kcal}} sobre el objetivo',
+    onTarget: 'En el objetivo',
+    target: 'Objetivo',
+    chart: 'Gráfica de calorías diarias',
+    ofTarget: '{{eaten}} de {{target}}',
+    emptyTitle: 'Aún no hay días completos',
+    emptyMessage: 'Registra hoy tus comidas y mañana verás aquí tu promedio.',
+  },
+  entries: {
+    title: 'Registros de peso',
+    emptyTitle: 'Aún no hay registros',
+    emptyMessage: 'Pésate por la mañana, varias veces por semana, para ver una tendencia clara.',
+    sources: { manual: 'Manual', health: 'De Salud' },
+  },
+  editor: {
+    editTitle: 'Editar peso',
+    date: 'Fecha',
+    replaces: 'Reemplaza los {{weight}} de ese día.',
+    saved: 'Peso guardado: {{weight}}',
+    delete: 'Eliminar registro',
+    deleted: 'Registro de peso eliminado',
+  },
+  targetApplied: 'Tu objetivo diario ahora es de {{target}}',
+  suggestion: {
+    title: 'Objetivo sugerido',
+    locked:
+      'Mesura calcula lo que gastas de verdad a partir de tus comidas y tu tendencia de peso, y te sugiere un objetivo diario a tu medida.',
+    unlock: 'Desbloquear con Pro',
+    collecting:
+      'Sigue registrando comidas y pesándote. Tu sugerencia necesita dos semanas de datos.',
+    samples: {
+      spanDays: 'Días de historial de peso',
+      loggedDays: 'Días completos en ese tiempo',
+      weighIns: 'Registros de peso',
+    },
+    perDay: 'kcal al día',
+    current: 'Tu objetivo actual es de {{target}}.',
+    intake: 'Comes, en promedio',
+    weightChange: 'Tu peso: {{change}} por semana',
+    shrinkage: 'Ajuste por altibajos diarios',
+    expenditure: 'Así que gastas unas',
+    goal: 'Tu meta: {{goal}}',
+    clamp: 'Ajuste al rango seguro',
+    basis:
+      'Es una estimación a partir de {{loggedDays}} días de comidas y {{weighIns}} registros de peso. Si faltan comidas, saldrá demasiado baja.',
+    apply: 'Usar {{target}}',
+    upToDate: 'Tu objetivo coincide',
+  },
+  tile: { loggedToday: 'Registrado hoy' },
+};

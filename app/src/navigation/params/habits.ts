@@ -1,6 +1,11 @@
-import type { Day } from '@mesura/core/days';
+import type { WeightEntry } from '@/db/schema/habits';
+import type { FastDraft } from '@/features/fasting';
 
 export type HabitsParams = {
-  /** With `edit`, the sheet changes that day's entry. */
-  AddWeight: { edit: Day } | undefined;
+  /** With `entry`, the sheet edits that entry. */
+  AddWeight: { entry: WeightEntry } | undefined;
+  WeightEntries: undefined;
+  /** Without `fast`, the sheet adds a past fast. */
+  EditFast: { fast: FastDraft } | undefined;
+  FastHistory: undefined;
 };

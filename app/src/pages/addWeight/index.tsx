@@ -1,1 +1,58 @@
-export const AddWeightPage = () => null; // SLOT
+import { clamp } from '@mesura/core/numbers';
+import { kgFrom, weightIn, weightRule } from '@mesura/core/units';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { DayField } from '@/components/DayField';
+import { RulerField } from '@/components/RulerField';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import type { PageProps } from '@/navigation/params';
+import { useToday } from '@/runtime/context';
+import { WeightSheet } from './components/WeightSheet';
+import { useWeightEditor } from './hooks/useWeightEditor';
+
+export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
+  const { t } = useTranslation(['progress', 'common']);
+  const format = useFormat();
+  const { units } = useProfile();
+  const entry = route.params?.entry;
+  const editor = useWeightEditor(entry);
+
+  return (
+    <WeightSheet
+      title={t(entry ? 'editor.editTitle' : 'addWeight')}
+      isDirty={editor.isDirty}
+      onClose={navigation.goBack}
+    >
+      <RulerField
+        label={t('weight')}
+        defaultValue={clamp(weightIn(units, editor.initialKg), weightRule(units).range)}
+        rule={weightRule(units)}
+        decimals={1}
+        showError={editor.hasSubmitted}
+        onChange={(value) => editor.setKg(value === null ? null : kgFrom(units, value))}
+      />
+      <DayField
+        label={t('editor.date')}
+        value={editor.date}
+        max={useToday()}
+        onChange={editor.setDate}
+      />
+      {editor.replacedEntry && (
+        <Text variant="caption" color="secondary">
+          {t('editor.replaces', { weight: format.weight(editor.replacedEntry.kg) })}
+        </Text>
+      )}
+      <Button label={t('common:save')} onPress={editor.saveEntry} />
+      {entry && (
+        <Button
+          label={t('editor.delete')}
+          variant="danger"
+          size="medium"
+          onPress={() => editor.deleteEntry(entry)}
+        />
+      )}
+    </WeightSheet>
+  );
+}

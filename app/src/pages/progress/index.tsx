@@ -1,4 +1,48 @@
-// SLOT
+import { ranges, type ProgressRange } from '@mesura/core/progress/period';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadStatus } from '@/components/LoadStatus';
+import { Screen } from '@/components/Screen';
+import { Segmented } from '@/components/Segmented';
+import { TargetOffer } from '@/components/targets/TargetOffer';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useRuntime } from '@/runtime/context';
+import { IntakeCard } from './components/IntakeCard';
+import { ProgressHeader } from './components/ProgressHeader';
+import { RecentWeights } from './components/RecentWeights';
+import { SuggestionCard } from './components/SuggestionCard';
+import { TrendCard } from './components/TrendCard';
+
 export function ProgressPage() {
-  return null;
+  const { t } = useTranslation('progress');
+  const { weight } = useRuntime();
+  const [range, setRange] = useState<ProgressRange>('30d');
+  const loadProgress = useCallback(() => weight.loadProgress(range), [range, weight]);
+  const {
+    data: progress,
+    failed,
+    reload,
+  } = useLoaded(loadProgress, ['weightChanged', 'diaryChanged', 'profileChanged', 'timeChanged']);
+  const rangeOptions = ranges.map((value) => ({
+    value,
+    label: t(`ranges.${value}`),
+    spoken: t(`rangesSpoken.${value}`),
+  }));
+
+  return (
+    <Screen header={<ProgressHeader period={progress?.period} />}>
+      <Segmented label={t('range')} options={rangeOptions} value={range} onChange={setRange} />
+      {progress ? (
+        <>
+          <TrendCard progress={progress} />
+          <TargetOffer />
+          <IntakeCard progress={progress} />
+          <RecentWeights />
+          <SuggestionCard />
+        </>
+      ) : (
+        <LoadStatus failed={failed} onRetry={reload} />
+      )}
+    </Screen>
+  );
 }

@@ -1,4 +1,52 @@
-// SLOT
+import Plus from 'lucide-react-native/icons/plus';
+import Weight from 'lucide-react-native/icons/weight';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { IconButton } from '@/components/IconButton';
+import { getChangeTone } from '@/features/weight/changeTone';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime, useToday } from '@/runtime/context';
+import { HabitTile } from './HabitTile';
+
 export function WeightTile() {
-  return null;
+  const { t } = useTranslation('progress');
+  const navigation = useNavigator();
+  const format = useFormat();
+  const today = useToday();
+  const { goal, weightKg: startingKg } = useProfile();
+  const { latest, previous } = useStore(useRuntime().weight.store);
+  const changeKg = latest && previous ? latest.kg - previous.kg : null;
+
+  function formatCaption() {
+    if (!latest) return t('trend.startingWeight');
+    return latest.date === today ? t('tile.loggedToday') : format.relativeDay(latest.date, 'short');
+  }
+
+  return (
+    <HabitTile
+      icon={Weight}
+      tone="protein"
+      title={t('weight')}
+      tag={
+        changeKg === null
+          ? undefined
+          : { label: format.weightChange(changeKg), tone: getChangeTone(changeKg, goal) }
+      }
+      value={format.weightValue(latest?.kg ?? startingKg)}
+      unit={format.weightUnit}
+      caption={formatCaption()}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
+      action={
+        <IconButton
+          icon={Plus}
+          label={t('addWeight')}
+          variant="tint"
+          size={32}
+          onPress={() => navigation.navigate('AddWeight')}
+        />
+      }
+    />
+  );
 }

@@ -1,0 +1,86 @@
+import { MINUTE_MS, type Instant } from '@mesura/core/days';
+import { elapsedMs, goalAt, phaseAt } from '@mesura/core/fasting/fast';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { showToast } from '@/components/Toast';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow, useRuntime } from '@/runtime/context';
+
+/** The fasting state and its phase, re-evaluated every `intervalMs`. */
+export function useFastingStatus(intervalMs: number) {
+  const { plan, active, latest } = useStore(useRuntime().fasting.store);
+  // useNow lags by up to `intervalMs`, so it can precede a start or end that was just saved.
+  const now = Math.max(useNow(intervalMs), latest?.endAt ?? latest?.startAt ?? 0);
+  return { plan: active ?? plan, active, latest, now, phase: phaseAt(now, latest, plan) };
+}
+
+/** Returns a function that shows the safety note until it is accepted, and resolves to whether it was. */
+export function useSafetyNote() {
+  const { t } = useTranslation(['fasting', 'common']);
+  const { safetyNoteAccepted } = useRuntime().fasting;
+  const confirm = useConfirm();
+
+  return async function confirmSafetyNote() {
+    if (safetyNoteAccepted.get()) return true;
+    const isAccepted = await confirm({
+      title: t('safety.title'),
+      message: t('safety.message'),
+      confirmLabel: t('safety.confirm'),
+      cancelLabel: t('common:notNow'),
+    });
+    await safetyNoteAccepted.set(isAccepted);
+    return isAccepted;
+  };
+}
+
+export function useStartFast() {
+  const { fasting } = useRuntime();
+  const confirmSafetyNote = useSafetyNote();
+  return useAction(async (startAt?: Instant) => {
+    if (await confirmSafetyNote()) await fasting.begin(startAt);
+  }).run;
+}
+
+/** Ends the active fast at `endAt` without confirmation, and offers undo. */
+export function useEndFastAt() {
+  const { t } = useTranslation('fasting');
+  const { fasting } = useRuntime();
+  const format = useFormat();
+  return useAction(async (endAt: Instant) => {
+    const fast = await fasting.end(endAt);
+    if (!fast) return;
+    const messageKey = fast.state === 'completed' ? 'endedToast.completed' : 'endedToast.broken';
+    showToast({
+      message: t(messageKey, { duration: format.duration(elapsedMs(fast, endAt)) }),
+      undo: () => fasting.save({ ...fast, endAt: null }),
+    });
+  }).run;
+}
+
+/** Ends the active fast now. Before its goal, it asks for confirmation. */
+export function useEndFast() {
+  const { t } = useTranslation('fasting');
+  const { clock, fasting } = useRuntime();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const endFastAt = useEndFastAt();
+
+  const confirmEarlyEnd = (remainingMs: number) =>
+    confirm({
+      title: t('endEarly.title'),
+      message: t('endEarly.message', {
+        duration: format.duration(Math.ceil(remainingMs / MINUTE_MS) * MINUTE_MS),
+      }),
+      confirmLabel: t('endEarly.confirm'),
+      cancelLabel: t('keepFasting'),
+    });
+
+  return async function endFast() {
+    const { active } = fasting.store.getState();
+    if (!active) return;
+    const remainingMs = goalAt(active) - clock.now();
+    if (remainingMs <= 0 || (await confirmEarlyEnd(remainingMs))) await endFastAt(clock.now());
+  };
+}

@@ -1,0 +1,48 @@
+import { weightIn } from '@mesura/core/units';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import type { WeightEntry } from '@/db/schema/habits';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { useNavigator } from '@/navigation/useNavigator';
+import { layout } from '@/styles/layout';
+import { getChangeTone } from './changeTone';
+
+/** A weigh-in and its change since `previousEntry`. Pressing it opens the editor. */
+export function WeightRow({
+  entry,
+  previousEntry,
+}: {
+  entry: WeightEntry;
+  previousEntry?: WeightEntry;
+}) {
+  const { t } = useTranslation('progress');
+  const navigation = useNavigator();
+  const format = useFormat();
+  const { goal, units } = useProfile();
+  const changeKg = previousEntry ? entry.kg - previousEntry.kg : null;
+  return (
+    <ListRow
+      title={format.relativeDay(entry.date)}
+      subtitle={t(`entries.sources.${entry.source}`)}
+      onPress={() => navigation.navigate('AddWeight', { entry })}
+      trailing={
+        <View style={[layout.wrap, layout.shrink, { justifyContent: 'flex-end' }]}>
+          {changeKg !== null && (
+            <Tag
+              label={format.signed(weightIn(units, changeKg), 1)}
+              tone={getChangeTone(changeKg, goal)}
+            />
+          )}
+          <Text weight="semibold" tabular>
+            {format.weightValue(entry.kg)}
+            <Text variant="secondary" color="secondary">{` ${format.weightUnit}`}</Text>
+          </Text>
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/Toast';
+import type { WeightEntry } from '@/db/schema/habits';
+import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useProfile } from '@/hooks/useProfile';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+
+/** Edits `entry`, or adds a weigh-in for today if it is omitted. */
+export function useWeightEditor(entry?: WeightEntry) {
+  const { t } = useTranslation('progress');
+  const { calendar, weight } = useRuntime();
+  const navigation = useNavigator();
+  const format = useFormat();
+  const profile = useProfile();
+
+  const [initial] = useState(
+    () =>
+      entry ?? {
+        date: calendar.today(),
+        kg: weight.store.getState().latest?.kg ?? profile.weightKg,
+      },
+  );
+  const [date, setDate] = useState(initial.date);
+  // Stored in kg, so that saving an unedited value never rounds it. `null` while the input is invalid.
+  const [kg, setKg] = useState<number | null>(initial.kg);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isDirty = kg !== initial.kg || date !== initial.date;
+
+  const findReplacedEntry = useCallback(async () => {
+    const existingEntry = await weight.findEntry(date);
+    return existingEntry?.id === entry?.id ? null : existingEntry;
+  }, [date, entry, weight]);
+  const { data: replacedEntry } = useLoaded(findReplacedEntry);
+
+  const { run: saveEntry } = useAction(async () => {
+    setHasSubmitted(true);
+    if (kg === null) return;
+    if (entry && !isDirty) return navigation.goBack();
+
+    const overwrittenEntry = await findReplacedEntry();
+    const savedEntry = await weight.record({ id: entry?.id, date, kg });
+    async function undoSave() {
+      await weight.remove(savedEntry.id);
+      if (entry) await weight.record(entry);
+      if (overwrittenEntry) await weight.record(overwrittenEntry);
+    }
+    showToast({ message: t('editor.saved', { weight: format.weight(kg) }), undo: undoSave });
+    navigation.goBack();
+  });
+
+  const { run: deleteEntry } = useAction(async (deletedEntry: WeightEntry) => {
+    await weight.remove(deletedEntry.id);
+    showToast({ message: t('editor.deleted'), undo: () => weight.record(deletedEntry) });
+    navigation.goBack();
+  });
+
+  return {
+    initialKg: initial.kg,
+    date,
+    isDirty,
+    hasSubmitted,
+    replacedEntry,
+    setKg,
+    setDate,
+    saveEntry,
+    deleteEntry,
+  };
+}

@@ -1,0 +1,73 @@
+import { alignEndWithStart } from '@mesura/core/fasting/fast';
+import { findPlanByHours } from '@mesura/core/fasting/plan';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { FastingHoursField } from '@/features/fasting/FastingHoursField';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime } from '@/runtime/context';
+import { DraftSummary } from './components/DraftSummary';
+import { InstantField } from './components/InstantField';
+import { useFastEditor } from './hooks/useFastEditor';
+
+export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
+  const { t } = useTranslation(['fasting', 'common']);
+  const { clock } = useRuntime();
+  const { draft, problem, updateDraft, saveFast, deleteFast } = useFastEditor(route.params?.fast);
+  const { id, startAt, endAt } = draft;
+  const wasActive = route.params?.fast.endAt === null;
+
+  const footer = (
+    <>
+      <FieldError message={problem && t(`problems.${problem}`)} align="center" />
+      <Button label={t('common:save')} onPress={saveFast} />
+      {!!id && (
+        <Button
+          label={t('editor.delete')}
+          variant="danger"
+          size="medium"
+          onPress={() => deleteFast(id)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t(id ? 'editor.editTitle' : 'editor.addTitle')}
+      footer={footer}
+      onClose={navigation.goBack}
+    >
+      <DraftSummary draft={draft} />
+      <InstantField
+        boundary="start"
+        value={startAt}
+        onChange={(pickedAt) => updateDraft({ startAt: pickedAt })}
+      />
+      {endAt !== null && (
+        <InstantField
+          boundary="end"
+          value={endAt}
+          onChange={(pickedAt) =>
+            updateDraft({ endAt: alignEndWithStart(pickedAt, startAt, clock.now()) })
+          }
+        />
+      )}
+      <FastingHoursField
+        hours={draft.targetHours}
+        onChange={(hours) => updateDraft(findPlanByHours(hours))}
+      />
+      {wasActive && (
+        <ListRow
+          title={t('editor.stillFasting')}
+          toggle={{
+            value: endAt === null,
+            onChange: (isActive) => updateDraft({ endAt: isActive ? null : clock.now() }),
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

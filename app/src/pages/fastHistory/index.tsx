@@ -1,0 +1,35 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
+import { PagedList } from '@/components/PagedList';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import { EmptyFastHistory } from '@/features/fasting/EmptyFastHistory';
+import { FastRow } from '@/features/fasting/FastRow';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime } from '@/runtime/context';
+
+export function FastHistoryPage({ navigation }: PageProps<'FastHistory'>) {
+  const { t } = useTranslation('fasting');
+  const { fasting } = useRuntime();
+  const addButton = (
+    <IconButton
+      icon={Plus}
+      label={t('history.add')}
+      onPress={() => navigation.navigate('EditFast')}
+    />
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={<PageHeader title={t('history.pageTitle')} trailing={addButton} />}
+    >
+      <PagedList
+        loadRows={fasting.history}
+        reloadOn={['fastChanged']}
+        renderRow={(fast) => <FastRow fast={fast} />}
+        emptyState={<EmptyFastHistory />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { eatingHours } from '@mesura/core/fasting/plan';
+import Flame from 'lucide-react-native/icons/flame';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { TabHeader } from '@/components/TabHeader';
+import { Text } from '@/components/Text';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useRuntime } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+export function FastingHeader() {
+  const { t } = useTranslation('fasting');
+  const { fasting } = useRuntime();
+  const plan = useStore(fasting.store, (state) => state.active ?? state.plan);
+  const { data: streakDays } = useLoaded(fasting.streak, ['fastChanged', 'timeChanged']);
+  const subtitle =
+    plan.schedule === 'omad'
+      ? t('omadSummary')
+      : t('planSummary', { fasting: plan.targetHours, eating: eatingHours(plan) });
+
+  const streakBadge = streakDays !== undefined && (
+    <Card padding={space.sm} style={[layout.row, styles.badge]}>
+      <Icon icon={Flame} size={16} tone={streakDays > 0 ? 'fat' : 'neutral'} />
+      <Text variant="secondary" weight="semibold" style={layout.shrink}>
+        {t('streak', { count: streakDays })}
+      </Text>
+    </Card>
+  );
+  return <TabHeader title={t('title')} subtitle={subtitle} trailing={streakBadge} />;
+}
+
+const styles = StyleSheet.create({
+  badge: { gap: 6, maxWidth: '55%', paddingHorizontal: space.md },
+});

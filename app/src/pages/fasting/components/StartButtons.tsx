@@ -1,0 +1,44 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { useStartFast } from '@/features/fasting/hooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+export function StartButtons() {
+  const { t } = useTranslation('fasting');
+  const { clock, fasting } = useRuntime();
+  const navigation = useNavigator();
+  const format = useFormat();
+  const startFast = useStartFast();
+  const { data: lastMealAt } = useLoaded(fasting.findBackdatedStart, [
+    'diaryChanged',
+    'fastChanged',
+    'timeChanged',
+  ]);
+
+  function openStartEditor() {
+    const fast = { ...fasting.store.getState().plan, startAt: clock.now(), endAt: null };
+    navigation.navigate('EditFast', { fast });
+  }
+
+  return (
+    <View style={[layout.stack, { marginBottom: -space.sm }]}>
+      <Button label={t('start')} icon={Play} onPress={startFast} />
+      {!!lastMealAt && (
+        <Button
+          label={t('sinceLastMeal', { time: format.time(lastMealAt) })}
+          variant="tint"
+          size="medium"
+          onPress={() => startFast(lastMealAt)}
+        />
+      )}
+      <Button label={t('startedEarlier')} variant="text" onPress={openStartEditor} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { dayOf, type Instant } from '@mesura/core/days';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { useTimeZone, useToday } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { makeStyles } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+
+interface TimeTileProps {
+  label: string;
+  instant: Instant;
+  onEdit?: () => unknown;
+}
+
+export function TimeTile({ label, instant, onEdit }: TimeTileProps) {
+  const styles = useStyles();
+  const format = useFormat();
+  const day = dayOf(instant, useTimeZone());
+  const dayText = day === useToday() ? format.relativeDay(day) : format.day(day, 'weekday');
+  const content = (
+    <View style={layout.fill}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Text weight="semibold">{`${dayText} ${format.time(instant)}`}</Text>
+    </View>
+  );
+  if (!onEdit) return <View style={[layout.row, styles.tile]}>{content}</View>;
+  return (
+    <Touchable onPress={onEdit} style={[layout.row, styles.tile]}>
+      {content}
+      <Icon icon={Pencil} size={16} color="green" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: {
+    flex: 1,
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.inset,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,109 @@
+import { addDays } from '@mesura/core/days';
+import { clamp } from '@mesura/core/numbers';
+import { lengthOf, type Period } from '@mesura/core/progress/period';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { adjustable } from '@/components/adjustable';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import type { ColorName } from '@/styles/palette';
+import { space } from '@/styles/tokens';
+import { useChartSelection } from '../hooks/useChartSelection';
+
+/** Keeps markers at the left edge from being clipped. */
+const LEFT_INSET = 4;
+
+export interface ChartLayout {
+  /** The width of the plot area, without `axisWidth`. */
+  plotWidth: number;
+  selectedIndex: number | null;
+}
+
+interface ChartFrameProps {
+  label: string;
+  period: Period;
+  /** `offset` is the x position as a fraction of the plot width. `text` is shown and spoken on selection. */
+  items: readonly { offset: number; text: string }[];
+  height: number;
+  /** The space reserved to the right of the plot for value labels. */
+  axisWidth: number;
+  textColor: ColorName;
+  selectionColor: ColorName;
+  renderPlot: (chartLayout: ChartLayout) => ReactNode;
+}
+
+/** An SVG plot with a date axis and selection by touch, keyboard or screen reader. */
+export function ChartFrame({
+  label,
+  period,
+  items,
+  height,
+  axisWidth,
+  textColor,
+  selectionColor,
+  renderPlot,
+}: ChartFrameProps) {
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const plotWidth = width - axisWidth - LEFT_INSET;
+  const { selectedIndex, setSelectedIndex, panHandlers } = useChartSelection(
+    items.map(({ offset }) => offset * plotWidth),
+  );
+
+  const indexRange = { min: 0, max: items.length - 1 };
+  const currentIndex = selectedIndex ?? indexRange.max;
+  const currentText = items[currentIndex]?.text ?? '';
+  const dayCount = lengthOf(period);
+  const axisDays = [period.from, addDays(period.from, Math.floor(dayCount / 2)), period.to];
+
+  return (
+    <View
+      {...adjustable({
+        label,
+        value: currentIndex,
+        valueText: currentText,
+        range: indexRange,
+        stepBy: (stepCount) => setSelectedIndex(clamp(currentIndex + stepCount, indexRange)),
+      })}
+      {...panHandlers}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View aria-hidden style={[layout.untouchable, styles.content]}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={selectionColor}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {selectedIndex === null ? '\u00a0' : currentText}
+        </Text>
+        <View style={{ height }}>
+          {plotWidth > 0 && (
+            <Svg width={width} height={height} viewBox={`${-LEFT_INSET} 0 ${width} ${height}`}>
+              {renderPlot({ plotWidth, selectedIndex })}
+            </Svg>
+          )}
+        </View>
+        <View style={[layout.spread, { marginRight: axisWidth }]}>
+          {axisDays.map((day) => (
+            <Text
+              key={day}
+              variant="tag"
+              weight="regular"
+              color={textColor}
+              maxFontSizeMultiplier={1.2}
+            >
+              {format.day(day, dayCount > 365 ? 'month' : 'short')}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.xs, userSelect: 'none' } });

@@ -1,0 +1,77 @@
+import { macros } from '@mesura/core/nutrition';
+import { compareWithTarget } from '@mesura/core/progress/intake';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import type { Progress } from '@/features/weight/progress';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { macroTones } from '@/styles/theme';
+import { space } from '@/styles/tokens';
+import { IntakeChart } from './IntakeChart';
+import { MeterRow } from './MeterRow';
+
+export function IntakeCard({ progress }: { progress: Progress }) {
+  const { t } = useTranslation(['progress', 'common']);
+  const format = useFormat();
+  const { averageIntake } = progress;
+  if (!averageIntake) {
+    return (
+      <Card padding={0}>
+        <EmptyState
+          icon={Utensils}
+          title={t('intake.emptyTitle')}
+          message={t('intake.emptyMessage')}
+        />
+      </Card>
+    );
+  }
+
+  const { dayCount, eaten, target } = averageIntake;
+  const comparison = compareWithTarget(averageIntake);
+  const differenceKcal = Math.abs(Math.round(eaten.kcal) - Math.round(target.kcal));
+  return (
+    <Card>
+      <View accessible style={[layout.wrap, styles.header]}>
+        <View>
+          <Text variant="secondary" color="secondary">
+            {t('intake.title')}
+          </Text>
+          <Text variant="title">
+            {format.number(eaten.kcal)}
+            <Text variant="secondary" color="secondary">{` / ${format.kcal(target.kcal)}`}</Text>
+          </Text>
+        </View>
+        <Tag
+          label={t(`intake.${comparison}`, { kcal: format.number(differenceKcal) })}
+          tone={comparison === 'over' ? 'fat' : 'green'}
+        />
+      </View>
+      <IntakeChart progress={progress} />
+      <View style={[layout.stack, styles.macros]}>
+        {macros.map((macro) => (
+          <MeterRow
+            key={macro}
+            label={t(`common:macros.${macro}`)}
+            value={eaten[macro]}
+            max={target[macro]}
+            unit="g"
+            tone={macroTones[macro]}
+          />
+        ))}
+        <Text variant="caption" color="secondary">
+          {t('intake.dayCount', { count: dayCount })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+  macros: { marginTop: space.md },
+});

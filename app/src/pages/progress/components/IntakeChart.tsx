@@ -1,0 +1,107 @@
+import { addDays } from '@mesura/core/days';
+import { compareWithTarget } from '@mesura/core/progress/intake';
+import { bucketDaysOf, lengthOf } from '@mesura/core/progress/period';
+import { useTranslation } from 'react-i18next';
+import { Polyline, Rect, Text as SvgText } from 'react-native-svg';
+import type { Progress } from '@/features/weight/progress';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/styles/theme';
+import { fonts, typography } from '@/styles/tokens';
+import { ChartFrame, type ChartLayout } from './ChartFrame';
+
+const HEIGHT = 84;
+const AXIS_WIDTH = 48;
+/** Keeps the target's label inside the SVG. */
+const TOP_PADDING = 8;
+const MAX_BAR_WIDTH = 18;
+const BAR_FILL_RATIO = 0.62;
+
+export function IntakeChart({ progress }: { progress: Progress }) {
+  const { t } = useTranslation('progress');
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { period, pastIntake, todayIntake } = progress;
+  const bucketDays = bucketDaysOf(period);
+  const bucketCount = Math.ceil(lengthOf(period) / bucketDays);
+
+  const bars = (todayIntake ? [...pastIntake, todayIntake] : pastIntake).map((bucket) => {
+    const kcal = bucket.eaten.kcal / bucket.dayCount;
+    const targetKcal = bucket.target.kcal / bucket.dayCount;
+    const date = addDays(period.from, bucket.bucketIndex * bucketDays);
+    const value = t('intake.ofTarget', {
+      eaten: format.number(kcal),
+      target: format.kcal(targetKcal),
+    });
+    const baseColor = bucket === todayIntake ? colors.loggedDay : colors.mint;
+    return {
+      kcal,
+      targetKcal,
+      offset: (bucket.bucketIndex + 0.5) / bucketCount,
+      color: compareWithTarget(bucket) === 'over' ? colors.fatFill : baseColor,
+      text:
+        bucketDays > 1
+          ? t('chartAverage', { date: format.day(date, 'short'), value })
+          : t('chartValue', { date: format.relativeDay(date), value }),
+    };
+  });
+  const maxKcal = Math.max(...bars.flatMap(({ kcal, targetKcal }) => [kcal, targetKcal]));
+  const scaleKcal = (kcal: number) => HEIGHT - (kcal / maxKcal) * (HEIGHT - TOP_PADDING);
+
+  function renderPlot({ plotWidth, selectedIndex }: ChartLayout) {
+    const first = bars[0];
+    const last = bars.at(-1);
+    if (!first || !last) return null;
+    const barWidth = Math.min(MAX_BAR_WIDTH, (plotWidth / bucketCount) * BAR_FILL_RATIO);
+    const targetPoints = [{ ...first, offset: 0 }, ...bars, { ...last, offset: 1 }]
+      .map(({ offset, targetKcal }) => `${offset * plotWidth},${scaleKcal(targetKcal)}`)
+      .join(' ');
+
+    return (
+      <>
+        {bars.map(({ offset, kcal, color }, index) => (
+          <Rect
+            key={offset}
+            x={offset * plotWidth - barWidth / 2}
+            y={scaleKcal(kcal)}
+            width={barWidth}
+            height={HEIGHT - scaleKcal(kcal)}
+            rx={barWidth / 2}
+            fill={color}
+            opacity={selectedIndex === null || selectedIndex === index ? 1 : 0.4}
+          />
+        ))}
+        <Polyline
+          points={targetPoints}
+          fill="none"
+          stroke={colors.secondary}
+          strokeDasharray="3 3"
+        />
+        <SvgText
+          x={plotWidth + AXIS_WIDTH}
+          y={scaleKcal(last.targetKcal) + 4}
+          textAnchor="end"
+          fill={colors.secondary}
+          fontFamily={fonts.regular}
+          fontSize={typography.tag.fontSize}
+        >
+          {t('intake.target')}
+        </SvgText>
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      // Resets the selection when the set of bars changes.
+      key={`${period.from}/${bars.length}`}
+      label={t('intake.chart')}
+      period={period}
+      items={bars}
+      height={HEIGHT}
+      axisWidth={AXIS_WIDTH}
+      textColor="secondary"
+      selectionColor="text"
+      renderPlot={renderPlot}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { roundTo } from '@mesura/core/numbers';
+import { weightIn } from '@mesura/core/units';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Hero } from '@/components/Hero';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { Progress } from '@/features/weight/progress';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { useRuntime } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { makeStyles } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+import { WeightChart } from './WeightChart';
+
+function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: number | null }) {
+  const { t } = useTranslation('progress');
+  const styles = useStyles();
+  const format = useFormat();
+  const displayedChange = roundTo(weightIn(format.units, changeKg), 1);
+  const slopeIcon = displayedChange < 0 ? TrendingDown : TrendingUp;
+  return (
+    <View accessible style={styles.change}>
+      <View style={[layout.row, styles.pill]}>
+        <Icon icon={displayedChange === 0 ? MoveRight : slopeIcon} size={16} color="forestAccent" />
+        <Text variant="secondary" weight="semibold" color="white">
+          {format.weightChange(changeKg)}
+        </Text>
+      </View>
+      {kgPerWeek !== null && (
+        <Text variant="caption" color="onForest">
+          {t('trend.perWeek', { change: format.weightChange(kgPerWeek) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function TrendCard({ progress }: { progress: Progress }) {
+  const { t } = useTranslation('progress');
+  const styles = useStyles();
+  const format = useFormat();
+  const profile = useProfile();
+  const latestEntry = useStore(useRuntime().weight.store, (state) => state.latest);
+  const { period, weightPoints, trend } = progress;
+  const fallbackTitle = t(latestEntry ? 'trend.lastWeight' : 'trend.startingWeight');
+
+  return (
+    <Hero>
+      <View style={[layout.wrap, styles.header]}>
+        <View accessible>
+          <Text variant="secondary" color="onForest">
+            {trend ? t('trend.title') : fallbackTitle}
+          </Text>
+          <Text variant="hero" color="white">
+            {format.weightValue(trend?.kg ?? latestEntry?.kg ?? profile.weightKg)}
+            <Text
+              variant="heading"
+              weight="regular"
+              color="onForest"
+            >{` ${format.weightUnit}`}</Text>
+          </Text>
+        </View>
+        {trend && trend.changeKg !== null && (
+          <TrendChange changeKg={trend.changeKg} kgPerWeek={trend.kgPerWeek} />
+        )}
+      </View>
+      {weightPoints.length > 0 && <WeightChart period={period} points={weightPoints} />}
+      {weightPoints.length < 2 && (
+        <Text variant="secondary" color="onForest" style={styles.hint}>
+          {t(weightPoints.length === 0 ? 'trend.noWeighIns' : 'trend.oneWeighIn')}
+        </Text>
+      )}
+    </Hero>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: { justifyContent: 'space-between' },
+  change: { alignItems: 'flex-end', gap: 6 },
+  pill: {
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.glass,
+  },
+  hint: { marginTop: space.md },
+}));

@@ -1,0 +1,118 @@
+import { daysBetween } from '@mesura/core/days';
+import { computeWeightAxis } from '@mesura/core/progress/axis';
+import type { Period } from '@mesura/core/progress/period';
+import type { TrendPoint } from '@mesura/core/progress/trend';
+import { weightIn } from '@mesura/core/units';
+import { useTranslation } from 'react-i18next';
+import {
+  Circle,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Polygon,
+  Polyline,
+  Stop,
+  Text as SvgText,
+} from 'react-native-svg';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/styles/theme';
+import { fonts, typography } from '@/styles/tokens';
+import { ChartFrame, type ChartLayout } from './ChartFrame';
+
+const HEIGHT = 112;
+const AXIS_WIDTH = 36;
+/** Keeps the marker and the outer tick labels inside the SVG. */
+const VERTICAL_PADDING = 6;
+
+export function WeightChart({ period, points }: { period: Period; points: readonly TrendPoint[] }) {
+  const { t } = useTranslation('progress');
+  const { colors } = useTheme();
+  const format = useFormat();
+
+  const axis = computeWeightAxis(
+    points.flatMap(({ kg, trendKg }) => [kg, trendKg]).map((kg) => weightIn(format.units, kg)),
+  );
+  const scaleValue = (value: number) =>
+    VERTICAL_PADDING +
+    ((axis.max - value) / (axis.max - axis.min)) * (HEIGHT - 2 * VERTICAL_PADDING);
+  const items = points.map(({ date, kg, trendKg, isAverage }) => ({
+    offset: daysBetween(period.from, date) / daysBetween(period.from, period.to),
+    weightY: scaleValue(weightIn(format.units, kg)),
+    trendY: scaleValue(weightIn(format.units, trendKg)),
+    text: isAverage
+      ? t('chartAverage', { date: format.day(date, 'short'), value: format.weight(kg) })
+      : t('chartValue', { date: format.relativeDay(date), value: format.weight(kg) }),
+  }));
+
+  function renderPlot({ plotWidth, selectedIndex }: ChartLayout) {
+    const dots = items.map((item) => ({ ...item, x: item.offset * plotWidth }));
+    const first = dots[0];
+    const last = dots.at(-1);
+    if (!first || !last) return null;
+    const selected = selectedIndex === null ? undefined : dots[selectedIndex];
+    const marker = selected
+      ? { cx: selected.x, cy: selected.weightY }
+      : { cx: last.x, cy: last.trendY };
+    const trendPoints = dots.map(({ x, trendY }) => `${x},${trendY}`).join(' ');
+
+    return (
+      <>
+        <Defs>
+          <LinearGradient id="trendFill" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.forestAccent} stopOpacity={0.24} />
+            <Stop offset="1" stopColor={colors.forestAccent} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        {axis.ticks.map((value) => (
+          <G key={value} transform={`translate(0 ${scaleValue(value)})`}>
+            <Line x2={plotWidth} stroke={colors.glassLight} />
+            <SvgText
+              x={plotWidth + AXIS_WIDTH}
+              y={4}
+              textAnchor="end"
+              fill={colors.onForest}
+              fontFamily={fonts.regular}
+              fontSize={typography.tag.fontSize}
+            >
+              {format.number(value, 1)}
+            </SvgText>
+          </G>
+        ))}
+        <Polygon
+          points={`${first.x},${HEIGHT} ${trendPoints} ${last.x},${HEIGHT}`}
+          fill="url(#trendFill)"
+        />
+        {dots.map(({ x, weightY }) => (
+          <Circle key={x} cx={x} cy={weightY} r={2} fill={colors.onForest} opacity={0.7} />
+        ))}
+        <Polyline
+          points={trendPoints}
+          fill="none"
+          stroke={colors.forestAccent}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {selected && <Line x1={selected.x} x2={selected.x} y2={HEIGHT} stroke={colors.glassLine} />}
+        <Circle {...marker} r={9} fill={colors.glassLine} />
+        <Circle {...marker} r={4.5} fill={colors.white} />
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      // Resets the selection when the set of points changes.
+      key={`${period.from}/${items.length}`}
+      label={t('trend.chart')}
+      period={period}
+      items={items}
+      height={HEIGHT}
+      axisWidth={AXIS_WIDTH}
+      textColor="onForest"
+      selectionColor="white"
+      renderPlot={renderPlot}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useRef, useState } from 'react';
+import { useDrag } from '@/hooks/useDrag';
+
+/** Selects the item nearest to a touch. `positions` are the items' x coordinates, in points. */
+export function useChartSelection(positions: readonly number[]) {
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const startX = useRef(0);
+
+  function selectNearest(x: number) {
+    const distances = positions.map((position) => Math.abs(position - x));
+    setSelectedIndex(distances.indexOf(Math.min(...distances)));
+  }
+
+  const panHandlers = useDrag({
+    onStart(x) {
+      startX.current = x;
+      selectNearest(x);
+    },
+    onMove: ({ dx }) => selectNearest(startX.current + dx),
+    onCancel: () => setSelectedIndex(null),
+  });
+
+  return { selectedIndex, setSelectedIndex, panHandlers };
+}

@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { layout } from '@/styles/layout';
+import { makeStyles, type Tone } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+
+interface HabitTileProps {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  tag?: { label: string; tone: Tone };
+  value: string;
+  unit?: string;
+  caption: string;
+  /** A button with its own press handler. */
+  action: ReactNode;
+  onPress: () => void;
+}
+
+/** The press target is a sibling of `action`, because screen readers cannot reach nested buttons. */
+export function HabitTile({
+  icon,
+  tone,
+  title,
+  tag,
+  value,
+  unit,
+  caption,
+  action,
+  onPress,
+}: HabitTileProps) {
+  const styles = useStyles();
+  const reading = unit ? `${value} ${unit}` : value;
+  return (
+    <Card padding={space.md} gap={2} style={styles.card}>
+      <Pressable
+        role="button"
+        aria-label={[title, reading, caption, tag?.label].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={({ pressed }) => [layout.cover, styles.target, pressed && styles.pressed]}
+      />
+      <View aria-hidden style={[layout.wrap, layout.untouchable, styles.row]}>
+        <View style={[layout.row, styles.title]}>
+          <Icon icon={icon} tone={tone} size={16} />
+          <Text variant="secondary" weight="semibold">
+            {title}
+          </Text>
+        </View>
+        {tag && <Tag {...tag} />}
+      </View>
+      <View style={[layout.wrap, layout.passThrough, styles.row]}>
+        <View aria-hidden style={layout.untouchable}>
+          <Text variant="title" tabular>
+            {value}
+            {!!unit && <Text variant="secondary" color="secondary">{` ${unit}`}</Text>}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {caption}
+          </Text>
+        </View>
+        {action}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { flex: 1, paddingRight: space.sm, paddingVertical: 10 },
+  target: { borderRadius: radius.card },
+  pressed: { backgroundColor: colors.track },
+  row: { justifyContent: 'space-between', columnGap: 0, rowGap: space.xs },
+  title: { gap: 6 },
+}));

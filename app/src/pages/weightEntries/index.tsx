@@ -1,0 +1,34 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
+import { PagedList } from '@/components/PagedList';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import { EmptyWeightEntries } from '@/features/weight/EmptyWeightEntries';
+import { WeightRow } from '@/features/weight/WeightRow';
+import type { PageProps } from '@/navigation/params';
+import { useRuntime } from '@/runtime/context';
+
+export function WeightEntriesPage({ navigation }: PageProps<'WeightEntries'>) {
+  const { t } = useTranslation('progress');
+  const { weight } = useRuntime();
+  const addButton = (
+    <IconButton
+      icon={Plus}
+      label={t('addWeight')}
+      onPress={() => navigation.navigate('AddWeight')}
+    />
+  );
+  return (
+    <Screen scroll={false} header={<PageHeader title={t('entries.title')} trailing={addButton} />}>
+      <PagedList
+        loadRows={weight.entries}
+        reloadOn={['weightChanged']}
+        renderRow={(entry, previousEntry) => (
+          <WeightRow entry={entry} previousEntry={previousEntry} />
+        )}
+        emptyState={<EmptyWeightEntries />}
+      />
+    </Screen>
+  );
+}
