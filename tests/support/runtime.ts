@@ -46,7 +46,7 @@ export async function openTestRuntime({
   const clock = createTestClock(now, timeZone);
   const services = {
     apiUrl: 'http://127.0.0.1:0',
-    appleSignIn: idlePort(),
+    appleSignIn: { isAvailable: false },
     billing: idlePort(),
     clock,
     files: idlePort(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '@mesura/backend/db/database';
+import { rateCounters } from '@mesura/backend/db/schema/rateLimits';
 import { supportThreads } from '@mesura/backend/db/schema/support';
 import { storeTeamReply } from '@mesura/backend/support/messages';
 import { desc } from 'drizzle-orm';
@@ -16,6 +17,12 @@ interface PanelRouteDeps {
 
 /** The routes behind the dev panel's test logins and its support reply. */
 export function addPanelRoutes(app: FastifyInstance, { db, clock, store }: PanelRouteDeps) {
+  // Switching between test logins would otherwise reach the limit of five codes an hour.
+  app.post('/dev/logins/reset-rate-limits', async () => {
+    await db.delete(rateCounters);
+    return {};
+  });
+
   app.post('/dev/logins/subscribe', async ({ body }) => {
     await store.subscribe(app, z.object({ token: z.string() }).parse(body).token);
     return {};

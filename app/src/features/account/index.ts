@@ -1,6 +1,127 @@
+import {
+  authApple,
+  authAppleNonce,
+  authEmail,
+  authSignOut,
+  deleteAccount,
+  type SignInReply,
+} from '@mesura/core/contract/auth';
+import { failed, type ApiResult } from '@/api/failure';
+import type { Backup } from '@/features/backup';
+import type { ProfileFeature } from '@/features/profile';
 import type { Foundation } from '@/runtime/foundation';
 
-// SLOT
-export function createAccount<Deps extends Foundation>(_deps: Deps) {
-  return {};
+const SUCCESS: ApiResult<null> = { ok: true, value: null };
+
+/** True if the phone's diary was last used with an account other than the signed-in one. */
+export const hasDiaryConflict = (diaryOwnerId?: string | null, accountId?: string) =>
+  !!diaryOwnerId && !!accountId && diaryOwnerId !== accountId;
+
+export function createAccount({
+  api,
+  backup,
+  events,
+  profile,
+  services,
+  session,
+}: Foundation & { backup: Backup; profile: ProfileFeature }) {
+  const getCredentials = () => session.store.getState().credentials;
+
+  async function recordDiaryOwner() {
+    const accountId = getCredentials()?.account?.id;
+    const current = profile.current();
+    if (accountId && current && current.authUid !== accountId) {
+      await profile.update({ authUid: accountId });
+    }
+  }
+
+  async function activateAccount() {
+    await recordDiaryOwner();
+    await session.pastWelcome.set(true);
+    events.emit('accountChanged');
+  }
+
+  async function completeSignIn(credentials: SignInReply) {
+    if (hasDiaryConflict(profile.current()?.authUid, credentials.account.id)) {
+      // Welcome derives its question from the stored state, so the question survives a restart.
+      await session.pastWelcome.set(false);
+      await session.save(credentials);
+    } else {
+      await session.save(credentials);
+      await activateAccount();
+    }
+    return SUCCESS;
+  }
+
+  /** Keeps the session if the server could not revoke the token. */
+  async function signOut(): Promise<ApiResult<null>> {
+    const result = await api.call(authSignOut, {});
+    if (!result.ok && result.failure.kind !== 'unauthorized') return result;
+    await session.end();
+    if (result.ok && result.value.token) await session.save({ token: result.value.token });
+    events.emit('accountChanged');
+    return SUCCESS;
+  }
+
+  async function deleteLocalData() {
+    await backup.wipe();
+    await services.push.clear();
+  }
+
+  return {
+    requestCode: (email: string) => api.call(authEmail, { email }),
+
+    async signInWithCode(email: string, code: string): Promise<ApiResult<null>> {
+      const result = await api.call(authEmail, { email, code });
+      if (!result.ok) return result;
+      if (!('token' in result.value)) return failed({ kind: 'invalidReply' });
+      return completeSignIn(result.value);
+    },
+
+    async signInWithApple(): Promise<ApiResult<null>> {
+      const nonceResult = await api.call(authAppleNonce, {});
+      if (!nonceResult.ok) return nonceResult;
+      const { nonce } = nonceResult.value;
+      const credential = await services.appleSignIn.requestCredential(nonce);
+      if (!credential) return failed({ kind: 'cancelled' });
+      const result = await api.call(authApple, { ...credential, nonce });
+      return result.ok ? completeSignIn(result.value) : result;
+    },
+
+    /** Resolves a diary conflict by assigning the diary to the signed-in account. */
+    keepDiary: activateAccount,
+
+    /** Resolves a diary conflict by deleting all local data except the new session. */
+    async eraseDiary() {
+      const credentials = getCredentials();
+      await deleteLocalData();
+      if (credentials) await session.save(credentials);
+      await activateAccount();
+    },
+
+    /** Resolves a diary conflict by discarding the new session, even if it cannot be revoked. */
+    async cancelSignIn() {
+      const result = await signOut();
+      if (!result.ok) await session.end();
+    },
+
+    signOut,
+
+    /** Deletes local data only after the server has confirmed the deletion. */
+    async deleteAccount(): Promise<ApiResult<null>> {
+      // A guest without a token has no record on the server.
+      const result = getCredentials() ? await api.call(deleteAccount, {}) : SUCCESS;
+      if (!result.ok) return result;
+      await deleteLocalData();
+      return SUCCESS;
+    },
+
+    deleteLocalData,
+
+    // Onboarding or an import can create the profile after sign-in.
+    start: () =>
+      events.on(['profileChanged', 'reloaded'], () => {
+        if (session.pastWelcome.get()) recordDiaryOwner().catch(console.error);
+      }),
+  };
 }

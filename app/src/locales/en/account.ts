@@ -1,1 +1,108 @@
-export const account = {}; // SLOT
+export const account = {
+  title: 'Account',
+  signIn: 'Sign in',
+  signedOutNotice: "You're signed out. Your diary is still on this phone.",
+  summary: {
+    guest: 'Guest',
+    appleAccount: 'Apple account',
+    signedIn: 'Signed in',
+    notSignedIn: 'Not signed in',
+    loggedDays_one: '{{days}} day logged',
+    loggedDays_other: '{{days}} days logged',
+    hint: 'Opens your account',
+  },
+  options: {
+    email: 'Continue with email',
+    apple: 'Continue with Apple',
+    signingIn: 'Signing in…',
+    appleFailed: "Couldn't sign in with Apple. Try again, or use your email.",
+  },
+  localDiary: {
+    title: 'Your diary lives only on this phone',
+    message: "An account doesn't back it up. To move it to a new phone, export it from Settings.",
+  },
+  benefits: {
+    guestTitle: 'Why sign in',
+    accountTitle: 'Saved with your account',
+    plan: 'Your plan',
+    planDetail: 'If you have Pro, it follows you to any phone.',
+    support: 'Your support chat',
+    supportDetail: 'Pick up the conversation on a new phone.',
+  },
+  email: {
+    title: "What's your email?",
+    message: "We'll send you a code to sign in or create your account. No password needed.",
+    label: 'Email',
+    placeholder: 'name@example.com',
+    submit: 'Send code',
+    invalid: 'Enter an email address, like name@example.com.',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    label: '{{length}}-digit code',
+    incomplete: 'Enter all {{length}} digits.',
+    invalid: "That code isn't right, or it has expired. Try again or get a new one.",
+    resend: 'Send a new code',
+    resendIn: 'No email? Check spam, or get a new code in {{seconds}}\u00a0s.',
+    resent: 'We sent you a new code.',
+  },
+  conflict: {
+    title: 'Is this your diary?',
+    message:
+      'The diary on this phone was last used with a different account. You can keep it for {{name}}, or erase it and start fresh.',
+    appleAccount: 'your Apple account',
+    keep: 'Keep this diary',
+    erase: 'Erase and start fresh',
+    eraseTitle: 'Erase this diary?',
+    eraseMessage: "Its meals, weights and fasts exist only on this phone. This can't be undone.",
+    eraseConfirm: 'Erase diary',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out of Mesura?',
+    message:
+      'Your diary stays on this phone. Your plan and support chat return when you sign in again.',
+    offline: "You're offline. Connect to sign out.",
+  },
+  deletion: {
+    title: 'Delete account and data',
+    confirm: 'Delete forever',
+    wipeFailed: "Couldn't erase the data on this phone. Please try again.",
+    footnote:
+      "Want a copy? Export your data from Settings first. Anything already synced to your phone's health app stays there.",
+    subscription: {
+      title: "Deleting doesn't cancel a subscription",
+      message:
+        "If you pay for Pro, cancel it in the App Store or Google Play, or you'll keep being charged.",
+      manage: 'Manage subscription',
+    },
+    account: {
+      title: 'Delete everything',
+      description:
+        'Deletes your account and support chat from our server, then erases your diary, settings and reminders from this phone.',
+      guestDescription:
+        'Deletes your guest record and support chat from our server, then erases your diary, settings and reminders from this phone. To delete an email or Apple account, sign in to it first.',
+      label: 'Delete account',
+      confirmTitle: 'Delete your account?',
+      confirmMessage:
+        'Your account and your diary will be gone for good. A store subscription goes on until you cancel it.',
+      offline: 'Nothing was deleted. Connect and try again.',
+      unconfirmed: "We couldn't confirm the deletion",
+      sessionEnded: 'Your session has ended. Sign in again to delete your account.',
+      done: 'Your account and data have been deleted.',
+      guestDone: 'Your data has been deleted.',
+    },
+    phone: {
+      title: 'Only this phone',
+      description:
+        'Erases your diary, settings and reminders from this phone and signs you out. Your account stays. Works offline.',
+      guestDescription:
+        'Erases your diary, settings and reminders from this phone. Messages you sent to support stay on our server. Works offline.',
+      label: 'Delete data',
+      confirmTitle: 'Delete the data on this phone?',
+      confirmMessage: "Your meals, weights and fasts exist only here. This can't be undone.",
+      done: 'The data on this phone has been deleted.',
+    },
+  },
+};

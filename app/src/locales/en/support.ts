@@ -1,1 +1,18 @@
-export const support = {}; // SLOT
+export const support = {
+  title: 'Support chat',
+  subtitle: 'A real person reads every message',
+  placeholder: 'Write to the team',
+  unread_one: '{{count}} new',
+  unread_other: '{{count}} new',
+  awaitingReply: "Thanks for writing. We'll reply here.",
+  notifyMe: 'Notify me of replies',
+  empty: {
+    title: 'How can we help?',
+    message:
+      'Ask a question, report a problem or suggest a feature. We see what you write here, never your diary.',
+  },
+  notification: {
+    title: 'The Mesura team replied',
+    body: 'Open the support chat to read it.',
+  },
+};

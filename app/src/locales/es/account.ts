@@ -1,3 +1,110 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  title: 'Cuenta',
+  signIn: 'Iniciar sesión',
+  signedOutNotice: 'Tu sesión se cerró. Tu diario sigue en este teléfono.',
+  summary: {
+    guest: 'Modo invitado',
+    appleAccount: 'Cuenta de Apple',
+    signedIn: 'Sesión iniciada',
+    notSignedIn: 'Sin iniciar sesión',
+    loggedDays_one: '{{days}} día registrado',
+    loggedDays_other: '{{days}} días registrados',
+    hint: 'Abre tu cuenta',
+  },
+  options: {
+    email: 'Continuar con correo',
+    apple: 'Continuar con Apple',
+    signingIn: 'Iniciando sesión…',
+    appleFailed: 'No se pudo iniciar sesión con Apple. Inténtalo de nuevo o usa tu correo.',
+  },
+  localDiary: {
+    title: 'Tu diario solo está en este teléfono',
+    message:
+      'La cuenta no guarda una copia. Para llevarlo a otro teléfono, expórtalo desde Ajustes.',
+  },
+  benefits: {
+    guestTitle: 'Por qué iniciar sesión',
+    accountTitle: 'Se guarda con tu cuenta',
+    plan: 'Tu plan',
+    planDetail: 'Si tienes Pro, te acompaña a cualquier teléfono.',
+    support: 'Tu chat de ayuda',
+    supportDetail: 'Retoma la conversación en otro teléfono.',
+  },
+  email: {
+    title: '¿Cuál es tu correo?',
+    message: 'Te enviaremos un código para iniciar sesión o crear tu cuenta. Sin contraseña.',
+    label: 'Correo electrónico',
+    placeholder: 'nombre@ejemplo.com',
+    submit: 'Enviar código',
+    invalid: 'Escribe un correo, como nombre@ejemplo.com.',
+  },
+  code: {
+    title: 'Revisa tu correo',
+    message: 'Enviamos un código a {{email}}. Es válido durante {{minutes}} minutos.',
+    label: 'Código de {{length}} dígitos',
+    incomplete: 'Escribe los {{length}} dígitos.',
+    invalid: 'El código es incorrecto o ya no es válido. Inténtalo de nuevo o pide otro.',
+    resend: 'Enviar otro código',
+    resendIn: '¿No llega? Revisa el spam o pide otro en {{seconds}}\u00a0s.',
+    resent: 'Te enviamos otro código.',
+  },
+  conflict: {
+    title: '¿Este diario es tuyo?',
+    message:
+      'El diario de este teléfono se usó por última vez con otra cuenta. Puedes conservarlo para {{name}} o borrarlo y empezar de cero.',
+    appleAccount: 'tu cuenta de Apple',
+    keep: 'Conservar el diario',
+    erase: 'Borrar y empezar de cero',
+    eraseTitle: '¿Borrar este diario?',
+    eraseMessage: 'Sus comidas, pesos y ayunos solo están en este teléfono. No se puede deshacer.',
+    eraseConfirm: 'Borrar el diario',
+  },
+  signOut: {
+    label: 'Cerrar sesión',
+    title: '¿Cerrar sesión en Mesura?',
+    message:
+      'Tu diario se queda en este teléfono. Tu plan y tu chat de ayuda volverán cuando inicies sesión.',
+    offline: 'No tienes conexión. Conéctate para cerrar sesión.',
+  },
+  deletion: {
+    title: 'Eliminar cuenta y datos',
+    confirm: 'Eliminar para siempre',
+    wipeFailed: 'No se pudieron borrar los datos de este teléfono. Inténtalo de nuevo.',
+    footnote:
+      '¿Quieres una copia? Exporta antes tus datos desde Ajustes. Lo que ya se sincronizó con la app de salud del teléfono se queda allí.',
+    subscription: {
+      title: 'Esto no cancela una suscripción',
+      message: 'Si pagas Pro, cancélalo en App Store o Google Play; si no, se te seguirá cobrando.',
+      manage: 'Gestionar suscripción',
+    },
+    account: {
+      title: 'Eliminar todo',
+      description:
+        'Elimina tu cuenta y tu chat de ayuda de nuestro servidor, y borra tu diario, ajustes y recordatorios de este teléfono.',
+      guestDescription:
+        'Elimina tu registro de invitado y tu chat de ayuda de nuestro servidor, y borra tu diario, ajustes y recordatorios de este teléfono. Para eliminar una cuenta de correo o de Apple, inicia sesión en ella primero.',
+      label: 'Eliminar cuenta',
+      confirmTitle: '¿Eliminar tu cuenta?',
+      confirmMessage:
+        'Tu cuenta y tu diario desaparecerán para siempre. Una suscripción de la tienda sigue activa hasta que la canceles.',
+      offline: 'No se eliminó nada. Conéctate e inténtalo de nuevo.',
+      unconfirmed: 'No pudimos confirmar la eliminación',
+      sessionEnded: 'Tu sesión terminó. Inicia sesión de nuevo para eliminar tu cuenta.',
+      done: 'Tu cuenta y tus datos se eliminaron.',
+      guestDone: 'Tus datos se eliminaron.',
+    },
+    phone: {
+      title: 'Solo este teléfono',
+      description:
+        'Borra tu diario, ajustes y recordatorios de este teléfono y cierra tu sesión. Tu cuenta se conserva. Funciona sin conexión.',
+      guestDescription:
+        'Borra tu diario, ajustes y recordatorios de este teléfono. Los mensajes que enviaste al chat de ayuda siguen en nuestro servidor. Funciona sin conexión.',
+      label: 'Eliminar datos',
+      confirmTitle: '¿Eliminar los datos de este teléfono?',
+      confirmMessage: 'Tus comidas, pesos y ayunos solo están aquí. No se puede deshacer.',
+      done: 'Los datos de este teléfono se eliminaron.',
+    },
+  },
+};

@@ -1,1 +1,7 @@
-export type AccountParams = Record<never, never>; // SLOT
+export type AccountParams = {
+  Account: undefined;
+  DeleteAccount: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
+  Support: undefined;
+};

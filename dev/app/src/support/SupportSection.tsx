@@ -1,4 +1,22 @@
-// SLOT
+import { Linking } from 'react-native';
+import { apiUrl, devApi } from '../devApi';
+import { Action, Actions, Note, Section } from '../panel/parts';
+
+const SAMPLE_REPLY = "Thanks for writing! We're looking into it and will keep you posted here.";
+
+async function sendSampleReply() {
+  const { isSent } = await devApi<{ isSent: boolean }>('/support/reply', { text: SAMPLE_REPLY });
+  if (!isSent) throw new Error('No support thread exists. Send a message from Settings first.');
+}
+
 export function SupportSection() {
-  return null;
+  return (
+    <Section title="Support">
+      <Actions>
+        <Action label="Open the team inbox" onPress={() => Linking.openURL(`${apiUrl}/inbox`)} />
+        <Action label="Send a team reply" onPress={sendSampleReply} />
+      </Actions>
+      <Note>Sign in to the inbox as team@mesura.test. Its code appears under Mailbox.</Note>
+    </Section>
+  );
 }

@@ -1,4 +1,22 @@
-// SLOT
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { AccountSummary } from '@/components/account/AccountSummary';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { useNavigator } from '@/navigation/useNavigator';
+import { layout } from '@/styles/layout';
+
 export function AccountHeader() {
-  return null;
+  const { t } = useTranslation('account');
+  const navigation = useNavigator();
+  return (
+    <Touchable
+      accessibilityHint={t('summary.hint')}
+      style={[layout.spread, { paddingRight: 14 }]}
+      onPress={() => navigation.navigate('Account')}
+    >
+      <AccountSummary nameLineCount={1} />
+      <Icon icon={ChevronRight} size={16} color="secondary" />
+    </Touchable>
+  );
 }

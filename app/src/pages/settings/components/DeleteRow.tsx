@@ -1,4 +1,1 @@
-// SLOT
-export function DeleteRow() {
-  return null;
-}
+export { DeleteAccountRow as DeleteRow } from '@/components/account/DeleteAccountRow';

@@ -1,4 +1,23 @@
-// SLOT
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { SignInOptions } from '@/components/account/SignInOptions';
+import { Banner } from '@/components/Banner';
+import { useSignedInAccount } from '@/features/account/hooks';
+import { useRuntime } from '@/runtime/context';
+import { DiaryConflictSheet } from './DiaryConflictSheet';
+
 export function SignInButtons() {
-  return null;
+  const { t } = useTranslation('account');
+  const hasDiary = useStore(useRuntime().profile.store, (state) => state.profile !== null);
+  const isSignedIn = !!useSignedInAccount();
+  return (
+    <>
+      {hasDiary && !isSignedIn && (
+        <Banner tone="green" icon={ShieldCheck} message={t('signedOutNotice')} />
+      )}
+      <SignInOptions />
+      <DiaryConflictSheet />
+    </>
+  );
 }

@@ -1,0 +1,23 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+
+export function LocalDiaryNotice() {
+  const { t } = useTranslation('account');
+  return (
+    <Card style={[layout.row, { gap: space.md }]}>
+      <IconTile icon={Smartphone} />
+      <View style={layout.fill}>
+        <Text weight="semibold">{t('localDiary.title')}</Text>
+        <Text variant="secondary" color="secondary">
+          {t('localDiary.message')}
+        </Text>
+      </View>
+    </Card>
+  );
+}

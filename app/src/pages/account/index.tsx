@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { AccountSummary } from '@/components/account/AccountSummary';
+import { LocalDiaryNotice } from '@/components/account/LocalDiaryNotice';
+import { SignInOptions } from '@/components/account/SignInOptions';
+import { Card } from '@/components/Card';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import { useSignedInAccount } from '@/features/account/hooks';
+import { space } from '@/styles/tokens';
+import { AccountActions } from './components/AccountActions';
+import { AccountBenefits } from './components/AccountBenefits';
+
+export function AccountPage() {
+  const { t } = useTranslation('account');
+  const isSignedIn = !!useSignedInAccount();
+  return (
+    <Screen
+      header={<PageHeader title={t('title')} />}
+      footer={!isSignedIn && <SignInOptions />}
+      gap={space.md}
+    >
+      <Card>
+        <AccountSummary />
+      </Card>
+      <AccountBenefits isSignedIn={isSignedIn} />
+      <LocalDiaryNotice />
+      {isSignedIn && <AccountActions />}
+    </Screen>
+  );
+}
