@@ -1,4 +1,3 @@
-declare module 'moment/locale/*';
 declare module 'intl-pluralrules';
 
 declare module '*.jpg' {

@@ -28,6 +28,7 @@ tour('settings', async ({ app, page, t, shot }) => {
   await shot('goals-target-too-low');
   await page.getByRole('textbox').fill('2000');
   await app.tap(t('save'));
+  await app.text(t('settings:goals.edited')).waitFor();
   await shot('goals-edited');
   await page.evaluate(() => mesuraDev.runtime.weight.record({ kg: 80 }));
   await app.text(t('settings:targetOffer.title')).scrollIntoViewIfNeeded();

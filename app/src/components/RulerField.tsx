@@ -38,7 +38,7 @@ export function RulerField({
   const formatProblem = useNumberMessage();
   // `format.fixed` would group the digits of a year.
   const formatValue = (amount: number) =>
-    decimals === 0 ? format.input(amount, 0) : format.fixed(amount, decimals);
+    decimals === 0 ? format.input(amount) : format.fixed(amount, decimals);
   const [rulerValue, setRulerValue] = useState(clamp(defaultValue, rule.range));
   const [text, setText] = useState(formatValue(rulerValue));
   const [isEditing, setIsEditing] = useState(false);

@@ -20,6 +20,12 @@ const variants = StyleSheet.create(typography);
 export const maxFontScale = (variant: TextVariant) =>
   Math.min(2, Math.max(1, 36 / typography[variant].fontSize));
 
+/** On iOS and Android, a nested span's `lineHeight` applies to the whole line and clips it. */
+export function getInlineStyle(variant: TextVariant) {
+  const { lineHeight, ...inlineStyle } = typography[variant];
+  return inlineStyle;
+}
+
 /** Inside another Text it inherits whatever it does not set. */
 export function Text({ variant, weight, color, align, tabular, style, ...props }: TextProps) {
   const { colors } = useTheme();
@@ -32,7 +38,7 @@ export function Text({ variant, weight, color, align, tabular, style, ...props }
         maxFontSizeMultiplier={ownVariant && maxFontScale(ownVariant)}
         {...props}
         style={[
-          ownVariant && variants[ownVariant],
+          ownVariant && (nested ? getInlineStyle(ownVariant) : variants[ownVariant]),
           ownColor && { color: colors[ownColor] },
           weight && { fontFamily: fonts[weight] },
           align && { textAlign: align },

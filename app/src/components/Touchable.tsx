@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -16,15 +16,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** Anything that can be tapped. It shows the press, and is a button unless `role` says otherwise. */
+/** A Pressable with scale and opacity feedback. `role` defaults to `button`. */
 export function Touchable({ style, onPress, onPressIn, onPressOut, ...props }: TouchableProps) {
   const press = useAnimatedValue(0);
   const pressedScale = useReducedMotion() ? 1 : 0.97;
-  const animateTo = (toValue: number) =>
+  const animatePress = (toValue: number) =>
     Animated.timing(press, { toValue, duration: durations.press, ...nativeDriver }).start();
-  const whenPressed = (pressed: number, resting = 1) =>
-    press.interpolate({ inputRange: [0, 1], outputRange: [resting, pressed] });
-  const dimmed = props.disabled && !props['aria-busy'];
+  const restingOpacity = props.disabled && !props['aria-busy'] ? 0.45 : 1;
+  // New interpolation nodes would be re-attached to the native view on every render.
+  const feedbackStyle = useMemo(() => {
+    const interpolatePress = (outputRange: number[]) =>
+      press.interpolate({ inputRange: [0, 1], outputRange });
+    return {
+      opacity: interpolatePress([restingOpacity, 0.75]),
+      transform: [{ scale: interpolatePress([1, pressedScale]) }],
+    };
+  }, [press, pressedScale, restingOpacity]);
 
   return (
     <AnimatedPressable
@@ -32,20 +39,14 @@ export function Touchable({ style, onPress, onPressIn, onPressOut, ...props }: T
       {...props}
       onPress={() => onPress?.()}
       onPressIn={(event) => {
-        animateTo(1);
+        animatePress(1);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        animateTo(0);
+        animatePress(0);
         onPressOut?.(event);
       }}
-      style={[
-        style,
-        {
-          opacity: whenPressed(0.75, dimmed ? 0.45 : 1),
-          transform: [{ scale: whenPressed(pressedScale) }],
-        },
-      ]}
+      style={[style, feedbackStyle]}
     />
   );
 }

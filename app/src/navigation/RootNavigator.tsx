@@ -20,7 +20,8 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // The full-screen back swipe, on by default from iOS 26, would cancel ruler and slider drags.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
     >
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomePage} />}

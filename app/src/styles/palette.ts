@@ -30,6 +30,7 @@ const light = {
   fatFill: '#f0985c',
   danger: '#b5344b',
   dangerTint: '#fdebee',
+  dangerFill: '#ec8796',
   forestDeep: '#11342b',
   forest: '#1f5745',
   onForest: '#c5ddd3',
@@ -79,6 +80,8 @@ const dark: Colors = {
   fatTint: '#3c2a1e',
   danger: '#f59aa8',
   dangerTint: '#3d2227',
+  dangerFill: '#f59aa8',
+  scrim: '#000000a6',
   toast: '#303d38',
 };
 

@@ -18,7 +18,7 @@ function createTheme(scheme: Scheme) {
       carbs,
       fat: { text: colors.fat, tint: colors.fatTint, fill: colors.fatFill },
       warning: carbs,
-      danger: { text: colors.danger, tint: colors.dangerTint, fill: colors.danger },
+      danger: { text: colors.danger, tint: colors.dangerTint, fill: colors.dangerFill },
       gold: { text: colors.onGold, tint: colors.gold, fill: colors.gold },
       neutral: { text: colors.secondary, tint: colors.inset, fill: colors.outline },
     },

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme } from '@/styles/theme';
-import { size, space, typography } from '@/styles/tokens';
-import { Text } from '../Text';
+import { size, space } from '@/styles/tokens';
+import { getInlineStyle, Text } from '../Text';
 
 /** Below this window width, five characters in the `ruler` variant do not fit between the steppers. */
 const COMPACT_WINDOW_WIDTH = 370;
@@ -25,7 +25,7 @@ export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }
   const [isFocused, setIsFocused] = useState(false);
   const variant = useWindowDimensions().width < COMPACT_WINDOW_WIDTH ? 'hero' : 'ruler';
   // iOS misaligns a single-line TextInput that has a `lineHeight`.
-  const { lineHeight, ...font } = typography[variant];
+  const font = getInlineStyle(variant);
   return (
     <View style={styles.row}>
       <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
@@ -60,7 +60,7 @@ export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }
           weight="medium"
           color="secondary"
           allowFontScaling={false}
-          style={{ marginBottom: lineHeight / 10 }}
+          style={{ marginBottom: font.fontSize / 6 }}
         >
           {unit}
         </Text>

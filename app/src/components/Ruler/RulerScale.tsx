@@ -8,7 +8,7 @@ import { Text } from '../Text';
 export const TICK_SPACING = 10;
 export const RULER_HEIGHT = 116;
 const LABEL_WIDTH = 80;
-const EDGE_FADE_WIDTH = 36;
+const EDGE_FADE_WIDTH = 28;
 
 interface RulerScaleProps {
   width: number;
@@ -40,7 +40,8 @@ export function RulerScale({
     <View aria-hidden style={[layout.cover, layout.untouchable, styles.scale]}>
       {indexes.map((index) => {
         const x = width / 2 + (index - position) * TICK_SPACING;
-        const opacity = Math.min(1, Math.min(x, width - x) / EDGE_FADE_WIDTH);
+        const edgeDistance = Math.min(x, width - x);
+        const opacity = Math.min(1, edgeDistance / EDGE_FADE_WIDTH);
         const isMajor = index % ticksPerLabel === 0;
         const isMedium = index % (ticksPerLabel / 2) === 0;
         return (
@@ -48,7 +49,7 @@ export function RulerScale({
             <View
               style={[styles.tick, isMedium && styles.mediumTick, isMajor && styles.majorTick]}
             />
-            {isMajor && opacity === 1 && (
+            {isMajor && edgeDistance >= EDGE_FADE_WIDTH && (
               <Text
                 weight="semibold"
                 color={index === Math.round(position) ? 'green' : 'secondary'}

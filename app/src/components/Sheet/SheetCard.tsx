@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { layout } from '@/styles/layout';
@@ -47,6 +48,7 @@ export function SheetCard({
     marginBottom: Math.max(useBottomInset() - space.sm, space.md),
   };
   useBackButton(visible, close);
+  useAnnouncement(visible ? title : null);
 
   return (
     <View aria-hidden={!visible} style={[styles.frame, !visible && layout.untouchable]}>

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { durations, useReducedMotion } from '@/styles/motion';
 import { Layer } from '../Layer';
 import { SheetCard, type SheetProps } from './SheetCard';
@@ -6,17 +7,22 @@ import { SheetCard, type SheetProps } from './SheetCard';
 /** A floating card over the page. An `overlay` route leaves `visible` out and goes back on close. */
 export function Sheet({ visible = true, ...props }: SheetProps) {
   const reduced = useReducedMotion();
-  const [lingering, setLingering] = useState(visible);
-  if (visible && !lingering) setLingering(true);
-  const leaving = lingering && !visible;
+  const [isMounted, setIsMounted] = useState(visible);
+  if (visible && !isMounted) setIsMounted(true);
+  const isClosing = isMounted && !visible;
+
+  useLayoutEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
 
   useEffect(() => {
-    if (!leaving) return;
-    const timer = setTimeout(() => setLingering(false), durations.sheet);
+    if (!isClosing) return;
+    const timer = setTimeout(() => setIsMounted(false), durations.sheet);
     return () => clearTimeout(timer);
-  }, [leaving]);
+  }, [isClosing]);
 
-  if (!visible && (reduced || !lingering)) return null;
+  if (!visible && (reduced || !isMounted)) return null;
   return (
     <Layer modal={visible}>
       <SheetCard visible={visible} {...props} />

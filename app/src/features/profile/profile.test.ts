@@ -1,4 +1,5 @@
 import { DAY_MS } from '@mesura/core/days';
+import { kgFrom } from '@mesura/core/units';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
 test('yesterday keeps its target when today gets a new one, also after a restart', async () => {
@@ -14,4 +15,45 @@ test('yesterday keeps its target when today gets a new one, also after a restart
     fatG: 62,
   });
   expect(profile.targetsOn('2027-01-08').kcal).toBe(2000);
+});
+
+const CUSTOM_TARGETS = { kcal: 2000, proteinG: 153, carbsG: 221, fatG: 56 };
+
+test('updateDetails recomputes targets that were not edited', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.updateDetails({ goal: 'habits' });
+  expect(profile.current().kcalTarget).toBe(2782);
+});
+
+test('updateDetails preserves edited targets', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.setCustomTargets(CUSTOM_TARGETS);
+  await profile.updateDetails({ goal: 'habits' });
+  expect(profile.targetsOn('2027-01-07')).toEqual(CUSTOM_TARGETS);
+});
+
+test('a weigh-in does not change the targets', async () => {
+  const { profile, weight } = (await openTestRuntime()).runtime;
+  await weight.record({ kg: 80 });
+  expect(profile.current().kcalTarget).toBe(2226);
+});
+
+test('resetTargets replaces edited targets with those computed for the given weight', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.setCustomTargets(CUSTOM_TARGETS);
+  await profile.resetTargets(80);
+  expect(profile.current()).toMatchObject({
+    kcalTarget: 2164,
+    proteinG: 144,
+    targetsEdited: false,
+  });
+});
+
+test('the stored weight is unchanged after switching units ten times', async () => {
+  const weightKg = kgFrom('imperial', 233);
+  const { profile } = (await openTestRuntime({ person: { weightKg } })).runtime;
+  for (let switchCount = 0; switchCount < 10; switchCount++) {
+    await profile.update({ units: switchCount % 2 === 0 ? 'metric' : 'imperial' });
+  }
+  expect(profile.current().weightKg).toBe(weightKg);
 });

@@ -24,14 +24,14 @@ export const onboarding: typeof english = {
     label: 'Meta',
     fat_loss: {
       description: 'Baja de peso a un ritmo constante',
-      effect: '20 % menos que tu gasto',
+      effect: 'Déficit del 20 %',
     },
-    muscle_gain: { description: 'Crece con un pequeño superávit', effect: '10 % más que tu gasto' },
+    muscle_gain: { description: 'Crece comiendo un poco más', effect: 'Superávit del 10 %' },
     performance: {
       description: 'Energía para entrenar y recuperarte',
-      effect: 'Igual que tu gasto',
+      effect: 'Mantenimiento',
     },
-    habits: { description: 'Come de forma más consciente', effect: 'Igual que tu gasto' },
+    habits: { description: 'Come de forma más consciente', effect: 'Mantenimiento' },
   },
   demographics: {
     title: 'Un poco sobre ti',
@@ -84,7 +84,7 @@ export const onboarding: typeof english = {
     resting: 'Energía en reposo',
     restingDetail: 'Mifflin–St Jeor: {{sex}}, {{age}} años, {{height}}, {{weight}}',
     activity: 'Actividad diaria',
-    goalDetail: '{{effect}} ({{maintenance}})',
+    goalDetail: '{{effect}} (gastas {{maintenance}})',
     clamp: 'Margen seguro',
     clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
     total: 'Objetivo sugerido',

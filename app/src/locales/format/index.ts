@@ -2,10 +2,10 @@ import type { Day } from '@mesura/core/days';
 import type { Language } from '@mesura/core/language';
 import type { UnitSystem } from '@mesura/core/units';
 import type { Foundation } from '@/runtime/foundation';
-import { dateFormats } from './dates';
-import { numberFormats } from './numbers';
+import { createDateFormats } from './dates';
+import { createNumberFormats } from './numbers';
 
-interface Reader {
+interface FormatOptions {
   language: Language;
   units?: UnitSystem;
   timeZone: string;
@@ -14,11 +14,11 @@ interface Reader {
 
 export type Format = ReturnType<typeof createFormat>;
 
-export const createFormat = ({ language, units = 'metric', timeZone, today }: Reader) => ({
+export const createFormat = ({ language, units = 'metric', timeZone, today }: FormatOptions) => ({
   language,
   units,
-  ...numberFormats(language, units),
-  ...dateFormats(language, timeZone, today),
+  ...createNumberFormats(language, units),
+  ...createDateFormats(language, timeZone, today),
 });
 
 /** For text written outside a screen, such as a notification. */

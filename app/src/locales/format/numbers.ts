@@ -5,19 +5,24 @@ import { feetAndInches, weightIn, weightUnit, type UnitSystem } from '@mesura/co
 // Building a formatter costs far more than using one.
 const formatters: Record<string, Intl.NumberFormat> = {};
 
-export function numberFormats(language: Language, units: UnitSystem) {
-  function write(value: number, least: number, most: number, useGrouping = true) {
-    const formatter = (formatters[[language, least, most, useGrouping].join()] ??=
+export function createNumberFormats(language: Language, units: UnitSystem) {
+  function formatDecimal(
+    value: number,
+    minDecimals: number,
+    maxDecimals: number,
+    useGrouping = true,
+  ) {
+    const formatter = (formatters[[language, minDecimals, maxDecimals, useGrouping].join()] ??=
       new Intl.NumberFormat(language, {
-        minimumFractionDigits: least,
-        maximumFractionDigits: most,
+        minimumFractionDigits: minDecimals,
+        maximumFractionDigits: maxDecimals,
         useGrouping,
       }));
-    const rounded = roundTo(value, most);
+    const rounded = roundTo(value, maxDecimals);
     return (rounded < 0 ? '−' : '') + formatter.format(Math.abs(rounded));
   }
-  const number = (value: number, maxDecimals = 0) => write(value, 0, maxDecimals);
-  const fixed = (value: number, decimals: number) => write(value, decimals, decimals);
+  const number = (value: number, maxDecimals = 0) => formatDecimal(value, 0, maxDecimals);
+  const fixed = (value: number, decimals: number) => formatDecimal(value, decimals, decimals);
   const signed = (value: number, decimals = 0) =>
     (roundTo(value, decimals) > 0 ? '+' : '') + fixed(value, decimals);
   const weightValue = (kg: number) => fixed(weightIn(units, kg), 1);
@@ -27,7 +32,7 @@ export function numberFormats(language: Language, units: UnitSystem) {
     fixed,
     signed,
     /** For a text field: no thousands separator, so that it reads back as the same number. */
-    input: (value: number, maxDecimals = 1) => write(value, 0, maxDecimals, false),
+    input: (value: number, maxDecimals = 1) => formatDecimal(value, 0, maxDecimals, false),
     percent: (share: number) => `${number(share * 100)}${language === 'es' ? '\u00a0' : ''}%`,
     kcal: (kcal: number) => `${number(kcal)} kcal`,
     grams: (grams: number, maxDecimals = 1) => `${number(grams, maxDecimals)} g`,

@@ -1,6 +1,5 @@
-import { yearOf } from '@mesura/core/days';
-import { targetsFor } from '@mesura/core/targets';
 import type { NewProfile } from '@/features/profile';
+import { computeTargets, toTargetColumns } from '@/features/profile/personalDetails';
 import type { Runtime } from '@/runtime/createRuntime';
 
 const SAMPLE_PERSON = {
@@ -16,8 +15,7 @@ const SAMPLE_PERSON = {
 /** Goes straight to Today as a guest, with the answers that Onboarding would have asked for. */
 export async function skipOnboarding(runtime: Runtime, answers: Partial<NewProfile> = {}) {
   const person = { ...SAMPLE_PERSON, language: runtime.language(), ...answers };
-  const ageYears = yearOf(runtime.calendar.today()) - person.birthYear;
-  const { kcal, ...macroTargets } = targetsFor({ ...person, ageYears });
-  await runtime.profile.create({ kcalTarget: kcal, ...macroTargets, ...person });
+  const targets = computeTargets(person, runtime.calendar.today());
+  await runtime.profile.create({ ...toTargetColumns(targets), ...person });
   await runtime.session.pastWelcome.set(true);
 }

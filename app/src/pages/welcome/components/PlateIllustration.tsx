@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import plateImage from '@/assets/plate.jpg';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -8,13 +8,20 @@ import { FeatureCallouts } from './FeatureCallouts';
 
 const HALO_SCALES = [1, 0.84];
 const PLATE_SCALE = 0.68;
-/** In a smaller illustration the callouts would cover the plate. */
+/** Outside these limits the callouts would overlap each other or cover the plate. */
 const MIN_SIZE_FOR_CALLOUTS = 250;
+const MIN_WINDOW_WIDTH_FOR_CALLOUTS = 360;
+const MAX_FONT_SCALE_FOR_CALLOUTS = 1.15;
 
 /** Decorative. It fills the height that the page's controls leave free. */
 export function PlateIllustration() {
   const styles = useStyles();
   const [size, setSize] = useState(0);
+  const { width, fontScale } = useWindowDimensions();
+  const showsCallouts =
+    size >= MIN_SIZE_FOR_CALLOUTS &&
+    width >= MIN_WINDOW_WIDTH_FOR_CALLOUTS &&
+    fontScale <= MAX_FONT_SCALE_FOR_CALLOUTS;
   const createCircleStyle = (scale: number) => ({
     width: size * scale,
     height: size * scale,
@@ -34,7 +41,7 @@ export function PlateIllustration() {
       <View style={[styles.plate, createCircleStyle(PLATE_SCALE)]}>
         <Image source={plateImage} accessibilityLabel="" style={createCircleStyle(PLATE_SCALE)} />
       </View>
-      {size >= MIN_SIZE_FOR_CALLOUTS && <FeatureCallouts />}
+      {showsCallouts && <FeatureCallouts />}
     </View>
   );
 }

@@ -1,0 +1,27 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { createWrapper } from '../../../tests/support/createWrapper';
+import { useNumberInput } from './useNumberInput';
+
+async function renderSpanishInput(initialValue) {
+  const wrapper = await createWrapper({ language: 'es' });
+  return renderHook(() => useNumberInput(initialValue, { unit: 'g' }), { wrapper }).result;
+}
+
+test('displays 2.4 as "2,4" in Spanish', async () => {
+  const input = await renderSpanishInput(2.4);
+  expect(input.current.field.value).toBe('2,4');
+});
+
+test.each([2.4, 2.437])(
+  'returns the initial value %d unrounded when the text is untouched',
+  async (value) => {
+    const input = await renderSpanishInput(value);
+    expect(input.current.value).toBe(value);
+  },
+);
+
+test('returns the typed value', async () => {
+  const input = await renderSpanishInput(2.4);
+  act(() => input.current.field.onChangeText('12,5'));
+  expect(input.current.value).toBe(12.5);
+});

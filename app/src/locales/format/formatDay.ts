@@ -1,0 +1,45 @@
+import { weekdayOf, yearOf, type Day } from '@mesura/core/days';
+import type { Language } from '@mesura/core/language';
+
+// Intl's date patterns differ between iOS and Android, and moment is too large to load at launch.
+const WEEKDAY_NAMES = {
+  en: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' '),
+  es: 'lunes martes miércoles jueves viernes sábado domingo'.split(' '),
+};
+const MONTH_NAMES = {
+  en: 'January February March April May June July August September October November December'.split(
+    ' ',
+  ),
+  es: 'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(
+    ' ',
+  ),
+};
+const LONG_DATE_SEPARATORS = { en: ' ', es: ' de ' };
+const ABBREVIATION_LENGTH = 3;
+
+export type DayStyle = 'full' | 'long' | 'medium' | 'short' | 'weekday' | 'weekdayLong' | 'month';
+
+export const capitalizeText = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A date includes its year only when that differs from the year of `today`. */
+export function formatDay(day: Day, style: DayStyle, language: Language, today: Day): string {
+  const dayOfMonth = Number(day.slice(8));
+  const month = MONTH_NAMES[language][Number(day.slice(5, 7)) - 1] ?? '';
+  const weekday = WEEKDAY_NAMES[language][weekdayOf(day) - 1] ?? '';
+  const shortMonth = month.slice(0, ABBREVIATION_LENGTH);
+  const shortWeekday = weekday.slice(0, ABBREVIATION_LENGTH);
+  const optionalYear = yearOf(day) === yearOf(today) ? [] : [yearOf(day)];
+  const longDate = [dayOfMonth, month, ...optionalYear].join(LONG_DATE_SEPARATORS[language]);
+  const shortDate = [dayOfMonth, shortMonth, ...optionalYear].join(' ');
+
+  const textByStyle = {
+    full: capitalizeText(`${weekday}, ${longDate}`),
+    long: longDate,
+    medium: `${shortWeekday} ${shortDate}`,
+    short: shortDate,
+    weekday: shortWeekday,
+    weekdayLong: weekday,
+    month: `${shortMonth} ${yearOf(day)}`,
+  };
+  return textByStyle[style];
+}

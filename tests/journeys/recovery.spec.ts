@@ -1,0 +1,31 @@
+import { expect, test } from '../support/journey';
+import { injectLaunchFault, injectRenderFault } from '../support/recovery';
+
+test.beforeEach(({ app }) => app.open());
+
+test('a crashed page renders again on retry', async ({ app, page }) => {
+  await app.button('Settings').waitFor();
+  const removeFault = await injectRenderFault(page);
+  await app.tap('Settings');
+  await app.text('Something went wrong').waitFor();
+  await removeFault();
+  await app.tap('Try again');
+  await expect(app.text('Goals and targets')).toBeVisible();
+});
+
+test('a crashed page can be left', async ({ app, page }) => {
+  await app.button('Settings').waitFor();
+  await injectRenderFault(page);
+  await app.tap('Settings');
+  await app.tap('Go back');
+  await expect(app.button('Add food')).toBeVisible();
+});
+
+test('retrying a failed launch opens the existing diary', async ({ app, page }) => {
+  const removeFault = await injectLaunchFault(page);
+  await page.reload();
+  await app.text("Mesura couldn't start").waitFor();
+  await removeFault();
+  await app.tap('Try again');
+  await expect(app.button('Add food')).toBeVisible();
+});

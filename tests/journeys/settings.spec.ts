@@ -1,0 +1,59 @@
+import { expect, test } from '../support/journey';
+
+async function selectOption({ app, page }, rowTitle, optionLabel) {
+  await app.tap(new RegExp(`^${rowTitle}`));
+  await page.getByRole('radio', { name: optionLabel }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.open();
+  await app.tap('Settings');
+});
+
+test('the selected language persists across a restart', async ({ app, page }) => {
+  await selectOption({ app, page }, 'Language', 'Español');
+  await app.restart();
+  await expect(page.getByRole('tab', { name: 'Hoy' })).toBeVisible();
+});
+
+test('the dark appearance overrides a light system scheme', async ({ app, page }) => {
+  await selectOption({ app, page }, 'Appearance', 'Dark');
+  await expect(app.text('Settings')).toHaveCSS('color', 'rgb(235, 241, 238)');
+});
+
+test('imperial units apply to the personal details', async ({ app, page }) => {
+  await selectOption({ app, page }, 'Units', 'Imperial');
+  await app.tap(/^Goals and targets/);
+  await expect(app.text('187.4 lb')).toBeVisible();
+  await expect(app.text('5 ft 11 in')).toBeVisible();
+});
+
+test('changing the height recomputes the targets', async ({ app, page }) => {
+  await app.tap(/^Goals and targets/);
+  await app.tap(/^Height/);
+  await page.getByRole('textbox', { name: 'Height' }).fill('1,90 m');
+  await app.tap('Save');
+  await expect(app.button('Edit Calories: 2,303 kcal')).toBeVisible();
+});
+
+test.describe('after a weigh-in with edited targets', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.tap(/^Goals and targets/);
+    await app.tap(/^Edit Calories/);
+    await page.getByRole('textbox', { name: 'Calories' }).fill('2000');
+    await app.tap('Save');
+    await page.evaluate(() => mesuraDev.runtime.weight.record({ kg: 80 }));
+  });
+
+  test('accepting the offer applies the recomputed targets', async ({ app }) => {
+    await app.tap('Use new targets');
+    await expect(app.button('Edit Calories: 2,164 kcal')).toBeVisible();
+  });
+
+  test('declining the offer keeps the edited targets', async ({ app }) => {
+    await app.tap('Keep mine');
+    await expect(app.button('Use new targets')).toHaveCount(0);
+    await expect(app.button('Edit Calories: 2,000 kcal')).toBeVisible();
+  });
+});

@@ -1,0 +1,23 @@
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { LayerHost } from '@/components/Layer';
+import { RuntimeContext } from '@/runtime/context';
+import { openTestRuntime } from './runtime';
+
+const SAFE_AREA_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+/** Returns a Testing Library `wrapper` with the providers that the app gives every page. */
+export async function createWrapper(person = {}) {
+  const { runtime } = await openTestRuntime({ person });
+  return function Providers({ children }) {
+    return (
+      <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
+        <RuntimeContext value={runtime}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <LayerHost>{children}</LayerHost>
+          </I18nextProvider>
+        </RuntimeContext>
+      </SafeAreaInsetsContext>
+    );
+  };
+}
