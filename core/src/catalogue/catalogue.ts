@@ -16,8 +16,9 @@ function searchTables(query: string, language: Language, limit: number, allowTyp
   const foods =
     ownLanguageFoods.length > 0 ? ownLanguageFoods : searchLabels(language === 'en' ? 'es' : 'en');
 
-  // USDA's descriptions are English, so in Spanish they are only a fallback.
-  const remainingCount = language === 'en' || foods.length === 0 ? limit - foods.length : 0;
+  // USDA's descriptions are English, and so numerous that near misses in them are mostly noise.
+  const isFallbackOnly = language !== 'en' || allowTypos;
+  const remainingCount = isFallbackOnly && foods.length > 0 ? 0 : limit - foods.length;
   const hasLongWord = splitWords(query).some((word) => word.length >= MIN_DESCRIPTION_WORD_LENGTH);
   if (remainingCount === 0 || !hasLongWord) return foods;
   return [...foods, ...descriptionMatcher.search(query, remainingCount, { allowTypos })];

@@ -4,13 +4,13 @@ const createTermSet = (words: string) => new Set(termsOf(words));
 
 /** Size, cut and presentation: none of them changes the nutrients per 100 g. */
 const NEUTRAL_TERMS = createTermSet(`
-  fresh ripe organic homemade plain small medium large big mini hot cold warm chilled leftover
+  fresh ripe organic homemade plain small medium large big mini warm chilled leftover
   sliced slice chopped diced cubed cube shredded grated crumbled halved halves quartered peeled
-  pitted wedge chunk piece strip floret spear sprig leaf leaves fillet filet boneless thin thick
-  serving portion side bowl cup glass plate handful garnish seasoned
-  fresco fresca maduro madura casero casera pequeño pequeña mediano mediana grande caliente
-  frío fría picado picada rallado rallada troceado troceada pelado pelada laminado laminada
-  rodaja rebanada loncha trozo dado gajo tira hoja filete ración porción taza vaso plato puñado
+  pitted wedge chunk piece strip floret spear sprig cut fillet filet boneless thin thick
+  serving portion side handful garnish seasoned
+  fresco fresca maduro madura casero casera pequeño pequeña mediano mediana grande
+  picado picada rallado rallada troceado troceada pelado pelada laminado laminada
+  rodaja rebanada loncha trozo dado gajo tira filete ración porción puñado
 `);
 const RAW_TERMS = createTermSet('raw uncooked crudo cruda');
 const COOKED_TERMS = createTermSet(`

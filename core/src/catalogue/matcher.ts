@@ -1,10 +1,12 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { buildSearchIndex, decodePostings, type SearchIndex } from './searchIndex';
-import { splitWords, termOf, termsOf } from './words';
+import { splitWords, termOf } from './words';
 
-const SIMILARITY = { exact: 1, prefix: 0.7, typo: 0.4 };
+const SIMILARITY = { exact: 1, prefix: 0.7, respelling: 0.5, edit: 0.4 };
 /** Tie-breakers added to a name's mean similarity to the query words. */
-const BONUS = { coverage: 0.3, firstTerm: 0.05, primaryName: 0.02 };
+const BONUS = { coverage: 0.3, displayName: 0.06 };
+/** Spellings that sound alike in Spanish, as typed and as intended. */
+const HOMOPHONES = Object.entries({ b: 'v', v: 'b', y: 'll', s: 'z', k: 'qu' });
 const MAX_QUERY_WORDS = 12;
 
 export interface Matcher<Item> {
@@ -19,11 +21,6 @@ interface TermMatch {
   similarity: number;
 }
 
-interface NameMatch {
-  similarity: number;
-  isFirstTerm: boolean;
-}
-
 const getMaxEditDistance = ({ length }: string) => (length >= 8 ? 2 : length >= 4 ? 1 : 0);
 
 /** Levenshtein distance counts a transposition as two edits, although it is a single typo. */
@@ -31,6 +28,9 @@ const listTranspositions = (word: string) =>
   [...word.slice(1)].map(
     (nextLetter, index) => word.slice(0, index) + nextLetter + word[index] + word.slice(index + 2),
   );
+
+const listHomophones = (word: string) =>
+  HOMOPHONES.map(([typed, intended]) => word.replace(typed, intended));
 
 function matchMisspelledTerms(terms: string[], word: string): TermMatch[] {
   const maxDistance = getMaxEditDistance(word);
@@ -45,19 +45,16 @@ function matchMisspelledTerms(terms: string[], word: string): TermMatch[] {
     }
   });
 
-  const spellings = [word, ...termsOf(word)];
+  const spellings = [...new Set([word, termOf(word) ?? word])];
   const editMatches = spellings.flatMap((spelling) => [
     ...candidates.fuzzyGet(spelling, maxDistance).values(),
   ]);
-  const transpositionMatches = listTranspositions(word)
-    .flatMap(termsOf)
-    .flatMap((term) => candidates.get(term) ?? []);
+  const respellingMatches = [...listTranspositions(word), ...listHomophones(word)]
+    .map((respelling) => terms.indexOf(termOf(respelling) ?? ''))
+    .filter((termIndex) => termIndex >= 0);
   return [
-    ...editMatches.map(([termIndex, edits]) => ({
-      termIndex,
-      similarity: SIMILARITY.typo / edits,
-    })),
-    ...transpositionMatches.map((termIndex) => ({ termIndex, similarity: SIMILARITY.typo })),
+    ...editMatches.map(([termIndex, edits]) => ({ termIndex, similarity: SIMILARITY.edit / edits })),
+    ...respellingMatches.map((termIndex) => ({ termIndex, similarity: SIMILARITY.respelling })),
   ];
 }
 
@@ -72,51 +69,49 @@ function matchTerms(terms: string[], word: string, allowTypos: boolean): TermMat
   return matches.length === 0 && allowTypos ? matchMisspelledTerms(terms, word) : matches;
 }
 
-/** Returns the best match of one query word in each name, keyed by name index. */
+/** Returns the best similarity of one query word to each name, keyed by name index. */
 function matchNames(index: SearchIndex, word: string, allowTypos: boolean) {
-  const matches = new Map<number, NameMatch>();
+  const similarities = new Map<number, number>();
   for (const { termIndex, similarity } of matchTerms(index.terms, word, allowTypos)) {
-    for (const { nameIndex, isFirstTerm } of decodePostings(index.postings[termIndex] ?? '')) {
-      if (similarity > (matches.get(nameIndex)?.similarity ?? 0)) {
-        matches.set(nameIndex, { similarity, isFirstTerm });
-      }
+    for (const nameIndex of decodePostings(index.postings[termIndex] ?? '')) {
+      similarities.set(nameIndex, Math.max(similarity, similarities.get(nameIndex) ?? 0));
     }
   }
-  return matches;
+  return similarities;
 }
 
-/** Returns the names that match all of `words`, with the similarities summed. */
+/** Returns the summed similarities of the names that match all of `words`, keyed by name index. */
 function matchAllWords(index: SearchIndex, words: string[], allowTypos: boolean) {
   const [firstWord, ...otherWords] = words;
-  if (!firstWord) return new Map<number, NameMatch>();
-  const matches = matchNames(index, firstWord, allowTypos);
+  if (!firstWord) return new Map<number, number>();
+  const totals = matchNames(index, firstWord, allowTypos);
   for (const word of otherWords) {
-    if (matches.size === 0) break;
-    const wordMatches = matchNames(index, word, allowTypos);
-    matches.forEach((match, nameIndex) => {
-      const wordMatch = wordMatches.get(nameIndex);
-      if (wordMatch) match.similarity += wordMatch.similarity;
-      else matches.delete(nameIndex);
+    if (totals.size === 0) break;
+    const similarities = matchNames(index, word, allowTypos);
+    totals.forEach((total, nameIndex) => {
+      const similarity = similarities.get(nameIndex);
+      if (similarity) totals.set(nameIndex, total + similarity);
+      else totals.delete(nameIndex);
     });
   }
-  return matches;
+  return totals;
 }
 
 /** Returns item indexes, ordered by the score of each item's best name and then by index. */
-function rankItems(index: SearchIndex, matches: Map<number, NameMatch>, wordCount: number) {
+function rankItems(index: SearchIndex, similarities: Map<number, number>, wordCount: number) {
   const scores = new Map<number, number>();
-  matches.forEach(({ similarity, isFirstTerm }, nameIndex) => {
+  const displayNameMatches = new Set<number>();
+  similarities.forEach((similarity, nameIndex) => {
     const itemIndex = index.itemIndexes[nameIndex] ?? 0;
-    const isPrimaryName = index.itemIndexes[nameIndex - 1] !== itemIndex;
     const coverage = similarity / Math.max(index.termCounts[nameIndex] ?? 0, wordCount);
-    const score =
-      similarity / wordCount +
-      BONUS.coverage * coverage +
-      (isFirstTerm ? BONUS.firstTerm : 0) +
-      (isPrimaryName ? BONUS.primaryName : 0);
+    const score = similarity / wordCount + BONUS.coverage * coverage;
     scores.set(itemIndex, Math.max(score, scores.get(itemIndex) ?? 0));
+    if (index.itemIndexes[nameIndex - 1] !== itemIndex) displayNameMatches.add(itemIndex);
   });
-  return Array.from(scores, ([itemIndex, score]) => ({ itemIndex, score }))
+  return Array.from(scores, ([itemIndex, score]) => ({
+    itemIndex,
+    score: score + (displayNameMatches.has(itemIndex) ? BONUS.displayName : 0),
+  }))
     .sort((a, b) => b.score - a.score || a.itemIndex - b.itemIndex)
     .map(({ itemIndex }) => itemIndex);
 }
@@ -141,7 +136,7 @@ export const createIndexedMatcher = <Item>(
   knows: (term) => index.terms.includes(term),
 });
 
-/** Indexes `items` by their names and returns a matcher over them. */
+/** Indexes `items` and returns a matcher over them. `getNames` returns the display name first. */
 export const createMatcher = <Item>(
   items: readonly Item[],
   getNames: (item: Item) => readonly string[],

@@ -11,7 +11,7 @@ const DEFAULT_VARIETY_PHRASE =
 const CATEGORY_PREFIX =
   /^(fish|mollusks|crustaceans|nuts|seeds|spices|cheese|game meat|candies|snacks|beverages|alcoholic beverages?|fast foods?|restaurant, \w+|melons|squash, \w+|desserts),/i;
 const UNCOOKED_DESCRIPTION = /\b(raw|uncooked|unprepared|dry(?! (heat|roasted)))\b/i;
-const KINDS_EATEN_RAW: FoodKind[] = ['fruit', 'nut'];
+const KINDS_EATEN_RAW: FoodKind[] = ['fruit', 'nut', 'salad'];
 
 type NameIndex = Map<string, CatalogueFood[]>;
 
@@ -27,7 +27,7 @@ function buildNameIndex(foods: CatalogueFood[], getKeys: (food: CatalogueFood) =
   return index;
 }
 
-/** Keeps every term but the state: "hot" in the label "hot chocolate" is not a neutral word. */
+/** A label with a neutral word matches only exactly: "potato wedges" is not a name for potato. */
 function buildLabelKeys(label: string) {
   const { foodTerms, methodTerms, state } = parseFoodName(label);
   const keyTerms = [...foodTerms, ...methodTerms];
@@ -62,8 +62,7 @@ const getDescriptionIndex = memoizeIndex(() =>
 );
 
 const isUncooked = ({ description }: CatalogueFood) => UNCOOKED_DESCRIPTION.test(description);
-const isCooked = ({ description }: CatalogueFood) =>
-  description === '' || parseFoodName(description).state === 'cooked';
+const isRaw = (food: CatalogueFood) => isUncooked(food) || KINDS_EATEN_RAW.includes(food.kind);
 
 function lookUpName(index: NameIndex, name: string): CatalogueFood[] {
   const { foodTerms, methodTerms, state } = parseFoodName(name);
@@ -80,7 +79,7 @@ function lookUpName(index: NameIndex, name: string): CatalogueFood[] {
         ...getFoods('unspecified').filter((food) => !isUncooked(food)),
       ];
     case 'raw':
-      return [...getFoods('raw'), ...getFoods('unspecified').filter((food) => !isCooked(food))];
+      return [...getFoods('raw'), ...getFoods('unspecified').filter(isRaw)];
     case 'unspecified':
       return [
         ...getFoods('unspecified'),
@@ -96,8 +95,8 @@ function lookUpName(index: NameIndex, name: string): CatalogueFood[] {
  */
 export function findFoodsByName(name: string, language: Language): CatalogueFood[] {
   const labelledFoods = lookUpName(getLabelIndex[language](), name);
-  if (labelledFoods.length > 0 || language !== 'en') return labelledFoods;
-  return lookUpName(getDescriptionIndex(), name);
+  const needsFallback = labelledFoods.length === 0 && language === 'en';
+  return [...new Set(needsFallback ? lookUpName(getDescriptionIndex(), name) : labelledFoods)];
 }
 
 /** Builds the indexes ahead of the first `findFoodsByName` call. */

@@ -8,7 +8,7 @@ const POSTING_RADIX = 36;
  */
 export interface SearchIndex {
   terms: string[];
-  /** For each of `terms`, the encoded postings of the names that contain it. */
+  /** For each of `terms`, the encoded indexes of the names that contain it. */
   postings: string[];
   /** For each name, the index of its item. */
   itemIndexes: number[];
@@ -16,26 +16,17 @@ export interface SearchIndex {
   termCounts: number[];
 }
 
-export interface Posting {
-  nameIndex: number;
-  isFirstTerm: boolean;
-}
-
-/** Stores each posting as twice the gap from the previous `nameIndex`, plus 1 for `isFirstTerm`. */
-const encodePostings = (postings: Posting[]) =>
-  postings
-    .map(({ nameIndex, isFirstTerm }, index) => {
-      const gap = nameIndex - (postings[index - 1]?.nameIndex ?? 0);
-      return (gap * 2 + Number(isFirstTerm)).toString(POSTING_RADIX);
-    })
+/** Stores ascending name indexes as the gaps between them, which are shorter. */
+const encodePostings = (nameIndexes: number[]) =>
+  nameIndexes
+    .map((nameIndex, index) => (nameIndex - (nameIndexes[index - 1] ?? 0)).toString(POSTING_RADIX))
     .join(' ');
 
-export function decodePostings(encodedPostings: string): Posting[] {
+export function decodePostings(postings: string): number[] {
   let nameIndex = 0;
-  return encodedPostings.split(' ').map((encodedPosting) => {
-    const value = parseInt(encodedPosting, POSTING_RADIX);
-    nameIndex += Math.floor(value / 2);
-    return { nameIndex, isFirstTerm: value % 2 === 1 };
+  return postings.split(' ').map((gap) => {
+    nameIndex += parseInt(gap, POSTING_RADIX);
+    return nameIndex;
   });
 }
 
@@ -43,11 +34,11 @@ export function buildSearchIndex(namesByItem: readonly (readonly string[])[]): S
   const names = namesByItem.flatMap((itemNames, itemIndex) =>
     itemNames.map((name) => ({ itemIndex, terms: [...new Set(termsOf(name))] })),
   );
-  const postingsByTerm = new Map<string, Posting[]>();
+  const postingsByTerm = new Map<string, number[]>();
   names.forEach(({ terms }, nameIndex) => {
     for (const term of terms) {
       const postings = postingsByTerm.get(term) ?? [];
-      postings.push({ nameIndex, isFirstTerm: term === terms[0] });
+      postings.push(nameIndex);
       postingsByTerm.set(term, postings);
     }
   });
