@@ -53,7 +53,10 @@ function matchMisspelledTerms(terms: string[], word: string): TermMatch[] {
     .map((respelling) => terms.indexOf(termOf(respelling) ?? ''))
     .filter((termIndex) => termIndex >= 0);
   return [
-    ...editMatches.map(([termIndex, edits]) => ({ termIndex, similarity: SIMILARITY.edit / edits })),
+    ...editMatches.map(([termIndex, edits]) => ({
+      termIndex,
+      similarity: SIMILARITY.edit / edits,
+    })),
     ...respellingMatches.map((termIndex) => ({ termIndex, similarity: SIMILARITY.respelling })),
   ];
 }

@@ -6,10 +6,31 @@ import { everydayFoods, otherFoods } from './foodTables';
 import { termsOf } from './words';
 
 /** USDA phrases that mark the default variety of a food, which nobody says when naming it. */
-const DEFAULT_VARIETY_PHRASE =
-  /\([^)]*\)|\b(drained|without (added )?salt( added)?|(dry|moist) heat|mixed species|all (commercial )?(varieties|types|classes)|mature seeds|(un)?enriched|commercially prepared|prepared[ -]from[ -]recipe|ready[ -]to[ -](serve|eat)|regular|meat only|domesticated)\b/gi;
+const DEFAULT_VARIETY_PHRASES = [
+  'all (commercial )?(varieties|types|classes)',
+  'canned, (chunky|prepared with equal volume water)',
+  'commercial(ly prepared)?',
+  'domesticated',
+  'drained',
+  '(dry|moist) heat',
+  '(un)?enriched',
+  'home[ -]prepared',
+  'mature seeds',
+  'meat only',
+  'mixed species',
+  'prepared[ -]from[ -]recipe',
+  '(canned, )?ready[ -]to[ -](serve|eat)',
+  'regular',
+  'salad or cooking',
+  'without (added )?salt( added)?',
+];
+const IGNORED_DESCRIPTION_TEXT = new RegExp(
+  `\\([^)]*\\)|\\b(${DEFAULT_VARIETY_PHRASES.join('|')})\\b`,
+  'gi',
+);
+/** A food is named with or without its USDA category: "muenster cheese" or "muenster". */
 const CATEGORY_PREFIX =
-  /^(fish|mollusks|crustaceans|nuts|seeds|spices|cheese|game meat|candies|snacks|beverages|alcoholic beverages?|fast foods?|restaurant, \w+|melons|squash, \w+|desserts),/i;
+  /^(salad(?= dressing)|(fish|mollusks|crustaceans|nuts|seeds|spices|cheese|game meat|candies|snacks|beverages|alcoholic beverages?|fast foods?|restaurant, \w+|melons|squash, \w+|desserts),)/i;
 const UNCOOKED_DESCRIPTION = /\b(raw|uncooked|unprepared|dry(?! (heat|roasted)))\b/i;
 const KINDS_EATEN_RAW: FoodKind[] = ['fruit', 'nut', 'salad'];
 
@@ -37,7 +58,7 @@ function buildLabelKeys(label: string) {
 }
 
 function buildDescriptionKeys({ description, kind }: CatalogueFood) {
-  const name = description.replace(DEFAULT_VARIETY_PHRASE, '');
+  const name = description.replace(IGNORED_DESCRIPTION_TEXT, '');
   return [name, name.replace(CATEGORY_PREFIX, '')].flatMap((variant) => {
     const { foodTerms, state } = parseFoodName(variant);
     const isEatenRaw = state === 'raw' && KINDS_EATEN_RAW.includes(kind);

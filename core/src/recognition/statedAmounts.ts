@@ -8,7 +8,9 @@ import { parseNumber } from '../parseNumber';
 import { findCandidates } from './catalogueStep';
 import type { MealItem } from './mealItem';
 
-const CLAUSE_SEPARATOR = /[;+\n]|[.,](?!\d)|(?<!\d),|\s(?:and|with|but|y|con|pero)\s/i;
+const CLAUSE_SEPARATOR = /[;\n]|[.,](?!\d)|(?<!\d),|\s(?:and|with|but|y|con|pero|\+)\s/i;
+/** "+50 g rice" adjusts an amount instead of stating it. */
+const SIGNED_NUMBER = /[+−-]\d|^\s*\+/;
 const WEIGHT =
   /(?:\d+ )?[\d.½¼¾][\d.,/½¼¾]*\s*(?:g|grs?|gram(?:me|o)?s?|kgs?|kilo\w*|oz|ounces?|onzas?|lbs?|pounds?|libras?)\b/i;
 const FILLER_TERMS = new Set(
@@ -26,6 +28,7 @@ export interface StatedAmount {
 }
 
 function parseClause(clause: string): StatedAmount | undefined {
+  if (SIGNED_NUMBER.test(clause)) return undefined;
   const weight = parseNumber(WEIGHT.exec(clause)?.[0] ?? '', { unit: 'g', range: GRAMS_RANGE });
   const name = parseFoodName(clause.replace(WEIGHT, ' '));
   const foodTerms = name.foodTerms.filter((term) => !FILLER_TERMS.has(term));

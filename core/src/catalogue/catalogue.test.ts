@@ -1,0 +1,74 @@
+import { languages } from '../language';
+import { catalogueFood, searchCatalogue } from './catalogue';
+import { everydayFoods } from './foodTables';
+
+const searchNames = (query, language) =>
+  searchCatalogue(query, language).map(({ name }) => name[language]);
+
+test.each([
+  ['banana', 'Banana'],
+  ['  BANANAS ', 'Banana'],
+  ['rice', 'White rice'],
+  ['rice brown', 'Brown rice'],
+  ['chick', 'Chicken breast'],
+  ['aubergine', 'Eggplant'],
+  ['strawberry', 'Strawberries'],
+  ['brocoli', 'Broccoli'],
+  ['avacado', 'Avocado'],
+  ['slamon', 'Salmon'],
+  ['greek yoghurt', 'Greek yogurt'],
+  ['manzana', 'Apple'],
+  ['kohlrabi', 'Kohlrabi, raw'],
+])('ranks first, for %j in English, %j', (query, expected) => {
+  expect(searchNames(query, 'en')[0]).toBe(expected);
+});
+
+test.each([
+  ['platano', 'Plátano'],
+  ['PLÁTANOS', 'Plátano'],
+  ['pla\u0301tano', 'Plátano'],
+  ['pina', 'Piña'],
+  ['palta', 'Aguacate'],
+  ['frutillas', 'Fresas'],
+  ['nuez', 'Nueces'],
+  ['jugo de naranja', 'Zumo de naranja'],
+  ['uevo', 'Huevo cocido'],
+  ['cerbeza', 'Cerveza'],
+  ['poyo', 'Pechuga de pollo'],
+  ['apple', 'Manzana'],
+])('ranks first, for %j in Spanish, %j', (query, expected) => {
+  expect(searchNames(query, 'es')[0]).toBe(expected);
+});
+
+test.each(['', '   ', '(*', 'xyzzy', 'constructor', '🍌'])('finds nothing for %j', (query) => {
+  expect(searchNames(query, 'en')).toEqual([]);
+});
+
+test('does not treat a known word as a typo', () => {
+  expect(searchNames('beer', 'en')).not.toContain('Beef');
+});
+
+test('returns at most `limit` foods', () => {
+  expect(searchCatalogue('beef', 'en', 50)).toHaveLength(50);
+});
+
+test.each(languages)('finds every everyday food in the top 3 for its %s name', (language) => {
+  const missingFoods = everydayFoods
+    .getAll()
+    .filter(
+      ({ id, name }) => !searchCatalogue(name[language], language, 3).some((f) => f.id === id),
+    );
+  expect(missingFoods.map(({ name }) => name[language])).toEqual([]);
+});
+
+test('returns a food with USDA’s values and its portions by id', () => {
+  expect(catalogueFood('09040')).toMatchObject({
+    description: 'Bananas, raw',
+    per100g: { kcal: 89, proteinG: 1.1, carbsG: 22.8, fatG: 0.3 },
+    portions: expect.arrayContaining([{ measure: 'medium', grams: 118 }]),
+  });
+});
+
+test('returns undefined for an unknown id', () => {
+  expect(catalogueFood('0904')).toBeUndefined();
+});
