@@ -46,6 +46,9 @@ const light = {
   glass: '#0c161373',
   glassLight: '#ffffff24',
   glassLine: '#ffffff3d',
+  /** Opaque enough for white text over any photo. */
+  photoScrim: '#0c1613b3',
+  photoShade: '#0c1613e6',
   toast: '#15231f',
 };
 

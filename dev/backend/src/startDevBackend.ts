@@ -11,6 +11,7 @@ import { createLogBuffer } from './logBuffer';
 import { startMailbox } from './mailbox';
 import { startScriptedModel } from './model';
 import { addPanelRoutes } from './panelRoutes';
+import { addPlateRoutes } from './plates/routes';
 import { createLocalStore } from './store';
 
 export const DEV_TEAM_EMAIL = 'team@mesura.test';
@@ -68,6 +69,7 @@ export async function startDevBackend({
   await app.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'DELETE'] });
   clock.addRoutes(app);
   store.addRoutes(app);
+  addPlateRoutes(app, model);
   apple.addRoutes(app);
   addPanelRoutes(app, { db, clock, store });
   app.get('/dev/model', async () => ({ scripted }));

@@ -178,6 +178,24 @@ CREATE TABLE `reminders` (
 	`enabled` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `usual_amounts` (
+	`food_key` text PRIMARY KEY NOT NULL,
+	`grams` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `usual_foods` (
+	`food_key` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`kcal_per_100g` real NOT NULL,
+	`protein_per_100g` real,
+	`carbs_per_100g` real,
+	`fat_per_100g` real,
+	`nutrient_source` text NOT NULL,
+	`catalogue_id` text,
+	`serving_g` real
+);
+--> statement-breakpoint
 CREATE TABLE `usage` (
 	`date` text PRIMARY KEY NOT NULL,
 	`coach_messages` integer NOT NULL,

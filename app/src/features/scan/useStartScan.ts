@@ -1,9 +1,28 @@
-import type { ScanTarget } from '@/navigation/params/scan';
+import { usePaywall } from '@/features/subscription/hooks';
+import type { ScanParams, ScanTarget } from '@/navigation/params/scan';
 import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
 
-/** With `replace`, the page that opens takes the place of the one that asked, such as a sheet. */
+/**
+ * Returns a function that opens a scan page. If the user has no scans left or the page needs Pro,
+ * it opens the Paywall first and continues only after a purchase. With `replace`, the scan page
+ * replaces the current route.
+ */
 export function useStartScan({ replace = false } = {}) {
+  const { network, subscription } = useRuntime();
   const navigation = useNavigator();
-  return (target: ScanTarget, page: 'ScanPhoto' | 'DescribeMeal' = 'ScanPhoto') =>
-    replace ? navigation.replace(page, target) : navigation.navigate(page, target);
+  const openPaywall = usePaywall();
+
+  async function checkAccess(page: keyof ScanParams) {
+    if (page === 'DescribeMeal') return subscription.isPro() || openPaywall('earlyAccess');
+    // A purchase is impossible offline, and the scan page shows the offline message.
+    if (!network.isOnline()) return true;
+    return subscription.allowance('scans').left > 0 || openPaywall('scans');
+  }
+
+  return async (target: ScanTarget, page: keyof ScanParams = 'ScanPhoto') => {
+    if (!(await checkAccess(page))) return;
+    if (replace) navigation.replace(page, target);
+    else navigation.navigate(page, target);
+  };
 }

@@ -1,1 +1,82 @@
-export const review = {}; // SLOT
+export const review = {
+  emptyMeal: 'Nothing left to save',
+  flaggedCount: '{{total}} to check',
+  addItem: 'Add an item',
+  saveTo: {
+    breakfast: 'Save to breakfast',
+    lunch: 'Save to lunch',
+    dinner: 'Save to dinner',
+    snack: 'Save to snacks',
+  },
+  details: { title: 'Meal details', name: 'Meal name' },
+  range: {
+    likely: 'likely {{range}}',
+    title: 'How sure is this?',
+    meaning:
+      'About half of meals like this really have {{range}} kcal. The other half have more or less.',
+    estimated:
+      'Portion size is the main source of error. Weigh your food and turn on “I weighed it” to narrow the range.',
+    weighed: 'The range is narrower because you weighed the food.',
+    source: 'Based on AI photo estimates of 402 weighed plates from the Nutrition5k study.',
+  },
+  remaining: {
+    ringLabel: 'Calorie target used after this meal',
+    today: { left: 'Left today after this meal', over: "Over today's target after this meal" },
+    otherDay: {
+      left: 'Left that day after this meal',
+      over: "Over that day's target after this meal",
+    },
+  },
+  item: {
+    source: { catalogue: 'USDA', estimate: 'AI estimate', user: 'Your values' },
+    check: 'Check this',
+    checkPrompt: 'Is the food and its amount right?',
+    alternativesPrompt: 'Could it be one of these?',
+    other: 'Other',
+    confirm: 'Looks right',
+    editHint: 'Rename, swap, remove or edit its nutrients',
+    editTitle: 'Edit item',
+    swapTitle: 'Swap for',
+    search: 'Search foods',
+    nutrientsTitle: 'Nutrients in {{amount}}',
+    removed: 'Removed {{name}}',
+  },
+  suggestion: {
+    amount: 'Your usual {{amount}}',
+    food: 'Last time: {{name}}',
+    nutrients: 'Your usual values',
+  },
+  oil: {
+    title: 'Cooking oil',
+    levels: { none: 'None', light: 'Light', regular: 'Regular', heavy: 'Heavy' },
+    spoons: { light: 'about 1 tsp', regular: 'about 1 tbsp', heavy: 'about 2 tbsp' },
+  },
+  weight: {
+    toggle: 'I weighed it',
+    label: 'Total weight',
+    hint: 'All the food served, without the plate or drinks. Amounts you set yourself stay as they are.',
+    conflict:
+      "This total doesn't fit the {{amount}} you set yourself. Change the total or those amounts.",
+    tooLow: "That's too little for this many items.",
+  },
+  share: {
+    title: 'How much did you eat?',
+    hint: "What you don't eat waits in Quick add as leftovers.",
+    leftovers: 'The other {{kcal}} will wait in Quick add as leftovers.',
+    eaten: '{{percent}} eaten',
+    all: 'All',
+  },
+  fix: {
+    prompt: 'Something wrong?',
+    title: 'Fix it',
+    explanation: 'Tell Mesura in your own words and it will look again. Your edits are kept.',
+    label: "What's wrong?",
+    placeholder: "That's turkey, and there's no cheese",
+    submit: 'Update meal',
+    free_one: '{{count}} more fix is included in this scan.',
+    free_other: '{{count}} more fixes are included in this scan.',
+    charged: "This fix uses one of today's scans.",
+    applied: 'Meal updated',
+    failed: "Couldn't apply that, so your meal is unchanged. Please try again.",
+  },
+};

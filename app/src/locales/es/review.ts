@@ -1,3 +1,85 @@
 import type { review as english } from '../en/review';
 
-export const review: typeof english = {};
+export const review: typeof english = {
+  emptyMeal: 'No queda nada que guardar',
+  flaggedCount: '{{total}} por revisar',
+  addItem: 'Añadir alimento',
+  saveTo: {
+    breakfast: 'Guardar desayuno',
+    lunch: 'Guardar comida',
+    dinner: 'Guardar cena',
+    snack: 'Guardar tentempié',
+  },
+  details: { title: 'Datos de la comida', name: 'Nombre de la comida' },
+  range: {
+    likely: 'aprox. {{range}}',
+    title: '¿Es fiable esta cifra?',
+    meaning:
+      'Cerca de la mitad de las comidas como esta tienen en realidad {{range}} kcal. La otra mitad queda por encima o por debajo.',
+    estimated:
+      'El tamaño de la porción es la mayor fuente de error. Pesa la comida y activa «Lo pesé» para reducir el margen.',
+    weighed: 'El margen es menor porque pesaste la comida.',
+    source:
+      'Se basa en estimaciones de IA con fotos de 402 platos pesados del estudio Nutrition5k.',
+  },
+  remaining: {
+    ringLabel: 'Objetivo de calorías consumido tras esta comida',
+    today: { left: 'Te quedan hoy tras esta comida', over: 'Exceso de hoy tras esta comida' },
+    otherDay: {
+      left: 'Te quedan ese día tras esta comida',
+      over: 'Exceso de ese día tras esta comida',
+    },
+  },
+  item: {
+    source: { catalogue: 'USDA', estimate: 'Estimado por IA', user: 'Tus valores' },
+    check: 'Revísalo',
+    checkPrompt: '¿Son correctos el alimento y la cantidad?',
+    alternativesPrompt: '¿Podría ser uno de estos?',
+    other: 'Otro',
+    confirm: 'Está bien',
+    editHint: 'Renombrar, cambiar, quitar o editar sus nutrientes',
+    editTitle: 'Editar alimento',
+    swapTitle: 'Cambiar por',
+    search: 'Buscar alimento',
+    nutrientsTitle: 'Nutrientes en {{amount}}',
+    removed: 'Quitaste {{name}}',
+  },
+  suggestion: {
+    amount: 'Tus {{amount}} de siempre',
+    food: 'La última vez: {{name}}',
+    nutrients: 'Tus valores de siempre',
+  },
+  oil: {
+    title: 'Aceite de cocina',
+    levels: { none: 'Nada', light: 'Poco', regular: 'Normal', heavy: 'Mucho' },
+    spoons: { light: '1 cucharadita', regular: '1 cucharada', heavy: '2 cucharadas' },
+  },
+  weight: {
+    toggle: 'Lo pesé',
+    label: 'Peso total',
+    hint: 'Toda la comida servida, sin el plato ni las bebidas. Las cantidades que fijaste no cambian.',
+    conflict:
+      'Este total no cuadra con los {{amount}} que fijaste. Cambia el total o esas cantidades.',
+    tooLow: 'Es muy poco para tantos alimentos.',
+  },
+  share: {
+    title: '¿Cuánto comiste?',
+    hint: 'Lo que no comas quedará como sobras, para añadirlo con un toque.',
+    leftovers: 'Las otras {{kcal}} quedarán como sobras, para añadirlas con un toque.',
+    eaten: 'comiste el {{percent}}',
+    all: 'Todo',
+  },
+  fix: {
+    prompt: '¿Algo no cuadra?',
+    title: 'Corregir',
+    explanation: 'Cuéntalo con tus palabras y Mesura volverá a mirar. Tus cambios se conservan.',
+    label: '¿Qué está mal?',
+    placeholder: 'Es pavo, y no lleva queso',
+    submit: 'Actualizar comida',
+    free_one: 'Este escaneo incluye {{count}} corrección más.',
+    free_other: 'Este escaneo incluye {{count}} correcciones más.',
+    charged: 'Esta corrección usa uno de los escaneos de hoy.',
+    applied: 'Comida actualizada',
+    failed: 'No se pudo aplicar, así que tu comida sigue igual. Inténtalo de nuevo.',
+  },
+};

@@ -4,6 +4,6 @@ import type { ScanParams } from '../params/scan';
 import type { Screens } from './types';
 
 export const scanScreens: Screens<ScanParams> = {
-  ScanPhoto: { page: () => ScanPhotoPage },
-  DescribeMeal: { page: () => DescribeMealPage },
+  ScanPhoto: { page: () => ScanPhotoPage, options: { animation: 'fade' } },
+  DescribeMeal: { page: () => DescribeMealPage, options: { animation: 'fade' } },
 };

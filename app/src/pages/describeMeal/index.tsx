@@ -1,1 +1,19 @@
-export const DescribeMealPage = () => null; // SLOT
+import { useState } from 'react';
+import { ScanStages } from '@/features/scan/components/ScanStages';
+import { useScanFlow } from '@/features/scan/useScanFlow';
+import type { PageProps } from '@/navigation/params';
+import { DescriptionForm } from './components/DescriptionForm';
+
+export function DescribeMealPage({ route }: PageProps<'DescribeMeal'>) {
+  const flow = useScanFlow();
+  const [text, setText] = useState('');
+  return (
+    <ScanStages flow={flow} placement={route.params}>
+      <DescriptionForm
+        text={text}
+        onChange={setText}
+        onSubmit={() => flow.submitDescription(text)}
+      />
+    </ScanStages>
+  );
+}

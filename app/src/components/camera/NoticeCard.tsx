@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { layout } from '@/styles/layout';
+import { radius, space } from '@/styles/tokens';
+import { Button, type ButtonProps } from '../Button';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+
+export interface NoticeCardProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  primaryAction: ButtonProps;
+  secondaryActions: ButtonProps[];
+  /** Rendered between the message and the actions. */
+  children?: ReactNode;
+}
+
+/** The card at the bottom of a CameraLayout that explains an error and offers the next steps. */
+export function NoticeCard({
+  icon,
+  title,
+  message,
+  primaryAction,
+  secondaryActions,
+  children,
+}: NoticeCardProps) {
+  useAnnouncement(title);
+  return (
+    <Card gap={space.lg} style={styles.card}>
+      <View role="alert" style={[layout.centre, layout.stack]}>
+        <IconTile icon={icon} tone="warning" size={52} />
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="secondary" align="center">
+          {message}
+        </Text>
+        {children}
+      </View>
+      <View style={layout.stack}>
+        <Button {...primaryAction} />
+        <View style={styles.secondaryActions}>
+          {secondaryActions.map((action) => (
+            <Button
+              key={action.label}
+              variant="tint"
+              size="medium"
+              style={styles.secondaryAction}
+              {...action}
+            />
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'stretch', marginTop: 'auto', borderRadius: radius.sheet },
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  secondaryAction: { flexGrow: 1, maxWidth: '100%' },
+});

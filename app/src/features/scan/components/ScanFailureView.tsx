@@ -1,0 +1,130 @@
+import { AI_TIMEOUT, AI_UNUSABLE } from '@mesura/core/contract/problem';
+import type { Placement } from '@mesura/core/diary/entry';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { CameraHeader } from '@/components/camera/CameraHeader';
+import { CameraLayout } from '@/components/camera/CameraLayout';
+import { NoticeCard, type NoticeCardProps } from '@/components/camera/NoticeCard';
+import { BlurredPhoto, TemporaryPhoto } from '@/components/camera/TemporaryPhoto';
+import { Viewfinder } from '@/components/camera/Viewfinder';
+import { Tag } from '@/components/Tag';
+import { useAllowance } from '@/features/subscription/hooks';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { getPaywallReason, type MealSource, type ScanFailure } from '../recognizer';
+import { useFallbackActions } from '../useFallbackActions';
+import type { ScanFlow } from '../useScanFlow';
+
+interface ScanFailureViewProps {
+  flow: ScanFlow;
+  failure: ScanFailure;
+  source?: MealSource;
+  placement: Placement;
+}
+
+/** The server charges only successes. After any other failure, a charge cannot be ruled out. */
+const isUncharged = ({ kind }: ScanFailure) =>
+  kind === 'rejected' || kind === 'unavailable' || kind === 'unreadablePhoto';
+
+function useFailureNotice({
+  flow,
+  failure,
+  source,
+  placement,
+}: ScanFailureViewProps): NoticeCardProps {
+  const { t } = useTranslation(['scan', 'common']);
+  const formatFailure = useFailureMessage();
+  const { manualAction, searchAction } = useFallbackActions(placement);
+  const sourceKind = source?.kind ?? 'photo';
+  const retryAction = { label: t('common:retry'), icon: RefreshCw, onPress: flow.retry };
+  const restartAction = {
+    label: t(`actions.restart.${sourceKind}`),
+    icon: sourceKind === 'photo' ? Camera : Pencil,
+    onPress: flow.reset,
+  };
+  const retryNotice = {
+    primaryAction: retryAction,
+    secondaryActions: [manualAction, searchAction],
+  };
+  const unrecognizedNotice = {
+    icon: ScanSearch,
+    title: t('failure.unrecognized'),
+    message: t(`failure.hint.${sourceKind}`),
+    primaryAction: manualAction,
+    secondaryActions: [restartAction, searchAction],
+  };
+  const buildTransientNotice = (message: string) => ({
+    ...unrecognizedNotice,
+    message,
+    secondaryActions: [restartAction, searchAction, retryAction],
+  });
+
+  const paywallReason = getPaywallReason(failure);
+  if (paywallReason) {
+    return {
+      icon: Sparkles,
+      title: t(`failure.upgrade.${paywallReason}.title`),
+      message: t(`failure.upgrade.${paywallReason}.message`),
+      primaryAction: { label: t('actions.upgrade'), icon: Sparkles, onPress: flow.offerUpgrade },
+      secondaryActions: [manualAction, searchAction],
+    };
+  }
+  switch (failure.kind) {
+    case 'offline':
+      return {
+        ...retryNotice,
+        icon: WifiOff,
+        title: formatFailure(failure),
+        message: t('failure.offline'),
+      };
+    case 'limit':
+      return {
+        ...retryNotice,
+        icon: Clock,
+        title: t('failure.rateLimited'),
+        message: formatFailure(failure),
+      };
+    case 'unreadablePhoto':
+      return { ...unrecognizedNotice, message: t('failure.unreadablePhoto') };
+    case 'rejected':
+      return unrecognizedNotice;
+    case 'unavailable':
+      if (failure.code === AI_UNUSABLE) return unrecognizedNotice;
+      return buildTransientNotice(
+        formatFailure(failure.code === AI_TIMEOUT ? { kind: 'timeout' } : failure),
+      );
+    default:
+      return buildTransientNotice(formatFailure(failure));
+  }
+}
+
+export function ScanFailureView(props: ScanFailureViewProps) {
+  const { t } = useTranslation('scan');
+  const { scans } = useAllowance();
+  const notice = useFailureNotice(props);
+  const photo = props.source?.kind === 'photo' ? props.source : undefined;
+
+  return (
+    <CameraLayout background={photo && <BlurredPhoto uri={photo.uri} />} header={<CameraHeader />}>
+      {photo && (
+        <Viewfinder>
+          <TemporaryPhoto uri={photo.uri} />
+        </Viewfinder>
+      )}
+      <NoticeCard {...notice}>
+        {scans.limit !== null && isUncharged(props.failure) && (
+          <Tag
+            icon={CircleCheck}
+            label={t('failure.noScanUsed', { left: scans.left, limit: scans.limit })}
+          />
+        )}
+      </NoticeCard>
+    </CameraLayout>
+  );
+}

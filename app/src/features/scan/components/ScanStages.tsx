@@ -1,0 +1,55 @@
+import type { Placement } from '@mesura/core/diary/entry';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScanningView } from '@/components/camera/ScanningView';
+import { MealReview } from '../review/MealReview';
+import type { ScanFlow } from '../useScanFlow';
+import { DescriptionQuote } from './DescriptionQuote';
+import { ScanFailureView } from './ScanFailureView';
+
+interface ScanStagesProps {
+  flow: ScanFlow;
+  placement: Placement;
+  /** The view of the input stage. */
+  children: ReactNode;
+}
+
+/** Renders the view for the current stage of `flow`. */
+export function ScanStages({ flow, placement, children }: ScanStagesProps) {
+  const { t } = useTranslation('scan');
+  const { state } = flow;
+
+  switch (state.stage) {
+    case 'input':
+      return children;
+    case 'recognizing':
+      return (
+        <ScanningView
+          photoUri={state.request?.kind === 'photo' ? state.request.uri : undefined}
+          title={t(`progress.title.${state.request?.kind ?? 'photo'}`)}
+          message={t('progress.message')}
+          onCancel={flow.reset}
+        >
+          {state.request?.kind === 'description' && <DescriptionQuote text={state.request.text} />}
+        </ScanningView>
+      );
+    case 'failed':
+      return (
+        <ScanFailureView
+          flow={flow}
+          failure={state.failure}
+          source={state.request}
+          placement={placement}
+        />
+      );
+    case 'review':
+      return (
+        <MealReview
+          request={state.request}
+          reply={state.reply}
+          initialPlacement={placement}
+          onRestart={flow.reset}
+        />
+      );
+  }
+}

@@ -1,0 +1,42 @@
+import { PHOTO_SIDE_PX } from '@mesura/core/recognition/limits';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { Files } from '@/ports/files';
+
+const JPEG_QUALITY = 0.85;
+
+/** Opens the system photo picker. Resolves to the URI of a temporary copy, or null on cancel. */
+export async function pickGalleryPhoto() {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+  return assets?.[0]?.uri ?? null;
+}
+
+/** Never rejects: `clearTemporaryFiles` deletes any remaining file at the next launch. */
+export const deletePhoto = (files: Files, uri: string) => files.discard(uri).catch(() => undefined);
+
+async function convertToJpeg(sourceUri: string) {
+  const context = ImageManipulator.manipulate(sourceUri);
+  try {
+    let image = await context.renderAsync();
+    const { width, height } = image;
+    if (Math.max(width, height) > PHOTO_SIDE_PX) {
+      const fullSizeImage = image;
+      context.resize(width > height ? { width: PHOTO_SIDE_PX } : { height: PHOTO_SIDE_PX });
+      image = await context.renderAsync();
+      fullSizeImage.release();
+    }
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    image.release();
+    return uri;
+  } finally {
+    context.release();
+  }
+}
+
+/**
+ * Re-encodes `sourceUri`, in any format that the phone decodes (including HEIC), as a JPEG of at
+ * most `PHOTO_SIDE_PX` per side without metadata, and returns its URI. Always deletes `sourceUri`;
+ * the caller must delete the result. Rejects if the file is not an image.
+ */
+export const preparePhoto = (files: Files, sourceUri: string) =>
+  convertToJpeg(sourceUri).finally(() => deletePhoto(files, sourceUri));

@@ -1,0 +1,46 @@
+import { scanDescribe, scanPhoto, type ScanFix, type ScanReply } from '@mesura/core/contract/scan';
+import type { ApiFailure, ApiResult } from '@/api/failure';
+import type { SubscriptionFeature } from '@/features/subscription';
+import type { Foundation } from '@/runtime/foundation';
+
+export type MealSource =
+  { kind: 'photo'; uri: string; note?: string } | { kind: 'description'; text: string };
+
+/** `requestId` is constant across retries, so that the server charges the allowance once. */
+export type MealRequest = MealSource & { requestId: string; fix?: ScanFix };
+
+export type RecognizeMeal = (
+  request: MealRequest,
+  signal: AbortSignal,
+) => Promise<ApiResult<ScanReply>>;
+
+export type ScanFailure = ApiFailure | { kind: 'unreadablePhoto' };
+
+/** Returns the Paywall reason if Pro would resolve `failure`, otherwise undefined. */
+export function getPaywallReason(failure: ScanFailure) {
+  if (failure.kind === 'proRequired') return 'earlyAccess';
+  return failure.kind === 'limit' && failure.reason === 'free_limit' ? 'scans' : undefined;
+}
+
+export function createRecognizer(
+  deps: Foundation & { subscription: SubscriptionFeature },
+): RecognizeMeal {
+  const { api, services, subscription } = deps;
+
+  async function sendRequest(request: MealRequest, signal: AbortSignal) {
+    const { requestId, fix } = request;
+    if (request.kind === 'description') {
+      const input = { text: request.text, fix, requestId };
+      return api.callWithModelTimeout(scanDescribe, input, { signal });
+    }
+    const input = { note: request.note, fix, requestId };
+    const file = await services.files.read(request.uri);
+    return api.callWithModelTimeout(scanPhoto, input, { signal, file });
+  }
+
+  return async function recognizeMeal(request, signal) {
+    const result = await sendRequest(request, signal);
+    void subscription.refreshAllowance();
+    return result;
+  };
+}

@@ -1,0 +1,69 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { size, space } from '@/styles/tokens';
+import { MealDetailsSheet } from './MealDetailsSheet';
+import type { ReviewEditor } from './useMealReview';
+
+interface MealHeadingProps {
+  editor: ReviewEditor;
+  onShowItem: (id: string) => void;
+}
+
+export function MealHeading({ editor, onShowItem }: MealHeadingProps) {
+  const { t } = useTranslation(['review', 'addFood']);
+  const format = useFormat();
+  const today = useToday();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const { review, summary, placement } = editor;
+  const flaggedItems = summary.foodItems.filter((item) => item.isLowConfidence);
+  const [firstFlaggedItem] = flaggedItems;
+  const details = [
+    t('addFood:itemCount', { count: summary.foodItems.length }),
+    format.grams(summary.servedG, 0),
+    review.share < 1 && t('share.eaten', { percent: format.percent(review.share) }),
+    placement.date !== today && format.relativeDay(placement.date),
+  ];
+  useAnnouncement(summary.name);
+
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Text role="heading" variant="title">
+          {summary.name || t('emptyMeal')}
+        </Text>
+        <View style={layout.wrap}>
+          <Text variant="secondary" color="secondary">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+          {firstFlaggedItem && (
+            <Touchable onPress={() => onShowItem(firstFlaggedItem.id)} style={styles.flagButton}>
+              <Tag
+                tone="warning"
+                icon={TriangleAlert}
+                label={t('flaggedCount', { total: flaggedItems.length })}
+              />
+            </Touchable>
+          )}
+        </View>
+      </View>
+      <IconButton icon={Pencil} label={t('details.title')} onPress={() => setSheetOpen(true)} />
+      {isSheetOpen && <MealDetailsSheet editor={editor} onClose={() => setSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps a full-size touch target from making the line taller.
+  flagButton: { minHeight: size.touch, justifyContent: 'center', marginVertical: -space.md },
+});

@@ -1,0 +1,59 @@
+import type { Day } from '@mesura/core/days';
+import { remainingOf, totalOf, type Nutrients } from '@mesura/core/nutrition';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { KcalText } from '@/components/food/KcalText';
+import { MacroLine } from '@/components/MacroLine';
+import { Ring } from '@/components/Ring';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useRuntime, useToday } from '@/runtime/context';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+/** What remains of the targets for `date` once the meal is saved. */
+export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nutrients }) {
+  const { t } = useTranslation('review');
+  const format = useFormat();
+  const { diary, profile } = useRuntime();
+  const dayKey = date === useToday() ? 'today' : 'otherDay';
+  const loggedTotals = useLoaded(useCallback(() => diary.totalOn(date), [date, diary])).data;
+  const targets = profile.targetsOn(date);
+  if (!loggedTotals || !targets) return null;
+
+  const dayTotals = totalOf([loggedTotals, mealTotals]);
+  const remaining = remainingOf(targets, dayTotals);
+  const progress = dayTotals.kcal / targets.kcal;
+  const isOverTarget = remaining.kcal < 0;
+
+  return (
+    <Card padding={space.md} style={[layout.row, { gap: space.md }]}>
+      <Ring
+        progress={progress}
+        label={t('remaining.ringLabel')}
+        valueText={format.percent(progress)}
+        size={56}
+        stroke={6}
+        tone={isOverTarget ? 'fat' : 'green'}
+      >
+        <Text variant="tag" weight="bold" maxFontSizeMultiplier={1}>
+          {format.percent(progress)}
+        </Text>
+      </Ring>
+      <View style={layout.fill}>
+        <Text variant="caption" color="secondary">
+          {t(`remaining.${dayKey}.${isOverTarget ? 'over' : 'left'}`)}
+        </Text>
+        <KcalText
+          kcal={Math.abs(remaining.kcal)}
+          variant="heading"
+          color={isOverTarget ? 'fat' : 'text'}
+        />
+        <MacroLine nutrients={remaining} />
+      </View>
+    </Card>
+  );
+}

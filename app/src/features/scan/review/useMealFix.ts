@@ -1,0 +1,66 @@
+import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ApiFailure } from '@/api/failure';
+import { showToast } from '@/components/Toast';
+import { usePaywall } from '@/features/subscription/hooks';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/runtime/context';
+import { getPaywallReason, type MealRequest } from '../recognizer';
+import type { ReviewEditor } from './useMealReview';
+
+export type MealFix = ReturnType<typeof useMealFix>;
+
+/** The state of the fix sheet. Closing it aborts the request and keeps the typed words. */
+export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEditor) {
+  const { t } = useTranslation('review');
+  const { newId, scan } = useRuntime();
+  const openPaywall = usePaywall();
+  const [isOpen, setOpen] = useState(false);
+  const [words, setWords] = useState('');
+  const [failure, setFailure] = useState<ApiFailure>();
+  const [appliedCount, setAppliedCount] = useState(0);
+  const abortController = useRef<AbortController>(undefined);
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  async function requestFix() {
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    const fixRequest = { ...request, fix: buildFixRequest(review, words.trim()) };
+    const result = await scan.recognizeMeal(fixRequest, signal);
+    const paywallReason = !result.ok && getPaywallReason(result.failure);
+    const hasUpgraded = paywallReason && (await openPaywall(paywallReason));
+    return hasUpgraded ? scan.recognizeMeal(fixRequest, signal) : result;
+  }
+
+  const submit = useAction(async () => {
+    setFailure(undefined);
+    const result = await requestFix();
+    if (!result.ok) {
+      if (result.failure.kind !== 'cancelled') setFailure(result.failure);
+      return;
+    }
+    applyEdit(applyFix(words, result.value, newId));
+    setAppliedCount(appliedCount + 1);
+    setWords('');
+    setOpen(false);
+    showToast(t('fix.applied'));
+  }, t('fix.failed'));
+
+  function close() {
+    abortController.current?.abort();
+    setFailure(undefined);
+    setOpen(false);
+  }
+
+  return {
+    isOpen,
+    open: () => setOpen(true),
+    close,
+    words,
+    setWords,
+    failure,
+    appliedCount,
+    submit,
+  };
+}

@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
+import { usePaywall } from '@/features/subscription/hooks';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+import { deletePhoto } from './photos';
+import { getPaywallReason } from './recognizer';
+
+export type ScanFlow = ReturnType<typeof useScanFlow>;
+
+/** Binds a scan session to the page's lifetime, and adds the consent and Paywall steps. */
+export function useScanFlow() {
+  const { scan, services } = useRuntime();
+  const navigation = useNavigator();
+  const requireAiConsent = useRequireAiConsent();
+  const openPaywall = usePaywall();
+  const [session] = useState(scan.createSession);
+  useEffect(() => session.reset, [session]);
+
+  /** If Pro would resolve the current failure, opens the Paywall and retries after a purchase. */
+  async function offerUpgrade() {
+    const state = session.store.getState();
+    const reason = state.stage === 'failed' && getPaywallReason(state.failure);
+    if (reason && (await openPaywall(reason))) await session.retry();
+  }
+
+  async function submitPhoto(sourceUri: string, note: string) {
+    // The page can close while the camera is still writing the file.
+    const canSend = navigation.isFocused() && (await requireAiConsent());
+    if (!canSend) return deletePhoto(services.files, sourceUri);
+    await session.scanPhoto(sourceUri, note.trim() || undefined);
+    await offerUpgrade();
+  }
+
+  async function submitDescription(text: string) {
+    if (!(await requireAiConsent())) return;
+    await session.scanDescription(text.trim());
+    await offerUpgrade();
+  }
+
+  async function retry() {
+    await session.retry();
+    await offerUpgrade();
+  }
+
+  const state = useStore(session.store);
+  return { state, submitPhoto, submitDescription, retry, offerUpgrade, reset: session.reset };
+}

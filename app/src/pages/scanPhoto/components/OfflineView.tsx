@@ -1,0 +1,25 @@
+import type { Placement } from '@mesura/core/diary/entry';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { CameraLayout } from '@/components/camera/CameraLayout';
+import { NoticeCard } from '@/components/camera/NoticeCard';
+import { Viewfinder } from '@/components/camera/Viewfinder';
+import { useFallbackActions } from '@/features/scan/useFallbackActions';
+import { ScanHeader } from './ScanHeader';
+
+export function OfflineView({ placement }: { placement: Placement }) {
+  const { t } = useTranslation(['scan', 'common']);
+  const { manualAction, searchAction } = useFallbackActions(placement);
+  return (
+    <CameraLayout header={<ScanHeader />}>
+      <Viewfinder />
+      <NoticeCard
+        icon={WifiOff}
+        title={t('common:failures.offline')}
+        message={t('failure.offline')}
+        primaryAction={manualAction}
+        secondaryActions={[searchAction]}
+      />
+    </CameraLayout>
+  );
+}

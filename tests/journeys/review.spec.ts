@@ -1,0 +1,142 @@
+import { grantConsent } from '../support/coach';
+import { expectEatenKcal } from '../support/diary';
+import { expect, test } from '../support/journey';
+import { getReviewItem, getSaveButton, scanWithCamera } from '../support/scan';
+
+const expectMealKcal = (page, kcal) => expect(getSaveButton(page)).toContainText(` ${kcal} kcal`);
+
+async function typeRiceGrams({ app, page }, grams) {
+  await app.tap(/^White rice: /);
+  await page.getByRole('textbox', { name: 'Amount of White rice' }).fill(grams);
+  await app.tap('Done');
+}
+
+async function submitFix({ app, page }, words) {
+  await app.tap('Fix it');
+  await page.getByRole('textbox', { name: "What's wrong?" }).fill(words);
+  await app.tap('Update meal');
+}
+
+// The sample plate: salmon 288, rice 208, broccoli 28, sauce 82 and oil 44, in all 650 kcal in 415 g.
+test.beforeEach(async ({ app, page }) => {
+  await app.open();
+  await grantConsent(page);
+  await scanWithCamera(page);
+  await expectMealKcal(page, 650);
+});
+
+test('selecting an alternative replaces the low-confidence item', async ({ app, page }) => {
+  await app.tap('1 to check');
+  await app.tap('Tzatziki');
+  await expect(getReviewItem(page, 'Tzatziki')).toContainText('30 g');
+  await expect(app.button('1 to check')).toBeHidden();
+});
+
+test('a swap from search keeps the grams', async ({ app, page }) => {
+  await app.tap(/^White rice .*kcal$/);
+  await app.tap('Search foods');
+  await page.getByRole('textbox', { name: 'Search foods' }).fill('banana');
+  await app
+    .button(/^Banana/)
+    .first()
+    .click();
+  await expect(app.button('Banana: 160 g')).toBeVisible();
+});
+
+test('an item added from search counts towards the total', async ({ app, page }) => {
+  await app.tap('Add an item');
+  await page.getByRole('textbox', { name: 'Search foods' }).fill('banana');
+  await page
+    .getByRole('checkbox', { name: /^Banana/ })
+    .first()
+    .click();
+  await app.tap('Add');
+  await expectMealKcal(page, 650 + 105);
+});
+
+test('the item form changes the name and the nutrients', async ({ app, page }) => {
+  await app.tap(/^Broccoli .*kcal$/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Buttered broccoli');
+  await page.getByRole('textbox', { name: 'Calories' }).fill('78');
+  await app.tap('Done');
+  await expect(app.button(/^Buttered broccoli Your values 78\s+kcal$/)).toBeVisible();
+});
+
+test('an item removed by a swipe can be restored', async ({ app, page }) => {
+  const { x, y, width } = await getReviewItem(page, 'Grilled salmon').boundingBox();
+  await page.mouse.move(x + width - 30, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 30, y + 20, { steps: 10 });
+  await page.mouse.up();
+  await expectMealKcal(page, 650 - 288);
+  await app.tap('Undo');
+  await expectMealKcal(page, 650);
+});
+
+test('an oil level replaces the estimated oil', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Regular' }).click();
+  await expectMealKcal(page, 650 - 44 + 124);
+});
+
+test('a weighed total rescales the items', async ({ app, page }) => {
+  await page.getByRole('switch', { name: 'I weighed it' }).click();
+  await page.getByRole('textbox', { name: 'Total weight' }).fill('830');
+  await app.tap('Done');
+  await expect(app.button('White rice: 320 g')).toBeVisible();
+});
+
+test('the uneaten share can be logged from Quick add', async ({ app, page }) => {
+  await page.getByRole('slider', { name: 'How much did you eat?' }).click();
+  await expectMealKcal(page, 325);
+  await getSaveButton(page).click();
+  await app.tap('Add food');
+  await app.tap(/^Add leftovers of Salmon/);
+  await expectEatenKcal(page, 650);
+});
+
+test('a fix changes the foods and keeps an edited amount', async ({ app, page }) => {
+  await typeRiceGrams({ app, page }, '180,5');
+  await submitFix({ app, page }, "that's quinoa, and there's no broccoli");
+  await expect(app.button('Quinoa: 180.5 g')).toBeVisible();
+  await expect(getReviewItem(page, 'Broccoli')).toBeHidden();
+});
+
+test('a fix uses no additional scan', async ({ app, page }) => {
+  await submitFix({ app, page }, 'no broccoli');
+  await expectMealKcal(page, 650 - 28);
+  await app.tap('Retake photo');
+  await app.tap('Discard');
+  await page.evaluate(() => mesuraDev.runtime.subscription.refreshAllowance());
+  await expect(app.text('2 of 3 left today')).toBeVisible();
+});
+
+test('a failed fix leaves the meal unchanged', async ({ app, backend, page }) => {
+  backend.model.queue({ status: 503 });
+  await submitFix({ app, page }, 'no broccoli');
+  await expect(app.text(/your meal is unchanged/)).toBeVisible();
+  await app.tap('Close');
+  await expectMealKcal(page, 650);
+});
+
+test('a corrected amount is offered on the next scan', async ({ app, page }) => {
+  await typeRiceGrams({ app, page }, '180');
+  await getSaveButton(page).click();
+  await scanWithCamera(page);
+  await app.tap('Your usual 180 g');
+  await expect(app.button('White rice: 180 g')).toBeVisible();
+});
+
+test('a double tap on Save stores the meal once', async ({ page }) => {
+  await getSaveButton(page).dblclick();
+  await expectEatenKcal(page, 650);
+  expect(await page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'))).toHaveLength(
+    5,
+  );
+});
+
+test('closing an edited review asks for confirmation', async ({ app }) => {
+  await app.tap('Increase White rice');
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await expect(app.button('White rice: 170 g')).toBeVisible();
+});

@@ -1,0 +1,57 @@
+import { createReadStream } from 'node:fs';
+import { TIME_ZONE_HEADER } from '@mesura/core/contract/endpoint';
+import { FREE_DAILY } from '@mesura/core/limits';
+import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
+import type { Page } from '@playwright/test';
+
+// Button names match both English and Spanish.
+const getButton = (page: Page, name: RegExp) => page.getByRole('button', { name });
+
+/** From Today: presses "+" and "Scan photo". */
+export async function openScanPage(page: Page) {
+  await getButton(page, /^(Add food|Añadir alimento)$/).click();
+  await getButton(page, /^(Scan photo|Escanear foto)/).click();
+}
+
+export async function pressShutter(page: Page) {
+  // In a browser, expo-camera reports ready before the video has its first frame.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await getButton(page, /^(Take photo|Tomar foto)$/).click();
+}
+
+/** `file` is a path or a Playwright file payload. */
+export async function pickFromGallery(page: Page, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /^(Gallery|Galería)$/).click();
+  await (await fileChooser).setFiles(file);
+}
+
+/** From Today, with consent granted: scans the plate that the sample camera shows. */
+export async function scanWithCamera(page: Page) {
+  await openScanPage(page);
+  await pressShutter(page);
+}
+
+export const getSaveButton = (page: Page) => getButton(page, /^(Save to|Guardar) .* kcal$/);
+
+export const getReviewItem = (page: Page, name: string | RegExp) =>
+  page.getByRole('group', { name, exact: true });
+
+/** Gives the app a guest token whose free scans are used up, without updating its cached usage. */
+export async function spendFreeScans(page: Page) {
+  const { apiUrl, timeZone } = await page.evaluate(() => ({
+    apiUrl: mesuraApiUrl,
+    timeZone: mesuraDev.clock.timeZone(),
+  }));
+  const { token } = await (await page.request.post(`${apiUrl}/auth/device`, { data: {} })).json();
+  for (let scanCount = 0; scanCount < FREE_DAILY.scans; scanCount++) {
+    await page.request.post(`${apiUrl}/scan/photo`, {
+      headers: { authorization: `Bearer ${token}`, [TIME_ZONE_HEADER]: timeZone },
+      multipart: { photo: createReadStream(getPlateImagePath('salmon')) },
+      failOnStatusCode: true,
+    });
+  }
+  await page.evaluate((credentials) => mesuraDev.runtime.session.save(credentials), { token });
+}
