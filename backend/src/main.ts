@@ -4,7 +4,7 @@ import { createSmtpMail } from './adapters/smtp';
 import { openDatabase } from './db/database';
 import { buildServer } from './server';
 import { readSettings, SettingsError, type Settings } from './settings';
-import { subscriptionDepsFrom } from './subscription/deps';
+import { createSubscriptionDeps } from './subscription/deps';
 
 async function connectToDatabase({ databaseUrl, databasePoolSize }: Settings) {
   try {
@@ -18,7 +18,7 @@ async function connectToDatabase({ databaseUrl, databasePoolSize }: Settings) {
 
 async function main() {
   const settings = readSettings(process.env);
-  const subscription = subscriptionDepsFrom(process.env);
+  const subscription = createSubscriptionDeps(process.env);
   const db = await connectToDatabase(settings);
   const app = await buildServer({
     settings,

@@ -1,10 +1,10 @@
 import type { PlanId, StoreName } from '@mesura/core/subscription/plans';
 import type { Plan } from '@mesura/core/subscription/pricing';
 
-/** A store's proof of payment, which only the server can judge. */
+/** A store's proof of payment, which only the server verifies. */
 export interface Receipt {
   token: string;
-  /** Tells the store that Pro was delivered. Until then the store keeps handing the receipt over. */
+  /** Tells the store that Pro was delivered. Until then the store redelivers the receipt. */
   finish(): Promise<void>;
 }
 
@@ -24,7 +24,7 @@ export interface Billing {
   isPro(): Promise<boolean>;
   /** Receipts that were paid and never finished. */
   unfinished(): Promise<Receipt[]>;
-  /** Hears of payments outside `purchase`, such as renewals and approvals. Returns the way to stop. */
+  /** Reports payments outside `purchase`, such as renewals. Returns an unsubscribe function. */
   onReceipt(listener: (receipt: Receipt) => void): () => void;
   /** Opens the store's own page for cancelling or changing the way of payment. */
   manage(planId: PlanId): Promise<void>;

@@ -63,6 +63,6 @@ function configureGooglePlay(env: Env) {
   });
 }
 
-export const subscriptionDepsFrom = (env: Env): SubscriptionDeps => ({
+export const createSubscriptionDeps = (env: Env): SubscriptionDeps => ({
   verifiers: { app_store: configureAppStore(env), google_play: configureGooglePlay(env) },
 });

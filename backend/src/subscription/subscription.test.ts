@@ -1,5 +1,7 @@
 import { DAY_MS } from '@mesura/core/days';
 import { startTestBackend, type TestBackend } from '../../../tests/support/backend';
+import { createEmail } from '../testing/fixtures';
+import { fetchEntitlement, isPro, uploadReceipt } from './testing/storeBackend';
 
 let backend: TestBackend;
 
@@ -12,13 +14,6 @@ beforeEach(() => sendStoreEvent('signOut'));
 const sendStoreEvent = async (event, order = {}) =>
   (await backend.as().post('/dev/store', { event, ...order })).json();
 
-const uploadReceipt = (user, token, takeOver = true) =>
-  user.post('/subscription/receipts', { store: 'app_store', token, takeOver });
-
-const getEntitlement = async (user) => (await user.get('/subscription')).json().entitlement;
-
-const isPro = async (user) => (await user.get('/allowance')).json().scans.limit === null;
-
 async function createSubscriber(order = {}) {
   const user = await backend.guest();
   const { token: receipt } = await sendStoreEvent('buy', order);
@@ -28,7 +23,7 @@ async function createSubscriber(order = {}) {
 
 describe('entitlement', () => {
   test('an account without a purchase has none', async () => {
-    expect(await getEntitlement(await backend.guest())).toBeNull();
+    expect(await fetchEntitlement(await backend.guest())).toBeNull();
   });
 
   test('a guest becomes Pro by uploading a receipt', async () => {
@@ -47,7 +42,7 @@ describe('entitlement', () => {
   ])('the store event %s gives status %s and isPro %s', async (event, status, expectedIsPro) => {
     const { user } = await createSubscriber();
     await sendStoreEvent(event);
-    expect(await getEntitlement(user)).toMatchObject({ status });
+    expect(await fetchEntitlement(user)).toMatchObject({ status });
     expect(await isPro(user)).toBe(expectedIsPro);
   });
 
@@ -87,6 +82,27 @@ describe('entitlement', () => {
 });
 
 describe('ownership', () => {
+  test("signing in carries over a guest's purchase", async () => {
+    const { user: guest } = await createSubscriber();
+    expect(await isPro(await backend.signIn(createEmail(), guest))).toBe(true);
+  });
+
+  test('a purchase can be restored after its account is deleted', async () => {
+    const { user, receipt } = await createSubscriber();
+    await user.delete('/account');
+    const newGuest = await backend.guest();
+    await uploadReceipt(newGuest, receipt);
+    expect(await isPro(newGuest)).toBe(true);
+  });
+
+  test('deleting the account does not erase a refund', async () => {
+    const { user, receipt } = await createSubscriber();
+    await sendStoreEvent('refund');
+    await user.delete('/account');
+    const response = await uploadReceipt(await backend.guest(), receipt);
+    expect(response.json().entitlement.status).toBe('refunded');
+  });
+
   test('takeOver moves the purchase to the caller', async () => {
     const { user: oldPhone, receipt } = await createSubscriber();
     const newPhone = await backend.guest();
@@ -97,7 +113,7 @@ describe('ownership', () => {
   test('without takeOver the owner keeps the purchase', async () => {
     const { user: owner, receipt } = await createSubscriber();
     const otherUser = await backend.guest();
-    await uploadReceipt(otherUser, receipt, false);
+    await uploadReceipt(otherUser, receipt, { takeOver: false });
     expect([await isPro(owner), await isPro(otherUser)]).toEqual([true, false]);
   });
 

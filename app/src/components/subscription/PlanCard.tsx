@@ -10,7 +10,7 @@ import { usePlanText } from '@/features/subscription/usePlanText';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
-import { radius, space } from '@/styles/tokens';
+import { radius, space, type TextVariant } from '@/styles/tokens';
 import { RadioMark } from '../RadioMark';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
@@ -18,6 +18,7 @@ import { Touchable } from '../Touchable';
 
 interface PlanCardProps {
   plan: Plan;
+  priceVariant: TextVariant;
   savingPercent: number;
   isSelected: boolean;
   isCurrent: boolean;
@@ -25,14 +26,8 @@ interface PlanCardProps {
   style: ViewStyle;
 }
 
-/** Keeps a long price such as "$ 179.900,00" on one line. */
-function selectPriceVariant(displayPrice: string) {
-  if (displayPrice.length <= 7) return 'display';
-  return displayPrice.length <= 9 ? 'title' : 'heading';
-}
-
 export function PlanCard(props: PlanCardProps) {
-  const { plan, savingPercent, isSelected, isCurrent, onPress, style } = props;
+  const { plan, priceVariant, savingPercent, isSelected, isCurrent, onPress, style } = props;
   const { t } = useTranslation('subscription');
   const format = useFormat();
   const styles = useStyles();
@@ -55,7 +50,7 @@ export function PlanCard(props: PlanCardProps) {
         </Text>
         <RadioMark selected={isSelected} />
       </View>
-      <Text variant={selectPriceVariant(plan.displayPrice)}>{plan.displayPrice}</Text>
+      <Text variant={priceVariant}>{plan.displayPrice}</Text>
       <Text variant="secondary" weight="medium">
         {t(`plans.${plan.id}.billing`)}
       </Text>
@@ -96,8 +91,9 @@ export function PlanCardSkeleton({ style }: { style: ViewStyle }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    minHeight: 118,
+    minHeight: 120,
     padding: space.md,
+    paddingTop: 14,
     borderWidth: 2,
     borderRadius: radius.card,
     borderColor: colors.line,

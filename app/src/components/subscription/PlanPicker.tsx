@@ -8,6 +8,14 @@ import { PlanCard, PlanCardSkeleton } from './PlanCard';
 /** Below this window width, divided by the font scale, a price does not fit in half a row. */
 const MIN_TWO_COLUMN_WIDTH = 290;
 
+/** The largest text that keeps the longest price, such as "$ 179.900,00", on one line. */
+function selectPriceVariant(plans: Plan[], windowWidth: number) {
+  const characterCount = Math.max(...plans.map(({ displayPrice }) => displayPrice.length));
+  const widthPerCharacter = windowWidth / characterCount;
+  if (widthPerCharacter >= 54) return 'display';
+  return widthPerCharacter >= 42 ? 'title' : 'heading';
+}
+
 interface PlanPickerProps {
   /** Undefined while loading. */
   plans?: Plan[];
@@ -37,6 +45,7 @@ export function PlanPicker({ plans, selectedId, currentId, onSelect }: PlanPicke
         <PlanCard
           key={plan.id}
           plan={plan}
+          priceVariant={selectPriceVariant(plans, width)}
           savingPercent={computeSavingPercent(plan, plans)}
           isSelected={plan.id === selectedId}
           isCurrent={plan.id === currentId}

@@ -38,10 +38,16 @@ export const subscription = {
       message: 'Unlimited scans and a coach that knows your week.',
     },
   },
+  remainingTitles: {
+    scans_one: '{{count}} scan left today',
+    scans_other: '{{count}} scans left today',
+    coach_one: '{{count}} message left today',
+    coach_other: '{{count}} messages left today',
+  },
   comparison: {
     heading: 'What you get',
     perDay: '{{limit}} a day',
-    advancedCoach: '14-day coach, weekly review',
+    advancedCoach: 'Weekly review, 14-day trends',
     included: 'Included',
     excluded: 'Not included',
     rowLabel: '{{benefit}}. Free: {{free}}. Pro: {{pro}}.',

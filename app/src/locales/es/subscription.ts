@@ -37,13 +37,19 @@ export const subscription: typeof english = {
     },
     settings: {
       title: 'Saca más de cada comida',
-      message: 'Escaneos sin límite y un coach que conoce tu semana.',
+      message: 'Escaneos sin límite y un coach que te conoce.',
     },
+  },
+  remainingTitles: {
+    scans_one: 'Te queda {{count}} escaneo hoy',
+    scans_other: 'Te quedan {{count}} escaneos hoy',
+    coach_one: 'Te queda {{count}} mensaje hoy',
+    coach_other: 'Te quedan {{count}} mensajes hoy',
   },
   comparison: {
     heading: 'Qué incluye',
     perDay: '{{limit}} al día',
-    advancedCoach: 'Coach de 14 días y resumen',
+    advancedCoach: 'Repaso semanal del coach',
     included: 'Incluido',
     excluded: 'No incluido',
     rowLabel: '{{benefit}}. Gratis: {{free}}. Pro: {{pro}}.',
@@ -51,7 +57,7 @@ export const subscription: typeof english = {
   benefits: {
     scans: { title: 'Escaneos de fotos', detail: 'Todos los que quieras' },
     coach: { title: 'Mensajes al coach', detail: 'Hasta {{limit}} al día' },
-    weeklyReview: { title: 'Resumen semanal', detail: 'Tu coach ve tus últimos 14 días' },
+    weeklyReview: { title: 'Repaso semanal', detail: 'Tu coach ve tus últimos 14 días' },
     ideas: { title: 'Ideas con tu despensa', detail: 'Ajustadas a los macros que te quedan' },
     aiNotifications: { title: 'Notificaciones con IA', detail: 'Actívalas en Ajustes' },
     suggestedTarget: {
@@ -70,7 +76,7 @@ export const subscription: typeof english = {
     yearly: {
       name: 'Anual',
       billing: 'cada año',
-      equivalent: 'Equivale a {{amount}} / mes',
+      equivalent: 'Son {{amount}} al mes',
       rate: '{{price}} al año',
     },
     monthly: {
@@ -109,7 +115,7 @@ export const subscription: typeof english = {
   },
   notices: {
     offline: {
-      title: 'No tienes conexión',
+      title: 'Estás sin conexión',
       message: 'Conéctate para ver precios, suscribirte o restaurar. Tu diario sigue funcionando.',
     },
     storeUnreachable: {

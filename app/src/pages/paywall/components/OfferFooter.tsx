@@ -55,7 +55,7 @@ export function OfferFooter({ paywall }: { paywall: PaywallState }) {
   return (
     <View style={styles.footer}>
       <View style={layout.stack}>
-        {banner && banner !== blocker && <NoticeBanner name={banner} />}
+        {banner && <NoticeBanner name={banner} />}
         <Button {...mainButton} style={styles.mainButton} />
         {!blocker && (
           // The footer is pinned; at 200% this text would leave no room for the plans.

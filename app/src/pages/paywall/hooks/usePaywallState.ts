@@ -41,13 +41,16 @@ export function usePaywallState() {
     setHasTriedRestore(true);
   }
 
+  const blocker = findBlocker();
+  const notice = error ?? (pending && !confirming ? ('pending' as const) : undefined);
+
   return {
     plans,
     selectedPlan,
     operation,
     confirming,
-    blocker: findBlocker(),
-    banner: error ?? (pending ? ('pending' as const) : undefined),
+    blocker,
+    banner: notice === blocker ? undefined : notice,
     wasRestored: operation === 'restoring' || lastResult === 'restored',
     reloadPlans,
     selectPlan(planId: PlanId) {
