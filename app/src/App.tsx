@@ -28,8 +28,8 @@ function ThemedNavigation() {
 
 export function App({ runtime }: { runtime: Runtime }) {
   useEffect(() => runtime.start(), [runtime]);
-  // An Undo left on screen must not bring back a record after a wipe.
-  useEffect(() => runtime.events.on(['reloaded'], hideToast), [runtime]);
+  // A toast's Undo is stale after a wipe, an import or a later diary change.
+  useEffect(() => runtime.events.on(['reloaded', 'diaryChanged'], hideToast), [runtime]);
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>

@@ -19,7 +19,7 @@ tour('Today and the Add sheet', async ({ app, page, shot, t }) => {
   await fillField(page, t('calories'), '350');
   await shot('add-food-calories');
   await app.tap(t('addFood:quickCalories.add'));
-  await app.tap(t('undo'));
+  await app.button(t('undo')).waitFor();
 
   await page.evaluate(() => mesuraDev.sampleDiary.exceedTarget(mesuraDev.runtime, -2));
   await page.getByRole('radio', { name: t('today:dayStatuses.overTarget') }).click();

@@ -19,3 +19,24 @@ export const seedDiary = (page: Page, logging) =>
     const { calendar, diary } = mesuraDev.runtime;
     await diary.log({ date: calendar.today(), slot: 'lunch', source: 'manual', ...overrides });
   }, logging);
+
+export const getField = (page: Page, name: string | RegExp) =>
+  page.getByRole('textbox', { name, exact: true });
+
+/**
+ * Counts user actions from DOM events: each click, and each run of edits to one field. Returns a
+ * function that reads the count.
+ */
+export async function startActionCounter(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { actionCount: 0, lastTarget: null };
+    function countAction({ type, target }) {
+      if (type === 'click' || target !== state.lastTarget) state.actionCount++;
+      state.lastTarget = target;
+    }
+    document.addEventListener('click', countAction, true);
+    document.addEventListener('input', countAction, true);
+    return state;
+  });
+  return () => counter.evaluate(({ actionCount }) => actionCount);
+}

@@ -1,4 +1,4 @@
-import { everydayMatcher } from '../catalogue/shelves';
+import { everydayMatcher } from '../catalogue/foodTables';
 import { termsOf } from '../catalogue/words';
 import type { FoodKind } from '../foodKinds';
 import type { Language } from '../language';

@@ -1,4 +1,4 @@
-import { addDays, dayOf, type Day, type Instant } from '@mesura/core/days';
+import type { Day } from '@mesura/core/days';
 import type { FoodEntry } from '@mesura/core/diary/entry';
 import { rowsOf } from '@mesura/core/diary/rows';
 import { totalOf } from '@mesura/core/nutrition';
@@ -15,7 +15,7 @@ export const readEntries = async (sql: Sql, which: SQL): Promise<FoodEntry[]> =>
   sql.select().from(foodEntries).where(which).orderBy(foodEntries.loggedAt, foodEntries.position);
 
 /** Ranges include both ends. */
-export function createQueries({ calendar, clock, db }: Foundation) {
+export function createQueries({ db }: Foundation) {
   const entriesWhere = (which: SQL) => db.read((sql) => readEntries(sql, which));
   const entriesOn = (day: Day) => entriesWhere(eq(foodEntries.date, day));
   const entriesBetween = (from: Day, to: Day) => entriesWhere(between(foodEntries.date, from, to));
@@ -33,13 +33,6 @@ export function createQueries({ calendar, clock, db }: Foundation) {
     slotsOn: async (day: Day) => [...new Set((await entriesOn(day)).map(({ slot }) => slot))],
     entry: async (id: string) => (await entriesWhere(eq(foodEntries.id, id)))[0] ?? null,
     meal: async (id: string) => rowsOf(await entriesWhere(eq(foodEntries.mealId, id)))[0] ?? null,
-
-    /** Today or yesterday. Food logged for another day says nothing about when it was eaten. */
-    async lastMealAt(): Promise<Instant | null> {
-      const entries = await entriesBetween(addDays(calendar.today(), -1), calendar.today());
-      const sameDay = ({ date, loggedAt }: FoodEntry) => dayOf(loggedAt, clock.timeZone()) === date;
-      return entries.findLast(sameDay)?.loggedAt ?? null;
-    },
 
     async recentRows() {
       const entries = await db.read((sql) =>

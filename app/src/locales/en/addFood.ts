@@ -22,6 +22,7 @@ export const addFood = {
     empty: 'Foods you log will appear here, ready to repeat in one tap.',
     add: 'Add {{name}}',
     addLeftovers: 'Add leftovers of {{name}}',
+    undo: 'Undo adding {{name}}',
     leftovers: 'Leftovers',
     added_one: 'Added',
     added_other: 'Added ×{{count}}',

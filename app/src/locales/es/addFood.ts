@@ -24,6 +24,7 @@ export const addFood: typeof english = {
     empty: 'Lo que registres aparecerá aquí para repetirlo con un toque.',
     add: 'Añadir {{name}}',
     addLeftovers: 'Añadir las sobras de {{name}}',
+    undo: 'Deshacer: {{name}}',
     leftovers: 'Sobras',
     added_one: 'Añadido',
     added_other: 'Añadido ×{{count}}',

@@ -15,7 +15,7 @@ export function EditEntryPage({ route }: PageProps<'EditEntry'>) {
     const ownFood = entry?.foodId ? await foods.byId(entry.foodId) : null;
     return entry && { entry, ownFood };
   }, [diary, foods, id]);
-  const query = useLoaded(loadEntry);
+  const query = useLoaded(loadEntry, ['diaryChanged']);
 
   if (!query.data) return <RecordPlaceholder title={t('entry.title')} query={query} />;
   return <EntryEditor key={query.data.entry.id} {...query.data} />;

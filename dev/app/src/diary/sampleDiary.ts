@@ -31,7 +31,7 @@ const DINNER: SampleMeal = {
 };
 const OVER_TARGET_DINNER: SampleMeal = {
   slot: 'dinner',
-  gramsByFood: { pizza: 750, beer: 660, 'ice cream': 130 },
+  gramsByFood: { pizza: 430, beer: 330, 'ice cream': 130 },
 };
 
 function findPortion(query: string, grams: number, language: Language): Portion {

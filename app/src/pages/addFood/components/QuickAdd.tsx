@@ -2,7 +2,7 @@ import type { Placement } from '@mesura/core/diary/entry';
 import { listSuggestions } from '@mesura/core/diary/quickAdd';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LoadError } from '@/components/food/LoadError';
 import { ListGroup } from '@/components/ListGroup';
@@ -10,17 +10,16 @@ import { Text } from '@/components/Text';
 import { useFoodHistory } from '@/features/diary/hooks';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
-import { useQuickAdd } from '../hooks/useQuickAdd';
+import { space } from '@/styles/tokens';
 import { SuggestionRow } from './SuggestionRow';
 
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 8;
 
 export function QuickAdd({ placement }: { placement: Placement }) {
   const { t } = useTranslation('addFood');
   const { calendar, clock, diary } = useRuntime();
   const { data: history, failed, reload } = useFoodHistory();
-  const { logSuggestion, countLogged } = useQuickAdd(placement);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { date, slot } = placement;
 
@@ -30,7 +29,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
   }, [calendar, clock, date, diary, history, slot]);
 
   return (
-    <View>
+    <View style={styles.section}>
       <View style={layout.spread}>
         <Text role="heading" weight="semibold">
           {t('quickAdd.title')}
@@ -47,12 +46,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
       )}
       <ListGroup plain>
         {suggestions.slice(0, rowCount).map((suggestion) => (
-          <SuggestionRow
-            key={suggestion.key}
-            suggestion={suggestion}
-            loggedCount={countLogged(suggestion)}
-            onPress={() => logSuggestion(suggestion)}
-          />
+          <SuggestionRow key={suggestion.key} suggestion={suggestion} placement={placement} />
         ))}
       </ListGroup>
       {suggestions.length > rowCount && (
@@ -65,3 +59,5 @@ export function QuickAdd({ placement }: { placement: Placement }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: space.xs, marginTop: space.xs } });

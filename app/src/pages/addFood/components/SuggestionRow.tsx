@@ -1,26 +1,35 @@
+import type { Placement } from '@mesura/core/diary/entry';
 import { totalIn } from '@mesura/core/diary/portion';
 import type { Suggestion } from '@mesura/core/diary/quickAdd';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { AddMark } from '@/components/food/AddMark';
+import { StyleSheet, View } from 'react-native';
+import { AddButton } from '@/components/food/AddButton';
 import { KcalText } from '@/components/food/KcalText';
 import { useAmountText } from '@/components/food/useAmountText';
 import { FoodIcon } from '@/components/FoodIcon';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import { useQuickAdd } from '../hooks/useQuickAdd';
 
 interface SuggestionRowProps {
   suggestion: Suggestion;
-  loggedCount: number;
-  onPress: () => unknown;
+  placement: Placement;
 }
 
-export function SuggestionRow({ suggestion, loggedCount, onPress }: SuggestionRowProps) {
+/** Undo is in the row because a toast would cover the sheet's close button on small screens. */
+export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
   const { t } = useTranslation('addFood');
   const format = useFormat();
   const { formatPortion } = useAmountText();
+  const { loggedCount, logSuggestion, undoLastChange } = useQuickAdd(suggestion, placement);
   const { name, kind, items, leftoversOf } = suggestion;
   const { kcal } = totalIn(items);
   const isLogged = loggedCount > 0;
+  const isDisabled = isLogged && !!leftoversOf;
 
   function formatSubtitle() {
     if (isLogged) return t('quickAdd.added', { count: loggedCount });
@@ -31,6 +40,28 @@ export function SuggestionRow({ suggestion, loggedCount, onPress }: SuggestionRo
   }
   const subtitle = formatSubtitle();
 
+  const buttons = (
+    <View style={[layout.row, styles.buttons]}>
+      {isLogged && (
+        <IconButton
+          icon={Undo2}
+          label={t('quickAdd.undo', { name })}
+          variant="plain"
+          onPress={undoLastChange}
+        />
+      )}
+      {/* Hidden from screen readers, because the row has the same action. */}
+      <AddButton
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        isChecked={isLogged}
+        disabled={isDisabled}
+        onPress={logSuggestion}
+      />
+    </View>
+  );
+
   return (
     <ListRow
       aria-label={t(leftoversOf ? 'quickAdd.addLeftovers' : 'quickAdd.add', { name })}
@@ -38,15 +69,12 @@ export function SuggestionRow({ suggestion, loggedCount, onPress }: SuggestionRo
       title={name}
       subtitle={subtitle}
       leading={<FoodIcon kind={kind} />}
-      trailing={
-        <>
-          <KcalText kcal={kcal} />
-          <AddMark isChecked={isLogged} />
-        </>
-      }
-      chevron={false}
-      disabled={isLogged && !!leftoversOf}
-      onPress={onPress}
+      trailing={!isLogged && <KcalText kcal={kcal} />}
+      action={buttons}
+      disabled={isDisabled}
+      onPress={logSuggestion}
     />
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginLeft: space.sm } });

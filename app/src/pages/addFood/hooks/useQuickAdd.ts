@@ -1,41 +1,32 @@
 import type { Placement } from '@mesura/core/diary/entry';
 import type { Suggestion } from '@mesura/core/diary/quickAdd';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { showToast } from '@/components/Toast';
-import { useLogFeedback } from '@/features/diary/hooks';
+import { AccessibilityInfo } from 'react-native';
+import type { Change } from '@/features/diary/commit';
+import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 import { tick } from '@/styles/motion';
 
-/** Logs suggestions and counts, per suggestion, those logged and not undone since mount. */
-export function useQuickAdd(placement: Placement) {
-  const { t } = useTranslation();
+/** Logs `suggestion` any number of times, and undoes those changes in reverse order. */
+export function useQuickAdd({ name, items, leftoversOf }: Suggestion, placement: Placement) {
+  const { t } = useTranslation('addFood');
   const { diary } = useRuntime();
-  const { showLoggedToast } = useLogFeedback();
-  const rows = useStore(diary.store, (state) => state.rows);
-  const [suggestionKeysByEntryId, setSuggestionKeys] = useState<Record<string, string>>({});
-  const pendingKeys = useRef(new Set<string>());
+  const [changes, setChanges] = useState<Change[]>([]);
 
-  async function logSuggestion({ key, name, items, leftoversOf }: Suggestion) {
-    // Guarded per key: a press on another suggestion during the write must still be logged.
-    if (pendingKeys.current.has(key)) return;
-    pendingKeys.current.add(key);
-    try {
-      const logging = { ...placement, items, leftoversOf, mealName: name };
-      const change = await diary.log({ ...logging, source: 'recent' });
-      const addedKeys = Object.fromEntries(change.entries.map(({ id }) => [id, key]));
-      setSuggestionKeys((previous) => ({ ...previous, ...addedKeys }));
-      showLoggedToast(change);
-      tick();
-    } catch {
-      showToast(t('saveFailed'));
-    }
-    pendingKeys.current.delete(key);
-  }
+  const log = useAction(async () => {
+    const logging = { ...placement, items, leftoversOf, mealName: name };
+    const change = await diary.log({ ...logging, source: 'recent' });
+    setChanges((previous) => [...previous, change]);
+    tick();
+    AccessibilityInfo.announceForAccessibility(t(`addedTo.${placement.slot}`, { name }));
+  });
 
-  const countLogged = ({ key }: Suggestion) =>
-    rows.filter(({ entries }) => suggestionKeysByEntryId[entries[0].id] === key).length;
+  const undo = useAction(async () => {
+    const lastChange = changes.at(-1);
+    await lastChange?.undo();
+    setChanges((previous) => previous.filter((change) => change !== lastChange));
+  });
 
-  return { logSuggestion, countLogged };
+  return { loggedCount: changes.length, logSuggestion: log.run, undoLastChange: undo.run };
 }

@@ -11,7 +11,8 @@ export function useEntryForm(entry: FoodEntry) {
   const [name, setName] = useState(entry.name);
   const [amount, setAmount] = useState<AmountDraft>({ grams: entry.grams });
   const [per100g, setPer100g] = useState(() => per100gOf(entry));
-  const [placement, setPlacement] = useState<Placement>({ date: entry.date, slot: entry.slot });
+  const [selectedPlacement, setPlacement] = useState<Placement>();
+  const placement = selectedPlacement ?? { date: entry.date, slot: entry.slot };
 
   const scaledPortion = {
     ...portionOfEntry(entry),

@@ -35,6 +35,7 @@ export const DayCell = memo(function DayCell({
   const styles = useStyles();
   const isToday = day === useToday();
   const label = [format.day(day, 'full'), status && t(`dayStatuses.${status}`)];
+  const selectedColor = showWeekday ? 'green' : 'onPrimary';
   const statusColor = status ? STATUS_TEXT_COLORS[status] : 'secondary';
 
   return (
@@ -45,7 +46,7 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(day)}
       style={styles.cell}
     >
-      <View style={[styles.capsule, isSelected && styles.selectedCapsule]}>
+      <View style={[styles.capsule, isSelected && showWeekday && styles.selected]}>
         {showWeekday && (
           <Text
             variant="caption"
@@ -60,13 +61,14 @@ export const DayCell = memo(function DayCell({
         <View
           style={[
             styles.circle,
+            isSelected && !showWeekday && styles.selected,
             !isSelected && status && styles[status],
             !isSelected && isToday && styles.today,
           ]}
         >
           <Text
             weight="semibold"
-            color={isSelected ? 'green' : statusColor}
+            color={isSelected ? selectedColor : statusColor}
             maxFontSizeMultiplier={DAY_CELL_MAX_FONT_SCALE}
           >
             {Number(day.slice(-2))}
@@ -86,7 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: (size.touch - CIRCLE_DIAMETER) / 2,
     borderRadius: size.touch / 2,
   },
-  selectedCapsule: { backgroundColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
   weekday: { marginVertical: space.xs },
   circle: {
     alignItems: 'center',

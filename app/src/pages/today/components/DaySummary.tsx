@@ -84,7 +84,7 @@ export function DaySummary() {
           {amounts.eaten}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
-          {`/ ${amounts.target}`}
+          {`/ ${isCompact ? format.number(targets.kcal) : amounts.target}`}
         </Text>
       </Ring>
       <View style={styles.details}>

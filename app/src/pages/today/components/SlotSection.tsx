@@ -5,7 +5,7 @@ import type { Slot } from '@mesura/core/nutrition';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AddMark } from '@/components/food/AddMark';
+import { AddButton } from '@/components/food/AddButton';
 import { KcalText } from '@/components/food/KcalText';
 import { slotIcons } from '@/components/food/slotIcons';
 import { FoodIcon } from '@/components/FoodIcon';
@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
-import { size, space } from '@/styles/tokens';
+import { space } from '@/styles/tokens';
 
 function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
   const { t } = useTranslation(['today', 'addFood']);
@@ -75,13 +75,10 @@ export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
           kcal={sum(rows.map(({ total }) => total.kcal))}
           color={rows.length > 0 ? 'text' : 'secondary'}
         />
-        <Touchable
+        <AddButton
           aria-label={t(`addFood:addTo.${slot}`)}
           onPress={() => navigation.navigate('AddFood', { slot })}
-          style={[layout.centre, styles.addButton]}
-        >
-          <AddMark />
-        </Touchable>
+        />
       </View>
       {rows.map((row) => (
         <EntryRow key={row.id} row={row} showKcal={rows.length > 1} />
@@ -92,7 +89,6 @@ export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
 
 const styles = StyleSheet.create({
   section: { paddingVertical: 2 },
-  addButton: { width: size.touch, height: size.touch, marginHorizontal: -6 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.sm },
   entryText: { flex: 1, marginLeft: space.xs },
   chevron: { paddingHorizontal: space.sm },

@@ -1,0 +1,138 @@
+import { portionOfEntry } from '@mesura/core/diary/entry';
+import { broccoli, oats, rice, salmon } from '@mesura/core/diary/testing/foods';
+import { totalOf } from '@mesura/core/nutrition';
+import fc from 'fast-check';
+import { dayTotals } from '@/db/schema/diary';
+import { openTestRuntime } from '../../../../tests/support/runtime';
+import { rebuildDerived } from './totals';
+
+const [YESTERDAY, TODAY, TOMORROW] = ['2027-01-06', '2027-01-07', '2027-01-08'];
+const mixedMeal = {
+  date: TODAY,
+  slot: 'lunch',
+  source: 'photo',
+  mealName: 'Salmon plate',
+  items: [salmon, rice],
+};
+
+async function openDiaryWithMeal() {
+  const { runtime, restart } = await openTestRuntime();
+  const { entries } = await runtime.diary.log(mixedMeal);
+  return { ...runtime, restart, meal: await runtime.diary.meal(entries[0].mealId) };
+}
+
+describe('a mixed meal', () => {
+  test('is one row that holds its items', async () => {
+    const { diary } = await openDiaryWithMeal();
+    expect(diary.store.getState().rows).toMatchObject([
+      { name: 'Salmon plate', total: { kcal: 496 }, entries: [{ kcal: 288 }, { kcal: 208 }] },
+    ]);
+  });
+
+  test('survives a restart', async () => {
+    const { meal, restart } = await openDiaryWithMeal();
+    expect((await restart()).diary.store.getState().rows).toEqual([meal]);
+  });
+
+  test('is rolled back with its accompanying writes if one item is invalid', async () => {
+    const { diary, foods } = (await openTestRuntime()).runtime;
+    const items = [salmon, { ...rice, grams: 5001 }];
+    const alongside = (sql) => foods.keep(sql, oats);
+
+    await expect(diary.log({ ...mixedMeal, items, alongside })).rejects.toThrow(RangeError);
+    expect(await diary.entriesOn(TODAY)).toEqual([]);
+    expect(await foods.all()).toEqual([]);
+  });
+
+  test('appends added items', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    await diary.addToMeal(meal.id, [broccoli]);
+    const { entries } = await diary.meal(meal.id);
+    expect(entries.map(({ name }) => name)).toEqual(['Salmon', 'White rice', 'Broccoli']);
+  });
+
+  test('can be renamed', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    await diary.renameMeal(meal.id, 'Supper');
+    expect((await diary.meal(meal.id)).name).toBe('Supper');
+  });
+
+  test('moves with all its items', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    await diary.move(meal.id, { date: YESTERDAY, slot: 'dinner' });
+    expect(await diary.totalsBetween(YESTERDAY, TODAY)).toMatchObject([
+      { date: YESTERDAY, kcal: 496 },
+    ]);
+  });
+
+  test('is repeated as an independent copy', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    await diary.repeat(meal, { date: TOMORROW, slot: 'lunch' });
+    await diary.remove(meal.id);
+    expect(await diary.totalsBetween(TODAY, TOMORROW)).toMatchObject([
+      { date: TOMORROW, kcal: 496 },
+    ]);
+  });
+
+  test('is restored once when undo is called twice after a delete', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    const { undo } = await diary.remove(meal.id);
+    await undo();
+    await undo();
+    expect(diary.store.getState().rows).toEqual([meal]);
+  });
+});
+
+test('changing grams and changing them back restores the exact values', async () => {
+  const { diary, meal } = await openDiaryWithMeal();
+  const [original] = meal.entries;
+  for (const grams of [1, 4999, 12.5, original.grams]) {
+    await diary.edit(original.id, { ...portionOfEntry(await diary.entry(original.id)), grams });
+  }
+  expect(await diary.entry(original.id)).toEqual(original);
+});
+
+describe('day totals', () => {
+  test('equal the sum of the entries after any sequence of changes', async () => {
+    const { diary } = await openDiaryWithMeal();
+    const days = [YESTERDAY, TODAY, TOMORROW];
+    const stepArbitrary = fc.record({
+      operation: fc.constantFrom('log', 'log', 'edit', 'move', 'remove'),
+      entryIndex: fc.nat(),
+      date: fc.constantFrom(...days),
+      grams: fc.integer({ min: 1, max: 5000 }),
+      isUndone: fc.boolean(),
+    });
+
+    for (const step of fc.sample(stepArbitrary, { seed: 7, numRuns: 50 })) {
+      const { operation, entryIndex, date, grams, isUndone } = step;
+      const entries = await diary.entriesBetween(YESTERDAY, TOMORROW);
+      const entry = entries[entryIndex % entries.length];
+      const operations = {
+        log: () => diary.log({ ...mixedMeal, date }),
+        edit: () => diary.edit(entry.id, { ...oats, grams }),
+        move: () => diary.move(entry.mealId, { date, slot: 'snack' }),
+        remove: () => diary.remove(entry.id),
+      };
+      const change = await operations[entry ? operation : 'log']();
+      if (isUndone) await change.undo();
+
+      for (const day of days) {
+        expect((await diary.totalOn(day)).kcal).toBe(totalOf(await diary.entriesOn(day)).kcal);
+      }
+    }
+  });
+
+  test('can be rebuilt from the entries', async () => {
+    const { diary, db } = await openDiaryWithMeal();
+    await db.write((sql) => sql.delete(dayTotals));
+    await db.write((sql) => rebuildDerived(sql));
+    expect((await diary.totalOn(TODAY)).kcal).toBe(496);
+  });
+
+  test('are averaged over logged days only', async () => {
+    const { diary } = await openDiaryWithMeal();
+    await diary.log({ ...mixedMeal, date: '2027-01-02', items: [rice] });
+    expect(await diary.averageBetween('2027-01-01', TODAY)).toMatchObject({ days: 2, kcal: 352 });
+  });
+});

@@ -1,1 +1,0 @@
-export { everydayMatcher } from './foodTables';

@@ -1,0 +1,165 @@
+import { oats, rice, salmon } from '../../core/src/diary/testing/foods';
+import {
+  expectEatenKcal,
+  getDiaryRow,
+  getField,
+  seedDiary,
+  startActionCounter,
+} from '../support/diary';
+import { expect, test } from '../support/journey';
+
+const YESTERDAY = '2027-01-06';
+
+async function fillFields(page, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await getField(page, label).fill(text);
+}
+
+async function selectFood(page, query, name) {
+  await getField(page, 'Search foods').fill(query);
+  await expect(page.getByRole('heading', { name: 'Common foods' })).toBeHidden();
+  await page
+    .getByRole('checkbox')
+    .filter({ has: page.getByText(name, { exact: true }) })
+    .click();
+}
+
+test.beforeEach(({ app }) => app.open());
+
+test.describe('Manual', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.tap('Add food');
+    await app.tap('Manual');
+  });
+
+  test('acceptance check 2: 80 g of oats at 379 kcal per 100 g shows 303 kcal', async ({
+    app,
+    page,
+  }) => {
+    await fillFields(page, { Name: 'Oats', Amount: '80', Calories: '379' });
+    await app.tap('Add to lunch · 303 kcal');
+    await expectEatenKcal(page, 303);
+  });
+
+  test('mismatched macros show a warning but save the typed calories', async ({ app, page }) => {
+    await page.getByRole('radio', { name: 'This portion' }).click();
+    await fillFields(page, { Name: 'Beer', Amount: '330', Calories: '142' });
+    await fillFields(page, { Protein: '1,5', Carbs: '12', Fat: '0' });
+    await expect(page.getByRole('alert')).toContainText('add up to 54 kcal, not 142 kcal');
+    await app.tap(/^Add to lunch/);
+    await expectEatenKcal(page, 142);
+  });
+
+  test('grams out of range block the save and show the limits', async ({ app, page }) => {
+    await fillFields(page, { Name: 'Oats', Amount: '5001', Calories: '379' });
+    await app.tap('Add to lunch');
+    await expect(page.getByRole('alert')).toHaveText('Enter between 1 and 5000 g.');
+    await expectEatenKcal(page, 0);
+  });
+
+  test('leaving with typed text asks for confirmation', async ({ app, page }) => {
+    await fillFields(page, { Name: 'Oats' });
+    await app.tap('Back');
+    await app.tap('Keep editing');
+    await expect(getField(page, 'Name')).toHaveValue('Oats');
+  });
+});
+
+test.describe('action counts, offline', () => {
+  test.beforeEach(({ context }) => context.setOffline(true));
+
+  test('searching and logging two foods with amounts takes 9 actions', async ({ app, page }) => {
+    const getActionCount = await startActionCounter(page);
+    await app.tap('Add food');
+    await app.tap('Search');
+    await selectFood(page, 'banana', 'Banana');
+    await getField(page, 'Amount of Banana').fill('100');
+    await selectFood(page, 'white rice', 'White rice');
+    await getField(page, 'Amount of White rice').fill('200');
+    await app.tap('Add to lunch');
+
+    await expectEatenKcal(page, 89 + 260);
+    expect(await getActionCount()).toBe(9);
+  });
+
+  test('logging two foods eaten before takes 3 actions', async ({ app, page }) => {
+    await seedDiary(page, { date: YESTERDAY, items: [salmon, rice] });
+    const getActionCount = await startActionCounter(page);
+    await app.tap('Add food');
+    await app.tap('Add Salmon');
+    await app.tap('Add White rice');
+
+    await expectEatenKcal(page, 288 + 208);
+    expect(await getActionCount()).toBe(3);
+  });
+
+  test('logging calories only takes 3 actions', async ({ app, page }) => {
+    const getActionCount = await startActionCounter(page);
+    await app.tap('Add food');
+    await getField(page, 'Calories').fill('1.200');
+    await app.tap('Add calories');
+
+    await expect(app.button(/^Quick calories, \d\d:\d\d, 1,200 kcal$/)).toBeVisible();
+    expect(await getActionCount()).toBe(3);
+  });
+});
+
+test.describe('Quick add', () => {
+  test('Undo removes a repeated meal', async ({ app, page }) => {
+    await seedDiary(page, { date: YESTERDAY, mealName: 'Salmon plate', items: [salmon, rice] });
+    await app.tap('Add food');
+    await app.tap('Add Salmon plate');
+    await expectEatenKcal(page, 496);
+    await app.tap('Undo adding Salmon plate');
+    await expectEatenKcal(page, 0);
+  });
+
+  test('logs leftovers to the selected slot', async ({ app, page }) => {
+    await seedDiary(page, { date: YESTERDAY, items: [{ ...rice, leftoverG: 100 }] });
+    await app.tap('Add food');
+    await app.tap('Meal: Lunch');
+    await page.getByRole('radio', { name: 'Dinner' }).click();
+    await app.tap('Add leftovers of White rice');
+    await app.tap('Close');
+    await expect(app.text('Dinner').locator('..')).toContainText('130');
+  });
+});
+
+test.describe('Search', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await page.evaluate((portion) => mesuraDev.runtime.foods.save(portion), oats);
+    await app.tap('Add food');
+    await app.tap('Search');
+  });
+
+  test('logs a food by household measure', async ({ app, page }) => {
+    await selectFood(page, 'arroz', 'White rice');
+    await page.getByRole('radio', { name: 'cup · 158 g' }).click();
+    await app.tap('Increase White rice');
+    await app.tap('Add to lunch');
+    await expect(getDiaryRow(page, 'White rice, 237 g')).toBeVisible();
+  });
+
+  test('an invalid amount from an earlier query blocks the save', async ({ app, page }) => {
+    await selectFood(page, 'banana', 'Banana');
+    await getField(page, 'Amount of Banana').fill('6000');
+    await selectFood(page, 'white rice', 'White rice');
+    await app.tap('Add to lunch');
+    await expect(page.getByRole('dialog')).toContainText('Enter between 1 and 5000 g.');
+    await expectEatenKcal(page, 0);
+  });
+
+  test('lists an edited own food with its new values', async ({ app, page }) => {
+    await page.getByRole('radio', { name: 'My foods' }).click();
+    await app.tap('Edit Oats');
+    await fillFields(page, { Name: 'Porridge', Calories: '400' });
+    await app.tap('Save');
+    await expect(page.getByRole('checkbox')).toHaveText(/Porridge.*400 kcal/);
+  });
+
+  test('no longer lists a deleted own food', async ({ app, page }) => {
+    await page.getByRole('radio', { name: 'My foods' }).click();
+    await app.tap('Edit Oats');
+    await app.tap('Delete');
+    await expect(app.text('No foods here yet')).toBeVisible();
+  });
+});
