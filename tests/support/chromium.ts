@@ -4,6 +4,10 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium otherwise renders its address bar popups in every context, at about 1 s of CPU each.
+const DISABLE_BROWSER_UI =
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,MediaRouter,OptimizationHints,PaintHolding,Translate';
+
 export function chromiumOptions(extraArgs: string[] = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -12,6 +16,12 @@ export function chromiumOptions(extraArgs: string[] = []) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return {
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream', ...extraArgs],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      DISABLE_BROWSER_UI,
+      '--use-fake-device-for-media-stream',
+      ...extraArgs,
+    ],
   };
 }

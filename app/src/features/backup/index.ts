@@ -1,15 +1,62 @@
+import type { ExportFile } from '@mesura/core/backup/exportFile';
+import {
+  MAX_EXPORT_MEGABYTES,
+  parseExportFile,
+  serializeExportFile,
+  type ParsedExport,
+} from '@mesura/core/backup/parseExportFile';
 import { sql as statement } from 'drizzle-orm';
 import type { Foundation } from '@/runtime/foundation';
+import { appearanceSetting } from '@/styles/appearance';
+import { buildDiaryCsv, buildWeightCsv } from './csv';
+import { mergeExportFile } from './mergeExportFile';
+import { readExportFile } from './readExportFile';
 
 export type Backup = ReturnType<typeof createBackup>;
 
-export function createBackup({
-  db,
-  session,
-  settings,
-  reload,
-}: Foundation & { reload: () => Promise<void> }) {
+export type ExportKind = 'everything' | 'diary' | 'weights';
+
+const CSV = { extension: 'csv', mimeType: 'text/csv' };
+const EXPORT_FILE_TYPES = {
+  everything: { extension: 'json', mimeType: 'application/json' },
+  diary: CSV,
+  weights: CSV,
+};
+
+export function createBackup(deps: Foundation & { reload: () => Promise<void> }) {
+  const { calendar, db, i18n, reload, services, session, settings } = deps;
+
+  async function buildExportText(kind: ExportKind) {
+    if (kind === 'diary') return buildDiaryCsv(deps);
+    if (kind === 'weights') return buildWeightCsv(deps);
+    return serializeExportFile(await readExportFile(deps));
+  }
+
   return {
+    buildExportText,
+
+    async shareExport(kind: ExportKind) {
+      const { extension, mimeType } = EXPORT_FILE_TYPES[kind];
+      const name = `${i18n.t(`backup:export.${kind}.fileName`)}-${calendar.today()}.${extension}`;
+      await services.files.share({ name, mimeType, text: await buildExportText(kind) });
+    },
+
+    /** Returns `null` if the user cancels the picker. */
+    async pickExportFile(): Promise<ParsedExport | null> {
+      const pickedFile = await services.files.pick();
+      if (!pickedFile) return null;
+      if (pickedFile.sizeBytes > MAX_EXPORT_MEGABYTES * 1024 * 1024)
+        return { ok: false, error: { kind: 'tooLarge' } };
+      return parseExportFile(await pickedFile.text());
+    },
+
+    async importFile(file: ExportFile) {
+      await db.write((sql) => mergeExportFile(sql, file, calendar.today()));
+      await reload();
+      await appearanceSetting(settings).set(file.appearance);
+      await session.pastWelcome.set(true);
+    },
+
     /** Empties the phone: database, settings and token. */
     async wipe() {
       await db.write(async (sql) => {

@@ -130,7 +130,10 @@ export function createChatThread(
           await sql
             .insert(chatMessages)
             .values({ ...message, thread, status: 'sent' })
-            .onConflictDoUpdate({ target: chatMessages.id, set: { status: 'sent' } });
+            .onConflictDoUpdate({
+              target: chatMessages.id,
+              set: { status: 'sent', createdAt: message.createdAt },
+            });
         }
       }),
     deleteMessage: (id: string) =>

@@ -38,6 +38,15 @@ async function readState(sql: Sql): Promise<ProfileState> {
   return { profile, periods: await sql.select().from(targetPeriods).orderBy(targetPeriods.since) };
 }
 
+/** Starts a target period on `since` if the profile's targets differ from those of that day. */
+export async function recordCurrentTargets(sql: Sql, since: Day) {
+  const { profile, periods } = await readState(sql);
+  if (!profile || shallow(targetsOn(periods, since), targetsOf(profile))) return;
+  // After travel to an earlier time zone, a period can start after `since`.
+  await sql.delete(targetPeriods).where(gte(targetPeriods.since, since));
+  await sql.insert(targetPeriods).values({ since, ...targetsOf(profile) });
+}
+
 export function createProfile({ calendar, clock, db, events, i18n, newId }: Foundation) {
   const store = createStore<ProfileState>(() => ({ profile: null, periods: [] }));
 
@@ -51,13 +60,7 @@ export function createProfile({ calendar, clock, db, events, i18n, newId }: Foun
     const since = calendar.today();
     const state = await db.write(async (sql) => {
       await write(sql);
-      const { profile, periods } = await readState(sql);
-      if (!profile || shallow(targetsOn(periods, since), targetsOf(profile))) {
-        return { profile, periods };
-      }
-      // Flying west can put today before a period that has already begun.
-      await sql.delete(targetPeriods).where(gte(targetPeriods.since, since));
-      await sql.insert(targetPeriods).values({ since, ...targetsOf(profile) });
+      await recordCurrentTargets(sql, since);
       return readState(sql);
     });
     await publish(state);

@@ -1,1 +1,1 @@
-export type BackupParams = Record<never, never>; // SLOT
+export type BackupParams = { Backup: undefined };

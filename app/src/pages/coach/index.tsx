@@ -2,6 +2,7 @@ import { MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { MessageInput } from '@/components/chat/MessageInput';
@@ -11,7 +12,9 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useOnline, useRuntime } from '@/runtime/context';
+import { space } from '@/styles/tokens';
 import { AllowanceChip } from './components/AllowanceChip';
+import { ReportButton } from './components/ReportButton';
 import { SuggestionChips } from './components/SuggestionChips';
 import { SummaryCard } from './components/SummaryCard';
 import { TypingIndicator } from './components/TypingIndicator';
@@ -33,10 +36,11 @@ export function CoachPage() {
       <TabHeader title={t('title')} subtitle={t('subtitle')} trailing={<AllowanceChip />} />
       {!isKeyboardOpen && <SummaryCard />}
       {!isOnline && <Banner icon={WifiOff} message={t('common:failures.offline')} />}
+      {isOnline && chat.errorMessage !== null && <Banner message={chat.errorMessage} />}
     </>
   );
   const footer = (
-    <>
+    <View style={styles.footer}>
       {!isKeyboardOpen && chat.draft === '' && (
         <SuggestionChips
           disabled={chat.isBusy}
@@ -52,7 +56,7 @@ export function CoachPage() {
         onChangeText={chat.setDraft}
         onSend={chat.sendDraft}
       />
-    </>
+    </View>
   );
 
   return (
@@ -61,7 +65,7 @@ export function CoachPage() {
       footer={footer}
       plainFooter
       scroll={false}
-      contentStyle={{ paddingHorizontal: 0 }}
+      contentStyle={styles.content}
     >
       <MessageList
         thread={thread}
@@ -69,8 +73,14 @@ export function CoachPage() {
           <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')} />
         }
         footer={isAwaitingReply ? <TypingIndicator /> : null}
+        renderAction={({ role, text }) => role === 'assistant' && <ReportButton replyText={text} />}
         onRetry={chat.retryMessage}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0 },
+  footer: { gap: space.xs, marginTop: -space.sm, marginBottom: space.sm },
+});

@@ -1,7 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PageHeader } from '@/components/PageHeader';
@@ -19,6 +20,15 @@ export function PantryPage() {
   const isOnline = useOnline();
   const { summary, batch, isLoading, isTargetReached, errorMessage, requestIdeas } = useMealIdeas();
 
+  const scrollRef = useRef<ScrollView>(null);
+  const pantryHeight = useRef(0);
+
+  // On a small screen the pantry would hide newly arrived ideas.
+  useEffect(() => {
+    if (batch && !isLoading)
+      scrollRef.current?.scrollTo({ y: pantryHeight.current, animated: false });
+  }, [batch, isLoading]);
+
   const footer = !isTargetReached && (
     <View style={layout.stack}>
       {!isOnline && <Banner icon={WifiOff} message={t('common:failures.offline')} />}
@@ -34,8 +44,15 @@ export function PantryPage() {
   );
 
   return (
-    <Screen header={<PageHeader title={t('title')} />} footer={footer} plainFooter>
-      <PantryCard />
+    <Screen
+      header={<PageHeader title={t('title')} />}
+      footer={footer}
+      plainFooter
+      scrollRef={scrollRef}
+    >
+      <View onLayout={(event) => (pantryHeight.current = event.nativeEvent.layout.height)}>
+        <PantryCard />
+      </View>
       {summary && <IdeasHeader summary={summary} slot={isLoading ? undefined : batch?.slot} />}
       {summary && batch && !isLoading ? (
         <IdeaList batch={batch} remaining={summary.remaining} />

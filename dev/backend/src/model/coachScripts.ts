@@ -73,7 +73,10 @@ const answerCoachQuestion: Script = (request) => {
   const language = readPromptLanguage(request);
   return writeParagraphs(question)
     .map((paragraph) => paragraph[language])
-    .join('\n\n');
+    .join('\n\n')
+    .replace(/\b\d{4}\b/g, (digits) =>
+      Number(digits).toLocaleString(language, { useGrouping: true }),
+    );
 };
 
 export const coachScripts: Script[] = [answerCoachQuestion];

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiResult } from '@/api/failure';
-import { showToast } from '@/components/Toast';
 import type { ChatMessage } from '@/db/schema/chat';
 import { requiresUpgrade } from '@/features/coach';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
@@ -17,6 +16,7 @@ export function useCoachChat() {
   const openPaywall = usePaywall();
   const getFailureMessage = useFailureMessage();
   const [draft, setDraft] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   /** A user who needs the professional advice sees it instead of the Paywall. */
   const offerUpgrade = async (text: string) =>
@@ -38,6 +38,7 @@ export function useCoachChat() {
     { isRetry }: { isRetry: boolean } = { isRetry: false },
   ) {
     if (!(await checkCanSend(text, isRetry))) return;
+    setErrorMessage(null);
     let result = await sendRequest();
     if (!result.ok && requiresUpgrade(result.failure)) {
       if (!(await offerUpgrade(text))) return;
@@ -45,7 +46,7 @@ export function useCoachChat() {
     }
     // The page has its own offline banner.
     if (!result.ok && result.failure.kind !== 'offline')
-      showToast(getFailureMessage(result.failure));
+      setErrorMessage(getFailureMessage(result.failure));
   }
 
   /** The text returns to the input whenever the thread did not keep it. */
@@ -67,6 +68,7 @@ export function useCoachChat() {
   return {
     draft,
     setDraft,
+    errorMessage,
     isBusy: sending.busy,
     sendDraft: () => sending.run(draft, () => submitDraft(draft.trim())),
     sendSuggestion: (text: string) => sending.run(text, () => coach.sendMessage(text)),

@@ -1,0 +1,27 @@
+import type { SectionName } from '@mesura/core/backup/exportFile';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chatMessages } from '@/db/schema/chat';
+import { dietaryRestrictions, pantryItems } from '@/db/schema/coach';
+import { foodEntries, foods } from '@/db/schema/diary';
+import { fastingPlans, fastSessions, weightEntries } from '@/db/schema/habits';
+import { targetPeriods } from '@/db/schema/profile';
+import { quietHours, reminders } from '@/db/schema/reminders';
+import { usualAmounts, usualFoods } from '@/db/schema/scan';
+
+export const exportedTables = {
+  targetPeriods,
+  foods,
+  foodEntries,
+  usualAmounts,
+  usualFoods,
+  weightEntries,
+  fastSessions,
+  fastingPlans,
+  pantryItems,
+  dietaryRestrictions,
+  chatMessages,
+  reminders,
+  quietHours,
+} satisfies Record<SectionName, SQLiteTable>;
+
+export const sectionNames = Object.keys(exportedTables) as SectionName[];

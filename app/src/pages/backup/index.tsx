@@ -1,0 +1,31 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Weight from 'lucide-react-native/icons/weight';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { ListGroup } from '@/components/ListGroup';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { space } from '@/styles/tokens';
+import { ExportRow } from './components/ExportRow';
+import { ImportGroup } from './components/ImportGroup';
+
+export function BackupPage() {
+  const { t } = useTranslation('backup');
+  return (
+    <Screen header={<PageHeader title={t('title')} />} gap={space.md}>
+      <Banner tone="protein" icon={Smartphone} message={t('intro')} />
+      <ListGroup title={t('export.title')}>
+        <ExportRow kind="everything" icon={Archive} tone="green" />
+        <ExportRow kind="diary" icon={Utensils} tone="fat" />
+        <ExportRow kind="weights" icon={Weight} tone="protein" />
+      </ListGroup>
+      <Text variant="caption" color="secondary">
+        {t('export.notice')}
+      </Text>
+      <ImportGroup />
+    </Screen>
+  );
+}

@@ -1,0 +1,175 @@
+import { z } from 'zod';
+import { isTimeZone } from '../days';
+import { allergens, AVOIDED_FOOD_MAX_LENGTH, diets } from '../diet/restrictions';
+import { fastStates, stateOf, type FastTimes } from '../fasting/fast';
+import { FAST_HOURS_RANGE, schedules } from '../fasting/plan';
+import { foodKinds } from '../foodKinds';
+import { languages } from '../language';
+import type { Range } from '../numbers';
+import { entrySources, GRAMS_RANGE, slots } from '../nutrition';
+import { reminderKinds } from '../reminders/reminder';
+import { activityLevels, goals, KCAL_TARGET_RANGE, sexes } from '../targets';
+import { HEIGHT_CM_RANGE, unitSystems, WEIGHT_KG_RANGE } from '../units';
+
+export const EXPORT_FORMAT = 'mesura-export';
+/** A change to `exportFile` needs a new version, and a migration in `parseExportFile`. */
+export const EXPORT_VERSION = 1;
+
+const createBoundedNumber = ({ min, max }: Range) => z.number().min(min).max(max);
+
+const id = z.string().min(1).max(200);
+const name = z.string().min(1).max(1000);
+const day = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
+const timestamp = z.number().min(0).max(Date.UTC(2200, 0));
+const clockTime = z.iso.time({ precision: -1 });
+const amount = z.number().min(0).max(10_000_000);
+const kcalTarget = createBoundedNumber(KCAL_TARGET_RANGE);
+const macroTargets = { proteinG: amount, carbsG: amount, fatG: amount };
+
+const foodValues = {
+  name,
+  kind: z.enum(foodKinds),
+  kcalPer100g: amount,
+  proteinPer100g: amount.nullable(),
+  carbsPer100g: amount.nullable(),
+  fatPer100g: amount.nullable(),
+  servingG: amount.positive().nullable(),
+};
+const storedFood = { id, ...foodValues, unweighed: z.boolean(), barcode: id.nullable() };
+
+const foodEntry = z.object({
+  ...storedFood,
+  date: day,
+  slot: z.enum(slots),
+  grams: createBoundedNumber(GRAMS_RANGE),
+  kcal: amount,
+  proteinG: amount.nullable(),
+  carbsG: amount.nullable(),
+  fatG: amount.nullable(),
+  source: z.enum(entrySources),
+  catalogueId: id.nullable(),
+  foodId: id.nullable(),
+  loggedAt: timestamp,
+  mealId: id.nullable(),
+  mealName: name.nullable(),
+  position: z.int().min(0),
+  leftoverG: amount.nullable(),
+  leftoversOf: id.nullable(),
+});
+
+const fastingPlan = {
+  id,
+  schedule: z.enum(schedules),
+  targetHours: createBoundedNumber(FAST_HOURS_RANGE).int(),
+};
+
+const fastSession = z
+  .object({
+    ...fastingPlan,
+    startAt: timestamp,
+    endAt: timestamp.nullable(),
+    state: z.enum(fastStates),
+    timeZone: id.refine(isTimeZone),
+  })
+  .refine((fast) => (fast.endAt ?? Infinity) >= fast.startAt && fast.state === stateOf(fast));
+
+function hasNoOverlap(fasts: FastTimes[]) {
+  const intervals = fasts
+    .map(({ startAt, endAt }) => ({ startAt, endAt: endAt ?? Number.MAX_SAFE_INTEGER }))
+    .sort((first, second) => first.startAt - second.startAt || first.endAt - second.endAt);
+  return intervals.every(
+    ({ endAt }, index) => endAt <= (intervals[index + 1]?.startAt ?? Infinity),
+  );
+}
+
+/** Excludes the account, the subscription and health sync, which belong to one device. */
+const profile = z.object({
+  id,
+  goal: z.enum(goals),
+  sex: z.enum(sexes),
+  birthYear: z.int().min(1900).max(2200),
+  heightCm: createBoundedNumber(HEIGHT_CM_RANGE),
+  weightKg: createBoundedNumber(WEIGHT_KG_RANGE),
+  activity: z.literal(activityLevels),
+  units: z.enum(unitSystems),
+  language: z.enum(languages),
+  kcalTarget,
+  ...macroTargets,
+  targetsEdited: z.boolean(),
+  createdAt: timestamp,
+});
+
+/** One array per database table. */
+export const exportRecords = z.object({
+  targetPeriods: z.array(z.object({ since: day, kcal: kcalTarget, ...macroTargets })),
+  foods: z.array(z.object({ ...storedFood, lastUsedAt: timestamp })),
+  foodEntries: z.array(foodEntry),
+  usualAmounts: z.array(z.object({ foodKey: name, grams: createBoundedNumber(GRAMS_RANGE) })),
+  usualFoods: z.array(
+    z.object({
+      foodKey: name,
+      ...foodValues,
+      nutrientSource: z.enum(['catalogue', 'estimate', 'user']),
+      catalogueId: id.nullable(),
+    }),
+  ),
+  weightEntries: z.array(
+    z.object({
+      id,
+      date: day,
+      kg: createBoundedNumber(WEIGHT_KG_RANGE),
+      source: z.enum(['manual', 'health']),
+      loggedAt: timestamp,
+    }),
+  ),
+  fastSessions: z.array(fastSession).refine(hasNoOverlap),
+  fastingPlans: z.array(z.object(fastingPlan)).max(1),
+  pantryItems: z.array(z.object({ id, name, quantity: name.nullable(), addedAt: timestamp })),
+  dietaryRestrictions: z
+    .array(
+      z.object({
+        id,
+        diet: z.enum(diets),
+        allergens: z.array(z.enum(allergens)),
+        avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)),
+      }),
+    )
+    .max(1),
+  chatMessages: z.array(
+    z.object({
+      id,
+      thread: z.enum(['coach', 'support']),
+      role: z.enum(['user', 'assistant', 'team']),
+      text: z.string(),
+      createdAt: timestamp,
+      status: z.enum(['sending', 'sent', 'failed']),
+    }),
+  ),
+  reminders: z
+    .array(
+      z.object({
+        id,
+        kind: z.enum(reminderKinds),
+        slot: z.enum(slots).nullable(),
+        time: clockTime,
+        days: z.array(z.int().min(1).max(7)).max(7),
+        enabled: z.boolean(),
+      }),
+    )
+    .max(100),
+  quietHours: z
+    .array(z.object({ id, startTime: clockTime, endTime: clockTime, enabled: z.boolean() }))
+    .max(1),
+});
+export type ExportRecords = z.infer<typeof exportRecords>;
+export type SectionName = keyof ExportRecords;
+
+export const exportFile = z.object({
+  format: z.literal(EXPORT_FORMAT),
+  version: z.literal(EXPORT_VERSION),
+  exportedAt: timestamp,
+  appearance: z.enum(['system', 'light', 'dark']),
+  profile,
+  ...exportRecords.shape,
+});
+export type ExportFile = z.infer<typeof exportFile>;

@@ -1,0 +1,100 @@
+import { grantConsent, logLunch } from '../support/coach';
+import { expect, test } from '../support/journey';
+import { buyOnPaywall } from '../support/pro';
+
+const getInput = (page) => page.getByRole('textbox', { name: 'Ask your coach' });
+
+async function sendMessage({ app, page }, text) {
+  await getInput(page).fill(text);
+  await app.tap('Send');
+}
+
+const exhaustFreeMessages = (page) =>
+  page.evaluate(async () => {
+    const { coach, subscription } = mesuraDev.runtime;
+    for (let count = 1; count <= 5; count += 1) await coach.sendMessage(`Question ${count}`);
+    await subscription.refreshAllowance();
+  });
+
+test.beforeEach(async ({ app, page }) => {
+  await app.open();
+  await page.getByRole('tab', { name: 'Coach' }).click();
+});
+
+test("asks for consent, then answers from today's totals", async ({ app, page }) => {
+  await logLunch(page);
+  await sendMessage({ app, page }, 'How is my day?');
+  await app.tap('Allow');
+
+  await expect(app.text('1,149 kcal')).toBeVisible();
+  await expect(app.text('4 of 5 messages left')).toBeVisible();
+});
+
+test.describe('with consent', () => {
+  test.beforeEach(({ page }) => grantConsent(page));
+
+  test('acceptance check 6: a sixth free message opens the Paywall and is not sent', async ({
+    app,
+    page,
+    backend,
+  }) => {
+    await exhaustFreeMessages(page);
+    await sendMessage({ app, page }, 'One more question');
+
+    await expect(app.text("You've used today's 5 messages")).toBeVisible();
+    await app.tap('Close');
+    await expect(getInput(page)).toHaveValue('One more question');
+    expect(backend.model.requests).toHaveLength(5);
+  });
+
+  test('sends the blocked message after a purchase', async ({ app, page, backend }) => {
+    await exhaustFreeMessages(page);
+    await sendMessage({ app, page }, 'One more question');
+    await buyOnPaywall(app);
+
+    await expect
+      .poll(() => backend.model.requests[5]?.turns.at(-1).text)
+      .toContain('One more question');
+    await expect(getInput(page)).toHaveValue('');
+  });
+
+  test('writes the weekly review after a purchase', async ({ app }) => {
+    await app.tap('Review my week');
+    await buyOnPaywall(app);
+
+    await expect(app.text('0 of 7 days')).toBeVisible();
+  });
+
+  test('retries a message that failed offline', async ({ app, page, context }) => {
+    await context.setOffline(true);
+    await expect(app.text("You're offline")).toBeVisible();
+    await sendMessage({ app, page }, 'How is my day?');
+    await expect(app.text('Not sent')).toBeVisible();
+
+    await context.setOffline(false);
+    await expect(app.text("You're offline")).toBeHidden();
+    await app.tap('Retry');
+    await expect(app.text('2,226 kcal')).toBeVisible();
+  });
+
+  test('shows the professional advice instead of the Paywall past the free limit', async ({
+    app,
+    page,
+  }) => {
+    await exhaustFreeMessages(page);
+    await sendMessage({ app, page }, 'I want to eat 700 calories a day');
+
+    await expect(
+      app.text('Please talk to a doctor or a registered dietitian about this.'),
+    ).toBeVisible();
+    await expect(getInput(page)).toHaveValue('I want to eat 700 calories a day');
+  });
+
+  test('reports a reply to the team', async ({ app, page }) => {
+    await sendMessage({ app, page }, 'How is my day?');
+    await app.tap('Report this reply');
+    await app.tap('Send report');
+
+    await expect(app.text('Report sent. Thank you.')).toBeVisible();
+  });
+});
