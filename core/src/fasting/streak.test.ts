@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays, DAY_MS, daysFrom, HOUR_MS, instantOf, minutesOf } from '../days';
-import { streakOf } from './streak';
+import { computeStreak } from './streak';
 
 const MADRID = 'Europe/Madrid';
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -49,7 +49,7 @@ test.each([
   ['2027-01-10', '23:59', 3],
   ['2027-01-11', '00:00', 0],
 ])('after three fasts up to 9 January, the streak on %s at %s is %d', (day, time, expected) => {
-  expect(streakOf(thursdayToSaturday, toInstant(day, time), MADRID)).toBe(expected);
+  expect(computeStreak(thursdayToSaturday, toInstant(day, time), MADRID)).toBe(expected);
 });
 
 describe('a fast from Saturday 20:00 to Monday 09:00 after a streak of 3', () => {
@@ -57,11 +57,13 @@ describe('a fast from Saturday 20:00 to Monday 09:00 after a streak of 3', () =>
   const longFast = createFast(now, MADRID, 37);
 
   test('adds Sunday while active', () => {
-    expect(streakOf([{ ...longFast, endAt: null }, ...thursdayToSaturday], now, MADRID)).toBe(4);
+    expect(computeStreak([{ ...longFast, endAt: null }, ...thursdayToSaturday], now, MADRID)).toBe(
+      4,
+    );
   });
 
   test('adds Sunday and Monday once completed', () => {
-    expect(streakOf([longFast, ...thursdayToSaturday], now, MADRID)).toBe(5);
+    expect(computeStreak([longFast, ...thursdayToSaturday], now, MADRID)).toBe(5);
   });
 });
 
@@ -70,7 +72,7 @@ test('two fasts that end on the same day count once', () => {
     createFast(toInstant('2027-01-07', '23:00'), MADRID, 12),
     createFast(toInstant('2027-01-07', '08:00')),
   ];
-  expect(streakOf(fasts, toInstant('2027-01-07', '23:30'), MADRID)).toBe(1);
+  expect(computeStreak(fasts, toInstant('2027-01-07', '23:30'), MADRID)).toBe(1);
 });
 
 test('a date skipped by crossing the date line is not a missed day', () => {
@@ -78,7 +80,7 @@ test('a date skipped by crossing the date line is not a missed day', () => {
     createFast(toInstant('2027-01-09', '12:00', SYDNEY), SYDNEY),
     createFast(toInstant('2027-01-07', '12:00', LOS_ANGELES), LOS_ANGELES),
   ];
-  expect(streakOf(fasts, fasts[0].endAt, SYDNEY)).toBe(2);
+  expect(computeStreak(fasts, fasts[0].endAt, SYDNEY)).toBe(2);
 });
 
 test('in any zone and across DST transitions, the streak is the last run of consecutive days', () => {
@@ -93,7 +95,7 @@ test('in any zone and across DST transitions, the streak is the last run of cons
       // No fast today is not yet a missed day.
       const decidedDays = endMinutes.at(-1) === null ? endMinutes.slice(0, -1) : endMinutes;
       const expected = decidedDays.length - 1 - decidedDays.lastIndexOf(null);
-      expect(streakOf(createDailyFasts(firstDay, endMinutes, timeZone), now, timeZone)).toBe(
+      expect(computeStreak(createDailyFasts(firstDay, endMinutes, timeZone), now, timeZone)).toBe(
         expected,
       );
     }),
@@ -111,7 +113,9 @@ test('changing the current zone does not change the streak', () => {
       anyEndMinutes,
       (oldZone, newZone, firstDay, endMinutes) => {
         const fasts = createDailyFasts(firstDay, endMinutes, oldZone);
-        expect(streakOf(fasts, fasts[0].endAt + 12 * HOUR_MS, newZone)).toBe(endMinutes.length);
+        expect(computeStreak(fasts, fasts[0].endAt + 12 * HOUR_MS, newZone)).toBe(
+          endMinutes.length,
+        );
       },
     ),
     { seed: 1 },
@@ -131,7 +135,7 @@ test('a fast every 24 hours keeps the streak across a change of zone', () => {
           createFast(firstEndAt + index * DAY_MS, index < travelIndex ? oldZone : newZone),
         ).reverse();
         // Westward travel can put two of the fasts on one date.
-        expect([9, 10]).toContain(streakOf(fasts, fasts[0].endAt, newZone));
+        expect([9, 10]).toContain(computeStreak(fasts, fasts[0].endAt, newZone));
       },
     ),
     { seed: 1, numRuns: 300 },

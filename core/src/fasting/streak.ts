@@ -43,7 +43,7 @@ export function selectStreakFasts(
  * Counts consecutive days, up to yesterday or today, on which a completed fast ended or that are
  * fully inside a fast. `newestFirst` holds the completed fasts and the active one.
  */
-export function streakOf(newestFirst: readonly CountedFast[], now: Instant, timeZone: string) {
+export function computeStreak(newestFirst: readonly CountedFast[], now: Instant, timeZone: string) {
   const streakDays = new Set<Day>();
   for (const fast of selectStreakFasts(newestFirst, now, timeZone)) {
     const { firstDay, lastDay } = getCoveredDays(fast, now, fast.timeZone);

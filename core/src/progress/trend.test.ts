@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { daysFrom } from '../days';
-import { trendOver, withTrend } from './trend';
+import { trendOver, smoothWeighIns } from './trend';
 
 const createWeighIns = (dayCount, getKg) =>
   daysFrom('2027-01-01', dayCount).map((date, index) => ({ date, kg: getKg(index) }));
-const computeTrend = (weighIns) => trendOver(withTrend(weighIns));
+const computeTrend = (weighIns) => trendOver(smoothWeighIns(weighIns));
 const SUBSET_SIZE = { minLength: 1, maxLength: 60 };
 
 test('the trend of no weigh-ins is null', () => {
@@ -45,7 +45,7 @@ test('a constant weight gives a constant trend for any subset of days', () => {
         SUBSET_SIZE,
       ),
       (weighIns) => {
-        for (const { trendKg } of withTrend(weighIns)) expect(trendKg).toBeCloseTo(80, 6);
+        for (const { trendKg } of smoothWeighIns(weighIns)) expect(trendKg).toBeCloseTo(80, 6);
       },
     ),
     { seed: 1 },

@@ -41,7 +41,7 @@ export function fitLine(points: readonly { x: number; y: number; weight: number 
  * Local linear regression with tricube weights (LOESS). Unlike a moving average, it does not
  * trail behind a steady loss, and gaps need no filling.
  */
-export function withTrend(
+export function smoothWeighIns(
   weighIns: readonly WeighIn[],
   bandwidthDays = TREND_REACH_DAYS,
 ): TrendPoint[] {

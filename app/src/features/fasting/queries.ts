@@ -1,6 +1,6 @@
 import type { Instant } from '@mesura/core/days';
 import { DEFAULT_PLAN, type FastingPlan } from '@mesura/core/fasting/plan';
-import { selectStreakFasts, streakOf } from '@mesura/core/fasting/streak';
+import { selectStreakFasts, computeStreak } from '@mesura/core/fasting/streak';
 import { and, desc, eq, gt, isNotNull, isNull, lt, max, ne, or, sql as raw } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { fastingPlans, fastSessions, type FastSession } from '@/db/schema/habits';
@@ -67,7 +67,7 @@ export async function readStreak(sql: Sql, now: Instant, currentZone: string) {
       .orderBy(desc(startAt))
       .limit(limit);
     if (selectStreakFasts(fasts, now, currentZone).length < limit) {
-      return streakOf(fasts, now, currentZone);
+      return computeStreak(fasts, now, currentZone);
     }
   }
 }

@@ -9,7 +9,7 @@ import {
 import {
   TREND_REACH_DAYS,
   trendOver,
-  withTrend,
+  smoothWeighIns,
   type TrendPoint,
 } from '@mesura/core/progress/trend';
 import { between, count, eq, sql as raw, type Column } from 'drizzle-orm';
@@ -61,7 +61,7 @@ async function readBucketedTrend(
   const bandwidthDays = Math.max(TREND_REACH_DAYS, TREND_BANDWIDTH_BUCKETS * bucketDaysOf(period));
   return [
     ...(await readDailyTrend(sql, { from: firstDay, to: firstDay })),
-    ...withTrend(bucketMeans, bandwidthDays).map((point) => ({ ...point, isAverage: true })),
+    ...smoothWeighIns(bucketMeans, bandwidthDays).map((point) => ({ ...point, isAverage: true })),
     ...(await readDailyTrend(sql, { from: lastDay, to: lastDay })),
   ];
 }

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '@mesura/core/days';
 import type { Period } from '@mesura/core/progress/period';
-import { TREND_REACH_DAYS, withTrend } from '@mesura/core/progress/trend';
+import { TREND_REACH_DAYS, smoothWeighIns } from '@mesura/core/progress/trend';
 import { between, desc, eq } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { weightEntries } from '@/db/schema/habits';
@@ -28,5 +28,5 @@ export async function readDailyTrend(sql: Sql, { from, to }: Period) {
     from: addDays(from, -TREND_REACH_DAYS),
     to: addDays(to, TREND_REACH_DAYS),
   });
-  return withTrend(weighIns).filter((point) => point.date >= from && point.date <= to);
+  return smoothWeighIns(weighIns).filter((point) => point.date >= from && point.date <= to);
 }

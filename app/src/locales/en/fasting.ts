@@ -20,6 +20,7 @@ export const fasting = {
     pastGoal: 'Goal reached',
     eating: 'Eating window',
     elapsed: '{{duration}} elapsed',
+    beyondGoal: '{{duration}} extra',
     wouldEndAt: 'until {{time}}',
     untilNextFast: 'until your next fast',
   },

@@ -4,10 +4,10 @@ import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
-import { EmptyWeightEntries } from '@/features/weight/EmptyWeightEntries';
 import { WeightRow } from '@/features/weight/WeightRow';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
+import { EmptyWeightEntries } from './components/EmptyWeightEntries';
 
 export function WeightEntriesPage({ navigation }: PageProps<'WeightEntries'>) {
   const { t } = useTranslation('progress');

@@ -2,9 +2,17 @@ import type { Runtime } from '@/runtime/createRuntime';
 import { devClock } from '../clock/devClock';
 import { sampleDiary } from '../diary/sampleDiary';
 import { closeDrawer, openDrawer } from '../panel/drawer';
+import { loadSampleHistory } from '../samples/loadSampleHistory';
 import { skipOnboarding } from '../samples/person';
 
-const tools = { clock: devClock, sampleDiary, openDrawer, closeDrawer, skipOnboarding };
+const tools = {
+  clock: devClock,
+  loadSampleHistory,
+  sampleDiary,
+  openDrawer,
+  closeDrawer,
+  skipOnboarding,
+};
 
 declare global {
   /** For the browser's console and the journeys. */

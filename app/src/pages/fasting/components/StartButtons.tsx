@@ -1,4 +1,4 @@
-import Play from 'lucide-react-native/icons/play';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -29,7 +29,7 @@ export function StartButtons() {
 
   return (
     <View style={[layout.stack, { marginBottom: -space.sm }]}>
-      <Button label={t('start')} icon={Play} onPress={startFast} />
+      <Button label={t('start')} icon={CirclePlay} onPress={startFast} />
       {!!lastMealAt && (
         <Button
           label={t('sinceLastMeal', { time: format.time(lastMealAt) })}

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -37,7 +37,7 @@ export function TimerCard() {
           />
         </View>
       )}
-      {active ? <Button label={t('end')} icon={Square} onPress={endFast} /> : <StartButtons />}
+      {active ? <Button label={t('end')} icon={CircleStop} onPress={endFast} /> : <StartButtons />}
     </Card>
   );
 }

@@ -25,13 +25,15 @@ export function TimerRing({ phase, now, targetHours }: TimerRingProps) {
     if (phase.kind === 'eating') {
       return { value: format.timer(phase.until - now), caption: t('timer.untilNextFast') };
     }
-    return {
-      value:
-        phase.kind === 'fasting'
-          ? format.timer(phase.until - now)
-          : `+${format.timer(now - phase.until)}`,
-      caption: t('timer.elapsed', { duration: format.duration(now - phase.from) }),
-    };
+    if (phase.kind === 'pastGoal') {
+      const duration = format.duration(now - phase.until);
+      return {
+        value: format.timer(now - phase.from),
+        caption: t('timer.beyondGoal', { duration }),
+      };
+    }
+    const duration = format.duration(now - phase.from);
+    return { value: format.timer(phase.until - now), caption: t('timer.elapsed', { duration }) };
   }
 
   const title = t(`timer.${phase.kind}`);
@@ -40,7 +42,7 @@ export function TimerRing({ phase, now, targetHours }: TimerRingProps) {
   return (
     <View style={layout.centre}>
       <Ring
-        size={232}
+        size={216}
         stroke={14}
         tone={phase.kind === 'eating' ? 'carbs' : 'green'}
         progress={phase.kind === 'ready' ? 0 : (now - phase.from) / (phase.until - phase.from)}

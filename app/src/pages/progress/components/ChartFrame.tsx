@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { adjustable } from '@/components/adjustable';
+import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
@@ -14,6 +15,7 @@ import { useChartSelection } from '../hooks/useChartSelection';
 
 /** Keeps markers at the left edge from being clipped. */
 const LEFT_INSET = 4;
+const AXIS_ALIGNMENTS = ['left', 'center', 'right'] as const;
 
 export interface ChartLayout {
   /** The width of the plot area, without `axisWidth`. */
@@ -29,8 +31,7 @@ interface ChartFrameProps {
   height: number;
   /** The space reserved to the right of the plot for value labels. */
   axisWidth: number;
-  textColor: ColorName;
-  selectionColor: ColorName;
+  axisColor: ColorName;
   renderPlot: (chartLayout: ChartLayout) => ReactNode;
 }
 
@@ -41,8 +42,7 @@ export function ChartFrame({
   items,
   height,
   axisWidth,
-  textColor,
-  selectionColor,
+  axisColor,
   renderPlot,
 }: ChartFrameProps) {
   const format = useFormat();
@@ -71,16 +71,9 @@ export function ChartFrame({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View aria-hidden style={[layout.untouchable, styles.content]}>
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={selectionColor}
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {selectedIndex === null ? '\u00a0' : currentText}
-        </Text>
+        <View style={[styles.tooltip, selectedIndex === null && styles.hidden]}>
+          <Tag label={currentText} />
+        </View>
         <View style={{ height }}>
           {plotWidth > 0 && (
             <Svg width={width} height={height} viewBox={`${-LEFT_INSET} 0 ${width} ${height}`}>
@@ -88,14 +81,16 @@ export function ChartFrame({
             </Svg>
           )}
         </View>
-        <View style={[layout.spread, { marginRight: axisWidth }]}>
-          {axisDays.map((day) => (
+        <View style={[styles.dateAxis, { marginRight: axisWidth }]}>
+          {axisDays.map((day, index) => (
             <Text
               key={day}
               variant="tag"
               weight="regular"
-              color={textColor}
+              color={axisColor}
+              align={AXIS_ALIGNMENTS[index]}
               maxFontSizeMultiplier={1.2}
+              style={layout.fill}
             >
               {format.day(day, dayCount > 365 ? 'month' : 'short')}
             </Text>
@@ -106,4 +101,9 @@ export function ChartFrame({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: space.xs, userSelect: 'none' } });
+const styles = StyleSheet.create({
+  content: { gap: space.xs, userSelect: 'none' },
+  tooltip: { alignItems: 'center', marginTop: 2 },
+  hidden: { opacity: 0 },
+  dateAxis: { flexDirection: 'row' },
+});

@@ -99,8 +99,7 @@ export function IntakeChart({ progress }: { progress: Progress }) {
       items={bars}
       height={HEIGHT}
       axisWidth={AXIS_WIDTH}
-      textColor="secondary"
-      selectionColor="text"
+      axisColor="secondary"
       renderPlot={renderPlot}
     />
   );

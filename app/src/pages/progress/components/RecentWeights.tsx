@@ -1,9 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
 import { LoadStatus } from '@/components/LoadStatus';
 import { PreviewCard } from '@/components/PreviewCard';
-import { EmptyWeightEntries } from '@/features/weight/EmptyWeightEntries';
 import { WeightRow } from '@/features/weight/WeightRow';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -20,12 +18,7 @@ export function RecentWeights() {
   const { data: entries, failed, reload } = useLoaded(loadEntries, ['weightChanged']);
 
   if (!entries) return <LoadStatus failed={failed} onRetry={reload} />;
-  if (entries.length === 0)
-    return (
-      <Card padding={0}>
-        <EmptyWeightEntries />
-      </Card>
-    );
+  if (entries.length === 0) return null;
   return (
     <PreviewCard title={t('entries.title')} onSeeAll={() => navigation.navigate('WeightEntries')}>
       {entries.slice(0, ROW_COUNT).map((entry, index) => (

@@ -21,7 +21,7 @@ import { fonts, typography } from '@/styles/tokens';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
 
 const HEIGHT = 112;
-const AXIS_WIDTH = 36;
+const AXIS_WIDTH = 42;
 /** Keeps the marker and the outer tick labels inside the SVG. */
 const VERTICAL_PADDING = 6;
 
@@ -33,6 +33,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
   const axis = computeWeightAxis(
     points.flatMap(({ kg, trendKg }) => [kg, trendKg]).map((kg) => weightIn(format.units, kg)),
   );
+  const tickDecimals = axis.ticks.every(Number.isInteger) ? 0 : 1;
   const scaleValue = (value: number) =>
     VERTICAL_PADDING +
     ((axis.max - value) / (axis.max - axis.min)) * (HEIGHT - 2 * VERTICAL_PADDING);
@@ -75,7 +76,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
               fontFamily={fonts.regular}
               fontSize={typography.tag.fontSize}
             >
-              {format.number(value, 1)}
+              {format.fixed(value, tickDecimals)}
             </SvgText>
           </G>
         ))}
@@ -110,8 +111,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
       items={items}
       height={HEIGHT}
       axisWidth={AXIS_WIDTH}
-      textColor="onForest"
-      selectionColor="white"
+      axisColor="onForest"
       renderPlot={renderPlot}
     />
   );

@@ -1,6 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { useEndFast, useFastingStatus, useStartFast } from '@/features/fasting/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -46,9 +46,8 @@ export function FastingTile() {
       }
       onPress={() => navigation.navigate('Tabs', { screen: 'Fasting' })}
       action={
-        <Button
-          size="small"
-          variant={!latest || phase.kind === 'fasting' ? 'tint' : 'primary'}
+        <Chip
+          tone="green"
           label={t(active ? 'tile.end' : 'tile.start')}
           aria-label={t(active ? 'end' : 'start')}
           onPress={active ? endFast : startFast}

@@ -1,0 +1,111 @@
+import { catalogueFood } from '@mesura/core/catalogue/catalogue';
+import {
+  addDays,
+  HOUR_MS,
+  instantOf,
+  MINUTE_MS,
+  minutesOf,
+  type ClockTime,
+  type Day,
+} from '@mesura/core/days';
+import { portionColumns } from '@mesura/core/diary/entry';
+import { totalIn } from '@mesura/core/diary/portion';
+import { buildCataloguePortion } from '@mesura/core/diary/search';
+import { stateOf } from '@mesura/core/fasting/fast';
+import { DEFAULT_PLAN } from '@mesura/core/fasting/plan';
+import type { Language } from '@mesura/core/language';
+import { roundTo } from '@mesura/core/numbers';
+import type { foodEntries } from '@/db/schema/diary';
+import type { FastSession, WeightEntry } from '@/db/schema/habits';
+import type { Profile } from '@/db/schema/profile';
+import type { Runtime } from '@/runtime/createRuntime';
+import { CATALOGUE_IDS, MENU, type FoodKey, type MenuMeal } from './menu';
+
+/** Park–Miller generator with a fixed seed. The returned function samples [min, max). */
+function createSampler() {
+  const MODULUS = 2 ** 31 - 1;
+  let state = 20_270_107;
+  return function sampleUniform(min: number, max: number) {
+    state = (state * 48_271) % MODULUS;
+    return min + (state / MODULUS) * (max - min);
+  };
+}
+
+function buildMeal({ name, gramsByFood }: MenuMeal, language: Language) {
+  const portions = Object.entries(gramsByFood).map(([foodKey, grams]) => {
+    const food = catalogueFood(CATALOGUE_IDS[foodKey as FoodKey]);
+    if (!food) throw new Error(`CATALOGUE_IDS.${foodKey} is not in the catalogue`);
+    return { ...buildCataloguePortion(food, language), grams };
+  });
+  return { mealName: name?.[language], portions, kcal: totalIn(portions).kcal };
+}
+
+/** Generates rows for the `dayCount` days that end today. No timestamp is in the future. */
+export function generateHistory({ calendar, clock }: Runtime, profile: Profile, dayCount: number) {
+  const today = calendar.today();
+  const now = clock.now();
+  const timeZone = clock.timeZone();
+  const sampleUniform = createSampler();
+  const toInstant = (date: Day, time: ClockTime) => instantOf(date, minutesOf(time), timeZone);
+  const menu = MENU.map((slotMenu) => ({
+    ...slotMenu,
+    meals: slotMenu.meals.map((meal) => buildMeal(meal, profile.language)),
+  }));
+
+  function generateEntries(date: Day, daysAgo: number): (typeof foodEntries.$inferInsert)[] {
+    const isOverTarget = daysAgo % 9 === 6;
+    const dayKcal =
+      profile.kcalTarget * (isOverTarget ? sampleUniform(1.1, 1.25) : sampleUniform(0.86, 0.98));
+    return menu.flatMap(({ slot, time, kcalFraction, meals }) => {
+      const meal = meals[daysAgo % meals.length];
+      const loggedAt = toInstant(date, time);
+      if (!meal || loggedAt > now) return [];
+      const { mealName, portions, kcal } = meal;
+      const mealId = `sample-${date}-${slot}`;
+      const scale = (dayKcal * kcalFraction) / kcal;
+      return portions.map((portion, position) => ({
+        ...portionColumns({ ...portion, grams: Math.round(portion.grams * scale) }),
+        id: `${mealId}-${position}`,
+        date,
+        slot,
+        loggedAt,
+        position,
+        mealName,
+        mealId: mealName ? mealId : null,
+        source: mealName ? 'photo' : 'recent',
+      }));
+    });
+  }
+
+  function generateWeighIn(date: Day, daysAgo: number): WeightEntry {
+    // About 0.4 kg a week lost over the last month, as part of a slow oscillation.
+    const trendKg = profile.weightKg - 0.6 + 3 * Math.sin(daysAgo / 50) + daysAgo / 400;
+    const kg = roundTo(trendKg + sampleUniform(-0.3, 0.3), 1);
+    const loggedAt = Math.min(toInstant(date, '07:30'), now);
+    return { id: `sample-weight-${date}`, date, kg, source: 'manual', loggedAt };
+  }
+
+  function generateFast(date: Day, daysAgo: number): FastSession {
+    const startAt = toInstant(date, '18:50') + Math.round(sampleUniform(0, 10)) * MINUTE_MS;
+    const isBroken = daysAgo % 11 === 3;
+    const endAt =
+      startAt + (isBroken ? 13.5 : 16) * HOUR_MS + Math.round(sampleUniform(1, 14)) * MINUTE_MS;
+    const fast = { ...DEFAULT_PLAN, startAt, endAt: endAt > now ? null : endAt };
+    return { ...fast, id: `sample-fast-${date}`, state: stateOf(fast), timeZone };
+  }
+
+  // Newest first, so that the recent days are identical for every `dayCount`.
+  const days = Array.from({ length: dayCount }, (_, daysAgo) => {
+    const date = addDays(today, -daysAgo);
+    return {
+      entries: generateEntries(date, daysAgo),
+      weighIn: generateWeighIn(date, daysAgo),
+      fast: generateFast(date, daysAgo),
+    };
+  });
+  return {
+    entries: days.flatMap(({ entries }) => entries),
+    weighIns: days.map(({ weighIn }) => weighIn),
+    fasts: days.map(({ fast }) => fast).filter(({ startAt }) => startAt <= now),
+  };
+}

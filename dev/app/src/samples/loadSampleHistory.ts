@@ -1,0 +1,40 @@
+import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Sql } from '@/db/database';
+import { foodEntries } from '@/db/schema/diary';
+import { fastSessions, weightEntries } from '@/db/schema/habits';
+import { rebuildDerived } from '@/features/diary/totals';
+import type { Runtime } from '@/runtime/createRuntime';
+import { generateHistory } from './generateHistory';
+import { skipOnboarding } from './person';
+
+/** Keeps each insert under SQLite's limit of 32,766 bound parameters. */
+const BATCH_SIZE = 500;
+
+async function replaceRows<Table extends SQLiteTable>(
+  sql: Sql,
+  table: Table,
+  rows: SQLiteInsertValue<Table>[],
+) {
+  await sql.delete(table);
+  for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+    await sql.insert(table).values(rows.slice(offset, offset + BATCH_SIZE));
+  }
+}
+
+/** Replaces the food entries, weigh-ins and fasts with `dayCount` days of deterministic data. */
+export async function loadSampleHistory(runtime: Runtime, dayCount: number) {
+  if (!runtime.profile.current()) await skipOnboarding(runtime);
+  const { entries, weighIns, fasts } = generateHistory(
+    runtime,
+    runtime.profile.current()!,
+    dayCount,
+  );
+  await runtime.db.write(async (sql) => {
+    await replaceRows(sql, foodEntries, entries);
+    await replaceRows(sql, weightEntries, weighIns);
+    await replaceRows(sql, fastSessions, fasts);
+    await rebuildDerived(sql);
+  });
+  await Promise.all([runtime.diary.load(), runtime.weight.load(), runtime.fasting.load()]);
+  runtime.events.emit('reloaded');
+}

@@ -1,0 +1,107 @@
+import { HOUR_MS, MINUTE_MS } from '@mesura/core/days';
+import { expect, test } from '../support/journey';
+
+async function startFirstFast(app) {
+  await app.tap('Start fast');
+  await app.tap('Got it, start');
+  await expect(app.button('End fast')).toBeVisible();
+}
+
+const logFood = (page) =>
+  page.evaluate(async () => {
+    const { calendar, diary } = mesuraDev.runtime;
+    const per100g = { kcal: 379, proteinG: 13, carbsG: 68, fatG: 7 };
+    const items = [{ name: 'Oats', kind: 'dish', grams: 80, per100g }];
+    await diary.log({ date: calendar.today(), slot: 'lunch', source: 'manual', items });
+  });
+
+test.describe('on the Fasting tab', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.open();
+    await page.getByRole('tab', { name: 'Fasting' }).click();
+  });
+
+  test('acceptance check 7: a 16:8 fast ended at 16 h 1 min is completed, with a streak of 1', async ({
+    app,
+  }) => {
+    await startFirstFast(app);
+    await app.advanceClock(16 * HOUR_MS + MINUTE_MS);
+    await app.tap('End fast');
+
+    await expect(app.button(/^16 h 0\d min.*Completed$/)).toBeVisible();
+    await expect(app.text('1-day streak')).toBeVisible();
+  });
+
+  test('acceptance check 8: a fast ended at 10 h is broken and leaves the streak unchanged', async ({
+    app,
+  }) => {
+    await startFirstFast(app);
+    await app.advanceClock(16 * HOUR_MS);
+    await app.tap('End fast');
+    await expect(app.text('1-day streak')).toBeVisible();
+
+    await app.tap('Start fast');
+    await expect(app.button('End fast')).toBeVisible();
+    await app.advanceClock(10 * HOUR_MS);
+    await app.tap('End fast');
+    await app.tap('End early');
+
+    await expect(app.button(/^10 h.*Ended early$/)).toBeVisible();
+    await expect(app.text('1-day streak')).toBeVisible();
+  });
+
+  test('a custom schedule changes the goal of a backdated fast', async ({ app, page }) => {
+    await app.tap('I started earlier');
+    await page.getByLabel('Start time').fill('08:00');
+    await app.tap('Save');
+    await app.tap('Got it, start');
+    await page.getByRole('radio', { name: 'Custom' }).click();
+    await app.tap('Decrease Fasting hours');
+
+    await expect(app.button('Goal Today 23:00')).toBeVisible();
+  });
+
+  test('a fast starts from the last meal', async ({ app, page }) => {
+    await logFood(page);
+    await app.advanceClock(2 * HOUR_MS);
+    await app.tap(/^Since my last meal/);
+    await app.tap('Got it, start');
+
+    await expect(app.text(/^2 h.*elapsed$/)).toBeVisible();
+  });
+
+  test('the end of an active fast can be backdated', async ({ app, page }) => {
+    await startFirstFast(app);
+    await app.advanceClock(20 * HOUR_MS);
+    await app.tap(/^Started/);
+    await page.getByLabel('Start time').fill('14:00');
+    await page.getByRole('switch', { name: "I'm still fasting" }).click();
+    await page.getByLabel('End time').fill('07:30');
+    await app.tap('Save');
+
+    await expect(app.button(/^17 h 30 min.*Completed$/)).toBeVisible();
+  });
+
+  test('deleting a past fast removes it from the streak', async ({ app }) => {
+    await app.tap('Add a past fast');
+    await app.tap('Save');
+    await expect(app.text('1-day streak')).toBeVisible();
+    await app.tap(/Completed$/);
+    await app.tap('Delete fast');
+
+    await expect(app.text('No streak yet')).toBeVisible();
+  });
+});
+
+test('logging food during a fast offers to end it', async ({ app, page }) => {
+  await app.open();
+  await logFood(page);
+  await startFirstFast(app);
+  await app.advanceClock(3 * HOUR_MS);
+  await app.tap('Add food');
+  await page.getByRole('dialog').getByRole('button', { name: /Oats/ }).click();
+  await app.tap('Close');
+  await app.tap(/^End at 17:2\d$/);
+
+  await expect(app.button('Start fast')).toBeVisible();
+});

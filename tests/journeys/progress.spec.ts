@@ -1,0 +1,124 @@
+import { expect, test } from '../support/journey';
+import { becomePro, buyOnPaywall } from '../support/pro';
+
+const getWeightChart = (page) => page.getByRole('slider', { name: 'Weight chart' });
+const getWeightInput = (page) => page.getByRole('textbox', { name: 'Weight' });
+const getKcalTarget = (page) => page.evaluate(() => mesuraDev.runtime.profile.current().kcalTarget);
+
+async function openProgress({ app, page }, { dayCount = 0, units = 'metric' } = {}) {
+  await app.open({ units });
+  await page.evaluate((count) => mesuraDev.loadSampleHistory(mesuraDev.runtime, count), dayCount);
+  await page.getByRole('tab', { name: 'Progress' }).click();
+}
+
+async function addWeight({ app, page }, text, date = '2027-01-07') {
+  await app.tap('Add weight');
+  await getWeightInput(page).fill(text);
+  await page.getByLabel('Date', { exact: true }).fill(date);
+  await app.tap('Save');
+}
+
+test("acceptance check 11: adding 80 kg replaces today's entry and its chart point", async ({
+  app,
+  page,
+}) => {
+  await openProgress({ app, page });
+  await addWeight({ app, page }, '85');
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', 'Today: 85.0 kg');
+  await addWeight({ app, page }, '80');
+
+  await expect(app.button(/Manual/)).toHaveText([/^Today.*80\.0 kg$/]);
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', 'Today: 80.0 kg');
+});
+
+test("93,5 typed offline from Today's tile is saved as 93.5 kg", async ({ app, page, context }) => {
+  await app.open();
+  await context.setOffline(true);
+  await addWeight({ app, page }, '93,5');
+
+  await expect(app.button('Weight, 93.5 kg, Logged today')).toBeVisible();
+});
+
+test('233 lb is unchanged after ten saves in alternating units', async ({ app, page }) => {
+  await openProgress({ app, page }, { units: 'imperial' });
+  await addWeight({ app, page }, '233');
+  for (let index = 0; index < 10; index++) {
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    const units = index % 2 === 0 ? 'metric' : 'imperial';
+    await page.evaluate((changes) => mesuraDev.runtime.profile.update(changes), { units });
+    await app.tap('Add weight');
+    await app.tap('Save');
+  }
+
+  await expect(app.button(/Manual/)).toHaveText([/233\.0 lb$/]);
+});
+
+test('touching the chart shows the nearest weigh-in', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 1 });
+  await addWeight({ app, page }, '86.2', '2026-12-24');
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
+  await getWeightChart(page).click();
+
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', 'Thu 24 Dec 2026: 86.2 kg');
+});
+
+test('undo restores both entries after one is moved onto the date of another', async ({
+  app,
+  page,
+}) => {
+  await openProgress({ app, page }, { dayCount: 2 });
+  const rows = app.button(/Manual/);
+  await expect(rows).toHaveCount(2);
+  const expectedTexts = await rows.allTextContents();
+
+  await rows.first().click();
+  await getWeightInput(page).fill('90');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-06');
+  await app.tap('Save');
+  await expect(rows).toHaveText([/^Yesterday.*90\.0 kg$/]);
+  await app.tap('Undo');
+
+  await expect(rows).toHaveText(expectedTexts);
+});
+
+test('deleting an entry removes it from the chart', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 2 });
+  await app.tap(/^Today Manual/);
+  await app.tap('Delete entry');
+
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', /^Yesterday/);
+});
+
+test('scrolling the entry list loads entries beyond the first page', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 60 });
+  await app.tap('See all');
+  await expect(async () => {
+    await app
+      .button(/Manual/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await app.button(/^Mon 9 Nov 2026/).count()).toBe(1);
+  }).toPass();
+});
+
+test('buying Pro from the locked suggestion returns to the unlocked suggestion', async ({
+  app,
+  page,
+}) => {
+  await openProgress({ app, page }, { dayCount: 30 });
+  await app.tap('Unlock with Pro');
+  await buyOnPaywall(app);
+
+  await expect(app.text('So you burn about')).toBeVisible();
+});
+
+test('the suggested target is applied only when tapped', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 30 });
+  await becomePro(page);
+  const applyButton = app.button(/^Use [\d,]+ kcal$/);
+  const suggestedKcal = Number((await applyButton.textContent()).replace(/\D/g, ''));
+  expect(await getKcalTarget(page)).toBe(2226);
+  await applyButton.click();
+
+  await expect.poll(() => getKcalTarget(page)).toBe(suggestedKcal);
+});
