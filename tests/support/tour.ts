@@ -4,6 +4,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import { createTranslator } from '../../app/src/locales/createTranslator';
 import type { TestBackend } from './backend';
 import { expect, test, type App } from './journey';
+import { findSmallTouchTargets } from './touchTargets';
 
 export const SCREENSHOTS_FOLDER = path.join(__dirname, '../../build/screenshots');
 const LONGEST_ANIMATION_MS = 700;
@@ -61,6 +62,12 @@ export function tour(title: string, walk: (tour: Tour) => Promise<void>) {
                   '[aria-label="Open dev panel"], [data-testid="dev-notice"] { display: none }',
               });
               expect.soft(await seriousViolations(page), `axe on ${name}`).toEqual([]);
+              // Seven 44-point day columns and the page gutters do not fit in the narrow viewport.
+              if (viewport === VIEWPORTS[0]) {
+                expect
+                  .soft(await findSmallTouchTargets(page), `touch targets on ${name}`)
+                  .toEqual([]);
+              }
             }
             await walk({
               app,

@@ -26,12 +26,12 @@ export interface Lifecycle {
 
 export async function openFoundation(services: Services) {
   const { apiUrl, clock, secureStorage } = services;
-  const settingsOpening = openSettings();
-  const [db, settings, session] = await Promise.all([
-    openDatabase(),
-    settingsOpening,
-    settingsOpening.then((opened) => openSession(secureStorage, opened)),
-  ]);
+  const settingsPromise = openSettings();
+  const sessionPromise = settingsPromise.then((opened) => openSession(secureStorage, opened));
+  const storagePromises = [openDatabase(), settingsPromise, sessionPromise] as const;
+  // Rejecting early would let a retry open and migrate the database while this attempt still does.
+  await Promise.allSettled(storagePromises);
+  const [db, settings, session] = await Promise.all(storagePromises);
   const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
   const language = () => preferredLanguage([i18n.language]);
   const events = createEvents();
