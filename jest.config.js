@@ -27,7 +27,7 @@ module.exports = {
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
       transform: { '\\.mjs$': babel },
       transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|lucide-react-native|standard-navigation))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@kingstinct|lucide-react-native|standard-navigation))',
         ...expoPreset.transformIgnorePatterns.slice(1),
       ],
     },

@@ -2,13 +2,13 @@ import {
   addDays,
   dayOf,
   daysFrom,
-  HOUR_MS,
   instantOf,
   minutesOf,
   weekdayOf,
   type Day,
   type Instant,
 } from '../days';
+import { goalAt as getGoalTime } from '../fasting/fast';
 import { quietHoursIn, type QuietHours } from './quietHours';
 import {
   getHabit,
@@ -82,7 +82,7 @@ interface FastGoal {
 
 function getFastGoal({ activeFast, quietHours, timeZone }: PlannerInput): FastGoal | null {
   if (!activeFast) return null;
-  const goalAt = activeFast.startAt + activeFast.targetHours * HOUR_MS;
+  const goalAt = getGoalTime(activeFast);
   const alertDay = dayOf(quietHoursIn(timeZone, quietHours).endAfter(goalAt), timeZone);
   return { hours: activeFast.targetHours, goalAt, alertDay };
 }

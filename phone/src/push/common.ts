@@ -5,13 +5,13 @@ import type { Push, PushMessage } from '@/ports/push';
 
 export const CHANNEL = { id: 'mesura', name: 'Mesura' };
 
-const ANDROID_14 = 34;
+const ANDROID_12_API_LEVEL = 31;
 /** The libraries refuse a time that has passed by the moment that it reaches native code. */
 const SHORTEST_WAIT_MS = 2000;
 
-/** Android 14 withholds exact alarms by default, and delivers the others within an hour. */
-export const alarmSlackMs = () =>
-  Platform.OS === 'android' && Platform.Version >= ANDROID_14 ? HOUR_MS : 0;
+/** From Android 12, an app without SCHEDULE_EXACT_ALARM gets its alarms up to an hour late. */
+export const getAlarmSlackMs = () =>
+  Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL ? HOUR_MS : 0;
 
 export const isDue = (at: number) => at < Date.now() + SHORTEST_WAIT_MS;
 

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Push, PushPermission } from '@/ports/push';
-import { alarmSlackMs, CHANNEL, createMessageRelay, fromData, isDue, toData } from './common';
+import { getAlarmSlackMs, CHANNEL, createMessageRelay, fromData, isDue, toData } from './common';
 
 // Android 13 says "denied" before it has ever asked, so `status` cannot tell the two apart.
 function permissionOf(answer: Notifications.NotificationPermissionsStatus): PushPermission {
@@ -37,7 +37,7 @@ export function createPhonePush(): Push {
 
   return {
     ...createMessageRelay(),
-    slackMs: alarmSlackMs(),
+    slackMs: getAlarmSlackMs(),
     permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
     async register() {
       // Android asks only once a channel exists.

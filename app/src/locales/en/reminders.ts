@@ -99,7 +99,11 @@ export const reminders = {
     empty: 'Nothing is scheduled for today or tomorrow.',
     failedTitle: "Couldn't write your notifications",
     offline: "They'll be written when you're back online.",
-    privacy:
-      'Rewritten whenever you log, so the numbers stay true. The AI sees the same summary as your coach.',
+    featuresTitle: 'How it works',
+    features: {
+      routine: { title: 'Timed to your routine', text: 'Just before your usual meals, and never in quiet hours' },
+      current: { title: 'Always up to date', text: 'Rewritten whenever you log, so the numbers stay true' },
+      privacy: { title: 'Private', text: 'The AI sees only the same summary as your coach' },
+    },
   },
 };

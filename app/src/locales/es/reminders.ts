@@ -108,7 +108,11 @@ export const reminders: typeof english = {
     empty: 'No hay nada programado para hoy ni mañana.',
     failedTitle: 'No se pudieron escribir tus notificaciones',
     offline: 'Se escribirán cuando vuelvas a tener conexión.',
-    privacy:
-      'Se reescriben cada vez que registras algo, para que las cifras sigan siendo ciertas. La IA ve el mismo resumen que tu coach.',
+    featuresTitle: 'Cómo funciona',
+    features: {
+      routine: { title: 'Al ritmo de tu rutina', text: 'Justo antes de tus comidas habituales, nunca en horas de silencio' },
+      current: { title: 'Siempre al día', text: 'Se reescriben con cada registro para que las cifras sean ciertas' },
+      privacy: { title: 'Privadas', text: 'La IA solo ve el mismo resumen que tu coach' },
+    },
   },
 };

@@ -1,4 +1,5 @@
 export type RemindersParams = {
   Reminders: undefined;
   QuietHours: undefined;
+  AiNotifications: undefined;
 };

@@ -1,5 +1,5 @@
 import {
-  alarmSlackMs,
+  getAlarmSlackMs,
   CHANNEL,
   createMessageRelay,
   fromData,
@@ -42,7 +42,7 @@ export function createNotifeePush(): Push {
 
   const push: Push = {
     ...createMessageRelay(),
-    slackMs: alarmSlackMs(),
+    slackMs: getAlarmSlackMs(),
     onTap: taps.onTap,
     permission: async () => permissionOf(await notifee.getNotificationSettings()),
     register: async () => permissionOf(await notifee.requestPermission()),

@@ -12,6 +12,7 @@ import { coachScripts } from './coachScripts';
 import { ideaScripts } from './ideaScripts';
 import { labelScripts } from './labelScripts';
 import { mealScripts } from './mealScripts';
+import { notificationScripts } from './notificationScripts';
 import type { ScriptedRequest } from './script';
 import { completionOf, readChatRequest } from './wire';
 
@@ -37,7 +38,7 @@ export interface QueuedReply {
 type Received = ScriptedRequest & { body: unknown; headers: IncomingHttpHeaders };
 
 async function scriptedText(request: ScriptedRequest) {
-  for (const script of [...labelScripts, ...coachScripts, ...ideaScripts, ...mealScripts]) {
+  for (const script of [...labelScripts, ...notificationScripts, ...coachScripts, ...ideaScripts, ...mealScripts]) {
     const text = await script(request);
     if (text !== undefined) return text;
   }

@@ -1,23 +1,20 @@
 import { getReminder, type Habit } from '@mesura/core/reminders/reminder';
 import type { LucideIcon } from 'lucide-react-native';
-import Apple from 'lucide-react-native/icons/apple';
 import Flag from 'lucide-react-native/icons/flag';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
 import Timer from 'lucide-react-native/icons/timer';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
+import { slotIcons } from '@/components/food/slotIcons';
 import { ReminderRow } from '@/features/reminders/components/ReminderRow';
 import { useRemindersState } from '@/features/reminders/hooks';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Tone } from '@/styles/theme';
 
 const HABIT_ICONS: Record<Habit, { icon: LucideIcon; tone: Tone }> = {
-  breakfast: { icon: Sunrise, tone: 'fat' },
-  lunch: { icon: Sun, tone: 'carbs' },
-  dinner: { icon: Sunset, tone: 'protein' },
-  snack: { icon: Apple, tone: 'green' },
+  breakfast: { icon: slotIcons.breakfast, tone: 'fat' },
+  lunch: { icon: slotIcons.lunch, tone: 'carbs' },
+  dinner: { icon: slotIcons.dinner, tone: 'protein' },
+  snack: { icon: slotIcons.snack, tone: 'green' },
   weigh_in: { icon: Weight, tone: 'protein' },
   fast_start: { icon: Timer, tone: 'green' },
   fast_end: { icon: Flag, tone: 'green' },

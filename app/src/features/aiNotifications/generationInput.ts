@@ -1,0 +1,71 @@
+import type { CoachSummary } from '@mesura/core/coach/summary';
+import type { Delivery } from '@mesura/core/contract/notifications';
+import { daysFrom, type Instant } from '@mesura/core/days';
+import { goalAt } from '@mesura/core/fasting/fast';
+import { AI_HORIZON_DAYS, getOccurrence, MAX_AI_PER_DAY, resolveDeliveryTime } from '@mesura/core/reminders/plan';
+import { grantsPro } from '@mesura/core/subscription/entitlement';
+import type { UnitSystem } from '@mesura/core/units';
+import type { CoachFeature } from '@/features/coach';
+import type { CoachDeps } from '@/features/coach/deps';
+import type { ConsentFeature } from '@/features/consent';
+import type { RemindersFeature } from '@/features/reminders';
+
+export interface AiNotificationsDeps extends CoachDeps {
+  coach: CoachFeature;
+  consent: ConsentFeature;
+  reminders: RemindersFeature;
+}
+
+export type PlannedDelivery = Delivery & { id: string; at: Instant };
+
+export interface GenerationInput {
+  summary: CoachSummary;
+  units: UnitSystem;
+  /** Changes whenever text generated from this input could become false. */
+  fingerprint: string;
+  deliveries: PlannedDelivery[];
+}
+
+export const listAiReminders = ({ reminders }: AiNotificationsDeps) =>
+  reminders.store.getState().reminders.filter(({ kind }) => kind === 'ai').slice(0, MAX_AI_PER_DAY);
+
+/** Lists future deliveries that are outside quiet hours and before the expiry of Pro. */
+function listDeliveries(deps: AiNotificationsDeps): PlannedDelivery[] {
+  const { calendar, clock, fasting, reminders, subscription } = deps;
+  const today = calendar.today();
+  const rules = reminders.getDeliveryRules();
+  const { entitlement } = subscription.store.getState();
+  const { active } = fasting.store.getState();
+
+  return daysFrom(today, AI_HORIZON_DAYS).flatMap((date) =>
+    listAiReminders(deps).flatMap((reminder): PlannedDelivery[] => {
+      const occurrence = getOccurrence(reminder, date, rules.timeZone);
+      if (!occurrence) return [];
+      const at = resolveDeliveryTime({ kind: 'ai', at: occurrence.at }, rules);
+      if (at === null || at <= clock.now() || !grantsPro(entitlement, at)) return [];
+      const day = date === today ? 'today' : 'tomorrow';
+      const isFasting = active !== null && at < goalAt(active);
+      return [{ id: occurrence.id, at, day, time: reminder.time, isFasting }];
+    }),
+  );
+}
+
+/** Returns `null` unless the feature is enabled and Pro, consent and permission are all present. */
+export async function buildGenerationInput(deps: AiNotificationsDeps): Promise<GenerationInput | null> {
+  const { coach, consent, fasting, language, profile, services, subscription } = deps;
+  const units = profile.current()?.units;
+  const isEnabled = listAiReminders(deps).some(({ enabled }) => enabled);
+  if (!units || !isEnabled || !subscription.isPro() || !consent.isGranted()) return null;
+  if ((await services.push.permission()) !== 'granted') return null;
+
+  const summary = await coach.buildSummary();
+  // Omits the time of day and the elapsed hours, which change without any logging.
+  const fingerprint = JSON.stringify({
+    ...summary,
+    localTime: summary.localTime.date,
+    fasting: { ...summary.fasting, elapsedHours: undefined },
+    fastStartAt: fasting.store.getState().active?.startAt,
+    language: language(),
+  });
+  return { summary, units, fingerprint, deliveries: listDeliveries(deps) };
+}

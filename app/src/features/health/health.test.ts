@@ -1,0 +1,243 @@
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { foodEntries } from '@/db/schema/diary';
+import { flushPromises, logFood, RICE, startTestRuntime } from '../../../../tests/support/startedRuntime';
+
+const STORE_ERROR = new Error('The health store is locked');
+
+async function startWithSync() {
+  const context = await startTestRuntime();
+  await context.runtime.health.enableSync();
+  await flushPromises();
+  return context;
+}
+
+async function listSamples(healthStore) {
+  await flushPromises();
+  return healthStore.records.getState().samples;
+}
+
+/** Blocks the next `writeNutrition` call until the returned function is called. */
+function blockNextWrite(healthStore) {
+  const { writeNutrition } = healthStore;
+  let unblock;
+  const unblocked = new Promise((resolve) => (unblock = resolve));
+  jest.spyOn(healthStore, 'writeNutrition').mockImplementationOnce(async (sample) => {
+    await unblocked;
+    await writeNutrition(sample);
+  });
+  return unblock;
+}
+
+describe('nutrition', () => {
+  test('a logged entry is written', async () => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    await logFood(runtime);
+    expect(await listSamples(healthStore)).toMatchObject([{ name: 'Rice', slot: 'lunch', at: clock.now(), kcal: 100, proteinG: 3, carbsG: 20, fatG: 1 }]);
+  });
+
+  test('a written entry has syncedToHealth set', async () => {
+    const { runtime } = await startWithSync();
+    const { id } = await logFood(runtime);
+    expect((await runtime.diary.entry(id)).syncedToHealth).toBe(true);
+  });
+
+  test('editing 20 g of carbs to 10 g replaces the sample', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const { id } = await logFood(runtime);
+    await runtime.diary.edit(id, { ...RICE, grams: 50 });
+    expect(await listSamples(healthStore)).toMatchObject([{ carbsG: 10 }]);
+  });
+
+  test('deleting an entry deletes its sample', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    await runtime.diary.remove((await logFood(runtime)).id);
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+
+  test('undoing a deletion writes the sample again', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const deletion = await runtime.diary.remove((await logFood(runtime)).id);
+    await flushPromises();
+    await deletion.undo();
+    expect(await listSamples(healthStore)).toMatchObject([{ name: 'Rice' }]);
+  });
+
+  test('an entry logged for a past day is timestamped on that day', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    await logFood(runtime, { date: '2027-01-03', slot: 'dinner' });
+    expect(await listSamples(healthStore)).toMatchObject([{ at: Date.parse('2027-01-03T19:30:00+01:00') }]);
+  });
+
+  test('an entry for a future day is written when that day arrives', async () => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    await logFood(runtime, { date: '2027-01-08' });
+    expect(await listSamples(healthStore)).toEqual([]);
+    clock.advance(DAY_MS);
+    expect(await listSamples(healthStore)).toHaveLength(1);
+  });
+});
+
+describe('the queue', () => {
+  test('enabling sync writes earlier entries, in several batches', async () => {
+    const { runtime, healthStore } = await startTestRuntime();
+    await logFood(runtime, { items: Array(25).fill(RICE) });
+    await runtime.health.enableSync();
+    expect(await listSamples(healthStore)).toHaveLength(25);
+  });
+
+  test('nothing is written while sync is off', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    await runtime.health.disableSync();
+    await logFood(runtime);
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+
+  test('a failed write is retried after a restart', async () => {
+    const { runtime, healthStore, restartRuntime } = await startWithSync();
+    const write = jest.spyOn(healthStore, 'writeNutrition').mockRejectedValue(STORE_ERROR);
+    await logFood(runtime);
+    write.mockRestore();
+    await restartRuntime();
+    expect(await listSamples(healthStore)).toHaveLength(1);
+  });
+
+  test('a failed deletion is retried after a restart', async () => {
+    const { runtime, healthStore, restartRuntime } = await startWithSync();
+    const deleteSample = jest.spyOn(healthStore, 'deleteSample').mockRejectedValue(STORE_ERROR);
+    await runtime.diary.remove((await logFood(runtime)).id);
+    expect(await listSamples(healthStore)).toHaveLength(1);
+    deleteSample.mockRestore();
+    await restartRuntime();
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+
+  test('a failed write sets the syncFailed error', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    jest.spyOn(healthStore, 'writeNutrition').mockRejectedValue(STORE_ERROR);
+    await logFood(runtime);
+    expect(runtime.health.store.getState().error).toBe('syncFailed');
+  });
+
+  test('a sample that always fails does not block the others', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const { writeNutrition } = healthStore;
+    healthStore.writeNutrition = (sample) => (sample.name === 'Rejected' ? Promise.reject(STORE_ERROR) : writeNutrition(sample));
+    await logFood(runtime, { items: [RICE, { ...RICE, name: 'Rejected' }, RICE] });
+    expect(await listSamples(healthStore)).toHaveLength(2);
+  });
+
+  test('a blocked write does not delay logging', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    blockNextWrite(healthStore);
+    await logFood(runtime);
+    await logFood(runtime);
+    expect(await runtime.diary.entriesOn('2027-01-07')).toHaveLength(2);
+  });
+
+  test('an edit made during a write is not lost', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const unblock = blockNextWrite(healthStore);
+    await runtime.diary.edit((await logFood(runtime)).id, { ...RICE, grams: 50 });
+    unblock();
+    expect(await listSamples(healthStore)).toMatchObject([{ carbsG: 10 }]);
+  });
+
+  test('a deletion made during a write leaves no sample', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const unblock = blockNextWrite(healthStore);
+    await runtime.diary.remove((await logFood(runtime)).id);
+    unblock();
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+
+  test('an imported entry is written even if another device marked it as synced', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const entry = await logFood(runtime);
+    await runtime.db.write((sql) => sql.insert(foodEntries).values({ ...entry, id: 'imported', syncedToHealth: true }));
+    runtime.events.emit('reloaded');
+    expect(await listSamples(healthStore)).toMatchObject([{ id: entry.id }, { id: 'imported' }]);
+  });
+});
+
+describe('weight', () => {
+  test("replacing a day's weight leaves one sample", async () => {
+    const { runtime, healthStore } = await startWithSync();
+    await runtime.weight.record({ kg: 81 });
+    await flushPromises();
+    await runtime.weight.record({ kg: 80 });
+    expect(await listSamples(healthStore)).toMatchObject([{ kg: 80 }]);
+  });
+
+  test('editing a weight replaces its sample', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const entry = await runtime.weight.record({ kg: 81 });
+    await flushPromises();
+    await runtime.weight.record({ ...entry, kg: 80 });
+    expect(await listSamples(healthStore)).toMatchObject([{ id: entry.id, kg: 80 }]);
+  });
+
+  test('a scale reading synced three times is imported once and not written back', async () => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    healthStore.stepOnScale({ kg: 80, at: clock.now() });
+    for (let count = 0; count < 3; count += 1) await runtime.health.syncSamples();
+    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: 80, source: 'health' }]);
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+
+  test('a deleted imported weight stays deleted', async () => {
+    const { runtime, clock, healthStore, restartRuntime } = await startWithSync();
+    healthStore.stepOnScale({ kg: 81, at: clock.now() - HOUR_MS });
+    healthStore.stepOnScale({ kg: 80, at: clock.now() });
+    await runtime.health.syncSamples();
+    await runtime.weight.remove(runtime.weight.store.getState().latest.id);
+    const restarted = await restartRuntime();
+    expect(await restarted.weight.entries(10)).toEqual([]);
+  });
+
+  test.each([
+    ['an earlier reading does not replace', -HOUR_MS, 82],
+    ['a later reading replaces', HOUR_MS, 80],
+  ])("%s that day's manual entry", async (_, offsetMs, expectedKg) => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    await runtime.weight.record({ kg: 82 });
+    healthStore.stepOnScale({ kg: 80, at: clock.now() + offsetMs });
+    clock.advance(2 * HOUR_MS);
+    await flushPromises();
+    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: expectedKg }]);
+  });
+
+  test.each([4.2, 400])('a reading of %d kg is ignored', async (kg) => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    healthStore.stepOnScale({ kg: 80, at: clock.now() - HOUR_MS });
+    healthStore.stepOnScale({ kg, at: clock.now() });
+    await runtime.health.syncSamples();
+    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: 80 }]);
+  });
+
+  test('readings from an absence longer than 30 days are imported', async () => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    healthStore.stepOnScale({ kg: 81, at: clock.now() });
+    await runtime.health.syncSamples();
+    healthStore.stepOnScale({ kg: 80, at: clock.now() + 5 * DAY_MS });
+    clock.advance(60 * DAY_MS);
+    await flushPromises();
+    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: 80 }, { kg: 81 }]);
+  });
+});
+
+describe('access', () => {
+  test.each(['denied', 'unavailable'])('sync stays off when access is %s', async (permission) => {
+    const { runtime, healthStore } = await startTestRuntime();
+    healthStore.records.setState({ permission });
+    await runtime.health.enableSync();
+    expect(runtime.profile.current().healthSync).toBe(false);
+  });
+
+  test('revoking access turns sync off', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    healthStore.records.setState({ permission: 'denied' });
+    runtime.events.emit('foreground');
+    await flushPromises();
+    expect(runtime.profile.current().healthSync).toBe(false);
+  });
+});

@@ -1,0 +1,153 @@
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { EVERY_DAY, getReminder } from '@mesura/core/reminders/reminder';
+import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
+
+const parseMadridTime = (dayAndTime) => Date.parse(`2027-01-${dayAndTime}:00+01:00`);
+const listPendingTimes = async (push) => (await push.pending()).map(({ at }) => at);
+const listShown = (push) => push.centre.getState().shown;
+const SUPPORT_TEXT = { title: 'Mesura', body: 'The team replied.' };
+
+async function startWithReminder(habit = 'lunch', overrides = {}) {
+  const context = await startTestRuntime({ now: '2027-01-07T12:40:00+01:00' });
+  const { reminders } = context.runtime;
+  await reminders.requestPermission();
+  await reminders.saveReminders([{ ...getReminder(habit, [], 'en'), enabled: true, ...overrides }]);
+  return context;
+}
+
+test("logging lunch at 12:40 cancels today's 13:00 reminder and keeps tomorrow's", async () => {
+  const { runtime, push } = await startWithReminder();
+  await logFood(runtime);
+  expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('08T13:00'));
+});
+
+test('deleting the logged meal restores its reminder', async () => {
+  const { runtime, push } = await startWithReminder();
+  const entry = await logFood(runtime);
+  await runtime.diary.remove(entry.id);
+  await flushPromises();
+  expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T13:00'));
+});
+
+test("a weigh-in cancels today's weigh-in reminder", async () => {
+  const { runtime, push } = await startWithReminder('weigh_in', { time: '20:00' });
+  await runtime.weight.record({ kg: 80 });
+  await flushPromises();
+  expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('08T20:00'));
+});
+
+test('a 16:8 fast backdated from 20:00 to 14:00 alerts once, at 07:00', async () => {
+  const { runtime, clock, push } = await startWithReminder('fast_end', { days: EVERY_DAY });
+  clock.set('2027-01-07T20:00:00+01:00');
+  const fast = await runtime.fasting.begin();
+  await flushPromises();
+  await runtime.fasting.save({ ...fast, startAt: parseMadridTime('07T14:00') });
+  await flushPromises();
+  clock.set('2027-01-08T21:00:00+01:00');
+  expect(listShown(push)).toMatchObject([{ at: parseMadridTime('08T07:00'), body: expect.stringContaining('16 hours at 06:00') }]);
+});
+
+test('ending a fast early cancels its goal alert', async () => {
+  const { runtime, push } = await startWithReminder('fast_end');
+  await runtime.fasting.begin();
+  await flushPromises();
+  expect(await push.pending()).toHaveLength(1);
+  await runtime.fasting.end();
+  await flushPromises();
+  expect(await push.pending()).toEqual([]);
+});
+
+test('changing the language translates pending notifications', async () => {
+  const { runtime, push } = await startWithReminder();
+  await runtime.profile.update({ language: 'es' });
+  await flushPromises();
+  expect(new Set((await push.pending()).map(({ title }) => title))).toEqual(new Set(['Hora de comer']));
+});
+
+test('changing the time zone keeps the local time', async () => {
+  const { clock, push } = await startWithReminder();
+  clock.travel('America/New_York');
+  await flushPromises();
+  expect((await listPendingTimes(push))[0]).toBe(Date.parse('2027-01-07T13:00:00-05:00'));
+});
+
+test('extending quiet hours over a reminder cancels it', async () => {
+  const { runtime, push } = await startWithReminder();
+  await runtime.reminders.saveQuietHours({ endTime: '14:00' });
+  expect(await push.pending()).toEqual([]);
+});
+
+test('reminders and quiet hours survive a restart', async () => {
+  const { runtime, restartRuntime } = await startWithReminder('lunch', { days: [1, 3] });
+  await runtime.reminders.saveQuietHours({ startTime: '23:30' });
+  const restarted = await restartRuntime();
+  expect(restarted.reminders.store.getState()).toMatchObject({
+    reminders: [{ id: 'lunch', days: [1, 3], enabled: true }],
+    quietHours: { startTime: '23:30', endTime: '07:00', enabled: true },
+  });
+});
+
+test('a wipe cancels every notification', async () => {
+  const { runtime, push } = await startWithReminder();
+  await runtime.backup.wipe();
+  await flushPromises();
+  expect(await push.pending()).toEqual([]);
+});
+
+test('the background task extends the schedule', async () => {
+  const { clock, push, reopenInBackground } = await startWithReminder();
+  const background = await reopenInBackground();
+  clock.advance(40 * DAY_MS);
+  await background.reminders.runInBackground();
+  expect(await push.pending()).toHaveLength(28);
+});
+
+test('an unchanged plan makes no scheduling calls', async () => {
+  const { runtime, push } = await startWithReminder();
+  const schedule = jest.spyOn(push, 'schedule');
+  await runtime.reminders.reschedule();
+  expect(schedule).not.toHaveBeenCalled();
+});
+
+test('a delivered notification is not scheduled again within the alarm slack', async () => {
+  const { clock, push } = await startWithReminder();
+  push.slackMs = HOUR_MS;
+  const schedule = jest.spyOn(push, 'schedule');
+  clock.set('2027-01-07T13:10:00+01:00');
+  await flushPromises();
+  expect(schedule).not.toHaveBeenCalled();
+});
+
+test('granting permission in the system settings schedules saved reminders', async () => {
+  const { runtime, push } = await startTestRuntime();
+  push.centre.setState({ permission: 'denied' });
+  await runtime.reminders.setEnabled(['dinner'], true);
+  push.centre.setState({ permission: 'granted' });
+  runtime.events.emit('foreground');
+  await flushPromises();
+  expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T19:30'));
+});
+
+test('a scheduling error sets hasSchedulingFailed', async () => {
+  const { runtime, push } = await startWithReminder();
+  jest.spyOn(push, 'schedule').mockRejectedValue(new Error('Scheduling failed'));
+  await runtime.reminders.setEnabled(['dinner'], true);
+  expect(runtime.reminders.store.getState().hasSchedulingFailed).toBe(true);
+});
+
+describe('notifySupportReply', () => {
+  test('shows the notification immediately outside quiet hours', async () => {
+    const { runtime, push } = await startWithReminder('fast_end');
+    await runtime.reminders.notifySupportReply(SUPPORT_TEXT);
+    expect(listShown(push)).toMatchObject([{ ...SUPPORT_TEXT, opens: 'support' }]);
+  });
+
+  test('keeps the notification pending until quiet hours end, across a reschedule', async () => {
+    const { runtime, clock, push } = await startWithReminder('fast_end');
+    clock.set('2027-01-07T23:00:00+01:00');
+    await flushPromises();
+    await runtime.reminders.notifySupportReply(SUPPORT_TEXT);
+    await runtime.reminders.reschedule();
+    expect(await listPendingTimes(push)).toEqual([parseMadridTime('08T07:00')]);
+  });
+});
