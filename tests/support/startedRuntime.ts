@@ -13,7 +13,10 @@ export const flushPromises = () => waitForNextTick();
 export async function startTestRuntime(options = {}) {
   const healthStore = createMemoryHealthStore();
   const push = {};
-  const { runtime, clock, restart } = await openTestRuntime({ ...options, services: { healthStore, push } });
+  const { runtime, clock, restart } = await openTestRuntime({
+    ...options,
+    services: { healthStore, push },
+  });
   // The fake needs the clock, which openTestRuntime creates.
   Object.assign(push, createLocalPush(clock));
   stopRuntime = runtime.start();
@@ -39,11 +42,22 @@ export async function startTestRuntime(options = {}) {
   };
 }
 
-export const RICE = { name: 'Rice', kind: 'dish', grams: 100, per100g: { kcal: 100, proteinG: 3, carbsG: 20, fatG: 1 } };
+export const RICE = {
+  name: 'Rice',
+  kind: 'dish',
+  grams: 100,
+  per100g: { kcal: 100, proteinG: 3, carbsG: 20, fatG: 1 },
+};
 
 /** Logs `RICE` for today's lunch by default, and waits for the event handlers. */
 export async function logFood({ calendar, diary }, overrides = {}) {
-  const change = await diary.log({ date: calendar.today(), slot: 'lunch', source: 'manual', items: [RICE], ...overrides });
+  const change = await diary.log({
+    date: calendar.today(),
+    slot: 'lunch',
+    source: 'manual',
+    items: [RICE],
+    ...overrides,
+  });
   await flushPromises();
   return change.entries[0];
 }

@@ -19,7 +19,9 @@ test('calls made during a run cause exactly one more run', async () => {
 });
 
 test('a rejected run does not block the next one', async () => {
-  const runTask = coalesceCalls(jest.fn().mockRejectedValueOnce(new Error('failed')).mockResolvedValue('result'));
+  const runTask = coalesceCalls(
+    jest.fn().mockRejectedValueOnce(new Error('failed')).mockResolvedValue('result'),
+  );
   await expect(runTask()).rejects.toThrow('failed');
   await expect(runTask()).resolves.toBe('result');
 });

@@ -34,7 +34,10 @@ test.each([
   ['es', 'Hoy te quedan 1149 kcal'],
 ])("the scripted reply uses the request's figures in %s", async (language, expectedText) => {
   const response = await postAsSubscriber(REQUEST, { 'accept-language': language });
-  expect(response.json().notifications).toMatchObject([{ index: 0, body: expect.stringContaining(expectedText) }, { index: 1 }]);
+  expect(response.json().notifications).toMatchObject([
+    { index: 0, body: expect.stringContaining(expectedText) },
+    { index: 1 },
+  ]);
 });
 
 test('keeps request text out of the system prompt', async () => {
@@ -45,7 +48,9 @@ test('keeps request text out of the system prompt', async () => {
 });
 
 test('parses fenced JSON with a quoted index', async () => {
-  getBackend().model.queue('```json\n' + JSON.stringify({ notifications: [{ ...VALID, index: '0' }] }) + '\n```');
+  getBackend().model.queue(
+    '```json\n' + JSON.stringify({ notifications: [{ ...VALID, index: '0' }] }) + '\n```',
+  );
   expect((await postAsSubscriber()).json().notifications).toEqual([VALID]);
 });
 
@@ -59,10 +64,13 @@ test.each([
   expect((await postAsSubscriber()).json().notifications).toEqual([VALID]);
 });
 
-test.each(['Sorry, I cannot help.', '{"notifications":[]}'])('responds with 502 to the model reply %s', async (text) => {
-  getBackend().model.queue(text);
-  expect((await postAsSubscriber()).statusCode).toBe(502);
-});
+test.each(['Sorry, I cannot help.', '{"notifications":[]}'])(
+  'responds with 502 to the model reply %s',
+  async (text) => {
+    getBackend().model.queue(text);
+    expect((await postAsSubscriber()).statusCode).toBe(502);
+  },
+);
 
 test.each([
   ['no deliveries', { deliveries: [] }],

@@ -9,7 +9,9 @@ const MAX_TOKENS = 700;
 
 /** It has no length limits, because strict JSON Schema modes do not all support them. */
 export const modelReply = z.object({
-  notifications: z.array(z.object({ index: z.coerce.number(), title: z.string(), body: z.string() })),
+  notifications: z.array(
+    z.object({ index: z.coerce.number(), title: z.string(), body: z.string() }),
+  ),
 });
 
 const TASK = `Write one phone notification for each item of "deliveries". It is shown on that day at that local time, so fit it to the hour and to the user's goal, and give one practical next step.
@@ -28,7 +30,12 @@ export function buildNotificationsRequest(
   const indexedDeliveries = deliveries.map((delivery, index) => ({ index, ...delivery }));
   return {
     system: buildCoachSystemPrompt(TASK, language, units),
-    turns: [{ role: 'user', text: JSON.stringify({ summary, deliveries: indexedDeliveries, recentTexts }) }],
+    turns: [
+      {
+        role: 'user',
+        text: JSON.stringify({ summary, deliveries: indexedDeliveries, recentTexts }),
+      },
+    ],
     schema: { name: NOTIFICATIONS_SCHEMA_NAME, json: z.toJSONSchema(modelReply) },
     maxTokens: MAX_TOKENS,
   };

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { MAX_RECENT_TEXT_COUNT, NOTIFICATION_BODY_MAX_LENGTH, NOTIFICATION_TITLE_MAX_LENGTH } from '../reminders/aiText';
+import {
+  MAX_RECENT_TEXT_COUNT,
+  NOTIFICATION_BODY_MAX_LENGTH,
+  NOTIFICATION_TITLE_MAX_LENGTH,
+} from '../reminders/aiText';
 import { AI_HORIZON_DAYS, MAX_AI_PER_DAY } from '../reminders/plan';
 import { unitSystems } from '../units';
 import { coachSummary } from './coach';
@@ -27,7 +31,10 @@ export const generateNotifications = defineEndpoint({
   input: z.object({
     summary: coachSummary,
     units: z.enum(unitSystems).default('metric'),
-    deliveries: z.array(delivery).min(1).max(AI_HORIZON_DAYS * MAX_AI_PER_DAY),
+    deliveries: z
+      .array(delivery)
+      .min(1)
+      .max(AI_HORIZON_DAYS * MAX_AI_PER_DAY),
     recentTexts: z
       .array(z.string().max(NOTIFICATION_BODY_MAX_LENGTH))
       .max(MAX_RECENT_TEXT_COUNT)

@@ -34,12 +34,17 @@ describe('hasOnlyStableFigures', () => {
 describe('isRepeat', () => {
   const earlierTexts = ['You have # kcal left today. Plan a light dinner.'];
 
-  test.each(['You have 640 kcal left today. Plan a light dinner.', 'Plan a light dinner: you still have 640 KCAL left today!'])('detects: %s', (text) => {
+  test.each([
+    'You have 640 kcal left today. Plan a light dinner.',
+    'Plan a light dinner: you still have 640 KCAL left today!',
+  ])('detects: %s', (text) => {
     expect(isRepeat(text, earlierTexts)).toBe(true);
   });
 
   test('accepts different advice about the same figure', () => {
-    expect(isRepeat('You have 640 kcal left today. Lentils would close your protein gap.', earlierTexts)).toBe(false);
+    expect(
+      isRepeat('You have 640 kcal left today. Lentils would close your protein gap.', earlierTexts),
+    ).toBe(false);
   });
 });
 

@@ -24,7 +24,11 @@ function extractFigures(text: string): number[] {
 /** Totals, the streak and the trend expire at midnight; elapsed fasting time is never stable. */
 function listStableFigures(summary: CoachSummary, day: Delivery['day']): number[] {
   const { target, eaten, remaining, fasting, weight } = summary;
-  const targets = [...Object.values(target), fasting.targetHours, HOURS_PER_DAY - fasting.targetHours];
+  const targets = [
+    ...Object.values(target),
+    fasting.targetHours,
+    HOURS_PER_DAY - fasting.targetHours,
+  ];
   if (day === 'tomorrow') return targets;
   const totals = [...Object.values(eaten), ...Object.values(remaining)];
   return [...targets, ...totals, fasting.streakDays, weight.trend, weight.changePerWeek]

@@ -10,8 +10,20 @@ const formatter = {
 };
 
 const parseMadridWinterTime = (localTime) => Date.parse(`${localTime}:00+01:00`);
-const createReminder = (habit, time, days = EVERY_DAY) => ({ ...getReminder(habit, [], 'en'), time, days, enabled: true });
-const createAiNotification = (localTime) => ({ id: localTime, kind: 'ai', at: parseMadridWinterTime(localTime), title: '', body: '', opens: 'today' });
+const createReminder = (habit, time, days = EVERY_DAY) => ({
+  ...getReminder(habit, [], 'en'),
+  time,
+  days,
+  enabled: true,
+});
+const createAiNotification = (localTime) => ({
+  id: localTime,
+  kind: 'ai',
+  at: parseMadridWinterTime(localTime),
+  title: '',
+  body: '',
+  opens: 'today',
+});
 const createFast = (localTime) => ({ startAt: parseMadridWinterTime(localTime), targetHours: 16 });
 const GOAL_ALERT = createReminder('fast_end', '12:00', []);
 
@@ -32,7 +44,8 @@ const createPlan = (overrides) =>
   );
 
 /** Formats as "YYYY-MM-DD HH:mm" with Intl alone, independently of the code under test. */
-const createLocalFormat = (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+const createLocalFormat = (timeZone) =>
+  new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
 
 function planLocalTimes(overrides) {
   const localFormat = createLocalFormat(overrides.timeZone ?? 'Europe/Madrid');
@@ -45,27 +58,50 @@ describe('quiet hours', () => {
   });
 
   test.each(['07:00', '21:59'])('keep a meal reminder at %s', (time) => {
-    expect(planLocalTimes({ reminders: [createReminder('dinner', time)] })).toContain(`2027-01-08 ${time}`);
+    expect(planLocalTimes({ reminders: [createReminder('dinner', time)] })).toContain(
+      `2027-01-08 ${time}`,
+    );
   });
 
   test.each([
     ['disabled', { ...NIGHT, enabled: false }],
     ['of zero length', { ...NIGHT, endTime: '22:00' }],
   ])('drop nothing when %s', (_, quietHours) => {
-    expect(planLocalTimes({ quietHours, reminders: [createReminder('dinner', '22:00')] })[0]).toBe('2027-01-07 22:00');
+    expect(planLocalTimes({ quietHours, reminders: [createReminder('dinner', '22:00')] })[0]).toBe(
+      '2027-01-07 22:00',
+    );
   });
 
   test('delay a fast-end reminder from the previous evening to the end of the window', () => {
     const now = parseMadridWinterTime('2027-01-08T02:00');
-    expect(planLocalTimes({ now, reminders: [createReminder('fast_end', '23:00')] })[0]).toBe('2027-01-08 07:00');
+    expect(planLocalTimes({ now, reminders: [createReminder('fast_end', '23:00')] })[0]).toBe(
+      '2027-01-08 07:00',
+    );
   });
 
   test('move a reminder earlier when an inexact alarm could be delivered inside the window', () => {
-    expect(planLocalTimes({ slackMs: HOUR_MS, reminders: [createReminder('dinner', '21:30')] })[0]).toBe('2027-01-07 21:00');
+    expect(
+      planLocalTimes({ slackMs: HOUR_MS, reminders: [createReminder('dinner', '21:30')] })[0],
+    ).toBe('2027-01-07 21:00');
+  });
+
+  test('do not move a reminder with an inexact alarm when disabled', () => {
+    const quietHours = { ...NIGHT, enabled: false };
+    expect(
+      planLocalTimes({
+        quietHours,
+        slackMs: HOUR_MS,
+        reminders: [createReminder('dinner', '21:30')],
+      })[0],
+    ).toBe('2027-01-07 21:30');
   });
 
   test('do not announce a goal as reached when its alert is moved earlier', () => {
-    const [alert] = createPlan({ slackMs: HOUR_MS, reminders: [GOAL_ALERT], activeFast: createFast('2027-01-07T05:30') });
+    const [alert] = createPlan({
+      slackMs: HOUR_MS,
+      reminders: [GOAL_ALERT],
+      activeFast: createFast('2027-01-07T05:30'),
+    });
     expect(alert.title).toBe('goal near');
   });
 });
@@ -79,20 +115,30 @@ describe('habit reminders', () => {
   });
 
   test('skip a meal inside an active fast', () => {
-    expect(planLocalTimes({ reminders: [lunch], activeFast: createFast('2027-01-06T23:00') })[0]).toBe('2027-01-08 13:00');
+    expect(
+      planLocalTimes({ reminders: [lunch], activeFast: createFast('2027-01-06T23:00') })[0],
+    ).toBe('2027-01-08 13:00');
   });
 
   test('resume after the goal of a fast that was never ended', () => {
-    expect(planLocalTimes({ reminders: [lunch], activeFast: createFast('2027-01-06T20:00') })[0]).toBe('2027-01-07 13:00');
+    expect(
+      planLocalTimes({ reminders: [lunch], activeFast: createFast('2027-01-06T20:00') })[0],
+    ).toBe('2027-01-07 13:00');
   });
 
   test('skip the fast-start reminder during an active fast', () => {
-    const times = planLocalTimes({ reminders: [createReminder('fast_start', '20:00')], activeFast: createFast('2027-01-07T12:00') });
+    const times = planLocalTimes({
+      reminders: [createReminder('fast_start', '20:00')],
+      activeFast: createFast('2027-01-07T12:00'),
+    });
     expect(times).not.toContain('2027-01-07 20:00');
   });
 
   test('keep their local time across a clock change', () => {
-    const times = planLocalTimes({ now: parseMadridWinterTime('2027-03-27T10:00'), reminders: [lunch] });
+    const times = planLocalTimes({
+      now: parseMadridWinterTime('2027-03-27T10:00'),
+      reminders: [lunch],
+    });
     expect(times.slice(0, 2)).toEqual(['2027-03-27 13:00', '2027-03-28 13:00']);
   });
 });
@@ -100,7 +146,9 @@ describe('habit reminders', () => {
 describe('with every notification enabled', () => {
   const input = {
     reminders: habits.map((habit, index) => createReminder(habit, `${13 + index}:00`)),
-    composed: ['07T15:00', '07T18:00', '08T09:00', '08T18:00'].map((time) => createAiNotification(`2027-01-${time}`)),
+    composed: ['07T15:00', '07T18:00', '08T09:00', '08T18:00'].map((time) =>
+      createAiNotification(`2027-01-${time}`),
+    ),
   };
 
   test('the plan stays within the iOS limit', () => {
@@ -108,12 +156,16 @@ describe('with every notification enabled', () => {
   });
 
   test('the plan still covers every reminder a week later', () => {
-    expect(planLocalTimes(input).filter((time) => time.startsWith('2027-01-14'))).toHaveLength(habits.length);
+    expect(planLocalTimes(input).filter((time) => time.startsWith('2027-01-14'))).toHaveLength(
+      habits.length,
+    );
   });
 });
 
 test('a delivered AI notification counts towards the daily limit of two', () => {
-  const composed = ['09:00', '15:00', '18:00'].map((time) => createAiNotification(`2027-01-07T${time}`));
+  const composed = ['09:00', '15:00', '18:00'].map((time) =>
+    createAiNotification(`2027-01-07T${time}`),
+  );
   expect(planLocalTimes({ composed })).toEqual(['2027-01-07 15:00']);
 });
 
@@ -137,7 +189,11 @@ describe('across time zones and clock changes', () => {
     .record({
       zoneDate: fc.constantFrom(...ZONE_DATES),
       offsetMinutes: fc.integer({ min: -36 * 60, max: 12 * 60 }),
-      quietHours: fc.record({ startTime: clockTime, endTime: clockTime, enabled: fc.constant(true) }),
+      quietHours: fc.record({
+        startTime: clockTime,
+        endTime: clockTime,
+        enabled: fc.constant(true),
+      }),
       times: fc.array(clockTime, { minLength: habits.length, maxLength: habits.length }),
       targetHours: fc.integer({ min: 12, max: 23 }),
     })
@@ -151,7 +207,9 @@ describe('across time zones and clock changes', () => {
     const localFormat = createLocalFormat(timeZone);
     return (at) => {
       const time = localFormat.format(at).slice(-5);
-      return startTime <= endTime ? time >= startTime && time < endTime : time >= startTime || time < endTime;
+      return startTime <= endTime
+        ? time >= startTime && time < endTime
+        : time >= startTime || time < endTime;
     };
   }
 
@@ -171,7 +229,9 @@ describe('across time zones and clock changes', () => {
         const isQuiet = createQuietPredicate(input);
         let expectedAt = input.now + input.activeFast.targetHours * HOUR_MS;
         while (isQuiet(expectedAt)) expectedAt += MINUTE_MS;
-        expect(createPlan({ ...input, reminders: [GOAL_ALERT] })).toMatchObject([{ at: expectedAt }]);
+        expect(createPlan({ ...input, reminders: [GOAL_ALERT] })).toMatchObject([
+          { at: expectedAt },
+        ]);
       }),
       PARAMETERS,
     );
@@ -180,8 +240,15 @@ describe('across time zones and clock changes', () => {
   test('a daily reminder is neither skipped nor duplicated', () => {
     fc.assert(
       fc.property(plannerInput, ({ now, timeZone, reminders: [breakfast] }) => {
-        const plan = createPlan({ now, timeZone, reminders: [breakfast], quietHours: { ...NIGHT, enabled: false } });
-        const deviations = plan.slice(1).map(({ at }, index) => Math.abs(at - plan[index].at - DAY_MS));
+        const plan = createPlan({
+          now,
+          timeZone,
+          reminders: [breakfast],
+          quietHours: { ...NIGHT, enabled: false },
+        });
+        const deviations = plan
+          .slice(1)
+          .map(({ at }, index) => Math.abs(at - plan[index].at - DAY_MS));
         expect(deviations.length).toBeGreaterThan(7);
         expect(Math.max(...deviations)).toBeLessThanOrEqual(HOUR_MS);
       }),

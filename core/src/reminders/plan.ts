@@ -9,7 +9,7 @@ import {
   type Instant,
 } from '../days';
 import { goalAt as getGoalTime } from '../fasting/fast';
-import { quietHoursIn, type QuietHours } from './quietHours';
+import { createQuietWindow, type QuietHours } from './quietHours';
 import {
   getHabit,
   type Destination,
@@ -54,11 +54,11 @@ export function resolveDeliveryTime(
   { kind, at }: Pick<ScheduledReminder, 'kind' | 'at'>,
   { quietHours, slackMs, timeZone }: DeliveryRules,
 ): Instant | null {
-  const quiet = quietHoursIn(timeZone, quietHours);
-  if (kind === 'support') return quiet.endAfter(at);
-  if (quiet.covers(at)) return kind === 'fast_end' ? quiet.endAfter(at) : null;
+  const quiet = createQuietWindow(timeZone, quietHours);
+  if (kind === 'support') return quiet.findEnd(at);
+  if (quiet.isQuietAt(at)) return kind === 'fast_end' ? quiet.findEnd(at) : null;
   // Moved earlier if a delivery that is slackMs late would fall inside the window.
-  return quiet.endAfter(quiet.startBetween(at, at + slackMs) - slackMs);
+  return quiet.findEnd(quiet.findStart(at, at + slackMs) - slackMs);
 }
 
 /** A notification stays in the plan for `slackMs` after its time, so a late one is not cancelled. */
@@ -83,7 +83,7 @@ interface FastGoal {
 function getFastGoal({ activeFast, quietHours, timeZone }: PlannerInput): FastGoal | null {
   if (!activeFast) return null;
   const goalAt = getGoalTime(activeFast);
-  const alertDay = dayOf(quietHoursIn(timeZone, quietHours).endAfter(goalAt), timeZone);
+  const alertDay = dayOf(createQuietWindow(timeZone, quietHours).findEnd(goalAt), timeZone);
   return { hours: activeFast.targetHours, goalAt, alertDay };
 }
 
@@ -139,9 +139,9 @@ function planHabitReminders(today: Day, input: PlannerInput, formatter: TextForm
 
 /** Delivered notifications count towards their day's `MAX_AI_PER_DAY`. */
 function limitAiNotifications(today: Day, { composed, quietHours, timeZone }: PlannerInput) {
-  const quiet = quietHoursIn(timeZone, quietHours);
+  const quiet = createQuietWindow(timeZone, quietHours);
   const candidates = composed
-    .filter(({ kind, at }) => kind === 'ai' && !quiet.covers(at))
+    .filter(({ kind, at }) => kind === 'ai' && !quiet.isQuietAt(at))
     .sort(compareByTime);
   return daysFrom(today, AI_HORIZON_DAYS).flatMap((day) =>
     candidates.filter(({ at }) => dayOf(at, timeZone) === day).slice(0, MAX_AI_PER_DAY),

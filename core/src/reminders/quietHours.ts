@@ -13,39 +13,40 @@ export const DEFAULT_QUIET_HOURS: QuietHours = {
 };
 
 export const DAY_MINUTES = 24 * 60;
-/** Every zone changes its clocks on a quarter of an hour. */
-const CLOCK_CHANGE_STEP = 15;
+/** Every time zone changes its offset on a multiple of 15 minutes. */
+const OFFSET_CHANGE_MINUTES = 15;
 
-const minutesUntil = (from: number, to: number) => (to - from + DAY_MINUTES) % DAY_MINUTES;
+const countMinutesUntil = (from: number, to: number) => (to - from + DAY_MINUTES) % DAY_MINUTES;
 
-/** Equal times mean no window. */
-export const quietMinutes = ({ startTime, endTime, enabled }: QuietHours) =>
-  enabled ? minutesUntil(minutesOf(startTime), minutesOf(endTime)) : 0;
+/** Returns 0 when quiet hours are disabled or `startTime` equals `endTime`. */
+export const countQuietMinutes = ({ startTime, endTime, enabled }: QuietHours) =>
+  enabled ? countMinutesUntil(minutesOf(startTime), minutesOf(endTime)) : 0;
 
-/** The start is inside the window and the end is outside. `minutes` counts from midnight. */
-export const isQuietTime = (minutes: number, quiet: QuietHours) =>
-  minutesUntil(minutesOf(quiet.startTime), minutes) < quietMinutes(quiet);
+/** `startTime` is inclusive and `endTime` is exclusive. `minutes` counts from midnight. */
+export const isQuietTime = (minutes: number, quietHours: QuietHours) =>
+  countMinutesUntil(minutesOf(quietHours.startTime), minutes) < countQuietMinutes(quietHours);
 
-/** Quiet hours as they fall in one time zone. */
-export function quietHoursIn(timeZone: string, quiet: QuietHours) {
-  // Walks forward instead of converting the edge's time, which a clock change can skip or repeat.
-  function seek(inside: boolean, from: Instant, until: Instant): Instant {
-    const edge = minutesOf(inside ? quiet.startTime : quiet.endTime);
+/** Applies quiet hours to instants in `timeZone`. */
+export function createQuietWindow(timeZone: string, quietHours: QuietHours) {
+  // Steps forward instead of converting the boundary time, which DST can skip or repeat.
+  function findFirstInstant(isQuiet: boolean, from: Instant, until: Instant): Instant {
+    const boundary = minutesOf(isQuiet ? quietHours.startTime : quietHours.endTime);
     let at = from;
     while (at < until) {
       const { minutes } = wallClock(at, timeZone);
-      if (isQuietTime(minutes, quiet) === inside) return at;
-      const toNextStep = CLOCK_CHANGE_STEP - (minutes % CLOCK_CHANGE_STEP);
-      at += Math.min(minutesUntil(minutes, edge), toNextStep) * MINUTE_MS - (at % MINUTE_MS);
+      if (isQuietTime(minutes, quietHours) === isQuiet) return at;
+      const maxStep = OFFSET_CHANGE_MINUTES - (minutes % OFFSET_CHANGE_MINUTES);
+      at += Math.min(countMinutesUntil(minutes, boundary), maxStep) * MINUTE_MS - (at % MINUTE_MS);
     }
     return until;
   }
 
   return {
-    covers: (at: Instant) => isQuietTime(wallClock(at, timeZone).minutes, quiet),
-    /** The moment itself if it is outside the window, and otherwise the window's end. */
-    endAfter: (from: Instant) => seek(false, from, Infinity),
-    /** The first quiet moment between the two, or `until` if there is none. */
-    startBetween: (from: Instant, until: Instant) => seek(true, from, until),
+    isQuietAt: (at: Instant) => isQuietTime(wallClock(at, timeZone).minutes, quietHours),
+    /** Returns `from` if it is outside the window, and otherwise the end of the window. */
+    findEnd: (from: Instant) => findFirstInstant(false, from, Infinity),
+    /** Returns the first quiet instant in the range, or `until` if there is none. */
+    findStart: (from: Instant, until: Instant) =>
+      countQuietMinutes(quietHours) === 0 ? until : findFirstInstant(true, from, until),
   };
 }

@@ -6,7 +6,9 @@ const rules = { timeZone: 'Europe/Madrid', quietHours: DEFAULT_QUIET_HOURS };
 const DEFAULT_TIMES = ['09:00', '18:30'];
 
 const createEntries = (mealTimes, dayCount = 5) =>
-  daysFrom('2027-01-01', dayCount).flatMap((date) => mealTimes.map((time) => ({ date, loggedAt: Date.parse(`${date}T${time}+01:00`) })));
+  daysFrom('2027-01-01', dayCount).flatMap((date) =>
+    mealTimes.map((time) => ({ date, loggedAt: Date.parse(`${date}T${time}+01:00`) })),
+  );
 const suggestTimes = (entries) => Object.values(suggestAiTimes(entries, rules));
 
 test.each([
@@ -25,6 +27,9 @@ test('uses the defaults with fewer than three logged days', () => {
 });
 
 test('ignores entries that were logged for another day', () => {
-  const backdated = createEntries(['12:30', '20:30']).map((entry) => ({ ...entry, date: '2026-12-30' }));
+  const backdated = createEntries(['12:30', '20:30']).map((entry) => ({
+    ...entry,
+    date: '2026-12-30',
+  }));
   expect(suggestTimes(backdated)).toEqual(DEFAULT_TIMES);
 });

@@ -37,12 +37,15 @@ function computeLeadTime(mealTimes: number[]) {
 }
 
 function computeRoutineMinutes(timesByDay: number[][]): [first: number, second: number] {
-  if (timesByDay.length < MIN_LOGGED_DAY_COUNT) return [DEFAULT_FIRST_MINUTES, DEFAULT_SECOND_MINUTES];
+  if (timesByDay.length < MIN_LOGGED_DAY_COUNT)
+    return [DEFAULT_FIRST_MINUTES, DEFAULT_SECOND_MINUTES];
   const first = computeLeadTime(timesByDay.map((times) => Math.min(...times)));
   const second = computeLeadTime(timesByDay.map((times) => Math.max(...times)));
   if (second - first >= MIN_GAP_MINUTES) return [first, second];
   // With one meal a day, the other notification keeps its default time.
-  return DEFAULT_SECOND_MINUTES - first >= MIN_GAP_MINUTES ? [first, DEFAULT_SECOND_MINUTES] : [DEFAULT_FIRST_MINUTES, first];
+  return DEFAULT_SECOND_MINUTES - first >= MIN_GAP_MINUTES
+    ? [first, DEFAULT_SECOND_MINUTES]
+    : [DEFAULT_FIRST_MINUTES, first];
 }
 
 /** Suggests times shortly before the usual first and last meals, outside quiet hours. */
@@ -51,7 +54,8 @@ export function suggestAiTimes(
   { timeZone, quietHours }: { timeZone: string; quietHours: QuietHours },
 ): Record<AiReminderId, ClockTime> {
   const [first, second] = computeRoutineMinutes(groupMealTimesByDay(entries, timeZone));
-  const beforeQuietHours = (minutesOf(quietHours.startTime) - LEAD_MINUTES + DAY_MINUTES) % DAY_MINUTES;
+  const beforeQuietHours =
+    (minutesOf(quietHours.startTime) - LEAD_MINUTES + DAY_MINUTES) % DAY_MINUTES;
   return {
     ai_first: isQuietTime(first, quietHours) ? quietHours.endTime : clockTimeOf(first),
     ai_second: clockTimeOf(isQuietTime(second, quietHours) ? beforeQuietHours : second),

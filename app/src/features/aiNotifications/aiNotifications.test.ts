@@ -7,15 +7,24 @@ import { flushPromises, logFood, startTestRuntime } from '../../../../tests/supp
 
 const OFFLINE = { ok: false, failure: { kind: 'offline' } };
 const parseMadridTime = (dayAndTime) => Date.parse(`2027-01-${dayAndTime}:00+01:00`);
-const createReply = (...bodies) => ({ ok: true, value: { notifications: bodies.map((body, index) => ({ index, title: 'Title', body })) } });
+const createReply = (...bodies) => ({
+  ok: true,
+  value: { notifications: bodies.map((body, index) => ({ index, title: 'Title', body })) },
+});
 
 /** Answers the notifications request from the dev script, and fails every other request. */
 function mockApi({ api, language }) {
   const [writeNotifications] = notificationScripts;
   jest.spyOn(api, 'call').mockResolvedValue(OFFLINE);
   return jest.spyOn(api, 'callWithModelTimeout').mockImplementation(async (endpoint, input) => {
-    const { schema, ...request } = buildNotificationsRequest(endpoint.input.parse(input), language());
-    return { ok: true, value: JSON.parse(writeNotifications({ ...request, schemaName: schema.name })) };
+    const { schema, ...request } = buildNotificationsRequest(
+      endpoint.input.parse(input),
+      language(),
+    );
+    return {
+      ok: true,
+      value: JSON.parse(writeNotifications({ ...request, schemaName: schema.name })),
+    };
   });
 }
 
@@ -39,7 +48,9 @@ async function listPending(push, field = 'body') {
 
 test('schedules each remaining delivery of today and tomorrow', async () => {
   const { push } = await startEnabled();
-  expect(await listPending(push, 'at')).toEqual(['07T18:30', '08T09:00', '08T18:30'].map(parseMadridTime));
+  expect(await listPending(push, 'at')).toEqual(
+    ['07T18:30', '08T09:00', '08T18:30'].map(parseMadridTime),
+  );
 });
 
 test("sends the coach's summary as the only diary data", async () => {
@@ -61,7 +72,11 @@ test('flags the deliveries that fall inside an active fast', async () => {
   const { runtime, request } = await startEnabled();
   await runtime.fasting.begin();
   await flushPromises();
-  expect(request.mock.lastCall[1].deliveries.map(({ isFasting }) => isFasting)).toEqual([true, false, false]);
+  expect(request.mock.lastCall[1].deliveries.map(({ isFasting }) => isFasting)).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('makes no request when only the time of day has changed', async () => {
@@ -98,13 +113,23 @@ test('delivers 14 distinct texts in seven days', async () => {
 
 test('derives the times from recent logs', async () => {
   const { runtime, clock } = await startTestRuntime();
-  for (const dayAndTime of ['08T12:30', '08T20:00', '09T12:30', '09T20:00', '10T12:30', '10T20:00']) {
+  for (const dayAndTime of [
+    '08T12:30',
+    '08T20:00',
+    '09T12:30',
+    '09T20:00',
+    '10T12:30',
+    '10T20:00',
+  ]) {
     clock.set(`2027-01-${dayAndTime}:00+01:00`);
     await logFood(runtime);
   }
   clock.advance(DAY_MS);
   await runtime.aiNotifications.setEnabled(true);
-  expect(runtime.reminders.store.getState().reminders).toMatchObject([{ time: '12:00' }, { time: '19:30' }]);
+  expect(runtime.reminders.store.getState().reminders).toMatchObject([
+    { time: '12:00' },
+    { time: '19:30' },
+  ]);
 });
 
 test('the background task generates text for the next day', async () => {
@@ -152,7 +177,9 @@ describe('stale text', () => {
   test('is never scheduled when the user logs during the request', async () => {
     const { runtime, push, request } = await startEnabled();
     let resolveRequest;
-    request.mockResolvedValue(OFFLINE).mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
+    request
+      .mockResolvedValue(OFFLINE)
+      .mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
     await logFood(runtime);
     await logFood(runtime);
     const schedule = jest.spyOn(push, 'schedule');

@@ -20,12 +20,21 @@ export async function deleteStaleNotifications(deps: AiNotificationsDeps) {
     const isOutdated = fingerprint !== input?.fingerprint;
     // On Android a notification can still be pending after its time.
     if (at <= now) return isOutdated && pending.some((notification) => notification.id === id);
-    return isOutdated || !input.deliveries.some((delivery) => delivery.id === id && delivery.at === at);
+    return (
+      isOutdated || !input.deliveries.some((delivery) => delivery.id === id && delivery.at === at)
+    );
   }
 
   const staleIds = stored.filter(isStale).map(({ id }) => id);
   await db.write((sql) =>
-    sql.delete(aiNotifications).where(or(inArray(aiNotifications.id, staleIds), lt(aiNotifications.at, now - HISTORY_RETENTION_MS))),
+    sql
+      .delete(aiNotifications)
+      .where(
+        or(
+          inArray(aiNotifications.id, staleIds),
+          lt(aiNotifications.at, now - HISTORY_RETENTION_MS),
+        ),
+      ),
   );
   await reminders.reschedule();
 }

@@ -1,9 +1,21 @@
-import { generateNotifications, type GeneratedNotification } from '@mesura/core/contract/notifications';
-import { hasOnlyStableFigures, isRepeat, maskFigures, MAX_RECENT_TEXT_COUNT } from '@mesura/core/reminders/aiText';
+import {
+  generateNotifications,
+  type GeneratedNotification,
+} from '@mesura/core/contract/notifications';
+import {
+  hasOnlyStableFigures,
+  isRepeat,
+  maskFigures,
+  MAX_RECENT_TEXT_COUNT,
+} from '@mesura/core/reminders/aiText';
 import { desc } from 'drizzle-orm';
 import type { ApiFailure } from '@/api/failure';
 import { aiNotifications, type AiNotification } from '@/db/schema/reminders';
-import { buildGenerationInput, type AiNotificationsDeps, type GenerationInput } from './generationInput';
+import {
+  buildGenerationInput,
+  type AiNotificationsDeps,
+  type GenerationInput,
+} from './generationInput';
 
 /** Rejects text that states an unsupported figure or repeats another notification. */
 function selectValidNotifications(
@@ -22,12 +34,18 @@ function selectValidNotifications(
 }
 
 /** Requests and stores text for each delivery that has none. Resolves to the failure, if any. */
-export async function generateMissingNotifications(deps: AiNotificationsDeps): Promise<ApiFailure | null> {
+export async function generateMissingNotifications(
+  deps: AiNotificationsDeps,
+): Promise<ApiFailure | null> {
   const { api, db } = deps;
   const input = await buildGenerationInput(deps);
   if (!input) return null;
   const stored = await db.read((sql) =>
-    sql.select().from(aiNotifications).orderBy(desc(aiNotifications.at)).limit(MAX_RECENT_TEXT_COUNT),
+    sql
+      .select()
+      .from(aiNotifications)
+      .orderBy(desc(aiNotifications.at))
+      .limit(MAX_RECENT_TEXT_COUNT),
   );
   const deliveries = input.deliveries.filter(({ id }) => !stored.some((row) => row.id === id));
   if (deliveries.length === 0) return null;
@@ -46,7 +64,11 @@ export async function generateMissingNotifications(deps: AiNotificationsDeps): P
   const currentInput = await buildGenerationInput(deps);
   if (currentInput?.fingerprint !== input.fingerprint) return null;
 
-  const accepted = selectValidNotifications(result.value.notifications, { ...input, deliveries }, recentTexts);
+  const accepted = selectValidNotifications(
+    result.value.notifications,
+    { ...input, deliveries },
+    recentTexts,
+  );
   if (accepted.length === 0) return { kind: 'invalidReply' };
   await db.write((sql) => sql.insert(aiNotifications).values(accepted).onConflictDoNothing());
   return null;

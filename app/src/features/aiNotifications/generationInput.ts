@@ -2,7 +2,12 @@ import type { CoachSummary } from '@mesura/core/coach/summary';
 import type { Delivery } from '@mesura/core/contract/notifications';
 import { daysFrom, type Instant } from '@mesura/core/days';
 import { goalAt } from '@mesura/core/fasting/fast';
-import { AI_HORIZON_DAYS, getOccurrence, MAX_AI_PER_DAY, resolveDeliveryTime } from '@mesura/core/reminders/plan';
+import {
+  AI_HORIZON_DAYS,
+  getOccurrence,
+  MAX_AI_PER_DAY,
+  resolveDeliveryTime,
+} from '@mesura/core/reminders/plan';
 import { grantsPro } from '@mesura/core/subscription/entitlement';
 import type { UnitSystem } from '@mesura/core/units';
 import type { CoachFeature } from '@/features/coach';
@@ -27,7 +32,10 @@ export interface GenerationInput {
 }
 
 export const listAiReminders = ({ reminders }: AiNotificationsDeps) =>
-  reminders.store.getState().reminders.filter(({ kind }) => kind === 'ai').slice(0, MAX_AI_PER_DAY);
+  reminders.store
+    .getState()
+    .reminders.filter(({ kind }) => kind === 'ai')
+    .slice(0, MAX_AI_PER_DAY);
 
 /** Lists future deliveries that are outside quiet hours and before the expiry of Pro. */
 function listDeliveries(deps: AiNotificationsDeps): PlannedDelivery[] {
@@ -51,7 +59,9 @@ function listDeliveries(deps: AiNotificationsDeps): PlannedDelivery[] {
 }
 
 /** Returns `null` unless the feature is enabled and Pro, consent and permission are all present. */
-export async function buildGenerationInput(deps: AiNotificationsDeps): Promise<GenerationInput | null> {
+export async function buildGenerationInput(
+  deps: AiNotificationsDeps,
+): Promise<GenerationInput | null> {
   const { coach, consent, fasting, language, profile, services, subscription } = deps;
   const units = profile.current()?.units;
   const isEnabled = listAiReminders(deps).some(({ enabled }) => enabled);

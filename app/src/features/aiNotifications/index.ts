@@ -41,11 +41,22 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
   /** Sets both times from recent logs. A saved reminder keeps its weekdays and its switch. */
   async function applyRoutineTimes() {
     const today = calendar.today();
-    const entries = await diary.entriesBetween(addDays(today, -ROUTINE_DAY_COUNT), addDays(today, -1));
+    const entries = await diary.entriesBetween(
+      addDays(today, -ROUTINE_DAY_COUNT),
+      addDays(today, -1),
+    );
     const times = suggestAiTimes(entries, reminders.getDeliveryRules());
     const updated = aiReminderIds.map((id): Reminder => {
       const saved = listAiReminders(deps).find((reminder) => reminder.id === id);
-      return { id, kind: 'ai', slot: null, days: EVERY_DAY, enabled: true, ...saved, time: times[id] };
+      return {
+        id,
+        kind: 'ai',
+        slot: null,
+        days: EVERY_DAY,
+        enabled: true,
+        ...saved,
+        time: times[id],
+      };
     });
     await reminders.saveReminders(updated);
   }
@@ -67,7 +78,8 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
         if (keys.some((key) => state[key] !== previous[key])) onChange();
       }),
       subscription.store.subscribe(({ isPro, entitlement }, previous) => {
-        if (isPro !== previous.isPro || entitlement?.until !== previous.entitlement?.until) onChange();
+        if (isPro !== previous.isPro || entitlement?.until !== previous.entitlement?.until)
+          onChange();
       }),
       // The listener is called for a change to any setting.
       consent.setting.subscribe(() => {
@@ -80,5 +92,12 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { store, setEnabled, applyRoutineTimes, refreshNotifications, start, runInBackground: refreshNotifications };
+  return {
+    store,
+    setEnabled,
+    applyRoutineTimes,
+    refreshNotifications,
+    start,
+    runInBackground: refreshNotifications,
+  };
 }

@@ -12,7 +12,9 @@ export function useAiNotificationsToggle(onEnabled?: () => void) {
   const requireConsent = useRequireAiConsent();
   const isPro = useIsPro();
   const hasConsent = useSetting(consent.setting);
-  const isEnabled = useRemindersState().reminders.some(({ kind, enabled }) => kind === 'ai' && enabled);
+  const isEnabled = useRemindersState().reminders.some(
+    ({ kind, enabled }) => kind === 'ai' && enabled,
+  );
 
   const toggle = useAction(async (enabled: boolean) => {
     if (!enabled) return aiNotifications.setEnabled(false);

@@ -1,6 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { foodEntries } from '@/db/schema/diary';
-import { flushPromises, logFood, RICE, startTestRuntime } from '../../../../tests/support/startedRuntime';
+import {
+  flushPromises,
+  logFood,
+  RICE,
+  startTestRuntime,
+} from '../../../../tests/support/startedRuntime';
 
 const STORE_ERROR = new Error('The health store is locked');
 
@@ -32,7 +37,9 @@ describe('nutrition', () => {
   test('a logged entry is written', async () => {
     const { runtime, clock, healthStore } = await startWithSync();
     await logFood(runtime);
-    expect(await listSamples(healthStore)).toMatchObject([{ name: 'Rice', slot: 'lunch', at: clock.now(), kcal: 100, proteinG: 3, carbsG: 20, fatG: 1 }]);
+    expect(await listSamples(healthStore)).toMatchObject([
+      { name: 'Rice', slot: 'lunch', at: clock.now(), kcal: 100, proteinG: 3, carbsG: 20, fatG: 1 },
+    ]);
   });
 
   test('a written entry has syncedToHealth set', async () => {
@@ -65,7 +72,9 @@ describe('nutrition', () => {
   test('an entry logged for a past day is timestamped on that day', async () => {
     const { runtime, healthStore } = await startWithSync();
     await logFood(runtime, { date: '2027-01-03', slot: 'dinner' });
-    expect(await listSamples(healthStore)).toMatchObject([{ at: Date.parse('2027-01-03T19:30:00+01:00') }]);
+    expect(await listSamples(healthStore)).toMatchObject([
+      { at: Date.parse('2027-01-03T19:30:00+01:00') },
+    ]);
   });
 
   test('an entry for a future day is written when that day arrives', async () => {
@@ -121,7 +130,8 @@ describe('the queue', () => {
   test('a sample that always fails does not block the others', async () => {
     const { runtime, healthStore } = await startWithSync();
     const { writeNutrition } = healthStore;
-    healthStore.writeNutrition = (sample) => (sample.name === 'Rejected' ? Promise.reject(STORE_ERROR) : writeNutrition(sample));
+    healthStore.writeNutrition = (sample) =>
+      sample.name === 'Rejected' ? Promise.reject(STORE_ERROR) : writeNutrition(sample);
     await logFood(runtime, { items: [RICE, { ...RICE, name: 'Rejected' }, RICE] });
     expect(await listSamples(healthStore)).toHaveLength(2);
   });
@@ -153,7 +163,9 @@ describe('the queue', () => {
   test('an imported entry is written even if another device marked it as synced', async () => {
     const { runtime, healthStore } = await startWithSync();
     const entry = await logFood(runtime);
-    await runtime.db.write((sql) => sql.insert(foodEntries).values({ ...entry, id: 'imported', syncedToHealth: true }));
+    await runtime.db.write((sql) =>
+      sql.insert(foodEntries).values({ ...entry, id: 'imported', syncedToHealth: true }),
+    );
     runtime.events.emit('reloaded');
     expect(await listSamples(healthStore)).toMatchObject([{ id: entry.id }, { id: 'imported' }]);
   });

@@ -1,6 +1,6 @@
 import { DAY_MS, dayOf, type Instant } from '@mesura/core/days';
 import { isWithin } from '@mesura/core/numbers';
-import { WEIGHT_KG_RANGE } from '@mesura/core/progress/weight';
+import { WEIGHT_KG_RANGE } from '@mesura/core/units';
 import { eq, gte, max } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { weightEntries } from '@/db/schema/habits';

@@ -1,5 +1,5 @@
 import { addDays, mondayOf } from '@mesura/core/days';
-import { quietMinutes } from '@mesura/core/reminders/quietHours';
+import { countQuietMinutes } from '@mesura/core/reminders/quietHours';
 import { EVERY_DAY, type Reminder } from '@mesura/core/reminders/reminder';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -40,5 +40,7 @@ export function useScheduleLabel({ time, days }: Reminder) {
 export function useQuietHoursLabel() {
   const { t } = useTranslation();
   const { quietHours } = useRemindersState();
-  return quietMinutes(quietHours) > 0 ? `${quietHours.startTime}–${quietHours.endTime}` : t('off');
+  return countQuietMinutes(quietHours) > 0
+    ? `${quietHours.startTime}–${quietHours.endTime}`
+    : t('off');
 }

@@ -2,7 +2,7 @@ import { addDays, dayOf } from '@mesura/core/days';
 import { planNotifications, type DeliveryRules } from '@mesura/core/reminders/plan';
 import {
   DEFAULT_QUIET_HOURS,
-  quietHoursIn,
+  createQuietWindow,
   type QuietHours,
 } from '@mesura/core/reminders/quietHours';
 import {
@@ -138,7 +138,9 @@ export function createReminders(
     /** Shows a notification that opens Support, immediately or at the end of quiet hours. */
     async notifySupportReply(text: NotificationText) {
       if ((await push.permission()) !== 'granted') return;
-      const at = quietHoursIn(clock.timeZone(), store.getState().quietHours).endAfter(clock.now());
+      const at = createQuietWindow(clock.timeZone(), store.getState().quietHours).findEnd(
+        clock.now(),
+      );
       await push.schedule({
         ...text,
         id: SUPPORT_NOTIFICATION_ID,

@@ -44,7 +44,9 @@ test('a 16:8 fast backdated from 20:00 to 14:00 alerts once, at 07:00', async ()
   await runtime.fasting.save({ ...fast, startAt: parseMadridTime('07T14:00') });
   await flushPromises();
   clock.set('2027-01-08T21:00:00+01:00');
-  expect(listShown(push)).toMatchObject([{ at: parseMadridTime('08T07:00'), body: expect.stringContaining('16 hours at 06:00') }]);
+  expect(listShown(push)).toMatchObject([
+    { at: parseMadridTime('08T07:00'), body: expect.stringContaining('16 hours at 06:00') },
+  ]);
 });
 
 test('ending a fast early cancels its goal alert', async () => {
@@ -61,7 +63,9 @@ test('changing the language translates pending notifications', async () => {
   const { runtime, push } = await startWithReminder();
   await runtime.profile.update({ language: 'es' });
   await flushPromises();
-  expect(new Set((await push.pending()).map(({ title }) => title))).toEqual(new Set(['Hora de comer']));
+  expect(new Set((await push.pending()).map(({ title }) => title))).toEqual(
+    new Set(['Hora de comer']),
+  );
 });
 
 test('changing the time zone keeps the local time', async () => {

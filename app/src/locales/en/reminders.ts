@@ -101,8 +101,14 @@ export const reminders = {
     offline: "They'll be written when you're back online.",
     featuresTitle: 'How it works',
     features: {
-      routine: { title: 'Timed to your routine', text: 'Just before your usual meals, and never in quiet hours' },
-      current: { title: 'Always up to date', text: 'Rewritten whenever you log, so the numbers stay true' },
+      routine: {
+        title: 'Timed to your routine',
+        text: 'Just before your usual meals, and never in quiet hours',
+      },
+      current: {
+        title: 'Always up to date',
+        text: 'Rewritten whenever you log, so the numbers stay true',
+      },
       privacy: { title: 'Private', text: 'The AI sees only the same summary as your coach' },
     },
   },

@@ -110,8 +110,14 @@ export const reminders: typeof english = {
     offline: 'Se escribirán cuando vuelvas a tener conexión.',
     featuresTitle: 'Cómo funciona',
     features: {
-      routine: { title: 'Al ritmo de tu rutina', text: 'Justo antes de tus comidas habituales, nunca en horas de silencio' },
-      current: { title: 'Siempre al día', text: 'Se reescriben con cada registro para que las cifras sean ciertas' },
+      routine: {
+        title: 'Al ritmo de tu rutina',
+        text: 'Justo antes de tus comidas habituales, nunca en horas de silencio',
+      },
+      current: {
+        title: 'Siempre al día',
+        text: 'Se reescriben con cada registro para que las cifras sean ciertas',
+      },
       privacy: { title: 'Privadas', text: 'La IA solo ve el mismo resumen que tu coach' },
     },
   },

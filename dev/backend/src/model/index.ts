@@ -38,7 +38,13 @@ export interface QueuedReply {
 type Received = ScriptedRequest & { body: unknown; headers: IncomingHttpHeaders };
 
 async function scriptedText(request: ScriptedRequest) {
-  for (const script of [...labelScripts, ...notificationScripts, ...coachScripts, ...ideaScripts, ...mealScripts]) {
+  for (const script of [
+    ...labelScripts,
+    ...notificationScripts,
+    ...coachScripts,
+    ...ideaScripts,
+    ...mealScripts,
+  ]) {
     const text = await script(request);
     if (text !== undefined) return text;
   }

@@ -47,22 +47,44 @@ type Topic = keyof typeof TOPICS;
 const TIPS = [
   { en: 'Keep a glass of water within reach.', es: 'Ten siempre un vaso de agua a mano.' },
   { en: 'A short walk will do you good.', es: 'Un paseo corto te sentará bien.' },
-  { en: 'Plan what comes next before hunger does.', es: 'Planea lo siguiente antes de tener hambre.' },
+  {
+    en: 'Plan what comes next before hunger does.',
+    es: 'Planea lo siguiente antes de tener hambre.',
+  },
   { en: 'Sleeping well makes everything easier.', es: 'Dormir bien lo hace todo más fácil.' },
-  { en: 'Consistency counts more than perfection.', es: 'La constancia vale más que la perfección.' },
-  { en: 'Take a minute to stand up and stretch.', es: 'Tómate un minuto para levantarte y estirar.' },
+  {
+    en: 'Consistency counts more than perfection.',
+    es: 'La constancia vale más que la perfección.',
+  },
+  {
+    en: 'Take a minute to stand up and stretch.',
+    es: 'Tómate un minuto para levantarte y estirar.',
+  },
 ];
 
-function listTopicFigures({ target, eaten, remaining, fasting }: CoachSummary, { day, isFasting }: Delivery): [Topic, number][] {
+function listTopicFigures(
+  { target, eaten, remaining, fasting }: CoachSummary,
+  { day, isFasting }: Delivery,
+): [Topic, number][] {
   if (isFasting) return [['fast', fasting.targetHours]];
-  const targets: [Topic, number][] = [['kcalTarget', target.kcal], ['proteinTarget', target.proteinG], ['carbsTarget', target.carbsG]];
+  const targets: [Topic, number][] = [
+    ['kcalTarget', target.kcal],
+    ['proteinTarget', target.proteinG],
+    ['carbsTarget', target.carbsG],
+  ];
   if (day === 'tomorrow') return targets;
-  return [['kcalLeft', remaining.kcal], ['proteinLeft', remaining.proteinG], ['kcalEaten', eaten.kcal], ...targets];
+  return [
+    ['kcalLeft', remaining.kcal],
+    ['proteinLeft', remaining.proteinG],
+    ['kcalEaten', eaten.kcal],
+    ...targets,
+  ];
 }
 
 /** Combines a topic with a tip, preferring the sentences that `usedTexts` contain least often. */
 function composeText(topicFigures: [Topic, number][], language: Language, usedTexts: string[]) {
-  const countUses = (sentence: string) => usedTexts.filter((text) => text.includes(sentence)).length;
+  const countUses = (sentence: string) =>
+    usedTexts.filter((text) => text.includes(sentence)).length;
   const candidates = topicFigures
     .filter(([, figure]) => figure > 0)
     .flatMap(([topic, figure]) => {
@@ -73,7 +95,9 @@ function composeText(topicFigures: [Topic, number][], language: Language, usedTe
         useCount: countUses(sentence) + countUses(tip[language]),
       }));
     });
-  return candidates.sort((a, b) => a.useCount - b.useCount).find(({ body }) => !isRepeat(body, usedTexts));
+  return candidates
+    .sort((a, b) => a.useCount - b.useCount)
+    .find(({ body }) => !isRepeat(body, usedTexts));
 }
 
 const writeNotifications: Script = (request) => {

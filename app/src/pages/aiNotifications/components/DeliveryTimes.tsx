@@ -30,9 +30,24 @@ export function DeliveryTimes() {
     <ListGroup title={t('ai.timesTitle')}>
       {aiReminderIds.map((id) => {
         const reminder = reminders.find((saved) => saved.id === id);
-        return reminder && <ReminderRow key={id} reminder={reminder} title={t(`ai.reminders.${id}`)} {...REMINDER_ICONS[id]} />;
+        return (
+          reminder && (
+            <ReminderRow
+              key={id}
+              reminder={reminder}
+              title={t(`ai.reminders.${id}`)}
+              {...REMINDER_ICONS[id]}
+            />
+          )
+        );
       })}
-      <ListRow leading={<IconTile icon={WandSparkles} />} title={t('ai.matchRoutine')} subtitle={t('ai.matchRoutineDetail')} chevron={false} onPress={applyRoutine.run} />
+      <ListRow
+        leading={<IconTile icon={WandSparkles} />}
+        title={t('ai.matchRoutine')}
+        subtitle={t('ai.matchRoutineDetail')}
+        chevron={false}
+        onPress={applyRoutine.run}
+      />
     </ListGroup>
   );
 }

@@ -17,7 +17,12 @@ export function FeatureList() {
   return (
     <ListGroup title={t('ai.featuresTitle')}>
       {FEATURES.map(({ key, icon, tone }) => (
-        <ListRow key={key} leading={<IconTile icon={icon} tone={tone} />} title={t(`ai.features.${key}.title`)} subtitle={t(`ai.features.${key}.text`)} />
+        <ListRow
+          key={key}
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={t(`ai.features.${key}.title`)}
+          subtitle={t(`ai.features.${key}.text`)}
+        />
       ))}
     </ListGroup>
   );

@@ -14,6 +14,10 @@ export function GenerationFailure({ failure }: { failure: ApiFailure }) {
     return <Banner icon={WifiOff} title={formatFailure(failure)} message={t('ai.offline')} />;
   }
   return (
-    <Banner title={t('ai.failedTitle')} message={formatFailure(failure)} action={{ label: t('common:retry'), onPress: aiNotifications.refreshNotifications }} />
+    <Banner
+      title={t('ai.failedTitle')}
+      message={formatFailure(failure)}
+      action={{ label: t('common:retry'), onPress: aiNotifications.refreshNotifications }}
+    />
   );
 }

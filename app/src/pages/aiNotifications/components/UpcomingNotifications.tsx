@@ -25,9 +25,17 @@ export function UpcomingNotifications() {
   return (
     <ListGroup title={t('ai.upcomingTitle')}>
       {upcoming.map(({ id, at, title, body }) => (
-        <ListRow key={id} leading={<Logo size={32} />} title={title} subtitle={body} badge={<Tag tone="neutral" label={format.dayAndTime(at)} />} />
+        <ListRow
+          key={id}
+          leading={<Logo size={32} />}
+          title={title}
+          subtitle={body}
+          badge={<Tag tone="neutral" label={format.dayAndTime(at)} />}
+        />
       ))}
-      {isEmpty && isGenerating && <ListRow leading={<Spinner size={20} />} title={t('ai.generating')} />}
+      {isEmpty && isGenerating && (
+        <ListRow leading={<Spinner size={20} />} title={t('ai.generating')} />
+      )}
       {isEmpty && !isGenerating && <ListRow title={t('ai.empty')} />}
     </ListGroup>
   );

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@mesura/core/days';
-import { DAY_MINUTES, isQuietTime, quietMinutes } from '@mesura/core/reminders/quietHours';
+import { DAY_MINUTES, isQuietTime, countQuietMinutes } from '@mesura/core/reminders/quietHours';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ export function QuietHoursTimeline() {
   const format = useFormat();
   const label = useQuietHoursLabel();
   const { quietHours } = useRemindersState();
-  const durationMs = quietMinutes(quietHours) * MINUTE_MS;
+  const durationMs = countQuietMinutes(quietHours) * MINUTE_MS;
 
   return (
     <Hero>
