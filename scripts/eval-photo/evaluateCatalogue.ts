@@ -1,7 +1,8 @@
+import { splitWords } from '@mesura/core/catalogue/words';
 import { sum } from '@mesura/core/numbers';
 import { scaleNutrients } from '@mesura/core/nutrition';
 import { findCandidates } from '@mesura/core/recognition/catalogueStep';
-import { foldText } from '@mesura/core/text';
+import { buildNameKey } from '@mesura/core/recognition/mealItem';
 import type { LabelledMeal, MealTotals } from './labels';
 import { sumTotals, type Prediction } from './metrics';
 import { ERROR_COLUMNS, formatPercent, formatPredictions, formatTable } from './report';
@@ -47,17 +48,17 @@ export function evaluateCatalogue(meals: LabelledMeal[]) {
 }
 
 function formatLargestErrors(matches: IngredientMatch[]) {
-  const errorsByName = new Map<string, { foodName: string; errorKcal: number }>();
+  const errorsByName = new Map<string, { name: string; foodName: string; errorKcal: number }>();
   for (const { ingredient, estimate, foodName = 'unmatched' } of matches) {
-    const name = foldText(ingredient.name);
-    const previousErrorKcal = errorsByName.get(name)?.errorKcal ?? 0;
+    const key = buildNameKey(ingredient.name);
+    const previousErrorKcal = errorsByName.get(key)?.errorKcal ?? 0;
     const errorKcal = previousErrorKcal + (estimate?.kcal ?? 0) - ingredient.kcal;
-    errorsByName.set(name, { foodName, errorKcal });
+    errorsByName.set(key, { name: splitWords(ingredient.name).join(' '), foodName, errorKcal });
   }
-  const rows = [...errorsByName]
-    .sort(([, a], [, b]) => Math.abs(b.errorKcal) - Math.abs(a.errorKcal))
+  const rows = [...errorsByName.values()]
+    .sort((a, b) => Math.abs(b.errorKcal) - Math.abs(a.errorKcal))
     .slice(0, LISTED_NAME_COUNT)
-    .map(([name, { foodName, errorKcal }]) => [name, foodName, String(Math.round(errorKcal))]);
+    .map(({ name, foodName, errorKcal }) => [name, foodName, String(Math.round(errorKcal))]);
   return formatTable(['Largest errors', 'Catalogue food', 'Total kcal'], rows);
 }
 

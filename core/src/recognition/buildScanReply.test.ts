@@ -49,6 +49,11 @@ describe('impossible values', () => {
     expect(item.confidence).toBeLessThan(DOUBTFUL_BELOW);
   });
 
+  test('flags an estimate whose calories contradict its macros as doubtful', () => {
+    const [item] = processItems([{ ...UNLISTED_DISH, kcal: 900 }]);
+    expect(item.confidence).toBeLessThan(DOUBTFUL_BELOW);
+  });
+
   test('replaces all-zero values of a known food with catalogue values', () => {
     expect(processItems([createItem('Rice', 100, [0, 0, 0, 0])])[0].kcal).toBe(130);
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { foodKinds } from '../foodKinds';
+import { GRAMS_RANGE } from '../nutrition';
 import { MAX_ALTERNATIVES, MAX_MEAL_ITEMS } from './limits';
 
 export const MEAL_SCHEMA_NAME = 'meal';
@@ -18,7 +19,8 @@ export const mealAnswer = z.object({
       z.object({
         ...names,
         kind: z.enum(foodKinds),
-        grams: z.number(),
+        // llama.cpp enforces bounds during generation only for integers.
+        grams: z.int().min(GRAMS_RANGE.min).max(GRAMS_RANGE.max),
         stated: z.boolean(),
         ...nutrients,
         confidence: z.number(),

@@ -11,6 +11,9 @@ export const MAX_KCAL_PER_GRAM = KCAL_PER_GRAM.fatG;
 /** A rounded figure may overshoot a physical limit: 13.5 g of oil reported as 14 g of fat. */
 const ROUNDING_TOLERANCE = 1.05;
 
+/** Per 100 g; the larger applies. Wide enough for fibre, polyols and rounding. */
+const ENERGY_MISMATCH_TOLERANCE = { ratio: 0.35, kcal: 30 };
+
 const sumMacroGrams = (nutrients: Nutrients) => sum(macros.map((macro) => nutrients[macro]));
 
 const hasPossibleMacros = (per100g: Nutrients) =>
@@ -24,6 +27,12 @@ function hasPossibleEnergy(per100g: Nutrients) {
 
 export const isPossible = (per100g: Nutrients) =>
   hasPossibleEnergy(per100g) && hasPossibleMacros(per100g);
+
+/** False when the calories are far from the energy of the macros. */
+export function hasConsistentEnergy(per100g: Nutrients) {
+  const { ratio, kcal } = ENERGY_MISMATCH_TOLERANCE;
+  return Math.abs(per100g.kcal - kcalFromMacros(per100g)) <= Math.max(kcal, ratio * per100g.kcal);
+}
 
 /** Limits `per100g` to 900 kcal and 100 g of macros. */
 export function clampNutrients(per100g: Nutrients): Nutrients {

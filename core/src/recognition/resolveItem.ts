@@ -11,10 +11,10 @@ import {
 import { MAX_ALTERNATIVES } from './limits';
 import { buildNameKey, ImplausibleReplyError, type MealItem } from './mealItem';
 import type { ModelItem } from './modelReply';
-import { clampNutrients, isPossible, repairNutrients } from './plausibility';
+import { clampNutrients, hasConsistentEnergy, isPossible, repairNutrients } from './plausibility';
 
-/** Below `DOUBTFUL_BELOW`, so that the review flags a repaired item. */
-const REPAIRED_CONFIDENCE = 0.3;
+/** Below `DOUBTFUL_BELOW`, so that the review flags a repaired or inconsistent item. */
+const FLAGGED_CONFIDENCE = 0.3;
 const NEGLIGIBLE_KCAL_PER_100G = 25;
 
 type NamedPortion = Omit<FoodEstimate, 'per100g'> & Nutrients;
@@ -31,6 +31,10 @@ function isCredible(estimate: FoodEstimate, { language }: ResolveOptions) {
   const [knownFood] = findCandidates(estimate, language);
   return !knownFood || knownFood.per100g.kcal <= NEGLIGIBLE_KCAL_PER_100G;
 }
+
+/** Alcohol has energy that no macro accounts for. */
+const isInconsistentEstimate = ({ values, kind, per100g }: ScanFood) =>
+  values === 'estimate' && kind !== 'alcohol' && !hasConsistentEnergy(per100g);
 
 const resolveCredibleFood = (estimate: FoodEstimate, options: ResolveOptions) =>
   resolveFood({ ...estimate, per100g: clampNutrients(estimate.per100g) }, options);
@@ -74,11 +78,13 @@ export function resolveItem(item: ModelItem, options: ResolveOptions): MealItem 
   assertGramsInRange(item.grams);
   const estimate = createEstimate(item, item.grams);
   const needsRepair = !isCredible(estimate, options);
+  const food = needsRepair ? repairFood(estimate, options) : resolveCredibleFood(estimate, options);
+  const needsReview = needsRepair || isInconsistentEstimate(food);
   return {
-    food: needsRepair ? repairFood(estimate, options) : resolveCredibleFood(estimate, options),
+    food,
     generic: item.generic,
     grams: item.grams,
-    confidence: needsRepair ? Math.min(item.confidence, REPAIRED_CONFIDENCE) : item.confidence,
+    confidence: needsReview ? Math.min(item.confidence, FLAGGED_CONFIDENCE) : item.confidence,
     stated: item.stated ?? false,
     alternatives: resolveAlternatives(item, options),
     ref: item.ref,
