@@ -1,5 +1,6 @@
 import { expect } from '../support/journey';
 import { becomePro, pressStoreControl, storeEvent } from '../support/pro';
+import { openScanPage, spendFreeScans } from '../support/scan';
 import { tour } from '../support/tour';
 
 const SUBSCRIBE_BUTTON = /^(Subscribe for|Suscribirme)/;
@@ -68,6 +69,19 @@ tour('paywall', async ({ app, page, context, t, shot }) => {
 
 tour('subscription', async ({ app, page, t, shot }) => {
   await app.open();
+  await spendFreeScans(page);
+  await page.evaluate(() => mesuraDev.runtime.subscription.refresh());
+  await openScanPage(page);
+  await expect(app.button(SUBSCRIBE_BUTTON)).toBeInViewport({ ratio: 1 });
+  await shot('paywall-scans');
+  await app.text(t('subscription:benefits.earlyAccess.title')).scrollIntoViewIfNeeded();
+  await shot('paywall-scrolled');
+  await app.tap(t('close'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('close') })
+    .click();
+
   await app.tap(t('settings:title'));
   await shot('subscription-settings-free');
   await app.tap(new RegExp(`^${t('subscription:title')}`));

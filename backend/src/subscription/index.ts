@@ -22,7 +22,9 @@ function rethrowAsHttpError(cause: unknown): never {
 
 function scheduleReconciliation(context: Context) {
   const timer = setInterval(() => {
-    reconcilePurchases(context).catch(() => context.app.log.warn({ code: 'reconcile_failed' }));
+    reconcilePurchases(context).catch((error: unknown) => {
+      context.app.log.error({ err: error }, 'purchase reconciliation failed');
+    });
   }, RECONCILE_INTERVAL_MS).unref();
   context.app.addHook('onClose', async () => clearInterval(timer));
 }

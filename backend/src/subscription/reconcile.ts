@@ -26,8 +26,8 @@ export async function applyReport(
 ) {
   await saveReport(context.db, report, context.now(), claim);
   // The next check retries, within a day; Google Play allows three.
-  await report.acknowledge?.().catch(() => {
-    context.app.log.warn({ code: 'acknowledge_failed', store: report.purchase.store });
+  await report.acknowledge?.().catch((error: unknown) => {
+    context.app.log.warn({ err: error }, 'purchase acknowledgement failed');
   });
 }
 
@@ -36,8 +36,8 @@ export async function recheckPurchase(context: SubscriptionContext, purchase: Pu
   try {
     const report = await requireVerifier(context, purchase.store).fetchReport(purchase);
     await applyReport(context, report);
-  } catch {
-    context.app.log.warn({ code: 'recheck_failed', store: purchase.store });
+  } catch (error) {
+    context.app.log.warn({ err: error, store: purchase.store }, 'purchase recheck failed');
     await rescheduleCheck(context.db, purchase, context.now(), RETRY_DELAY_MS);
   }
 }

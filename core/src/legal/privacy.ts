@@ -18,7 +18,7 @@ const en: LegalDocument = {
       heading: 'What the AI receives',
       paragraphs: [
         'Nothing, until you agree. We ask first and name who runs the AI model. You can withdraw your consent in Settings and keep logging by hand.',
-        'A scan sends the photo, without its location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. Meal ideas send your pantry, food preferences and remaining macros.',
+        'A scan sends the photo, without its location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. Meal ideas send your pantry and remaining macros. Your diet and allergies are included if you set them.',
         'Our server passes this to the model and stores neither it nor the answer. The model never receives your email address or account.',
       ],
     },
@@ -80,7 +80,7 @@ const es: LegalDocument = {
       heading: 'Qué recibe la IA',
       paragraphs: [
         'Nada, hasta que aceptes. Antes te preguntamos y te decimos quién opera el modelo de IA. Puedes retirar tu consentimiento en Ajustes y seguir registrando a mano.',
-        'Un escaneo envía la foto, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. Las ideas de comidas envían tu despensa, tus preferencias y los macros que te quedan.',
+        'Un escaneo envía la foto, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. Las ideas de comidas envían tu despensa y los macros que te quedan. Tu dieta y tus alergias se incluyen si las indicas.',
         'Nuestro servidor se lo pasa al modelo y no guarda ni eso ni la respuesta. El modelo nunca recibe tu correo ni tu cuenta.',
       ],
     },
@@ -88,7 +88,7 @@ const es: LegalDocument = {
       id: 'server',
       heading: 'Qué guarda nuestro servidor',
       paragraphs: [
-        'Para darte el servicio que pides: un número de cuenta aleatorio; tu correo o identificador de Apple si inicias sesión; el plan, las fechas y la referencia de tu suscripción; y tus mensajes de soporte. Se conservan hasta que elimines tu cuenta. Nunca vemos tus datos de pago.',
+        'Para darte el servicio que pides: un número de cuenta aleatorio; tu correo o identificador de Apple si inicias sesión; el plan, las fechas y la referencia de tu suscripción; y tus mensajes del chat de ayuda. Se conservan hasta que elimines tu cuenta. Nunca vemos tus datos de pago.',
         'Para aplicar los límites diarios y evitar abusos: tu zona horaria y registros temporales de cuándo usaste una función de IA, con huellas codificadas de las solicitudes y de las direcciones de red. Los registros de errores no contienen mensajes, fotos ni datos de salud.',
       ],
     },
@@ -118,7 +118,7 @@ const es: LegalDocument = {
       id: 'contact',
       heading: 'Cambios y contacto',
       paragraphs: [
-        'Mesura es para personas adultas y no recoge a sabiendas datos de menores de 18 años. Cuando esta política cambie, actualizaremos esta página y su fecha. Escríbenos en el chat de soporte, en Ajustes.',
+        'Mesura es para personas adultas y no recoge a sabiendas datos de menores de 18 años. Cuando esta política cambie, actualizaremos esta página y su fecha. Escríbenos en el chat de ayuda, en Ajustes.',
       ],
     },
   ],

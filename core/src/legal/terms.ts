@@ -137,7 +137,7 @@ const es: LegalDocument = {
       id: 'contact',
       heading: 'Cambios y contacto',
       paragraphs: [
-        'Cuando estos términos cambien, actualizaremos esta página y su fecha. Si tienes dudas, escríbenos en el chat de soporte, en Ajustes.',
+        'Cuando estos términos cambien, actualizaremos esta página y su fecha. Si tienes dudas, escríbenos en el chat de ayuda, en Ajustes.',
       ],
     },
   ],

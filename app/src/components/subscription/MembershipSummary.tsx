@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsPro, usePaywall } from '@/features/subscription/hooks';
 import { useMembership } from '@/features/subscription/useMembership';
 import { useRuntime } from '@/runtime/context';
@@ -15,6 +15,9 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { AllowanceMeter } from './AllowanceMeter';
+
+/** With less room than this, times the font scale, the button wraps below the title. */
+const MIN_TITLE_WIDTH = 120;
 
 interface PillButtonProps {
   label: string;
@@ -41,6 +44,7 @@ export function MembershipSummary({ onManage }: { onManage?: () => void }) {
   const { t } = useTranslation('subscription');
   const { subscription } = useRuntime();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isPro = useIsPro();
   const membership = useMembership();
   const openPaywall = usePaywall();
@@ -48,8 +52,8 @@ export function MembershipSummary({ onManage }: { onManage?: () => void }) {
 
   return (
     <Hero variant={isPro ? 'forest' : 'membership'} style={styles.card}>
-      <View style={layout.spread}>
-        <View style={layout.fill}>
+      <View style={layout.wrap}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
           <View style={layout.row}>
             {isPro && <Icon icon={Sparkles} size={18} color="gold" />}
             <Text role="heading" variant="heading" color="white" style={layout.shrink}>

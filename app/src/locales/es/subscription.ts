@@ -128,7 +128,7 @@ export const subscription: typeof english = {
     },
     rejected: {
       title: 'No pudimos verificar esa compra',
-      message: 'Si te han cobrado, escríbenos en el chat de soporte, en Ajustes.',
+      message: 'Si te han cobrado, escríbenos en el chat de ayuda, en Ajustes.',
     },
     nothingToRestore: {
       title: 'Nada que restaurar',

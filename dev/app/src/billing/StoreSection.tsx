@@ -15,7 +15,6 @@ const EVENTS = {
   resume: 'Payment recovered',
   expire: 'Expire',
   refund: 'Refund',
-  signOut: 'New store account',
 };
 
 const fetchVerification = () => devApi<{ available: boolean }>('/store/verification');
@@ -53,6 +52,7 @@ export function StoreSection() {
               onPress={() => tellStore(event).then(subscription.refresh)}
             />
           ))}
+        <Action label="New store account" onPress={() => tellStore('signOut')} />
       </Actions>
       <Actions>
         <Action

@@ -77,6 +77,11 @@ export async function createLocalStore({ db, clock }: { db: Database; clock: Dev
         await sendNotification(app);
         return describeAccount();
       });
+      app.post('/dev/store/account', async (request) => {
+        const { accountId } = z.object({ accountId: z.uuid() }).parse(request.body);
+        await account.switchAccount(accountId);
+        return describeAccount();
+      });
       app.get('/dev/store/verification', async () => ({ available: isVerificationAvailable }));
       app.post('/dev/store/verification', async (request) => {
         const { available } = z.object({ available: z.boolean() }).parse(request.body);

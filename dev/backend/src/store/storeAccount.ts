@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '@mesura/backend/db/database';
 import { purchases } from '@mesura/backend/db/schema/purchases';
-import { desc, like } from 'drizzle-orm';
+import { desc, eq, like, type SQL } from 'drizzle-orm';
 import type { DevClock } from '../clock';
 import {
   applyEvent,
@@ -16,12 +16,14 @@ import {
 
 const ID_PREFIX = 'local-';
 
-/** Recovers the store account after a restart of the dev backend. */
-async function loadLastSubscription(db: Database): Promise<LocalSubscription | undefined> {
+async function loadSubscription(
+  db: Database,
+  condition: SQL,
+): Promise<LocalSubscription | undefined> {
   const [row] = await db
     .select()
     .from(purchases)
-    .where(like(purchases.id, `${ID_PREFIX}%`))
+    .where(condition)
     .orderBy(desc(purchases.checkedAt))
     .limit(1);
   if (!row) return undefined;
@@ -33,7 +35,8 @@ async function loadLastSubscription(db: Database): Promise<LocalSubscription | u
 /** The one store account that every install shares, as phones share an Apple Account. */
 export async function openStoreAccount(db: Database, clock: DevClock) {
   const getNow = () => clock.now().getTime();
-  let subscription = await loadLastSubscription(db);
+  // Recovers the store account after a restart of the dev backend.
+  let subscription = await loadSubscription(db, like(purchases.id, `${ID_PREFIX}%`));
   let lastReportedAt = 0;
 
   return {
@@ -58,6 +61,10 @@ export async function openStoreAccount(db: Database, clock: DevClock) {
     },
     applyEvent(event: StoreEvent) {
       subscription &&= applyEvent(subscription, event, getNow());
+    },
+    /** Switches to the store account that paid for Mesura account `accountId`, or to an empty one. */
+    async switchAccount(accountId: string) {
+      subscription = await loadSubscription(db, eq(purchases.accountId, accountId));
     },
     signOut() {
       subscription = undefined;

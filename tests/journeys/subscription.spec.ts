@@ -1,0 +1,172 @@
+import { DAY_MS } from '@mesura/core/days';
+import { grantConsent, logLunch } from '../support/coach';
+import { expectEatenKcal } from '../support/diary';
+import { connectToBackend, driveApp, expect, test } from '../support/journey';
+import { becomePro, buyOnPaywall, pressStoreControl, storeEvent } from '../support/pro';
+import { scanWithCamera, spendFreeScans } from '../support/scan';
+
+const YEARLY_BUTTON = 'Subscribe for $39.99 a year';
+const YEARLY_RENEWAL = 'Renews on 7 January 2028';
+
+async function openPaywall(app) {
+  await app.tap('Settings');
+  await app.tap('Get Pro');
+}
+
+async function openSubscriptionPage(app) {
+  await app.tap('Settings');
+  await app.tap(/^Subscription/);
+}
+
+test.beforeEach(({ app }) => app.open());
+
+test.describe('buying', () => {
+  test('a guest buys the monthly plan and returns to Settings as Pro', async ({ app, page }) => {
+    await openPaywall(app);
+    await page.getByRole('radio', { name: /^Monthly/ }).click();
+    await buyOnPaywall(app);
+    await expect(app.text('Renews on 6 February')).toBeVisible();
+  });
+
+  test('a cancelled purchase changes nothing', async ({ app }) => {
+    await openPaywall(app);
+    await app.tap(YEARLY_BUTTON);
+    await app.tap('Cancel');
+    await expect(app.button(YEARLY_BUTTON)).toBeEnabled();
+    await app.tap('Close');
+    await expect(app.text('Free plan')).toBeVisible();
+  });
+
+  test('a failed purchase says so and changes nothing', async ({ app }) => {
+    await openPaywall(app);
+    await app.tap(YEARLY_BUTTON);
+    await app.tap('Decline the card');
+    await expect(app.text("The purchase didn't go through")).toBeVisible();
+    await app.tap('Close');
+    await expect(app.text('Free plan')).toBeVisible();
+  });
+
+  test('a payment during a verification outage becomes Pro by itself', async ({ app }) => {
+    await pressStoreControl(app, 'Verification down');
+    await openPaywall(app);
+    await app.tap(YEARLY_BUTTON);
+    await app.tap('Pay');
+    await expect(app.text('Payment received')).toBeVisible();
+    await expect(app.button(YEARLY_BUTTON)).toBeHidden();
+
+    await pressStoreControl(app, 'Verification down');
+    await app.text('Welcome to Pro').waitFor();
+  });
+
+  test('a payment that the app never received is verified at launch', async ({ app, page }) => {
+    await openPaywall(app);
+    await app.tap(YEARLY_BUTTON);
+    await app.tap('Pay, and never tell the app');
+    await page.waitForFunction(
+      () => JSON.parse(localStorage['mesura.dev.store'] ?? '{}').state?.unfinishedToken,
+    );
+    await app.restart();
+    await app.tap('Settings');
+    await expect(app.text(YEARLY_RENEWAL)).toBeVisible();
+  });
+
+  test('the early-access switch opens the Paywall and turns on after buying', async ({
+    app,
+    page,
+  }) => {
+    const earlyAccessSwitch = page.getByRole('switch', { name: /^Early access/ });
+    await app.tap('Settings');
+    await earlyAccessSwitch.click();
+    await expect(app.text('Try new features first')).toBeVisible();
+    await buyOnPaywall(app);
+    await expect(earlyAccessSwitch).toBeChecked();
+  });
+});
+
+test.describe('a subscriber', () => {
+  test('restores Pro on a fresh install', async ({ backend, browser, page }) => {
+    await becomePro(page);
+    const newContext = await browser.newContext();
+    await connectToBackend(newContext, backend);
+    const newPhone = driveApp(await newContext.newPage());
+    await newPhone.open();
+
+    await openPaywall(newPhone);
+    await newPhone.tap('Restore purchases');
+    await expect(newPhone.text('Welcome back to Pro')).toBeVisible();
+    await newContext.close();
+  });
+
+  test('loses Pro after a refund and keeps the diary', async ({ app, page }) => {
+    await becomePro(page);
+    await logLunch(page);
+    await pressStoreControl(app, 'Refund');
+    await expectEatenKcal(page, '1,077');
+    await openSubscriptionPage(app);
+    await expect(app.text('Refunded')).toBeVisible();
+    await expect(app.text('Free plan')).toBeVisible();
+  });
+
+  test('keeps Pro offline until the verified expiry', async ({ app, context, page }) => {
+    await becomePro(page, { plan: 'monthly' });
+    await context.route('**/subscription', (route) => route.abort());
+    await app.advanceClock(29 * DAY_MS);
+    await app.restart();
+    await openSubscriptionPage(app);
+    await expect(app.text('Mesura Pro')).toBeVisible();
+
+    await app.advanceClock(2 * DAY_MS);
+    await expect(app.text("We haven't confirmed your renewal yet")).toBeVisible();
+  });
+
+  test('who switches from monthly to yearly has one subscription', async ({
+    app,
+    backend,
+    page,
+  }) => {
+    await becomePro(page, { plan: 'monthly' });
+    await openSubscriptionPage(app);
+    await app.tap('Change plan');
+    await app.tap('Switch to $39.99 a year');
+    await app.tap('Pay');
+    await expect(app.text(YEARLY_RENEWAL)).toBeVisible();
+    expect((await backend.db.$client.query('SELECT FROM purchases')).rowCount).toBe(1);
+  });
+
+  test('fixes a payment problem from its notice', async ({ app, page }) => {
+    await becomePro(page);
+    await storeEvent(page, 'hold');
+    await openSubscriptionPage(app);
+    await app.tap('Update payment');
+    await app.tap('Pay and keep renewing');
+    await expect(app.text(YEARLY_RENEWAL)).toBeVisible();
+  });
+});
+
+test.describe('with the camera', () => {
+  test.use({ permissions: ['camera'] });
+
+  test('a forged isPro gets no fourth scan from the server', async ({ page }) => {
+    await grantConsent(page);
+    await spendFreeScans(page);
+    // Rewriting the response keeps the forgery in place across refreshes.
+    const entitlement = {
+      status: 'active',
+      store: 'app_store',
+      plan: 'yearly',
+      nextPlan: null,
+      until: Date.parse('2030-01-01'),
+      sandbox: false,
+    };
+    await page.route('**/subscription', (route) => route.fulfill({ json: { entitlement } }));
+    await page.evaluate(() => mesuraDev.runtime.subscription.refresh());
+    await page.waitForFunction(() => mesuraDev.runtime.profile.current().isPro);
+
+    const scanResponse = page.waitForResponse(
+      (response) =>
+        response.url().endsWith('/scan/photo') && response.request().method() === 'POST',
+    );
+    await scanWithCamera(page);
+    expect(await (await scanResponse).json()).toMatchObject({ reason: 'free_limit' });
+  });
+});
