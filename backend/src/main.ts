@@ -6,6 +6,8 @@ import { buildServer } from './server';
 import { readSettings, SettingsError, type Settings } from './settings';
 import { createSubscriptionDeps } from './subscription/deps';
 
+const IDLE_CHECK_INTERVAL_MS = 250;
+
 async function connectToDatabase({ databaseUrl, databasePoolSize }: Settings) {
   try {
     return await openDatabase(databaseUrl, databasePoolSize);
@@ -31,6 +33,8 @@ async function main() {
   });
 
   async function stopServer() {
+    // `close` ends only the connections that are idle now; the rest would wait out their keep-alive.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
     await app.close();
     await db.$client.end();
   }

@@ -1,5 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { emailAddress } from '@mesura/core/contract/auth';
+import { APP_ID } from '@mesura/core/subscription/plans';
 import { z } from 'zod';
 
 export type Env = Record<string, string | undefined>;
@@ -78,21 +80,24 @@ const mailEnv = z.object({
   MAIL_FROM: z.string().includes('@', 'expected a sender such as Mesura <hello@example.com>'),
 });
 
-const privateKey = z.string().transform((pem, context) => {
-  try {
-    // Many deployment tools store a multi-line value with literal "\n" sequences.
-    return createPrivateKey(pem.replaceAll('\\n', '\n'));
-  } catch {
-    context.addIssue('expected the PEM contents of a .p8 key file');
-    return z.NEVER;
-  }
-});
+/** A setting whose value is a path; its output is the parsed content of that file. */
+export const defineFileSetting = <Content>(
+  description: string,
+  parse: (bytes: Buffer) => Content,
+) =>
+  z.string().transform((path, context) => {
+    try {
+      return parse(readFileSync(path));
+    } catch {
+      context.addIssue(`expected the path of ${description}`);
+      return z.NEVER;
+    }
+  });
 
 const appleSignInEnv = z.object({
-  APPLE_SIGN_IN_CLIENT_ID: z.string(),
   APPLE_SIGN_IN_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
-  APPLE_SIGN_IN_PRIVATE_KEY: privateKey,
+  APPLE_SIGN_IN_KEY_FILE: defineFileSetting('a .p8 private key', createPrivateKey),
 });
 
 /** The group is optional, but setting any of its variables requires all of them. */
@@ -100,10 +105,10 @@ function readAppleSignInSettings(given: Env) {
   if (!Object.keys(appleSignInEnv.shape).some((name) => given[name]?.trim())) return undefined;
   const env = parseEnv(appleSignInEnv, given);
   return {
-    clientId: env.APPLE_SIGN_IN_CLIENT_ID,
+    clientId: APP_ID,
     teamId: env.APPLE_SIGN_IN_TEAM_ID,
     keyId: env.APPLE_SIGN_IN_KEY_ID,
-    privateKey: env.APPLE_SIGN_IN_PRIVATE_KEY,
+    privateKey: env.APPLE_SIGN_IN_KEY_FILE,
   };
 }
 

@@ -8,6 +8,8 @@ import { findSmallTouchTargets } from './touchTargets';
 
 export const SCREENSHOTS_FOLDER = path.join(__dirname, '../../build/screenshots');
 const LONGEST_ANIMATION_MS = 700;
+const HIDE_DEV_TOOLS_STYLE =
+  '[aria-label="Open dev panel"], [data-testid="dev-notice"] { display: none }';
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
@@ -58,8 +60,8 @@ export function tour(title: string, walk: (tour: Tour) => Promise<void>) {
               await page.waitForTimeout(LONGEST_ANIMATION_MS);
               await page.screenshot({
                 path: path.join(SCREENSHOTS_FOLDER, look, `${name}.png`),
-                style:
-                  '[aria-label="Open dev panel"], [data-testid="dev-notice"] { display: none }',
+                // The backend's pages have no dev tools, and their CSP reports an injected style.
+                style: page.url().startsWith(backend.url) ? undefined : HIDE_DEV_TOOLS_STYLE,
               });
               expect.soft(await seriousViolations(page), `axe on ${name}`).toEqual([]);
               // Seven 44-point day columns and the page gutters do not fit in the narrow viewport.

@@ -14,15 +14,27 @@ export type Session = Awaited<ReturnType<typeof openSession>>;
 
 export async function openSession(storage: SecureStorage, settings: Settings) {
   const pastWelcome = settings.define('pastWelcome', false);
-  const saved = await storage.read(STORAGE_KEY);
-  const store = createStore(() => ({
-    credentials: saved ? (JSON.parse(saved) as Credentials) : null,
-  }));
+  const hasSavedCredentials = settings.define('hasSavedCredentials', false);
+
+  async function readCredentials() {
+    const json = await storage.read(STORAGE_KEY);
+    const credentials = json ? (JSON.parse(json) as Credentials) : null;
+    // The iOS keychain survives a reinstall and settings do not. A new install starts signed out.
+    if (credentials?.account && !hasSavedCredentials.get()) {
+      await storage.remove(STORAGE_KEY);
+      return null;
+    }
+    return credentials;
+  }
+
+  const initialCredentials = await readCredentials();
+  const store = createStore(() => ({ credentials: initialCredentials }));
 
   return {
     store,
     pastWelcome,
     async save(credentials: Credentials) {
+      await hasSavedCredentials.set(true);
       await storage.write(STORAGE_KEY, JSON.stringify(credentials));
       store.setState({ credentials });
     },

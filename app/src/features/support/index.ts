@@ -106,6 +106,7 @@ export function createSupport(
         sync.state.subscribe(updateStream),
         session.store.subscribe(updateStream),
         network.store.subscribe(updateStream),
+        session.pastWelcome.subscribe(() => void sync.updateOwner().catch(console.error)),
         push.onMessage(() => void fetchReplies().catch(console.error)),
         events.on(['foreground', 'online'], () => void checkForReplies().catch(console.error)),
         events.on(['accountChanged'], () => void handleAccountChange().catch(console.error)),

@@ -23,10 +23,12 @@ const INITIAL_STATE: SyncState = {
   unreadCount: 0,
 };
 
-/** A reply followed by a user message in the same fetch was read on another phone. */
-function findNewReplies(messages: SupportMessage[], lastReplyAt: number) {
-  const lastUserIndex = messages.findLastIndex(({ role }) => role === 'user');
-  return messages.slice(lastUserIndex + 1).filter(({ createdAt }) => createdAt > lastReplyAt);
+function findNewReplies(messages: SupportMessage[], { hasThread, lastReplyAt }: SyncState) {
+  // In a thread that is new to this phone, a reply that the user responded to was read elsewhere.
+  const startIndex = hasThread ? 0 : messages.findLastIndex(({ role }) => role === 'user') + 1;
+  return messages
+    .slice(startIndex)
+    .filter(({ role, createdAt }) => role === 'team' && createdAt > lastReplyAt);
 }
 
 /** Copies the server's thread to the local one, and counts unread replies. */
@@ -36,12 +38,15 @@ export function createSupportSync({ api, session, settings }: Foundation, thread
   const getCredentials = () => session.store.getState().credentials;
   const enqueue = pLimit(1);
 
+  const getAccountId = () => getCredentials()?.account?.id ?? null;
+  // At Welcome the next owner is unknown: the same account may sign in again.
+  const hasOwnerChanged = () => session.pastWelcome.get() && getAccountId() !== state.get().ownerId;
+
   /** A guest's thread moves to the account. An account's thread never passes to another owner. */
-  async function updateOwner() {
-    const ownerId = getCredentials()?.account?.id ?? null;
-    const previousOwnerId = state.get().ownerId;
-    if (ownerId === previousOwnerId) return;
-    if (previousOwnerId === null) return updateState({ ownerId, cursor: null });
+  async function applyOwnerChange() {
+    if (!hasOwnerChanged()) return;
+    const ownerId = getAccountId();
+    if (state.get().ownerId === null) return updateState({ ownerId, cursor: null });
     await thread.deleteAllMessages();
     await state.set({ ...INITIAL_STATE, ownerId });
   }
@@ -60,9 +65,9 @@ export function createSupportSync({ api, session, settings }: Foundation, thread
   }
 
   async function fetchNewMessages() {
+    await applyOwnerChange();
     const credentials = getCredentials();
-    if (!credentials) return 0;
-    await updateOwner();
+    if (!credentials || !session.pastWelcome.get()) return 0;
     const fetched = await fetchAllPages(state.get().cursor ?? 0);
     // The response is stale if a sign-in, a sign-out or a wipe happened during the request.
     if (!fetched || getCredentials() !== credentials) return 0;
@@ -70,7 +75,7 @@ export function createSupportSync({ api, session, settings }: Foundation, thread
     const { messages, cursor } = fetched;
     if (messages.length > 0) await thread.mergeMessages(messages);
     const { hasThread, lastReplyAt, unreadCount } = state.get();
-    const newReplies = findNewReplies(messages, lastReplyAt);
+    const newReplies = findNewReplies(messages, state.get());
     await updateState({
       cursor,
       hasThread: hasThread || messages.length > 0,
@@ -83,7 +88,10 @@ export function createSupportSync({ api, session, settings }: Foundation, thread
   return {
     state,
     updateState,
-    updateOwner,
+    async updateOwner() {
+      // Checked outside the queue, so that sending a message never waits for a slow fetch.
+      if (hasOwnerChanged()) await enqueue(applyOwnerChange);
+    },
     /** Resolves to the number of new replies. Makes no request without a token. */
     fetchNewMessages: () => enqueue(fetchNewMessages),
   };

@@ -1,7 +1,7 @@
 export const account = {
   title: 'Account',
   signIn: 'Sign in',
-  signedOutNotice: "You're signed out. Your diary is still on this phone.",
+  signedOutNotice: "You're signed out. Your diary is still here.",
   summary: {
     guest: 'Guest',
     appleAccount: 'Apple account',
@@ -39,7 +39,7 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    message: 'We sent a code to {{email}}.\nIt works for {{minutes}} minutes.',
     label: '{{length}}-digit code',
     incomplete: 'Enter all {{length}} digits.',
     invalid: "That code isn't right, or it has expired. Try again or get a new one.",
@@ -74,7 +74,7 @@ export const account = {
     subscription: {
       title: "Deleting doesn't cancel a subscription",
       message:
-        "If you pay for Pro, cancel it in the App Store or Google Play, or you'll keep being charged.",
+        "If you pay for Pro, cancel it in your phone's app store, or you'll keep being charged.",
       manage: 'Manage subscription',
     },
     account: {

@@ -3,7 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   title: 'Cuenta',
   signIn: 'Iniciar sesión',
-  signedOutNotice: 'Tu sesión se cerró. Tu diario sigue en este teléfono.',
+  signedOutNotice: 'Tu sesión se cerró. Tu diario sigue aquí.',
   summary: {
     guest: 'Modo invitado',
     appleAccount: 'Cuenta de Apple',
@@ -42,7 +42,7 @@ export const account: typeof english = {
   },
   code: {
     title: 'Revisa tu correo',
-    message: 'Enviamos un código a {{email}}. Es válido durante {{minutes}} minutos.',
+    message: 'Enviamos un código a {{email}}.\nEs válido durante {{minutes}} minutos.',
     label: 'Código de {{length}} dígitos',
     incomplete: 'Escribe los {{length}} dígitos.',
     invalid: 'El código es incorrecto o ya no es válido. Inténtalo de nuevo o pide otro.',
@@ -76,7 +76,7 @@ export const account: typeof english = {
       '¿Quieres una copia? Exporta antes tus datos desde Ajustes. Lo que ya se sincronizó con la app de salud del teléfono se queda allí.',
     subscription: {
       title: 'Esto no cancela una suscripción',
-      message: 'Si pagas Pro, cancélalo en App Store o Google Play; si no, se te seguirá cobrando.',
+      message: 'Si pagas Pro, cancélalo en tu tienda de apps; si no, se te seguirá cobrando.',
       manage: 'Gestionar suscripción',
     },
     account: {

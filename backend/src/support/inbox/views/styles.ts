@@ -74,5 +74,7 @@ body:has(.dialog) { display: grid; place-items: center; padding: 16px; }
   .inbox main { grid-template-columns: minmax(0, 1fr); }
   .member, .placeholder, .conversation .tag, .threads:has(+ .conversation) { display: none; }
   .back { display: block; }
+  .inbox h1 { font-size: 17px; }
+  .inbox > header button { padding: 0 14px; }
 }
 `;

@@ -1,0 +1,93 @@
+import { startScriptedModel } from '@mesura/dev-backend/model/index';
+import type { ModelRequest } from '../ai/model';
+import { readModelSettings } from '../settings';
+import { createChatModel } from './chatCompletions';
+
+const REQUEST: ModelRequest = {
+  system: 'Instructions',
+  turns: [{ role: 'user', text: 'Question' }],
+  schema: { name: 'answer', json: { type: 'object' } },
+  maxTokens: 100,
+};
+
+let server: Awaited<ReturnType<typeof startScriptedModel>>;
+beforeEach(async () => {
+  server = await startScriptedModel();
+  server.always('Answer');
+});
+afterEach(() => server.close());
+
+function callModel({ env = {}, request = REQUEST, signal = new AbortController().signal } = {}) {
+  return createChatModel(readModelSettings({ ...server.env, ...env })).complete(request, signal);
+}
+
+describe('request', () => {
+  test.each([
+    ['secret', 'Bearer secret'],
+    [undefined, undefined],
+  ])('AI_API_KEY %s sends Authorization %s', async (apiKey, expectedHeader) => {
+    await callModel({ env: { AI_API_KEY: apiKey } });
+    expect(server.requests[0]!.headers.authorization).toBe(expectedHeader);
+  });
+
+  test('sends the photo unchanged', async () => {
+    const photo = Buffer.from([0xff, 0xd8, 0xff]);
+    await callModel({ request: { ...REQUEST, photo } });
+    expect(server.requests[0]!.photo).toEqual(photo);
+  });
+
+  test('sends only the configured token cap field, including reasoning tokens', async () => {
+    await callModel({
+      env: { AI_TOKEN_CAP_FIELD: 'max_completion_tokens', AI_REASONING_TOKENS: '50' },
+    });
+    expect(server.requests[0]!.body).toMatchObject({ max_completion_tokens: 150 });
+    expect(server.requests[0]!.body).not.toHaveProperty('max_tokens');
+  });
+
+  test.each([
+    [
+      'json_schema',
+      {
+        type: 'json_schema',
+        json_schema: { name: 'answer', strict: true, schema: { type: 'object' } },
+      },
+    ],
+    ['json_object', { type: 'json_object' }],
+    ['none', undefined],
+  ])('AI_SCHEMA_MODE %s sets response_format', async (mode, expectedFormat) => {
+    await callModel({ env: { AI_SCHEMA_MODE: mode } });
+    expect(server.requests[0]!.body.response_format).toEqual(expectedFormat);
+  });
+});
+
+describe('response', () => {
+  test('removes a reasoning block', async () => {
+    server.always('<think>Reasoning</think>\nAnswer');
+    expect(await callModel()).toBe('Answer');
+  });
+
+  test.each([401, 429, 500])('provider status %i becomes a 503 without a retry', async (status) => {
+    server.always({ status });
+    await expect(callModel()).rejects.toMatchObject({ status: 503, code: 'ai_unavailable' });
+    expect(server.requests).toHaveLength(1);
+  });
+
+  test.each([
+    ['a truncated reply', { text: 'Ans', cutOff: true }],
+    ['a refusal', { refusal: 'No.' }],
+    ['blank content', { text: ' ' }],
+    ['no choices', { rawBody: '{"choices":[]}' }],
+  ])('%s is unusable', async (_description, reply) => {
+    server.always(reply);
+    await expect(callModel()).rejects.toMatchObject({ code: 'ai_unusable' });
+  });
+
+  test.each([
+    ['headers', { hang: true }],
+    ['body', { trickle: true }],
+  ])('the abort signal ends the wait for the response %s', async (_part, reply) => {
+    server.always(reply);
+    const signal = AbortSignal.timeout(200);
+    await expect(callModel({ signal })).rejects.toMatchObject({ code: 'ai_timeout' });
+  });
+});

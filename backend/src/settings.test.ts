@@ -1,0 +1,34 @@
+import { readSettings } from './settings';
+
+const REQUIRED_ENV = {
+  DATABASE_URL: 'postgres://db.mesura.test/mesura',
+  AI_BASE_URL: 'https://model.mesura.test/v1',
+  AI_MODEL: 'model',
+};
+
+test('the defaults bind loopback, trust no proxy and close the inbox', () => {
+  expect(readSettings(REQUIRED_ENV)).toMatchObject({
+    host: '127.0.0.1',
+    trustProxy: undefined,
+    supportTeamEmails: [],
+  });
+});
+
+test.each([
+  [{ AI_MODEL: ' ' }, 'AI_MODEL is not set'],
+  [{ PORT: 'eighty' }, 'PORT is wrong'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY is wrong'],
+  [{ SUPPORT_TEAM_EMAILS: 'a@mesura.test, b' }, 'SUPPORT_TEAM_EMAILS is wrong'],
+  [{ SMTP_URL: 'smtps://mail.mesura.test' }, 'MAIL_FROM is not set'],
+  [{ APPLE_SIGN_IN_KEY_ID: 'KEY' }, 'APPLE_SIGN_IN_TEAM_ID is not set'],
+  [{ APPLE_SIGN_IN_KEY_FILE: 'missing.p8' }, 'APPLE_SIGN_IN_KEY_FILE is wrong'],
+])('%j gives the error "%s"', (env, expectedMessage) => {
+  expect(() => readSettings({ ...REQUIRED_ENV, ...env })).toThrow(expectedMessage);
+});
+
+test('an error message does not contain the rejected value', () => {
+  const env = { ...REQUIRED_ENV, DATABASE_URL: 'mysql://user:s3cret@db.mesura.test' };
+  expect(() => readSettings(env)).toThrow(
+    expect.objectContaining({ message: expect.not.stringContaining('s3cret') }),
+  );
+});

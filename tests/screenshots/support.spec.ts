@@ -1,0 +1,69 @@
+import { sendTeamReply, signInToInbox } from '../support/account';
+import { expect } from '../support/journey';
+import { tour } from '../support/tour';
+
+const CONVERSATIONS = {
+  en: [
+    'Is there a way to copy yesterday’s lunch to today?',
+    'Yes! Tap + on Today and pick the meal under your recent foods. It logs every item at once.',
+    'Found it, thank you!',
+  ],
+  es: [
+    '¿Puedo copiar la comida de ayer a hoy?',
+    '¡Sí! Toca + en Hoy y elige la comida entre tus recientes. Se registra completa.',
+    '¡La encontré, gracias!',
+  ],
+};
+
+tour('support chat', async ({ app, page, backend, context, language, t, shot }) => {
+  const [question, answer, followUp] = CONVERSATIONS[language];
+  async function sendMessage(text: string) {
+    await page.getByRole('textbox', { name: t('support:placeholder') }).fill(text);
+    await app.tap(t('chat:send'));
+  }
+
+  await app.open();
+  await app.tap(t('settings:title'));
+  await app.tap(t('support:title'));
+  await shot('support-empty');
+  await sendMessage(question);
+  await expect(app.text(t('chat:status.sent'))).toBeVisible();
+  await shot('support-sent');
+
+  await app.tap(t('back'));
+  await sendTeamReply(backend, answer);
+  const unreadBadge = app.text(t('support:unread', { count: 1 }));
+  await unreadBadge.scrollIntoViewIfNeeded();
+  await shot('support-unread');
+  await unreadBadge.click();
+  await shot('support-reply');
+
+  await context.setOffline(true);
+  await sendMessage(followUp);
+  await shot('support-offline');
+});
+
+tour('team inbox', async ({ page, backend, language, shot }) => {
+  const [question, answer, followUp] = CONVERSATIONS[language];
+  const headers = { 'accept-language': language };
+  await page.goto(`${backend.url}/inbox`);
+  await shot('inbox-sign-in');
+  await signInToInbox(page, backend);
+  await shot('inbox-empty');
+
+  const guest = await backend.guest();
+  await guest.post('/support/messages', { text: 'A widget for the fasting timer would be great.' });
+  await sendTeamReply(backend, 'Good idea. We have added it to our list.');
+  const user = await backend.signIn('alex@example.com');
+  await user.post('/support/messages', { text: question }, headers);
+  await page.reload();
+  await shot('inbox-threads');
+
+  await page.getByRole('link', { name: 'alex@example.com' }).click();
+  await sendTeamReply(backend, answer);
+  await user.post('/support/messages', { text: followUp }, headers);
+  await expect(page.getByRole('region').getByText(followUp)).toBeVisible();
+  await shot('inbox-conversation');
+  await page.setViewportSize({ width: 1200, height: 760 });
+  await shot('inbox-desktop');
+});
