@@ -39,6 +39,17 @@ test("93,5 typed offline from Today's tile is saved as 93.5 kg", async ({ app, p
   await expect(app.button('Weight, 93.5 kg, Logged today')).toBeVisible();
 });
 
+test('dragging the ruler by ten ticks adds 1 kg', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Add weight');
+  const ruler = page.getByRole('slider', { name: 'Weight' });
+  await ruler.hover({ position: { x: 200, y: 40 } });
+  await page.mouse.down();
+  await ruler.hover({ position: { x: 100, y: 40 } });
+
+  await expect(getWeightInput(page)).toHaveValue('86.0');
+});
+
 test('233 lb is unchanged after ten saves in alternating units', async ({ app, page }) => {
   await openProgress({ app, page }, { units: 'imperial' });
   await addWeight({ app, page }, '233');

@@ -68,6 +68,7 @@ export const fasting = {
   },
   tile: {
     start: 'Start',
+    nextFast: 'Next fast',
     end: 'End',
     firstFast: 'First fast',
     ready: 'Ready',

@@ -19,7 +19,7 @@ export const progress = {
   intake: {
     title: 'Average intake',
     dayCount_one: 'From 1 logged day, not counting today',
-    dayCount_other: 'From {{count}} logged days, not counting today',
+    dayCount_other: 'From {{formattedCount}} logged days, not counting today',
     under: '{{kcal}} under target',
     over: '{{kcal}} over target',
     onTarget: 'On target',

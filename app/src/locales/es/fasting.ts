@@ -2,7 +2,7 @@ import type { fasting as english } from '../en/fasting';
 
 export const fasting: typeof english = {
   title: 'Ayuno',
-  planSummary: '{{fasting}} h de ayuno, {{eating}} h para comer',
+  planSummary: '{{fasting}} h de ayuno, {{eating}}\u00a0h\u00a0para\u00a0comer',
   streak_zero: 'Sin racha aún',
   streak_one: 'Racha de 1 día',
   streak_other: 'Racha de {{count}} días',
@@ -10,8 +10,8 @@ export const fasting: typeof english = {
   schedules: { '16_8': '16:8', '18_6': '18:6', omad: 'OMAD', custom: 'A medida' },
   omadSpoken: 'OMAD, una comida al día',
   omadSummary: 'Una comida al día: 23 h de ayuno',
-  fastingHours: 'Horas de ayuno',
-  start: 'Empezar ayuno',
+  fastingHours: 'Duración',
+  start: 'Iniciar ayuno',
   end: 'Terminar ayuno',
   sinceLastMeal: 'Desde mi última comida ({{time}})',
   startedEarlier: 'Empecé antes',
@@ -40,8 +40,8 @@ export const fasting: typeof english = {
   },
   endOffer: {
     title: '¿Terminar el ayuno?',
-    message: 'Registraste comida ({{time}}) tras {{duration}} de tu ayuno de {{hours}} h.',
-    confirm: 'Terminar ({{time}})',
+    message: 'Registraste comida a las {{time}}, tras {{duration}} de tu ayuno de {{hours}} h.',
+    confirm: 'Terminar a las {{time}}',
   },
   keepFasting: 'Seguir ayunando',
   endedToast: {
@@ -72,9 +72,10 @@ export const fasting: typeof english = {
     hoursOutOfRange: 'Elige una meta de 12 a 23 horas.',
   },
   tile: {
-    start: 'Empezar',
+    start: 'Iniciar',
+    nextFast: 'Siguiente',
     end: 'Terminar',
-    firstFast: 'Primer ayuno',
+    firstFast: 'El primero',
     ready: 'Todo listo',
     ofHours: 'de {{hours}} h',
     goalReached: 'Logrado',

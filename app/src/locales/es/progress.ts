@@ -21,7 +21,7 @@ export const progress: typeof english = {
   intake: {
     title: 'Consumo promedio',
     dayCount_one: 'De 1 día registrado, sin contar hoy',
-    dayCount_other: 'De {{count}} días registrados, sin contar hoy',
+    dayCount_other: 'De {{formattedCount}} días registrados, sin contar hoy',
     under: '{{kcal}} bajo el objetivo',
     over: '{{kcal}} sobre el objetivo',
     onTarget: 'En el objetivo',

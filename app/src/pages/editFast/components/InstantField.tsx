@@ -20,7 +20,7 @@ export function InstantField({ boundary, value, onChange }: InstantFieldProps) {
   const { day, minutes } = wallClock(value, timeZone);
   return (
     <PickerRow label={t(`editor.${boundary}.label`)}>
-      <View style={[layout.wrap, layout.shrink]}>
+      <View style={[layout.wrap, layout.shrink, layout.stack]}>
         <DayField
           hideLabel
           label={t(`editor.${boundary}.date`)}

@@ -64,7 +64,7 @@ export function IntakeCard({ progress }: { progress: Progress }) {
           />
         ))}
         <Text variant="caption" color="secondary">
-          {t('intake.dayCount', { count: dayCount })}
+          {t('intake.dayCount', { count: dayCount, formattedCount: format.number(dayCount) })}
         </Text>
       </View>
     </Card>

@@ -24,6 +24,9 @@ function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: num
   const format = useFormat();
   const displayedChange = roundTo(weightIn(format.units, changeKg), 1);
   const slopeIcon = displayedChange < 0 ? TrendingDown : TrendingUp;
+  // Over several years, a real change can be under 0.1 a week.
+  const formatRate = (rate: number) =>
+    `${format.signed(rate, Math.abs(rate) < 0.1 ? 2 : 1)} ${format.weightUnit}`;
   return (
     <View accessible style={styles.change}>
       <View style={[layout.row, styles.pill]}>
@@ -34,7 +37,7 @@ function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: num
       </View>
       {kgPerWeek !== null && (
         <Text variant="caption" color="onForest">
-          {t('trend.perWeek', { change: format.weightChange(kgPerWeek) })}
+          {t('trend.perWeek', { change: formatRate(weightIn(format.units, kgPerWeek)) })}
         </Text>
       )}
     </View>

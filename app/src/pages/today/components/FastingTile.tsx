@@ -25,7 +25,7 @@ export function FastingTile() {
       };
     }
     if (phase.kind === 'eating')
-      return { value: format.time(phase.until), caption: t('times.nextFast') };
+      return { value: format.time(phase.until), caption: t('tile.nextFast') };
     return {
       value: format.timer(now - phase.from, false),
       caption: t('tile.ofHours', { hours: plan.targetHours }),

@@ -54,8 +54,8 @@ export function HabitTile({
         {tag && <Tag {...tag} />}
       </View>
       <View style={[layout.wrap, layout.passThrough, styles.row]}>
-        <View aria-hidden style={layout.untouchable}>
-          <Text variant="title" tabular>
+        <View aria-hidden style={[layout.untouchable, styles.reading]}>
+          <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
             {value}
             {!!unit && <Text variant="secondary" color="secondary">{` ${unit}`}</Text>}
           </Text>
@@ -75,4 +75,6 @@ const useStyles = makeStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.track },
   row: { justifyContent: 'space-between', columnGap: 0, rowGap: space.xs },
   title: { gap: 6 },
+  // The caption wraps first; `action` moves to its own line only if the value would not fit.
+  reading: { flexBasis: 64, flexGrow: 1 },
 }));
