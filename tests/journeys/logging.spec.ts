@@ -132,7 +132,7 @@ test.describe('Search', () => {
   });
 
   test('logs a food by household measure', async ({ app, page }) => {
-    await selectFood(page, 'arroz', 'White rice');
+    await selectFood(page, 'white rice', 'White rice');
     await page.getByRole('radio', { name: 'cup · 158 g' }).click();
     await app.tap('Increase White rice');
     await app.tap('Add to lunch');
