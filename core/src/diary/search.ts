@@ -17,7 +17,7 @@ export interface SearchGroup {
 }
 
 /** `preview` limits the user's lists in scope "all", so that catalogue results stay on screen. */
-const RESULT_LIMITS = { preview: 6, catalogue: 15, singleScope: 100 };
+const RESULT_LIMITS = { preview: 6, catalogue: 12, singleScope: 100 };
 /** Their top catalogue results are shown while the query is empty. */
 const COMMON_FOOD_QUERIES = ['banana', 'egg', 'chicken breast', 'white rice', 'bread', 'apple'];
 
@@ -32,11 +32,22 @@ function createPortionFilter(portions: Portion[]) {
   return (query: string) => (query ? matcher.search(query) : portions);
 }
 
-function findCataloguePortions(query: string, language: Language): Portion[] {
-  const foods = query
-    ? searchCatalogue(query, language, RESULT_LIMITS.catalogue)
-    : COMMON_FOOD_QUERIES.flatMap((commonQuery) => searchCatalogue(commonQuery, 'en', 1));
-  return foods.map((food) => buildCataloguePortion(food, language));
+/** Returns the same Portion object for a food across queries, so that its row is not re-rendered. */
+function createCatalogueFilter(language: Language) {
+  const portionsById = new Map<string, Portion>();
+
+  function getPortion(food: CatalogueFood): Portion {
+    const portion = portionsById.get(food.id) ?? buildCataloguePortion(food, language);
+    portionsById.set(food.id, portion);
+    return portion;
+  }
+
+  return (query: string) => {
+    const foods = query
+      ? searchCatalogue(query, language, RESULT_LIMITS.catalogue)
+      : COMMON_FOOD_QUERIES.flatMap((commonQuery) => searchCatalogue(commonQuery, 'en', 1));
+    return foods.map(getPortion);
+  };
 }
 
 function excludeFoods(portions: Portion[], excluded: Portion[]): Portion[] {
@@ -49,6 +60,7 @@ export function createFoodSearch(history: FoodHistory, language: Language) {
   const filters = {
     recent: createPortionFilter(listRecentFoods(history)),
     own: createPortionFilter(history.ownFoods.map(servingOfFood)),
+    catalogue: createCatalogueFilter(language),
   };
 
   function findGroups(query: string, scope: SearchScope): SearchGroup[] {
@@ -58,7 +70,7 @@ export function createFoodSearch(history: FoodHistory, language: Language) {
     }
     const recent = filters.recent(query).slice(0, preview);
     const own = excludeFoods(filters.own(query), recent).slice(0, preview);
-    const catalogue = excludeFoods(findCataloguePortions(query, language), [...recent, ...own]);
+    const catalogue = excludeFoods(filters.catalogue(query), [...recent, ...own]);
     return [
       { source: 'recent', portions: recent },
       { source: 'own', portions: own },

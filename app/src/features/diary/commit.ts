@@ -20,9 +20,9 @@ interface Rewrite {
   logged?: boolean;
 }
 
-const idsOf = (entries: FoodEntry[]) => entries.map(({ id }) => id);
+const getEntryIds = (entries: FoodEntry[]) => entries.map(({ id }) => id);
 
-/** The one way in which entries change, so that totals, Today and undo are always right. */
+/** Every write to the entries goes through the result, which also updates day totals and the store. */
 export function createCommit({ db, events }: Foundation, shown: ShownDay) {
   return async function commit({ replace, by, logged = false }: Rewrite): Promise<Change> {
     const { before, after, days, state } = await db.write(async (sql) => {
@@ -32,12 +32,12 @@ export function createCommit({ db, events }: Foundation, shown: ShownDay) {
       if (after.length > 0) await sql.insert(foodEntries).values(after);
       const days = [...new Set([...before, ...after].map(({ date }) => date))];
       await rebuildDerived(sql, days);
-      return { before, after, days, state: await shown.read(sql) };
+      return { before, after, days, state: await shown.readState(sql) };
     });
-    shown.store.setState(state);
+    shown.publishState(state);
     events.emit('diaryChanged', { days, logged });
 
-    const touched = inArray(foodEntries.id, idsOf([...before, ...after]));
+    const touched = inArray(foodEntries.id, getEntryIds([...before, ...after]));
     return {
       entries: after,
       undo: async () => void (await commit({ replace: touched, by: () => before })),

@@ -92,6 +92,33 @@ test('changing grams and changing them back restores the exact values', async ()
   expect(await diary.entry(original.id)).toEqual(original);
 });
 
+describe('logOptimistically', () => {
+  test('updates the store before the write completes', async () => {
+    const { diary } = await openDiaryWithMeal();
+    const write = diary.logOptimistically(mixedMeal);
+    expect(diary.store.getState().rows).toHaveLength(2);
+    await write;
+  });
+
+  test('reverts the store if the write fails', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    const alongside = () => Promise.reject(new Error('Disk full'));
+    await expect(diary.logOptimistically({ ...mixedMeal, alongside })).rejects.toThrow('Disk full');
+    expect(diary.store.getState().rows).toEqual([meal]);
+  });
+
+  test('publishes each entry exactly once during overlapping writes', async () => {
+    const { diary } = (await openTestRuntime()).runtime;
+    const writes = [diary.logOptimistically(mixedMeal), diary.logOptimistically(mixedMeal)];
+    const publishedKcal = new Set();
+    diary.store.subscribe(({ rows }) =>
+      publishedKcal.add(totalOf(rows.map((row) => row.total)).kcal),
+    );
+    await Promise.all(writes);
+    expect([...publishedKcal]).toEqual([2 * 496]);
+  });
+});
+
 describe('day totals', () => {
   test('equal the sum of the entries after any sequence of changes', async () => {
     const { diary } = await openDiaryWithMeal();

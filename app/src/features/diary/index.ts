@@ -38,7 +38,14 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
   const shown = createShownDay(deps);
   const commit = createCommit(deps, shown);
 
-  function newEntries({ date, slot, source, items, mealName, leftoversOf }: Logging): FoodEntry[] {
+  function buildEntries({
+    date,
+    slot,
+    source,
+    items,
+    mealName,
+    leftoversOf,
+  }: Logging): FoodEntry[] {
     const meal = mealName && items.length > 1 && { mealId: newId(), mealName };
     const loggedAt = clock.now();
     return items.map((item, position) => ({
@@ -56,15 +63,17 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     }));
   }
 
-  const log = (logging: Logging) =>
+  const insertEntries = (entries: FoodEntry[], { items, alongside }: Logging) =>
     commit({
       logged: true,
       async by(_, sql) {
-        await foods.markUsed(sql, logging.items);
-        await logging.alongside?.(sql);
-        return newEntries(logging);
+        await foods.markUsed(sql, items);
+        await alongside?.(sql);
+        return entries;
       },
     });
+
+  const log = async (logging: Logging) => insertEntries(buildEntries(logging), logging);
 
   const update = (id: string, values: Partial<FoodEntry>) =>
     commit({
@@ -76,11 +85,18 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     ...createQueries(deps),
     store: shown.store,
     load: shown.showToday,
-    start: shown.start,
-    show: shown.show,
+    start: shown.subscribeToDayChanges,
+    show: shown.showDay,
     showToday: shown.showToday,
     slotNow: () => slotAt(wallClock(clock.now(), clock.timeZone()).minutes, language()),
     log,
+
+    /** Like `log`, but updates the store before the write and reverts it if the write fails. */
+    async logOptimistically(logging: Logging) {
+      const entries = buildEntries(logging);
+      const removePendingEntries = shown.addPendingEntries(entries);
+      return insertEntries(entries, logging).finally(removePendingEntries);
+    },
 
     /** Logs a portion and keeps its food as the user's own. */
     logOwnFood: (portion: Portion, place: Placement) =>
@@ -89,7 +105,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
         async by(_, sql) {
           const foodId = await foods.keep(sql, portion);
           const source = portion.barcode ? 'barcode' : 'manual';
-          return newEntries({ ...place, source, items: [{ ...portion, foodId }] });
+          return buildEntries({ ...place, source, items: [{ ...portion, foodId }] });
         },
       }),
 
@@ -100,9 +116,9 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
       commit({
         async by(_, sql) {
           const last = (await readEntries(sql, eq(foodEntries.mealId, mealId))).at(-1);
-          if (!last) throw new Error('The meal is no longer in the diary.');
+          if (!last) throw new Error(`No entries found for mealId ${mealId}`);
           const { date, slot, mealName, loggedAt } = last;
-          return newEntries({ date, slot, items, source: 'manual' }).map((entry) => {
+          return buildEntries({ date, slot, items, source: 'manual' }).map((entry) => {
             const position = last.position + 1 + entry.position;
             return { ...entry, mealId, mealName, loggedAt, position };
           });

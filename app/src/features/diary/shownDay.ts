@@ -1,4 +1,5 @@
 import type { Day } from '@mesura/core/days';
+import type { FoodEntry } from '@mesura/core/diary/entry';
 import { rowsOf, type DiaryRow } from '@mesura/core/diary/rows';
 import { eq } from 'drizzle-orm';
 import { createStore } from 'zustand';
@@ -13,41 +14,77 @@ export interface DiaryState {
   /** The day shown on Today, which new entries take. */
   day: Day;
   rows: DiaryRow[];
-  /** Nothing is logged on any day. */
+  /** True if no day has an entry. */
   isBlank: boolean;
 }
 
-export function createShownDay({ calendar, db, events }: Foundation) {
-  let wanted = calendar.today();
-  let chosenOn = wanted;
-  const store = createStore<DiaryState>(() => ({ day: wanted, rows: [], isBlank: true }));
+/** Adds those of `entries` that belong to `state.day` and are not in `state` yet. */
+function mergeEntries(state: DiaryState, entries: FoodEntry[]): DiaryState {
+  const storedEntries = state.rows.flatMap((row) => row.entries);
+  const storedIds = new Set(storedEntries.map(({ id }) => id));
+  const addedEntries = entries.filter(({ id, date }) => date === state.day && !storedIds.has(id));
+  if (addedEntries.length === 0) return state;
+  return { ...state, rows: rowsOf([...storedEntries, ...addedEntries]), isBlank: false };
+}
 
-  async function read(sql: Sql): Promise<DiaryState> {
-    const day = wanted;
+export function createShownDay({ calendar, db, events }: Foundation) {
+  let selectedDay = calendar.today();
+  /** The value of `calendar.today()` when `selectedDay` was set. */
+  let todayAtSelection = selectedDay;
+  let storedState: DiaryState = { day: selectedDay, rows: [], isBlank: true };
+  const pendingBatches = new Set<FoodEntry[]>();
+  const store = createStore(() => storedState);
+
+  function publishState(state: DiaryState) {
+    storedState = state;
+    store.setState(mergeEntries(state, [...pendingBatches].flat()), true);
+  }
+
+  async function readState(sql: Sql): Promise<DiaryState> {
+    const day = selectedDay;
     const rows = rowsOf(await readEntries(sql, eq(foodEntries.date, day)));
     const isBlank = rows.length === 0 && (await sql.select().from(dayTotals).limit(1)).length === 0;
     return { day, rows, isBlank };
   }
 
-  async function show(day: Day) {
-    [wanted, chosenOn] = [day, calendar.today()];
-    store.setState(await db.read(read));
+  /** Publishes `entries` before they are stored. Call the result when their write has settled. */
+  function addPendingEntries(entries: FoodEntry[]) {
+    pendingBatches.add(entries);
+    publishState(storedState);
+    return function removePendingEntries() {
+      pendingBatches.delete(entries);
+      publishState(storedState);
+    };
   }
-  const showToday = () => show(calendar.today());
 
-  function start() {
-    const isStale = () => chosenOn !== calendar.today();
-    const stops = [
+  async function showDay(day: Day) {
+    selectedDay = day;
+    todayAtSelection = calendar.today();
+    publishState(await db.read(readState));
+  }
+  const showToday = () => showDay(calendar.today());
+
+  function subscribeToDayChanges() {
+    const hasDayChanged = () => todayAtSelection !== calendar.today();
+    const unsubscribers = [
       events.on(['timeChanged'], () => {
-        if (isStale() && wanted === chosenOn) void showToday();
+        if (hasDayChanged() && selectedDay === todayAtSelection) void showToday();
       }),
-      // A past day left open last night must not take this morning's breakfast.
+      // Otherwise new entries would go to a past day that was selected before midnight.
       events.on(['foreground'], () => {
-        if (isStale()) void showToday();
+        if (hasDayChanged()) void showToday();
       }),
     ];
-    return () => stops.forEach((stop) => stop());
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { store, read, show, showToday, start };
+  return {
+    store,
+    readState,
+    publishState,
+    addPendingEntries,
+    showDay,
+    showToday,
+    subscribeToDayChanges,
+  };
 }

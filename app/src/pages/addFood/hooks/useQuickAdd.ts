@@ -16,7 +16,7 @@ export function useQuickAdd({ name, items, leftoversOf }: Suggestion, placement:
 
   const log = useAction(async () => {
     const logging = { ...placement, items, leftoversOf, mealName: name };
-    const change = await diary.log({ ...logging, source: 'recent' });
+    const change = await diary.logOptimistically({ ...logging, source: 'recent' });
     setChanges((previous) => [...previous, change]);
     tick();
     AccessibilityInfo.announceForAccessibility(t(`addedTo.${placement.slot}`, { name }));

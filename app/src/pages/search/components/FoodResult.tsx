@@ -1,6 +1,7 @@
 import { nutrientsIn, type Portion } from '@mesura/core/diary/portion';
 import { getFoodKey } from '@mesura/core/diary/recents';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddMark } from '@/components/food/AddMark';
@@ -24,7 +25,12 @@ interface FoodResultProps {
 }
 
 /** A food that can be selected. While it is selected, its amount input is shown below it. */
-export function FoodResult({ portion, selection, isEditable, onPickSingle }: FoodResultProps) {
+export const FoodResult = memo(function FoodResult({
+  portion,
+  selection,
+  isEditable,
+  onPickSingle,
+}: FoodResultProps) {
   const { t } = useTranslation('search');
   const format = useFormat();
   const navigation = useNavigator();
@@ -91,6 +97,6 @@ export function FoodResult({ portion, selection, isEditable, onPickSingle }: Foo
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ amount: { paddingBottom: space.sm } });
