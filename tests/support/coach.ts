@@ -1,23 +1,14 @@
+import { scaleNutrients } from '@mesura/core/nutrition';
 import type { Page } from '@playwright/test';
+import { seedDiary } from './diary';
 
 export const grantConsent = (page: Page) => page.evaluate(() => mesuraDev.runtime.consent.grant());
 
 /** Logs one lunch entry with exactly these totals. */
-export const logLunch = (
-  page: Page,
-  totals = { kcal: 1077, proteinG: 66, carbsG: 114, fatG: 40 },
-) =>
-  page.evaluate(async ({ kcal, proteinG, carbsG, fatG }) => {
-    const { calendar, diary } = mesuraDev.runtime;
-    const per100g = {
-      kcal: kcal / 10,
-      proteinG: proteinG / 10,
-      carbsG: carbsG / 10,
-      fatG: fatG / 10,
-    };
-    const items = [{ name: 'Paella', kind: 'dish', grams: 1000, per100g }];
-    await diary.log({ date: calendar.today(), slot: 'lunch', source: 'manual', items });
-  }, totals);
+export function logLunch(page: Page, totals = { kcal: 1077, proteinG: 66, carbsG: 114, fatG: 40 }) {
+  const item = { name: 'Paella', kind: 'dish', grams: 1000, per100g: scaleNutrients(totals, 0.1) };
+  return seedDiary(page, { items: [item] });
+}
 
 export const stockPantry = (page: Page, items: { name: string; quantity?: string }[]) =>
   page.evaluate(async (pantryItems) => {

@@ -36,3 +36,9 @@ export async function dumpDatabase({ $client }: Database) {
 export async function waitUntil(condition: () => boolean | Promise<boolean>) {
   while (!(await condition())) await sleep(10, undefined, { ref: false });
 }
+
+export async function createProUser(backend: TestBackend) {
+  const user = await backend.guest();
+  await backend.store.subscribe(backend.app, user.token);
+  return user;
+}

@@ -1,5 +1,6 @@
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Sql } from '@/db/database';
+import { insertMissingRows } from '@/db/insertMissingRows';
 import { foodEntries } from '@/db/schema/diary';
 import { fastSessions, weightEntries } from '@/db/schema/habits';
 import { rebuildDerived } from '@/features/diary/totals';
@@ -7,18 +8,13 @@ import type { Runtime } from '@/runtime/createRuntime';
 import { generateHistory } from './generateHistory';
 import { skipOnboarding } from './person';
 
-/** Keeps each insert under SQLite's limit of 32,766 bound parameters. */
-const BATCH_SIZE = 500;
-
 async function replaceRows<Table extends SQLiteTable>(
   sql: Sql,
   table: Table,
   rows: SQLiteInsertValue<Table>[],
 ) {
   await sql.delete(table);
-  for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
-    await sql.insert(table).values(rows.slice(offset, offset + BATCH_SIZE));
-  }
+  await insertMissingRows(sql, table, rows);
 }
 
 /** Replaces the food entries, weigh-ins and fasts with `dayCount` days of deterministic data. */

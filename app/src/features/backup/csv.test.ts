@@ -1,0 +1,38 @@
+import { openTestRuntime } from '../../../../tests/support/runtime';
+import { serializeCsv } from './csv';
+import { PINEAPPLE, TODAY_LUNCH } from './testing/populateAllTables';
+
+test('the diary CSV quotes names and leaves an unknown macro blank', async () => {
+  const { runtime } = await openTestRuntime();
+  await runtime.diary.log({ ...TODAY_LUNCH, source: 'manual', items: [PINEAPPLE] });
+  expect((await runtime.backup.buildExportText('diary')).split('\r\n')).toEqual([
+    '\uFEFFDate,Meal,Dish,Food,Amount (g),kcal,Protein (g),Carbs (g),Fat (g)',
+    '2027-01-07,Lunch,,"Piña, ""light""",150,75,0.75,19.65,',
+  ]);
+});
+
+test("the weight CSV has both units and headers in the user's language", async () => {
+  const { runtime } = await openTestRuntime({ person: { language: 'es' } });
+  await runtime.weight.record({ kg: 80 });
+  expect(await runtime.backup.buildExportText('weights')).toBe(
+    '\uFEFFFecha,kg,lb\r\n2027-01-07,80,176.37',
+  );
+});
+
+test.each([
+  '=1+1',
+  '+1',
+  '-1',
+  '@SUM(A1)',
+  '\t=1',
+  '  =1',
+  'Rice;=1+1',
+  'Rice\n=1',
+  'Rice;"=1"',
+  '＝1',
+])('no delimiter turns %j into a formula cell', (name) => {
+  const cells = serializeCsv([[name]])
+    .slice(1)
+    .split(/[,;\t\r\n]/);
+  expect(cells.filter((cell) => /^[ "]*[=+\-@＝]/.test(cell))).toEqual([]);
+});

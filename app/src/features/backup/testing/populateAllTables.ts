@@ -1,0 +1,57 @@
+import { HOUR_MS } from '@mesura/core/days';
+import { quietHours, reminders } from '@/db/schema/reminders';
+import { usualAmounts, usualFoods } from '@/db/schema/scan';
+
+const PER_100G = { kcal: 50, proteinG: 0.5, carbsG: 13.1, fatG: null };
+export const PINEAPPLE = { name: 'Piña, "light"', kind: 'fruit', grams: 150, per100g: PER_100G };
+export const TODAY_LUNCH = { date: '2027-01-07', slot: 'lunch' };
+
+/** Writes at least one row to every exported table. */
+export async function populateAllTables({ clock, coach, db, diary, fasting, pantry, weight }) {
+  await diary.logOwnFood({ ...PINEAPPLE, barcode: '0042563008123' }, TODAY_LUNCH);
+  const mealItems = [PINEAPPLE, { ...PINEAPPLE, name: 'Melón' }];
+  await diary.log({
+    date: '2027-01-06',
+    slot: 'dinner',
+    source: 'photo',
+    mealName: 'Fruit salad',
+    items: mealItems,
+  });
+  await weight.record({ kg: 84.3 });
+  await fasting.choosePlan({ schedule: '18_6', targetHours: 18 });
+  await fasting.begin(clock.now() - 45 * HOUR_MS);
+  await fasting.end(clock.now() - 26 * HOUR_MS);
+  await fasting.begin(clock.now() - HOUR_MS);
+  await pantry.saveItem({ name: 'Rice', quantity: '1 kg' });
+  await coach.saveRestrictions({
+    diet: 'vegetarian',
+    allergens: ['peanut'],
+    avoidedFoods: ['kiwi'],
+  });
+  await coach.thread.addReply('Well done 💪');
+  await db.write(async (sql) => {
+    await sql
+      .insert(reminders)
+      .values({
+        id: 'lunch',
+        kind: 'meal',
+        slot: 'lunch',
+        time: '13:00',
+        days: [1, 5],
+        enabled: true,
+      });
+    await sql
+      .insert(quietHours)
+      .values({ id: 'quiet', startTime: '22:00', endTime: '07:00', enabled: true });
+    await sql.insert(usualAmounts).values({ foodKey: 'rice', grams: 180 });
+    await sql
+      .insert(usualFoods)
+      .values({
+        foodKey: 'chicken',
+        name: 'Turkey',
+        kind: 'poultry',
+        kcalPer100g: 147,
+        nutrientSource: 'user',
+      });
+  });
+}

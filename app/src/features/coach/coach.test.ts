@@ -1,0 +1,166 @@
+import { PROFESSIONAL_ADVICE } from '@mesura/core/coach/safety';
+import { HOUR_MS } from '@mesura/core/days';
+import { mockApi } from '@/api/testing/mockApi';
+import { setCachedPro } from '../../../../tests/support/pro';
+import { openTestRuntime } from '../../../../tests/support/runtime';
+
+const COACH_ROUTE = 'POST /coach/messages';
+const OATS = {
+  name: 'Oats',
+  kind: 'grain',
+  grams: 80,
+  per100g: { kcal: 379, proteinG: 13, carbsG: 68, fatG: 6.5 },
+};
+
+function failRequest() {
+  throw new TypeError('Network request failed');
+}
+
+async function setUpCoach(handleRequest = () => ({ text: 'Reply' }), options = {}) {
+  const api = mockApi({
+    'POST /auth/device': () => ({ token: 'guest' }),
+    [COACH_ROUTE]: handleRequest,
+  });
+  const testRuntime = await openTestRuntime(options);
+  const getRequestBodies = () =>
+    api.requests.filter(({ route }) => route === COACH_ROUTE).map(({ body }) => body);
+  return { ...testRuntime, api, coach: testRuntime.runtime.coach, getRequestBodies };
+}
+
+/** Sends a message whose response stays pending until `respond` is called. */
+async function startPendingMessage() {
+  const setup = await setUpCoach();
+  let sending;
+  const respond = await new Promise((onRequest) => {
+    setup.api.routes[COACH_ROUTE] = () => new Promise(onRequest);
+    sending = setup.coach.sendMessage('Question');
+  });
+  return { ...setup, sending, respond };
+}
+
+async function readThread(coach) {
+  const messages = await coach.thread.readNewestMessages(50);
+  return messages.reverse().map(({ text, status }) => [text, status]);
+}
+
+const logOats = (runtime, date) =>
+  runtime.diary.log({ date, slot: 'breakfast', source: 'manual', items: [OATS] });
+
+describe('thread', () => {
+  test('survives a restart', async () => {
+    const { coach, restart } = await setUpCoach();
+    await coach.sendMessage('Question');
+    expect(await readThread((await restart()).coach)).toEqual([
+      ['Question', 'sent'],
+      ['Reply', 'sent'],
+    ]);
+  });
+
+  test('sends earlier messages as turns', async () => {
+    const { coach, getRequestBodies } = await setUpCoach();
+    await coach.sendMessage('First');
+    await coach.sendMessage('Second');
+    expect(getRequestBodies()[1].turns).toEqual([
+      { role: 'user', text: 'First' },
+      { role: 'assistant', text: 'Reply' },
+    ]);
+  });
+
+  test('marks a message failed when the server is unreachable', async () => {
+    const { coach } = await setUpCoach(failRequest);
+    await coach.sendMessage('Question');
+    expect(await readThread(coach)).toEqual([['Question', 'failed']]);
+  });
+
+  test('marks a message failed when the app closed while sending it', async () => {
+    const { respond, restart, sending } = await startPendingMessage();
+    expect(await readThread((await restart()).coach)).toEqual([['Question', 'failed']]);
+    respond({ text: 'Reply' });
+    await sending;
+  });
+
+  test('discards a reply that arrives after all data was deleted', async () => {
+    const { coach, respond, runtime, sending } = await startPendingMessage();
+    await runtime.backup.wipe();
+    respond({ text: 'Reply' });
+    await sending;
+    expect(await readThread(coach)).toEqual([]);
+  });
+
+  test('does not keep a message rejected by the free limit', async () => {
+    const problem = { code: 'limit', message: '', traceId: '', reason: 'free_limit' };
+    const { coach } = await setUpCoach(
+      () => new Response(JSON.stringify(problem), { status: 429 }),
+    );
+    await coach.sendMessage('Question');
+    expect(await readThread(coach)).toEqual([]);
+  });
+
+  test('adds the professional advice once when sending and retrying fail', async () => {
+    const { coach } = await setUpCoach(failRequest);
+    await coach.sendMessage('I have bulimia');
+    await coach.retryMessage((await coach.thread.readNewestMessages(2))[1]);
+    expect(
+      (await readThread(coach)).filter(([text]) => text === PROFESSIONAL_ADVICE.en),
+    ).toHaveLength(1);
+  });
+});
+
+describe('retry', () => {
+  async function retryAfter(delayMs) {
+    const { clock, coach, getRequestBodies } = await setUpCoach(failRequest);
+    await coach.sendMessage('Question');
+    clock.advance(delayMs);
+    await coach.retryMessage((await coach.thread.readNewestMessages(1))[0]);
+    return getRequestBodies();
+  }
+
+  test('repeats the identical request on the same day', async () => {
+    const [firstBody, retryBody] = await retryAfter(HOUR_MS);
+    expect(retryBody).toEqual(firstBody);
+  });
+
+  test('rebuilds the summary on a later day', async () => {
+    const [, retryBody] = await retryAfter(24 * HOUR_MS);
+    expect(retryBody.summary.localTime.date).toBe('2027-01-08');
+  });
+});
+
+describe('summary', () => {
+  test("holds today's totals, the goal, the fast and the weight in the user's unit", async () => {
+    const { clock, coach, runtime } = await setUpCoach(undefined, {
+      person: { units: 'imperial' },
+    });
+    await logOats(runtime, '2027-01-07');
+    await runtime.weight.record({ kg: 80 });
+    await runtime.fasting.begin(clock.now() - 2.5 * HOUR_MS);
+    await coach.saveRestrictions({ diet: 'vegan', allergens: ['soy'], avoidedFoods: ['kiwi'] });
+
+    expect(await coach.buildSummary()).toEqual({
+      localTime: { date: '2027-01-07', time: '14:20' },
+      goal: 'fat_loss',
+      target: { kcal: 2226, proteinG: 153, carbsG: 264, fatG: 62 },
+      eaten: { kcal: 303, proteinG: 10, carbsG: 54, fatG: 5 },
+      remaining: { kcal: 1923, proteinG: 143, carbsG: 210, fatG: 57 },
+      loggedMeals: ['breakfast'],
+      fasting: { targetHours: 16, elapsedHours: 2.5, streakDays: 0 },
+      weight: { unit: 'lb', trend: 176.4, changePerWeek: null },
+      restrictions: { diet: 'vegan', allergens: ['soy'], avoidedFoods: ['kiwi'] },
+    });
+  });
+
+  test('a free user sends no recent days', async () => {
+    const { coach, getRequestBodies } = await setUpCoach();
+    await coach.sendMessage('Question');
+    expect(getRequestBodies()[0]).not.toHaveProperty('recentDays');
+  });
+
+  test('a subscriber sends the 14 days before today', async () => {
+    const { coach, getRequestBodies, runtime } = await setUpCoach();
+    await setCachedPro(runtime);
+    await logOats(runtime, '2027-01-06');
+    await coach.sendMessage('Question');
+    const dailyKcal = getRequestBodies()[0].recentDays.map(({ eaten }) => eaten?.kcal ?? null);
+    expect(dailyKcal).toEqual([...Array(13).fill(null), 303]);
+  });
+});
