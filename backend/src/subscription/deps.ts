@@ -1,28 +1,16 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import type { StoreName } from '@mesura/core/subscription/plans';
 import { z } from 'zod';
 import { createAppStoreVerifier } from '../adapters/appStore';
 import { createGooglePlayVerifier } from '../adapters/googlePlay';
 import { parseServiceAccount } from '../adapters/googlePlay/client';
-import { parseEnv, type Env } from '../settings';
+import { defineFileSetting, parseEnv, type Env } from '../settings';
 import type { StoreVerifier } from './storeVerifier';
 
 export interface SubscriptionDeps {
   /** Receipts from a store without a verifier get a 503. */
   verifiers: Partial<Record<StoreName, StoreVerifier>>;
 }
-
-/** A setting whose value is a path; its output is the parsed content of that file. */
-const defineFileSetting = <Content>(description: string, parse: (bytes: Buffer) => Content) =>
-  z.string().transform((path, context) => {
-    try {
-      return parse(readFileSync(path));
-    } catch {
-      context.addIssue(`expected the path of ${description}`);
-      return z.NEVER;
-    }
-  });
 
 const appStoreEnv = z.object({
   APP_STORE_APP_ID: z.coerce.number('expected the numeric Apple ID of the app').int(),

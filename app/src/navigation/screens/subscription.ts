@@ -10,5 +10,10 @@ export const subscriptionScreens: Screens<SubscriptionParams> = {
     options: { presentation: 'fullScreenModal', animation: 'slide_from_bottom' },
   },
   Subscription: { page: () => SubscriptionPage },
-  Legal: { page: () => LegalPage, beforeOnboarding: true },
+  // Without a presentation, iOS would show it as a page sheet when it opens over the Paywall.
+  Legal: {
+    page: () => LegalPage,
+    options: { presentation: 'fullScreenModal' },
+    beforeOnboarding: true,
+  },
 };

@@ -1,6 +1,7 @@
 import { Modal, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Action, Note, panelColors, Section } from '../panel/parts';
+import { Button } from '@/components/Button';
+import { Note, panelColors, Section } from '../panel/parts';
 import { storeSheet } from './sheet';
 
 /** Stands where the phone would show the store's own sheet. */
@@ -17,10 +18,11 @@ export function PurchaseSheet() {
           <Section title={title}>
             <Note>{detail}</Note>
             {choices.map((choice, index) => (
-              <Action
+              <Button
                 key={choice}
                 label={choice}
-                selected={index === 0}
+                size="medium"
+                variant={index === 0 ? 'primary' : 'glass'}
                 onPress={() => answer(choice)}
               />
             ))}

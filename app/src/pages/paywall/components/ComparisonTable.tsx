@@ -11,6 +11,14 @@ import type { PaywallReason } from '@/navigation/params/subscription';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
+/** The value columns have a fixed width, so large text shrinks instead of breaking mid-word. */
+const CELL_TEXT = {
+  variant: 'secondary',
+  align: 'center',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+} as const;
+
 interface ComparisonRowProps {
   benefit: string;
   isHighlighted: boolean;
@@ -34,7 +42,7 @@ function ComparisonRow({ benefit, isHighlighted, free, pro }: ComparisonRowProps
       </Text>
       <View style={styles.freeCell}>
         {free ? (
-          <Text variant="secondary" color="secondary" align="center">
+          <Text {...CELL_TEXT} color="secondary">
             {free}
           </Text>
         ) : (
@@ -43,13 +51,7 @@ function ComparisonRow({ benefit, isHighlighted, free, pro }: ComparisonRowProps
       </View>
       <View style={styles.proCell}>
         {pro ? (
-          <Text
-            variant="secondary"
-            weight="semibold"
-            color="green"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text {...CELL_TEXT} weight="semibold" color="green">
             {pro}
           </Text>
         ) : (
@@ -79,10 +81,10 @@ export function ComparisonTable({ reason }: { reason: PaywallReason }) {
           <Text {...headerText} style={styles.benefit}>
             {t('comparison.heading')}
           </Text>
-          <Text {...headerText} align="center" style={styles.freeCell}>
+          <Text {...headerText} {...CELL_TEXT} style={styles.freeCell}>
             {t('free')}
           </Text>
-          <Text {...headerText} align="center" color="green" style={styles.proCell}>
+          <Text {...headerText} {...CELL_TEXT} color="green" style={styles.proCell}>
             {t('common:pro')}
           </Text>
         </View>
