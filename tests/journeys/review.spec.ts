@@ -140,3 +140,12 @@ test('closing an edited review asks for confirmation', async ({ app }) => {
   await app.tap('Keep editing');
   await expect(app.button('White rice: 170 g')).toBeVisible();
 });
+
+test('the meal is saved under the name and slot chosen in its details', async ({ app, page }) => {
+  await app.tap('Meal details');
+  await page.getByRole('textbox', { name: 'Meal name' }).fill('Friday fish');
+  await page.getByRole('radio', { name: 'Dinner' }).click();
+  await app.tap('Done');
+  await getSaveButton(page).click();
+  await expect(app.text('Added to dinner: Friday fish')).toBeVisible();
+});

@@ -1,7 +1,14 @@
 import { grantConsent } from '../support/coach';
 import { expect } from '../support/journey';
 import { becomePro } from '../support/pro';
-import { getSaveButton, openScanPage, pressShutter, scanWithCamera } from '../support/scan';
+import {
+  getSaveButton,
+  openScanPage,
+  pickFromGallery,
+  pressShutter,
+  scanWithCamera,
+  spendFreeScans,
+} from '../support/scan';
 import { tour } from '../support/tour';
 
 tour('camera and scan failures', async ({ app, backend, context, page, shot, t }) => {
@@ -30,10 +37,31 @@ tour('camera and scan failures', async ({ app, backend, context, page, shot, t }
     await app.tap(t('scan:actions.restart.photo'));
   }
 
+  await pickFromGallery(page, {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('text'),
+  });
+  await expect(app.text(t('scan:failure.unreadablePhoto'))).toBeVisible();
+  await shot('scan-unreadable');
+  await app.tap(t('scan:actions.restart.photo'));
+
   await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
   await shot('scan-denied');
   await context.setOffline(true);
   await shot('scan-offline');
+});
+
+tour('scan refused at the free limit', async ({ app, page, shot, t }) => {
+  await app.open();
+  await grantConsent(page);
+  await openScanPage(page);
+  await spendFreeScans(page);
+  await pressShutter(page);
+  await expect(app.button(t('terms'))).toBeVisible();
+  await app.tap(t('close'));
+  await expect(app.text(t('scan:failure.upgrade.scans.title'))).toBeVisible();
+  await shot('scan-free-limit');
 });
 
 tour('scan review', async ({ app, page, shot, t }) => {
@@ -69,10 +97,9 @@ tour('scan review', async ({ app, page, shot, t }) => {
   await shot('review-fix');
   await app.tap(t('close'));
   await getSaveButton(page).click();
-  await shot('review-saved');
 
   await scanWithCamera(page);
-  await app.button(/^(Your usual|Tus) /).scrollIntoViewIfNeeded();
+  await app.button(/^(Your usual|Tus) 170/).scrollIntoViewIfNeeded();
   await shot('review-usual-amount');
 });
 

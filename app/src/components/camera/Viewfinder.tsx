@@ -5,6 +5,8 @@ import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
+/** Below this the brackets would overlap, so nothing is drawn. */
+const MIN_SIDE = 140;
 const MAX_SIDE = 420;
 const TOP_LEFT_BRACKET = 'M2 62V40A38 38 0 0 1 40 2H62';
 const BRACKET_ANGLES = [0, 90, 180, 270];
@@ -18,7 +20,7 @@ export function Viewfinder({ children }: { children?: ReactNode }) {
 
   return (
     <View aria-hidden onLayout={measureSide} style={[layout.centre, styles.container]}>
-      {side > 0 && (
+      {side >= MIN_SIDE && (
         <View style={[styles.square, { width: side, height: side }]}>
           <View style={[layout.centre, styles.content]}>{children}</View>
           <Svg width={side} height={side} style={layout.cover}>
@@ -41,7 +43,7 @@ export function Viewfinder({ children }: { children?: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignSelf: 'stretch', minHeight: 140, marginHorizontal: space.sm },
+  container: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: space.sm },
   square: { position: 'absolute', padding: space.md },
   content: { flex: 1, overflow: 'hidden', borderRadius: radius.sheet },
 });

@@ -74,7 +74,7 @@ export const scan = {
     },
     summary: {
       title: 'For coaching, ideas and nudges',
-      text: 'We send your messages or pantry list, and a short summary of your diary, goals, fasting and weight.',
+      text: 'We send your messages or pantry list, and a short summary of your diary, goals, diet, fasting and weight.',
     },
     recipient: {
       title: 'Who receives it',

@@ -78,7 +78,7 @@ export const scan: typeof english = {
     },
     summary: {
       title: 'Para el coach, las ideas y los avisos con IA',
-      text: 'Enviamos tus mensajes o tu despensa, y un breve resumen de tu diario, objetivos, ayuno y peso.',
+      text: 'Enviamos tus mensajes o tu despensa, y un breve resumen de tu diario, objetivos, dieta, ayuno y peso.',
     },
     recipient: {
       title: 'Quién lo recibe',

@@ -83,6 +83,7 @@ export function MealActions({ editor }: { editor: ReviewEditor }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // When the row wraps, the switch stays directly above the total weight.
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
   card: { flexGrow: 1, paddingHorizontal: 14 },
 });

@@ -52,19 +52,19 @@ export function TotalsCard({ summary }: { summary: ReviewSummary }) {
       </View>
       <View style={styles.wrappingRow}>
         {macroShares.map(({ macro, share, backgroundColor }) => (
-          <View key={macro} accessible style={styles.macro}>
-            <View style={[styles.dot, { backgroundColor }]} />
-            <View>
+          <View key={macro} accessible>
+            <View style={styles.macroLabel}>
+              <View style={[styles.dot, { backgroundColor }]} />
               <Text variant="caption" color="secondary">
                 {t(`common:macros.${macro}`)}
               </Text>
-              <Text variant="heading">
-                {format.number(totals[macro])}
-                <Text variant="caption" color="secondary">
-                  {` g · ${format.percent(share)}`}
-                </Text>
-              </Text>
             </View>
+            <Text variant="heading">
+              {format.number(totals[macro])}
+              <Text variant="caption" color="secondary">
+                {` g · ${format.percent(share)}`}
+              </Text>
+            </Text>
           </View>
         ))}
       </View>
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   wrappingRow: { ...layout.wrap, justifyContent: 'space-between', columnGap: space.xs },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 8, borderRadius: radius.pill },
-  macro: { flexDirection: 'row', gap: 5 },
-  dot: { width: 8, height: 8, marginTop: space.xs, borderRadius: radius.pill },
+  macroLabel: { ...layout.row, gap: 5 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
 });
