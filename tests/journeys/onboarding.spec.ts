@@ -129,3 +129,16 @@ test('selecting Spanish translates onboarding immediately', async ({ app, page }
   await selectOption(page, 'Español');
   await expect(app.text('Mesura, a tu medida')).toBeVisible();
 });
+
+test('accepted offers enable health sync and reminders', async ({ app, page }) => {
+  await advanceToStep({ app, page }, 'targets');
+  await app.tap('Use these targets');
+  for (const name of ['Apple Health', 'Reminders']) {
+    await page.getByRole('switch', { name }).click();
+    await expect(page.getByRole('switch', { name })).toBeChecked();
+  }
+  await app.tap('Start my diary');
+  await app.tap('Settings');
+  await expect(page.getByRole('switch', { name: 'Health sync' })).toBeChecked();
+  await expect(app.button(/^Reminders/)).toContainText('4 on');
+});

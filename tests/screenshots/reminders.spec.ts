@@ -24,6 +24,7 @@ tour('reminders and health sync', async ({ app, page, t, shot }) => {
   await page.getByRole('checkbox').last().click();
   await shot('reminders-edit-muted');
   await app.tap(t('save'));
+  await app.button(t('save')).waitFor({ state: 'hidden' });
   await shot('reminders');
 
   await openRow('reminders:quietHours.title');

@@ -31,7 +31,7 @@ test('rejects a free user before calling the model', async () => {
 
 test.each([
   ['en', 'You have 1,149 kcal left'],
-  ['es', 'Hoy te quedan 1149 kcal'],
+  ['es', 'Hoy te quedan 1.149 kcal'],
 ])("the scripted reply uses the request's figures in %s", async (language, expectedText) => {
   const response = await postAsSubscriber(REQUEST, { 'accept-language': language });
   expect(response.json().notifications).toMatchObject([
@@ -51,7 +51,10 @@ test('omits a notification that names an allergen from the summary', async () =>
   const restrictions = { diet: 'unrestricted', allergens: ['milk'], avoidedFoods: [] };
   const withAllergen = { index: 1, title: 'Protein', body: 'Have some Greek yogurt!' };
   getBackend().model.queue(JSON.stringify({ notifications: [VALID, withAllergen] }));
-  const response = await postAsSubscriber({ ...REQUEST, summary: { ...REQUEST.summary, restrictions } });
+  const response = await postAsSubscriber({
+    ...REQUEST,
+    summary: { ...REQUEST.summary, restrictions },
+  });
   expect(response.json().notifications).toEqual([VALID]);
 });
 

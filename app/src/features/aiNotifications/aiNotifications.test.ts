@@ -152,7 +152,7 @@ describe('stale text', () => {
   test('is replaced after a language change', async () => {
     const { runtime, push } = await startEnabled();
     await runtime.profile.update({ language: 'es' });
-    expect((await listPending(push))[0]).toContain('Hoy te quedan 2226 kcal');
+    expect((await listPending(push))[0]).toContain('Hoy te quedan 2.226 kcal');
   });
 
   test('is dropped when logging offline', async () => {

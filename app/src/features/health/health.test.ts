@@ -1,5 +1,5 @@
+import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
-import { foodEntries } from '@/db/schema/diary';
 import {
   flushPromises,
   logFood,
@@ -160,14 +160,15 @@ describe('the queue', () => {
     expect(await listSamples(healthStore)).toEqual([]);
   });
 
-  test('an imported entry is written even if another device marked it as synced', async () => {
-    const { runtime, healthStore } = await startWithSync();
-    const entry = await logFood(runtime);
-    await runtime.db.write((sql) =>
-      sql.insert(foodEntries).values({ ...entry, id: 'imported', syncedToHealth: true }),
-    );
-    runtime.events.emit('reloaded');
-    expect(await listSamples(healthStore)).toMatchObject([{ id: entry.id }, { id: 'imported' }]);
+  test('syncing an imported entry after a wipe replaces its earlier sample', async () => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    const { id } = await logFood(runtime);
+    const { file } = parseExportFile(await runtime.backup.buildExportText('everything'));
+    await runtime.backup.wipe();
+    clock.advance(HOUR_MS);
+    await runtime.backup.importFile(file);
+    await runtime.health.enableSync();
+    expect(await listSamples(healthStore)).toMatchObject([{ id, version: clock.now() }]);
   });
 });
 

@@ -6,7 +6,6 @@ import { coalesceCalls } from '@/runtime/coalesceCalls';
 import type { Foundation } from '@/runtime/foundation';
 import { exportSamples } from './exportSamples';
 import { importWeights } from './importWeights';
-import { requeueImportedEntries } from './sampleQueue';
 
 /** `accessLost`: sync was turned off because the OS no longer grants access. */
 type SyncError = 'accessLost' | 'syncFailed';
@@ -14,7 +13,7 @@ type SyncError = 'accessLost' | 'syncFailed';
 export function createHealth(
   deps: Foundation & { profile: ProfileFeature; weight: WeightFeature },
 ) {
-  const { db, events, profile } = deps;
+  const { events, profile } = deps;
   const { healthStore } = deps.services;
   const store = createStore<{ error: SyncError | null }>(() => ({ error: null }));
   const isEnabled = () => profile.current()?.healthSync ?? false;
@@ -39,12 +38,6 @@ export function createHealth(
     }
   });
 
-  async function syncAfterReload() {
-    store.setState({ error: null });
-    await db.write(requeueImportedEntries);
-    await syncSamples();
-  }
-
   return {
     store,
     syncSamples,
@@ -60,7 +53,8 @@ export function createHealth(
       store.setState({ error: null });
     },
 
-    // There is no runInBackground: neither store allows reads from a locked or background app.
+    // Foreground only: HealthKit cannot be read while the device is locked, and background reads
+    // from Health Connect need an additional permission.
     start() {
       void syncSamples();
       const subscriptions = [
@@ -69,7 +63,8 @@ export function createHealth(
           () => void syncSamples(),
         ),
         events.on(['reloaded'], () => {
-          syncAfterReload().catch(() => store.setState({ error: 'syncFailed' }));
+          store.setState({ error: null });
+          void syncSamples();
         }),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -83,15 +83,3 @@ export async function markSampleWritten(sql: Sql, sampleId: string) {
 
 export const unregisterSample = (sql: Sql, sampleId: string) =>
   sql.delete(healthSamples).where(eq(healthSamples.id, sampleId));
-
-/** Resets `syncedToHealth` on imported entries, for which this device has no sample. */
-export function requeueImportedEntries(sql: Sql) {
-  const linkedSample = sql
-    .select({ id: healthSamples.id })
-    .from(healthSamples)
-    .where(eq(healthSamples.foodEntryId, foodEntries.id));
-  return sql
-    .update(foodEntries)
-    .set({ syncedToHealth: false })
-    .where(and(eq(foodEntries.syncedToHealth, true), notExists(linkedSample)));
-}

@@ -107,7 +107,7 @@ export function createReminders(
       return readSettings(sql);
     });
     store.setState(settings);
-    await reschedule();
+    void reschedule();
   }
 
   const saveReminders = (values: readonly Reminder[]) =>
@@ -131,7 +131,8 @@ export function createReminders(
     /** Shows the OS permission prompt, unless the user has already answered it. */
     async requestPermission(): Promise<PushPermission> {
       const permission = await push.register();
-      await reschedule();
+      store.setState({ permission });
+      void reschedule();
       return permission;
     },
 

@@ -1,17 +1,25 @@
+import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { EVERY_DAY, getReminder } from '@mesura/core/reminders/reminder';
+import { openTestRuntime } from '../../../../tests/support/runtime';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
 
 const parseMadridTime = (dayAndTime) => Date.parse(`2027-01-${dayAndTime}:00+01:00`);
-const listPendingTimes = async (push) => (await push.pending()).map(({ at }) => at);
+const listPendingTimes = async (push) => (await listPending(push)).map(({ at }) => at);
 const listShown = (push) => push.centre.getState().shown;
 const SUPPORT_TEXT = { title: 'Mesura', body: 'The team replied.' };
+
+async function listPending(push) {
+  await flushPromises();
+  return push.pending();
+}
 
 async function startWithReminder(habit = 'lunch', overrides = {}) {
   const context = await startTestRuntime({ now: '2027-01-07T12:40:00+01:00' });
   const { reminders } = context.runtime;
   await reminders.requestPermission();
   await reminders.saveReminders([{ ...getReminder(habit, [], 'en'), enabled: true, ...overrides }]);
+  await flushPromises();
   return context;
 }
 
@@ -25,14 +33,12 @@ test('deleting the logged meal restores its reminder', async () => {
   const { runtime, push } = await startWithReminder();
   const entry = await logFood(runtime);
   await runtime.diary.remove(entry.id);
-  await flushPromises();
   expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T13:00'));
 });
 
 test("a weigh-in cancels today's weigh-in reminder", async () => {
   const { runtime, push } = await startWithReminder('weigh_in', { time: '20:00' });
   await runtime.weight.record({ kg: 80 });
-  await flushPromises();
   expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('08T20:00'));
 });
 
@@ -52,18 +58,15 @@ test('a 16:8 fast backdated from 20:00 to 14:00 alerts once, at 07:00', async ()
 test('ending a fast early cancels its goal alert', async () => {
   const { runtime, push } = await startWithReminder('fast_end');
   await runtime.fasting.begin();
-  await flushPromises();
-  expect(await push.pending()).toHaveLength(1);
+  expect(await listPending(push)).toHaveLength(1);
   await runtime.fasting.end();
-  await flushPromises();
-  expect(await push.pending()).toEqual([]);
+  expect(await listPending(push)).toEqual([]);
 });
 
 test('changing the language translates pending notifications', async () => {
   const { runtime, push } = await startWithReminder();
   await runtime.profile.update({ language: 'es' });
-  await flushPromises();
-  expect(new Set((await push.pending()).map(({ title }) => title))).toEqual(
+  expect(new Set((await listPending(push)).map(({ title }) => title))).toEqual(
     new Set(['Hora de comer']),
   );
 });
@@ -71,14 +74,13 @@ test('changing the language translates pending notifications', async () => {
 test('changing the time zone keeps the local time', async () => {
   const { clock, push } = await startWithReminder();
   clock.travel('America/New_York');
-  await flushPromises();
   expect((await listPendingTimes(push))[0]).toBe(Date.parse('2027-01-07T13:00:00-05:00'));
 });
 
 test('extending quiet hours over a reminder cancels it', async () => {
   const { runtime, push } = await startWithReminder();
   await runtime.reminders.saveQuietHours({ endTime: '14:00' });
-  expect(await push.pending()).toEqual([]);
+  expect(await listPending(push)).toEqual([]);
 });
 
 test('reminders and quiet hours survive a restart', async () => {
@@ -91,11 +93,20 @@ test('reminders and quiet hours survive a restart', async () => {
   });
 });
 
+test('an import schedules the imported reminders', async () => {
+  const { runtime: source } = await openTestRuntime();
+  await source.reminders.setEnabled(['dinner', 'fast_end'], true);
+  const { file } = parseExportFile(await source.backup.buildExportText('everything'));
+  const { runtime, push } = await startTestRuntime({ person: null });
+  await runtime.reminders.requestPermission();
+  await runtime.backup.importFile(file);
+  expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T19:30'));
+});
+
 test('a wipe cancels every notification', async () => {
   const { runtime, push } = await startWithReminder();
   await runtime.backup.wipe();
-  await flushPromises();
-  expect(await push.pending()).toEqual([]);
+  expect(await listPending(push)).toEqual([]);
 });
 
 test('the background task extends the schedule', async () => {
@@ -103,7 +114,7 @@ test('the background task extends the schedule', async () => {
   const background = await reopenInBackground();
   clock.advance(40 * DAY_MS);
   await background.reminders.runInBackground();
-  expect(await push.pending()).toHaveLength(28);
+  expect(await listPending(push)).toHaveLength(28);
 });
 
 test('an unchanged plan makes no scheduling calls', async () => {
@@ -128,7 +139,6 @@ test('granting permission in the system settings schedules saved reminders', asy
   await runtime.reminders.setEnabled(['dinner'], true);
   push.centre.setState({ permission: 'granted' });
   runtime.events.emit('foreground');
-  await flushPromises();
   expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T19:30'));
 });
 
@@ -136,6 +146,7 @@ test('a scheduling error sets hasSchedulingFailed', async () => {
   const { runtime, push } = await startWithReminder();
   jest.spyOn(push, 'schedule').mockRejectedValue(new Error('Scheduling failed'));
   await runtime.reminders.setEnabled(['dinner'], true);
+  await flushPromises();
   expect(runtime.reminders.store.getState().hasSchedulingFailed).toBe(true);
 });
 

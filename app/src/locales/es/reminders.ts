@@ -98,6 +98,7 @@ export const reminders: typeof english = {
     description:
       'Hasta dos al día, escritas por tu coach a partir de tu objetivo y tus últimos registros.',
     toggle: 'Recibir notificaciones con IA',
+    unlock: 'Desbloquear con Pro',
     timesTitle: 'Cuándo',
     reminders: { ai_first: 'Primera del día', ai_second: 'Segunda del día' },
     matchRoutine: 'Ajustar a mi rutina',

@@ -91,7 +91,7 @@ function composeText(topicFigures: [Topic, number][], language: Language, usedTe
       const [title, sentence] = TOPICS[topic][language];
       return TIPS.map((tip) => ({
         title,
-        body: `${sentence.replace('#', figure.toLocaleString(language))} ${tip[language]}`,
+        body: `${sentence.replace('#', figure.toLocaleString(language, { useGrouping: true }))} ${tip[language]}`,
         useCount: countUses(sentence) + countUses(tip[language]),
       }));
     });

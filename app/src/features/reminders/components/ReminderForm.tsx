@@ -26,6 +26,7 @@ export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
   const [days, setDays] = useState(reminder.days);
   const submit = useAction(() => onSubmit({ ...reminder, time, days, enabled: true }));
   const isFastEnd = reminder.kind === 'fast_end';
+  const isGoalOnly = days.length === 0 && isFastEnd;
   const isMissingDays = days.length === 0 && !isFastEnd;
 
   return (
@@ -33,10 +34,10 @@ export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
       <Text variant="secondary" color="secondary">
         {t(`editor.hints.${reminder.kind}`)}
       </Text>
-      <TimeField label={t('editor.time')} value={time} onChange={setTime} />
+      {!isGoalOnly && <TimeField label={t('editor.time')} value={time} onChange={setTime} />}
       <WeekdayPicker label={t('editor.days')} value={days} onChange={setDays} />
       {isMissingDays && <FieldError message={t('editor.missingDays')} />}
-      {isQuietTime(minutesOf(time), quietHours) && (
+      {!isGoalOnly && isQuietTime(minutesOf(time), quietHours) && (
         <Banner
           icon={Moon}
           message={t(isFastEnd ? 'editor.delayed' : 'editor.dropped', { startTime, endTime })}

@@ -30,11 +30,17 @@ export function ReminderRow({ reminder, title, icon, tone }: ReminderRowProps) {
   const { quietHours } = useRemindersState();
   const scheduleLabel = useScheduleLabel(reminder);
   const [isEditing, setIsEditing] = useState(false);
-  const isInQuietHours = reminder.enabled && isQuietTime(minutesOf(reminder.time), quietHours);
+  const isInQuietHours =
+    reminder.enabled &&
+    reminder.days.length > 0 &&
+    isQuietTime(minutesOf(reminder.time), quietHours);
 
   async function saveReminder(edited: Reminder) {
     if (edited.enabled) await reminders.requestPermission();
     await reminders.saveReminders([edited]);
+  }
+  async function submitForm(edited: Reminder) {
+    await saveReminder(edited);
     setIsEditing(false);
   }
   const toggle = useAction((enabled: boolean) => saveReminder({ ...reminder, enabled }));
@@ -59,7 +65,7 @@ export function ReminderRow({ reminder, title, icon, tone }: ReminderRowProps) {
         action={<RowToggle label={title} value={reminder.enabled} onChange={toggle.run} />}
       />
       <Sheet visible={isEditing} title={title} onClose={() => setIsEditing(false)}>
-        <ReminderForm reminder={reminder} onSubmit={saveReminder} />
+        <ReminderForm reminder={reminder} onSubmit={submitForm} />
       </Sheet>
     </>
   );
