@@ -44,6 +44,14 @@ test.each(['', '   ', '(*', 'xyzzy', 'constructor', '🍌'])('finds nothing for 
   expect(searchNames(query, 'en')).toEqual([]);
 });
 
+test('appends matches in the other language to a short result list', () => {
+  expect(searchNames('arroz', 'en')).toContain('White rice');
+});
+
+test('lists a food that matches in both languages once', () => {
+  expect(searchNames('guacamole', 'es')).toEqual(['Guacamole']);
+});
+
 test('does not treat a known word as a typo', () => {
   expect(searchNames('beer', 'en')).not.toContain('Beef');
 });
@@ -56,7 +64,7 @@ test.each(languages)('finds every everyday food in the top 3 for its %s name', (
   const missingFoods = everydayFoods
     .getAll()
     .filter(
-      ({ id, name }) => !searchCatalogue(name[language], language, 3).some((f) => f.id === id),
+      ({ id, name }) => !searchCatalogue(name[language], language, 3).some((food) => food.id === id),
     );
   expect(missingFoods.map(({ name }) => name[language])).toEqual([]);
 });

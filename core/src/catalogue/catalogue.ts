@@ -5,17 +5,23 @@ import { splitWords } from './words';
 
 /** A shorter prefix matches thousands of USDA descriptions, none of them usefully. */
 const MIN_DESCRIPTION_WORD_LENGTH = 3;
+/** With fewer results than this, matches in the other language are appended. */
+const MIN_OWN_LANGUAGE_RESULTS = 3;
 
 export const catalogueFood = (id: string): CatalogueFood | undefined =>
   everydayFoods.findById(id) ?? otherFoods.findById(id);
 
-function searchTables(query: string, language: Language, limit: number, allowTypos: boolean) {
-  const searchLabels = (labelLanguage: Language) =>
-    everydayMatcher[labelLanguage]().search(query, limit, { allowTypos });
-  const ownLanguageFoods = searchLabels(language);
-  const foods =
-    ownLanguageFoods.length > 0 ? ownLanguageFoods : searchLabels(language === 'en' ? 'es' : 'en');
+function searchLabels(query: string, language: Language, limit: number, allowTypos: boolean) {
+  const foods = everydayMatcher[language]().search(query, limit, { allowTypos });
+  if (foods.length >= MIN_OWN_LANGUAGE_RESULTS) return foods;
+  const otherLanguageFoods = everydayMatcher[language === 'en' ? 'es' : 'en']()
+    .search(query, limit, { allowTypos })
+    .filter(({ id }) => !foods.some((food) => food.id === id));
+  return [...foods, ...otherLanguageFoods].slice(0, limit);
+}
 
+function searchTables(query: string, language: Language, limit: number, allowTypos: boolean) {
+  const foods = searchLabels(query, language, limit, allowTypos);
   // USDA's descriptions are English, and so numerous that near misses in them are mostly noise.
   const isFallbackOnly = language !== 'en' || allowTypos;
   const remainingCount = isFallbackOnly && foods.length > 0 ? 0 : limit - foods.length;
