@@ -7,6 +7,8 @@ const MEGABYTE = 1024 * 1024;
 const FIELD_LIMITS = { fields: 16, fieldSize: 32 * 1024, parts: 17 };
 const ROOM_FOR_FIELDS = FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
 const LARGE_UPLOADS_AT_ONCE = 6;
+/** Above the usual size of the app's 1024 px JPEGs, and below that of a full-size photo. */
+const MAX_UNQUEUED_BYTES = MEGABYTE / 2;
 
 type FileRule = NonNullable<Endpoint['file']>;
 export type Shrink = (original: Buffer) => Promise<Buffer>;
@@ -52,6 +54,6 @@ export function createUploadReader() {
       return { fields, file: shrink ? await shrink(file) : file };
     }
     // The app's own photos are small, and never wait behind someone's slow upload.
-    return declaredBytes <= MEGABYTE ? read() : inTurn(read);
+    return declaredBytes <= MAX_UNQUEUED_BYTES ? read() : inTurn(read);
   };
 }
