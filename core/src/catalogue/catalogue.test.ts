@@ -64,7 +64,8 @@ test.each(languages)('finds every everyday food in the top 3 for its %s name', (
   const missingFoods = everydayFoods
     .getAll()
     .filter(
-      ({ id, name }) => !searchCatalogue(name[language], language, 3).some((food) => food.id === id),
+      ({ id, name }) =>
+        !searchCatalogue(name[language], language, 3).some((food) => food.id === id),
     );
   expect(missingFoods.map(({ name }) => name[language])).toEqual([]);
 });

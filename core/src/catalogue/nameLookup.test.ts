@@ -39,7 +39,9 @@ test.each([
 test.each(['chick', 'chiken', 'chicken in mole sauce', 'fried broccoli', 'raw cod', 'sliced', ''])(
   'resolves %j to no labelled food',
   (name) => {
-    const labelledFoods = findFoodsByName(name, 'en').filter((food) => food.name.en !== food.description);
+    const labelledFoods = findFoodsByName(name, 'en').filter(
+      (food) => food.name.en !== food.description,
+    );
     expect(labelledFoods).toEqual([]);
   },
 );

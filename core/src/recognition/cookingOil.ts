@@ -9,7 +9,7 @@ const OLIVE_OIL_ID = '04053';
 const OIL_NAME: Record<Language, string> = { en: 'Cooking oil', es: 'Aceite de cocina' };
 const OIL_WORD = /\b(oil|aceite)\b/i;
 const MIN_OIL_FAT_PER_100G = 90;
-/** Oil is inferred rather than seen, so the review flags it. */
+/** The model gives no confidence for `cookingOilG`, which it infers rather than sees. */
 const INFERRED_OIL_CONFIDENCE = 0.5;
 /** Even deep-fried food absorbs less oil than this, relative to its weight. */
 const MAX_OIL_RATIO = 0.25;
