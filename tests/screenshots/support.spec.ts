@@ -35,6 +35,9 @@ tour('support chat', async ({ app, page, backend, context, language, t, shot }) 
   const unreadBadge = app.text(t('support:unread', { count: 1 }));
   await unreadBadge.scrollIntoViewIfNeeded();
   await shot('support-unread');
+  await app.tap(t('back'));
+  await shot('support-unread-today');
+  await app.tap(t('settings:title'));
   await unreadBadge.click();
   await shot('support-reply');
 

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import cors from '@fastify/cors';
+import { createAppleIdentity } from '@mesura/backend/adapters/appleIdentity';
 import { createChatModel } from '@mesura/backend/adapters/chatCompletions';
 import { createSmtpMail } from '@mesura/backend/adapters/smtp';
 import { openDatabase } from '@mesura/backend/db/database';
@@ -62,7 +63,9 @@ export async function startDevBackend({
     model: createChatModel(settings.model),
     mail: createSmtpMail(settings.smtp),
     subscription: store.deps,
-    appleIdentity: apple.identity,
+    appleIdentity: settings.appleSignIn
+      ? createAppleIdentity(settings.appleSignIn)
+      : apple.identity,
     logStream: log,
   });
   // Phones need no CORS, so only this entry lets a browser in.

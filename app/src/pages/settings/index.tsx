@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { ListGroup } from '@/components/ListGroup';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
@@ -9,7 +10,6 @@ import { AccountHeader } from './components/AccountHeader';
 import { AiConsentRow } from './components/AiConsentRow';
 import { AiNotificationsRow } from './components/AiNotificationsRow';
 import { BackupRow } from './components/BackupRow';
-import { DeleteRow } from './components/DeleteRow';
 import { DietRow } from './components/DietRow';
 import { GoalsRow } from './components/GoalsRow';
 import { HealthSyncRow } from './components/HealthSyncRow';
@@ -43,7 +43,7 @@ export function SettingsPage() {
       <ListGroup>
         <AiConsentRow />
         <BackupRow />
-        <DeleteRow />
+        <DeleteAccountRow />
       </ListGroup>
       <Text variant="caption" color="secondary" align="center">
         {t('storageNotice')}

@@ -20,10 +20,13 @@ export async function signInAsTestUser(runtime: Runtime, plan: keyof typeof TEST
   if (!code) throw new Error(`The dev mailbox has no code for ${email}. Unset SMTP_URL to use it.`);
   assertSuccess(await account.signInWithCode(email, code));
 
+  const { credentials } = session.store.getState();
   await subscription.refresh();
   if (plan === 'pro' && !subscription.isPro()) {
-    await devApi('/logins/subscribe', { token: session.store.getState().credentials?.token });
-    await subscription.refresh();
+    await devApi('/logins/subscribe', { token: credentials?.token });
   }
+  // Makes the panel's store controls act on this account's purchase.
+  await devApi('/store/account', { accountId: credentials?.account?.id });
+  await subscription.refresh();
   if (!profile.current()) await skipOnboarding(runtime);
 }

@@ -3,7 +3,6 @@ import { dayPartAt } from '@mesura/core/diary/mealTimes';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
@@ -15,20 +14,19 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useShownDay } from '@/features/diary/hooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useNavigator } from '@/navigation/useNavigator';
 import { useNow, useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { size } from '@/styles/tokens';
 import { useSelectDay } from '../hooks/useSelectDay';
 import { CalendarSheet } from './CalendarSheet';
 import { PantryButton } from './PantryButton';
+import { SettingsButton } from './SettingsButton';
 
 const DAY_PART_ICONS = { morning: Sunrise, afternoon: Sun, evening: MoonStar };
 
 export function TodayHeader() {
   const { t } = useTranslation('today');
   const format = useFormat();
-  const navigation = useNavigator();
   const day = useShownDay();
   const today = useToday();
   const selectDay = useSelectDay();
@@ -69,11 +67,7 @@ export function TodayHeader() {
         />
       )}
       <PantryButton />
-      <IconButton
-        icon={Settings}
-        label={t('settings')}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <SettingsButton />
       {isCalendarOpen && <CalendarSheet onClose={() => setCalendarOpen(false)} />}
     </View>
   );

@@ -1,1 +1,0 @@
-export { DeleteAccountRow as DeleteRow } from '@/components/account/DeleteAccountRow';
