@@ -3,7 +3,7 @@ import type { review as english } from '../en/review';
 export const review: typeof english = {
   emptyMeal: 'No queda nada que guardar',
   flaggedCount: '{{total}} por revisar',
-  addItem: 'Añadir alimento',
+  addItem: 'Añadir más',
   saveTo: {
     breakfast: 'Guardar desayuno',
     lunch: 'Guardar comida',
