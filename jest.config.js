@@ -1,9 +1,12 @@
+const { availableParallelism } = require('node:os');
 const expoPreset = require('jest-expo/jest-preset');
 
 const babel = expoPreset.transform['\\.[jt]sx?$'];
 
 module.exports = {
   testTimeout: 60_000,
+  // A test file runs up to two busy backends of 11 connections each; PostgreSQL's default is 100.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',

@@ -1,34 +1,20 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
 import { MINUTE_MS } from '@mesura/core/days';
 import { startScriptedModel } from '@mesura/dev-backend/model/index';
 import { createScratchDatabase } from '@mesura/dev-backend/postgres';
 import { startDevBackend } from '@mesura/dev-backend/startDevBackend';
 import { formOf } from '../../tests/support/apiUser';
+import {
+  killServerProcesses,
+  spawnServerProcess,
+  startServerProcess,
+} from '../../tests/support/serverProcess';
 import { waitUntil } from './testing/fixtures';
 import { createPhoto, MEAL_REPLY } from './testing/meteredCalls';
 
-const LISTENING_LOG = /Server listening at (http:[^"]+)/;
-const children: ChildProcess[] = [];
-
-afterAll(() => children.forEach((child) => child.kill('SIGKILL')));
-
-/** Runs the production entry with only the variables in `env`. */
-function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--require', 'tsx/cjs', 'src/main.ts'], {
-    cwd: path.join(__dirname, '..'),
-    env: { PATH: process.env.PATH, ...env },
-  });
-  children.push(child);
-  const server = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
-  child.stdout.on('data', (chunk) => (server.output += chunk));
-  child.stderr.on('data', (chunk) => (server.output += chunk));
-  return server;
-}
+afterAll(killServerProcesses);
 
 test('exits with code 1 and names every missing setting', async () => {
-  const server = spawnServer({});
+  const server = spawnServerProcess({});
   expect(await server.exitCode).toBe(1);
   expect(server.output).toContain(
     'DATABASE_URL is not set.\nAI_BASE_URL is not set.\nAI_MODEL is not set.',
@@ -38,13 +24,7 @@ test('exits with code 1 and names every missing setting', async () => {
 describe('with only the required settings', () => {
   let database, model, servers;
 
-  async function startServer() {
-    const server = spawnServer({ DATABASE_URL: database.url, PORT: '0', ...model.env });
-    await waitUntil(() => LISTENING_LOG.test(server.output) || server.child.exitCode !== null);
-    const url = LISTENING_LOG.exec(server.output)?.[1];
-    if (!url) throw new Error(`The server exited before listening: ${server.output}`);
-    return { ...server, url };
-  }
+  const startServer = () => startServerProcess({ DATABASE_URL: database.url, ...model.env });
 
   const postJson = (url: string, body: object) =>
     fetch(url, {
@@ -58,11 +38,11 @@ describe('with only the required settings', () => {
     return (await response.json()).token;
   }
 
-  const uploadPhoto = async (serverUrl: string, token: string) =>
+  const uploadPhoto = async (serverUrl: string, token: string, fields = {}) =>
     fetch(`${serverUrl}/scan/photo`, {
       method: 'POST',
       headers: { authorization: `Bearer ${token}` },
-      body: formOf({ photo: await createPhoto() }),
+      body: formOf({ ...fields, photo: await createPhoto() }),
     });
 
   beforeAll(async () => {
@@ -100,7 +80,7 @@ describe('with only the required settings', () => {
   test('names DATABASE_URL when the database does not exist', async () => {
     const url = new URL(database.url);
     url.pathname += '_missing';
-    const server = spawnServer({ DATABASE_URL: url.href, ...model.env });
+    const server = spawnServerProcess({ DATABASE_URL: url.href, ...model.env });
     await server.exitCode;
     expect(server.output).toContain('Cannot open the database at DATABASE_URL');
   });
@@ -138,5 +118,19 @@ describe('with only the required settings', () => {
     laterBackend.model.always(MEAL_REPLY);
     const response = await uploadPhoto(laterBackend.url, token).finally(laterBackend.close);
     expect(response.status).toBe(200);
+  });
+
+  test('the last free scan can be retried at once after its process is killed', async () => {
+    const [server, token] = [await startServer(), await createGuestToken()];
+    model.queue(MEAL_REPLY, MEAL_REPLY, { hang: true }, MEAL_REPLY);
+    await uploadPhoto(server.url, token);
+    await uploadPhoto(server.url, token);
+    const interruptedScan = uploadPhoto(server.url, token, { requestId: 'request-3' });
+    await model.untilAsked(3);
+    server.child.kill('SIGKILL');
+    await Promise.allSettled([interruptedScan]);
+
+    const retry = await uploadPhoto(servers[0].url, token, { requestId: 'request-3' });
+    expect(retry.status).toBe(200);
   });
 });

@@ -50,6 +50,7 @@ export async function buildServer(deps: ServerDeps) {
     logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: 'traceId' }),
     trustProxy: deps.settings.trustProxy,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
   });
   app.addHook('onResponse', logResponse);
   await app.register(helmet);

@@ -6,7 +6,7 @@ let usersSoFar = 0;
 export function apiUser(app: FastifyInstance, token?: string) {
   usersSoFar += 1;
   const remoteAddress = `10.0.${usersSoFar >> 8}.${usersSoFar & 255}`;
-  const send = (method, url: string, payload?, headers = {}) =>
+  const sendRequest = (method, url: string, payload?, headers = {}) =>
     app.inject({
       method,
       url,
@@ -17,13 +17,18 @@ export function apiUser(app: FastifyInstance, token?: string) {
 
   return {
     token,
-    get: (url: string, headers = {}) => send('GET', url, undefined, headers),
-    post: (url: string, body: unknown = {}, headers = {}) => send('POST', url, body, headers),
-    delete: (url: string) => send('DELETE', url),
+    sendRequest,
+    get: (url: string, headers = {}) => sendRequest('GET', url, undefined, headers),
+    post: (url: string, body: unknown = {}, headers = {}) =>
+      sendRequest('POST', url, body, headers),
+    delete: (url: string) => sendRequest('DELETE', url),
     async upload(url: string, fields: Record<string, string | Buffer>, headers = {}) {
       const encoded = new Response(formOf(fields));
       const type = { 'content-type': encoded.headers.get('content-type') };
-      return send('POST', url, Buffer.from(await encoded.arrayBuffer()), { ...type, ...headers });
+      return sendRequest('POST', url, Buffer.from(await encoded.arrayBuffer()), {
+        ...type,
+        ...headers,
+      });
     },
   };
 }

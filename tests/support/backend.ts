@@ -30,16 +30,15 @@ async function startWithUsers(options: DevBackendOptions) {
 /** The dev backend on a free port, with a database of its own that `close` drops. */
 export async function startTestBackend(options: Omit<DevBackendOptions, 'databaseUrl'> = {}) {
   const database = await createScratchDatabase();
-  const start = () => startWithUsers({ ...options, databaseUrl: database.url });
-  const backend = await start();
+  const backend = await startWithUsers({ ...options, databaseUrl: database.url });
   const running = [backend];
 
   return {
     ...backend,
     databaseUrl: database.url,
     /** Another backend on the same database, with stand-ins of its own. It closes with this one. */
-    async startSibling() {
-      const sibling = await start();
+    async startSibling(databaseUrl = database.url) {
+      const sibling = await startWithUsers({ ...options, databaseUrl });
       sibling.clock.set(backend.clock.now());
       running.push(sibling);
       return sibling;

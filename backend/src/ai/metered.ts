@@ -34,17 +34,20 @@ function keysOf({ caller, input, file }: AiVisit, feature: AiFeature) {
 export function createMetered(context: Omit<Context, 'metered'>): Metered {
   const { db, model, now, settings } = context;
   // A burst of AI calls gets half the pool at most, so other routes never queue behind it.
-  const inTurn = pLimit(Math.floor(settings.databasePoolSize / 2));
+  const limitQueries = pLimit(Math.floor(settings.databasePoolSize / 2));
 
-  async function admit(call: AiVisit, feature: AiFeature, timeoutMs: number) {
+  async function admitCall(call: AiVisit, feature: AiFeature, timeoutMs: number) {
     const { accountId } = call.caller;
+    // Not limited, because it may wait for a store's API.
     const pro = await isPro(context, accountId);
     if (aiFeatures[feature].needsPro && !pro) {
       throw new HttpError(403, PRO_REQUIRED, 'This needs Mesura Pro.');
     }
     const attempt = { feature, isPro: pro, ...keysOf(call, feature) };
     const holdMs = timeoutMs + SETTLING_MS;
-    const id = await reserve(db, { accountId, timeZone: call.timeZone, attempt, holdMs }, now());
+    const id = await limitQueries(() =>
+      reserve(db, { accountId, timeZone: call.timeZone, attempt, holdMs }, now()),
+    );
     return { id, pro };
   }
 
@@ -58,11 +61,11 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
     let succeeded = false;
 
     try {
-      const { id, pro } = await inTurn(() => admit(call, feature, timeoutMs));
+      const { id, pro } = await admitCall(call, feature, timeoutMs);
       reservation = id;
       const tier = pro ? 'pro' : call.caller.isGuest ? 'guest' : 'free';
       const ask: Ask = async (request) => {
-        await inTurn(() => spendBudget(context, tier));
+        await limitQueries(() => spendBudget(context, tier));
         return model.complete(request, signal);
       };
       const result = await work(ask, { isPro: pro });
@@ -73,7 +76,7 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
       const id = reservation;
       if (id) {
         // If this fails the reservation lapses uncharged, and the user still gets the answer.
-        await inTurn(() => settle(db, id, succeeded && !call.signal.aborted)).catch(
+        await limitQueries(() => settle(db, id, succeeded && !call.signal.aborted)).catch(
           (err: unknown) => call.request.log.error({ err }, 'call not settled'),
         );
       }

@@ -45,3 +45,14 @@ export function readJsonReply<Shape extends z.ZodType>(
   if (!reply) throw new ModelError('unusable');
   return reply.data;
 }
+
+/** Several times what the largest output cap allows, so only a runaway reply exceeds it. */
+const MAX_TEXT_REPLY_LENGTH = 20_000;
+
+/** Returns prose for display. Rejects degenerate output: only symbols, or unbounded repetition. */
+export function readTextReply(text: string): string {
+  if (text.length > MAX_TEXT_REPLY_LENGTH || !/[\p{L}\p{N}]/u.test(text)) {
+    throw new ModelError('unusable');
+  }
+  return text;
+}

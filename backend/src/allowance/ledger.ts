@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@mesura/core/days';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Database, Sql } from '../db/database';
+import { runTransaction, type Database, type Sql } from '../db/database';
+import { accounts } from '../db/schema/accounts';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
 import { admit, type Attempt } from './admission';
 import { currentDay } from './day';
@@ -17,6 +18,8 @@ export const recentCalls = (sql: Sql, accountId: string, now: Date) =>
     .orderBy(aiCalls.startedAt);
 
 async function lockDay(sql: Sql, accountId: string, timeZone: string, now: Date) {
+  // Deleting an account locks it and then its day. The same order here prevents a deadlock.
+  await sql.select().from(accounts).where(eq(accounts.id, accountId)).for('key share');
   const [last] = await sql
     .insert(allowanceDays)
     .values({ accountId, ...currentDay(undefined, now, timeZone) })
@@ -42,7 +45,7 @@ export const reserve = (
   { accountId, timeZone, attempt, holdMs }: Reservation,
   now: Date,
 ) =>
-  db.transaction(async (sql): Promise<string> => {
+  runTransaction(db, async (sql): Promise<string> => {
     const today = await lockDay(sql, accountId, timeZone, now);
     const earlier = admit(attempt, await recentCalls(sql, accountId, now), now);
     const { feature, requestKey, photoKey } = attempt;

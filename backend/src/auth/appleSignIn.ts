@@ -2,6 +2,7 @@ import { authApple, authAppleNonce, INVALID_APPLE_TOKEN } from '@mesura/core/con
 import { HOUR_MS } from '@mesura/core/days';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../context';
+import { runTransaction } from '../db/database';
 import { getClientAddress } from '../http/clientAddress';
 import { HttpError, notConfigured } from '../http/HttpError';
 import { upsertAppleAccount } from './accounts';
@@ -50,7 +51,7 @@ export function serveAppleSignIn({ serve, db, appleIdentity, rateLimits, now }: 
     }
 
     const refreshToken = await fetchRefreshToken(input.authorizationCode, request.log);
-    return db.transaction(async (sql) => {
+    return runTransaction(db, async (sql) => {
       const account = await upsertAppleAccount(sql, { ...user, refreshToken }, now());
       return completeSignIn(sql, account, caller, now());
     });

@@ -1,5 +1,6 @@
 import { authEmail } from '@mesura/core/contract/auth';
 import type { Context } from '../context';
+import { runTransaction } from '../db/database';
 import { composeCodeEmail } from '../mail/codeEmail';
 import { upsertEmailAccount } from './accounts';
 import { completeSignIn } from './completeSignIn';
@@ -17,7 +18,7 @@ export function serveEmailSignIn(context: Context) {
     }
 
     await verifyEmailCode(context, codeRequest, code);
-    return db.transaction(async (sql) => {
+    return runTransaction(db, async (sql) => {
       const account = await upsertEmailAccount(sql, email, now());
       return completeSignIn(sql, account, caller, now());
     });

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import type { FastifyRequest } from 'fastify';
 import { copyUsage } from '../allowance/copyUsage';
 import type { Context } from '../context';
+import { runTransaction } from '../db/database';
 import { getClientAddress } from '../http/clientAddress';
 import { tooSoon } from '../http/HttpError';
 import { insertAccount } from './accounts';
@@ -26,7 +27,7 @@ export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
   serve(authDevice, async ({ request }) => {
     const retryAfterSeconds = await countNewGuest(request);
     if (retryAfterSeconds > 0) throw tooSoon(retryAfterSeconds);
-    return db.transaction(async (sql) => {
+    return runTransaction(db, async (sql) => {
       const guest = await insertAccount(sql, { createdAt: now() });
       return { token: await startSession(sql, guest.id, now()) };
     });
@@ -34,7 +35,7 @@ export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
 
   serve(authSignOut, async ({ caller, request }) => {
     const isRateLimited = (await countNewGuest(request)) > 0;
-    return db.transaction(async (sql) => {
+    return runTransaction(db, async (sql) => {
       await revokeSession(sql, caller.token);
       if (isRateLimited) return {};
       const guest = await insertAccount(sql, { createdAt: now() });

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Sql } from '../db/database';
 import { accounts, sessions } from '../db/schema/accounts';
-import { HttpError } from '../http/HttpError';
+import { createUnauthorizedError } from '../http/HttpError';
 
 export interface Caller {
   accountId: string;
@@ -39,6 +39,6 @@ export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Cal
 
 export async function requireCaller(sql: Sql, request: FastifyRequest): Promise<Caller> {
   const caller = await findCaller(sql, request);
-  if (!caller) throw new HttpError(401, 'unauthorized', 'Send a valid token as a Bearer header.');
+  if (!caller) throw createUnauthorizedError();
   return caller;
 }

@@ -1,5 +1,6 @@
 import { needsProfessionalAdvice, PROFESSIONAL_ADVICE } from '@mesura/core/coach/safety';
 import { coachMessage, coachReview } from '@mesura/core/contract/coach';
+import { readTextReply } from '../ai/readReply';
 import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
 import { buildMessageRequest, buildReviewRequest } from './prompts';
@@ -9,9 +10,9 @@ export function serveCoach({ serve, metered }: Context) {
     const { input } = call;
     const language = input.language ?? call.language;
     const requestReply = () =>
-      metered(call, 'coach', (ask, { isPro }) => {
+      metered(call, 'coach', async (ask, { isPro }) => {
         const recentDays = isPro ? input.recentDays : undefined;
-        return ask(buildMessageRequest({ ...input, recentDays }, language));
+        return readTextReply(await ask(buildMessageRequest({ ...input, recentDays }, language)));
       });
     if (!needsProfessionalAdvice(input.text)) return { text: await requestReply() };
 
@@ -27,6 +28,8 @@ export function serveCoach({ serve, metered }: Context) {
 
   serve(coachReview, async (call) => {
     const request = buildReviewRequest(call.input, call.input.language ?? call.language);
-    return { text: await metered(call, 'review', (ask) => ask(request)) };
+    return {
+      text: await metered(call, 'review', async (ask) => readTextReply(await ask(request))),
+    };
   });
 }

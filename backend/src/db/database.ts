@@ -1,42 +1,67 @@
 import path from 'node:path';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Pool } from 'pg';
+import { Client, Pool } from 'pg';
+import { DatabaseConnectionError, isTransientDatabaseError } from './errors';
 
+/** For obtaining a connection, and for each statement outside migrations. */
+export const DATABASE_TIMEOUT_MS = 10_000;
 const MIGRATION_LOCK = 1;
-const CONNECT_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
-export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: Pool };
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 /** For queries that run the same inside a transaction or outside one. */
 export type Sql = Database | Transaction;
 
-async function applyMigrations(pool: Pool) {
-  const client = await pool.connect();
+// A dropped connection fails its own query. Without a listener, it would also end the process.
+const ignoreConnectionError = () => undefined;
+
+async function applyMigrations(connectionString: string) {
+  const client = new Client({ connectionString, connectionTimeoutMillis: DATABASE_TIMEOUT_MS });
+  client.on('error', ignoreConnectionError);
   try {
+    await client.connect();
     // Several backends may start at once.
     await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: path.join(__dirname, 'migrations') });
   } finally {
-    client.release(true);
+    await client.end();
   }
 }
 
-/** Connects and migrates. Close it with `db.$client.end()`. */
+/**
+ * Use it instead of `db.transaction`. On a pool, Drizzle 0.45 never releases a client whose BEGIN
+ * failed, and reuses one whose ROLLBACK timed out.
+ */
+export async function runTransaction<Result>(
+  db: Database,
+  work: (sql: Transaction) => Promise<Result>,
+) {
+  const client = await db.$client.connect().catch((cause: unknown) => {
+    throw new DatabaseConnectionError(cause);
+  });
+  let shouldDiscardClient = false;
+  try {
+    return await drizzle(client, DRIZZLE_CONFIG).transaction(work);
+  } catch (error) {
+    shouldDiscardClient = isTransientDatabaseError(error);
+    throw error;
+  } finally {
+    client.release(shouldDiscardClient);
+  }
+}
+
+/** Migrates and connects. Close it with `db.$client.end()`. */
 export async function openDatabase(connectionString: string, poolSize?: number): Promise<Database> {
+  await applyMigrations(connectionString);
   const pool = new Pool({
     connectionString,
     max: poolSize,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+    query_timeout: DATABASE_TIMEOUT_MS,
   });
-  // A dropped connection fails its own query and is replaced; unheard, it would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  try {
-    await applyMigrations(pool);
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
-  return drizzle(pool, { casing: 'snake_case' });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return drizzle(pool, DRIZZLE_CONFIG);
 }

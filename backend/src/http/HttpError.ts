@@ -21,3 +21,6 @@ export const tooSoon = (seconds: number) =>
 
 export const notConfigured = (feature: string) =>
   new HttpError(503, 'not_configured', `${feature} is not set up on this server.`);
+
+export const createUnauthorizedError = () =>
+  new HttpError(401, 'unauthorized', 'Send a valid token as a Bearer header.');

@@ -1,9 +1,14 @@
 import type { Problem } from '@mesura/core/contract/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError } from './HttpError';
+import { isDeletedAccountError, isTransientDatabaseError } from '../db/errors';
+import { createUnauthorizedError, HttpError } from './HttpError';
 
 function convertToHttpError(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) return error;
+  if (isDeletedAccountError(error)) return createUnauthorizedError();
+  if (isTransientDatabaseError(error)) {
+    return new HttpError(503, 'database_unavailable', 'The database is not answering.');
+  }
   const status = error.statusCode ?? 500;
   if (status === 413) return new HttpError(413, 'too_large', 'The request is too large.');
   if (status < 500) return new HttpError(status, 'invalid_request', 'The request is malformed.');

@@ -1,7 +1,7 @@
 import type { StoreName } from '@mesura/core/subscription/plans';
 import { mergePurchase, type Purchase } from '@mesura/core/subscription/purchase';
 import { and, eq, lte } from 'drizzle-orm';
-import type { Database, Transaction } from '../db/database';
+import { runTransaction, type Database, type Transaction } from '../db/database';
 import { purchases } from '../db/schema/purchases';
 import { computeNextCheck } from './checkSchedule';
 import type { Refund, StoreReport } from './storeVerifier';
@@ -33,7 +33,7 @@ async function upsertPurchase(sql: Transaction, reported: Purchase, now: Date, c
 
 export function saveReport(db: Database, report: StoreReport, now: Date, claim?: Claim) {
   const { purchase, replacedId } = report;
-  return db.transaction(async (sql) => {
+  return runTransaction(db, async (sql) => {
     await upsertPurchase(sql, purchase, now, claim);
     // A sandbox purchase never replaces a paid one, and expires within a day anyway.
     if (!replacedId || purchase.sandbox) return;
@@ -46,7 +46,7 @@ export function saveReport(db: Database, report: StoreReport, now: Date, claim?:
 /** Leaves the check schedule as it is: a refund says nothing about later periods. */
 export function saveRefund(db: Database, store: StoreName, { purchaseId, periodId }: Refund) {
   const condition = matchPurchase({ store, id: purchaseId });
-  return db.transaction(async (sql) => {
+  return runTransaction(db, async (sql) => {
     const [row] = await sql.select().from(purchases).where(condition).for('update');
     if (!row) return;
     const purchase = mergePurchase(row.purchase, { ...row.purchase, voidedPeriodIds: [periodId] });

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import type { SupportMessage } from '@mesura/core/contract/support';
 import type { Language } from '@mesura/core/language';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Database, Sql, Transaction } from '../db/database';
+import { runTransaction, type Database, type Sql, type Transaction } from '../db/database';
 import { supportMessages, supportThreads, type SupportThread } from '../db/schema/support';
 import { publishThreadChange } from './threadChanges';
 
@@ -53,7 +53,7 @@ export function storeUserMessage(
   { accountId, language, ...message }: NewMessage & { accountId: string; language: Language },
   now: Date,
 ) {
-  return db.transaction(async (sql) => {
+  return runTransaction(db, async (sql) => {
     const [thread] = await sql
       .insert(supportThreads)
       .values({ accountId, language })
@@ -67,7 +67,7 @@ export function storeUserMessage(
 
 /** Returns false if the thread no longer exists. */
 export function storeTeamReply(db: Database, threadId: string, message: NewMessage, now: Date) {
-  return db.transaction(async (sql) => {
+  return runTransaction(db, async (sql) => {
     const [thread] = await sql
       .select()
       .from(supportThreads)

@@ -2,6 +2,7 @@ import { sql as statement } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { Client } from 'pg';
 import type { Database, Transaction } from '../db/database';
+import { DatabaseConnectionError } from '../db/errors';
 
 const CHANNEL = 'support_thread_changed';
 const KEEP_ALIVE_DELAY_MS = 30_000;
@@ -42,7 +43,7 @@ export function createThreadListener(db: Database, log: FastifyBaseLogger) {
     } catch (error) {
       await client.end();
       connection = undefined;
-      throw error;
+      throw new DatabaseConnectionError(error);
     }
     client.once('end', () => {
       connection = undefined;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@mesura/core/days';
 import { DEV_TEAM_EMAIL } from '@mesura/dev-backend/startDevBackend';
+import { postInboxForm, startInboxSession } from '../../../../tests/support/inbox';
 import { inboxSessions, supportThreads } from '../../db/schema/support';
 import { createEmail, setUpBackend } from '../../testing/fixtures';
 import { THREAD_PAGE_SIZE } from './queries';
@@ -15,22 +16,13 @@ beforeEach(async () => {
 });
 
 const postForm = (path: string, fields: Record<string, string>, headers = {}) =>
-  getBackend()
-    .as()
-    .post(path, new URLSearchParams(fields).toString(), {
-      'content-type': 'application/x-www-form-urlencoded',
-      ...headers,
-    });
+  postInboxForm(getBackend(), path, fields, headers);
 
 async function signInToInbox() {
-  await postForm('/inbox/code', { email: DEV_TEAM_EMAIL });
-  const code = getBackend().mailbox.codeFor(DEV_TEAM_EMAIL)!;
-  const [cookie] = (await postForm('/inbox/sign-in', { email: DEV_TEAM_EMAIL, code })).cookies;
-  const headers = { cookie: `${cookie!.name}=${cookie!.value}` };
+  const { cookie, headers, csrfToken } = await startInboxSession(getBackend());
   const getPage = async (path = '/inbox') => (await getBackend().as().get(path, headers)).body;
-  const csrfToken = /name="csrfToken" value="([^"]+)"/.exec(await getPage())![1]!;
   return {
-    cookie: cookie!,
+    cookie,
     getPage,
     listThreadPaths: async (path?: string) =>
       (await getPage(path)).match(/\/inbox\/threads\/[\w-]+/g) ?? [],

@@ -37,7 +37,7 @@ export interface QueuedReply {
 
 type Received = ScriptedRequest & { body: unknown; headers: IncomingHttpHeaders };
 
-async function scriptedText(request: ScriptedRequest) {
+export async function runScripts(request: ScriptedRequest) {
   for (const script of [
     ...labelScripts,
     ...notificationScripts,
@@ -75,8 +75,7 @@ export async function startScriptedModel() {
     if (reply.rawBody !== undefined) response.end(reply.rawBody);
     else if (reply.status) response.end(JSON.stringify({ error: { message: 'Scripted error' } }));
     else if (reply.refusal) response.end(completionOf(reply));
-    else
-      response.end(completionOf({ ...reply, text: reply.text ?? (await scriptedText(request)) }));
+    else response.end(completionOf({ ...reply, text: reply.text ?? (await runScripts(request)) }));
   }
 
   const server = createServer((incoming, response) => {
