@@ -1,6 +1,16 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
+const APIS_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/build', '**/.expo', 'test-results'] },
   expo,
@@ -55,6 +65,17 @@ module.exports = defineConfig([
             { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
           ],
         },
+      ],
+    },
+  },
+  {
+    // Node, Chromium and the type checker all accept these, so only a phone would reveal them.
+    files: ['app/**', 'phone/**', 'core/**', 'dev/app/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...APIS_MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes lacks this API.' })),
       ],
     },
   },

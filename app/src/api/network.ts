@@ -11,6 +11,10 @@ export function createNetwork() {
   return {
     store,
     isOnline: () => store.getState().online,
+    /**
+     * Also needed on resume: Android reports no network while it blocks a background app's
+     * traffic, and expo-network emits no event when the block ends.
+     */
     load: async () => update(await getNetworkStateAsync()),
     start() {
       const subscription = addNetworkStateListener(update);

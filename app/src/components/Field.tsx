@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useInputFocus } from '@/hooks/useInputFocus';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { fonts, radius, space } from '@/styles/tokens';
 import { FieldError } from './FieldError';
@@ -31,13 +32,11 @@ export function Field({
   unit,
   trailing,
   style,
-  onFocus,
-  onBlur,
   ...props
 }: FieldProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const [focused, setFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus(props);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -50,7 +49,7 @@ export function Field({
           styles.box,
           pill && styles.pill,
           !!trailing && styles.withTrailing,
-          focused && styles.focused,
+          isFocused && styles.focused,
           !!error && styles.invalid,
         ]}
       >
@@ -63,14 +62,7 @@ export function Field({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           {...props}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusProps}
           style={[styles.input, props.multiline && !pill && styles.multiline]}
         />
         {!!unit && (

@@ -11,19 +11,23 @@ interface DragHandlers {
   onCancel?: () => void;
 }
 
-/** Props that make a view follow a finger. */
-export function useDrag(handlers: DragHandlers) {
+/**
+ * Returns the pan handlers of a draggable view. On Android, a parent ScrollView can take over the
+ * touch only if `allowsScrolling` is true.
+ */
+export function useDrag(handlers: DragHandlers, { allowsScrolling = false } = {}) {
   const latest = useLatest(handlers);
   return useMemo(
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
+        onShouldBlockNativeResponder: () => !allowsScrolling,
         onPanResponderTerminationRequest: (_, { dx, dy }) => Math.abs(dy) > Math.abs(dx),
         onPanResponderGrant: ({ nativeEvent }) => latest().onStart?.(nativeEvent.locationX),
         onPanResponderMove: (_, gesture) => latest().onMove(gesture),
         onPanResponderRelease: (_, gesture) => latest().onEnd?.(gesture),
         onPanResponderTerminate: () => latest().onCancel?.(),
       }).panHandlers,
-    [latest],
+    [allowsScrolling, latest],
   );
 }

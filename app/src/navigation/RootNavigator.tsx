@@ -5,6 +5,7 @@ import { useSetting } from '@/db/settings';
 import { OnboardingPage } from '@/pages/onboarding';
 import { WelcomePage } from '@/pages/welcome';
 import { useRuntime } from '@/runtime/context';
+import { getDefaultPresentation } from './getDefaultPresentation';
 import { PageFrame } from './PageFrame';
 import { screens } from './screens';
 import type { ScreenEntry } from './screens/types';
@@ -20,8 +21,12 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
-      // The full-screen back swipe, on by default from iOS 26, would cancel ruler and slider drags.
-      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenOptions={({ navigation, route }) => ({
+        headerShown: false,
+        // The full-screen back swipe, on by default from iOS 26, would cancel ruler and slider drags.
+        fullScreenGestureEnabled: false,
+        presentation: getDefaultPresentation(navigation.getState().routes, route.key),
+      })}
       screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
     >
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomePage} />}

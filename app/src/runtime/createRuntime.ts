@@ -75,6 +75,7 @@ export async function createRuntime(services: Services) {
       });
       const stops = [
         () => appState.remove(),
+        events.on(['foreground'], () => void network.load()),
         network.store.subscribe(({ online }, before) => {
           if (online && !before.online) events.emit('online');
         }),
@@ -84,6 +85,7 @@ export async function createRuntime(services: Services) {
     },
     /** False if any feature's work failed; the others still get their turn. */
     async runInBackground() {
+      await network.load();
       const outcomes = await Promise.allSettled(
         parts.map(async (part) => part.runInBackground?.()),
       );

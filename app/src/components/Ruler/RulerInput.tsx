@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
+import { useInputFocus } from '@/hooks/useInputFocus';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
@@ -20,9 +21,10 @@ interface RulerInputProps {
 
 /** The large editable number above a Ruler. */
 export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }: RulerInputProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus({ selectTextOnFocus: true, onBlur });
   const variant = useWindowDimensions().width < COMPACT_WINDOW_WIDTH ? 'hero' : 'ruler';
   // iOS misaligns a single-line TextInput that has a `lineHeight`.
   const font = getInlineStyle(variant);
@@ -35,21 +37,17 @@ export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }
         </Text>
         <TextInput
           {...inputProps}
+          {...focusProps}
           aria-label={label}
           accessibilityHint={unit}
           value={text}
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('done')}
           autoComplete="off"
           autoCorrect={false}
-          selectTextOnFocus
           allowFontScaling={false}
           selectionColor={colors.mint}
           keyboardAppearance={scheme}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur();
-          }}
           style={[layout.cover, styles.input, font]}
         />
       </View>

@@ -10,7 +10,6 @@ export const subscriptionScreens: Screens<SubscriptionParams> = {
     options: { presentation: 'fullScreenModal', animation: 'slide_from_bottom' },
   },
   Subscription: { page: () => SubscriptionPage },
-  // Without a presentation, iOS would show it as a page sheet when it opens over the Paywall.
   Legal: {
     page: () => LegalPage,
     options: { presentation: 'fullScreenModal' },

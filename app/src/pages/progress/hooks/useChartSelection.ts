@@ -11,14 +11,17 @@ export function useChartSelection(positions: readonly number[]) {
     setSelectedIndex(distances.indexOf(Math.min(...distances)));
   }
 
-  const panHandlers = useDrag({
-    onStart(x) {
-      startX.current = x;
-      selectNearest(x);
+  const panHandlers = useDrag(
+    {
+      onStart(x) {
+        startX.current = x;
+        selectNearest(x);
+      },
+      onMove: ({ dx }) => selectNearest(startX.current + dx),
+      onCancel: () => setSelectedIndex(null),
     },
-    onMove: ({ dx }) => selectNearest(startX.current + dx),
-    onCancel: () => setSelectedIndex(null),
-  });
+    { allowsScrolling: true },
+  );
 
   return { selectedIndex, setSelectedIndex, panHandlers };
 }
