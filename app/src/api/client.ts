@@ -25,8 +25,6 @@ interface ClientOptions {
   timeZone: () => string;
 }
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 export function createApiClient({ apiUrl, network, session, language, timeZone }: ClientOptions) {
   const currentToken = () => session.store.getState().credentials?.token;
   let minting: Promise<ApiResult<unknown>> | undefined;

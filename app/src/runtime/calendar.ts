@@ -3,8 +3,6 @@ import { createStore } from 'zustand';
 import type { Clock } from '@/ports/clock';
 import type { Events } from './events';
 
-export type Calendar = ReturnType<typeof createCalendar>;
-
 /** Knows which day it is, and rolls over at midnight with the app open. */
 export function createCalendar(clock: Clock, events: Events) {
   const read = () => ({ today: dayOf(clock.now(), clock.timeZone()), timeZone: clock.timeZone() });

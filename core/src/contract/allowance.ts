@@ -26,4 +26,3 @@ export const getAllowance = defineEndpoint({
     resetsAt: z.number().describe('Milliseconds since the epoch.'),
   }),
 });
-export type Allowance = z.infer<typeof getAllowance.reply>;

@@ -12,4 +12,3 @@ export const getConfig = defineEndpoint({
     aiProvider: z.string().nullable().describe('Null when the model runs on our own servers.'),
   }),
 });
-export type ServerConfig = z.infer<typeof getConfig.reply>;

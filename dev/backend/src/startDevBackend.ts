@@ -28,8 +28,6 @@ export interface DevBackendOptions {
   onLogWarning?: (line: string) => void;
 }
 
-export type DevBackend = Awaited<ReturnType<typeof startDevBackend>>;
-
 /** The real server with stand-ins handed in, and their controls under `/dev`. */
 export async function startDevBackend({
   databaseUrl,

@@ -1,16 +1,12 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { layout } from '@/styles/layout';
-import { makeStyles } from '@/styles/theme';
-import { radius, space } from '@/styles/tokens';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { space } from '@/styles/tokens';
+import { SheetHandle, SheetHeader, SheetScrim, useSheetStyles } from './parts';
 import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps {
@@ -39,8 +35,7 @@ export function SheetCard({
   scroll = true,
   children,
 }: SheetProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const sheetStyles = useSheetStyles();
   const close = () => void onClose();
   const { scrimStyle, cardStyle, pullHandlers } = useSheetMotion(visible, close);
   const margins = {
@@ -51,16 +46,8 @@ export function SheetCard({
   useAnnouncement(visible ? title : null);
 
   return (
-    <View aria-hidden={!visible} style={[styles.frame, !visible && layout.untouchable]}>
-      <Animated.View style={[layout.cover, styles.scrim, scrimStyle]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={close}
-          style={layout.fill}
-        />
-      </Animated.View>
+    <View aria-hidden={!visible} style={[sheetStyles.frame, !visible && layout.untouchable]}>
+      <SheetScrim style={scrimStyle} onPress={close} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.dock, visible ? layout.passThrough : layout.untouchable]}
@@ -70,19 +57,11 @@ export function SheetCard({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={close}
-          style={[styles.card, margins, cardStyle]}
+          style={[sheetStyles.surface, styles.card, margins, cardStyle]}
         >
           <View {...pullHandlers}>
-            <View style={styles.handle} />
-            {!hideHeader && (
-              <View style={styles.header}>
-                <Text role="heading" variant="title" style={layout.fill}>
-                  {title}
-                </Text>
-                {trailing}
-                <IconButton icon={X} label={t('close')} variant="plain" onPress={close} />
-              </View>
-            )}
+            <SheetHandle />
+            {!hideHeader && <SheetHeader title={title} trailing={trailing} onClose={close} />}
           </View>
           {scroll ? (
             <ScrollView
@@ -103,9 +82,7 @@ export function SheetCard({
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
-  frame: { flex: 1, overflow: 'hidden' },
-  scrim: { backgroundColor: colors.scrim },
+const styles = StyleSheet.create({
   dock: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.md },
   card: {
     flexShrink: 1,
@@ -113,26 +90,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     width: '100%',
     maxWidth: 520,
     overflow: 'hidden',
-    borderRadius: radius.sheet,
-    backgroundColor: colors.card,
-    boxShadow: `${shadows.sheet}, ${shadows.card}`,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.switchOff,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: space.lg,
-    paddingRight: 10,
-    paddingBottom: space.xs,
   },
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
-}));
+});

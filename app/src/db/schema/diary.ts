@@ -60,4 +60,3 @@ export const dayTotals = sqliteTable('day_totals', {
   carbsG: real().notNull(),
   fatG: real().notNull(),
 });
-export type DayTotal = typeof dayTotals.$inferSelect;

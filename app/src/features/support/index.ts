@@ -7,8 +7,6 @@ import type { Foundation } from '@/runtime/foundation';
 import { openEventStream } from './eventStream';
 import { createSupportSync } from './sync';
 
-export type SupportFeature = ReturnType<typeof createSupport>;
-
 const isInForeground = () => AppState.currentState !== 'background';
 
 export function createSupport(

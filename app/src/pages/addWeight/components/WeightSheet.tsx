@@ -2,21 +2,17 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { SheetHandle, SheetHeader, SheetScrim, useSheetStyles } from '@/components/Sheet/parts';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { layout } from '@/styles/layout';
 import { durations, useTransition } from '@/styles/motion';
-import { makeStyles } from '@/styles/theme';
-import { radius, space } from '@/styles/tokens';
+import { space } from '@/styles/tokens';
 
 interface WeightSheetProps {
   title: string;
@@ -28,16 +24,11 @@ interface WeightSheetProps {
 
 // The library's default background and handle have hard-coded English accessibility labels.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function SheetHandle() {
-  return <View style={useStyles().handle} />;
+  return <View style={[style, useSheetStyles().surface]} />;
 }
 
 export function WeightSheet({ title, isDirty, onClose, children }: WeightSheetProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const sheetStyles = useSheetStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const confirmDiscard = useConfirmDiscard();
   const scrimOpacity = useTransition(1, { from: 0, duration: durations.sheet });
@@ -51,16 +42,8 @@ export function WeightSheet({ title, isDirty, onClose, children }: WeightSheetPr
   useBackButton(true, requestClose);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Animated.View style={[layout.cover, styles.scrim, { opacity: scrimOpacity }]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={requestClose}
-          style={layout.fill}
-        />
-      </Animated.View>
+    <GestureHandlerRootView style={sheetStyles.frame}>
+      <SheetScrim style={{ opacity: scrimOpacity }} onPress={requestClose} />
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.passThrough]}>
         <View style={[layout.fill, layout.passThrough, styles.container]}>
           <BottomSheet
@@ -84,15 +67,9 @@ export function WeightSheet({ title, isDirty, onClose, children }: WeightSheetPr
                 aria-modal
                 aria-label={title}
                 onAccessibilityEscape={requestClose}
-                style={styles.content}
               >
-                <View style={[layout.spread, styles.header]}>
-                  <Text role="heading" variant="title" style={layout.shrink}>
-                    {title}
-                  </Text>
-                  <IconButton icon={X} label={t('close')} variant="plain" onPress={requestClose} />
-                </View>
-                {children}
+                <SheetHeader title={title} onClose={requestClose} />
+                <View style={styles.content}>{children}</View>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
@@ -102,23 +79,7 @@ export function WeightSheet({ title, isDirty, onClose, children }: WeightSheetPr
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
-  root: { flex: 1, overflow: 'hidden' },
-  scrim: { backgroundColor: colors.scrim },
+const styles = StyleSheet.create({
   container: { marginHorizontal: space.md },
-  background: {
-    borderRadius: radius.sheet,
-    backgroundColor: colors.card,
-    boxShadow: `${shadows.sheet}, ${shadows.card}`,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.switchOff,
-  },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  header: { marginRight: -6 },
-}));
+});
