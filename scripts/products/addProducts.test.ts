@@ -116,3 +116,17 @@ test("a search export's values per serving become values per 100 g", async () =>
 test('a file that is no export is refused', async () => {
   await expect(importText('name,kcal\nOats,379')).rejects.toThrow('no header with a "code" column');
 });
+
+test.each([
+  ['1 can (330 ml)', true],
+  ['100 ml (86 g)', undefined],
+  ['30 g', undefined],
+])('a serving size of %s sets isLiquid to %s', async (servingSize, expected) => {
+  const { products } = await importText(
+    table([
+      [...DUMP, 'serving_size'],
+      ['96385074', '', 'Product', '42', '', '', '', servingSize],
+    ]),
+  );
+  expect(products['96385074'].isLiquid).toBe(expected);
+});

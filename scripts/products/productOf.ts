@@ -69,6 +69,13 @@ function per100gOf({ cell }: ExportRow, servingG: number | null) {
   );
 }
 
+/** Ice cream is sold by volume but labelled by weight, so `quantity` alone is not evidence. */
+function isLabelledByVolume({ cell }: ExportRow): boolean {
+  if (cell('nutrition_data_per') === '100ml') return true;
+  const servingSize = cell('serving_size');
+  return /\d\s*(ml|cl|fl\.? ?oz)\b/i.test(servingSize) && !/\d\s*g/i.test(servingSize);
+}
+
 export function productOf(row: ExportRow): { barcode: string; product: Product } {
   if (!row.aligned) throw new DroppedRow('more cells than the header has');
   const barcode = barcodeOf(row);
@@ -87,6 +94,7 @@ export function productOf(row: ExportRow): { barcode: string; product: Product }
       brand: row.cell('brands').normalize().split(',')[0]?.trim() || null,
       per100g: per100gOf(row, servingG),
       servingG,
+      ...(isLabelledByVolume(row) && { isLiquid: true }),
       source: `https://world.openfoodfacts.org/product/${barcode}`,
     },
   };

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { createAccount } from '@/features/account';
 import { createAiNotifications } from '@/features/aiNotifications';
 import { createBackup } from '@/features/backup';
+import { createBarcodes } from '@/features/barcode';
 import { createCoach } from '@/features/coach';
 import { createConsent } from '@/features/consent';
 import { createDiary } from '@/features/diary';
@@ -44,6 +45,7 @@ function createFeatures(base: Foundation, reload: () => Promise<void>) {
     backup,
     health: createHealth(shared),
     scan: createScan(shared),
+    barcodes: createBarcodes(shared),
     pantry: createPantry({ ...shared, coach }),
     aiNotifications: createAiNotifications({ ...shared, coach }),
     support: createSupport(shared),

@@ -2,7 +2,7 @@ import type { Instant } from '../days';
 import type { FoodKind } from '../foodKinds';
 import { per100gColumns, per100gOf, type Per100gColumns, type Portion } from './portion';
 
-const DEFAULT_GRAMS = 100;
+export const DEFAULT_GRAMS = 100;
 
 /** A food that the user has described themselves. */
 export interface Food extends Per100gColumns {

@@ -24,15 +24,15 @@ export const createNumberSchema = (unit?: NumberUnit) =>
 const ignoreIfInvalid = <Schema extends z.ZodType>(schema: Schema) =>
   schema.optional().catch(undefined);
 
-const name = z.string().transform(normalizeName).pipe(z.string().regex(/\p{L}/u));
+export const foodName = z.string().transform(normalizeName).pipe(z.string().regex(/\p{L}/u));
 const grams = createNumberSchema('g');
 const confidence = createNumberSchema()
   .pipe(z.number().min(0).max(100))
   .transform((value) => (value > 1 ? value / 100 : value));
 
 const food = z.object({
-  name,
-  generic: ignoreIfInvalid(name),
+  name: foodName,
+  generic: ignoreIfInvalid(foodName),
   kcal: createNumberSchema('kcal'),
   proteinG: grams,
   carbsG: grams,
@@ -51,7 +51,7 @@ const item = food.extend({
 /** The replies that are accepted: `mealAnswer`, of which only the spec's item fields are required. */
 export const modelReply = z.object({
   items: z.array(item).max(MAX_REPLY_ITEMS),
-  mealName: ignoreIfInvalid(name),
+  mealName: ignoreIfInvalid(foodName),
   cookingOilG: ignoreIfInvalid(grams),
   share: ignoreIfInvalid(createNumberSchema().pipe(z.number().gt(0).lt(1))),
 });

@@ -8,6 +8,7 @@ import { buildServer } from '@mesura/backend/server';
 import { readSettings, type Env } from '@mesura/backend/settings';
 import { createDevClock } from './clock';
 import { startFakeApple } from './fakeApple';
+import { addLabelRoutes } from './labels/routes';
 import { createLogBuffer } from './logBuffer';
 import { startMailbox } from './mailbox';
 import { startScriptedModel } from './model';
@@ -71,6 +72,7 @@ export async function startDevBackend({
   clock.addRoutes(app);
   store.addRoutes(app);
   addPlateRoutes(app, model);
+  addLabelRoutes(app);
   apple.addRoutes(app);
   addPanelRoutes(app, { db, clock, store });
   app.get('/dev/model', async () => ({ scripted }));

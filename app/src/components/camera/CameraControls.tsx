@@ -15,7 +15,7 @@ const SHUTTER_SIZE = 80;
 
 type LabelledButtonProps = TouchableProps & { icon: LucideIcon; label: string; isActive?: boolean };
 
-function LabelledButton({ icon, label, isActive, ...props }: LabelledButtonProps) {
+export function LabelledButton({ icon, label, isActive, ...props }: LabelledButtonProps) {
   const styles = useStyles();
   return (
     <Touchable {...props} style={styles.labelledButton}>

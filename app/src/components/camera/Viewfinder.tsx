@@ -9,26 +9,38 @@ import { radius, space } from '@/styles/tokens';
 const MIN_SIDE = 140;
 const MAX_SIDE = 420;
 const TOP_LEFT_BRACKET = 'M2 62V40A38 38 0 0 1 40 2H62';
-const BRACKET_ANGLES = [0, 90, 180, 270];
 
-/** Corner brackets around the largest square that fits the free space. `children` fill that square. */
-export function Viewfinder({ children }: { children?: ReactNode }) {
+interface ViewfinderProps {
+  /** Width divided by height. */
+  aspectRatio?: number;
+  children?: ReactNode;
+}
+
+/** Corner brackets around the largest frame that fits the free space. `children` fill that frame. */
+export function Viewfinder({ aspectRatio = 1, children }: ViewfinderProps) {
   const { colors } = useTheme();
-  const [side, setSide] = useState(0);
-  const measureSide = ({ nativeEvent: { layout: bounds } }: LayoutChangeEvent) =>
-    setSide(Math.min(bounds.width, bounds.height, MAX_SIDE));
+  const [width, setWidth] = useState(0);
+  const height = width / aspectRatio;
+  const measureWidth = ({ nativeEvent: { layout: bounds } }: LayoutChangeEvent) =>
+    setWidth(Math.min(bounds.width, bounds.height * aspectRatio, MAX_SIDE));
+  const cornerTransforms = [
+    'scale(1 1)',
+    `translate(${width} 0) scale(-1 1)`,
+    `translate(0 ${height}) scale(1 -1)`,
+    `translate(${width} ${height}) scale(-1 -1)`,
+  ];
 
   return (
-    <View aria-hidden onLayout={measureSide} style={[layout.centre, styles.container]}>
-      {side >= MIN_SIDE && (
-        <View style={[styles.square, { width: side, height: side }]}>
+    <View aria-hidden onLayout={measureWidth} style={[layout.centre, styles.container]}>
+      {height >= MIN_SIDE && (
+        <View style={[styles.frame, { width, height }]}>
           <View style={[layout.centre, styles.content]}>{children}</View>
-          <Svg width={side} height={side} style={layout.cover}>
-            {BRACKET_ANGLES.map((angle) => (
+          <Svg width={width} height={height} style={layout.cover}>
+            {cornerTransforms.map((transform) => (
               <Path
-                key={angle}
+                key={transform}
                 d={TOP_LEFT_BRACKET}
-                transform={`rotate(${angle} ${side / 2} ${side / 2})`}
+                transform={transform}
                 fill="none"
                 stroke={colors.white}
                 strokeWidth={4}
@@ -44,6 +56,6 @@ export function Viewfinder({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: space.sm },
-  square: { position: 'absolute', padding: space.md },
+  frame: { position: 'absolute', padding: space.md },
   content: { flex: 1, overflow: 'hidden', borderRadius: radius.sheet },
 });

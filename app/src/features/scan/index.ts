@@ -1,3 +1,4 @@
+import type { ScanReply } from '@mesura/core/contract/scan';
 import type { Placement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
 import type { ReviewSummary } from '@mesura/core/review/summary';
@@ -6,7 +7,7 @@ import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 import { readCorrections, writeCorrections } from './corrections';
 import { createRecognizer, type MealSource } from './recognizer';
-import { createScanSession } from './session';
+import { createScanSession, type DescriptionSource } from './session';
 
 type ScanDeps = Foundation & { diary: DiaryFeature; subscription: SubscriptionFeature };
 
@@ -19,7 +20,12 @@ export function createScan(deps: ScanDeps) {
 
   return {
     recognizeMeal,
-    createSession: () => createScanSession({ files, recognizeMeal, generateId: newId }),
+    createSession: () =>
+      createScanSession<ScanReply, DescriptionSource>({
+        files,
+        sendRequest: recognizeMeal,
+        generateId: newId,
+      }),
     loadCorrections: (foodKeys: string[]) => db.read((sql) => readCorrections(sql, foodKeys)),
 
     /** Writes the meal's entries and its corrections in one transaction. */

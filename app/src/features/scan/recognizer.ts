@@ -1,20 +1,16 @@
 import { scanDescribe, scanPhoto, type ScanFix, type ScanReply } from '@mesura/core/contract/scan';
-import type { ApiFailure, ApiResult } from '@/api/failure';
+import type { ApiResult } from '@/api/failure';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
+import type { DescriptionSource, PhotoSource, ScanFailure, ScanRequest } from './session';
 
-export type MealSource =
-  { kind: 'photo'; uri: string; note?: string } | { kind: 'description'; text: string };
-
-/** `requestId` is constant across retries, so that the server charges the allowance once. */
-export type MealRequest = MealSource & { requestId: string; fix?: ScanFix };
+export type MealSource = PhotoSource | DescriptionSource;
+export type MealRequest = ScanRequest<DescriptionSource> & { fix?: ScanFix };
 
 export type RecognizeMeal = (
   request: MealRequest,
   signal: AbortSignal,
 ) => Promise<ApiResult<ScanReply>>;
-
-export type ScanFailure = ApiFailure | { kind: 'unreadablePhoto' };
 
 /** Returns the Paywall reason if Pro would resolve `failure`, otherwise undefined. */
 export function getPaywallReason(failure: ScanFailure) {

@@ -36,17 +36,17 @@ const TIMEOUT = { ok: false, failure: { kind: 'timeout' } };
 function setUpSession(sourceSize = { width: 3024, height: 4032 }) {
   mockImagesByUri.clear();
   mockImagesByUri.set(SOURCE_URI, sourceSize);
-  const recognizeMeal = jest.fn().mockResolvedValue(SUCCESS);
+  const sendRequest = jest.fn().mockResolvedValue(SUCCESS);
   const files = { discard: async (uri) => void mockImagesByUri.delete(uri) };
   let idCount = 0;
-  const session = createScanSession({ files, recognizeMeal, generateId: () => `id-${++idCount}` });
-  return { session, recognizeMeal };
+  const session = createScanSession({ files, sendRequest, generateId: () => `id-${++idCount}` });
+  return { session, sendRequest };
 }
 
 test('a HEIC photo is converted to JPEG before the upload', async () => {
-  const { session, recognizeMeal } = setUpSession();
+  const { session, sendRequest } = setUpSession();
   await session.scanPhoto(SOURCE_URI);
-  expect(recognizeMeal.mock.calls[0][0].uri).toBe('prepared.jpeg');
+  expect(sendRequest.mock.calls[0][0].uri).toBe('prepared.jpeg');
 });
 
 test.each([
@@ -68,33 +68,33 @@ test.each([
 });
 
 test('a file that is not an image fails without a request', async () => {
-  const { session, recognizeMeal } = setUpSession(null);
+  const { session, sendRequest } = setUpSession(null);
   await session.scanPhoto(SOURCE_URI);
   expect(session.store.getState()).toEqual({
     stage: 'failed',
     failure: { kind: 'unreadablePhoto' },
   });
-  expect(recognizeMeal).not.toHaveBeenCalled();
+  expect(sendRequest).not.toHaveBeenCalled();
 });
 
 test('retry sends the same photo, note and request id', async () => {
-  const { session, recognizeMeal } = setUpSession();
-  recognizeMeal.mockResolvedValueOnce(TIMEOUT);
+  const { session, sendRequest } = setUpSession();
+  sendRequest.mockResolvedValueOnce(TIMEOUT);
   await session.scanPhoto(SOURCE_URI, '180 g rice');
   await session.retry();
   const expected = { kind: 'photo', uri: 'prepared.jpeg', note: '180 g rice', requestId: 'id-1' };
-  expect(recognizeMeal.mock.calls.map(([request]) => request)).toEqual([expected, expected]);
+  expect(sendRequest.mock.calls.map(([request]) => request)).toEqual([expected, expected]);
 });
 
 describe('reset during a request', () => {
   async function resetDuringRequest() {
-    const { session, recognizeMeal } = setUpSession();
-    recognizeMeal.mockImplementation(async () => {
+    const { session, sendRequest } = setUpSession();
+    sendRequest.mockImplementation(async () => {
       session.reset();
       return SUCCESS;
     });
     await session.scanPhoto(SOURCE_URI);
-    return { state: session.store.getState(), signal: recognizeMeal.mock.calls[0][1] };
+    return { state: session.store.getState(), signal: sendRequest.mock.calls[0][1] };
   }
 
   test('aborts the request', async () => {
@@ -116,8 +116,8 @@ describe('no temporary file remains', () => {
     ['the review', SUCCESS],
     ['a failure', TIMEOUT],
   ])('after leaving %s', async (_, result) => {
-    const { session, recognizeMeal } = setUpSession();
-    recognizeMeal.mockResolvedValue(result);
+    const { session, sendRequest } = setUpSession();
+    sendRequest.mockResolvedValue(result);
     await session.scanPhoto(SOURCE_URI);
     session.reset();
     expect(mockImagesByUri.size).toBe(0);

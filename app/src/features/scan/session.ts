@@ -1,33 +1,52 @@
-import type { ScanReply } from '@mesura/core/contract/scan';
 import { createStore } from 'zustand';
+import type { ApiFailure, ApiResult } from '@/api/failure';
 import type { Files } from '@/ports/files';
 import { deletePhoto, preparePhoto } from './photos';
-import type { MealRequest, RecognizeMeal, ScanFailure } from './recognizer';
+
+export type PhotoSource = { kind: 'photo'; uri: string; note?: string };
+export type DescriptionSource = { kind: 'description'; text: string };
+
+/**
+ * `Description` is `never` for a scan that accepts only photos. `requestId` is constant across
+ * retries, so that the server charges the allowance once.
+ */
+export type ScanRequest<Description = never> = (PhotoSource | Description) & { requestId: string };
+
+export type ScanFailure = ApiFailure | { kind: 'unreadablePhoto' };
 
 /** `request` is undefined while the photo is being prepared, and if that fails. */
-export type ScanState =
+export type ScanState<Reply, Request> =
   | { stage: 'input' }
-  | { stage: 'recognizing'; request?: MealRequest }
-  | { stage: 'failed'; request?: MealRequest; failure: ScanFailure }
-  | { stage: 'review'; request: MealRequest; reply: ScanReply };
+  | { stage: 'recognizing'; request?: Request }
+  | { stage: 'failed'; request?: Request; failure: ScanFailure }
+  | { stage: 'review'; request: Request; reply: Reply };
 
-interface SessionDeps {
+export type ScanSession<Reply, Description extends DescriptionSource> = ReturnType<
+  typeof createScanSession<Reply, Description>
+>;
+
+interface SessionDeps<Reply, Request> {
   files: Files;
-  recognizeMeal: RecognizeMeal;
+  sendRequest: (request: Request, signal: AbortSignal) => Promise<ApiResult<Reply>>;
   generateId: () => string;
 }
 
 /** The state machine of one scan page. It owns the temporary photo until `reset` is called. */
-export function createScanSession({ files, recognizeMeal, generateId }: SessionDeps) {
-  const store = createStore<ScanState>(() => ({ stage: 'input' }));
-  const setState = (state: ScanState) => store.setState(state, true);
+export function createScanSession<Reply, Description extends DescriptionSource = never>({
+  files,
+  sendRequest,
+  generateId,
+}: SessionDeps<Reply, ScanRequest<Description>>) {
+  type State = ScanState<Reply, ScanRequest<Description>>;
+  const store = createStore<State>(() => ({ stage: 'input' }));
+  const setState = (state: State) => store.setState(state, true);
   let abortController = new AbortController();
 
-  async function recognize(request: MealRequest) {
+  async function recognize(request: ScanRequest<Description>) {
     const { signal } = abortController;
     setState({ stage: 'recognizing', request });
     // API failures are returned as values, so a rejection means that the file read failed.
-    const result = await recognizeMeal(request, signal).catch(() => undefined);
+    const result = await sendRequest(request, signal).catch(() => undefined);
     if (signal.aborted) return;
     if (result?.ok) setState({ stage: 'review', request, reply: result.value });
     else
@@ -55,8 +74,8 @@ export function createScanSession({ files, recognizeMeal, generateId }: SessionD
       }
     },
 
-    scanDescription: (text: string) =>
-      recognize({ kind: 'description', text, requestId: generateId() }),
+    scanDescription: (description: Description) =>
+      recognize({ ...description, requestId: generateId() }),
 
     async retry() {
       const state = store.getState();

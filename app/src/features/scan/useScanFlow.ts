@@ -6,16 +6,19 @@ import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { deletePhoto } from './photos';
 import { getPaywallReason } from './recognizer';
+import type { DescriptionSource, ScanSession } from './session';
 
-export type ScanFlow = ReturnType<typeof useScanFlow>;
+export type ScanFlow = ReturnType<typeof useMealScanFlow>;
 
 /** Binds a scan session to the page's lifetime, and adds the consent and Paywall steps. */
-export function useScanFlow() {
-  const { scan, services } = useRuntime();
+export function useScanFlow<Reply, Description extends DescriptionSource>(
+  createSession: () => ScanSession<Reply, Description>,
+) {
+  const { services } = useRuntime();
   const navigation = useNavigator();
   const requireAiConsent = useRequireAiConsent();
   const openPaywall = usePaywall();
-  const [session] = useState(scan.createSession);
+  const [session] = useState(createSession);
   useEffect(() => session.reset, [session]);
 
   /** If Pro would resolve the current failure, opens the Paywall and retries after a purchase. */
@@ -25,7 +28,7 @@ export function useScanFlow() {
     if (reason && (await openPaywall(reason))) await session.retry();
   }
 
-  async function submitPhoto(sourceUri: string, note: string) {
+  async function submitPhoto(sourceUri: string, note = '') {
     // The page can close while the camera is still writing the file.
     const canSend = navigation.isFocused() && (await requireAiConsent());
     if (!canSend) return deletePhoto(services.files, sourceUri);
@@ -33,9 +36,9 @@ export function useScanFlow() {
     await offerUpgrade();
   }
 
-  async function submitDescription(text: string) {
+  async function submitDescription(description: Description) {
     if (!(await requireAiConsent())) return;
-    await session.scanDescription(text.trim());
+    await session.scanDescription(description);
     await offerUpgrade();
   }
 
@@ -47,3 +50,5 @@ export function useScanFlow() {
   const state = useStore(session.store);
   return { state, submitPhoto, submitDescription, retry, offerUpgrade, reset: session.reset };
 }
+
+export const useMealScanFlow = () => useScanFlow(useRuntime().scan.createSession);

@@ -1,1 +1,51 @@
-export const barcode = {}; // SLOT
+export const barcode = {
+  option: { title: 'Barcode', hint: 'Packaged foods' },
+  camera: {
+    title: 'Scan barcode',
+    subtitle: 'Works offline',
+    hint: 'Hold the barcode inside the frame',
+  },
+  input: {
+    open: 'Type the code',
+    label: 'Barcode number',
+    hint: 'Include the small digits at each end.',
+    submit: 'Find product',
+    problems: {
+      notDigits: 'A barcode has only digits.',
+      length: 'A barcode has 8, 12, 13 or 14 digits. Include the small ones at each end.',
+      checkDigit: "The last digit, the check digit, doesn't match the others. Look for a typo.",
+    },
+  },
+  product: {
+    title: 'Product',
+    per100: 'Per 100 {{unit}}',
+    inAmount: 'In {{amount}} {{unit}}',
+    liquidNote: 'Your diary counts 1 ml as 1 g.',
+    credit: 'Data from Open Food Facts, under the Open Database License.',
+    ownFood: 'Your own values, from My foods.',
+    edit: 'Edit values',
+  },
+  newProduct: {
+    title: 'New product',
+    message: "We don't have this barcode yet. You only need to add it once.",
+  },
+  label: {
+    open: 'Scan the nutrition label',
+    openHint: 'A photo fills in the numbers',
+    cost: 'Uses a photo scan · {{left}} of {{limit}} left today',
+    title: 'Nutrition label',
+    hint: 'Fit the whole table in the frame',
+    progressTitle: 'Reading the label',
+    progressMessage: 'Copying the calories and macros.\nYou can check them next.',
+    filled: 'Filled in from the label. Check the numbers before you save.',
+    offline: 'Reading a label needs a connection. You can still type its numbers.',
+    typeValues: 'Type the numbers',
+    failed: "Couldn't read this label",
+    errors: {
+      no_label: 'Get close to the nutrition table, hold it flat and avoid glare.',
+      no_energy: "The calories aren't visible in this photo. Fit the whole table in the frame.",
+      no_serving_weight: "These values are per serving, but the serving's weight isn't visible.",
+      impossible_values: "The numbers we read don't add up. A sharper photo may help.",
+    },
+  },
+};

@@ -9,6 +9,6 @@ export type DiaryParams = {
   PickFood: { query?: string; single?: boolean };
   EditEntry: { id: string };
   Meal: { id: string };
-  /** Without an id, a new Food. */
-  OwnFood: { id?: string; name?: string };
+  /** Without an `id`, a new Food. With a `barcode`, it starts from that bundled product. */
+  OwnFood: { id?: string; name?: string; barcode?: string };
 };

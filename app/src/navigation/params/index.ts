@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountParams } from './account';
 import type { BackupParams } from './backup';
+import type { BarcodeParams } from './barcode';
 import type { CoachParams } from './coach';
 import type { DiaryParams } from './diary';
 import type { HabitsParams } from './habits';
@@ -23,6 +24,7 @@ export type RouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountParams &
   BackupParams &
+  BarcodeParams &
   CoachParams &
   DiaryParams &
   HabitsParams &

@@ -1,5 +1,6 @@
 import { accountScreens } from './account';
 import { backupScreens } from './backup';
+import { barcodeScreens } from './barcode';
 import { coachScreens } from './coach';
 import { diaryScreens } from './diary';
 import { habitsScreens } from './habits';
@@ -11,6 +12,7 @@ import { subscriptionScreens } from './subscription';
 export const screens = {
   ...accountScreens,
   ...backupScreens,
+  ...barcodeScreens,
   ...coachScreens,
   ...diaryScreens,
   ...habitsScreens,

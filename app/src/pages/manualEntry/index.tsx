@@ -7,6 +7,8 @@ import { FoodFormFields } from '@/components/food/FoodFormFields';
 import { LoggingHeader } from '@/components/food/LoggingHeader';
 import { useFoodForm } from '@/components/food/useFoodForm';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { LabelScanCard } from '@/features/barcode/LabelScanCard';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,7 +18,7 @@ import { useRuntime } from '@/runtime/context';
 
 export function ManualEntryPage({ route }: PageProps<'ManualEntry'>) {
   const { date, barcode, name } = route.params;
-  const { t } = useTranslation('addFood');
+  const { t } = useTranslation(['addFood', 'barcode']);
   const format = useFormat();
   const { diary } = useRuntime();
   const { returnToToday } = useLogFeedback();
@@ -43,12 +45,23 @@ export function ManualEntryPage({ route }: PageProps<'ManualEntry'>) {
   return (
     <Screen
       header={
-        <LoggingHeader title={t('options.manual')} date={date} slot={slot} onSlotChange={setSlot} />
+        <LoggingHeader
+          title={t(barcode ? 'barcode:newProduct.title' : 'options.manual')}
+          date={date}
+          slot={slot}
+          onSlotChange={setSlot}
+        />
       }
       footer={
         <Button label={t(`addTo.${slot}`) + kcalSuffix} busy={save.busy} onPress={save.run} />
       }
     >
+      {!!barcode && (
+        <>
+          <Text color="secondary">{t('barcode:newProduct.message')}</Text>
+          <LabelScanCard form={form} />
+        </>
+      )}
       <FoodFormFields form={form} barcode={barcode} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { findBundledProduct } from '@mesura/core/barcode/products';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordPlaceholder } from '@/components/food/RecordPlaceholder';
@@ -11,10 +12,16 @@ function StoredFoodEditor({ id }: { id: string }) {
   const { foods } = useRuntime();
   const query = useLoaded(useCallback(() => foods.byId(id), [foods, id]));
   if (!query.data) return <RecordPlaceholder title={t('ownFood.editTitle')} query={query} />;
-  return <OwnFoodEditor food={query.data} />;
+  return <OwnFoodEditor food={query.data} barcode={query.data.barcode} />;
 }
 
 export function OwnFoodPage({ route }: PageProps<'OwnFood'>) {
-  const { id, name } = route.params;
-  return id ? <StoredFoodEditor id={id} /> : <OwnFoodEditor initialName={name} />;
+  const { id, name, barcode } = route.params;
+  if (id) return <StoredFoodEditor id={id} />;
+
+  const product = barcode ? findBundledProduct(barcode) : undefined;
+  const initialValues = product
+    ? { name: product.name, grams: product.servingG, nutrients: product.per100g }
+    : { name };
+  return <OwnFoodEditor initialValues={initialValues} barcode={barcode} />;
 }

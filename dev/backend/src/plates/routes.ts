@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { MEAL_SCHEMA_NAME } from '@mesura/core/recognition/mealAnswer';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { QueuedReply, startScriptedModel } from '../model';
@@ -37,7 +38,8 @@ export function addPlateRoutes(app: FastifyInstance, model: ScriptedModel) {
   });
 
   app.get('/dev/plates/last-scan', async () => {
-    const photo = model.requests.at(-1)?.photo;
+    const lastRequest = model.requests.at(-1);
+    const photo = lastRequest?.schemaName === MEAL_SCHEMA_NAME ? lastRequest.photo : undefined;
     return { isUnknownPhoto: photo !== undefined && !(await identifyPlate(photo)) };
   });
 

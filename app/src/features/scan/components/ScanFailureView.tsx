@@ -1,5 +1,4 @@
 import { AI_TIMEOUT, AI_UNUSABLE } from '@mesura/core/contract/problem';
-import type { Placement } from '@mesura/core/diary/entry';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,6 +8,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '@/components/Button';
 import { CameraHeader } from '@/components/camera/CameraHeader';
 import { CameraLayout } from '@/components/camera/CameraLayout';
 import { NoticeCard, type NoticeCardProps } from '@/components/camera/NoticeCard';
@@ -17,15 +17,17 @@ import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Tag } from '@/components/Tag';
 import { useAllowance } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { getPaywallReason, type MealSource, type ScanFailure } from '../recognizer';
-import { useFallbackActions } from '../useFallbackActions';
+import { getPaywallReason, type MealSource } from '../recognizer';
+import type { ScanFailure } from '../session';
 import type { ScanFlow } from '../useScanFlow';
 
 interface ScanFailureViewProps {
-  flow: ScanFlow;
+  flow: Pick<ScanFlow, 'retry' | 'reset' | 'offerUpgrade'>;
   failure: ScanFailure;
   source?: MealSource;
-  placement: Placement;
+  messages: Record<'unrecognized' | 'hint' | 'offline', string>;
+  manualAction: ButtonProps;
+  otherActions?: ButtonProps[];
 }
 
 /** The server charges only successes. After any other failure, a charge cannot be ruled out. */
@@ -36,11 +38,12 @@ function useFailureNotice({
   flow,
   failure,
   source,
-  placement,
+  messages,
+  manualAction,
+  otherActions = [],
 }: ScanFailureViewProps): NoticeCardProps {
   const { t } = useTranslation(['scan', 'common']);
   const formatFailure = useFailureMessage();
-  const { manualAction, searchAction } = useFallbackActions(placement);
   const sourceKind = source?.kind ?? 'photo';
   const retryAction = { label: t('common:retry'), icon: RefreshCw, onPress: flow.retry };
   const restartAction = {
@@ -50,19 +53,19 @@ function useFailureNotice({
   };
   const retryNotice = {
     primaryAction: retryAction,
-    secondaryActions: [manualAction, searchAction],
+    secondaryActions: [manualAction, ...otherActions],
   };
   const unrecognizedNotice = {
     icon: ScanSearch,
-    title: t('failure.unrecognized'),
-    message: t(`failure.hint.${sourceKind}`),
+    title: messages.unrecognized,
+    message: messages.hint,
     primaryAction: manualAction,
-    secondaryActions: [restartAction, searchAction],
+    secondaryActions: [restartAction, ...otherActions],
   };
   const buildTransientNotice = (message: string) => ({
     ...unrecognizedNotice,
     message,
-    secondaryActions: [restartAction, searchAction, retryAction],
+    secondaryActions: [restartAction, ...otherActions, retryAction],
   });
 
   const paywallReason = getPaywallReason(failure);
@@ -72,7 +75,7 @@ function useFailureNotice({
       title: t(`failure.upgrade.${paywallReason}.title`),
       message: t(`failure.upgrade.${paywallReason}.message`),
       primaryAction: { label: t('actions.upgrade'), icon: Sparkles, onPress: flow.offerUpgrade },
-      secondaryActions: [manualAction, searchAction],
+      secondaryActions: [manualAction, ...otherActions],
     };
   }
   switch (failure.kind) {
@@ -81,7 +84,7 @@ function useFailureNotice({
         ...retryNotice,
         icon: WifiOff,
         title: formatFailure(failure),
-        message: t('failure.offline'),
+        message: messages.offline,
       };
     case 'limit':
       return {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScanningView } from '@/components/camera/ScanningView';
 import { MealReview } from '../review/MealReview';
+import { useFallbackActions } from '../useFallbackActions';
 import type { ScanFlow } from '../useScanFlow';
 import { DescriptionQuote } from './DescriptionQuote';
 import { ScanFailureView } from './ScanFailureView';
@@ -17,6 +18,7 @@ interface ScanStagesProps {
 /** Renders the view for the current stage of `flow`. */
 export function ScanStages({ flow, placement, children }: ScanStagesProps) {
   const { t } = useTranslation('scan');
+  const { manualAction, searchAction } = useFallbackActions(placement);
   const { state } = flow;
 
   switch (state.stage) {
@@ -39,7 +41,13 @@ export function ScanStages({ flow, placement, children }: ScanStagesProps) {
           flow={flow}
           failure={state.failure}
           source={state.request}
-          placement={placement}
+          manualAction={manualAction}
+          otherActions={[searchAction]}
+          messages={{
+            unrecognized: t('failure.unrecognized'),
+            hint: t(`failure.hint.${state.request?.kind ?? 'photo'}`),
+            offline: t('failure.offline'),
+          }}
         />
       );
     case 'review':

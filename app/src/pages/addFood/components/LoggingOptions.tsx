@@ -1,6 +1,7 @@
 import type { Placement } from '@mesura/core/diary/entry';
 import Camera from 'lucide-react-native/icons/camera';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { space } from '@/styles/tokens';
 import { OptionTile } from './OptionTile';
 
 export function LoggingOptions({ placement }: { placement: Placement }) {
-  const { t } = useTranslation('addFood');
+  const { t } = useTranslation(['addFood', 'barcode']);
   const navigation = useNavigator();
   const startScan = useStartScan({ replace: true });
   const { left, limit } = useAllowance().scans;
@@ -29,6 +30,13 @@ export function LoggingOptions({ placement }: { placement: Placement }) {
           title={t('options.scan')}
           hint={limit === null ? t('options.scanHint') : t('options.scansLeft', { left, limit })}
           onPress={() => startScan(placement)}
+        />
+        <OptionTile
+          icon={ScanBarcode}
+          tone="danger"
+          title={t('barcode:option.title')}
+          hint={t('barcode:option.hint')}
+          onPress={() => navigation.replace('ScanBarcode', placement)}
         />
       </View>
       <View style={styles.row}>

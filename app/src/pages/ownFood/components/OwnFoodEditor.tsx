@@ -10,6 +10,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
+import { LabelScanCard } from '@/features/barcode/LabelScanCard';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -22,12 +23,18 @@ const buildFormValues = (food: Food): FoodFormValues => ({
   nutrients: per100gOf(food),
 });
 
-/** Edits `food`, or creates a new own Food if it is undefined. */
-export function OwnFoodEditor({ food, initialName }: { food?: Food; initialName?: string }) {
+interface OwnFoodEditorProps {
+  food?: Food;
+  initialValues?: FoodFormValues;
+  barcode?: string | null;
+}
+
+/** Edits `food`, or creates a new own Food from `initialValues` if it is undefined. */
+export function OwnFoodEditor({ food, initialValues = {}, barcode }: OwnFoodEditorProps) {
   const { t } = useTranslation(['search', 'common']);
   const { foods } = useRuntime();
   const navigation = useNavigator();
-  const form = useFoodForm(food ? buildFormValues(food) : { name: initialName }, {
+  const form = useFoodForm(food ? buildFormValues(food) : initialValues, {
     isEntry: false,
     isNameRequired: true,
   });
@@ -41,7 +48,7 @@ export function OwnFoodEditor({ food, initialName }: { food?: Food; initialName?
   const save = useAction(async () => {
     Keyboard.dismiss();
     if (!form.portion) return form.showErrors();
-    await foods.save({ ...form.portion, foodId: food?.id, barcode: food?.barcode });
+    await foods.save({ ...form.portion, foodId: food?.id, barcode });
     showToast(t('ownFood.saved', { name: form.portion.name }));
     closeEditor();
   });
@@ -56,7 +63,8 @@ export function OwnFoodEditor({ food, initialName }: { food?: Food; initialName?
       }
       footer={<Button label={t('common:save')} busy={save.busy} onPress={save.run} />}
     >
-      <FoodFormFields form={form} barcode={food?.barcode} />
+      {!!barcode && <LabelScanCard form={form} />}
+      <FoodFormFields form={form} barcode={barcode} />
       {food && (
         <Text variant="caption" color="secondary" align="center">
           {t('ownFood.pastEntriesNote')}

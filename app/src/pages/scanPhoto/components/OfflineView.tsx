@@ -5,13 +5,13 @@ import { CameraLayout } from '@/components/camera/CameraLayout';
 import { NoticeCard } from '@/components/camera/NoticeCard';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { useFallbackActions } from '@/features/scan/useFallbackActions';
-import { ScanHeader } from './ScanHeader';
+import { MealScanHeader } from './MealScanHeader';
 
 export function OfflineView({ placement }: { placement: Placement }) {
   const { t } = useTranslation(['scan', 'common']);
   const { manualAction, searchAction } = useFallbackActions(placement);
   return (
-    <CameraLayout header={<ScanHeader />}>
+    <CameraLayout header={<MealScanHeader placement={placement} />}>
       <Viewfinder />
       <NoticeCard
         icon={WifiOff}

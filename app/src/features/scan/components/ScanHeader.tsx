@@ -1,14 +1,16 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CameraHeader, CameraTitle } from '@/components/camera/CameraHeader';
 import { useAllowance } from '@/features/subscription/hooks';
 
-export function ScanHeader() {
+/** A camera header that shows a free user's remaining photo scans under `title`. */
+export function ScanHeader({ title, action }: { title: string; action?: ReactNode }) {
   const { t } = useTranslation('addFood');
   const { left, limit } = useAllowance().scans;
   return (
-    <CameraHeader>
+    <CameraHeader action={action}>
       <CameraTitle
-        title={t('options.scan')}
+        title={title}
         subtitle={limit === null ? undefined : t('options.scansLeft', { left, limit })}
       />
     </CameraHeader>

@@ -1,8 +1,9 @@
-import type { Placement } from '@mesura/core/diary/entry';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { ButtonProps } from '@/components/Button';
 import { CameraControls } from '@/components/camera/CameraControls';
 import { CameraHint } from '@/components/camera/CameraHint';
 import { CameraLayout } from '@/components/camera/CameraLayout';
@@ -12,45 +13,45 @@ import { useCamera } from '@/components/camera/useCamera';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useFallbackActions } from '@/features/scan/useFallbackActions';
-import { usePhotoCapture } from '@/features/scan/usePhotoCapture';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
-import { NoteButton } from './NoteButton';
-import { ScanHeader } from './ScanHeader';
+import { usePhotoCapture } from '../usePhotoCapture';
 
-interface MealCameraProps {
-  placement: Placement;
-  note: string;
-  onNoteChange: (note: string) => void;
+interface PhotoCameraProps {
+  header: ReactNode;
+  hint: string;
+  /** Offered beside the gallery when the camera is denied or unavailable. */
+  manualAction: ButtonProps;
+  /** Takes ownership of the temporary file. */
   onPhoto: (uri: string) => unknown;
+  /** Rendered under the viewfinder. */
+  children?: ReactNode;
 }
 
-export function MealCamera({ placement, note, onNoteChange, onPhoto }: MealCameraProps) {
+/** The input stage of a photo scan. */
+export function PhotoCamera({ header, hint, manualAction, onPhoto, children }: PhotoCameraProps) {
   const { t } = useTranslation('scan');
   const camera = useCamera();
   const { takePhoto, pickPhoto } = usePhotoCapture(camera, onPhoto);
-  const { manualAction } = useFallbackActions(placement);
-  const noteButton = <NoteButton note={note} onChange={onNoteChange} />;
 
   if (camera.status === 'denied' || camera.status === 'unavailable') {
     const galleryAction = { label: t('camera.gallery'), icon: ImageIcon, onPress: pickPhoto };
     return (
-      <CameraLayout header={<ScanHeader />}>
+      <CameraLayout header={header}>
         <Viewfinder />
-        {noteButton}
+        {children}
         <CameraNotice status={camera.status} alternatives={[galleryAction, manualAction]} />
       </CameraLayout>
     );
   }
 
   return (
-    <CameraLayout background={<CameraPreview camera={camera} />} header={<ScanHeader />}>
+    <CameraLayout background={<CameraPreview camera={camera} />} header={header}>
       <View style={{ marginTop: space.xxl }}>
-        <CameraHint text={t('camera.hint')} />
+        <CameraHint text={hint} />
       </View>
       <Viewfinder />
-      {noteButton}
+      {children}
       <CameraControls camera={camera} onShutter={takePhoto} onGallery={pickPhoto} />
       <View style={layout.row}>
         <Icon icon={Lock} size={14} color="onForest" />

@@ -1,0 +1,44 @@
+import { buildServing, findBundledProduct, type Product } from '@mesura/core/barcode/products';
+import { scanLabel, type LabelReply } from '@mesura/core/contract/label';
+import { servingOfFood } from '@mesura/core/diary/food';
+import type { Portion } from '@mesura/core/diary/portion';
+import { createStore } from 'zustand';
+import type { FoodsFeature } from '@/features/foods';
+import { createScanSession, type ScanRequest } from '@/features/scan/session';
+import type { SubscriptionFeature } from '@/features/subscription';
+import type { Foundation } from '@/runtime/foundation';
+
+export interface BarcodeMatch {
+  barcode: string;
+  serving: Portion;
+  /** Undefined if the match is the user's own Food. */
+  product?: Product;
+}
+
+type BarcodesDeps = Foundation & { foods: FoodsFeature; subscription: SubscriptionFeature };
+
+export function createBarcodes({ api, foods, newId, services, subscription }: BarcodesDeps) {
+  const { files } = services;
+
+  async function readLabel({ uri, requestId }: ScanRequest, signal: AbortSignal) {
+    const file = await files.read(uri);
+    const result = await api.callWithModelTimeout(scanLabel, { requestId }, { signal, file });
+    void subscription.refreshAllowance();
+    return result;
+  }
+
+  return {
+    /** Holds the result of the ScanLabel page until the form that opened it reads it. */
+    labelStore: createStore<{ label: LabelReply | null }>(() => ({ label: null })),
+    createLabelSession: () =>
+      createScanSession<LabelReply>({ files, sendRequest: readLabel, generateId: newId }),
+
+    /** Takes a key from `parseBarcode`. The user's own Food overrides the bundled product. */
+    async findMatch(barcode: string): Promise<BarcodeMatch | undefined> {
+      const ownFood = await foods.byBarcode(barcode);
+      if (ownFood) return { barcode, serving: servingOfFood(ownFood) };
+      const product = findBundledProduct(barcode);
+      return product && { barcode, product, serving: buildServing(barcode, product) };
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useTranslation } from 'react-i18next';
+import { ScanningView } from '@/components/camera/ScanningView';
+import { PhotoCamera } from '@/features/scan/components/PhotoCamera';
+import { ScanFailureView } from '@/features/scan/components/ScanFailureView';
+import { ScanHeader } from '@/features/scan/components/ScanHeader';
+import type { PageProps } from '@/navigation/params';
+import { getLabelErrorCode, useLabelScan } from './hooks/useLabelScan';
+
+export function ScanLabelPage({ navigation }: PageProps<'ScanLabel'>) {
+  const { t } = useTranslation('barcode');
+  const flow = useLabelScan();
+  const { state } = flow;
+  const manualAction = {
+    label: t('label.typeValues'),
+    icon: PencilLine,
+    onPress: navigation.goBack,
+  };
+
+  switch (state.stage) {
+    case 'input':
+      return (
+        <PhotoCamera
+          header={<ScanHeader title={t('label.title')} />}
+          hint={t('label.hint')}
+          manualAction={manualAction}
+          onPhoto={flow.submitPhoto}
+        />
+      );
+    case 'failed':
+      return (
+        <ScanFailureView
+          flow={flow}
+          failure={state.failure}
+          source={state.request}
+          manualAction={manualAction}
+          messages={{
+            unrecognized: t('label.failed'),
+            hint: t(`label.errors.${getLabelErrorCode(state.failure)}`),
+            offline: t('label.offline'),
+          }}
+        />
+      );
+    case 'recognizing':
+    case 'review':
+      return (
+        <ScanningView
+          photoUri={state.request?.uri}
+          title={t('label.progressTitle')}
+          message={t('label.progressMessage')}
+          onCancel={flow.reset}
+        />
+      );
+  }
+}

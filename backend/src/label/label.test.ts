@@ -1,0 +1,100 @@
+import { FREE_DAILY } from '@mesura/core/limits';
+import { createImage } from '../scan/testing/images';
+import { setUpBackend } from '../testing/fixtures';
+
+const OATS_PER_100G = { kcal: 379, proteinG: 13, carbsG: 68, fatG: 6.5 };
+const OATS_LABEL = {
+  name: 'Oats',
+  basis: 'per100',
+  servingG: 40,
+  kilojoules: 1586,
+  ...OATS_PER_100G,
+};
+
+const getBackend = setUpBackend();
+let backend;
+let user;
+let photo: Buffer;
+
+beforeEach(async () => {
+  backend = getBackend();
+  user = await backend.guest();
+  photo = await createImage().jpeg().toBuffer();
+});
+
+function postLabel(labelOverrides = {}, fields = {}) {
+  backend.model.always(JSON.stringify({ ...OATS_LABEL, ...labelOverrides }));
+  return user.upload('/scan/label', { photo, ...fields });
+}
+const getUsedScans = async () => (await user.get('/allowance')).json().scans.used;
+
+test('returns the name, serving size and values of a per-100 g label', async () => {
+  expect((await postLabel()).json()).toEqual({
+    name: 'Oats',
+    servingG: 40,
+    per100g: OATS_PER_100G,
+  });
+});
+
+test.each([
+  [
+    'scales a per-serving label to 100 g',
+    { basis: 'perServing', kcal: 150, kilojoules: null, proteinG: 5, carbsG: 27, fatG: 3 },
+    { per100g: { kcal: 375, proteinG: 12.5, carbsG: 67.5, fatG: 7.5 } },
+  ],
+  ['converts a kJ-only label', { kcal: null }, { per100g: { kcal: 379.1 } }],
+  ['uses kJ when kcal is 0', { kcal: 0 }, { per100g: { kcal: 379.1 } }],
+  [
+    'accepts a printed 0 kcal',
+    { kcal: 0, kilojoules: null, proteinG: 0, carbsG: 0, fatG: 0 },
+    { per100g: { kcal: 0 } },
+  ],
+  ['keeps a null macro unknown', { fatG: null }, { per100g: { fatG: null } }],
+  ['keeps an omitted macro unknown', { fatG: undefined }, { per100g: { fatG: null } }],
+  ['parses numbers in strings', { kcal: '379 kcal', fatG: '6,5 g' }, { per100g: OATS_PER_100G }],
+  ['drops a serving size under 1 g', { servingG: 0.25 }, { servingG: null }],
+  ['drops a blank name', { name: ' ' }, { name: null }],
+])('%s', async (_, labelOverrides, expected) => {
+  expect((await postLabel(labelOverrides)).json()).toMatchObject(expected);
+});
+
+describe.each([
+  ['a photo without a label', { basis: 'none' }, 422, 'no_label'],
+  ['a label without energy', { kcal: null, kilojoules: null }, 422, 'no_energy'],
+  ['a serving without a weight', { basis: 'perServing', servingG: null }, 422, 'no_serving_weight'],
+  ['kJ read as kcal', { kcal: 1586, kilojoules: null }, 422, 'impossible_values'],
+  ['over 100 g of macros per 100 g', { fatG: 35 }, 422, 'impossible_values'],
+  ['a negative macro', { carbsG: -1 }, 422, 'impossible_values'],
+  ['0 kcal beside protein and fat', { kcal: 0, kilojoules: null }, 422, 'impossible_values'],
+  ['a reply without a basis', { basis: undefined }, 502, 'ai_unusable'],
+])('%s', (_, labelOverrides, expectedStatus, expectedCode) => {
+  test(`responds ${expectedStatus} ${expectedCode}`, async () => {
+    const response = await postLabel(labelOverrides);
+    expect([response.statusCode, response.json().code]).toEqual([expectedStatus, expectedCode]);
+  });
+
+  test('uses no scan', async () => {
+    await postLabel(labelOverrides);
+    expect(await getUsedScans()).toBe(0);
+  });
+});
+
+test('a success uses one photo scan', async () => {
+  await postLabel();
+  expect(await getUsedScans()).toBe(1);
+});
+
+test('a retry with the same request id is free', async () => {
+  await postLabel({}, { requestId: 'label-1' });
+  await postLabel({}, { requestId: 'label-1' });
+  expect(await getUsedScans()).toBe(1);
+});
+
+test('responds with free_limit once the free scans are used', async () => {
+  for (let scanCount = 0; scanCount < FREE_DAILY.scans; scanCount++) await postLabel();
+  expect((await postLabel()).json().reason).toBe('free_limit');
+});
+
+test('responds 415 to a file that is not an image', async () => {
+  expect((await postLabel({}, { photo: Buffer.from('text') })).statusCode).toBe(415);
+});

@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetUrl: string;
+  export default assetUrl;
+}
