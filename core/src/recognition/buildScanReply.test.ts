@@ -181,3 +181,8 @@ describe('claims attributed to the user', () => {
     expect(processItems([{ ...RICE, stated: true }])[0].stated).toBeUndefined();
   });
 });
+
+test('keeps the drink kind of milk that takes catalogue values', () => {
+  const milk = { ...createItem('Whole milk', 250, [153, 8, 12, 8]), kind: 'drink' };
+  expect(processItems([milk])).toMatchObject([{ values: 'catalogue', kind: 'drink' }]);
+});

@@ -65,7 +65,10 @@ export function resolveFood(estimate: FoodEstimate, options: ResolveOptions): Sc
   const match = candidates.find(
     (food) => food.per100g.fatG <= maxFatG && isInAgreement(food.per100g, per100g),
   );
-  if (match) return createCatalogueScanFood(name, match);
+  // The catalogue lists milk as dairy, but a weighed total must exclude a glass of it.
+  const isDairyDrink = estimate.kind === 'drink' && match?.kind === 'dairy';
+  if (match)
+    return createCatalogueScanFood(name, isDairyDrink ? { ...match, kind: 'drink' } : match);
   const kind = estimate.kind ?? candidates[0]?.kind ?? 'dish';
   return { name, kind, per100g, values: 'estimate' };
 }

@@ -1,18 +1,16 @@
-import { parseFoodName } from '../catalogue/foodName';
-import { termsOf } from '../catalogue/words';
 import type { ScanFix } from '../contract/scan';
 import { buildNameKey, type MealItem } from './mealItem';
+import { mentionsFood, removeNegatedText } from './mentions';
 
 /** The `ref` by which the model knows the item at `index` of a correction request. */
 export const getItemRef = (index: number) => index + 1;
 
 function excludeRemovedItems(items: MealItem[], { removed = [], words }: ScanFix) {
   const removedKeys = new Set(removed.map(buildNameKey));
-  const correctionTerms = new Set(termsOf(words));
-  const isMentioned = (name: string) =>
-    parseFoodName(name).foodTerms.some((term) => correctionTerms.has(term));
+  const affirmedText = removeNegatedText(words);
   return items.filter(
-    ({ id, food }) => id || !removedKeys.has(buildNameKey(food.name)) || isMentioned(food.name),
+    ({ id, food }) =>
+      id || !removedKeys.has(buildNameKey(food.name)) || mentionsFood(affirmedText, food.name),
   );
 }
 

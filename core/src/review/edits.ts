@@ -59,7 +59,7 @@ export const setItemDetails = (id: string, { name, per100g }: Pick<Portion, 'nam
     };
   });
 
-const isOil = ({ per100g, unweighed }: Portion) =>
+export const isOil = ({ per100g, unweighed }: Portion) =>
   !unweighed && (per100g.fatG ?? 0) >= MIN_OIL_FAT_PER_100G;
 
 /** Appends `portions`. An added oil replaces the estimated cooking oil, to avoid counting it twice. */
