@@ -1,8 +1,36 @@
 import { availableParallelism } from 'node:os';
-import { defineConfig } from '@playwright/test';
+import { languages, type Language } from '@mesura/core/language';
+import { defineConfig, type ViewportSize } from '@playwright/test';
 import { chromiumOptions, PHONE_VIEWPORT } from './tests/support/chromium';
+import type { ScreenshotOptions } from './tests/support/screenshots';
 
-export default defineConfig({
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
+const BROWSER_LOCALES = { en: 'en-GB', es: 'es-ES' };
+/** The variant that `npm test` runs: it visits every screen and sheet in Spanish. */
+const ACCEPTANCE_VARIANT = 'es-light-390';
+
+function createScreenshotProject(
+  language: Language,
+  colorScheme: 'light' | 'dark',
+  viewport: ViewportSize,
+) {
+  const variant = `${language}-${colorScheme}-${viewport.width}`;
+  return {
+    name: variant === ACCEPTANCE_VARIANT ? `acceptance check 12: ${variant}` : variant,
+    testDir: 'tests/screenshots',
+    timeout: 360_000,
+    use: { language, locale: BROWSER_LOCALES[language], colorScheme, viewport },
+  };
+}
+
+const screenshotProjects = languages.flatMap((language) =>
+  [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT].flatMap((viewport) => [
+    createScreenshotProject(language, 'light', viewport),
+    createScreenshotProject(language, 'dark', viewport),
+  ]),
+);
+
+export default defineConfig<ScreenshotOptions>({
   globalSetup: './tests/support/serveWebApp.ts',
   fullyParallel: true,
   // Each worker's backend opens up to 11 connections; PostgreSQL's default is 100.
@@ -19,8 +47,5 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  projects: [
-    { name: 'journeys', testDir: 'tests/journeys' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
-  ],
+  projects: [{ name: 'journeys', testDir: 'tests/journeys' }, ...screenshotProjects],
 });

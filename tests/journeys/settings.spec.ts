@@ -1,4 +1,6 @@
 import { expect, test } from '../support/journey';
+import { findUntranslatedTexts } from '../support/untranslatedText';
+import { readVisibleTexts } from '../support/visibleText';
 
 async function selectOption({ app, page }, rowTitle, optionLabel) {
   await app.tap(new RegExp(`^${rowTitle}`));
@@ -9,6 +11,29 @@ async function selectOption({ app, page }, rowTitle, optionLabel) {
 test.beforeEach(async ({ app }) => {
   await app.open();
   await app.tap('Settings');
+});
+
+test('acceptance check 12: switching to Spanish translates the pages already open', async ({
+  app,
+  page,
+}) => {
+  const findEnglishTexts = async () => findUntranslatedTexts(await readVisibleTexts(page), 'es');
+  await app.tap('Back');
+  await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 7));
+  for (const name of ['Fasting', 'Coach', 'Progress', 'Today']) {
+    await page.getByRole('tab', { name }).click();
+  }
+  await app.tap('Settings');
+  await expect.poll(findEnglishTexts).toContain('Language');
+
+  await selectOption({ app, page }, 'Language', 'Español');
+
+  await expect.poll(findEnglishTexts).toEqual([]);
+  await app.tap('Atrás');
+  for (const name of ['Ayuno', 'Coach', 'Progreso', 'Hoy']) {
+    await page.getByRole('tab', { name }).click();
+    await expect.poll(findEnglishTexts, `English text on ${name}`).toEqual([]);
+  }
 });
 
 test('the selected language persists across a restart', async ({ app, page }) => {

@@ -1,59 +1,62 @@
 import { signInWithoutUi } from '../support/account';
-import { expect } from '../support/journey';
-import { tour } from '../support/tour';
+import { expect, test } from '../support/screenshots';
 
 const EMAIL = 'alex@example.com';
 
-tour('sign-in and account', async ({ app, page, backend, t, shot }) => {
+test('sign-in and account', async ({ app, page, backend, t, captureScreen }) => {
   const emailInput = page.getByRole('textbox', { name: t('account:email.label') });
   const codeInput = page.getByRole('textbox', { name: t('account:code.label', { length: 6 }) });
   await app.open();
   await app.tap(t('settings:title'));
   await app.tap(new RegExp(t('account:summary.guest')));
-  await shot('account-guest');
+  await captureScreen('account-guest');
 
   await app.tap(t('account:options.email'));
-  await shot('account-email');
+  await captureScreen('account-email');
   await emailInput.fill('alex@example');
   await app.tap(t('account:email.submit'));
-  await shot('account-email-invalid');
+  await captureScreen('account-email-invalid');
 
   await emailInput.fill(EMAIL);
   await app.tap(t('account:email.submit'));
   await codeInput.fill('482');
-  await shot('account-code');
+  await captureScreen('account-code');
   const code = backend.mailbox.codeFor(EMAIL);
   await codeInput.fill(code === '482000' ? '482001' : '482000');
   await app.advanceClock(30_000);
   await expect(app.text(t('account:code.invalid'))).toBeVisible();
-  await shot('account-code-invalid');
+  await captureScreen('account-code-invalid');
 
   await codeInput.fill(code);
   await expect(app.button(t('account:signOut.label'))).toBeVisible();
-  await shot('account-signed-in');
+  await captureScreen('account-signed-in');
   await app.tap(t('account:signOut.label'));
-  await shot('account-sign-out');
+  await captureScreen('account-sign-out');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('account:signOut.label') })
     .click();
   await expect(app.text(t('account:signedOutNotice'))).toBeVisible();
-  await shot('account-signed-out');
+  await captureScreen('account-signed-out');
 
   await signInWithoutUi(page, backend, 'sam@example.com');
-  await shot('account-diary-conflict');
+  await captureScreen('account-diary-conflict');
+  await app.tap(t('account:conflict.erase'));
+  await captureScreen('account-diary-erase');
 });
 
-tour('account deletion', async ({ app, page, backend, context, t, shot }) => {
+test('account deletion', async ({ app, page, backend, context, t, captureScreen }) => {
   await app.open();
   await signInWithoutUi(page, backend, EMAIL);
   await app.tap(t('settings:title'));
   await app.tap(t('account:deletion.title'));
-  await shot('account-delete');
+  await captureScreen('account-delete');
 
   await context.setOffline(true);
   await app.tap(t('account:deletion.account.label'));
-  await shot('account-delete-confirm');
+  await captureScreen('account-delete-confirm');
   await app.tap(t('account:deletion.confirm'));
-  await shot('account-delete-offline');
+  await captureScreen('account-delete-offline');
+  await app.tap(t('account:deletion.phone.label'));
+  await captureScreen('account-delete-phone-confirm');
 });

@@ -1,5 +1,4 @@
 import { grantConsent } from '../support/coach';
-import { expect } from '../support/journey';
 import { becomePro } from '../support/pro';
 import {
   getSaveButton,
@@ -9,31 +8,31 @@ import {
   scanWithCamera,
   spendFreeScans,
 } from '../support/scan';
-import { tour } from '../support/tour';
+import { expect, test } from '../support/screenshots';
 
-tour('camera and scan failures', async ({ app, backend, context, page, shot, t }) => {
+test('camera and scan failures', async ({ app, backend, context, page, captureScreen, t }) => {
   await app.open();
   await openScanPage(page);
   await expect(app.button(t('scan:camera.shutter'))).toBeEnabled();
-  await shot('scan-camera');
+  await captureScreen('scan-camera');
 
   await app.tap(t('scan:note.add'));
-  await shot('scan-note');
+  await captureScreen('scan-note');
   await app.tap(t('done'));
 
   await pressShutter(page);
   await expect(app.button(t('scan:consent.allow'))).toBeVisible();
-  await shot('scan-consent');
+  await captureScreen('scan-consent');
   backend.model.queue({ hang: true }, { refusal: 'No.' }, { status: 503 });
   await app.tap(t('scan:consent.allow'));
   await backend.model.untilAsked();
-  await shot('scan-progress');
+  await captureScreen('scan-progress');
   await app.tap(t('cancel'));
 
   for (const name of ['scan-unrecognized', 'scan-unavailable']) {
     await pressShutter(page);
     await expect(app.text(t('scan:failure.unrecognized'))).toBeVisible();
-    await shot(name);
+    await captureScreen(name);
     await app.tap(t('scan:actions.restart.photo'));
   }
 
@@ -43,16 +42,16 @@ tour('camera and scan failures', async ({ app, backend, context, page, shot, t }
     buffer: Buffer.from('text'),
   });
   await expect(app.text(t('scan:failure.unreadablePhoto'))).toBeVisible();
-  await shot('scan-unreadable');
+  await captureScreen('scan-unreadable');
   await app.tap(t('scan:actions.restart.photo'));
 
   await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
-  await shot('scan-denied');
+  await captureScreen('scan-denied');
   await context.setOffline(true);
-  await shot('scan-offline');
+  await captureScreen('scan-offline');
 });
 
-tour('scan refused at the free limit', async ({ app, page, shot, t }) => {
+test('scan refused at the free limit', async ({ app, page, captureScreen, t }) => {
   await app.open();
   await grantConsent(page);
   await openScanPage(page);
@@ -61,69 +60,69 @@ tour('scan refused at the free limit', async ({ app, page, shot, t }) => {
   await expect(app.button(t('terms'))).toBeVisible();
   await app.tap(t('close'));
   await expect(app.text(t('scan:failure.upgrade.scans.title'))).toBeVisible();
-  await shot('scan-free-limit');
+  await captureScreen('scan-free-limit');
 });
 
-tour('scan review', async ({ app, page, shot, t }) => {
+test('scan review', async ({ app, page, captureScreen, t }) => {
   await app.open();
   await grantConsent(page);
   await scanWithCamera(page);
   await expect(getSaveButton(page)).toBeVisible();
-  await shot('review-top');
+  await captureScreen('review-top');
 
   await app.tap(/\d–\d/);
-  await shot('review-range');
+  await captureScreen('review-range');
   await app.tap(t('close'));
   await app.tap(t('review:details.title'));
-  await shot('review-details');
+  await captureScreen('review-details');
   await app.tap(t('done'));
   await app.tap(t('review:flaggedCount', { total: 1 }));
-  await shot('review-items');
+  await captureScreen('review-items');
 
   await app.tap(/^(Creamy dill sauce|Salsa de eneldo) .*kcal$/);
-  await shot('review-item-sheet');
+  await captureScreen('review-item-sheet');
   await app.tap(t('remove'));
   await app.tap(new RegExp(`^${t('increase', { label: '(White rice|Arroz blanco)' })}`));
   await page.getByRole('switch', { name: t('review:weight.toggle') }).click();
   await page.getByRole('textbox').fill('100');
   await app.tap(t('done'));
-  await shot('review-weight-conflict');
+  await captureScreen('review-weight-conflict');
   await page.getByRole('textbox').fill('450');
   await app.tap(t('done'));
   await page.getByRole('slider').click();
-  await shot('review-adjusted');
+  await captureScreen('review-adjusted');
 
   await app.tap(t('review:fix.title'));
-  await shot('review-fix');
+  await captureScreen('review-fix');
   await app.tap(t('close'));
   await getSaveButton(page).click();
 
   await scanWithCamera(page);
   await app.button(/^(Your usual|Tus) 170/).scrollIntoViewIfNeeded();
-  await shot('review-usual-amount');
+  await captureScreen('review-usual-amount');
 });
 
-tour('describe a meal', async ({ app, backend, page, shot, t }) => {
+test('describe a meal', async ({ app, backend, page, captureScreen, t }) => {
   await app.open();
   await grantConsent(page);
   await becomePro(page);
   await app.tap(t('tabs.addFood'));
   await app.tap(t('addFood:options.describe'));
-  await shot('describe-empty');
+  await captureScreen('describe-empty');
 
   await app.tap(t('scan:describe.examples.poultry'));
   backend.model.queue({ hang: true }, { refusal: 'No.' });
   await app.tap(t('scan:describe.submit'));
   await backend.model.untilAsked();
-  await shot('describe-progress');
+  await captureScreen('describe-progress');
   await app.tap(t('cancel'));
 
   await app.tap(t('scan:describe.submit'));
   await expect(app.text(t('scan:failure.unrecognized'))).toBeVisible();
-  await shot('describe-failed');
+  await captureScreen('describe-failed');
   await app.tap(t('scan:actions.restart.description'));
 
   await app.tap(t('scan:describe.submit'));
   await expect(getSaveButton(page)).toBeVisible();
-  await shot('describe-review');
+  await captureScreen('describe-review');
 });

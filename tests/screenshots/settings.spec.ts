@@ -1,36 +1,36 @@
-import { tour } from '../support/tour';
+import { test } from '../support/screenshots';
 
-tour('settings', async ({ app, page, t, shot }) => {
+test('settings', async ({ app, page, t, captureScreen }) => {
   const openRow = (key) => app.tap(new RegExp(`^${t(key)}`));
 
   await app.open();
   await app.tap(t('settings:title'));
-  await shot('settings');
+  await captureScreen('settings');
   for (const preference of ['units', 'language', 'appearance']) {
     await openRow(`settings:${preference}.title`);
-    await shot(`settings-${preference}`);
+    await captureScreen(`settings-${preference}`);
     await app.tap(t('close'));
   }
   await openRow('settings:about.title');
-  await shot('settings-about');
+  await captureScreen('settings-about');
   await app.tap(t('back'));
 
   await openRow('settings:goals.title');
-  await shot('goals');
+  await captureScreen('goals');
   for (const detail of ['goal', 'activity', 'height', 'birthYear', 'sex']) {
     await openRow(`onboarding:${detail}.label`);
-    await shot(`goals-${detail}`);
+    await captureScreen(`goals-${detail}`);
     await app.tap(t('close'));
   }
   await app.tap(new RegExp(`${t('calories')}:`));
   await page.getByRole('textbox').fill('900');
   await app.tap(t('save'));
-  await shot('goals-target-too-low');
+  await captureScreen('goals-target-too-low');
   await page.getByRole('textbox').fill('2000');
   await app.tap(t('save'));
   await app.text(t('settings:goals.edited')).waitFor();
-  await shot('goals-edited');
+  await captureScreen('goals-edited');
   await page.evaluate(() => mesuraDev.runtime.weight.record({ kg: 80 }));
   await app.text(t('settings:targetOffer.title')).scrollIntoViewIfNeeded();
-  await shot('goals-offer');
+  await captureScreen('goals-offer');
 });

@@ -1,15 +1,14 @@
-import { expect } from '../support/journey';
 import { becomePro, pressStoreControl, storeEvent } from '../support/pro';
 import { openScanPage, spendFreeScans } from '../support/scan';
-import { tour } from '../support/tour';
+import { expect, test } from '../support/screenshots';
 
 const SUBSCRIBE_BUTTON = /^(Subscribe for|Suscribirme)/;
 
-tour('paywall', async ({ app, page, context, t, shot }) => {
+test('paywall', async ({ app, page, context, t, captureScreen }) => {
   const getText = (key, values?) => t(`subscription:${key}`, values);
   async function captureNotice(name) {
     await expect(app.text(getText(`notices.${name}.title`))).toBeVisible();
-    await shot(`paywall-${name}`);
+    await captureScreen(`paywall-${name}`);
   }
   async function reopenPaywall() {
     await app.tap(t('close'));
@@ -21,22 +20,22 @@ tour('paywall', async ({ app, page, context, t, shot }) => {
   const heldRequests = [];
   await page.route('**/dev/store', (route) => heldRequests.push(route));
   await app.tap(getText('actions.getPro'));
-  await shot('paywall-loading');
+  await captureScreen('paywall-loading');
   await Promise.all(heldRequests.map((route) => route.continue()));
   await page.unroute('**/dev/store');
-  await shot('paywall');
+  await captureScreen('paywall');
 
   await app.tap(t('terms'));
-  await shot('legal-terms');
+  await captureScreen('legal-terms');
   await app.tap(t('back'));
   await app.tap(t('privacy'));
-  await shot('legal-privacy');
+  await captureScreen('legal-privacy');
   await app.tap(t('back'));
 
   await app.tap(getText('actions.restore'));
   await captureNotice('nothingToRestore');
   await app.tap(SUBSCRIBE_BUTTON);
-  await shot('paywall-buying');
+  await captureScreen('paywall-buying');
   await app.tap('Decline the card');
   await captureNotice('failed');
 
@@ -51,7 +50,7 @@ tour('paywall', async ({ app, page, context, t, shot }) => {
   await pressStoreControl(app, 'Store unreachable');
   await pressStoreControl(app, 'Offer a trial');
   await app.tap(t('retry'));
-  await shot('paywall-trial');
+  await captureScreen('paywall-trial');
 
   const duration = getText('durations.day', { count: 7 });
   await app.tap(getText('plans.startTrial', { duration }));
@@ -64,18 +63,18 @@ tour('paywall', async ({ app, page, context, t, shot }) => {
   await pressStoreControl(app, 'Verification down');
   await page.evaluate(() => mesuraDev.runtime.subscription.checkout.retryVerification());
   await expect(app.text(getText('welcome.title'))).toBeVisible();
-  await shot('paywall-welcome');
+  await captureScreen('paywall-welcome');
 });
 
-tour('subscription', async ({ app, page, t, shot }) => {
+test('subscription', async ({ app, page, t, captureScreen }) => {
   await app.open();
   await spendFreeScans(page);
   await page.evaluate(() => mesuraDev.runtime.subscription.refresh());
   await openScanPage(page);
   await expect(app.button(SUBSCRIBE_BUTTON)).toBeInViewport({ ratio: 1 });
-  await shot('paywall-scans');
+  await captureScreen('paywall-scans');
   await app.text(t('subscription:benefits.earlyAccess.title')).scrollIntoViewIfNeeded();
-  await shot('paywall-scrolled');
+  await captureScreen('paywall-scrolled');
   await app.tap(t('close'));
   await page
     .getByRole('dialog')
@@ -83,30 +82,30 @@ tour('subscription', async ({ app, page, t, shot }) => {
     .click();
 
   await app.tap(t('settings:title'));
-  await shot('subscription-settings-free');
+  await captureScreen('subscription-settings-free');
   await app.tap(new RegExp(`^${t('subscription:title')}`));
-  await shot('subscription-free');
+  await captureScreen('subscription-free');
 
   await storeEvent(page, 'buy', { plan: 'monthly' });
   await app.tap(t('subscription:actions.getPro'));
-  await shot('paywall-restorable');
+  await captureScreen('paywall-restorable');
   await app.tap(t('close'));
 
   await becomePro(page, { plan: 'monthly' });
-  await shot('subscription-active');
+  await captureScreen('subscription-active');
   await app.tap(t('subscription:actions.changePlan'));
-  await shot('subscription-change-plan');
+  await captureScreen('subscription-change-plan');
   await app.tap(t('close'));
 
   for (const event of ['cancel', 'grace', 'pause', 'expire', 'hold']) {
     await storeEvent(page, event);
-    await shot(`subscription-${event}`);
+    await captureScreen(`subscription-${event}`);
   }
   await app.tap(t('subscription:actions.getPro'));
-  await shot('paywall-on-hold');
+  await captureScreen('paywall-on-hold');
   await app.tap(t('close'));
 
   await storeEvent(page, 'resume');
   await app.tap(t('back'));
-  await shot('subscription-settings-pro');
+  await captureScreen('subscription-settings-pro');
 });

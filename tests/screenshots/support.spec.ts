@@ -1,6 +1,5 @@
 import { sendTeamReply, signInToInbox } from '../support/account';
-import { expect } from '../support/journey';
-import { tour } from '../support/tour';
+import { expect, test } from '../support/screenshots';
 
 const CONVERSATIONS = {
   en: [
@@ -15,7 +14,7 @@ const CONVERSATIONS = {
   ],
 };
 
-tour('support chat', async ({ app, page, backend, context, language, t, shot }) => {
+test('support chat', async ({ app, page, backend, context, language, t, captureScreen }) => {
   const [question, answer, followUp] = CONVERSATIONS[language];
   async function sendMessage(text: string) {
     await page.getByRole('textbox', { name: t('support:placeholder') }).fill(text);
@@ -25,34 +24,34 @@ tour('support chat', async ({ app, page, backend, context, language, t, shot }) 
   await app.open();
   await app.tap(t('settings:title'));
   await app.tap(t('support:title'));
-  await shot('support-empty');
+  await captureScreen('support-empty');
   await sendMessage(question);
   await expect(app.text(t('chat:status.sent'))).toBeVisible();
-  await shot('support-sent');
+  await captureScreen('support-sent');
 
   await app.tap(t('back'));
   await sendTeamReply(backend, answer);
   const unreadBadge = app.text(t('support:unread', { count: 1 }));
   await unreadBadge.scrollIntoViewIfNeeded();
-  await shot('support-unread');
+  await captureScreen('support-unread');
   await app.tap(t('back'));
-  await shot('support-unread-today');
+  await captureScreen('support-unread-today');
   await app.tap(t('settings:title'));
   await unreadBadge.click();
-  await shot('support-reply');
+  await captureScreen('support-reply');
 
   await context.setOffline(true);
   await sendMessage(followUp);
-  await shot('support-offline');
+  await captureScreen('support-offline');
 });
 
-tour('team inbox', async ({ page, backend, language, shot }) => {
+test('team inbox', async ({ page, backend, language, captureScreen }) => {
   const [question, answer, followUp] = CONVERSATIONS[language];
   const headers = { 'accept-language': language };
   await page.goto(`${backend.url}/inbox`);
-  await shot('inbox-sign-in');
+  await captureScreen('inbox-sign-in');
   await signInToInbox(page, backend);
-  await shot('inbox-empty');
+  await captureScreen('inbox-empty');
 
   const guest = await backend.guest();
   await guest.post('/support/messages', { text: 'A widget for the fasting timer would be great.' });
@@ -60,13 +59,13 @@ tour('team inbox', async ({ page, backend, language, shot }) => {
   const user = await backend.signIn('alex@example.com');
   await user.post('/support/messages', { text: question }, headers);
   await page.reload();
-  await shot('inbox-threads');
+  await captureScreen('inbox-threads');
 
   await page.getByRole('link', { name: 'alex@example.com' }).click();
   await sendTeamReply(backend, answer);
   await user.post('/support/messages', { text: followUp }, headers);
   await expect(page.getByRole('region').getByText(followUp)).toBeVisible();
-  await shot('inbox-conversation');
+  await captureScreen('inbox-conversation');
   await page.setViewportSize({ width: 1200, height: 760 });
-  await shot('inbox-desktop');
+  await captureScreen('inbox-desktop');
 });

@@ -2,7 +2,7 @@ import { DAY_MS } from '@mesura/core/days';
 import type { Page } from '@playwright/test';
 import type { App } from './journey';
 
-/** In a journey or a tour: buys in the local store, and has the backend verify the receipt. */
+/** In a browser test: buys in the local store, and has the backend verify the receipt. */
 export async function becomePro(page: Page, { plan = 'yearly', trial = false } = {}) {
   await storeEvent(page, 'buy', { plan, trial });
   const result = await page.evaluate(() => mesuraDev.runtime.subscription.checkout.restore());

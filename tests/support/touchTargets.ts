@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DEV_TOOLS_SELECTOR } from './visibleText';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
@@ -7,8 +8,7 @@ const CONTROL_SELECTOR = [
   'textarea',
   ...CONTROL_ROLES.map((role) => `[role=${role}]`),
 ].join();
-const EXCLUDED_SELECTOR =
-  '[aria-hidden=true] *, [aria-label="Open dev panel"], [data-testid="dev-notice"] *';
+const EXCLUDED_SELECTOR = `${DEV_TOOLS_SELECTOR}, :is([aria-hidden=true], ${DEV_TOOLS_SELECTOR}) *`;
 
 /** Returns the name and size of each visible control smaller than MIN_TARGET_SIZE. */
 export async function findSmallTouchTargets(page: Page) {
