@@ -67,7 +67,7 @@ test('changing the language translates pending notifications', async () => {
   const { runtime, push } = await startWithReminder();
   await runtime.profile.update({ language: 'es' });
   expect(new Set((await listPending(push)).map(({ title }) => title))).toEqual(
-    new Set(['Hora de comer']),
+    new Set(['Hora de almorzar']),
   );
 });
 

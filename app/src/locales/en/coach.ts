@@ -1,7 +1,8 @@
 export const coach = {
   title: 'Coach',
   subtitle: 'Guidance, not medical advice',
-  messagesLeft: '{{left}} of {{limit}} messages left',
+  messagesLeft_one: '{{count}} of {{limit}} messages left',
+  messagesLeft_other: '{{count}} of {{limit}} messages left',
   placeholder: 'Ask your coach',
   typing: 'Your coach is typing',
   empty: {
@@ -37,7 +38,6 @@ export const coach = {
     fastGoal: '{{hours}} h goal',
     fasted: '{{hours}} h fasted',
     notFasting: 'Not fasting',
-    streak: '{{days}}-day streak',
     perWeek: '{{change}} a week',
     recentDays: 'Last 14 days',
     dayTarget: 'Target {{kcal}}',

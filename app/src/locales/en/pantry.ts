@@ -12,14 +12,14 @@ export const pantry = {
     namePlaceholder: 'Chickpeas',
     quantity: 'Amount (optional)',
     quantityPlaceholder: '2 cans',
-    deleted: '{{name}} removed',
+    deleted: 'Deleted: {{name}}',
     emptyTitle: 'What do you have at home?',
     emptyMessage: 'Add a few foods and your meal ideas will be made from them.',
     addStaple: 'Add {{name}}',
     errors: {
       emptyName: 'Enter the name of a food.',
       duplicate: "That's already in your pantry.",
-      full: 'Your pantry holds up to {{max}} items. Remove one first.',
+      full: 'Your pantry holds up to {{max}} items. Delete one first.',
     },
   },
   staples: {

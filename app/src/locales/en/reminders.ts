@@ -45,7 +45,7 @@ export const reminders = {
       weigh_in: "Skipped when you've already weighed in that day.",
       fast_start: "Skipped when you're already fasting.",
       fast_end:
-        "You're told when a running fast reaches its goal. Choose days to also get a reminder at a set time when the timer is off.",
+        'We tell you when a running fast reaches its goal. Choose days to also get a reminder at a set time when the timer is off.',
       ai: 'Written by your coach from your goal and your latest logs.',
     },
   },

@@ -66,7 +66,7 @@ export const account: typeof english = {
     title: '¿Cerrar sesión en Mesura?',
     message:
       'Tu diario se queda en este teléfono. Tu plan y tu chat de ayuda volverán cuando inicies sesión.',
-    offline: 'No tienes conexión. Conéctate para cerrar sesión.',
+    offline: 'Estás sin conexión. Conéctate para cerrar sesión.',
   },
   deletion: {
     title: 'Eliminar cuenta y datos',

@@ -34,13 +34,13 @@ export const addFood: typeof english = {
   itemCount_other: '{{count}} alimentos',
   addTo: {
     breakfast: 'Añadir al desayuno',
-    lunch: 'Añadir a la comida',
+    lunch: 'Añadir al almuerzo',
     dinner: 'Añadir a la cena',
     snack: 'Añadir a tentempiés',
   },
   addedTo: {
     breakfast: 'Añadido al desayuno: {{name}}',
-    lunch: 'Añadido a la comida: {{name}}',
+    lunch: 'Añadido al almuerzo: {{name}}',
     dinner: 'Añadido a la cena: {{name}}',
     snack: 'Añadido a tentempiés: {{name}}',
   },
@@ -51,7 +51,7 @@ export const addFood: typeof english = {
     grams: 'gramos',
     onePortion: '1 porción',
   },
-  placement: { slot: 'Momento del día', date: 'Fecha' },
+  placement: { slot: 'Comida', date: 'Fecha' },
   nutrients: {
     mismatch:
       'Estos macros suman {{macroKcal}}, no {{kcal}}. Puedes guardar igualmente: el alcohol y la fibra pueden explicar la diferencia.',

@@ -3,7 +3,8 @@ import type { coach as english } from '../en/coach';
 export const coach: typeof english = {
   title: 'Coach',
   subtitle: 'Orientación, no consejo médico',
-  messagesLeft: 'Quedan {{left}} de {{limit}}',
+  messagesLeft_one: 'Queda {{count}} de {{limit}}',
+  messagesLeft_other: 'Quedan {{count}} de {{limit}}',
   placeholder: 'Pregunta a tu coach',
   typing: 'Tu coach está escribiendo',
   empty: {
@@ -18,7 +19,7 @@ export const coach: typeof english = {
     dinner: '¿Qué puedo cenar?',
     planTomorrow: 'Un menú para mañana',
     hunger: 'Cómo no pasar hambre',
-    protein: 'Algo rico en proteína',
+    protein: 'Algo rico en proteínas',
     workoutMeal: 'Qué comer para entrenar',
     habit: 'Un hábito para empezar',
     weeklyReview: 'Repasa mi semana',
@@ -40,7 +41,6 @@ export const coach: typeof english = {
     fastGoal: 'meta de {{hours}} h',
     fasted: '{{hours}} h de ayuno',
     notFasting: 'Sin ayuno en curso',
-    streak: 'días de racha: {{days}}',
     perWeek: '{{change}} por semana',
     recentDays: 'Últimos 14 días',
     dayTarget: 'Objetivo: {{kcal}}',
@@ -48,18 +48,18 @@ export const coach: typeof english = {
   clear: {
     action: 'Borrar conversación',
     title: '¿Borrar esta conversación?',
-    message: 'Sus mensajes se eliminan de este teléfono. Tu diario no cambia.',
+    message: 'Sus mensajes se borran de este teléfono. Tu diario no cambia.',
     confirm: 'Borrar',
   },
   report: {
     action: 'Reportar esta respuesta',
     title: '¿Reportar esta respuesta?',
     message:
-      'El equipo de Mesura solo recibe esta respuesta. Te contestaremos en el chat de soporte.',
+      'El equipo de Mesura solo recibe esta respuesta. Te responderemos en el chat de ayuda.',
     confirm: 'Enviar reporte',
     prefix: 'Respuesta del coach reportada:',
     sent: 'Reporte enviado. Gracias.',
-    failed: 'No se envió. Puedes reintentarlo en el chat de soporte.',
+    failed: 'No se envió. Puedes reintentarlo en el chat de ayuda.',
   },
   diet: {
     title: 'Dieta y alergias',

@@ -39,7 +39,7 @@ export const common: typeof english = {
   },
   slots: {
     breakfast: 'Desayuno',
-    lunch: 'Comida',
+    lunch: 'Almuerzo',
     dinner: 'Cena',
     snack: 'Tentempiés',
   },
@@ -71,7 +71,7 @@ export const common: typeof english = {
     ambiguous: 'Pueden ser miles o decimales. Escríbelo como 1200 o 1,2.',
     wrongUnit: 'Esa unidad no sirve aquí. Escribe solo el número.',
     notAnInteger: 'Escribe un número entero.',
-    outOfRange: 'Escribe entre {{min}} y {{max}}.',
+    outOfRange: 'Escribe un valor entre {{min}} y {{max}}.',
   },
   failures: {
     offline: 'Estás sin conexión',
@@ -94,8 +94,7 @@ export const common: typeof english = {
     crashTitle: 'Algo salió mal',
     crashMessage: 'Esta pantalla dejó de funcionar. Todo lo que guardaste sigue en este teléfono.',
     launchTitle: 'Mesura no pudo iniciarse',
-    launchMessage:
-      'No se ha borrado nada. Si vuelve a pasar, libera espacio o reinicia el teléfono.',
+    launchMessage: 'No se borró nada. Si vuelve a pasar, libera espacio o reinicia el teléfono.',
     goBack: 'Volver',
   },
 };

@@ -3,14 +3,14 @@ import type { fasting as english } from '../en/fasting';
 export const fasting: typeof english = {
   title: 'Ayuno',
   planSummary: '{{fasting}} h de ayuno, {{eating}}\u00a0h\u00a0para\u00a0comer',
-  streak_zero: 'Sin racha aún',
+  streak_zero: 'Aún sin racha',
   streak_one: 'Racha de 1 día',
   streak_other: 'Racha de {{count}} días',
   schedule: 'Horario de ayuno',
   schedules: { '16_8': '16:8', '18_6': '18:6', omad: 'OMAD', custom: 'A medida' },
   omadSpoken: 'OMAD, una comida al día',
   omadSummary: 'Una comida al día: 23 h de ayuno',
-  fastingHours: 'Duración',
+  fastingHours: 'Meta',
   start: 'Iniciar ayuno',
   end: 'Terminar ayuno',
   sinceLastMeal: 'Desde mi última comida ({{time}})',
@@ -30,7 +30,7 @@ export const fasting: typeof english = {
   safety: {
     title: 'Antes de tu primer ayuno',
     message:
-      'El ayuno no es para todo el mundo. Consulta antes a tu médico en caso de embarazo o lactancia, si tienes diabetes, si tomas medicamentos con las comidas o si alguna vez has tenido un trastorno alimentario. Bebe agua y para si te sientes mal.',
+      'El ayuno no es para todo el mundo. Consulta antes a tu médico en caso de embarazo o lactancia, si tienes diabetes, si tomas medicamentos con las comidas o si alguna vez has tenido un trastorno alimentario. Bebe agua y detente si te sientes mal.',
     confirm: 'Entendido, empezar',
   },
   endEarly: {
@@ -75,7 +75,7 @@ export const fasting: typeof english = {
     start: 'Iniciar',
     nextFast: 'Siguiente',
     end: 'Terminar',
-    firstFast: 'El primero',
+    firstFast: 'Tu meta',
     ready: 'Todo listo',
     ofHours: 'de {{hours}} h',
     goalReached: 'Logrado',

@@ -26,7 +26,7 @@ export const onboarding: typeof english = {
       description: 'Baja de peso a un ritmo constante',
       effect: 'Déficit del 20 %',
     },
-    muscle_gain: { description: 'Crece comiendo un poco más', effect: 'Superávit del 10 %' },
+    muscle_gain: { description: 'Gana masa comiendo algo más', effect: 'Superávit del 10 %' },
     performance: {
       description: 'Energía para entrenar y recuperarte',
       effect: 'Mantenimiento',
@@ -50,7 +50,7 @@ export const onboarding: typeof english = {
   },
   weight: {
     title: '¿Cuánto pesas?',
-    subtitle: 'Basta con un valor aproximado. Podrás actualizarlo.',
+    subtitle: 'Un valor aproximado es suficiente.',
     label: 'Peso',
     reason: 'Define tus objetivos de calorías y proteínas.',
   },
@@ -66,7 +66,7 @@ export const onboarding: typeof english = {
   },
   targets: {
     title: 'Tus objetivos diarios',
-    subtitle: 'Pensados para tu meta. Toca un número para cambiarlo.',
+    subtitle: 'Según tu meta. Toca un número para cambiarlo.',
     confirm: 'Usar objetivos',
     kcalPerDay: 'kcal al día',
     editLabel: 'Editar {{name}}: {{value}}',
@@ -85,7 +85,7 @@ export const onboarding: typeof english = {
     restingDetail: 'Mifflin–St Jeor: {{sex}}, {{age}} años, {{height}}, {{weight}}',
     activity: 'Actividad diaria',
     goalDetail: '{{effect}} (gastas {{maintenance}})',
-    clamp: 'Margen seguro',
+    clamp: 'Rango seguro',
     clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
     total: 'Objetivo sugerido',
     note: 'Son 1,8 g de proteína por kg, un 25 % de las calorías en grasas y el resto en carbohidratos. Es una estimación, no un consejo médico.',

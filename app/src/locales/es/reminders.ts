@@ -10,7 +10,7 @@ export const reminders: typeof english = {
   groups: { meals: 'Comidas', habits: 'Peso y ayuno' },
   habits: {
     breakfast: 'Desayuno',
-    lunch: 'Comida',
+    lunch: 'Almuerzo',
     dinner: 'Cena',
     snack: 'Tentempié',
     weigh_in: 'Peso',
@@ -48,7 +48,7 @@ export const reminders: typeof english = {
       fast_start: 'Se omite si ya estás ayunando.',
       fast_end:
         'Te avisamos cuando un ayuno en curso alcanza su meta. Elige días para recibir también un aviso a una hora fija cuando no uses el temporizador.',
-      ai: 'Tu coach la escribe a partir de tu objetivo y tus últimos registros.',
+      ai: 'Tu coach la escribe a partir de tu meta y tus últimos registros.',
     },
   },
   quietHours: {
@@ -63,7 +63,7 @@ export const reminders: typeof english = {
     droppedTitle: 'Los recordatorios se omiten',
     droppedDetail: 'Comidas, peso, inicio del ayuno y notificaciones con IA',
     delayedTitle: 'Los avisos importantes esperan',
-    delayedDetail: 'El fin del ayuno y las respuestas de soporte llegan después',
+    delayedDetail: 'El fin del ayuno y las respuestas del chat de ayuda llegan después',
   },
   offer: {
     title: 'Recordatorios',
@@ -71,7 +71,7 @@ export const reminders: typeof english = {
   },
   notifications: {
     breakfast: { title: 'Hora de desayunar', body: 'Registra tu desayuno y empieza bien el día.' },
-    lunch: { title: 'Hora de comer', body: 'Una foto y tu comida queda registrada.' },
+    lunch: { title: 'Hora de almorzar', body: 'Una foto y tu almuerzo queda registrado.' },
     dinner: { title: 'Hora de cenar', body: 'Registra tu cena y mira cómo cierras el día.' },
     snack: { title: '¿Comiste algo entre horas?', body: 'Se registra en un momento.' },
     weigh_in: {
@@ -79,10 +79,10 @@ export const reminders: typeof english = {
       body: 'Registra tu peso para tener tu tendencia al día.',
     },
     fast_start: {
-      title: 'Hora de empezar tu ayuno',
+      title: 'Hora de iniciar tu ayuno',
       body: '¿Terminaste de comer? Inicia el temporizador.',
     },
-    fast_end: { title: 'Hora de terminar tu ayuno', body: 'Empieza tu ventana de alimentación.' },
+    fast_end: { title: 'Hora de terminar tu ayuno', body: 'Empieza tu tiempo para comer.' },
     fastGoalReached: {
       title: 'Meta de ayuno alcanzada',
       body: 'Cumpliste {{hours}} horas a las {{time}}. Termina tu ayuno cuando quieras.',
@@ -96,7 +96,7 @@ export const reminders: typeof english = {
     title: 'Notificaciones con IA',
     headline: 'Un aviso que conoce tu día',
     description:
-      'Hasta dos al día, escritas por tu coach a partir de tu objetivo y tus últimos registros.',
+      'Hasta dos al día, escritas por tu coach a partir de tu meta y tus últimos registros.',
     toggle: 'Recibir notificaciones con IA',
     unlock: 'Desbloquear con Pro',
     timesTitle: 'Cuándo',

@@ -6,7 +6,7 @@ export const review: typeof english = {
   addItem: 'Añadir más',
   saveTo: {
     breakfast: 'Guardar desayuno',
-    lunch: 'Guardar comida',
+    lunch: 'Guardar almuerzo',
     dinner: 'Guardar cena',
     snack: 'Guardar tentempié',
   },

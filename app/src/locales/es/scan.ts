@@ -49,8 +49,8 @@ export const scan: typeof english = {
     },
     unreadablePhoto: 'No se pudo abrir ese archivo como foto.',
     offline: 'Para reconocer una comida hace falta conexión. Puedes buscarla o añadirla a mano.',
-    rateLimited: 'Toca una breve pausa',
-    noScanUsed: 'No cuenta como escaneo · Hoy: {{left}} de {{limit}} libres',
+    rateLimited: 'Hagamos una breve pausa',
+    noScanUsed: 'No cuenta como escaneo · {{left}} de {{limit}} para hoy',
     upgrade: {
       scans: {
         title: 'No te quedan escaneos hoy',

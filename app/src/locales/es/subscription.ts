@@ -8,11 +8,11 @@ export const subscription: typeof english = {
   stores: { app_store: 'App Store', google_play: 'Google Play' },
   reasons: {
     scans: {
-      title: 'Has usado tus {{scans}} escaneos de hoy',
+      title: 'Ya usaste tus {{scans}} escaneos de hoy',
       message: 'Escanea sin límite o recibe {{scans}} más a medianoche.',
     },
     coach: {
-      title: 'Has usado tus {{coach}} mensajes de hoy',
+      title: 'Ya usaste tus {{coach}} mensajes de hoy',
       message: 'Sigue hablando o recibe {{coach}} más a medianoche.',
     },
     weeklyReview: {
@@ -120,15 +120,15 @@ export const subscription: typeof english = {
     },
     storeUnreachable: {
       title: 'La tienda no responde',
-      message: 'Comprueba que has iniciado sesión en {{store}} y vuelve a intentarlo.',
+      message: 'Comprueba que iniciaste sesión en {{store}} y inténtalo de nuevo.',
     },
     failed: {
       title: 'La compra no se completó',
-      message: 'No ha cambiado nada. Revisa tu forma de pago y vuelve a intentarlo.',
+      message: 'No ha cambiado nada. Revisa tu forma de pago y inténtalo de nuevo.',
     },
     rejected: {
       title: 'No pudimos verificar esa compra',
-      message: 'Si te han cobrado, escríbenos en el chat de ayuda, en Ajustes.',
+      message: 'Si se te cobró, escríbenos en el chat de ayuda, en Ajustes.',
     },
     nothingToRestore: {
       title: 'Nada que restaurar',
@@ -136,11 +136,12 @@ export const subscription: typeof english = {
     },
     pending: {
       title: 'Pendiente de aprobación',
-      message: 'Pro se activará solo cuando {{store}} apruebe el pago.',
+      message: 'Pro se activará automáticamente cuando {{store}} apruebe el pago.',
     },
     unverified: {
       title: 'Pago recibido',
-      message: 'Aún lo estamos confirmando. Pro se activará solo y no se te cobrará otra vez.',
+      message:
+        'Aún lo estamos confirmando. Pro se activará automáticamente y no se te cobrará otra vez.',
     },
     restorable: {
       title: 'Ya tienes Pro',
@@ -179,7 +180,7 @@ export const subscription: typeof english = {
   },
   membership: {
     freePlan: 'Plan gratis',
-    resets: 'Se recarga a medianoche',
+    resets: 'Nuevo cupo a medianoche',
     scans: 'Escaneos',
     coach: 'Coach',
     remaining_one: 'Queda {{count}}/{{limit}}',

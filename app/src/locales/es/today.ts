@@ -28,7 +28,7 @@ export const today: typeof english = {
   },
   deleted: 'Eliminado: {{name}}',
   moved: 'Movido a {{placement}}',
-  missing: { title: 'Esto se ha eliminado', message: 'Vuelve para ver el resto de tu diario.' },
+  missing: { title: 'Este registro se eliminó', message: 'Vuelve para ver el resto de tu diario.' },
   entry: {
     title: 'Editar registro',
     nutrients: 'En esta porción',

@@ -39,6 +39,7 @@ test.each([
   ['es', '2026-12-27', 'long', '27 de diciembre de 2026'],
   ['es', '2027-01-06', 'weekday', 'mié'],
   ['en', '2027-09-01', 'month', 'Sep 2027'],
+  ['es', '2027-09-01', 'monthLong', 'Septiembre de 2027'],
 ])('in %s, %s in the %s style is %j', (language, day, style, expected) => {
   expect(createTestFormat(language).day(day, style)).toBe(expected);
 });

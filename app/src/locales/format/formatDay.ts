@@ -17,7 +17,8 @@ const MONTH_NAMES = {
 const LONG_DATE_SEPARATORS = { en: ' ', es: ' de ' };
 const ABBREVIATION_LENGTH = 3;
 
-export type DayStyle = 'full' | 'long' | 'medium' | 'short' | 'weekday' | 'weekdayLong' | 'month';
+export type DayStyle =
+  'full' | 'long' | 'medium' | 'short' | 'weekday' | 'weekdayLong' | 'month' | 'monthLong';
 
 export const capitalizeText = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -40,6 +41,7 @@ export function formatDay(day: Day, style: DayStyle, language: Language, today: 
     weekday: shortWeekday,
     weekdayLong: weekday,
     month: `${shortMonth} ${yearOf(day)}`,
+    monthLong: capitalizeText([month, yearOf(day)].join(LONG_DATE_SEPARATORS[language])),
   };
   return textByStyle[style];
 }

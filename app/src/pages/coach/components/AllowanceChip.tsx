@@ -11,7 +11,7 @@ export function AllowanceChip() {
   const { left, limit } = useAllowance().coach;
   const isPro = useIsPro();
   const openPaywall = usePaywall();
-  const label = t('messagesLeft', { left, limit });
+  const label = t('messagesLeft', { count: left, limit });
 
   if (isPro)
     return <Tag tone="gold" label={left > PRO_COUNT_THRESHOLD ? t('common:pro') : label} />;

@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 const joinParts = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
 export function useSummaryText() {
-  const { t } = useTranslation(['coach', 'common']);
+  const { t } = useTranslation(['coach', 'common', 'fasting']);
   const format = useFormat();
 
   const formatNutrients = (nutrients: Nutrients) =>
@@ -40,7 +40,7 @@ export function useSummaryText() {
           ? t('summary.notFasting')
           : formatFasted(fasting.elapsedHours),
         t('summary.fastGoal', { hours: fasting.targetHours }),
-        t('summary.streak', { days: fasting.streakDays }),
+        t('fasting:streak', { count: fasting.streakDays }),
       ]),
       weight:
         joinParts([formatWeight(weight.trend), formatWeeklyChange(weight)]) || t('summary.none'),

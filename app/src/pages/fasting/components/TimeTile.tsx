@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalizeText } from '@/locales/format/formatDay';
 import { useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -20,7 +21,8 @@ export function TimeTile({ label, instant, onEdit }: TimeTileProps) {
   const styles = useStyles();
   const format = useFormat();
   const day = dayOf(instant, useTimeZone());
-  const dayText = day === useToday() ? format.relativeDay(day) : format.day(day, 'weekday');
+  const dayText =
+    day === useToday() ? format.relativeDay(day) : capitalizeText(format.day(day, 'weekday'));
   const content = (
     <View style={layout.fill}>
       <Text variant="caption" color="secondary">

@@ -42,7 +42,7 @@ function MonthGrid({ firstDay, lastDay, onSelect }: MonthGridProps) {
   );
 
   return (
-    <View role="radiogroup" aria-label={format.day(firstDay, 'month')} style={styles.grid}>
+    <View role="radiogroup" aria-label={format.day(firstDay, 'monthLong')} style={styles.grid}>
       <View aria-hidden style={styles.weekdayRow}>
         {daysFrom(firstMonday, 7).map((day) => (
           <Text
@@ -107,7 +107,7 @@ export function CalendarSheet({ onClose }: { onClose: () => void }) {
           onPress={() => setMonth(getMonthRange(addDays(month.firstDay, -1)))}
         />
         <Text aria-live="polite" variant="heading">
-          {format.day(month.firstDay, 'month')}
+          {format.day(month.firstDay, 'monthLong')}
         </Text>
         <IconButton
           icon={ChevronRight}
