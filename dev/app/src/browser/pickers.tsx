@@ -1,13 +1,25 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
 import type { DayPickerProps, Pickers } from '@/ports/pickers';
+import { makeStyles } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
 
-const LOOK = {
-  light: { background: '#f2f5f5', color: '#15231f' },
-  dark: { background: '#26312d', color: '#ebf1ee' },
-};
+const INVISIBLE_INPUT_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  boxSizing: 'border-box',
+  width: '100%',
+  height: '100%',
+  opacity: 0,
+  cursor: 'pointer',
+} as const;
 
+/** Shows `valueText` under an invisible HTML input that opens the browser's picker. */
 function BrowserPicker({
   type,
+  valueText,
   accessibilityLabel,
   value,
   min,
@@ -15,38 +27,51 @@ function BrowserPicker({
   language,
   scheme,
   onChange,
-}: DayPickerProps & { type: 'date' | 'time' }) {
-  // A half-typed date is not a value yet, and must not be overwritten by the last whole one.
-  const [typing, setTyping] = useState<string>();
+}: DayPickerProps & { type: 'date' | 'time'; valueText: string }) {
+  const styles = useStyles();
+  // A partly typed date is invalid, and must not be overwritten by the last valid value.
+  const [invalidText, setInvalidText] = useState<string>();
   return (
-    <input
-      type={type}
-      aria-label={accessibilityLabel}
-      lang={language}
-      value={typing ?? value}
-      min={min ?? (type === 'date' ? '1900-01-01' : undefined)}
-      max={max ?? (type === 'date' ? '9999-12-31' : undefined)}
-      required
-      onChange={({ target }) => {
-        setTyping(target.validity.valid ? undefined : target.value);
-        if (target.validity.valid) onChange(target.value);
-      }}
-      onBlur={() => setTyping(undefined)}
-      style={{
-        ...LOOK[scheme],
-        colorScheme: scheme,
-        border: 0,
-        borderRadius: 12,
-        height: 44,
-        minWidth: 0,
-        padding: '0 12px',
-        font: '500 15px system-ui, sans-serif',
-      }}
-    />
+    <View style={styles.control}>
+      <Text aria-hidden weight="semibold" tabular>
+        {valueText}
+      </Text>
+      <input
+        type={type}
+        aria-label={accessibilityLabel}
+        lang={language}
+        value={invalidText ?? value}
+        min={min}
+        max={max}
+        required
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ target }) => {
+          setInvalidText(target.validity.valid ? undefined : target.value);
+          if (target.validity.valid) onChange(target.value);
+        }}
+        onBlur={() => setInvalidText(undefined)}
+        style={{ ...INVISIBLE_INPUT_STYLE, colorScheme: scheme }}
+      />
+    </View>
   );
 }
 
+function DayPicker({ min = '1900-01-01', max = '9999-12-31', ...props }: DayPickerProps) {
+  const valueText = useFormat().day(props.value);
+  return <BrowserPicker {...props} type="date" valueText={valueText} min={min} max={max} />;
+}
+
 export const browserPickers: Pickers = {
-  DayPicker: (props) => <BrowserPicker type="date" {...props} />,
-  TimePicker: (props) => <BrowserPicker type="time" {...props} />,
+  DayPicker,
+  TimePicker: (props) => <BrowserPicker {...props} type="time" valueText={props.value} />,
 };
+
+const useStyles = makeStyles(({ colors }) => ({
+  control: {
+    justifyContent: 'center',
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: radius.tile,
+    backgroundColor: colors.inset,
+  },
+}));
