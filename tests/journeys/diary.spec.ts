@@ -35,6 +35,15 @@ test.describe('with one entry', () => {
     await expectEatenKcal(page, 303);
   });
 
+  test('opening another page dismisses the Undo toast', async ({ app, page }) => {
+    await openDiaryRow(page, 'Oats');
+    await app.tap('Delete');
+    await app.button('Undo').waitFor();
+    await app.tap('Settings');
+    await app.text('Language').waitFor();
+    expect(await app.button('Undo').count()).toBe(0);
+  });
+
   test('it survives a restart', async ({ app, page }) => {
     await app.restart();
     await expect(getDiaryRow(page, 'Oats, 80 g')).toBeVisible();

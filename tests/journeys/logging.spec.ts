@@ -156,6 +156,21 @@ test.describe('Search', () => {
     await expect(page.getByRole('checkbox')).toHaveText(/Porridge.*400 kcal/);
   });
 
+  test('"Also save to My foods" applies an entry edit to the own food', async ({ app, page }) => {
+    await page.getByRole('radio', { name: 'My foods' }).click();
+    await page.getByRole('checkbox').click();
+    await app.tap('Add to lunch');
+    await getDiaryRow(page, 'Oats').click();
+    await fillFields(page, { Name: 'Porridge' });
+    await page.getByRole('switch', { name: 'Also save to My foods' }).click();
+    await app.tap('Save');
+
+    await app.tap('Add food');
+    await app.tap('Search');
+    await page.getByRole('radio', { name: 'My foods' }).click();
+    await expect(page.getByRole('checkbox')).toHaveText(/^Porridge/);
+  });
+
   test('no longer lists a deleted own food', async ({ app, page }) => {
     await page.getByRole('radio', { name: 'My foods' }).click();
     await app.tap('Edit Oats');

@@ -49,6 +49,15 @@ test('the unread badge stays until the thread is opened', async ({ app, page, ba
   await expect(app.button('Support chat')).toBeVisible();
 });
 
+test('tapping the notification of a reply opens the thread', async ({ app, page, backend }) => {
+  await sendQuestion({ app, page });
+  await app.tap('Notify me of replies');
+  await app.tap('Back');
+  await sendTeamReply(backend, ANSWER);
+  await app.tap(/The Mesura team replied/);
+  await expect(app.text(ANSWER)).toBeVisible();
+});
+
 test('a message that failed offline is stored once after a retry', async ({
   app,
   page,

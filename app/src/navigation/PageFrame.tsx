@@ -1,16 +1,23 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { LayerHost } from '@/components/Layer';
+import { hideToast } from '@/components/Toast';
 import { ToastOutlet } from '@/components/Toast/ToastOutlet';
+import { screens } from './screens';
 
 function ToastWhenInFront() {
   return useIsFocused() ? <ToastOutlet /> : null;
 }
 
-/** What every page gets: recovery from a crash, and a place for its sheets and for toasts. */
+/** Wraps every page in a crash boundary and a host for its sheets and for toasts. */
 export function PageFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
+  const isPushedPage = useRoute().name in screens;
+  // A toast stays when the user goes back, but does not apply to a page that they open next.
+  useLayoutEffect(() => {
+    if (isPushedPage) hideToast();
+  }, [isPushedPage]);
   return (
     <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
       <LayerHost above={<ToastWhenInFront />}>{children}</LayerHost>

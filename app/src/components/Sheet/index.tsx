@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { durations, useReducedMotion } from '@/styles/motion';
 import { Layer } from '../Layer';
+import { hideToast } from '../Toast';
 import { SheetCard, type SheetProps } from './SheetCard';
 
 /** A floating card over the page. An `overlay` route leaves `visible` out and goes back on close. */
@@ -12,8 +13,10 @@ export function Sheet({ visible = true, ...props }: SheetProps) {
   const isClosing = isMounted && !visible;
 
   useLayoutEffect(() => {
+    if (!visible) return;
+    hideToast();
     // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
-    if (visible) Keyboard.dismiss();
+    Keyboard.dismiss();
   }, [visible]);
 
   useEffect(() => {

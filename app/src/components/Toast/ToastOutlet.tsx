@@ -7,27 +7,29 @@ import { layout } from '@/styles/layout';
 import { durations, useTransition } from '@/styles/motion';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
-import { useIsCovered } from '../Layer';
+import { useIsCovered, useLayers } from '../Layer';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { hideToast, showToast, toastStore, type ToastOptions } from '.';
 
-/** Clears the tab bar's raised button and a page's pinned button. */
-const BOTTOM_CLEARANCE = 88;
+/** Clears the tab bar's raised button. */
+const TAB_BAR_CLEARANCE = 88;
 
 function ToastCard({ message, undo, action }: ToastOptions) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const opacity = useTransition(1, { from: 0, duration: durations.fade });
-  const [covered, keyboardOpen] = [useIsCovered(), useKeyboardOpen()];
-  const place =
-    covered || keyboardOpen
+  const isCovered = useIsCovered();
+  const isKeyboardOpen = useKeyboardOpen();
+  const bottomBarHeight = useStore(useLayers().bottomBarHeight);
+  const position =
+    isCovered || isKeyboardOpen
       ? { top: insets.top + space.sm }
-      : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+      : { bottom: Math.max(insets.bottom + TAB_BAR_CLEARANCE, bottomBarHeight + space.sm) };
   const button = undo ? { label: t('undo'), onPress: undo } : action;
 
-  async function act() {
+  async function runAction() {
     hideToast();
     try {
       await button?.onPress();
@@ -38,14 +40,14 @@ function ToastCard({ message, undo, action }: ToastOptions) {
 
   // Only the button takes touches, so the toast never blocks what it covers.
   return (
-    <Animated.View role="status" style={[layout.passThrough, styles.toast, place, { opacity }]}>
+    <Animated.View role="status" style={[layout.passThrough, styles.toast, position, { opacity }]}>
       <View style={[layout.untouchable, styles.message]}>
         <Text variant="secondary" weight="medium" color="white">
           {message}
         </Text>
       </View>
       {button && (
-        <Touchable onPress={act} style={styles.button}>
+        <Touchable onPress={runAction} style={styles.button}>
           <Text weight="semibold" color="forestAccent" align="center">
             {button.label}
           </Text>

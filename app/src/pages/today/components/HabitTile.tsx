@@ -74,7 +74,8 @@ const useStyles = makeStyles(({ colors }) => ({
   target: { borderRadius: radius.card },
   pressed: { backgroundColor: colors.track },
   row: { justifyContent: 'space-between', columnGap: 0, rowGap: space.xs },
-  title: { gap: 6 },
+  // As tall as a Tag, so that the values of tiles with and without one share a baseline.
+  title: { gap: 6, minHeight: 20 },
   // The caption wraps first; `action` moves to its own line only if the value would not fit.
-  reading: { flexBasis: 64, flexGrow: 1 },
+  reading: { flexBasis: 64, flexGrow: 1, alignSelf: 'flex-start' },
 }));
