@@ -1,9 +1,15 @@
 // Lets this file import TypeScript.
 import 'tsx/cjs';
+import { APP_ID } from '@mesura/core/subscription/plans';
 import { requireApiUrl } from './config/apiUrl';
 import { appConfig } from './config/appConfig';
-import { withoutLocalNetwork } from './config/plugins';
+import { withoutLocalNetwork, withoutUrlSchemes } from './config/capabilityPlugins';
+import { withPrivacyPolicyActivity } from './config/withPrivacyPolicyActivity';
 
-requireApiUrl(process.env.EXPO_PUBLIC_API_URL);
+const apiUrl = requireApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
-export default () => withoutLocalNetwork(appConfig());
+export default () =>
+  withPrivacyPolicyActivity(withoutUrlSchemes(withoutLocalNetwork(appConfig())), {
+    packageName: APP_ID,
+    url: `${apiUrl}/legal/privacy`,
+  });

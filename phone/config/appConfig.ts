@@ -1,16 +1,19 @@
 import path from 'node:path';
+import { APP_ID } from '@mesura/core/subscription/plans';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
+import { BLOCKED_PERMISSIONS, HEALTH_PERMISSIONS } from './androidPermissions';
+import { withDatabaseOutOfICloud, withoutDeviceTransfer } from './backupPlugins';
+import { withoutBackgroundFetch, withoutRemotePush } from './capabilityPlugins';
 import { permissionTexts } from './permissionTexts';
-import { withDatabaseOutOfICloud, withoutRemotePush } from './plugins';
+import { privacyManifest } from './privacyManifest';
 
-const APP_ID = 'app.mesura';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const WASH = { light: '#e2f3eb', dark: '#1a2c25' };
 const HEALTH_CONNECT_MIN_SDK = 26;
 
 const asset = (name: string) => path.join(__dirname, '../assets', name);
-const androidPermissions = (...names: string[]) =>
-  names.map((name) => `android.permission.${name}`);
 
 /** The native set-up of the store build, which a development build shares. */
 export function appConfig({
@@ -19,7 +22,6 @@ export function appConfig({
   const config: ExpoConfig = {
     name: 'Mesura',
     slug: 'mesura',
-    scheme: 'mesura',
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
@@ -28,7 +30,9 @@ export function appConfig({
     locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(BUILD_NUMBER),
       usesAppleSignIn: true,
+      privacyManifests: privacyManifest,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...permissionTexts.en,
@@ -37,19 +41,11 @@ export function appConfig({
     },
     android: {
       package: APP_ID,
+      versionCode: BUILD_NUMBER,
       allowBackup: false,
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: WASH.light },
-      permissions: androidPermissions(
-        'health.READ_WEIGHT',
-        'health.WRITE_WEIGHT',
-        'health.WRITE_NUTRITION',
-      ),
-      // Libraries and Expo's template ask for these; the system's pickers need none of them.
-      blockedPermissions: androidPermissions(
-        'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
-        'SYSTEM_ALERT_WINDOW',
-      ),
+      permissions: HEALTH_PERMISSIONS,
+      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     plugins: [
       ['@kingstinct/react-native-healthkit', { background: false, ...permissionTexts.en }],
@@ -57,14 +53,19 @@ export function appConfig({
       'expo-background-task',
       [
         'expo-build-properties',
-        { android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK, extraMavenRepos } },
+        {
+          android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK, extraMavenRepos },
+          // An app built with the iOS 27 SDK aborts at launch without the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
       ],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       'expo-iap',
       ['expo-image-picker', { microphonePermission: false }],
-      ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+      // Android would otherwise mirror the layout when the system language is right-to-left.
+      ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
       ['expo-notifications', { icon: asset('notification-icon.png'), color: '#1f8561' }],
-      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
         {
@@ -74,8 +75,13 @@ export function appConfig({
           dark: { image: asset('splash.png'), backgroundColor: WASH.dark },
         },
       ],
-      'react-native-health-connect',
     ],
   };
-  return withoutRemotePush(withDatabaseOutOfICloud(config));
+  const localPlugins = [
+    withDatabaseOutOfICloud,
+    withoutDeviceTransfer,
+    withoutRemotePush,
+    withoutBackgroundFetch,
+  ];
+  return localPlugins.reduce((result, applyPlugin) => applyPlugin(result), config);
 }
