@@ -1,17 +1,27 @@
 import { deleteAccount } from '@mesura/core/contract/auth';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../context';
 import { runTransaction } from '../db/database';
 import { deleteAccountRows } from './accounts';
 
-export function serveAccountDeletion({ serve, db, appleIdentity }: Context) {
-  serve(deleteAccount, async ({ caller, request }) => {
-    const account = await runTransaction(db, (sql) => deleteAccountRows(sql, caller.accountId));
-    if (account?.appleRefreshToken) {
-      // An outage at Apple must not prevent the deletion.
-      await appleIdentity?.revokeRefreshToken(account.appleRefreshToken).catch((error: unknown) => {
-        request.log.error({ err: error }, 'Apple refresh token revocation failed');
-      });
-    }
+/** Deletes the rows of `accountId`, then revokes its Apple refresh token. */
+export async function purgeAccount(
+  { db, appleIdentity }: Context,
+  accountId: string,
+  log: FastifyBaseLogger,
+) {
+  const account = await runTransaction(db, (sql) => deleteAccountRows(sql, accountId));
+  if (account?.appleRefreshToken) {
+    // An outage at Apple must not prevent the deletion.
+    await appleIdentity?.revokeRefreshToken(account.appleRefreshToken).catch((error: unknown) => {
+      log.error({ err: error }, 'Apple refresh token revocation failed');
+    });
+  }
+}
+
+export function serveAccountDeletion(context: Context) {
+  context.serve(deleteAccount, async ({ caller, request }) => {
+    await purgeAccount(context, caller.accountId, request.log);
     return { deleted: true as const };
   });
 }

@@ -10,7 +10,7 @@ import { consumeSecret, MAX_ATTEMPTS, storeSecret } from './oneTimeSecrets';
 
 export interface CodeRequest {
   /** A code is valid only for the purpose that it was issued for. */
-  purpose: 'sign_in' | 'inbox';
+  purpose: 'sign_in' | 'inbox' | 'deletion';
   email: string;
   request: FastifyRequest;
 }

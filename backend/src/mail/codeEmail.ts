@@ -17,7 +17,14 @@ const translations = {
   },
 };
 
-export function composeCodeEmail(to: string, code: string, language: Language): Letter {
-  const { subject, instruction, expiry, footer } = translations[language];
+/** `purposeText` defaults to the sign-in wording. */
+export function composeCodeEmail(
+  to: string,
+  code: string,
+  language: Language,
+  purposeText: { subject: string; instruction: string } = translations[language],
+): Letter {
+  const { subject, instruction } = purposeText;
+  const { expiry, footer } = translations[language];
   return { to, subject, text: [instruction, code, expiry, footer].join('\n\n') };
 }

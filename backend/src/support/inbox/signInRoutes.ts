@@ -4,9 +4,9 @@ import { issueEmailCode, verifyEmailCode } from '../../auth/emailCodes';
 import type { Context } from '../../context';
 import { HttpError } from '../../http/HttpError';
 import { sendPage } from '../../http/page';
+import { readForm } from '../../http/readForm';
 import { composeCodeEmail } from '../../mail/codeEmail';
 import { INBOX_PATH, REQUEST_CODE_PATH, SIGN_IN_PATH, SIGN_OUT_PATH } from './paths';
-import { readForm } from './readForm';
 import type { InboxSessions } from './sessions';
 import { renderCodePage, renderEmailPage } from './views/dialogPages';
 

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { storable } from '../../http/storable';
+import { storable } from './storable';
 
 const formFields = z.record(z.string(), z.string().optional()).catch({});
 
