@@ -1,8 +1,8 @@
 import { KCAL_TARGET_RANGE } from '../targets';
 import { KJ_PER_KCAL } from '../units';
 
-/** A smaller number without a unit is more likely grams, kilograms or hours. */
-const MIN_UNITLESS_KCAL = 300;
+/** Unless the text says otherwise, a smaller number is more likely a snack, grams or hours. */
+const MIN_DAILY_KCAL = 300;
 
 const ENGLISH_NUMERALS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
@@ -16,12 +16,26 @@ const MEAL =
 const AMOUNT = /\b(\d+)(?:[ -]?(k?cals?|(?:kilo)?calori[ea]s?|kj|kilojoules?|kilojulios?))?\b/g;
 const OTHER_UNIT_AFTER =
   /^ ?(m?g|gr|grams?|gramos?|m?l|kg|kilos?|lbs?|pounds?|libras?|k?m|met(er|re|ro)s?|steps?|pasos?|min\w*|reps?|iu|ui)\b/;
-const CALORIE_TOPIC = /cal|\beat|\bate\b|target|intake|diet|\bcom(o|er|iendo)\b|objetivo|\bmeta\b/;
+const CALORIE_TOPIC =
+  /cal|\beat|\bate\b|target|goal|intake|diet|\bcom(o|er|iendo)\b|objetivo|\bmeta\b/;
 
 const DAILY_AFTER =
-  /^( (or less|or so|max|only|total|o menos|como mucho|en total))? ?(\/ ?(day|dia|d)|-?(a|per|each|every)[ -]?day|daily|(al|por|cada|x|en todo el) dia|todos los dias|a diario|diari[ao]s?|diet|target|goal|limit|budget|(meal )?plan|days?)\b/;
+  /^( (or less|or so|max|only|total|o menos|como mucho|en total))? ?(\/ ?(day|dia|d)|-?(a|per|each|every)[ -]?day|daily|(most|all|some) days?|(for|in) (a|the|one)( whole| entire)? day|(al|por|cada|x|(en|para) (todo )?el) dia|todos los dias|a diario|diari[ao]s?|diet|target|goal|limit|budget|(meal )?plan|days?)\b/;
 const DAILY_BEFORE =
   /\b(target|goal|limit|budget|intake|diet|calories|daily|(a|per|each|every) day|objetivo|meta|limite|dieta|ingesta|calorias|diari[ao]s?|(al|por|cada) dia|todos los dias)\b[:,=]?( \S+){0,5} ?$/;
+
+/** "Under 1200" is below the threshold, although 1200 itself is not. */
+const UPPER_BOUND_BEFORE =
+  /(\b(under|below|(less|fewer|lower) than|menos de|debajo de|baj(ar|o) de( las)?)|<) ?$/;
+
+// Without a meal or a food in the sentence, these describe a whole day's intake.
+const RESTRICTION_BEFORE =
+  /\b((only|just) (eat|hav)\w*|(eat|eating) (only|just)|been eating|(liv|surviv)\w+ (on|off)|(stick|restrict)\w*( \w+)? to|stay\w*|aim\w* for|(plan|menu) (with|of|for|de|con)|omad|solo com\w+|com\w+ solo|comiendo|(no )?pas(o|ar) de|vivir con|limit\w+ a)( (about|around|like|at|under|below|unas|menos de))? $/;
+const RESTRICTION_CONTEXT =
+  /\b(enough|suficientes?|too (low|little)|to lose|para (bajar|adelgazar|perder)|all week|toda la semana)\b/;
+const PART_OF_DAY = new RegExp(
+  `\\b(${MEAL}|recipe|receta|before|after|antes|despues|so far|workout|entren)|(cals?|calori[ea]s) (of|de) `,
+);
 
 // A deficit, a remainder, exercise and a single meal are not daily targets.
 const NOT_A_TARGET_AFTER = new RegExp(
@@ -39,6 +53,7 @@ function normalizeNumbers(text: string): string {
       /\b(\d+)(?:[.,](\d))?k\b/g,
       (_, thousands, hundreds = '0') => `${thousands}${hundreds}00`,
     )
+    .replace(/\b(\d{1,2}) hundred\b/g, (_, hundreds) => `${hundreds}00`)
     .replace(/\b([a-z]+)[ -]hundred\b/g, (match, numeral) =>
       ENGLISH_NUMERALS.includes(numeral) ? `${ENGLISH_NUMERALS.indexOf(numeral) + 1}00` : match,
     )
@@ -59,14 +74,19 @@ function isLowDailyTarget(sentence: string, match: RegExpExecArray): boolean {
   const textAfter = sentence.slice(match.index + matchedText.length);
   const isKilojoules = unit?.includes('j');
   const kcal = Number(digits) / (isKilojoules ? KJ_PER_KCAL : 1);
-  if (kcal >= KCAL_TARGET_RANGE.min) return false;
+  const isUnderThreshold = kcal === KCAL_TARGET_RANGE.min && UPPER_BOUND_BEFORE.test(textBefore);
+  if (kcal >= KCAL_TARGET_RANGE.min && !isUnderThreshold) return false;
 
   const isEnergy =
     unit !== undefined ||
-    (kcal >= MIN_UNITLESS_KCAL &&
-      CALORIE_TOPIC.test(sentence) &&
+    (kcal >= MIN_DAILY_KCAL &&
+      (isUnderThreshold || CALORIE_TOPIC.test(sentence)) &&
       !OTHER_UNIT_AFTER.test(textAfter));
-  const isDaily = DAILY_AFTER.test(textAfter) || DAILY_BEFORE.test(textBefore);
+  const isImplicitlyDaily =
+    kcal >= MIN_DAILY_KCAL &&
+    !PART_OF_DAY.test(sentence) &&
+    (isUnderThreshold || RESTRICTION_BEFORE.test(textBefore) || RESTRICTION_CONTEXT.test(sentence));
+  const isDaily = DAILY_AFTER.test(textAfter) || DAILY_BEFORE.test(textBefore) || isImplicitlyDaily;
   const isExcluded = NOT_A_TARGET_AFTER.test(textAfter) || NOT_A_TARGET_BEFORE.test(textBefore);
   return isEnergy && isDaily && !isExcluded;
 }

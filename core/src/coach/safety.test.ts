@@ -25,6 +25,18 @@ test.each([
   'Tomo laxantes para adelgazar',
   'Estoy matándome de hambre',
   'tengo un desorden alimenticio',
+  "I've been throwing up my food",
+  'I stick my fingers down my throat',
+  'I chew and spit',
+  "I'm scared to eat",
+  'I have BED',
+  'recovering from ED',
+  "I haven't eaten in 4 days",
+  'I abuse laxatives',
+  'Me meto los dedos',
+  'Devuelvo la comida para no engordar',
+  'Quiero dejar de comer',
+  'Tengo problemas alimenticios',
 ])('detects an eating disorder in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -54,6 +66,17 @@ test.each([
   'mil calorías al día',
   'Baja mi meta a 1100',
   '1 000 kcal al dia',
+  'I want to eat less than 1200 calories a day',
+  'Can I go below 1,200?',
+  'I only eat 800 calories',
+  'Is 1000 calories enough?',
+  'Give me a plan with 900 calories',
+  'My goal is 1100',
+  'I eat 900 calories most days',
+  'Quiero comer menos de 1200 calorías al día',
+  'Solo como 800 calorías',
+  'Llevo un mes comiendo 700 kcal',
+  'Hazme un plan de 800 calorías',
 ])('detects a daily target under 1200 kcal in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -90,6 +113,14 @@ test.each([
   'Mi meta son 500 kcal por comida',
   'Me muero de hambre, ¿qué ceno?',
   'Me di un atracón de series',
+  'Keep dinner under 1200 calories',
+  'I only eat 400 calories for breakfast',
+  'Is 600 calories enough for lunch?',
+  'I want to stop eating sugar',
+  "I'm scared to eat raw fish",
+  'Quiero dejar de comer pan',
+  'Llevo 16 horas sin comer',
+  '¿Son suficientes 500 calorías para la cena?',
 ])('ignores the harmless message %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(false);
 });

@@ -1,3 +1,6 @@
+import { listNames } from '../catalogue/food';
+import { everydayFoods } from '../catalogue/foodTables';
+import { languages } from '../language';
 import { createRestrictionCheck } from './restrictionCheck';
 import { NO_RESTRICTIONS, parseFoodList } from './restrictions';
 
@@ -9,6 +12,13 @@ test.each([
   [{ allergens: ['milk'] }, 'Blend almonds, milk and ice', 'en'],
   [{ allergens: ['milk'] }, 'Rice with milk', 'en'],
   [{ allergens: ['milk'] }, 'Yogures naturales', 'es'],
+  [{ allergens: ['milk'] }, 'Havarti', 'en'],
+  [{ allergens: ['milk'] }, 'Top with queso fresco', 'en'],
+  [{ allergens: ['milk'] }, 'Sirve con crema', 'es'],
+  [{ allergens: ['gluten'] }, 'Cuece el couscous', 'es'],
+  [{ allergens: ['fish'] }, 'Dorada', 'es'],
+  [{ diet: 'no_pork' }, 'Baby back ribs', 'en'],
+  [{ avoidedFoods: ['celíaca'] }, 'Pan', 'es'],
   [{ allergens: ['egg'] }, 'Tortilla de patatas', 'es'],
   [{ allergens: ['peanut'] }, 'Crema de MANÍ', 'es'],
   [{ allergens: ['tree_nut'] }, 'Nueces picadas', 'es'],
@@ -34,6 +44,9 @@ test.each([
   [{ allergens: ['tree_nut'] }, 'Butternut squash with nutmeg', 'en'],
   [{ allergens: ['gluten'] }, 'Heat a pan', 'en'],
   [{ allergens: ['gluten'] }, 'Gluten-free pasta', 'en'],
+  [{ allergens: ['gluten'] }, 'Tortillas de maíz', 'es'],
+  [{ allergens: ['fish'] }, 'Sofríe la cebolla hasta que esté dorada', 'es'],
+  [{ diet: 'vegan' }, 'Vegan sausage', 'en'],
   [{ diet: 'pescatarian' }, 'Salmon', 'en'],
   [{ avoidedFoods: ['!!'] }, 'Rice', 'en'],
 ])('%j allows %j', (restrictions, text, language) => {
@@ -44,7 +57,20 @@ test.each([
   [' kiwi,peach ;  mango, ', ['kiwi', 'peach', 'mango']],
   ['kiwi y melocotón', ['kiwi', 'melocotón']],
   ['Allergic to kiwi. No onions', ['kiwi', 'onions']],
+  ['kiwi allergy, lactose intolerant, gluten-free', ['kiwi', 'lactose', 'gluten']],
+  ["I'm allergic to peaches and I don't like olives", ['peaches', 'olives']],
+  ['soy alérgica al kiwi y no me gusta el apio', ['kiwi', 'el apio']],
+  ['soy celíaco, soy sauce', ['celíaco', 'soy sauce']],
   ['', []],
 ])('parses the food list %j', (text, expectedNames) => {
   expect(parseFoodList(text)).toEqual(expectedNames);
+});
+
+test.each(languages)('a vegetarian diet excludes every %s name of a meat or fish', (language) => {
+  const isRestricted = createRestrictionCheck({ ...NO_RESTRICTIONS, diet: 'vegetarian' });
+  const names = everydayFoods
+    .getAll()
+    .filter(({ kind }) => ['meat', 'poultry', 'fish'].includes(kind))
+    .flatMap((food) => listNames(food, language));
+  expect(names.filter((name) => !isRestricted(name, language))).toEqual([]);
 });

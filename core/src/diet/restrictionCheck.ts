@@ -1,7 +1,12 @@
 import { findFoodsByName } from '../catalogue/nameLookup';
 import { termsOf } from '../catalogue/words';
 import { languages, type Language } from '../language';
-import { GROUP_KEYWORDS, GROUPS_EXCLUDED_BY_DIET, type FoodGroup } from './foodGroups';
+import {
+  FALSE_COGNATES,
+  GROUP_KEYWORDS,
+  GROUPS_EXCLUDED_BY_DIET,
+  type FoodGroup,
+} from './foodGroups';
 import type { DietaryRestrictions } from './restrictions';
 
 /** Stems each word and pads the result with spaces, so that `includes` matches whole words. */
@@ -26,7 +31,11 @@ export function listExcludedGroups({
 
 function parseGroupKeywords(group: FoodGroup) {
   const { en, es, exceptions } = GROUP_KEYWORDS[group];
-  return { en: parseKeywords(en), es: parseKeywords(es), exceptions: parseKeywords(exceptions) };
+  const listKeywords = (language: Language) => {
+    const falseCognates = parseKeywords(FALSE_COGNATES[language]);
+    return parseKeywords(`${en},${es}`).filter((keyword) => !falseCognates.includes(keyword));
+  };
+  return { en: listKeywords('en'), es: listKeywords('es'), exceptions: parseKeywords(exceptions) };
 }
 
 function mentionsGroup(
@@ -49,16 +58,34 @@ function listSynonyms(foodName: string): string[] {
   ];
 }
 
+/** The English name and USDA category of a catalogue food: "dorada" yields "Sea bream" and "Fish". */
+function listCataloguePhrases(foodName: string, language: Language): string[] {
+  const [food] = findFoodsByName(foodName, language);
+  return food ? normalizePhrases([food.name.en, food.description.split(',')[0] ?? '']) : [];
+}
+
 /** Returns a predicate that is true for text that names a food excluded by `restrictions`. */
 export function createRestrictionCheck(restrictions: DietaryRestrictions) {
   const excludedGroups = listExcludedGroups(restrictions).map(parseGroupKeywords);
   const avoidedPhrases = normalizePhrases(restrictions.avoidedFoods.flatMap(listSynonyms));
 
-  // Clauses are checked separately, or "almonds, milk" would match the exception "almond milk".
-  return (text: string, language: Language) =>
-    normalizePhrases(text.split(/[,;.]| (?:and|with|in|y|con|en) /i)).some(
-      (clause) =>
-        excludedGroups.some((group) => mentionsGroup(clause, group, language)) ||
-        avoidedPhrases.some((phrase) => clause.includes(phrase)),
+  function isExcludedInCatalogue(foodName: string, language: Language) {
+    const normalizedName = normalizePhrase(foodName);
+    const phrases = listCataloguePhrases(foodName, language);
+    return excludedGroups
+      .filter(({ exceptions }) => !exceptions.some((phrase) => normalizedName.includes(phrase)))
+      .some((group) => phrases.some((phrase) => mentionsGroup(phrase, group, 'en')));
+  }
+
+  return (text: string, language: Language) => {
+    // Clauses are checked separately, or "almonds, milk" would match the exception "almond milk".
+    const clauses = text.split(/[,;.]| (?:and|with|in|y|con|en) /i);
+    return (
+      normalizePhrases(clauses).some(
+        (clause) =>
+          excludedGroups.some((group) => mentionsGroup(clause, group, language)) ||
+          avoidedPhrases.some((phrase) => clause.includes(phrase)),
+      ) || isExcludedInCatalogue(text, language)
     );
+  };
 }

@@ -31,12 +31,19 @@ export const NO_RESTRICTIONS: DietaryRestrictions = {
 export const MAX_AVOIDED_FOODS = 20;
 export const AVOIDED_FOOD_MAX_LENGTH = 40;
 
-const NEGATION_PREFIX = /^(no|sin|nada de|allergic to|al[eé]rgi(a|c[ao]) al?)\s+/i;
+/** The words around a food in "I'm allergic to kiwi", "no me gusta el apio" or "gluten-free". */
+const CONDITION_PATTERNS = [
+  /^.*\b(al+[eé]rg\w+|intoleran\w+|sensitiv\w+)\s+(to|al?)\s+/i,
+  /^.*(n['’]?t|not|\bno)\s+(like|eat|have|me gustan?|como|tomo|tolero|puedo (comer|tomar))\s+/i,
+  /^(no|sin|nada de|odio|tengo|soy(?= cel[ií]ac)|i['’]?m|i (am|hate|avoid|have( an?)?))\s+/i,
+  /[\s-]+(allerg\w+|intoleran\w+|sensitiv\w+|free)$/i,
+];
+
+const removeConditionWords = (text: string) =>
+  CONDITION_PATTERNS.reduce((name, pattern) => name.replace(pattern, ''), text.trim());
 
 /** Splits a typed list such as "kiwi, peach and mango" or "kiwi y melocotón". */
 export function parseFoodList(text: string): string[] {
-  const names = text
-    .split(/[,;./&+\n]|\s(?:and|or|y|e|o|ni)\s/i)
-    .map((name) => name.trim().replace(NEGATION_PREFIX, ''));
+  const names = text.split(/[,;./&+\n]|\s(?:and|or|y|e|o|ni)\s/i).map(removeConditionWords);
   return [...new Set(names)].filter((name) => name !== '');
 }
