@@ -10,7 +10,7 @@ import {
   callEndpoint,
   convertToTextFields,
   getSampleInput,
-  readSamplePhoto,
+  loadSamplePhoto,
 } from '../support/sampleRequests';
 import {
   corruptBytes,
@@ -81,7 +81,7 @@ test.each(endpoints.filter(({ file }) => file))(
   '$method $path is safe with a corrupt photo',
   async (endpoint) => {
     const caller = await createCaller();
-    await expectSafeResponses(corruptBytes(readSamplePhoto(endpoint)), (photo) =>
+    await expectSafeResponses(corruptBytes(await loadSamplePhoto(endpoint)), (photo) =>
       caller.upload(endpoint.path, { photo }),
     );
   },

@@ -1,6 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import type { Endpoint } from '@mesura/core/contract/endpoint';
+import { scanLabel } from '@mesura/core/contract/label';
+import { renderLabelFrame } from '@mesura/dev-backend/labels/images';
+import { sampleLabels } from '@mesura/dev-backend/labels/labels';
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
+import sharp from 'sharp';
 import { listEndpoints } from '../../scripts/api-docs/listEndpoints';
 
 const NUTRIENTS = { kcal: 1077, proteinG: 66, carbsG: 114, fatG: 40 };
@@ -79,7 +83,15 @@ export function getSampleInput(endpoint: Endpoint): object {
   return input;
 }
 
-export const readSamplePhoto = (_endpoint: Endpoint) => readFileSync(getPlateImagePath('salmon'));
+let labelPhoto: Promise<Buffer> | undefined;
+
+/** A photo that the scripted model recognises on that endpoint. */
+export function loadSamplePhoto({ path }: Endpoint) {
+  if (path !== scanLabel.path) return readFile(getPlateImagePath('salmon'));
+  const svg = Buffer.from(renderLabelFrame(sampleLabels[0]));
+  labelPhoto ??= sharp(svg).resize({ height: 1024 }).jpeg().toBuffer();
+  return labelPhoto;
+}
 
 /** Query and multipart fields are text, so any other value is sent as JSON. */
 export const convertToTextFields = (input: object): Record<string, string> =>
@@ -90,7 +102,7 @@ export const convertToTextFields = (input: object): Record<string, string> =>
   );
 
 /** Encodes `input` as `endpoint` expects it and sends it as `user`, who comes from `apiUser`. */
-export function callEndpoint(
+export async function callEndpoint(
   user,
   endpoint: Endpoint,
   input = getSampleInput(endpoint),
@@ -99,7 +111,7 @@ export function callEndpoint(
   const { method, path, file } = endpoint;
   const fields = convertToTextFields(input);
   if (file)
-    return user.upload(path, { ...fields, [file.field]: readSamplePhoto(endpoint) }, headers);
+    return user.upload(path, { ...fields, [file.field]: await loadSamplePhoto(endpoint) }, headers);
   if (method === 'POST') return user.post(path, input, headers);
   return user.sendRequest(method, `${path}?${new URLSearchParams(fields)}`, undefined, headers);
 }

@@ -1,0 +1,128 @@
+import { once } from 'node:events';
+import type { Page } from '@playwright/test';
+import { pickFile } from '../support/backup';
+import { grantConsent, logLunch } from '../support/coach';
+import { expectEatenKcal } from '../support/diary';
+import { expect, test } from '../support/journey';
+import { getSaveButton, scanWithCamera } from '../support/scan';
+
+/**
+ * Keeps the COMMIT of the next transaction that inserts food entries from reaching SQLite's worker.
+ * Returns a function that waits until all other statements of that transaction have run.
+ */
+async function withholdCommit(page: Page) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    let hasInsertedEntries = false;
+    Worker.prototype.postMessage = function (message) {
+      const statement = message.data?.source ?? '';
+      hasInsertedEntries ||= statement.startsWith('insert into "food_entries"');
+      if (hasInsertedEntries && statement === 'COMMIT') globalThis.isCommitWithheld = true;
+      else postMessage.call(this, message);
+    };
+  });
+  return () => page.waitForFunction(() => globalThis.isCommitWithheld);
+}
+
+const readExportText = (page: Page) =>
+  page.evaluate(() => mesuraDev.runtime.backup.buildExportText('everything'));
+
+const countFoodEntries = async (page: Page) =>
+  JSON.parse(await readExportText(page)).foodEntries.length;
+
+async function fetchAllowance({ backend, page }) {
+  const { credentials } = await page.evaluate(() => mesuraDev.runtime.session.store.getState());
+  return (await backend.as(credentials.token).get('/allowance')).json();
+}
+
+test.beforeEach(async ({ app, page }) => {
+  await app.open();
+  await grantConsent(page);
+});
+
+test('a kill during a save stores no part of the meal', async ({ app, page }) => {
+  await logLunch(page);
+  await scanWithCamera(page);
+  const waitForCommit = await withholdCommit(page);
+  await getSaveButton(page).click();
+  await waitForCommit();
+
+  await app.restart();
+
+  await expectEatenKcal(page, '1,077');
+  expect(await countFoodEntries(page)).toBe(1);
+});
+
+test.describe('after a kill during an import', () => {
+  let exportText: string;
+
+  async function importFromSettings({ app, page }) {
+    await app.tap('Settings');
+    await app.tap('Export and import');
+    await pickFile(page, app.button(/^Import/), Buffer.from(exportText));
+    await app.tap('Import');
+  }
+
+  test.beforeEach(async ({ app, page }) => {
+    await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 180));
+    exportText = await readExportText(page);
+    await page.evaluate(() => mesuraDev.runtime.backup.wipe());
+    await page.evaluate(() => mesuraDev.skipOnboarding(mesuraDev.runtime));
+    await logLunch(page);
+
+    const waitForCommit = await withholdCommit(page);
+    await importFromSettings({ app, page });
+    await waitForCommit();
+    await app.restart();
+  });
+
+  test('the diary is unchanged', async ({ page }) => {
+    await expectEatenKcal(page, '1,077');
+    expect(await countFoodEntries(page)).toBe(1);
+  });
+
+  test('a second import adds each entry once', async ({ app, page }) => {
+    await importFromSettings({ app, page });
+    const expectedCount = JSON.parse(exportText).foodEntries.length + 1;
+    await expect.poll(() => countFoodEntries(page)).toBe(expectedCount);
+  });
+});
+
+test('a coach message interrupted by a kill is kept, and its retry is charged once', async ({
+  app,
+  backend,
+  page,
+}) => {
+  backend.model.queue({ hang: true }, 'Have the salmon.');
+  await page.getByRole('tab', { name: 'Coach' }).click();
+  await page.getByRole('textbox', { name: 'Ask your coach' }).fill('What is good for dinner?');
+  await app.tap('Send');
+  await backend.model.untilAsked();
+
+  await app.restart();
+  await page.getByRole('tab', { name: 'Coach' }).click();
+  await app.tap('Retry');
+
+  await expect(app.text('Have the salmon.')).toBeVisible();
+  expect((await fetchAllowance({ backend, page })).coach.used).toBe(1);
+});
+
+test('a scan that loses the backend says so, and its retry is charged once', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { server } = backend.app;
+  const { address, port } = server.address();
+  backend.model.queue({ hang: true });
+  await scanWithCamera(page);
+  await backend.model.untilAsked();
+
+  server.close().closeAllConnections();
+  await expect(app.text(/^Couldn't reach Mesura/)).toBeVisible();
+  await once(server.listen(port, address), 'listening');
+  await app.tap('Try again');
+
+  await expect(getSaveButton(page)).toBeVisible();
+  expect((await fetchAllowance({ backend, page })).scans.used).toBe(1);
+});
