@@ -18,6 +18,16 @@ test.each([
   ['slamon', 'Salmon'],
   ['greek yoghurt', 'Greek yogurt'],
   ['manzana', 'Apple'],
+  ['2 eggs', 'Boiled egg'],
+  ['100g chicken breast', 'Chicken breast'],
+  ['half a cup of rice', 'White rice'],
+  ['glass of milk', 'Whole milk'],
+  ['2% milk', 'Semi-skimmed milk'],
+  ['grilled chicken breast', 'Chicken breast'],
+  ['baked slamon', 'Salmon'],
+  ['200 g raw chicken breast', 'Chicken breast, raw'],
+  ['large apple', 'Apple'],
+  ['oat milk latte', 'Latte'],
   ['kohlrabi', 'Kohlrabi, raw'],
 ])('ranks first, for %j in English, %j', (query, expected) => {
   expect(searchNames(query, 'en')[0]).toBe(expected);
@@ -36,6 +46,12 @@ test.each([
   ['cerbeza', 'Cerveza'],
   ['poyo', 'Pechuga de pollo'],
   ['apple', 'Manzana'],
+  ['un plátano', 'Plátano'],
+  ['taza de café', 'Café'],
+  ['pechuga de pollo a la plancha', 'Pechuga de pollo'],
+  ['merluza al horno', 'Merluza'],
+  ['chilaquiles verdes', 'Chilaquiles'],
+  ['agua de jamaica', 'Agua fresca'],
 ])('ranks first, for %j in Spanish, %j', (query, expected) => {
   expect(searchNames(query, 'es')[0]).toBe(expected);
 });

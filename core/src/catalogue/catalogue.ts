@@ -1,6 +1,7 @@
 import type { Language } from '../language';
 import type { CatalogueFood } from './food';
 import { descriptionMatcher, everydayFoods, everydayMatcher, otherFoods } from './foodTables';
+import { listBroaderQueries, searchWithFallback } from './query';
 import { splitWords } from './words';
 
 /** A shorter prefix matches thousands of USDA descriptions, none of them usefully. */
@@ -21,7 +22,9 @@ function searchLabels(query: string, language: Language, limit: number, allowTyp
 }
 
 function searchTables(query: string, language: Language, limit: number, allowTypos: boolean) {
-  const foods = searchLabels(query, language, limit, allowTypos);
+  const foods = searchWithFallback(query, (text) =>
+    searchLabels(text, language, limit, allowTypos),
+  );
   // USDA's descriptions are English, and so numerous that near misses in them are mostly noise.
   const isFallbackOnly = language !== 'en' || allowTypos;
   const remainingCount = isFallbackOnly && foods.length > 0 ? 0 : limit - foods.length;
@@ -32,9 +35,16 @@ function searchTables(query: string, language: Language, limit: number, allowTyp
 
 /**
  * Returns everyday foods by their names in either language, then the other USDA foods.
- * Typos are considered only when `query` as written matches nothing.
+ * If `query` matches nothing, typos are considered, and then broader queries.
  */
 export function searchCatalogue(query: string, language: Language, limit = 20): CatalogueFood[] {
   const foods = searchTables(query, language, limit, false);
-  return foods.length > 0 ? foods : searchTables(query, language, limit, true);
+  if (foods.length > 0) return foods;
+  const respelledFoods = searchTables(query, language, limit, true);
+  if (respelledFoods.length > 0) return respelledFoods;
+  for (const broaderQuery of listBroaderQueries(query, language)) {
+    const broaderFoods = searchLabels(broaderQuery, language, limit, false);
+    if (broaderFoods.length > 0) return broaderFoods;
+  }
+  return [];
 }

@@ -1,6 +1,7 @@
 import { searchCatalogue } from '../catalogue/catalogue';
 import type { CatalogueFood } from '../catalogue/food';
 import { createMatcher } from '../catalogue/matcher';
+import { searchWithFallback } from '../catalogue/query';
 import type { Language } from '../language';
 import { clamp } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
@@ -29,7 +30,8 @@ export function buildCataloguePortion(food: CatalogueFood, language: Language): 
 
 function createPortionFilter(portions: Portion[]) {
   const matcher = createMatcher(portions, ({ name }) => [name]);
-  return (query: string) => (query ? matcher.search(query) : portions);
+  return (query: string) =>
+    query ? searchWithFallback(query, (text) => matcher.search(text)) : portions;
 }
 
 /** Returns the same Portion object for a food across queries, so that its row is not re-rendered. */
