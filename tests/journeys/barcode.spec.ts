@@ -5,7 +5,8 @@ import { expect, test } from '../support/journey';
 import { buyOnPaywall } from '../support/pro';
 import { openScanPage, pressShutter, spendFreeScans } from '../support/scan';
 
-const getProductSheet = (page) => page.getByRole('dialog', { name: 'Product' });
+const getProductSheet = (page, name = 'Cheerios') => page.getByRole('dialog', { name });
+const getAddButton = (page) => getProductSheet(page).getByRole('button', { name: 'Add to lunch' });
 
 async function submitTypedCode(app, page, text: string) {
   await app.tap('Type the code');
@@ -29,7 +30,7 @@ test('acceptance check 4: a known barcode shows its name and per-100 g macros, a
     - text: /Open Food Facts/
   `);
 
-  await app.tap('Add to lunch · 140 kcal');
+  await getAddButton(page).click();
   await expectEatenKcal(page, 140);
   const entries = await page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'));
   expect(entries).toMatchObject([{ name: 'Cheerios', source: 'barcode', barcode: '016000275263' }]);
@@ -48,7 +49,7 @@ test('a barcode with an amount takes 4 actions', async ({ app, page }) => {
   const getActionCount = await startActionCounter(page);
   await openBarcodePage(app);
   await getField(page, 'Amount of Cheerios').fill('60');
-  await app.tap(/^Add to lunch ·/);
+  await getAddButton(page).click();
   await expectEatenKcal(page, 215);
   expect(await getActionCount()).toBe(4);
 });
@@ -60,7 +61,7 @@ test('a product added after a miss is found by the next scan', async ({ app, pag
   await getField(page, 'Calories').fill('379');
   await app.tap(/^Add to lunch ·/);
   await openBarcodePage(app);
-  await expect(getProductSheet(page).getByRole('heading', { name: 'Oats' })).toBeVisible();
+  await expect(getProductSheet(page, 'Oats')).toBeVisible();
 });
 
 test('edited values replace the bundled ones on the product sheet', async ({ app, page }) => {
@@ -68,13 +69,13 @@ test('edited values replace the bundled ones on the product sheet', async ({ app
   await app.tap('Edit values');
   await getField(page, 'Calories').fill('400');
   await app.tap('Save');
-  await expect(app.button('Add to lunch · 156 kcal')).toBeVisible();
+  await expect(page.getByLabel('Calories. Per 100 g: 400 kcal. In 39 g: 156 kcal')).toBeVisible();
 });
 
 test('an amount out of range cannot be saved', async ({ app, page }) => {
   await scanSampleBarcode(app, 'Cereal');
   await getField(page, 'Amount of Cheerios').fill('5001');
-  await expect(getProductSheet(page).getByRole('button', { name: 'Add to lunch' })).toBeDisabled();
+  await expect(getAddButton(page)).toBeDisabled();
 });
 
 test('offline, the photo camera switches to a working barcode scanner', async ({
@@ -101,7 +102,7 @@ test.describe('with the camera denied', () => {
 
   test('a typed code with spaces finds the product', async ({ app, page }) => {
     await submitTypedCode(app, page, '8 410376 010701');
-    await expect(page.getByRole('heading', { name: 'Galleta María' })).toBeVisible();
+    await expect(getProductSheet(page, 'Galleta María')).toBeVisible();
   });
 
   test('a mistyped code names the check digit', async ({ app, page }) => {

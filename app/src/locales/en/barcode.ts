@@ -17,7 +17,6 @@ export const barcode = {
     },
   },
   product: {
-    title: 'Product',
     per100: 'Per 100 {{unit}}',
     inAmount: 'In {{amount}} {{unit}}',
     liquidNote: 'Your diary counts 1 ml as 1 g.',
@@ -27,7 +26,7 @@ export const barcode = {
   },
   newProduct: {
     title: 'New product',
-    message: "We don't have this barcode yet. You only need to add it once.",
+    message: "We don't have this barcode yet. Add it just once.",
   },
   label: {
     open: 'Scan the nutrition label',

@@ -19,7 +19,6 @@ export const barcode: typeof english = {
     },
   },
   product: {
-    title: 'Producto',
     per100: 'Por 100 {{unit}}',
     inAmount: 'En {{amount}} {{unit}}',
     liquidNote: 'Tu diario cuenta 1 ml como 1 g.',
@@ -29,12 +28,12 @@ export const barcode: typeof english = {
   },
   newProduct: {
     title: 'Producto nuevo',
-    message: 'Aún no tenemos este código. Solo tienes que añadirlo una vez.',
+    message: 'Aún no tenemos este código. Basta con añadirlo una vez.',
   },
   label: {
     open: 'Escanear la etiqueta',
     openHint: 'Una foto completa los valores',
-    cost: 'Usa un escaneo · {{left}} de {{limit}} para hoy',
+    cost: 'Usa un escaneo · Hoy: {{left}} de {{limit}}',
     title: 'Etiqueta nutricional',
     hint: 'Encuadra la tabla completa',
     progressTitle: 'Leyendo la etiqueta',
@@ -46,7 +45,7 @@ export const barcode: typeof english = {
     errors: {
       no_label: 'Acércate a la tabla nutricional, mantenla plana y evita los reflejos.',
       no_energy: 'En esta foto no se ven las calorías. Encuadra la tabla completa.',
-      no_serving_weight: 'Los valores son por porción, pero no se ve cuánto pesa la porción.',
+      no_serving_weight: 'Los valores son por ración, pero no se ve cuánto pesa la ración.',
       impossible_values: 'Los valores que leímos no cuadran. Prueba con una foto más nítida.',
     },
   },

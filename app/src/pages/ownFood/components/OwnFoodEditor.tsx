@@ -59,7 +59,10 @@ export function OwnFoodEditor({ food, initialValues = {}, barcode }: OwnFoodEdit
   return (
     <Screen
       header={
-        <PageHeader title={t(food ? 'ownFood.editTitle' : 'createFood')} trailing={deleteButton} />
+        <PageHeader
+          title={t(food || barcode ? 'ownFood.editTitle' : 'createFood')}
+          trailing={deleteButton}
+        />
       }
       footer={<Button label={t('common:save')} busy={save.busy} onPress={save.run} />}
     >

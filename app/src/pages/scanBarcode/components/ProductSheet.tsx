@@ -1,6 +1,5 @@
 import type { AmountDraft } from '@mesura/core/diary/amounts';
 import type { Placement } from '@mesura/core/diary/entry';
-import { nutrientsIn } from '@mesura/core/diary/portion';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +17,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { NutritionTable } from './NutritionTable';
-import { ProductHeading } from './ProductHeading';
 
 interface ProductSheetProps {
   visible: boolean;
@@ -29,7 +27,7 @@ interface ProductSheetProps {
 }
 
 export function ProductSheet({ visible, match, placement, onEdit, onClose }: ProductSheetProps) {
-  const { serving, product } = match;
+  const { barcode, product, serving } = match;
   const { date } = placement;
   const { t } = useTranslation(['barcode', 'addFood']);
   const format = useFormat();
@@ -45,16 +43,14 @@ export function ProductSheet({ visible, match, placement, onEdit, onClose }: Pro
     await returnToToday(await diary.log({ date, slot, source: 'barcode', items: [portion] }));
   });
 
-  const kcalSuffix = amount.problem ? '' : ` · ${format.kcal(nutrientsIn(portion).kcal)}`;
   return (
     <Sheet
       visible={visible}
-      title={t('product.title')}
-      trailing={<SlotPicker value={slot} onChange={setSlot} tone="green" />}
+      title={serving.name}
       onClose={onClose}
       footer={
         <Button
-          label={t(`addFood:addTo.${slot}`) + kcalSuffix}
+          label={t(`addFood:addTo.${slot}`)}
           disabled={!!amount.problem}
           busy={save.busy}
           onPress={save.run}
@@ -64,7 +60,15 @@ export function ProductSheet({ visible, match, placement, onEdit, onClose }: Pro
       {!isToday && (
         <Banner tone="green" message={t('addFood:forDay', { day: format.day(date, 'long') })} />
       )}
-      <ProductHeading match={match} />
+      <View style={layout.spread}>
+        <View style={layout.fill}>
+          {!!product?.brand && <Text weight="medium">{product.brand}</Text>}
+          <Text variant="secondary" color="secondary">
+            {barcode}
+          </Text>
+        </View>
+        <SlotPicker value={slot} onChange={setSlot} tone="green" />
+      </View>
       {!serving.unweighed && (
         <AmountInput food={serving} value={amount} onChange={setEditedAmount} />
       )}
