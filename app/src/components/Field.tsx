@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useInputFocus } from '@/hooks/useInputFocus';
 import { makeStyles, useTheme } from '@/styles/theme';
@@ -34,6 +35,7 @@ export function Field({
   style,
   ...props
 }: FieldProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { isFocused, focusProps } = useInputFocus(props);
@@ -61,6 +63,8 @@ export function Field({
           selectionColor={colors.mint}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
+          // The button that React Native adds above an iOS number pad is otherwise always in English.
+          inputAccessoryViewButtonLabel={t('done')}
           {...props}
           {...focusProps}
           style={[styles.input, props.multiline && !pill && styles.multiline]}

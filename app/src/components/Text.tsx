@@ -32,13 +32,16 @@ export function Text({ variant, weight, color, align, tabular, style, ...props }
   const nested = useContext(InsideText);
   const ownVariant = variant ?? (nested ? undefined : 'body');
   const ownColor = color ?? (nested ? undefined : 'text');
+  // A fixed `lineHeight` does not shrink. If pixel rounding leaves the frame shorter than it, no
+  // font size fits and iOS draws the text at 4 pt.
+  const hasLineHeight = !nested && !props.adjustsFontSizeToFit;
   return (
     <InsideText value>
       <NativeText
         maxFontSizeMultiplier={ownVariant && maxFontScale(ownVariant)}
         {...props}
         style={[
-          ownVariant && (nested ? getInlineStyle(ownVariant) : variants[ownVariant]),
+          ownVariant && (hasLineHeight ? variants[ownVariant] : getInlineStyle(ownVariant)),
           ownColor && { color: colors[ownColor] },
           weight && { fontFamily: fonts[weight] },
           align && { textAlign: align },
