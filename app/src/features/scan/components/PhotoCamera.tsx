@@ -9,6 +9,7 @@ import { CameraHint } from '@/components/camera/CameraHint';
 import { CameraLayout } from '@/components/camera/CameraLayout';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { CameraPreview } from '@/components/camera/CameraPreview';
+import { EmptyViewfinder } from '@/components/camera/EmptyViewfinder';
 import { useCamera } from '@/components/camera/useCamera';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Icon } from '@/components/Icon';
@@ -24,7 +25,7 @@ interface PhotoCameraProps {
   manualAction: ButtonProps;
   /** Takes ownership of the temporary file. */
   onPhoto: (uri: string) => unknown;
-  /** Rendered under the viewfinder. */
+  /** Rendered under the viewfinder while the camera is available. */
   children?: ReactNode;
 }
 
@@ -38,8 +39,7 @@ export function PhotoCamera({ header, hint, manualAction, onPhoto, children }: P
     const galleryAction = { label: t('camera.gallery'), icon: ImageIcon, onPress: pickPhoto };
     return (
       <CameraLayout header={header}>
-        <Viewfinder />
-        {children}
+        <EmptyViewfinder />
         <CameraNotice status={camera.status} alternatives={[galleryAction, manualAction]} />
       </CameraLayout>
     );

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/Button';
 import { CameraHeader } from '@/components/camera/CameraHeader';
 import { CameraLayout } from '@/components/camera/CameraLayout';
+import { EmptyViewfinder } from '@/components/camera/EmptyViewfinder';
 import { NoticeCard, type NoticeCardProps } from '@/components/camera/NoticeCard';
 import { BlurredPhoto, TemporaryPhoto } from '@/components/camera/TemporaryPhoto';
 import { Viewfinder } from '@/components/camera/Viewfinder';
@@ -20,6 +21,7 @@ import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { getPaywallReason, type MealSource } from '../recognizer';
 import type { ScanFailure } from '../session';
 import type { ScanFlow } from '../useScanFlow';
+import { DescriptionQuote } from './DescriptionQuote';
 
 interface ScanFailureViewProps {
   flow: Pick<ScanFlow, 'retry' | 'reset' | 'offerUpgrade'>;
@@ -107,6 +109,19 @@ function useFailureNotice({
   }
 }
 
+function SourcePreview({ source }: { source?: MealSource }) {
+  if (!source) return <EmptyViewfinder />;
+  return (
+    <Viewfinder>
+      {source.kind === 'photo' ? (
+        <TemporaryPhoto uri={source.uri} />
+      ) : (
+        <DescriptionQuote text={source.text} />
+      )}
+    </Viewfinder>
+  );
+}
+
 export function ScanFailureView(props: ScanFailureViewProps) {
   const { t } = useTranslation('scan');
   const { scans } = useAllowance();
@@ -115,11 +130,7 @@ export function ScanFailureView(props: ScanFailureViewProps) {
 
   return (
     <CameraLayout background={photo && <BlurredPhoto uri={photo.uri} />} header={<CameraHeader />}>
-      {photo && (
-        <Viewfinder>
-          <TemporaryPhoto uri={photo.uri} />
-        </Viewfinder>
-      )}
+      <SourcePreview source={props.source} />
       <NoticeCard {...notice}>
         {scans.limit !== null && isUncharged(props.failure) && (
           <Tag

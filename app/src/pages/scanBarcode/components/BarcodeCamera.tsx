@@ -1,5 +1,6 @@
 import type { Placement } from '@mesura/core/diary/entry';
 import type { BarcodeSettings } from 'expo-camera';
+import Barcode from 'lucide-react-native/icons/barcode';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { CameraHint } from '@/components/camera/CameraHint';
 import { CameraLayout } from '@/components/camera/CameraLayout';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { CameraPreview } from '@/components/camera/CameraPreview';
+import { EmptyViewfinder } from '@/components/camera/EmptyViewfinder';
 import { ScanLine } from '@/components/camera/ScanLine';
 import { useCamera } from '@/components/camera/useCamera';
 import { Viewfinder } from '@/components/camera/Viewfinder';
@@ -52,7 +54,7 @@ export function BarcodeCamera({ placement, onScan, onTypeCode }: BarcodeCameraPr
   if (camera.status === 'denied' || camera.status === 'unavailable') {
     return (
       <CameraLayout header={header}>
-        <Viewfinder aspectRatio={VIEWFINDER_ASPECT_RATIO} />
+        <EmptyViewfinder icon={Barcode} aspectRatio={VIEWFINDER_ASPECT_RATIO} />
         <CameraNotice status={camera.status} alternatives={[typeCodeAction, searchAction]} />
       </CameraLayout>
     );

@@ -2,8 +2,8 @@ import type { Placement } from '@mesura/core/diary/entry';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { CameraLayout } from '@/components/camera/CameraLayout';
+import { EmptyViewfinder } from '@/components/camera/EmptyViewfinder';
 import { NoticeCard } from '@/components/camera/NoticeCard';
-import { Viewfinder } from '@/components/camera/Viewfinder';
 import { useFallbackActions } from '@/features/scan/useFallbackActions';
 import { MealScanHeader } from './MealScanHeader';
 
@@ -12,7 +12,7 @@ export function OfflineView({ placement }: { placement: Placement }) {
   const { manualAction, searchAction } = useFallbackActions(placement);
   return (
     <CameraLayout header={<MealScanHeader placement={placement} />}>
-      <Viewfinder />
+      <EmptyViewfinder />
       <NoticeCard
         icon={WifiOff}
         title={t('common:failures.offline')}
