@@ -11,3 +11,10 @@ test('the dev panel moves the clocks of the app and the backend together', async
   await app.inDevPanel((panel) => expect(panel).toContainText('8 January 2027'));
   expect(backend.clock.now().toISOString()).toMatch(/^2027-01-08/);
 });
+
+test("the dev panel's airplane mode takes the app offline", async ({ app, page }) => {
+  await app.open();
+  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Airplane mode' }).click());
+  await page.getByRole('tab', { name: 'Coach' }).click();
+  await expect(app.text("You're offline")).toBeVisible();
+});

@@ -6,6 +6,7 @@ import { StoreSection } from '../billing/StoreSection';
 import { ClockSection } from '../clock/ClockSection';
 import { DiarySection } from '../diary/DiarySection';
 import { HealthSection } from '../health/HealthSection';
+import { NetworkSection } from '../network/NetworkSection';
 import { PlatesSection } from '../plates/PlatesSection';
 import { NotificationsSection } from '../push/NotificationsSection';
 import { SamplesSection } from '../samples/SamplesSection';
@@ -22,14 +23,15 @@ export function DevPanel() {
     >
       <Note>Mesura dev panel. Nothing here is in the app that ships.</Note>
       <SamplesSection />
-      <DiarySection />
-      <PlatesSection />
-      <BarcodesSection />
       <LoginsSection />
       <MailboxSection />
+      <ClockSection />
+      <NetworkSection />
+      <PlatesSection />
+      <BarcodesSection />
+      <DiarySection />
       <StoreSection />
       <SupportSection />
-      <ClockSection />
       <NotificationsSection />
       <HealthSection />
     </ScrollView>
