@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
@@ -8,6 +8,9 @@ import { Text } from '@/components/Text';
 import { layout } from '@/styles/layout';
 import { makeStyles, type Tone } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
+
+/** The caption wraps first; `action` moves to its own line only if the value would not fit. */
+const MIN_READING_WIDTH = 64;
 
 interface HabitTileProps {
   icon: LucideIcon;
@@ -35,6 +38,7 @@ export function HabitTile({
   onPress,
 }: HabitTileProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const reading = unit ? `${value} ${unit}` : value;
   return (
     <Card padding={space.md} gap={2} style={styles.card}>
@@ -54,11 +58,20 @@ export function HabitTile({
         {tag && <Tag {...tag} />}
       </View>
       <View style={[layout.wrap, layout.passThrough, styles.row]}>
-        <View aria-hidden style={[layout.untouchable, styles.reading]}>
-          <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
-            {value}
-            {!!unit && <Text variant="secondary" color="secondary">{` ${unit}`}</Text>}
-          </Text>
+        <View
+          aria-hidden
+          style={[layout.untouchable, styles.reading, { flexBasis: MIN_READING_WIDTH * fontScale }]}
+        >
+          <View style={styles.value}>
+            <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
+              {value}
+            </Text>
+            {!!unit && (
+              <Text variant="secondary" color="secondary">
+                {unit}
+              </Text>
+            )}
+          </View>
           <Text variant="caption" color="secondary">
             {caption}
           </Text>
@@ -76,6 +89,6 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { justifyContent: 'space-between', columnGap: 0, rowGap: space.xs },
   // As tall as a Tag, so that the values of tiles with and without one share a baseline.
   title: { gap: 6, minHeight: 20 },
-  // The caption wraps first; `action` moves to its own line only if the value would not fit.
-  reading: { flexBasis: 64, flexGrow: 1, alignSelf: 'flex-start' },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  reading: { flexGrow: 1, alignSelf: 'flex-start' },
 }));
