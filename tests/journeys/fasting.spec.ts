@@ -61,6 +61,17 @@ test.describe('on the Fasting tab', () => {
     await expect(app.button('Goal Today 23:00')).toBeVisible();
   });
 
+  test('a timer left running for days can be ended at its goal', async ({ app }) => {
+    await startFirstFast(app);
+    await app.advanceClock(120 * HOUR_MS);
+    await app.tap('End fast');
+    await app.tap('I ate at my goal time');
+    await app.tap('Save');
+
+    await expect(app.button(/^16 h Fri 8 Jan.*Completed$/)).toBeVisible();
+    await expect(app.text('No streak yet')).toBeVisible();
+  });
+
   test('a fast starts from the last meal', async ({ app, page }) => {
     await logFood(page);
     await app.advanceClock(2 * HOUR_MS);

@@ -46,6 +46,10 @@ test('fasting', async ({ app, page, t, captureScreen }) => {
 
   await app.advanceClock(4 * HOUR_MS);
   await captureScreen('fasting-goal-reached');
+  await app.advanceClock(200 * HOUR_MS);
+  await app.tap(t('fasting:end'));
+  await captureScreen('fasting-forgotten');
+  await app.tap(t('close'));
   await app.tap(t('seeAll'));
   await captureScreen('fasting-history');
   await app.tap(t('fasting:history.add'));

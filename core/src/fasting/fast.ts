@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, type Instant } from '../days';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '../days';
 import { eatingHours, type FastingPlan } from './plan';
 
 export const fastStates = ['active', 'completed', 'broken'] as const;
@@ -19,6 +19,10 @@ export const goalAt = ({ startAt, targetHours }: Pick<Fast, 'startAt' | 'targetH
 /** Never negative, even if the phone's clock was set back after the start. */
 export const elapsedMs = ({ startAt, endAt }: FastTimes, now: Instant) =>
   Math.max(0, (endAt ?? now) - startAt);
+
+/** True from 24 h past the goal, when the user has probably left the timer running. */
+export const isLikelyForgotten = (fast: Fast, now: Instant) =>
+  (fast.endAt ?? now) - goalAt(fast) >= DAY_MS;
 
 export function stateOf(fast: Fast): FastState {
   if (fast.endAt === null) return 'active';

@@ -1,11 +1,12 @@
 import { MINUTE_MS, type Instant } from '@mesura/core/days';
-import { elapsedMs, goalAt, phaseAt } from '@mesura/core/fasting/fast';
+import { elapsedMs, goalAt, isLikelyForgotten, phaseAt } from '@mesura/core/fasting/fast';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '@/components/Toast';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
+import { useNavigator } from '@/navigation/useNavigator';
 import { useNow, useRuntime } from '@/runtime/context';
 
 /** The fasting state and its phase, re-evaluated every `intervalMs`. */
@@ -59,12 +60,16 @@ export function useEndFastAt() {
   }).run;
 }
 
-/** Ends the active fast now. Before its goal, it asks for confirmation. */
+/**
+ * Ends the active fast now. Before its goal, it asks for confirmation. Long after its goal, it
+ * opens the editor, so that a forgotten timer does not inflate the streak.
+ */
 export function useEndFast() {
   const { t } = useTranslation('fasting');
   const { clock, fasting } = useRuntime();
   const format = useFormat();
   const confirm = useConfirm();
+  const navigation = useNavigator();
   const endFastAt = useEndFastAt();
 
   const confirmEarlyEnd = (remainingMs: number) =>
@@ -80,6 +85,10 @@ export function useEndFast() {
   return async function endFast() {
     const { active } = fasting.store.getState();
     if (!active) return;
+    if (isLikelyForgotten(active, clock.now())) {
+      const fast = { ...active, endAt: clock.now(), timeZone: clock.timeZone() };
+      return navigation.navigate('EditFast', { fast });
+    }
     const remainingMs = goalAt(active) - clock.now();
     if (remainingMs <= 0 || (await confirmEarlyEnd(remainingMs))) await endFastAt(clock.now());
   };

@@ -56,6 +56,8 @@ export const fasting = {
     editTitle: 'Edit fast',
     start: { label: 'Start', date: 'Start date', time: 'Start time' },
     end: { label: 'End', date: 'End date', time: 'End time' },
+    forgotten: "That's far past your goal. If you left the timer on, set when you really ate.",
+    endAtGoal: 'I ate at my goal time',
     stillFasting: "I'm still fasting",
     delete: 'Delete fast',
     deleted: 'Fast deleted',

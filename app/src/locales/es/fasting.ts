@@ -61,6 +61,8 @@ export const fasting: typeof english = {
     editTitle: 'Editar ayuno',
     start: { label: 'Inicio', date: 'Fecha de inicio', time: 'Hora de inicio' },
     end: { label: 'Fin', date: 'Fecha de fin', time: 'Hora de fin' },
+    forgotten: 'Es mucho más que tu meta. Si olvidaste terminarlo, indica cuándo comiste.',
+    endAtGoal: 'Comí al llegar a la meta',
     stillFasting: 'Sigo ayunando',
     delete: 'Eliminar ayuno',
     deleted: 'Ayuno eliminado',

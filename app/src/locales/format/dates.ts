@@ -36,10 +36,12 @@ export function createDateFormats(language: Language, timeZone: string, today: D
       if (hours === 0) return `${minutes} min`;
       return minutes === 0 ? `${hours} h` : `${hours} h ${padTwoDigits(minutes)} min`;
     },
-    /** "3:36:00", or "3:36" without the seconds. */
+    /** "3:36:00", or "3:36" without the seconds. From 100 hours, only the hours: "120 h". */
     timer(ms: number, withSeconds = true) {
       const seconds = Math.floor(Math.max(0, ms) / 1000);
-      const start = `${Math.floor(seconds / 3600)}:${padTwoDigits(Math.floor(seconds / 60) % 60)}`;
+      const hours = Math.floor(seconds / 3600);
+      if (hours >= 100) return `${hours} h`;
+      const start = `${hours}:${padTwoDigits(Math.floor(seconds / 60) % 60)}`;
       return withSeconds ? `${start}:${padTwoDigits(seconds % 60)}` : start;
     },
   };

@@ -17,6 +17,7 @@ test.each([
   ['en', 'duration', 16 * HOUR_MS + 5 * MINUTE_MS, '16 h 05 min'],
   ['en', 'duration', 45 * MINUTE_MS, '45 min'],
   ['en', 'timer', 3 * HOUR_MS + 36 * MINUTE_MS, '3:36:00'],
+  ['en', 'timer', 120 * HOUR_MS + MINUTE_MS, '120 h'],
   ['en', 'timer', -1, '0:00:00'],
   ['es', 'relativeDay', '2027-01-06', 'Ayer'],
   ['es', 'relativeDay', '2027-01-05', 'Mar 5 ene'],

@@ -1,6 +1,7 @@
-import { alignEndWithStart } from '@mesura/core/fasting/fast';
+import { alignEndWithStart, goalAt, isLikelyForgotten } from '@mesura/core/fasting/fast';
 import { findPlanByHours } from '@mesura/core/fasting/plan';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { ListRow } from '@/components/ListRow';
@@ -41,6 +42,15 @@ export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
       onClose={navigation.goBack}
     >
       <DraftSummary draft={draft} />
+      {isLikelyForgotten(draft, clock.now()) && (
+        <Banner
+          message={t('editor.forgotten')}
+          action={{
+            label: t('editor.endAtGoal'),
+            onPress: () => updateDraft({ endAt: goalAt(draft) }),
+          }}
+        />
+      )}
       <InstantField
         boundary="start"
         value={startAt}

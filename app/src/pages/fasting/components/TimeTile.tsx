@@ -1,4 +1,4 @@
-import { dayOf, type Instant } from '@mesura/core/days';
+import { dayOf, daysBetween, type Instant } from '@mesura/core/days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -11,6 +11,8 @@ import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
+const DAYS_PER_WEEK = 7;
+
 interface TimeTileProps {
   label: string;
   instant: Instant;
@@ -21,8 +23,10 @@ export function TimeTile({ label, instant, onEdit }: TimeTileProps) {
   const styles = useStyles();
   const format = useFormat();
   const day = dayOf(instant, useTimeZone());
+  const daysAgo = daysBetween(day, useToday());
+  const dayStyle = daysAgo < DAYS_PER_WEEK ? 'weekday' : 'short';
   const dayText =
-    day === useToday() ? format.relativeDay(day) : capitalizeText(format.day(day, 'weekday'));
+    daysAgo === 0 ? format.relativeDay(day) : capitalizeText(format.day(day, dayStyle));
   const content = (
     <View style={layout.fill}>
       <Text variant="caption" color="secondary">
