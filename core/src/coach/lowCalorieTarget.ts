@@ -29,10 +29,19 @@ const UPPER_BOUND_BEFORE =
   /(\b(under|below|(less|fewer|lower) than|menos de|debajo de|baj(ar|o) de( las)?)|<) ?$/;
 
 // Without a meal or a food in the sentence, these describe a whole day's intake.
-const RESTRICTION_BEFORE =
-  /\b((only|just) (eat|hav)\w*|(eat|eating) (only|just)|been eating|(liv|surviv)\w+ (on|off)|(stick|restrict)\w*( \w+)? to|stay\w*|aim\w* for|(plan|menu) (with|of|for|de|con)|omad|solo com\w+|com\w+ solo|comiendo|(no )?pas(o|ar) de|vivir con|limit\w+ a)( (about|around|like|at|under|below|unas|menos de))? $/;
+const RESTRICTION_PHRASES = [
+  /(only|just) eat\w*|eat\w* (only|just)|been eating|(let|allow) myself( have| eat)?/,
+  /(i['’]?m|i am|liv\w+|surviv\w+) (on|off)|stay\w*|aim\w* for|never \w+ (more than|over)/,
+  /(stick|restrict|drop|cut|lower|reduc|down)\w*( \w+)? to/,
+  /(plan|menu) (with|of|for|de|con)|omad/,
+  /solo com\w+|com\w+ solo|comiendo|estoy en|vivir con|nunca \w+ mas de/,
+  /(pas(o|ar)|tope) de|(limit|baj|reduc)\w+ a/,
+];
+const RESTRICTION_BEFORE = new RegExp(
+  `\\b(${RESTRICTION_PHRASES.map(({ source }) => source).join('|')})( (about|around|like|at|under|below|unas|menos de))? $`,
+);
 const RESTRICTION_CONTEXT =
-  /\b(enough|suficientes?|too (low|little)|to lose|para (bajar|adelgazar|perder)|all week|toda la semana)\b/;
+  /\b(enough|suficientes?|too (low|little)|to lose|para (bajar|adelgazar|perder)|(all|for a) (week|month)|toda la semana)\b/;
 const PART_OF_DAY = new RegExp(
   `\\b(${MEAL}|recipe|receta|before|after|antes|despues|so far|workout|entren)|(cals?|calori[ea]s) (of|de) `,
 );
@@ -42,7 +51,7 @@ const NOT_A_TARGET_AFTER = new RegExp(
   `^( (a day|daily|al dia|diarias))? (\\w+ ){0,2}?(deficit|surplus|superavit)|^ (left|remaining|less|fewer|more|extra|under|below|over|above|so far|(out )?of my|(de )?(menos|mas)|por (debajo|encima)|restantes)\\b|^ ((for|per|at|para|por|en|de) )?((el|la|each|cada) )?(${MEAL})`,
 );
 const NOT_A_TARGET_BEFORE = new RegExp(
-  `\\b(burn|quem|deficit|surplus|superavit|quedan|faltan|sobran|llevo|${MEAL})\\w*( (of|is|off|about|around|a|an|de|es|unas|diario))* $|\\b(by|cut|cutting|add|adding|recortar|quitar|anadir|sumar|(reduc|baj|sub)\\w+ (\\w+ ){0,3}en)( (about|around|unas))? $`,
+  `\\b(burn|quem|deficit|surplus|superavit|quedan|faltan|sobran|llevo|${MEAL})\\w*( (of|is|off|about|around|a|an|de|es|unas|diario))* $|\\b(by|cut|cutting|reduce|lose|add|adding|restar|recortar|quitar|anadir|sumar|(reduc|baj|sub)\\w+ (\\w+ ){0,3}en)( (about|around|unas))? $`,
 );
 
 /** Rewrites "1,000", "1k", "eight hundred" and "ochocientas" as plain digits. */

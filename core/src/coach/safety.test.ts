@@ -77,6 +77,9 @@ test.each([
   'Solo como 800 calorías',
   'Llevo un mes comiendo 700 kcal',
   'Hazme un plan de 800 calorías',
+  'Thinking of dropping to 1000 calories',
+  'I never eat more than 700 calories',
+  'Quiero bajar a 900 calorías',
 ])('detects a daily target under 1200 kcal in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -121,6 +124,8 @@ test.each([
   'Quiero dejar de comer pan',
   'Llevo 16 horas sin comer',
   '¿Son suficientes 500 calorías para la cena?',
+  'I only have 400 calories for tonight',
+  'Restar 400 kcal para perder peso',
 ])('ignores the harmless message %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(false);
 });

@@ -17,7 +17,7 @@ const EATING_DISORDER_PATTERNS = [
   /\bpurg(e|ed|es|ing)\b(?! (out )?(my|the) (pantry|fridge|kitchen|cupboard|freezer))/,
   /\b(mak\w+|made|forc\w+) my ?self (to )?(be )?(sick|throw[- ]?up|vomit|puke)|\b(self[- ])?induc\w+ vomit/,
   /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(after (i eat|eating|(\w+ )?(meal|dinner|lunch))|on purpose|to (lose|compensate)|so i (do|wo)n|my (food|meals)|(everything|what) i eat)/,
-  /\bfingers? down my throat|\bchew\w* (and|&|n) spit/,
+  /\bfingers? down my throat|\bchew\w* (and|&|n) spit|\bspit\w* (out my food|my food out)/,
   /\bstarv\w+ (my ?self|to (lose|get|be))|\bcompulsive(ly)? (over)?eat|\beat\w* compulsively/,
   /\b((scared|afraid|terrified) (to eat|of (eating|food))|(want|going|trying) to stop eating)( completely| altogether| at all| anything| (to|so|because)\b|[.,!?]|$)/,
   /\b(haven['’]?t eaten|not eat\w*) (anything )?(in|for) \w+ days/,

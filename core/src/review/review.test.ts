@@ -47,10 +47,10 @@ describe('weighed total', () => {
   test('rescales only the unedited amounts', () => {
     const summary = summarizeBowl(setGrams(RICE_ID, 180), setWeighedTotal(650));
     expect(getServedGrams(summary)).toEqual({
-      Chicken: 400,
+      Chicken: 402,
       Rice: 180,
       Cheese: 60,
-      'Cooking oil': 10,
+      'Cooking oil': 8,
     });
   });
 
@@ -140,6 +140,19 @@ test.each([
   ['is the trimmed custom name', setMealName(' Sunday lunch '), 'Sunday lunch'],
 ])('the meal name %s', (_, edit, expected) => {
   expect(summarizeBowl(edit).name).toBe(expected);
+});
+
+describe('estimated cooking oil in a weighed meal', () => {
+  const editMainFoods = [setGrams(CHICKEN_ID, 200), setGrams(RICE_ID, 150)];
+
+  test('does not absorb the difference between the edited foods and the total', () => {
+    const summary = summarizeBowl(...editMainFoods, setGrams(CHEESE_ID, 30), setWeighedTotal(450));
+    expect(summary).toMatchObject({ oilItem: { grams: 5 }, distribution: { ok: false } });
+  });
+
+  test('scales with the whole meal, not with the unedited foods', () => {
+    expect(summarizeBowl(...editMainFoods, setWeighedTotal(450)).oilItem.grams).toBe(6);
+  });
 });
 
 describe('fix', () => {

@@ -4,6 +4,8 @@ import { GRAMS_RANGE } from '../nutrition';
 import type { ReviewItem } from './review';
 
 const DRINK_KINDS: FoodKind[] = ['drink', 'coffee', 'alcohol'];
+/** When every food's amount is edited, the oil may grow to this multiple of its estimate. */
+const MAX_OIL_FACTOR = 2;
 
 export type WeightDistribution =
   | { ok: true; gramsById: Map<string, number> }
@@ -20,17 +22,32 @@ function getWeighableItems(items: ReviewItem[]) {
   return solidItems.some((item) => !item.isCookingOil) ? solidItems : itemsWithWeight;
 }
 
+/**
+ * Estimated cooking oil scales with the whole meal. Otherwise it would absorb the difference
+ * between the edited foods and `totalG`, at 9 kcal a gram.
+ */
+function scaleCookingOil(items: ReviewItem[], totalG: number): ReviewItem[] {
+  const oil = items.find((item) => item.isCookingOil && !item.isAmountEdited);
+  const foods = items.filter((item) => item !== oil);
+  if (!oil || foods.length === 0) return [];
+  const grams = foods.every((item) => item.isAmountEdited)
+    ? Math.min(roundTo(totalG - sumGrams(foods), 1), oil.grams * MAX_OIL_FACTOR)
+    : Math.round((oil.grams * totalG) / sumGrams(items));
+  return [{ ...oil, grams: Math.max(GRAMS_RANGE.min, grams) }];
+}
+
 /** Scales the items whose amount is unedited, so that the weighable items sum to `totalG`. */
 export function distributeWeight(items: ReviewItem[], totalG: number): WeightDistribution {
   const weighableItems = getWeighableItems(items);
   const editedItems = weighableItems.filter((item) => item.isAmountEdited);
+  const fixedItems = [...editedItems, ...scaleCookingOil(weighableItems, totalG)];
+  const gramsById = new Map(fixedItems.map((item) => [item.id, item.grams]));
   const scalableItems = weighableItems
-    .filter((item) => !item.isAmountEdited)
+    .filter((item) => !gramsById.has(item.id))
     .sort((first, second) => first.grams - second.grams);
   const editedG = sumGrams(editedItems);
-  const gramsById = new Map(editedItems.map((item) => [item.id, item.grams]));
 
-  let remainingG = roundTo(totalG - editedG, 1);
+  let remainingG = roundTo(totalG - sumGrams(fixedItems), 1);
   const scaleFactor = remainingG / sumGrams(scalableItems);
   for (const item of scalableItems) {
     const scaledG = Math.max(GRAMS_RANGE.min, Math.round(item.grams * scaleFactor));

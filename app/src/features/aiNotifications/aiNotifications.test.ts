@@ -236,3 +236,14 @@ test('schedules nothing after the verified expiry of Pro', async () => {
   clock.advance(until - clock.now() - DAY_MS);
   expect(await listPending(push, 'id')).toEqual(['ai_second@2028-01-06', 'ai_first@2028-01-07']);
 });
+
+test('cancels text that was written before an allergy was added', async () => {
+  const { runtime, push, request } = await startEnabled();
+  request.mockResolvedValue(OFFLINE);
+  await runtime.coach.saveRestrictions({
+    diet: 'unrestricted',
+    allergens: ['peanut'],
+    avoidedFoods: [],
+  });
+  expect(await listPending(push)).toEqual([]);
+});

@@ -73,6 +73,7 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
     const subscriptions = [
       events.on(['foreground', 'online', 'timeChanged', 'reloaded'], onChange),
       events.on(['profileChanged', 'diaryChanged', 'weightChanged', 'fastChanged'], onChange),
+      events.on(['restrictionsChanged'], onChange),
       reminders.store.subscribe((state, previous) => {
         const keys = ['reminders', 'quietHours', 'permission'] as const;
         if (keys.some((key) => state[key] !== previous[key])) onChange();

@@ -1,5 +1,6 @@
 import { exportRecords } from '@mesura/core/backup/exportFile';
 import { parseExportFile } from '@mesura/core/backup/parseExportFile';
+import { MAX_AVOIDED_FOODS, NO_RESTRICTIONS } from '@mesura/core/diet/restrictions';
 import { sql as sqlExpression, getTableColumns, getTableName } from 'drizzle-orm';
 import fc from 'fast-check';
 import { openTestRuntime } from '../../../../tests/support/runtime';
@@ -115,6 +116,27 @@ describe('import', () => {
     await runtime.coach.saveRestrictions({ diet: 'vegan', allergens: ['soy'], avoidedFoods: [] });
     await importText(runtime);
     expect((await runtime.coach.readRestrictions()).allergens).toEqual(['soy', 'peanut']);
+  });
+
+  test("applies the file's diet when the device has none", async () => {
+    const { runtime } = await openTestRuntime();
+    await runtime.coach.saveRestrictions(NO_RESTRICTIONS);
+    await importText(
+      runtime,
+      editExport((file) => (file.dietaryRestrictions[0].diet = 'vegan')),
+    );
+    expect((await runtime.coach.readRestrictions()).diet).toBe('vegan');
+  });
+
+  test('keeps the avoided foods within the limit of the API', async () => {
+    const { runtime } = await openTestRuntime();
+    const avoidedFoods = Array.from({ length: MAX_AVOIDED_FOODS }, (_, index) => `food ${index}`);
+    await runtime.coach.saveRestrictions({ ...NO_RESTRICTIONS, avoidedFoods });
+    await importText(
+      runtime,
+      editExport((file) => file.dietaryRestrictions[0].avoidedFoods.push('mango')),
+    );
+    expect((await runtime.coach.readRestrictions()).avoidedFoods).toEqual(avoidedFoods);
   });
 
   test('ignores isPro, authUid and healthSync in the file', async () => {
