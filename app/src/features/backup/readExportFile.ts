@@ -14,11 +14,19 @@ import { appearanceSetting } from '@/styles/appearance';
 import { exportedTables, sectionNames } from './tables';
 
 /** Selects only the columns that `rowSchema` declares. */
-function selectExportedColumns(sql: Sql, table: SQLiteTable, rowSchema: { shape: object }) {
+async function selectExportedColumns(sql: Sql, table: SQLiteTable, rowSchema: { shape: object }) {
   const columns = Object.entries(getTableColumns(table)).filter(
     ([name]) => name in rowSchema.shape,
   );
-  return sql.select(Object.fromEntries(columns)).from(table);
+  // Drizzle's own row mapping checks the column's class for every value, which takes seconds here.
+  const rows: unknown[][] = await sql.select(Object.fromEntries(columns)).from(table).values();
+  return rows.map((values) => {
+    const record: Record<string, unknown> = {};
+    columns.forEach(([name, column], index) => {
+      record[name] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
+    });
+    return record;
+  });
 }
 
 /** Stored rows are not validated here: one bad row must never block an export. */

@@ -1,4 +1,4 @@
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Sql } from '@/db/database';
 import { insertMissingRows } from '@/db/insertMissingRows';
 import { foodEntries } from '@/db/schema/diary';
@@ -11,7 +11,7 @@ import { skipOnboarding } from './person';
 async function replaceRows<Table extends SQLiteTable>(
   sql: Sql,
   table: Table,
-  rows: SQLiteInsertValue<Table>[],
+  rows: Table['$inferInsert'][],
 ) {
   await sql.delete(table);
   await insertMissingRows(sql, table, rows);
