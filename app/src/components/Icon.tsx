@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/styles/palette';
 import { useTheme, type Tone } from '@/styles/theme';
@@ -13,7 +14,13 @@ interface IconProps {
 }
 
 /** Decoration: screen readers skip it. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', tone, strokeWidth = 2 }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  tone,
+  strokeWidth = 2,
+}: IconProps) {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden>
@@ -24,4 +31,4 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', tone, strokeWidth
       />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { useTheme, type Tone } from '@/styles/theme';
@@ -11,7 +12,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'green', size: side = size.tile }: IconTileProps) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'green',
+  size: side = size.tile,
+}: IconTileProps) {
   const backgroundColor = useTheme().tones[tone].tint;
   const borderRadius = (radius.tile * side) / size.tile;
   return (
@@ -19,4 +24,4 @@ export function IconTile({ icon, tone = 'green', size: side = size.tile }: IconT
       <Icon icon={icon} size={side / 2} tone={tone} />
     </View>
   );
-}
+});

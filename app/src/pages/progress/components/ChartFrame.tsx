@@ -23,11 +23,13 @@ export interface ChartLayout {
   selectedIndex: number | null;
 }
 
-interface ChartFrameProps {
+interface ChartFrameProps<Item> {
   label: string;
   period: Period;
-  /** `offset` is the x position as a fraction of the plot width. `text` is shown and spoken on selection. */
-  items: readonly { offset: number; text: string }[];
+  /** Each has an `offset`: its x position as a fraction of the plot width. */
+  items: readonly Item[];
+  /** Returns the text that is shown and spoken for the selected item. */
+  formatItem: (item: Item) => string;
   height: number;
   /** The space reserved to the right of the plot for value labels. */
   axisWidth: number;
@@ -36,15 +38,16 @@ interface ChartFrameProps {
 }
 
 /** An SVG plot with a date axis and selection by touch, keyboard or screen reader. */
-export function ChartFrame({
+export function ChartFrame<Item extends { offset: number }>({
   label,
   period,
   items,
+  formatItem,
   height,
   axisWidth,
   axisColor,
   renderPlot,
-}: ChartFrameProps) {
+}: ChartFrameProps<Item>) {
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const plotWidth = width - axisWidth - LEFT_INSET;
@@ -54,7 +57,8 @@ export function ChartFrame({
 
   const indexRange = { min: 0, max: items.length - 1 };
   const currentIndex = selectedIndex ?? indexRange.max;
-  const currentText = items[currentIndex]?.text ?? '';
+  const currentItem = items[currentIndex];
+  const currentText = currentItem ? formatItem(currentItem) : '';
   const dayCount = lengthOf(period);
   const axisDays = [period.from, addDays(period.from, Math.floor(dayCount / 2)), period.to];
 

@@ -2,11 +2,12 @@ import { addDays } from '@mesura/core/days';
 import { compareWithTarget } from '@mesura/core/progress/intake';
 import { bucketDaysOf, lengthOf } from '@mesura/core/progress/period';
 import { useTranslation } from 'react-i18next';
-import { Polyline, Rect, Text as SvgText } from 'react-native-svg';
+import { Path, Polyline, Text as SvgText } from 'react-native-svg';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
+import { buildPillsPath } from './buildPillsPath';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
 
 const HEIGHT = 84;
@@ -16,6 +17,14 @@ const TOP_PADDING = 8;
 const MAX_BAR_WIDTH = 18;
 const BAR_FILL_RATIO = 0.62;
 
+interface Bar {
+  kcal: number;
+  targetKcal: number;
+  bucketIndex: number;
+  offset: number;
+  color: string;
+}
+
 export function IntakeChart({ progress }: { progress: Progress }) {
   const { t } = useTranslation('progress');
   const { colors } = useTheme();
@@ -24,28 +33,31 @@ export function IntakeChart({ progress }: { progress: Progress }) {
   const bucketDays = bucketDaysOf(period);
   const bucketCount = Math.ceil(lengthOf(period) / bucketDays);
 
-  const bars = (todayIntake ? [...pastIntake, todayIntake] : pastIntake).map((bucket) => {
+  const bars = (todayIntake ? [...pastIntake, todayIntake] : pastIntake).map((bucket): Bar => {
     const kcal = bucket.eaten.kcal / bucket.dayCount;
     const targetKcal = bucket.target.kcal / bucket.dayCount;
-    const date = addDays(period.from, bucket.bucketIndex * bucketDays);
-    const value = t('intake.ofTarget', {
-      eaten: format.number(kcal),
-      target: format.kcal(targetKcal),
-    });
     const baseColor = bucket === todayIntake ? colors.loggedDay : colors.mint;
     return {
       kcal,
       targetKcal,
+      bucketIndex: bucket.bucketIndex,
       offset: (bucket.bucketIndex + 0.5) / bucketCount,
       color: compareWithTarget(bucket) === 'over' ? colors.fatFill : baseColor,
-      text:
-        bucketDays > 1
-          ? t('chartAverage', { date: format.day(date, 'short'), value })
-          : t('chartValue', { date: format.relativeDay(date), value }),
     };
   });
   const maxKcal = Math.max(...bars.flatMap(({ kcal, targetKcal }) => [kcal, targetKcal]));
   const scaleKcal = (kcal: number) => HEIGHT - (kcal / maxKcal) * (HEIGHT - TOP_PADDING);
+
+  function formatBar({ kcal, targetKcal, bucketIndex }: Bar) {
+    const date = addDays(period.from, bucketIndex * bucketDays);
+    const value = t('intake.ofTarget', {
+      eaten: format.number(kcal),
+      target: format.kcal(targetKcal),
+    });
+    return bucketDays > 1
+      ? t('chartAverage', { date: format.day(date, 'short'), value })
+      : t('chartValue', { date: format.relativeDay(date), value });
+  }
 
   function renderPlot({ plotWidth, selectedIndex }: ChartLayout) {
     const first = bars[0];
@@ -55,21 +67,25 @@ export function IntakeChart({ progress }: { progress: Progress }) {
     const targetPoints = [{ ...first, offset: 0 }, ...bars, { ...last, offset: 1 }]
       .map(({ offset, targetKcal }) => `${offset * plotWidth},${scaleKcal(targetKcal)}`)
       .join(' ');
+    const selected = selectedIndex === null ? undefined : bars[selectedIndex];
+    const buildPill = ({ offset, kcal }: Bar) => ({
+      x: offset * plotWidth,
+      top: scaleKcal(kcal),
+      height: HEIGHT - scaleKcal(kcal),
+    });
+    const buildBarsPath = (pathBars: Bar[]) => buildPillsPath(pathBars.map(buildPill), barWidth);
 
     return (
       <>
-        {bars.map(({ offset, kcal, color }, index) => (
-          <Rect
-            key={offset}
-            x={offset * plotWidth - barWidth / 2}
-            y={scaleKcal(kcal)}
-            width={barWidth}
-            height={HEIGHT - scaleKcal(kcal)}
-            rx={barWidth / 2}
+        {[...new Set(bars.map(({ color }) => color))].map((color) => (
+          <Path
+            key={color}
+            d={buildBarsPath(bars.filter((bar) => bar.color === color))}
             fill={color}
-            opacity={selectedIndex === null || selectedIndex === index ? 1 : 0.4}
+            opacity={selected ? 0.4 : 1}
           />
         ))}
+        {selected && <Path d={buildBarsPath([selected])} fill={selected.color} />}
         <Polyline
           points={targetPoints}
           fill="none"
@@ -97,6 +113,7 @@ export function IntakeChart({ progress }: { progress: Progress }) {
       label={t('intake.chart')}
       period={period}
       items={bars}
+      formatItem={formatBar}
       height={HEIGHT}
       axisWidth={AXIS_WIDTH}
       axisColor="secondary"

@@ -10,6 +10,7 @@ import {
   G,
   Line,
   LinearGradient,
+  Path,
   Polygon,
   Polyline,
   Stop,
@@ -18,10 +19,12 @@ import {
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
+import { buildPillsPath } from './buildPillsPath';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
 
 const HEIGHT = 112;
 const AXIS_WIDTH = 42;
+const DOT_RADIUS = 2;
 /** Keeps the marker and the outer tick labels inside the SVG. */
 const VERTICAL_PADDING = 6;
 
@@ -37,14 +40,17 @@ export function WeightChart({ period, points }: { period: Period; points: readon
   const scaleValue = (value: number) =>
     VERTICAL_PADDING +
     ((axis.max - value) / (axis.max - axis.min)) * (HEIGHT - 2 * VERTICAL_PADDING);
-  const items = points.map(({ date, kg, trendKg, isAverage }) => ({
-    offset: daysBetween(period.from, date) / daysBetween(period.from, period.to),
-    weightY: scaleValue(weightIn(format.units, kg)),
-    trendY: scaleValue(weightIn(format.units, trendKg)),
-    text: isAverage
-      ? t('chartAverage', { date: format.day(date, 'short'), value: format.weight(kg) })
-      : t('chartValue', { date: format.relativeDay(date), value: format.weight(kg) }),
+  const daySpan = daysBetween(period.from, period.to);
+  const items = points.map((point) => ({
+    ...point,
+    offset: daysBetween(period.from, point.date) / daySpan,
+    weightY: scaleValue(weightIn(format.units, point.kg)),
+    trendY: scaleValue(weightIn(format.units, point.trendKg)),
   }));
+  const formatPoint = ({ date, kg, isAverage }: TrendPoint) =>
+    isAverage
+      ? t('chartAverage', { date: format.day(date, 'short'), value: format.weight(kg) })
+      : t('chartValue', { date: format.relativeDay(date), value: format.weight(kg) });
 
   function renderPlot({ plotWidth, selectedIndex }: ChartLayout) {
     const dots = items.map((item) => ({ ...item, x: item.offset * plotWidth }));
@@ -56,6 +62,10 @@ export function WeightChart({ period, points }: { period: Period; points: readon
       ? { cx: selected.x, cy: selected.weightY }
       : { cx: last.x, cy: last.trendY };
     const trendPoints = dots.map(({ x, trendY }) => `${x},${trendY}`).join(' ');
+    const dotsPath = buildPillsPath(
+      dots.map(({ x, weightY }) => ({ x, top: weightY - DOT_RADIUS, height: 2 * DOT_RADIUS })),
+      2 * DOT_RADIUS,
+    );
 
     return (
       <>
@@ -84,9 +94,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
           points={`${first.x},${HEIGHT} ${trendPoints} ${last.x},${HEIGHT}`}
           fill="url(#trendFill)"
         />
-        {dots.map(({ x, weightY }) => (
-          <Circle key={x} cx={x} cy={weightY} r={2} fill={colors.onForest} opacity={0.7} />
-        ))}
+        <Path d={dotsPath} fill={colors.onForest} opacity={0.7} />
         <Polyline
           points={trendPoints}
           fill="none"
@@ -109,6 +117,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
       label={t('trend.chart')}
       period={period}
       items={items}
+      formatItem={formatPoint}
       height={HEIGHT}
       axisWidth={AXIS_WIDTH}
       axisColor="onForest"

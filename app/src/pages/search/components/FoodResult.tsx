@@ -89,6 +89,7 @@ export const FoodResult = memo(function FoodResult({
       {selected && !unweighed && (
         <View style={styles.amount}>
           <AmountInput
+            key={key}
             food={selected.portion}
             value={selected.amount}
             onChange={(amount) => selection.setAmount(key, amount)}

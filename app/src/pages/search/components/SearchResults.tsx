@@ -1,5 +1,4 @@
 import type { Portion } from '@mesura/core/diary/portion';
-import { getFoodKey } from '@mesura/core/diary/recents';
 import { createFoodSearch, type SearchScope } from '@mesura/core/diary/search';
 import { capitalise } from '@mesura/core/text';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -45,11 +44,12 @@ export const SearchResults = memo(function SearchResults({
   if (!groups) return null;
   return (
     <>
-      {groups.map(({ source, portions }) => (
-        <ListGroup key={source} title={t(`groups.${source}`)}>
-          {portions.map((portion) => (
+      {/* With index keys, a keystroke updates the rows instead of mounting new ones. */}
+      {groups.map(({ source, portions }, groupIndex) => (
+        <ListGroup key={groupIndex} title={t(`groups.${source}`)}>
+          {portions.map((portion, index) => (
             <FoodResult
-              key={getFoodKey(portion)}
+              key={index}
               portion={portion}
               selection={selection}
               isEditable={scope === 'own'}
