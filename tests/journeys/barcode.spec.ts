@@ -139,6 +139,17 @@ test.describe('label photo', () => {
     ]);
   });
 
+  test("saves the label's serving size, not the amount eaten", async ({ app, page }) => {
+    await getField(page, 'Amount').fill('80');
+    await openLabelCamera(app, 'Per serving');
+    await pressShutter(page);
+    await app.tap(/^Add to lunch ·/);
+    await expectEatenKcal(page, 352);
+    expect(await page.evaluate(() => mesuraDev.runtime.foods.all())).toMatchObject([
+      { servingG: 50 },
+    ]);
+  });
+
   test('keeps a typed name and amount', async ({ app, page }) => {
     await getField(page, 'Name').fill('My oats');
     await getField(page, 'Amount').fill('80');

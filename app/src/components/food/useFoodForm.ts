@@ -30,6 +30,7 @@ export function useFoodForm(initial: FoodFormValues, { isNameRequired, isEntry }
   const { name: initialName = '', basis: initialBasis = 'per100g' } = initial;
   const [name, setName] = useState(initialName);
   const [basis, setBasis] = useState(initialBasis);
+  const [labelServingG, setLabelServingG] = useState<number | null>(null);
   const [areErrorsShown, setErrorsShown] = useState(false);
   const nutrients = useNutrientInputs(initial.nutrients);
   const grams = useNumberInput(initial.grams ?? null, {
@@ -46,8 +47,10 @@ export function useFoodForm(initial: FoodFormValues, { isNameRequired, isEntry }
     nutrients.value && grams.valid && !areGramsMissing
       ? computePortionValues(nutrients.value, basis, grams.value)
       : null;
+  // In an entry, `grams` is the amount eaten, so a label's serving size takes precedence.
+  const servingG = isEntry ? (labelServingG ?? grams.value) : grams.value;
   const portion: Portion | null =
-    values && !isNameMissing ? { name: trimmedName, kind, servingG: grams.value, ...values } : null;
+    values && !isNameMissing ? { name: trimmedName, kind, servingG, ...values } : null;
 
   return {
     /** Null while any field is invalid. */
@@ -56,6 +59,7 @@ export function useFoodForm(initial: FoodFormValues, { isNameRequired, isEntry }
     isDirty: name !== initialName || basis !== initialBasis || grams.dirty || nutrients.isDirty,
     basis,
     setBasis,
+    setLabelServingG,
     nutrients,
     /** The weight that `nutrients` refer to, or null if it is unknown. */
     basisGrams: basis === 'per100g' ? 100 : grams.value,

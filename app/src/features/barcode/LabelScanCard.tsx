@@ -39,6 +39,7 @@ export function LabelScanCard({ form }: { form: FoodForm }) {
     form.setValues({ basis: 'per100g', nutrients: label.per100g });
     if (label.name && !form.nameField.value.trim()) form.setValues({ name: label.name });
     if (!form.gramsField.value.trim()) form.setValues({ grams: label.servingG });
+    form.setLabelServingG(label.servingG);
     setFilled(true);
   });
 
