@@ -1,24 +1,22 @@
-import { useContext, useEffect } from 'react';
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { useContext, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { TabBarInset, useBottomInset } from '@/hooks/useBottomInset';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
-import { useLayers } from './Layer';
+import { useToastClearance } from './Toast/useToastClearance';
 
 /** A page's pinned actions, on a raised card unless `plain`. */
 export function BottomBar({ plain, style, ...props }: ViewProps & { plain?: boolean }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), space.md);
-  // The tabs share one layer host and stay mounted, so one tab's bar must not offset the others' toasts.
+  const [height, setHeight] = useState(0);
+  // Hidden tabs stay mounted, so one tab's bar would offset the toasts of the others.
   const isInTab = useContext(TabBarInset) !== null;
-  const { bottomBarHeight } = useLayers();
-  useEffect(() => () => bottomBarHeight.setState(0), [bottomBarHeight]);
-  const storeHeight = ({ nativeEvent }: LayoutChangeEvent) =>
-    bottomBarHeight.setState(nativeEvent.layout.height);
+  useToastClearance(isInTab ? 0 : height);
   return (
     <View
       {...props}
-      onLayout={isInTab ? undefined : storeHeight}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.bar, !plain && styles.raised, { paddingBottom }, style]}
     />
   );

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
@@ -56,7 +57,7 @@ export function Button({
         align="center"
         style={layout.shrink}
       >
-        {label}
+        {joinUnits(label)}
       </Text>
     </Touchable>
   );

@@ -13,8 +13,7 @@ function createLayers() {
   const store = createStore<Record<string, LayerProps>>(() => ({}));
   return {
     store,
-    /** The height of the page's BottomBar, or 0 if it has none. */
-    bottomBarHeight: createStore(() => 0),
+    toastClearance: createStore(() => 0),
     show: (id: string, layer: LayerProps) => store.setState({ [id]: layer }),
     remove: (id: string) => store.setState(({ [id]: removed, ...others }) => others, true),
   };

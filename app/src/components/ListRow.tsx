@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { makeStyles, type Tone } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
@@ -21,7 +22,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   leading?: ReactNode;
   /** Beside the title, such as a Pro tag. */
   badge?: ReactNode;
-  value?: string;
+  /** At the end of the row, or under the title at large font sizes. */
+  value?: ReactNode;
   /** At the end and part of the row, so never a control. */
   trailing?: ReactNode;
   /** A control of its own after the row, in place of the chevron. */
@@ -50,6 +52,20 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const valueElement =
+    typeof value === 'string' ? (
+      <Text
+        variant="secondary"
+        color="secondary"
+        align={isLargeText ? 'left' : 'right'}
+        style={layout.shrink}
+      >
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} tone={tone} />)}
@@ -65,13 +81,10 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && <View style={layout.row}>{valueElement}</View>}
       </View>
       <View style={styles.end}>
-        {!!value && (
-          <Text variant="secondary" color="secondary" align="right" style={layout.shrink}>
-            {value}
-          </Text>
-        )}
+        {!isLargeText && valueElement}
         {trailing}
         {toggle && <ToggleMark value={toggle.value} />}
         {selected !== undefined && <RadioMark selected={selected} />}

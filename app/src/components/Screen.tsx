@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,6 +13,7 @@ import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import { BottomBar } from './BottomBar';
+import { LimitedFontScale } from './Text';
 
 interface ScreenProps {
   /** Pinned above the content. */
@@ -44,6 +45,12 @@ export function Screen({
   const { colors } = useTheme();
   const paddingTop = Math.max(useSafeAreaInsets().top, space.sm);
   const bottomInset = useBottomInset();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const headerDivider = {
+    borderBottomWidth: 1,
+    borderColor: isScrolled ? colors.track : 'transparent',
+    paddingBottom: 3,
+  };
   const edges = { paddingHorizontal: gutter, paddingTop: space.xs };
   const content = [
     { ...edges, flexGrow: 1, gap },
@@ -54,11 +61,17 @@ export function Screen({
   return (
     <LinearGradient colors={[colors.wash, colors.page]} locations={[0, 0.52]} style={layout.fill}>
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop }]}>
-        {header && <View style={[layout.stack, edges, { paddingBottom: space.xs }]}>{header}</View>}
+        {header && (
+          <View style={[layout.stack, edges, headerDivider]}>
+            <LimitedFontScale>{header}</LimitedFontScale>
+          </View>
+        )}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > space.xs)}
             keyboardShouldPersistTaps="handled"
             style={layout.fill}
             contentContainerStyle={content}

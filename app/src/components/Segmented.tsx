@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
-import { Text } from './Text';
+import { LimitedFontScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedProps<Value> {
@@ -29,14 +29,16 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
             style={styles.target}
           >
             <View style={[styles.segment, selected && styles.selected]}>
-              <Text
-                variant="secondary"
-                weight="semibold"
-                color={selected ? 'green' : 'secondary'}
-                align="center"
-              >
-                {label}
-              </Text>
+              <LimitedFontScale>
+                <Text
+                  variant="secondary"
+                  weight="semibold"
+                  color={selected ? 'green' : 'secondary'}
+                  align="center"
+                >
+                  {label}
+                </Text>
+              </LimitedFontScale>
             </View>
           </Touchable>
         );

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/styles/palette';
 import { useTheme } from '@/styles/theme';
@@ -13,12 +13,21 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+const MAX_FONT_SCALE = 2;
+const LIMITED_FONT_SCALE = 1.3;
+
+const FontScaleLimit = createContext(MAX_FONT_SCALE);
 const InsideText = createContext(false);
 const variants = StyleSheet.create(typography);
 
 /** Small text doubles with the system's font size; text that is already large grows less. */
-export const maxFontScale = (variant: TextVariant) =>
-  Math.min(2, Math.max(1, 36 / typography[variant].fontSize));
+const getMaxFontScale = (variant: TextVariant, limit: number) =>
+  Math.min(limit, Math.max(1, 36 / typography[variant].fontSize));
+
+/** For headers, toasts and fixed-size controls, whose text would otherwise crowd out the content. */
+export function LimitedFontScale({ children }: { children: ReactNode }) {
+  return <FontScaleLimit value={LIMITED_FONT_SCALE}>{children}</FontScaleLimit>;
+}
 
 /** On iOS and Android, a nested span's `lineHeight` applies to the whole line and clips it. */
 export function getInlineStyle(variant: TextVariant) {
@@ -29,6 +38,7 @@ export function getInlineStyle(variant: TextVariant) {
 /** Inside another Text it inherits whatever it does not set. */
 export function Text({ variant, weight, color, align, tabular, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const fontScaleLimit = useContext(FontScaleLimit);
   const nested = useContext(InsideText);
   const ownVariant = variant ?? (nested ? undefined : 'body');
   const ownColor = color ?? (nested ? undefined : 'text');
@@ -38,7 +48,7 @@ export function Text({ variant, weight, color, align, tabular, style, ...props }
   return (
     <InsideText value>
       <NativeText
-        maxFontSizeMultiplier={ownVariant && maxFontScale(ownVariant)}
+        maxFontSizeMultiplier={ownVariant && getMaxFontScale(ownVariant, fontScaleLimit)}
         {...props}
         style={[
           ownVariant && (hasLineHeight ? variants[ownVariant] : getInlineStyle(ownVariant)),

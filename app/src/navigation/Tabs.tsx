@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { hideToast } from '@/components/Toast';
 import { useOfferToEndFast } from '@/features/fasting/useOfferToEndFast';
 import { TabBarInset } from '@/hooks/useBottomInset';
 import { CoachPage } from '@/pages/coach';
@@ -19,6 +20,7 @@ export function Tabs() {
     <TabBarInset value={useTabBarHeight()}>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={{ tabPress: hideToast }}
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tab.Screen name="Today" component={TodayPage} />

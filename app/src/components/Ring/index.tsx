@@ -5,6 +5,7 @@ import { layout } from '@/styles/layout';
 import { useReducedMotion } from '@/styles/motion';
 import type { ColorName } from '@/styles/palette';
 import { useTheme, type Tone } from '@/styles/theme';
+import { LimitedFontScale } from '../Text';
 import { ArcTip } from './ArcTip';
 import { MovingArc } from './MovingArc';
 import { StillArc } from './StillArc';
@@ -66,7 +67,7 @@ export function Ring({
         />
         {stroke >= 10 && <ArcTip share={share} stroke={stroke} moving={moving} />}
       </View>
-      {children}
+      <LimitedFontScale>{children}</LimitedFontScale>{' '}
     </View>
   );
 }

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

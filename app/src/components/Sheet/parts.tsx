@@ -6,7 +6,7 @@ import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { LimitedFontScale, Text } from '../Text';
 
 interface SheetScrimProps {
   style: Animated.WithAnimatedObject<ViewStyle>;
@@ -41,10 +41,12 @@ export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={useSheetStyles().header}>
-      <Text role="heading" variant="title" style={layout.fill}>
-        {title}
-      </Text>
-      {trailing}
+      <LimitedFontScale>
+        <Text role="heading" variant="title" style={layout.fill}>
+          {title}
+        </Text>
+        {trailing}
+      </LimitedFontScale>
       <IconButton icon={X} label={t('close')} variant="plain" onPress={onClose} />
     </View>
   );

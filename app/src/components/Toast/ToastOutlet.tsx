@@ -8,7 +8,7 @@ import { durations, useTransition } from '@/styles/motion';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { useIsCovered, useLayers } from '../Layer';
-import { Text } from '../Text';
+import { LimitedFontScale, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { hideToast, showToast, toastStore, type ToastOptions } from '.';
 
@@ -22,11 +22,11 @@ function ToastCard({ message, undo, action }: ToastOptions) {
   const opacity = useTransition(1, { from: 0, duration: durations.fade });
   const isCovered = useIsCovered();
   const isKeyboardOpen = useKeyboardOpen();
-  const bottomBarHeight = useStore(useLayers().bottomBarHeight);
+  const clearance = useStore(useLayers().toastClearance);
   const position =
     isCovered || isKeyboardOpen
       ? { top: insets.top + space.sm }
-      : { bottom: Math.max(insets.bottom + TAB_BAR_CLEARANCE, bottomBarHeight + space.sm) };
+      : { bottom: Math.max(insets.bottom + TAB_BAR_CLEARANCE, clearance + space.sm) };
   const button = undo ? { label: t('undo'), onPress: undo } : action;
 
   async function runAction() {
@@ -60,7 +60,13 @@ function ToastCard({ message, undo, action }: ToastOptions) {
 /** Mounted by the page in front, so a toast outlives the page that raised it. */
 export function ToastOutlet() {
   const toast = useStore(toastStore, (state) => state.toast);
-  return toast && <ToastCard {...toast} />;
+  return (
+    toast && (
+      <LimitedFontScale>
+        <ToastCard {...toast} />
+      </LimitedFontScale>
+    )
+  );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({

@@ -3,15 +3,19 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useToastClearance } from '../Toast/useToastClearance';
 import { Touchable, type TouchableProps } from '../Touchable';
 import type { Camera } from './useCamera';
 
 const SHUTTER_SIZE = 80;
+/** The shutter and the caption under it. */
+const CONTROLS_HEIGHT = SHUTTER_SIZE + 40;
 
 type LabelledButtonProps = TouchableProps & { icon: LucideIcon; label: string; isActive?: boolean };
 
@@ -52,6 +56,7 @@ interface CameraControlsProps {
 export function CameraControls({ camera, onShutter, onGallery }: CameraControlsProps) {
   const { t } = useTranslation('scan');
   const styles = useStyles();
+  useToastClearance(useBottomInset() + CONTROLS_HEIGHT);
   return (
     <View style={styles.row}>
       <LabelledButton icon={ImageIcon} label={t('camera.gallery')} onPress={onGallery} />

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { LimitedFontScale, Text } from '../Text';
 
 export function CameraTitle({ title, subtitle }: { title: string; subtitle?: string }) {
   return (
@@ -35,7 +35,9 @@ export function CameraHeader({ action, children }: { action?: ReactNode; childre
     <View style={[layout.row, styles.header, { paddingTop }]}>
       {isFocused && <StatusBar style="light" />}
       <IconButton icon={X} label={t('close')} variant="glass" onPress={navigation.goBack} />
-      <View style={layout.fill}>{children}</View>
+      <View style={layout.fill}>
+        <LimitedFontScale>{children}</LimitedFontScale>
+      </View>
       <View style={styles.action}>{action}</View>
     </View>
   );

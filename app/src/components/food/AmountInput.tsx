@@ -10,6 +10,7 @@ import { listMeasures, type MeasurableFood } from '@mesura/core/diary/measures';
 import { GRAMS_RANGE } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNumberMessage } from '@/hooks/useNumberInput';
 import { layout } from '@/styles/layout';
@@ -36,13 +37,14 @@ export function AmountInput({ food, value, onChange, onSubmit }: AmountInputProp
   const formatProblem = useNumberMessage();
   const { formatAmount, formatMeasure } = useAmountText();
   const { grams, unit, typedText, problem } = value;
+  const isLargeText = useIsLargeText();
   const measures = listMeasures(food);
   const caption = unit ? formatAmount(food, value) : formatMeasure(food, value);
 
   return (
     <View style={styles.container}>
-      <View style={layout.spread}>
-        <View style={layout.fill}>
+      <View style={isLargeText ? styles.stacked : layout.spread}>
+        <View style={!isLargeText && layout.fill}>
           <Text variant="secondary" weight="medium">
             {t('amount.label')}
           </Text>
@@ -65,7 +67,7 @@ export function AmountInput({ food, value, onChange, onSubmit }: AmountInputProp
             value={typedText ?? (unit ? format.input(grams / unit.grams, 2) : format.input(grams))}
             onChangeText={(text) => onChange(applyTypedAmount(value, text))}
             onSubmitEditing={onSubmit}
-            style={styles.field}
+            style={[styles.field, isLargeText && styles.wideField]}
           />
         </Stepper>
       </View>
@@ -98,5 +100,7 @@ export function AmountInput({ food, value, onChange, onSubmit }: AmountInputProp
 
 const styles = StyleSheet.create({
   container: { gap: space.xs },
+  stacked: { alignItems: 'flex-start', gap: space.xs },
   field: { width: 92, marginHorizontal: space.xs },
+  wideField: { width: 148 },
 });

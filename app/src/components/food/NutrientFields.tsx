@@ -2,6 +2,7 @@ import { findMacroMismatch, isTooDense } from '@mesura/core/diary/typedNutrients
 import { macros } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/styles/tokens';
 import { Banner } from '../Banner';
@@ -33,16 +34,17 @@ function NutrientWarning({ inputs: { value }, grams }: NutrientFieldsProps) {
 /** The three optional macro fields, followed by the warning. */
 export function MacroFields({ inputs, grams }: NutrientFieldsProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <View style={styles.macroRow}>
+      <View style={isLargeText ? styles.container : styles.macroRow}>
         {macros.map((macro) => (
           <NumberField
             key={macro}
             label={t(`macros.${macro}`)}
             placeholder="–"
             {...inputs[macro].field}
-            style={[styles.macroField, macro === 'carbsG' && styles.carbsField]}
+            style={!isLargeText && [styles.macroField, macro === 'carbsG' && styles.carbsField]}
           />
         ))}
       </View>

@@ -8,6 +8,7 @@ import {
 import type { UnitSystem } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { space } from '@/styles/tokens';
 import { Card } from '../Card';
 import { ListGroup } from '../ListGroup';
@@ -50,7 +51,7 @@ export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownP
             sex: t(`sex.${person.sex}`).toLowerCase(),
             age: person.ageYears,
             height: format.height(person.heightCm),
-            weight: format.weight(person.weightKg),
+            weight: joinUnits(format.weight(person.weightKg)),
           })}
           amount={format.number(breakdown.restingKcal)}
         />

@@ -22,7 +22,7 @@ export function FastRow({ fast }: { fast: FastSession }) {
       leading={<IconTile icon={isCompleted ? Check : TimerOff} tone={tone} size={32} />}
       title={format.duration(endAt - fast.startAt)}
       subtitle={`${format.relativeDay(dayOf(endAt, fast.timeZone))} · ${t(`schedules.${fast.schedule}`)}`}
-      trailing={<Tag label={t(`states.${fast.state}`)} tone={tone} />}
+      value={<Tag label={t(`states.${fast.state}`)} tone={tone} />}
       chevron={false}
       onPress={() => navigation.navigate('EditFast', { fast })}
     />

@@ -59,7 +59,7 @@ export const pantry: typeof english = {
     logNamed: 'Registrar {{name}}',
     logMeal: 'Registrar esta comida',
     logged: 'Registrada',
-    ingredients: 'Ingredientes, con su peso ya preparados',
+    ingredients: 'Ingredientes (peso ya cocinado)',
     estimate: 'Estimación',
     method: 'Preparación',
   },

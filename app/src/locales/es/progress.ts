@@ -71,5 +71,5 @@ export const progress: typeof english = {
     apply: 'Usar {{target}}',
     upToDate: 'Tu objetivo coincide',
   },
-  tile: { loggedToday: 'Registrado hoy' },
+  tile: { loggedToday: 'Hoy' },
 };

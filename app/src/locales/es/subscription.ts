@@ -120,11 +120,11 @@ export const subscription: typeof english = {
     },
     storeUnreachable: {
       title: 'La tienda no responde',
-      message: 'Comprueba que iniciaste sesión en {{store}} y inténtalo de nuevo.',
+      message: 'Comprueba que iniciaste sesión en {{store}} e inténtalo de nuevo.',
     },
     failed: {
       title: 'La compra no se completó',
-      message: 'No ha cambiado nada. Revisa tu forma de pago y inténtalo de nuevo.',
+      message: 'No ha cambiado nada. Revisa tu forma de pago e inténtalo de nuevo.',
     },
     rejected: {
       title: 'No pudimos verificar esa compra',

@@ -16,7 +16,7 @@ function AppleButton({ label, scheme, height, onPress }: AppleButtonProps) {
       style={[layout.row, layout.centre, { height, borderRadius: height / 2, backgroundColor }]}
     >
       <Apple size={18} color={color} fill={color} />
-      <Text variant="heading" weight="semibold" color={color}>
+      <Text variant="heading" weight="semibold" color={color} allowFontScaling={false}>
         {label}
       </Text>
     </Touchable>

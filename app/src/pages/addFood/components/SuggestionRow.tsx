@@ -69,7 +69,7 @@ export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
       title={name}
       subtitle={subtitle}
       leading={<FoodIcon kind={kind} />}
-      trailing={!isLogged && <KcalText kcal={kcal} />}
+      value={!isLogged && <KcalText kcal={kcal} />}
       action={buttons}
       disabled={isDisabled}
       onPress={logSuggestion}

@@ -18,6 +18,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
 import { Recipe } from './Recipe';
@@ -51,7 +52,7 @@ export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
         <View style={layout.fill}>
           <Text weight="semibold">{idea.name}</Text>
           <Text variant="secondary" color="secondary" numberOfLines={2}>
-            {ingredientNames} · {format.grams(idea.grams)}
+            {ingredientNames} · {joinUnits(format.grams(idea.grams))}
           </Text>
         </View>
         <Icon icon={ChevronRight} size={16} color="secondary" />

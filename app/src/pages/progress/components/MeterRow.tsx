@@ -19,7 +19,7 @@ export function MeterRow({ label, value, max, unit = '', tone = 'green' }: Meter
   const format = useFormat();
   return (
     <View accessible style={{ gap: space.xs }}>
-      <View style={layout.spread}>
+      <View style={[layout.wrap, { justifyContent: 'space-between' }]}>
         <Text variant="secondary" weight="medium" style={layout.shrink}>
           {label}
         </Text>

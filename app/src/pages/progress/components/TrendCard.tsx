@@ -85,7 +85,7 @@ export function TrendCard({ progress }: { progress: Progress }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   header: { justifyContent: 'space-between' },
-  change: { alignItems: 'flex-end', gap: 6 },
+  change: { flexGrow: 1, alignItems: 'flex-end', gap: 6 },
   pill: {
     gap: 6,
     paddingHorizontal: space.md,

@@ -66,12 +66,8 @@ export const FoodResult = memo(function FoodResult({
         title={name}
         subtitle={formatSubtitle()}
         leading={<FoodIcon kind={kind} />}
-        trailing={
-          <>
-            {!isEditable && <KcalText kcal={kcal} />}
-            <AddMark isChecked={!!selected} />
-          </>
-        }
+        value={!isEditable && <KcalText kcal={kcal} />}
+        trailing={<AddMark isChecked={!!selected} />}
         action={
           isEditable &&
           !!foodId && (

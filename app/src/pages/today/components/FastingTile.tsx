@@ -1,7 +1,11 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
 import { useEndFast, useFastingStatus, useStartFast } from '@/features/fasting/hooks';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { HabitTile } from './HabitTile';
@@ -13,6 +17,7 @@ export function FastingTile() {
   const navigation = useNavigator();
   const format = useFormat();
   const { plan, active, latest, now, phase } = useFastingStatus(TICK_INTERVAL_MS);
+  const isNarrowWindow = useIsNarrowWindow();
   const startFast = useStartFast();
   const endFast = useEndFast();
 
@@ -33,25 +38,27 @@ export function FastingTile() {
   }
 
   const activeLabel = t(phase.kind === 'pastGoal' ? 'tile.goalReached' : 'states.active');
+  const tag = active
+    ? ({ label: activeLabel, tone: 'green' } as const)
+    : ({ label: t(`schedules.${plan.schedule}`), tone: 'neutral' } as const);
+  const { icon, label, shortLabel, onPress } = active
+    ? { icon: Square, label: t('end'), shortLabel: t('tile.end'), onPress: endFast }
+    : { icon: Play, label: t('start'), shortLabel: t('tile.start'), onPress: startFast };
+
   return (
     <HabitTile
       {...formatReading()}
       icon={Timer}
       tone="green"
       title={t('title')}
-      tag={
-        active
-          ? { label: activeLabel, tone: 'green' }
-          : { label: t(`schedules.${plan.schedule}`), tone: 'neutral' }
-      }
+      tag={isNarrowWindow ? undefined : tag}
       onPress={() => navigation.navigate('Tabs', { screen: 'Fasting' })}
       action={
-        <Chip
-          tone="green"
-          label={t(active ? 'tile.end' : 'tile.start')}
-          aria-label={t(active ? 'end' : 'start')}
-          onPress={active ? endFast : startFast}
-        />
+        isNarrowWindow ? (
+          <IconButton icon={icon} label={label} variant="tint" size={32} onPress={onPress} />
+        ) : (
+          <Chip tone="green" label={shortLabel} aria-label={label} onPress={onPress} />
+        )
       }
     />
   );

@@ -12,6 +12,7 @@ import { FoodIcon } from '@/components/FoodIcon';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useTimeZone } from '@/runtime/context';
@@ -23,6 +24,7 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
   const format = useFormat();
   const navigation = useNavigator();
   const timeZone = useTimeZone();
+  const isLargeText = useIsLargeText();
   const { id, name, entries, isMeal, loggedAt, total } = row;
 
   const details: string[] = [];
@@ -33,6 +35,12 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
     const time = format.time(loggedAt);
     details.push(row.source === 'photo' ? t('scannedAt', { time }) : time);
   }
+
+  const kcalText = showKcal && (
+    <Text variant="secondary" color="secondary">
+      {format.kcal(total.kcal)}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -48,12 +56,9 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
             {details.join(' · ')}
           </Text>
         )}
+        {isLargeText && kcalText}
       </View>
-      {showKcal && (
-        <Text variant="secondary" color="secondary">
-          {format.kcal(total.kcal)}
-        </Text>
-      )}
+      {!isLargeText && kcalText}
       <View style={styles.chevron}>
         <Icon icon={ChevronRight} size={16} color="secondary" />
       </View>
