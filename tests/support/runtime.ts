@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createRuntime } from '@/runtime/createRuntime';
-import { switchPhone } from './sqliteInMemory';
+import { openDatabaseAsync, switchPhone } from './sqliteInMemory';
 
 function createTestClock(startsAt: string, startZone: string) {
   let [now, zone] = [Date.parse(startsAt), startZone];
@@ -40,6 +40,7 @@ export async function openTestRuntime({
   timeZone = 'Europe/Madrid',
   person = {},
   services: overrides = {},
+  databaseDump = '',
 } = {}) {
   await AsyncStorage.clear();
   const secrets = new Map();
@@ -62,6 +63,8 @@ export async function openTestRuntime({
     ...overrides,
   };
   const phone = randomUUID();
+  switchPhone(phone);
+  await (await openDatabaseAsync('mesura.db')).execAsync(databaseDump);
   const launch = () => {
     switchPhone(phone);
     return createRuntime(services);
