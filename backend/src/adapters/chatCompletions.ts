@@ -1,4 +1,5 @@
-import OpenAI from 'openai';
+import type OpenAI from 'openai';
+import { request as sendHttpRequest } from 'undici';
 import { z } from 'zod';
 import { ModelError, type Model, type ModelRequest } from '../ai/model';
 import { withoutReasoning } from '../ai/readReply';
@@ -15,7 +16,13 @@ const completion = z.object({
 
 const UNFINISHED = ['length', 'content_filter'];
 
-function textOf(reply: unknown): string {
+class ProviderStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`Expected status 200 from the model provider, received ${status}`);
+  }
+}
+
+function extractText(reply: unknown): string {
   const choice = completion.safeParse(reply).data?.choices[0];
   const text = withoutReasoning(choice?.message.content ?? '');
   if (!text || choice?.message.refusal || UNFINISHED.includes(choice?.finish_reason ?? '')) {
@@ -24,7 +31,11 @@ function textOf(reply: unknown): string {
   return text;
 }
 
-function messagesOf({ system, turns, photo }: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
+function buildMessages({
+  system,
+  turns,
+  photo,
+}: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
   const conversation = turns.map(({ role, text }, index): OpenAI.ChatCompletionMessageParam => {
     if (!photo || index < turns.length - 1) return { role, content: text };
     const url = `data:image/jpeg;base64,${photo.toString('base64')}`;
@@ -39,43 +50,55 @@ function messagesOf({ system, turns, photo }: ModelRequest): OpenAI.ChatCompleti
   return system ? [{ role: 'system', content: system }, ...conversation] : conversation;
 }
 
-function responseFormat(mode: ModelSettings['schemaMode'], schema: ModelRequest['schema']) {
+function buildResponseFormat(mode: ModelSettings['schemaMode'], schema: ModelRequest['schema']) {
   if (!schema || mode === 'none') return undefined;
   if (mode === 'json_object') return { type: mode };
   return { type: mode, json_schema: { name: schema.name, strict: true, schema: schema.json } };
 }
 
-/** Any server that speaks OpenAI's Chat Completions protocol. */
+function encodeBody(settings: ModelSettings, request: ModelRequest) {
+  const parameters: OpenAI.ChatCompletionCreateParamsNonStreaming = {
+    model: settings.name,
+    messages: buildMessages(request),
+    response_format: buildResponseFormat(settings.schemaMode, request.schema),
+    reasoning_effort: settings.reasoningEffort,
+    [settings.tokenCapField]: request.maxTokens + settings.reasoningTokens,
+  };
+  return Buffer.from(JSON.stringify(parameters));
+}
+
+/**
+ * Any server that speaks OpenAI's Chat Completions protocol. Only the SDK's types are used: its
+ * client and `fetch` keep several copies of the photo in memory until the model answers.
+ */
 export function createChatModel(settings: ModelSettings): Model {
-  const client = new OpenAI({
-    baseURL: settings.baseUrl,
-    // The client insists on a key; for a local model the header is then left out.
-    apiKey: settings.apiKey ?? 'none',
-    defaultHeaders: settings.apiKey ? {} : { Authorization: null },
-    organization: null,
-    project: null,
-    // Its pauses between retries ignore the abort signal, and its logs quote requests.
-    maxRetries: 0,
-    logLevel: 'off',
-  });
+  const url = `${settings.baseUrl.replace(/\/$/, '')}/chat/completions`;
+  const headers = {
+    'content-type': 'application/json',
+    'user-agent': 'mesura-backend',
+    authorization: settings.apiKey && `Bearer ${settings.apiKey}`,
+  };
+
+  async function fetchCompletion(request: ModelRequest, signal: AbortSignal) {
+    const { statusCode, body } = await sendHttpRequest(url, {
+      method: 'POST',
+      headers,
+      body: encodeBody(settings, request),
+      signal,
+      // `signal` carries the timeout, which may exceed undici's default of five minutes.
+      headersTimeout: 0,
+    });
+    if (statusCode === 200) return body.json();
+    await body.dump();
+    throw new ProviderStatusError(statusCode);
+  }
 
   return {
     async complete(request, signal) {
-      const reply = await client.chat.completions
-        .create(
-          {
-            model: settings.name,
-            messages: messagesOf(request),
-            response_format: responseFormat(settings.schemaMode, request.schema),
-            reasoning_effort: settings.reasoningEffort,
-            [settings.tokenCapField]: request.maxTokens + settings.reasoningTokens,
-          },
-          { signal },
-        )
-        .catch((cause: unknown) => {
-          throw new ModelError(signal.aborted ? 'timeout' : 'unavailable', cause);
-        });
-      return textOf(reply);
+      const reply = await fetchCompletion(request, signal).catch((cause: unknown) => {
+        throw new ModelError(signal.aborted ? 'timeout' : 'unavailable', cause);
+      });
+      return extractText(reply);
     },
   };
 }

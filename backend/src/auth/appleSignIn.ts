@@ -16,6 +16,7 @@ const createNonceSecret = (nonce: string) => ({
   purpose: 'apple_nonce',
   holder: nonce,
   secret: nonce,
+  isRandomToken: true,
 });
 
 export function serveAppleSignIn({ serve, db, appleIdentity, rateLimits, now }: Context) {

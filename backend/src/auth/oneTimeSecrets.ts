@@ -15,12 +15,15 @@ interface OneTimeSecret {
   /** The lookup key, such as the email address that the secret was sent to. */
   holder: string;
   secret: string;
+  /** A random token cannot be enumerated, so it needs no slow hash. */
+  isRandomToken?: boolean;
 }
 
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 
 /** Uses scrypt because a fast hash of six digits can be reversed by enumeration in a second. */
-async function hashSecret({ purpose, holder, secret }: OneTimeSecret) {
+async function hashSecret({ purpose, holder, secret, isRandomToken }: OneTimeSecret) {
+  if (isRandomToken) return hashToken(secret);
   const key = await deriveKey(secret, `${purpose}:${holder}`, 32);
   return key.toString('base64url');
 }

@@ -2,6 +2,7 @@ import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint'
 import { HOUR_MS, isTimeZone } from '@mesura/core/days';
 import { preferredLanguage, type Language } from '@mesura/core/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { findCaller, requireCaller, type Caller } from '../auth/sessions';
 import type { Database } from '../db/database';
@@ -12,6 +13,8 @@ import { createUploadReader, type Shrink } from './upload';
 
 // A photo is decoded before the allowance is asked, and that work needs a bound of its own.
 const UPLOADS = { name: 'uploads', limit: 300, windowMs: HOUR_MS };
+/** Keeps a burst of uploads from filling the pool's queue and the event loop. */
+const MAX_CONCURRENT_UPLOAD_ADMISSIONS = 2;
 
 /** Who is asking, and how they want to be answered. */
 export interface Visit<Who = Caller> {
@@ -52,14 +55,24 @@ export function createServe(app: FastifyInstance, db: Database, rateLimits: Rate
   const readUpload = createUploadReader();
   const identify = { required: requireCaller, optional: findCaller, none: async () => undefined };
 
+  const limitUploadAdmissions = pLimit(MAX_CONCURRENT_UPLOAD_ADMISSIONS);
+
+  const admitUpload = ({ auth }: Endpoint, request: FastifyRequest) =>
+    limitUploadAdmissions(async () => {
+      const caller = await identify[auth](db, request);
+      if (caller) await rateLimits.take(UPLOADS, caller.accountId);
+      return caller;
+    });
+
   return (endpoint, handle, { shrink } = {}) =>
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       async handler(request, reply) {
         const signal = hangUpSignal(reply);
-        const caller = await identify[endpoint.auth](db, request);
-        if (endpoint.file && caller) await rateLimits.take(UPLOADS, caller.accountId);
+        const caller = endpoint.file
+          ? await admitUpload(endpoint, request)
+          : await identify[endpoint.auth](db, request);
         const { fields, file } = endpoint.file
           ? await readUpload(request, endpoint.file, shrink)
           : { fields: endpoint.method === 'POST' ? request.body : request.query };

@@ -1,3 +1,4 @@
+import type { MultipartFile } from '@fastify/multipart';
 import type { Endpoint } from '@mesura/core/contract/endpoint';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
@@ -17,6 +18,13 @@ const malformed = (message: string) => new HttpError(400, 'invalid_request', mes
 const tooLarge = ({ maxBytes }: FileRule) =>
   new HttpError(413, 'too_large', `The file is over ${Math.ceil(maxBytes / MEGABYTE)} MB.`);
 
+/** `part.toBuffer()` would keep the original in memory until the response is sent. */
+async function readFilePart({ file }: MultipartFile, rule: FileRule) {
+  const chunks = await file.toArray();
+  if (file.truncated) throw tooLarge(rule);
+  return Buffer.concat(chunks);
+}
+
 async function readParts(request: FastifyRequest, rule: FileRule) {
   const fields: Record<string, unknown> = {};
   let file: Buffer | undefined;
@@ -26,7 +34,7 @@ async function readParts(request: FastifyRequest, rule: FileRule) {
       if (part.type === 'field') {
         if (part.valueTruncated) throw new HttpError(413, 'too_large', 'A field is too long.');
         fields[part.fieldname] = part.value;
-      } else if (part.fieldname === rule.field) file = await part.toBuffer();
+      } else if (part.fieldname === rule.field) file = await readFilePart(part, rule);
       else part.file.resume();
     }
   } catch (error) {
