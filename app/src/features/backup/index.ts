@@ -70,6 +70,8 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
       await session.end();
       await settings.clear();
       await reload();
+      // secure_delete does not reach the earlier page versions in the write-ahead log.
+      await db.read((sql) => sql.run(statement`PRAGMA wal_checkpoint(TRUNCATE)`));
     },
   };
 }

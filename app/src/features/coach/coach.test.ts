@@ -164,3 +164,10 @@ describe('summary', () => {
     expect(dailyKcal).toEqual([...Array(13).fill(null), 303]);
   });
 });
+
+test('stores no advice when all data is deleted during a request that fails', async () => {
+  const { api, coach, runtime } = await setUpCoach();
+  api.routes[COACH_ROUTE] = () => runtime.backup.wipe().then(failRequest);
+  await coach.sendMessage('I have an eating disorder');
+  expect(await readThread(coach)).toEqual([]);
+});

@@ -18,7 +18,7 @@ export const requiresUpgrade = (failure: ApiFailure) =>
   failure.kind === 'proRequired' || (failure.kind === 'limit' && failure.reason === 'free_limit');
 
 export function createCoach(deps: CoachDeps) {
-  const { api, calendar, language, newId, subscription } = deps;
+  const { api, calendar, language, newId, profile, subscription } = deps;
 
   const thread = createChatThread(deps, 'coach', async (message) => {
     const request = parseRequest(message);
@@ -33,7 +33,8 @@ export function createCoach(deps: CoachDeps) {
 
   /** Covers a message that got no server reply. Returns whether `text` required the advice. */
   async function addAdviceIfNeeded(text: string) {
-    if (!needsProfessionalAdvice(text)) return false;
+    // No profile means that the user deleted all data during the request.
+    if (!needsProfessionalAdvice(text) || !profile.current()) return false;
     const advice = PROFESSIONAL_ADVICE[language()];
     // Two messages, because a failed retry moves the user's message after the earlier advice.
     const newestMessages = await thread.readNewestMessages(2);

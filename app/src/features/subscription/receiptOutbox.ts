@@ -22,7 +22,10 @@ interface Upload {
  * Uploads receipts with exponential backoff until the server verifies or rejects each. The queue is
  * not persisted, because the store redelivers an unfinished receipt after a restart.
  */
-export function createReceiptOutbox({ api, services }: Foundation, cache: EntitlementCache) {
+export function createReceiptOutbox(
+  { api, services, session }: Foundation,
+  cache: EntitlementCache,
+) {
   const queue = new Map<string, Upload>();
   /** `confirming` is true while the queue holds an upload that the user initiated. */
   const store = createStore(() => ({ confirming: false }));
@@ -36,10 +39,13 @@ export function createReceiptOutbox({ api, services }: Foundation, cache: Entitl
 
   async function sendUpload({ receipt, takeOver }: Upload): Promise<UploadStatus> {
     const request = { store: services.billing.store, token: receipt.token, takeOver };
+    const { credentials } = session.store.getState();
     const result = await api.call(verifyReceipt, request);
     // A rejected receipt stays unfinished, so the store refunds or redelivers it.
     if (!result.ok) return result.failure.kind === 'rejected' ? 'rejected' : 'unverified';
-    await cache.save(result.value.entitlement);
+    // After a sign-out or a wipe during the request, the entitlement is another account's.
+    const hasSessionChanged = credentials && credentials !== session.store.getState().credentials;
+    await (hasSessionChanged ? cache.refresh() : cache.save(result.value.entitlement));
     await receipt.finish().catch(() => undefined);
     return 'verified';
   }

@@ -154,6 +154,21 @@ describe('buying', () => {
     expect(receipt.finish).toHaveBeenCalledTimes(1);
   });
 
+  test('a verification that ends after sign-out does not grant Pro to the next guest', async () => {
+    await runtime.session.save({ token: 'payer' });
+    const fetchFromServer = globalThis.fetch;
+    globalThis.fetch = async (...request) => {
+      globalThis.fetch = fetchFromServer;
+      const response = await fetchFromServer(...request);
+      await runtime.session.end();
+      await runtime.session.save({ token: 'guest' });
+      server.entitlement = null;
+      return response;
+    };
+    await emitReceipt();
+    expect(runtime.subscription.isPro()).toBe(false);
+  });
+
   test('a renewal is uploaded without takeOver', async () => {
     await emitReceipt();
     expect(server.uploads).toMatchObject([{ takeOver: false }]);
