@@ -2,10 +2,8 @@ import { listNames, type CatalogueFood } from '@mesura/core/catalogue/food';
 import { encodeFood, splitPhrases } from '@mesura/core/catalogue/foodRecord';
 import { buildSearchIndex } from '@mesura/core/catalogue/searchIndex';
 import { readEverydayFoods } from './everyday';
+import { selectGenericFoods } from './selectGenericFoods';
 import { readUsdaFoods } from './usda';
-
-/** Mesura is for adults. */
-const INFANT_FOOD = /^(baby ?food|infant|child formula|toddler)/i;
 
 /** The most frequent phrases come first, so that they get the shortest indexes. */
 function listPhrases(foods: CatalogueFood[]) {
@@ -21,9 +19,7 @@ export function buildCatalogue() {
   const usdaFoods = readUsdaFoods();
   const everyday = readEverydayFoods(usdaFoods);
   const labelledIds = new Set(everyday.map(({ id }) => id));
-  const others = usdaFoods.filter(
-    ({ id, description }) => !labelledIds.has(id) && !INFANT_FOOD.test(description),
-  );
+  const others = selectGenericFoods(usdaFoods).filter(({ id }) => !labelledIds.has(id));
   const phrases = listPhrases([...everyday, ...others]);
   const phraseIndexes = new Map(phrases.map((phrase, index) => [phrase, index]));
   return {

@@ -1,8 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { CatalogueFood } from '@mesura/core/catalogue/food';
-import { parsePortions } from '@mesura/core/catalogue/foodRecord';
-import { isMeasure } from '@mesura/core/catalogue/measures';
+import { isMeasure, type HouseholdMeasure, type Measure } from '@mesura/core/catalogue/measures';
 import { foodKinds } from '@mesura/core/foodKinds';
 import { roundTo, sum } from '@mesura/core/numbers';
 import { scaleNutrients, totalOf } from '@mesura/core/nutrition';
@@ -10,6 +9,13 @@ import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
 const LABELS = join(__dirname, 'labels');
+
+/** Parses a list such as "cup:158 tbsp:10". */
+const parsePortions = (text = ''): HouseholdMeasure[] =>
+  (text ? text.split(' ') : []).map((portion) => {
+    const [measure, grams] = portion.split(':');
+    return { measure: measure as Measure, grams: Number(grams) };
+  });
 
 const names = z.string().transform((list) => list.split(';').map((name) => name.trim()));
 const label = z.object({

@@ -1,46 +1,60 @@
-// A food is bundled as one string, with its description as references into a table of phrases.
+// A food is bundled as one string, with indexes in place of its kind, measures and phrases.
 // In Hermes bytecode this takes a fraction of the space of the equivalent objects.
-import type { FoodKind } from '../foodKinds';
+import { foodKinds, type FoodKind } from '../foodKinds';
 import { languages } from '../language';
 import { listNames, type CatalogueFood } from './food';
-import type { HouseholdMeasure, Measure } from './measures';
+import { measures, type HouseholdMeasure, type Measure } from './measures';
 
 const PHRASE_SEPARATOR = ', ';
-const PHRASE_INDEX_RADIX = 36;
+const INDEX_RADIX = 36;
 
 export const splitPhrases = (description: string) => description.split(PHRASE_SEPARATOR);
+
+const encodePortion = ({ measure, grams }: HouseholdMeasure) =>
+  `${measures.indexOf(measure).toString(INDEX_RADIX)}:${grams}`;
+
+function decodePortion(portion: string): HouseholdMeasure {
+  const [measureIndex = '', grams] = portion.split(':');
+  return {
+    measure: measures[parseInt(measureIndex, INDEX_RADIX)] as Measure,
+    grams: Number(grams),
+  };
+}
 
 export function encodeFood(food: CatalogueFood, phraseIndexes: Map<string, number>): string {
   const { id, kind, description, per100g, portions, name } = food;
   const labelLanguages = name.es === description && name.en === description ? [] : languages;
   return [
     id,
-    kind,
+    foodKinds.indexOf(kind).toString(INDEX_RADIX),
     splitPhrases(description)
-      .map((phrase) => phraseIndexes.get(phrase)?.toString(PHRASE_INDEX_RADIX))
+      .map((phrase) => phraseIndexes.get(phrase)?.toString(INDEX_RADIX))
       .join(' '),
     per100g.kcal,
     per100g.proteinG,
     per100g.carbsG,
     per100g.fatG,
-    portions.map(({ measure, grams }) => `${measure}:${grams}`).join(' '),
+    portions.map(encodePortion).join(' '),
     ...labelLanguages.map((language) => listNames(food, language).join(';')),
   ].join('|');
 }
 
-/** Parses a list such as "cup:158 tbsp:10". */
-export const parsePortions = (text = ''): HouseholdMeasure[] =>
-  (text ? text.split(' ') : []).map((portion) => {
-    const [measure, grams] = portion.split(':');
-    return { measure: measure as Measure, grams: Number(grams) };
-  });
-
 export function decodeFood(record: string, phrases: readonly string[]): CatalogueFood {
-  const [id = '', kind, phraseList = '', kcal, protein, carbs, fat, portions, english, spanish] =
-    record.split('|');
+  const [
+    id = '',
+    kind = '',
+    phraseList = '',
+    kcal,
+    protein,
+    carbs,
+    fat,
+    portions,
+    english,
+    spanish,
+  ] = record.split('|');
   const description = phraseList
     .split(' ')
-    .map((phraseIndex) => phrases[parseInt(phraseIndex, PHRASE_INDEX_RADIX)])
+    .map((phraseIndex) => phrases[parseInt(phraseIndex, INDEX_RADIX)])
     .join(PHRASE_SEPARATOR);
   const [en = description, ...enSynonyms] = english?.split(';') ?? [];
   const [es = description, ...esSynonyms] = spanish?.split(';') ?? [];
@@ -49,14 +63,14 @@ export function decodeFood(record: string, phrases: readonly string[]): Catalogu
     name: { en, es },
     synonyms: { en: enSynonyms, es: esSynonyms },
     description,
-    kind: kind as FoodKind,
+    kind: foodKinds[parseInt(kind, INDEX_RADIX)] as FoodKind,
     per100g: {
       kcal: Number(kcal),
       proteinG: Number(protein),
       carbsG: Number(carbs),
       fatG: Number(fat),
     },
-    portions: parsePortions(portions),
+    portions: portions ? portions.split(' ').map(decodePortion) : [],
   };
 }
 

@@ -1,5 +1,11 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { buildSearchIndex, decodePostings, type SearchIndex } from './searchIndex';
+import {
+  buildSearchIndex,
+  decodePostings,
+  getItemIndex,
+  getTermCount,
+  type SearchIndex,
+} from './searchIndex';
 import { splitWords, termOf } from './words';
 
 const SIMILARITY = { exact: 1, prefix: 0.7, respelling: 0.5, edit: 0.4 };
@@ -105,11 +111,11 @@ function rankItems(index: SearchIndex, similarities: Map<number, number>, wordCo
   const scores = new Map<number, number>();
   const displayNameMatches = new Set<number>();
   similarities.forEach((similarity, nameIndex) => {
-    const itemIndex = index.itemIndexes[nameIndex] ?? 0;
-    const coverage = similarity / Math.max(index.termCounts[nameIndex] ?? 0, wordCount);
+    const itemIndex = getItemIndex(index, nameIndex);
+    const coverage = similarity / Math.max(getTermCount(index, nameIndex), wordCount);
     const score = similarity / wordCount + BONUS.coverage * coverage;
     scores.set(itemIndex, Math.max(score, scores.get(itemIndex) ?? 0));
-    if (index.itemIndexes[nameIndex - 1] !== itemIndex) displayNameMatches.add(itemIndex);
+    if (getItemIndex(index, nameIndex - 1) !== itemIndex) displayNameMatches.add(itemIndex);
   });
   return Array.from(scores, ([itemIndex, score]) => ({
     itemIndex,

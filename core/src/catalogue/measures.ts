@@ -47,6 +47,7 @@ const measureNames = {
 };
 
 export type Measure = keyof typeof measureNames;
+export const measures = Object.keys(measureNames) as Measure[];
 
 /** What one household measure of a food weighs. */
 export interface HouseholdMeasure {

@@ -1,6 +1,6 @@
 import { termsOf } from './words';
 
-const POSTING_RADIX = 36;
+const RADIX = 36;
 
 /**
  * An inverted index over the names of a list of items, numbered consecutively across items.
@@ -10,25 +10,33 @@ export interface SearchIndex {
   terms: string[];
   /** For each of `terms`, the encoded indexes of the names that contain it. */
   postings: string[];
-  /** For each name, the index of its item. */
-  itemIndexes: number[];
-  /** For each name, its number of terms. */
-  termCounts: number[];
+  /** For each name, the index of its item. Omitted if each item has exactly one name. */
+  itemIndexes?: number[];
+  /** For each name, its number of terms as one digit. Hermes stores a number in four bytes. */
+  termCounts: string;
 }
 
 /** Stores ascending name indexes as the gaps between them, which are shorter. */
 const encodePostings = (nameIndexes: number[]) =>
   nameIndexes
-    .map((nameIndex, index) => (nameIndex - (nameIndexes[index - 1] ?? 0)).toString(POSTING_RADIX))
+    .map((nameIndex, index) => (nameIndex - (nameIndexes[index - 1] ?? 0)).toString(RADIX))
     .join(' ');
 
 export function decodePostings(postings: string): number[] {
   let nameIndex = 0;
   return postings.split(' ').map((gap) => {
-    nameIndex += parseInt(gap, POSTING_RADIX);
+    nameIndex += parseInt(gap, RADIX);
     return nameIndex;
   });
 }
+
+const encodeTermCount = (termCount: number) => Math.min(termCount, RADIX - 1).toString(RADIX);
+
+export const getTermCount = (index: SearchIndex, nameIndex: number) =>
+  parseInt(index.termCounts.charAt(nameIndex), RADIX);
+
+export const getItemIndex = (index: SearchIndex, nameIndex: number) =>
+  index.itemIndexes?.[nameIndex] ?? nameIndex;
 
 export function buildSearchIndex(namesByItem: readonly (readonly string[])[]): SearchIndex {
   const names = namesByItem.flatMap((itemNames, itemIndex) =>
@@ -42,10 +50,11 @@ export function buildSearchIndex(namesByItem: readonly (readonly string[])[]): S
       postingsByTerm.set(term, postings);
     }
   });
+  const hasOneNamePerItem = namesByItem.every((itemNames) => itemNames.length === 1);
   return {
     terms: [...postingsByTerm.keys()],
     postings: [...postingsByTerm.values()].map(encodePostings),
-    itemIndexes: names.map(({ itemIndex }) => itemIndex),
-    termCounts: names.map(({ terms }) => terms.length),
+    itemIndexes: hasOneNamePerItem ? undefined : names.map(({ itemIndex }) => itemIndex),
+    termCounts: names.map(({ terms }) => encodeTermCount(terms.length)).join(''),
   };
 }
