@@ -4,8 +4,7 @@ import { expoExport } from './expoCli';
 
 const PHONE_DIRECTORY = path.join(__dirname, '../phone');
 const PLATFORMS = ['ios', 'android'];
-/** A regression limit. The goal is 6 MB. */
-const MAX_BUNDLE_BYTES = 6_700_000;
+const MAX_BUNDLE_BYTES = 6_000_000;
 const APP_SOURCE = '/app/src/App.tsx';
 const DEV_SOURCE = /^\/(dev|tests)\/|\/node_modules\/(@mesura\/dev-|@notifee\/|expo-dev-)/;
 

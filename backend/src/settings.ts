@@ -77,7 +77,9 @@ const serverEnv = z.object({
 
 const mailEnv = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
-  MAIL_FROM: z.string().includes('@', 'expected a sender such as Mesura <hello@example.com>'),
+  MAIL_FROM: z
+    .string()
+    .includes('@', { error: 'expected a sender such as Mesura <hello@example.com>' }),
 });
 
 /** A setting whose value is a path; its output is the parsed content of that file. */

@@ -29,13 +29,17 @@ export async function openFoundation(services: Services) {
   const settingsPromise = openSettings();
   const sessionPromise = settingsPromise.then((opened) => openSession(secureStorage, opened));
   const storagePromises = [openDatabase(), settingsPromise, sessionPromise] as const;
-  // Rejecting early would let a retry open and migrate the database while this attempt still does.
-  await Promise.allSettled(storagePromises);
-  const [db, settings, session] = await Promise.all(storagePromises);
+
+  // This setup needs no storage, so it runs while the storage opens on other threads.
   const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
   const language = () => preferredLanguage([i18n.language]);
   const events = createEvents();
   const network = createNetwork();
+  const calendar = createCalendar(clock, events);
+
+  // Rejecting early would let a retry open and migrate the database while this attempt still does.
+  await Promise.allSettled(storagePromises);
+  const [db, settings, session] = await Promise.all(storagePromises);
 
   return {
     services,
@@ -47,7 +51,7 @@ export async function openFoundation(services: Services) {
     language,
     events,
     network,
-    calendar: createCalendar(clock, events),
+    calendar,
     api: createApiClient({ apiUrl, network, session, language, timeZone: () => clock.timeZone() }),
     newId: (): string => randomUUID(),
   };
