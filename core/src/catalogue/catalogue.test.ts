@@ -97,3 +97,10 @@ test('returns a food with USDA’s values and its portions by id', () => {
 test('returns undefined for an unknown id', () => {
   expect(catalogueFood('0904')).toBeUndefined();
 });
+
+test.each(['ice cream', 'peanut butter', 'sweet potato'])(
+  'finds %j typed without its space',
+  (query) => {
+    expect(searchCatalogue(query.replace(' ', ''), 'en')[0].name.en.toLowerCase()).toContain(query);
+  },
+);

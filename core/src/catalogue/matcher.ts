@@ -14,6 +14,8 @@ const BONUS = { coverage: 0.3, displayName: 0.06 };
 /** Spellings that sound alike in Spanish, as typed and as intended. */
 const HOMOPHONES = Object.entries({ b: 'v', v: 'b', y: 'll', s: 'z', k: 'qu' });
 const MAX_QUERY_WORDS = 12;
+const MAX_COMPOUND_LENGTH = 24;
+const MIN_PART_LENGTH = 3;
 
 export interface Matcher<Item> {
   /** Returns the items with a name that matches every word of `query`, best first. */
@@ -132,14 +134,28 @@ function parseQuery(query: string) {
   return significantWords.length > 0 ? significantWords : words;
 }
 
+/** Splits a word typed without its space, such as "icecream", into two known terms. */
+function splitCompoundWord(terms: string[], word: string): string[] {
+  if (word.length > MAX_COMPOUND_LENGTH || terms.includes(termOf(word) ?? '')) return [word];
+  for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset += 1) {
+    const parts = [word.slice(0, offset), word.slice(offset)];
+    if (parts.every((part) => terms.includes(termOf(part) ?? ''))) return parts;
+  }
+  return [word];
+}
+
 /** Searches a prebuilt index, ignoring accents, case, plurals, word order and small typos. */
 export const createIndexedMatcher = <Item>(
   index: SearchIndex,
   getItem: (itemIndex: number) => Item,
 ): Matcher<Item> => ({
   search(query, limit = Infinity, { allowTypos } = { allowTypos: true }) {
-    const words = parseQuery(query);
-    const matches = matchAllWords(index, words, allowTypos);
+    let words = parseQuery(query);
+    let matches = matchAllWords(index, words, allowTypos);
+    if (matches.size === 0 && allowTypos) {
+      words = words.flatMap((word) => splitCompoundWord(index.terms, word));
+      matches = matchAllWords(index, words, false);
+    }
     return rankItems(index, matches, words.length).slice(0, limit).map(getItem);
   },
   knows: (term) => index.terms.includes(term),
