@@ -47,7 +47,8 @@ export const mealIdeas = defineEndpoint({
       .object({
         diet: z.enum(diets),
         allergens: z.array(z.enum(allergens)).max(allergens.length),
-        avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)).max(MAX_AVOIDED_FOODS),
+        // An import merges lists, so a stored list can exceed the form's limit.
+        avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)).max(MAX_AVOIDED_FOODS * 5),
       })
       .default(NO_RESTRICTIONS),
     requestId,

@@ -128,7 +128,7 @@ describe('import', () => {
     expect((await runtime.coach.readRestrictions()).diet).toBe('vegan');
   });
 
-  test('keeps the avoided foods within the limit of the API', async () => {
+  test('adds avoided foods to a list that is already full', async () => {
     const { runtime } = await openTestRuntime();
     const avoidedFoods = Array.from({ length: MAX_AVOIDED_FOODS }, (_, index) => `food ${index}`);
     await runtime.coach.saveRestrictions({ ...NO_RESTRICTIONS, avoidedFoods });
@@ -136,7 +136,11 @@ describe('import', () => {
       runtime,
       editExport((file) => file.dietaryRestrictions[0].avoidedFoods.push('mango')),
     );
-    expect((await runtime.coach.readRestrictions()).avoidedFoods).toEqual(avoidedFoods);
+    expect((await runtime.coach.readRestrictions()).avoidedFoods).toEqual([
+      ...avoidedFoods,
+      'kiwi',
+      'mango',
+    ]);
   });
 
   test('ignores isPro, authUid and healthSync in the file', async () => {

@@ -1,6 +1,5 @@
 import type { ExportFile, ExportRecords, SectionName } from '@mesura/core/backup/exportFile';
 import type { Day } from '@mesura/core/days';
-import { MAX_AVOIDED_FOODS } from '@mesura/core/diet/restrictions';
 import type { FastTimes } from '@mesura/core/fasting/fast';
 import type { Sql } from '@/db/database';
 import { insertMissingRows } from '@/db/insertMissingRows';
@@ -40,8 +39,7 @@ async function combineRestrictions(sql: Sql, importedRows: ExportRecords['dietar
   const allergens = [...new Set([...current.allergens, ...imported.allergens])];
   const avoidedFoods = [...new Set([...current.avoidedFoods, ...imported.avoidedFoods])];
   const diet = current.diet === 'unrestricted' ? imported.diet : current.diet;
-  // The API rejects a longer list.
-  return [{ ...current, diet, allergens, avoidedFoods: avoidedFoods.slice(0, MAX_AVOIDED_FOODS) }];
+  return [{ ...current, diet, allergens, avoidedFoods }];
 }
 
 /** Adds the records that the device lacks and applies the file's settings. Run it in a transaction. */

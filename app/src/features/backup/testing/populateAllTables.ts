@@ -30,28 +30,24 @@ export async function populateAllTables({ clock, coach, db, diary, fasting, pant
   });
   await coach.thread.addReply('Well done 💪');
   await db.write(async (sql) => {
-    await sql
-      .insert(reminders)
-      .values({
-        id: 'lunch',
-        kind: 'meal',
-        slot: 'lunch',
-        time: '13:00',
-        days: [1, 5],
-        enabled: true,
-      });
+    await sql.insert(reminders).values({
+      id: 'lunch',
+      kind: 'meal',
+      slot: 'lunch',
+      time: '13:00',
+      days: [1, 5],
+      enabled: true,
+    });
     await sql
       .insert(quietHours)
       .values({ id: 'quiet', startTime: '22:00', endTime: '07:00', enabled: true });
     await sql.insert(usualAmounts).values({ foodKey: 'rice', grams: 180 });
-    await sql
-      .insert(usualFoods)
-      .values({
-        foodKey: 'chicken',
-        name: 'Turkey',
-        kind: 'poultry',
-        kcalPer100g: 147,
-        nutrientSource: 'user',
-      });
+    await sql.insert(usualFoods).values({
+      foodKey: 'chicken',
+      name: 'Turkey',
+      kind: 'poultry',
+      kcalPer100g: 147,
+      nutrientSource: 'user',
+    });
   });
 }
