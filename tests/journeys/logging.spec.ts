@@ -148,6 +148,16 @@ test.describe('Search', () => {
     await expectEatenKcal(page, 0);
   });
 
+  test('a name without spaces wraps before the calories', async ({ app, page }) => {
+    const name = 'Hafer'.repeat(12);
+    await page.evaluate((portion) => mesuraDev.runtime.foods.save(portion), { ...oats, name });
+    await getField(page, 'Search foods').fill(name);
+    const row = page.getByRole('checkbox', { name });
+    const nameBox = await app.text(name).boundingBox();
+    const kcalBox = await row.getByText(/^\d+\skcal$/).boundingBox();
+    expect(nameBox.x + nameBox.width).toBeLessThanOrEqual(kcalBox.x);
+  });
+
   test('lists an edited own food with its new values', async ({ app, page }) => {
     await page.getByRole('radio', { name: 'My foods' }).click();
     await app.tap('Edit Oats');

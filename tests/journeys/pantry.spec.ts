@@ -47,6 +47,18 @@ test('logs an idea as one meal in one tap', async ({ app, page }) => {
   await expect(getDiaryRow(page, 'Chicken, rice and spinach bowl')).toBeVisible();
 });
 
+test('logging an idea returns Today from a past day to the logged day', async ({ app, page }) => {
+  await becomePro(page);
+  await stockPantry(page, PANTRY);
+  await page.getByRole('radio', { name: 'Tuesday, 5 January' }).click();
+  await app.tap('Pantry & Ideas');
+  await app.tap('Get meal ideas');
+  await app.tap('Log Chicken, rice and spinach bowl');
+  await app.tap('Back');
+
+  await expect(app.text('Thursday, 7 January')).toBeVisible();
+});
+
 test('leaves an allergen set in Settings out of the ideas', async ({ app, page }) => {
   await becomePro(page);
   await stockPantry(page, PANTRY);

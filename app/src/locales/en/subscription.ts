@@ -74,7 +74,7 @@ export const subscription = {
     yearly: {
       name: 'Yearly',
       billing: 'billed every year',
-      equivalent: 'Works out at {{amount}} / mo',
+      equivalent: "That's {{amount}} a month",
       rate: '{{price}} a year',
     },
     monthly: {

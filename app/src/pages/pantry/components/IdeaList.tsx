@@ -18,9 +18,10 @@ export function IdeaList({ batch, remaining }: { batch: IdeaBatch; remaining: Nu
   const { showLoggedToast } = useLogFeedback();
   const loadEntries = useCallback(() => diary.entriesOn(batch.date), [diary, batch.date]);
   const { data: entries = [] } = useLoaded(loadEntries, ['diaryChanged']);
-  const logging = useAction(async (idea: MealIdea) =>
-    showLoggedToast(await pantry.logIdea(idea, batch)),
-  );
+  const logging = useAction(async (idea: MealIdea) => {
+    showLoggedToast(await pantry.logIdea(idea, batch));
+    await diary.show(batch.date);
+  });
 
   function isLogged({ name, ingredients }: MealIdea) {
     // The diary stores an idea with one ingredient as a plain entry, without a meal name.
