@@ -74,4 +74,4 @@ export function decodeFood(record: string, phrases: readonly string[]): Catalogu
   };
 }
 
-export const hasFoodId = (record: string, id: string) => record.startsWith(`${id}|`);
+export const decodeFoodId = (record: string) => record.slice(0, record.indexOf('|'));

@@ -1,15 +1,17 @@
-import { decodeFood, hasFoodId } from './foodRecord';
+import { decodeFood, decodeFoodId } from './foodRecord';
 import bundle from './foods.generated.json';
 import { createIndexedMatcher } from './matcher';
 
 /** Records are decoded on access, so loading this module does no work per food. */
 function createFoodTable(records: string[]) {
   const decodeRecord = (record = '') => decodeFood(record, bundle.phrases);
+  let recordsById: Map<string, string> | undefined;
   return {
     getByIndex: (index: number) => decodeRecord(records[index]),
     getAll: () => records.map(decodeRecord),
     findById(id: string) {
-      const record = records.find((candidate) => hasFoodId(candidate, id));
+      recordsById ??= new Map(records.map((record) => [decodeFoodId(record), record]));
+      const record = recordsById.get(id);
       return record ? decodeRecord(record) : undefined;
     },
   };

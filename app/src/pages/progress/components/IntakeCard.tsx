@@ -1,6 +1,7 @@
 import { macros } from '@mesura/core/nutrition';
 import { compareWithTarget } from '@mesura/core/progress/intake';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -15,7 +16,7 @@ import { space } from '@/styles/tokens';
 import { IntakeChart } from './IntakeChart';
 import { MeterRow } from './MeterRow';
 
-export function IntakeCard({ progress }: { progress: Progress }) {
+export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Progress }) {
   const { t } = useTranslation(['progress', 'common']);
   const format = useFormat();
   const { averageIntake } = progress;
@@ -69,7 +70,7 @@ export function IntakeCard({ progress }: { progress: Progress }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },

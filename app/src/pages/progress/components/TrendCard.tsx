@@ -3,6 +3,7 @@ import { weightIn } from '@mesura/core/units';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,7 +45,7 @@ function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: num
   );
 }
 
-export function TrendCard({ progress }: { progress: Progress }) {
+export const TrendCard = memo(function TrendCard({ progress }: { progress: Progress }) {
   const { t } = useTranslation('progress');
   const styles = useStyles();
   const format = useFormat();
@@ -81,7 +82,7 @@ export function TrendCard({ progress }: { progress: Progress }) {
       )}
     </Hero>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   header: { justifyContent: 'space-between' },
