@@ -11,6 +11,7 @@ import {
   convertToTextFields,
   getSampleInput,
   loadSamplePhoto,
+  repeatFirstReply,
 } from '../support/sampleRequests';
 import {
   corruptBytes,
@@ -55,6 +56,12 @@ const expectSafeResponses = (arbitrary, sendRequest) =>
 const createCaller = () => createProUser(getBackend());
 
 describe.each(endpoints)('$method $path', (endpoint) => {
+  // The model's scripts expect a well-formed summary, which the backend forwards unread.
+  beforeEach(async () => {
+    await callEndpoint(await createCaller(), endpoint);
+    await repeatFirstReply(getBackend().model);
+  });
+
   test('is safe with one malformed input value', () => {
     const validInput = { ...getSampleInput(endpoint), requestId: 'request-1' };
     return expectSafeResponses(mutateOneValue(validInput), async (input) =>

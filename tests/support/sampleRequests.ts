@@ -3,6 +3,7 @@ import type { Endpoint } from '@mesura/core/contract/endpoint';
 import { scanLabel } from '@mesura/core/contract/label';
 import { renderLabelFrame } from '@mesura/dev-backend/labels/images';
 import { sampleLabels } from '@mesura/dev-backend/labels/labels';
+import { runScripts } from '@mesura/dev-backend/model/index';
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
 import sharp from 'sharp';
 import { listEndpoints } from '../../scripts/api-docs/listEndpoints';
@@ -114,4 +115,9 @@ export async function callEndpoint(
     return user.upload(path, { ...fields, [file.field]: await loadSamplePhoto(endpoint) }, headers);
   if (method === 'POST') return user.post(path, input, headers);
   return user.sendRequest(method, `${path}?${new URLSearchParams(fields)}`, undefined, headers);
+}
+
+/** Makes the scripted `model` answer every request as it answered its first, if it has had one. */
+export async function repeatFirstReply(model) {
+  if (model.requests.length > 0) model.always(await runScripts(model.requests[0]));
 }

@@ -33,8 +33,8 @@ function keysOf({ caller, input, file }: AiVisit, feature: AiFeature) {
 
 export function createMetered(context: Omit<Context, 'metered'>): Metered {
   const { db, model, now, settings } = context;
-  // A burst of AI calls gets half the pool at most, so other routes never queue behind it.
-  const limitQueries = pLimit(Math.floor(settings.databasePoolSize / 2));
+  // A burst of AI calls gets a quarter of the pool, so other routes never queue behind it.
+  const limitQueries = pLimit(Math.max(1, Math.floor(settings.databasePoolSize / 4)));
 
   async function admitCall(call: AiVisit, feature: AiFeature, timeoutMs: number) {
     const { accountId } = call.caller;
