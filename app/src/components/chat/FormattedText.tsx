@@ -1,5 +1,6 @@
 import { parseMarkup } from '@mesura/core/coach/markup';
 import { StyleSheet, View } from 'react-native';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { Text } from '../Text';
@@ -17,7 +18,7 @@ export function FormattedText({ text }: { text: string }) {
           <Text selectable style={layout.shrink}>
             {spans.map((span, spanIndex) => (
               <Text key={spanIndex} weight={span.isBold ? 'semibold' : undefined}>
-                {span.text}
+                {joinUnits(span.text)}
               </Text>
             ))}
           </Text>

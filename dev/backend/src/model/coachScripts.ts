@@ -3,6 +3,7 @@ import type { CoachSummary } from '@mesura/core/coach/summary';
 import type { WeeklyStats } from '@mesura/core/coach/weeklyStats';
 import type { Language } from '@mesura/core/language';
 import { foldText } from '@mesura/core/text';
+import { findTopicAdvice } from './coachTopics';
 import { readPromptLanguage, type Script } from './script';
 
 type Translations = Record<Language, string>;
@@ -64,7 +65,8 @@ function writeParagraphs({ summary, message = '', lastWeek }: CoachQuestion): Tr
     const summaryJson = JSON.stringify(summary);
     return [{ en: `Your day so far: ${summaryJson}`, es: `Tu día hasta ahora: ${summaryJson}` }];
   }
-  return [describeToday(summary), suggestNextStep(message, summary)];
+  const advice = findTopicAdvice(message, summary);
+  return advice ? [advice] : [describeToday(summary), suggestNextStep(message, summary)];
 }
 
 const answerCoachQuestion: Script = (request) => {
