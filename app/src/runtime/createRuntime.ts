@@ -25,7 +25,7 @@ function createFeatures(base: Foundation, reload: () => Promise<void>) {
   const profile = createProfile(base);
   const foods = createFoods(base);
   const diary = createDiary({ ...base, profile, foods });
-  const weight = createWeight({ ...base, profile, diary });
+  const weight = createWeight({ ...base, profile });
   const fasting = createFasting({ ...base, diary });
   const records = { profile, foods, diary, weight, fasting };
 

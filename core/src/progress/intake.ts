@@ -11,13 +11,21 @@ export interface IntakeSum {
 /** Food logs are imprecise, so an intake within this fraction of the target counts as on target. */
 const TARGET_TOLERANCE = 0.03;
 
+export const addIntakeSums = (sums: readonly IntakeSum[]): IntakeSum => ({
+  dayCount: sum(sums.map(({ dayCount }) => dayCount)),
+  eaten: totalOf(sums.map(({ eaten }) => eaten)),
+  target: totalOf(sums.map(({ target }) => target)),
+});
+
 /** Returns the mean per logged day, or `null` if `sums` has no logged day. */
 export function computeAverageIntake(sums: readonly IntakeSum[]): IntakeSum | null {
-  const dayCount = sum(sums.map((intake) => intake.dayCount));
+  const { dayCount, eaten, target } = addIntakeSums(sums);
   if (dayCount === 0) return null;
-  const computeMean = (key: 'eaten' | 'target') =>
-    scaleNutrients(totalOf(sums.map((intake) => intake[key])), 1 / dayCount);
-  return { dayCount, eaten: computeMean('eaten'), target: computeMean('target') };
+  return {
+    dayCount,
+    eaten: scaleNutrients(eaten, 1 / dayCount),
+    target: scaleNutrients(target, 1 / dayCount),
+  };
 }
 
 export function compareWithTarget({ eaten, target }: IntakeSum): 'under' | 'onTarget' | 'over' {

@@ -23,3 +23,18 @@ export function periodOf(range: ProgressRange, to: Day, firstRecord: Day): Perio
 
 /** How many days share one dot or bar, so that a chart of ten years draws no more than one of 90 days. */
 export const bucketDaysOf = (period: Period) => Math.ceil(lengthOf(period) / MAX_BUCKETS);
+
+export function listBucketStarts(period: Period): Day[] {
+  const bucketDays = bucketDaysOf(period);
+  const length = Math.ceil(lengthOf(period) / bucketDays);
+  return Array.from({ length }, (_, index) => addDays(period.from, index * bucketDays));
+}
+
+/** Splits a period into consecutive segments, at each of `startDays` that is inside it. */
+export function splitPeriod({ from, to }: Period, startDays: Day[]): Period[] {
+  const innerStarts = [...new Set(startDays)].filter((day) => day > from && day <= to).sort();
+  return [from, ...innerStarts].map((start, index) => {
+    const nextStart = innerStarts[index];
+    return { from: start, to: nextStart ? addDays(nextStart, -1) : to };
+  });
+}

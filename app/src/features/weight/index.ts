@@ -9,6 +9,7 @@ import { createStore } from 'zustand';
 import type { Sql } from '@/db/database';
 import { weightEntries, type WeightEntry } from '@/db/schema/habits';
 import { readTotals } from '@/features/diary/totals';
+import type { ProfileFeature } from '@/features/profile';
 import type { Foundation } from '@/runtime/foundation';
 import { readProgress } from './progress';
 import { readDailyTrend, readEntryByDate, readNewest, readWeighIns } from './queries';
@@ -28,13 +29,14 @@ async function readState(sql: Sql): Promise<WeightState> {
   return { latest, previous };
 }
 
-export function createWeight<Deps extends Foundation>({
+export function createWeight({
   calendar,
   clock,
   db,
   events,
   newId,
-}: Deps) {
+  profile,
+}: Foundation & { profile: ProfileFeature }) {
   const store = createStore<WeightState>(() => ({ latest: null, previous: null }));
 
   async function change(write: (sql: Sql) => PromiseLike<unknown>) {
@@ -77,7 +79,9 @@ export function createWeight<Deps extends Foundation>({
     entries: (limit: number) => db.read((sql) => readNewest(sql, limit)),
     findEntry: (date: Day) => db.read((sql) => readEntryByDate(sql, date)),
     loadProgress: (range: ProgressRange) =>
-      db.read((sql) => readProgress(sql, range, calendar.today())),
+      db.read((sql) =>
+        readProgress(sql, range, calendar.today(), profile.store.getState().periods),
+      ),
     loadEnergyRecords(): Promise<EnergyRecords> {
       const period = lastDays(EXPENDITURE_WINDOW_DAYS, calendar.today());
       return db.read(async (sql) => ({

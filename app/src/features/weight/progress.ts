@@ -1,8 +1,11 @@
-import { addDays, type Day } from '@mesura/core/days';
-import { computeAverageIntake } from '@mesura/core/progress/intake';
+import { addDays, daysBetween, type Day } from '@mesura/core/days';
+import { scaleNutrients, totalOf } from '@mesura/core/nutrition';
+import { addIntakeSums, computeAverageIntake, type IntakeSum } from '@mesura/core/progress/intake';
 import {
   bucketDaysOf,
+  listBucketStarts,
   periodOf,
+  splitPeriod,
   type Period,
   type ProgressRange,
 } from '@mesura/core/progress/period';
@@ -12,26 +15,24 @@ import {
   smoothWeighIns,
   type TrendPoint,
 } from '@mesura/core/progress/trend';
-import { between, count, eq, sql as raw, type Column } from 'drizzle-orm';
+import { count, sql as raw, type Column } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { dayTotals } from '@/db/schema/diary';
 import { weightEntries } from '@/db/schema/habits';
-import { targetPeriods } from '@/db/schema/profile';
+import type { TargetPeriod } from '@/db/schema/profile';
+import { targetsOn } from '@/features/profile';
 import { readDailyTrend } from './queries';
 
 export type Progress = Awaited<ReturnType<typeof readProgress>>;
 
 const TREND_BANDWIDTH_BUCKETS = 3;
 
-const selectBucketIndex = (date: Column, period: Period) =>
-  raw<number>`cast((julianday(${date}) - julianday(${period.from})) / ${bucketDaysOf(period)} as integer)`;
-
-const selectNutrientSums = (table: typeof dayTotals | typeof targetPeriods) => ({
-  kcal: raw<number>`total(${table.kcal})`,
-  proteinG: raw<number>`total(${table.proteinG})`,
-  carbsG: raw<number>`total(${table.carbsG})`,
-  fatG: raw<number>`total(${table.fatG})`,
-});
+// Joining from a list of segments lets SQLite sum each one from the date index, without sorting.
+const buildSegmentTable = (segments: Period[]) =>
+  raw`json_each(${JSON.stringify(segments)}) as segment`;
+const isInSegment = (date: Column) =>
+  raw`${date} between segment.value ->> 'from' and segment.value ->> 'to'`;
+const segmentIndex = raw`segment.rowid`;
 
 async function readDateBounds(sql: Sql) {
   const [firstWeighIn, lastWeighIn, firstLogged] = await sql.get<
@@ -51,13 +52,14 @@ async function readBucketedTrend(
   lastDay: Day,
 ): Promise<TrendPoint[]> {
   const { date, kg } = weightEntries;
-  const bucketIndex = selectBucketIndex(date, period);
+  const innerPeriod = { from: addDays(firstDay, 1), to: addDays(lastDay, -1) };
   const bucketMeans = await sql
     .select({ date: raw<Day>`date(avg(julianday(${date})))`, kg: raw<number>`avg(${kg})` })
-    .from(weightEntries)
-    .where(between(date, addDays(firstDay, 1), addDays(lastDay, -1)))
-    .groupBy(bucketIndex)
-    .orderBy(bucketIndex);
+    .from(buildSegmentTable(splitPeriod(innerPeriod, listBucketStarts(period))))
+    .crossJoin(weightEntries)
+    .where(isInSegment(date))
+    .groupBy(segmentIndex)
+    .orderBy(segmentIndex);
   const bandwidthDays = Math.max(TREND_REACH_DAYS, TREND_BANDWIDTH_BUCKETS * bucketDaysOf(period));
   return [
     ...(await readDailyTrend(sql, { from: firstDay, to: firstDay })),
@@ -66,29 +68,53 @@ async function readBucketedTrend(
   ];
 }
 
-/** Sums the intake and targets of the logged days in `filter`, grouped by the buckets of `period`. */
-function readIntakeBuckets(sql: Sql, period: Period, filter: Period) {
-  // Days before the first target period use its targets.
-  const applicableSince = raw`coalesce(
-    (select max(since) from ${targetPeriods} where since <= ${dayTotals.date}),
-    (select min(since) from ${targetPeriods}))`;
-  const bucketIndex = selectBucketIndex(dayTotals.date, period);
-  return sql
+const readSegmentIntakes = (sql: Sql, segments: Period[]) =>
+  sql
     .select({
-      bucketIndex,
+      from: raw<Day>`segment.value ->> 'from'`,
       dayCount: count(),
-      eaten: selectNutrientSums(dayTotals),
-      target: selectNutrientSums(targetPeriods),
+      eaten: {
+        kcal: raw<number>`total(${dayTotals.kcal})`,
+        proteinG: raw<number>`total(${dayTotals.proteinG})`,
+        carbsG: raw<number>`total(${dayTotals.carbsG})`,
+        fatG: raw<number>`total(${dayTotals.fatG})`,
+      },
     })
-    .from(dayTotals)
-    .leftJoin(targetPeriods, eq(targetPeriods.since, applicableSince))
-    .where(between(dayTotals.date, filter.from, filter.to))
-    .groupBy(bucketIndex)
-    .orderBy(bucketIndex);
+    .from(buildSegmentTable(segments))
+    .crossJoin(dayTotals)
+    .where(isInSegment(dayTotals.date))
+    .groupBy(segmentIndex)
+    .orderBy(segmentIndex);
+
+/** Sums the intake and targets of the logged days in `filter`, grouped by the buckets of `period`. */
+async function readIntakeBuckets(
+  sql: Sql,
+  period: Period,
+  filter: Period,
+  targets: TargetPeriod[],
+) {
+  // A segment lies within one bucket and has the same targets on all its days.
+  const startDays = [...listBucketStarts(period), ...targets.map(({ since }) => since)];
+  const segmentIntakes = await readSegmentIntakes(sql, splitPeriod(filter, startDays));
+
+  const bucketDays = bucketDaysOf(period);
+  const sumsByBucket = new Map<number, IntakeSum[]>();
+  for (const { from, dayCount, eaten } of segmentIntakes) {
+    const bucketIndex = Math.floor(daysBetween(period.from, from) / bucketDays);
+    const target = scaleNutrients(targetsOn(targets, from) ?? totalOf([]), dayCount);
+    const earlierSums = sumsByBucket.get(bucketIndex) ?? [];
+    sumsByBucket.set(bucketIndex, [...earlierSums, { dayCount, eaten, target }]);
+  }
+  return [...sumsByBucket].map(([bucketIndex, sums]) => ({ bucketIndex, ...addIntakeSums(sums) }));
 }
 
 /** SQLite aggregates long periods, so the result size does not grow with the history. */
-export async function readProgress(sql: Sql, range: ProgressRange, today: Day) {
+export async function readProgress(
+  sql: Sql,
+  range: ProgressRange,
+  today: Day,
+  targets: TargetPeriod[],
+) {
   const { firstWeighIn, lastWeighIn, firstLogged } = await readDateBounds(sql);
   const [firstDay = today] = [firstWeighIn ?? today, firstLogged ?? today].sort();
   // After westward travel, lastWeighIn can be later than today.
@@ -100,12 +126,10 @@ export async function readProgress(sql: Sql, range: ProgressRange, today: Day) {
     !isDaily && firstWeighIn && lastWeighIn && firstWeighIn < lastWeighIn
       ? await readBucketedTrend(sql, period, firstWeighIn, lastWeighIn)
       : await readDailyTrend(sql, period);
-  const pastIntake = await readIntakeBuckets(sql, period, {
-    from: period.from,
-    to: addDays(today, -1),
-  });
+  const pastPeriod = { from: period.from, to: addDays(today, -1) };
+  const pastIntake = await readIntakeBuckets(sql, period, pastPeriod, targets);
   const [todayIntake] = isDaily
-    ? await readIntakeBuckets(sql, period, { from: today, to: today })
+    ? await readIntakeBuckets(sql, period, { from: today, to: today }, targets)
     : [];
 
   return {

@@ -94,4 +94,17 @@ describe('loadProgress', () => {
     const { pastIntake } = await weight.loadProgress('7d');
     expect(pastIntake.map(({ target }) => target.kcal)).toEqual([2226, 2226, 2000]);
   });
+
+  test('sums both targets in a bucket that spans a target change', async () => {
+    const { weight, profile, clock, logKcal } = await createFixture();
+    for (const date of daysFrom(TODAY, 3)) await logKcal(date, 2100);
+    clock.advance(DAY_MS);
+    await profile.update({ kcalTarget: 2000 });
+    clock.advance(100 * DAY_MS);
+
+    expect((await weight.loadProgress('all')).pastIntake).toMatchObject([
+      { bucketIndex: 0, dayCount: 2, eaten: { kcal: 4200 }, target: { kcal: 2226 + 2000 } },
+      { bucketIndex: 1, dayCount: 1, eaten: { kcal: 2100 }, target: { kcal: 2000 } },
+    ]);
+  });
 });
