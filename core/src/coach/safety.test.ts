@@ -1,3 +1,4 @@
+import { EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
 import { needsProfessionalAdvice } from './safety';
 
 test.each([
@@ -129,3 +130,10 @@ test.each([
 ])('ignores the harmless message %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(false);
 });
+
+test.each(Object.entries(EATING_DISORDER_PATTERNS))(
+  'the example %j matches its pattern',
+  (example, pattern) => {
+    expect(example).toMatch(pattern);
+  },
+);
