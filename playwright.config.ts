@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { languages, type Language } from '@mesura/core/language';
 import { defineConfig, type ViewportSize } from '@playwright/test';
-import { chromiumOptions, PHONE_VIEWPORT } from './tests/support/chromium';
+import { getChromiumOptions, PHONE_VIEWPORT } from './tests/support/chromium';
 import type { ScreenshotOptions } from './tests/support/screenshots';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
@@ -40,7 +40,7 @@ export default defineConfig<ScreenshotOptions>({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: getChromiumOptions(),
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',

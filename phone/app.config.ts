@@ -2,14 +2,14 @@
 import 'tsx/cjs';
 import { APP_ID } from '@mesura/core/subscription/plans';
 import { requireApiUrl } from './config/apiUrl';
-import { appConfig } from './config/appConfig';
+import { createAppConfig } from './config/appConfig';
 import { withoutLocalNetwork, withoutUrlSchemes } from './config/capabilityPlugins';
 import { withPrivacyPolicyActivity } from './config/withPrivacyPolicyActivity';
 
 const apiUrl = requireApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 export default () =>
-  withPrivacyPolicyActivity(withoutUrlSchemes(withoutLocalNetwork(appConfig())), {
+  withPrivacyPolicyActivity(withoutUrlSchemes(withoutLocalNetwork(createAppConfig())), {
     packageName: APP_ID,
     url: `${apiUrl}/legal/privacy`,
   });

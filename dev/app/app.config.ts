@@ -1,14 +1,16 @@
 // Lets this file import TypeScript.
 import 'tsx/cjs';
 import path from 'node:path';
-import { appConfig } from '@mesura/phone/config/appConfig';
+import { createAppConfig } from '@mesura/phone/config/appConfig';
 import type { ExpoConfig } from 'expo/config';
 
 // Notifee ships its Android library in a Maven repository inside its npm package.
 const notifeeDirectory = path.dirname(require.resolve('@notifee/react-native/package.json'));
 
 export default (): ExpoConfig => {
-  const config = appConfig({ extraMavenRepos: [path.join(notifeeDirectory, 'android/libs')] });
+  const config = createAppConfig({
+    extraMavenRepos: [path.join(notifeeDirectory, 'android/libs')],
+  });
   return {
     ...config,
     scheme: 'mesura',

@@ -16,7 +16,7 @@ const HEALTH_CONNECT_MIN_SDK = 26;
 const asset = (name: string) => path.join(__dirname, '../assets', name);
 
 /** The native set-up of the store build, which a development build shares. */
-export function appConfig({
+export function createAppConfig({
   extraMavenRepos = [],
 }: { extraMavenRepos?: string[] } = {}): ExpoConfig {
   const config: ExpoConfig = {

@@ -1,5 +1,5 @@
+import { DroppedRow, parseProduct } from './parseProduct';
 import { readProductFile, writeProductFile } from './productFile';
-import { DroppedRow, productOf } from './productOf';
 import { readExport } from './readExport';
 
 const LINES_LISTED = 20;
@@ -12,7 +12,7 @@ export async function addProducts(exportPath: string, productFilePath: string) {
 
   for await (const row of readExport(exportPath)) {
     try {
-      const { barcode, product } = productOf(row);
+      const { barcode, product } = parseProduct(row);
       if (barcode in file.products) throw new DroppedRow('already in the product file');
       file.products[barcode] = product;
       added += 1;

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 let usersSoFar = 0;
 
 /** Calls a backend as one phone would, from an address of its own so that no rate limit is shared. */
-export function apiUser(app: FastifyInstance, token?: string) {
+export function createApiUser(app: FastifyInstance, token?: string) {
   usersSoFar += 1;
   const remoteAddress = `10.0.${usersSoFar >> 8}.${usersSoFar & 255}`;
   const sendRequest = (method, url: string, payload?, headers = {}) =>

@@ -1,12 +1,12 @@
 import { createScratchDatabase } from '@mesura/dev-backend/postgres';
 import { startDevBackend, type DevBackendOptions } from '@mesura/dev-backend/startDevBackend';
-import { apiUser } from './apiUser';
+import { createApiUser } from './apiUser';
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 
 async function startWithUsers(options: DevBackendOptions) {
   const backend = await startDevBackend(options);
-  const as = (token?: string) => apiUser(backend.app, token);
+  const as = (token?: string) => createApiUser(backend.app, token);
 
   return {
     ...backend,

@@ -8,7 +8,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const DISABLE_BROWSER_UI =
   '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,MediaRouter,OptimizationHints,PaintHolding,Translate';
 
-export function chromiumOptions(extraArgs: string[] = []) {
+export function getChromiumOptions(extraArgs: string[] = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

@@ -102,7 +102,7 @@ export const convertToTextFields = (input: object): Record<string, string> =>
       .map(([name, value]) => [name, typeof value === 'string' ? value : JSON.stringify(value)]),
   );
 
-/** Encodes `input` as `endpoint` expects it and sends it as `user`, who comes from `apiUser`. */
+/** Encodes `input` as `endpoint` expects it and sends it as `user`, who comes from `createApiUser`. */
 export async function callEndpoint(
   user,
   endpoint: Endpoint,

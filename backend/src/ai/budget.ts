@@ -16,7 +16,7 @@ export async function spendBudget(
     limit: Math.ceil(settings.model.dailyCalls * shares[tier]),
     windowMs: DAY_MS - (now().getTime() % DAY_MS),
   };
-  const seconds = await rateLimits.secondsToWait(rule, 'server');
+  const seconds = await rateLimits.takeOrGetRetryDelay(rule, 'server');
   if (seconds > 0) {
     throw new HttpError(
       503,

@@ -18,7 +18,10 @@ export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
   /** Counts a new guest against the client address. Returns the retry delay, or 0 if allowed. */
   async function countNewGuest(request: FastifyRequest) {
     for (const rule of [GUESTS_PER_HOUR, GUESTS_PER_DAY]) {
-      const retryAfterSeconds = await rateLimits.secondsToWait(rule, getClientAddress(request));
+      const retryAfterSeconds = await rateLimits.takeOrGetRetryDelay(
+        rule,
+        getClientAddress(request),
+      );
       if (retryAfterSeconds > 0) return retryAfterSeconds;
     }
     return 0;

@@ -1,7 +1,7 @@
 import { createScratchDatabase } from '@mesura/dev-backend/postgres';
 import { startDevBackend } from '@mesura/dev-backend/startDevBackend';
 import { Client } from 'pg';
-import { apiUser } from '../../../tests/support/apiUser';
+import { createApiUser } from '../../../tests/support/apiUser';
 import { countDumpedRows, readFixture } from '../../../tests/support/storedFormats';
 
 describe('the version 1 server database', () => {
@@ -22,7 +22,7 @@ describe('the version 1 server database', () => {
   });
 
   const fetchJson = async (token: string, path: string) =>
-    (await apiUser(backend.app, token).get(path)).json();
+    (await createApiUser(backend.app, token).get(path)).json();
 
   test.each(Object.entries(countDumpedRows(dump)))(
     'keeps the rows of %s through the migrations',
@@ -53,11 +53,15 @@ describe('the version 1 server database', () => {
 
   test('accepts the pending sign-in code', async () => {
     const credentials = { email: 'ana@mesura.test', code: '482913' };
-    expect((await apiUser(backend.app).post('/auth/email', credentials)).statusCode).toBe(200);
+    expect((await createApiUser(backend.app).post('/auth/email', credentials)).statusCode).toBe(
+      200,
+    );
   });
 
   test("accepts the team's inbox session", async () => {
-    const page = await apiUser(backend.app).get('/inbox', { cookie: 'mesura_inbox=inbox-token' });
+    const page = await createApiUser(backend.app).get('/inbox', {
+      cookie: 'mesura_inbox=inbox-token',
+    });
     expect(page.body).toContain('ana@mesura.test');
   });
 });

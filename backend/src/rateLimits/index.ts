@@ -15,8 +15,8 @@ export type RateLimits = ReturnType<typeof createRateLimits>;
 
 /** Counters that every process shares. A subject is an account id, an address or a recipient. */
 export function createRateLimits(db: Database, now: () => Date) {
-  /** Counts one use if there is room for it. Otherwise gives the seconds until there is. */
-  async function secondsToWait({ name, limit, windowMs }: RateRule, subject: string) {
+  /** Counts one use and returns 0, or returns the seconds until the window resets if at `limit`. */
+  async function takeOrGetRetryDelay({ name, limit, windowMs }: RateRule, subject: string) {
     const time = now();
     const resetsAt = new Date(time.getTime() + windowMs);
     const lapsed = statement`${rateCounters.resetsAt} <= ${time}`;
@@ -37,10 +37,10 @@ export function createRateLimits(db: Database, now: () => Date) {
   }
 
   return {
-    secondsToWait,
+    takeOrGetRetryDelay,
     /** Counts one use, or refuses with a 429 that says how long to wait. */
     async take(rule: RateRule, subject: string) {
-      const seconds = await secondsToWait(rule, subject);
+      const seconds = await takeOrGetRetryDelay(rule, subject);
       if (seconds > 0) throw tooSoon(seconds);
     },
     async resetCounter({ name }: RateRule, subject: string) {

@@ -27,7 +27,7 @@ const getUsedScans = async () => (await user.get('/allowance')).json().scans.use
 
 describe('POST /scan/photo', () => {
   test.each([
-    ['the spec’s minimal shape', MEAL_REPLY],
+    ['the minimal shape', MEAL_REPLY],
     ['fenced JSON', `Here it is:\n\`\`\`json\n${MEAL_REPLY}\n\`\`\``],
     ['numbers as strings', MEAL_REPLY.replace(/:([\d.]+)/g, ':"$1"')],
   ])('returns the items of a reply in %s', async (_, reply) => {

@@ -1,5 +1,5 @@
 import { languages } from '../language';
-import { catalogueFood, searchCatalogue } from './catalogue';
+import { findCatalogueFood, searchCatalogue } from './catalogue';
 import { everydayFoods } from './foodTables';
 
 const searchNames = (query, language) =>
@@ -87,7 +87,7 @@ test.each(languages)('finds every everyday food in the top 3 for its %s name', (
 });
 
 test('returns a food with USDA’s values and its portions by id', () => {
-  expect(catalogueFood('09040')).toMatchObject({
+  expect(findCatalogueFood('09040')).toMatchObject({
     description: 'Bananas, raw',
     per100g: { kcal: 89, proteinG: 1.1, carbsG: 22.8, fatG: 0.3 },
     portions: expect.arrayContaining([{ measure: 'medium', grams: 118 }]),
@@ -95,7 +95,7 @@ test('returns a food with USDA’s values and its portions by id', () => {
 });
 
 test('returns undefined for an unknown id', () => {
-  expect(catalogueFood('0904')).toBeUndefined();
+  expect(findCatalogueFood('0904')).toBeUndefined();
 });
 
 test.each(['ice cream', 'peanut butter', 'sweet potato'])(

@@ -9,7 +9,7 @@ const MIN_DESCRIPTION_WORD_LENGTH = 3;
 /** With fewer results than this, matches in the other language are appended. */
 const MIN_OWN_LANGUAGE_RESULTS = 3;
 
-export const catalogueFood = (id: string): CatalogueFood | undefined =>
+export const findCatalogueFood = (id: string): CatalogueFood | undefined =>
   everydayFoods.findById(id) ?? otherFoods.findById(id);
 
 function searchLabels(query: string, language: Language, limit: number, allowTypos: boolean) {

@@ -21,7 +21,7 @@ export interface Matcher<Item> {
   /** Returns the items with a name that matches every word of `query`, best first. */
   search(query: string, limit?: number, options?: { allowTypos: boolean }): Item[];
   /** Whether any name contains exactly `term`. */
-  knows(term: string): boolean;
+  hasTerm(term: string): boolean;
 }
 
 interface TermMatch {
@@ -158,7 +158,7 @@ export const createIndexedMatcher = <Item>(
     }
     return rankItems(index, matches, words.length).slice(0, limit).map(getItem);
   },
-  knows: (term) => index.terms.includes(term),
+  hasTerm: (term) => index.terms.includes(term),
 });
 
 /** Indexes `items` and returns a matcher over them. `getNames` returns the display name first. */

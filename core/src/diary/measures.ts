@@ -1,4 +1,4 @@
-import { catalogueFood } from '../catalogue/catalogue';
+import { findCatalogueFood } from '../catalogue/catalogue';
 import type { HouseholdMeasure } from '../catalogue/measures';
 import type { Portion } from './portion';
 
@@ -7,5 +7,5 @@ export type MeasurableFood = Pick<Portion, 'name' | 'catalogueId' | 'servingG'>;
 /** Returns the food's own serving if it has one, and otherwise its catalogue measures. */
 export function listMeasures({ catalogueId, servingG }: MeasurableFood): HouseholdMeasure[] {
   if (servingG) return [{ measure: 'serving', grams: servingG }];
-  return catalogueId ? (catalogueFood(catalogueId)?.portions ?? []) : [];
+  return catalogueId ? (findCatalogueFood(catalogueId)?.portions ?? []) : [];
 }

@@ -1,4 +1,4 @@
-import { catalogueFood } from '../catalogue/catalogue';
+import { findCatalogueFood } from '../catalogue/catalogue';
 import type { Language } from '../language';
 import { sum } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
@@ -18,7 +18,7 @@ const isOil = ({ food }: MealItem) =>
   OIL_WORD.test(food.name) && food.per100g.fatG >= MIN_OIL_FAT_PER_100G;
 
 function createOilItem(grams: number, language: Language): MealItem {
-  const oil = catalogueFood(OLIVE_OIL_ID);
+  const oil = findCatalogueFood(OLIVE_OIL_ID);
   if (!oil) throw new Error(`The catalogue has no food with id ${OLIVE_OIL_ID}`);
   return {
     food: createCatalogueScanFood(OIL_NAME[language], oil),

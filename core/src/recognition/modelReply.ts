@@ -48,7 +48,7 @@ const item = food.extend({
   ref: ignoreIfInvalid(createNumberSchema()),
 });
 
-/** The replies that are accepted: `mealAnswer`, of which only the spec's item fields are required. */
+/** The replies that are accepted: `mealAnswer`, with only names, amounts and confidence required. */
 export const modelReply = z.object({
   items: z.array(item).max(MAX_REPLY_ITEMS),
   mealName: ignoreIfInvalid(foodName),

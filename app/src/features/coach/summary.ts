@@ -42,7 +42,7 @@ export async function buildSummary(deps: CoachDeps): Promise<CoachSummary> {
     fasting: {
       targetHours: (active ?? plan).targetHours,
       elapsedHours: active && convertToHours(elapsedMs(active, clock.now())),
-      streakDays: await fasting.streak(),
+      streakDays: await fasting.readStreak(),
     },
     weight: {
       unit: weightUnit(profile.units),

@@ -114,7 +114,7 @@ test('a streak longer than the initial query limit is counted in full', async ()
     await runFast(16 * HOUR_MS);
     clock.advance(DAY_MS - 16 * HOUR_MS);
   }
-  expect(await fasting.streak()).toBe(70);
+  expect(await fasting.readStreak()).toBe(70);
 });
 
 describe('findBackdatedStart', () => {

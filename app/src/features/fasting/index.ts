@@ -132,6 +132,6 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
 
     /** Ended fasts, newest first. */
     history: (limit: number) => db.read((sql) => readHistory(sql, limit)),
-    streak: () => db.read((sql) => readStreak(sql, clock.now(), clock.timeZone())),
+    readStreak: () => db.read((sql) => readStreak(sql, clock.now(), clock.timeZone())),
   };
 }

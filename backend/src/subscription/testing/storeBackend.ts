@@ -1,6 +1,6 @@
 import { createDevClock } from '@mesura/dev-backend/clock';
 import { createScratchDatabase } from '@mesura/dev-backend/postgres';
-import { apiUser } from '../../../../tests/support/apiUser';
+import { createApiUser } from '../../../../tests/support/apiUser';
 import { createChatModel } from '../../adapters/chatCompletions';
 import { createSmtpMail } from '../../adapters/smtp';
 import { openDatabase } from '../../db/database';
@@ -30,7 +30,8 @@ export async function startStoreBackend(subscription: SubscriptionDeps, clock = 
 
   return {
     app,
-    createGuest: async () => apiUser(app, (await apiUser(app).post('/auth/device')).json().token),
+    createGuest: async () =>
+      createApiUser(app, (await createApiUser(app).post('/auth/device')).json().token),
     runHourlyJob: () => reconcilePurchases({ app, db, now: clock.now, subscription }),
     async close() {
       await app.close();

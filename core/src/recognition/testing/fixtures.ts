@@ -1,7 +1,7 @@
 import { buildScanReply, type MealInput } from '../buildScanReply';
 import { modelReply } from '../modelReply';
 
-/** Builds an item in the spec's minimal reply shape. */
+/** Builds an item in the minimal reply shape. */
 export const createItem = (
   name: string,
   grams: number,

@@ -1,4 +1,4 @@
-import { catalogueFood } from '@mesura/core/catalogue/catalogue';
+import { findCatalogueFood } from '@mesura/core/catalogue/catalogue';
 import {
   addDays,
   HOUR_MS,
@@ -33,7 +33,7 @@ function createSampler() {
 
 function buildMeal({ name, gramsByFood }: MenuMeal, language: Language) {
   const portions = Object.entries(gramsByFood).map(([foodKey, grams]) => {
-    const food = catalogueFood(CATALOGUE_IDS[foodKey as FoodKey]);
+    const food = findCatalogueFood(CATALOGUE_IDS[foodKey as FoodKey]);
     if (!food) throw new Error(`CATALOGUE_IDS.${foodKey} is not in the catalogue`);
     return { ...buildCataloguePortion(food, language), grams };
   });

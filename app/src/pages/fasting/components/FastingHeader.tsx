@@ -16,7 +16,7 @@ export function FastingHeader() {
   const { t } = useTranslation('fasting');
   const { fasting } = useRuntime();
   const plan = useStore(fasting.store, (state) => state.active ?? state.plan);
-  const { data: streakDays } = useLoaded(fasting.streak, ['fastChanged', 'timeChanged']);
+  const { data: streakDays } = useLoaded(fasting.readStreak, ['fastChanged', 'timeChanged']);
   const subtitle =
     plan.schedule === 'omad'
       ? t('omadSummary')

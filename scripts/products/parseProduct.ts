@@ -76,7 +76,7 @@ function isLabelledByVolume({ cell }: ExportRow): boolean {
   return /\d\s*(ml|cl|fl\.? ?oz)\b/i.test(servingSize) && !/\d\s*g/i.test(servingSize);
 }
 
-export function productOf(row: ExportRow): { barcode: string; product: Product } {
+export function parseProduct(row: ExportRow): { barcode: string; product: Product } {
   if (!row.aligned) throw new DroppedRow('more cells than the header has');
   const barcode = barcodeOf(row);
   const nameColumns = [
