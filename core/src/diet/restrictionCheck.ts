@@ -38,11 +38,12 @@ function parseGroupKeywords(group: FoodGroup) {
   return { en: listKeywords('en'), es: listKeywords('es'), exceptions: parseKeywords(exceptions) };
 }
 
-function mentionsGroup(
-  normalizedText: string,
-  keywords: ReturnType<typeof parseGroupKeywords>,
-  language: Language,
-) {
+type ParsedKeywords = ReturnType<typeof parseGroupKeywords>;
+
+const keywordCache: Partial<Record<FoodGroup, ParsedKeywords>> = {};
+const getGroupKeywords = (group: FoodGroup) => (keywordCache[group] ??= parseGroupKeywords(group));
+
+function mentionsGroup(normalizedText: string, keywords: ParsedKeywords, language: Language) {
   let remainingText = normalizedText;
   for (const exception of keywords.exceptions)
     remainingText = remainingText.replaceAll(exception, ' ');
@@ -66,7 +67,7 @@ function listCataloguePhrases(foodName: string, language: Language): string[] {
 
 /** Returns a predicate that is true for text that names a food excluded by `restrictions`. */
 export function createRestrictionCheck(restrictions: DietaryRestrictions) {
-  const excludedGroups = listExcludedGroups(restrictions).map(parseGroupKeywords);
+  const excludedGroups = listExcludedGroups(restrictions).map(getGroupKeywords);
   const avoidedPhrases = normalizePhrases(restrictions.avoidedFoods.flatMap(listSynonyms));
 
   function isExcludedInCatalogue(foodName: string, language: Language) {
