@@ -11,6 +11,13 @@ const APIS_MISSING_FROM_HERMES = [
   ),
 ];
 
+const NON_TEXT_ELEMENT = 'JSXElement:not([openingElement.name.name=/Text$/])';
+const RAW_TEXT_CHILDREN = [
+  // JSX drops whitespace only if it contains a line break.
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer[expression.type=/Literal$/]',
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/build', '**/.expo', 'test-results'] },
   expo,
@@ -87,6 +94,10 @@ module.exports = defineConfig([
         {
           selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
           message: 'Product code is the same in every build; dev/ hands stand-ins in.',
+        },
+        {
+          selector: `${NON_TEXT_ELEMENT} > :matches(${RAW_TEXT_CHILDREN.join(', ')})`,
+          message: 'React Native rejects a string outside <Text>, although a browser renders it.',
         },
       ],
     },

@@ -67,7 +67,7 @@ export function Ring({
         />
         {stroke >= 10 && <ArcTip share={share} stroke={stroke} moving={moving} />}
       </View>
-      <LimitedFontScale>{children}</LimitedFontScale>{' '}
+      <LimitedFontScale>{children}</LimitedFontScale>
     </View>
   );
 }
