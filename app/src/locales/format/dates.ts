@@ -8,9 +8,10 @@ import {
   type Instant,
 } from '@mesura/core/days';
 import type { Language } from '@mesura/core/language';
+import { capitalise } from '@mesura/core/text';
 import { common as english } from '../en/common';
 import { common as spanish } from '../es/common';
-import { capitalizeText, formatDay, type DayStyle } from './formatDay';
+import { formatDay, type DayStyle } from './formatDay';
 
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -20,7 +21,7 @@ export function createDateFormats(language: Language, timeZone: string, today: D
   const day = (value: Day, style: DayStyle = 'medium') => formatDay(value, style, language, today);
   const relativeDay = (value: Day, style?: DayStyle) =>
     [labels.yesterday, labels.today, labels.tomorrow][daysBetween(today, value) + 1] ??
-    capitalizeText(day(value, style));
+    capitalise(day(value, style));
   const time = (instant: Instant) => clockTimeOf(wallClock(instant, timeZone).minutes);
 
   return {

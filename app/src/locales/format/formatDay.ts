@@ -1,5 +1,6 @@
 import { weekdayOf, yearOf, type Day } from '@mesura/core/days';
 import type { Language } from '@mesura/core/language';
+import { capitalise } from '@mesura/core/text';
 
 // Intl's date patterns differ between iOS and Android, and moment is too large to load at launch.
 const WEEKDAY_NAMES = {
@@ -20,8 +21,6 @@ const ABBREVIATION_LENGTH = 3;
 export type DayStyle =
   'full' | 'long' | 'medium' | 'short' | 'weekday' | 'weekdayLong' | 'month' | 'monthLong';
 
-export const capitalizeText = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
-
 /** A date includes its year only when that differs from the year of `today`. */
 export function formatDay(day: Day, style: DayStyle, language: Language, today: Day): string {
   const dayOfMonth = Number(day.slice(8));
@@ -34,14 +33,14 @@ export function formatDay(day: Day, style: DayStyle, language: Language, today: 
   const shortDate = [dayOfMonth, shortMonth, ...optionalYear].join(' ');
 
   const textByStyle = {
-    full: capitalizeText(`${weekday}, ${longDate}`),
+    full: capitalise(`${weekday}, ${longDate}`),
     long: longDate,
     medium: `${shortWeekday} ${shortDate}`,
     short: shortDate,
     weekday: shortWeekday,
     weekdayLong: weekday,
     month: `${shortMonth} ${yearOf(day)}`,
-    monthLong: capitalizeText([month, yearOf(day)].join(LONG_DATE_SEPARATORS[language])),
+    monthLong: capitalise([month, yearOf(day)].join(LONG_DATE_SEPARATORS[language])),
   };
   return textByStyle[style];
 }

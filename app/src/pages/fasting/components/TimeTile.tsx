@@ -1,11 +1,11 @@
 import { dayOf, daysBetween, type Instant } from '@mesura/core/days';
+import { capitalise } from '@mesura/core/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { capitalizeText } from '@/locales/format/formatDay';
 import { useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -25,8 +25,7 @@ export function TimeTile({ label, instant, onEdit }: TimeTileProps) {
   const day = dayOf(instant, useTimeZone());
   const daysAgo = daysBetween(day, useToday());
   const dayStyle = daysAgo < DAYS_PER_WEEK ? 'weekday' : 'short';
-  const dayText =
-    daysAgo === 0 ? format.relativeDay(day) : capitalizeText(format.day(day, dayStyle));
+  const dayText = daysAgo === 0 ? format.relativeDay(day) : capitalise(format.day(day, dayStyle));
   const content = (
     <View style={layout.fill}>
       <Text variant="caption" color="secondary">
