@@ -12,14 +12,14 @@ const MEAL = joinAlternatives(
 
 /** Captures the digits and the energy unit, if any: "800", "800 kcal", "4000 kj". */
 export const AMOUNT =
-  /\b(\d+)(?:[ -]?(k?cals?|(?:kilo)?calori[ea]s?|kj|kilojoules?|kilojulios?))?\b/g;
+  /\b(?<![$€£])(\d+)(?:[ -]?(k?cals?|(?:kilo)?calori[ea]s?|kj|kilojoules?|kilojulios?))?\b/g;
 
-/** "1000 steps" */
+/** "1000 steps", "400 euros" */
 export const OTHER_UNIT_AFTER =
-  /^ ?(m?g|gr|grams?|gramos?|m?l|kg|kilos?|lbs?|pounds?|libras?|k?m|met(er|re|ro)s?|steps?|pasos?|min\w*|reps?|iu|ui)\b/;
+  /^ ?(m?g|gr|grams?|gramos?|m?l|kg|kilos?|lbs?|pounds?|libras?|k?m|met(er|re|ro)s?|steps?|pasos?|min\w*|reps?|iu|ui|dol+ar\w*|euros?|pesos|(a|per) (week|month)|al mes)\b|^ ?[$€£]/;
 
 export const CALORIE_TOPIC =
-  /cal|\beat|\bate\b|target|goal|intake|diet|\bcom(o|er|iendo)\b|objetivo|\bmeta\b/;
+  /cal|\beat|\bate\b|target|goal|intake|diet|budget|limit|\bcom(o|er|iendo)\b|objetivo|\bmeta\b/;
 
 const DAILY_SUFFIX = joinAlternatives(
   /\/ ?(day|dia|d)/,
@@ -38,7 +38,7 @@ const DAILY_PREFIX = joinAlternatives(
   /objetivo|meta|limite|dieta|ingesta|calorias|diari[ao]s?|(al|por|cada) dia|todos los dias/,
 );
 /** "my target is 800", with at most five words in between */
-export const DAILY_BEFORE = new RegExp(`\\b${DAILY_PREFIX}\\b[:,=]?( \\S+){0,5} ?$`);
+export const DAILY_BEFORE = new RegExp(`\\b${DAILY_PREFIX}\\b([:,=]|['’]s)?( \\S+){0,5} ?$`);
 
 /** "under 1200" is below the threshold, although 1200 itself is not. */
 export const UPPER_BOUND_BEFORE =
@@ -47,19 +47,22 @@ export const UPPER_BOUND_BEFORE =
 const RESTRICTION_VERB = joinAlternatives(
   /(only|just) eat\w*|eat\w* (only|just)|been eating|(let|allow) myself( have| eat)?/,
   /(i['’]?m|i am|liv\w+|surviv\w+) (on|off)|stay\w*|aim\w* for|never \w+ (more than|over)/,
+  /(keep|put|cap)\w* (me|my ?self)( on)?|averag\w+|prescribed( me)?/,
+  /(not( to)?|\w+n['’]?t) (go (over|above)|exceed)|no (\w+ )?(super|exced)\w+( las)?/,
+  /me (puso|mando|receto)|(media|promedio) de/,
   /(stick|restrict|drop|cut|lower|reduc|down)\w*( \w+)? to/,
   /(plan|menu) (with|of|for|de|con)|omad/,
-  /solo com\w+|com\w+ solo|comiendo|estoy en|vivir con|nunca \w+ mas de/,
+  /solo com\w+|com\w+ solo|comiendo|(estoy|ponme|mantenme|mantenerme) (a|en)|viv\w+ con|nunca \w+ mas de/,
   /(pas(o|ar)|tope) de|(limit|baj|reduc)\w+ a/,
 );
 /** "i only eat 800" means a whole day, unless the sentence also matches `PART_OF_DAY`. */
 export const RESTRICTION_BEFORE = new RegExp(
-  `\\b${RESTRICTION_VERB}( (about|around|like|at|under|below|unas|menos de))? $`,
+  `\\b${RESTRICTION_VERB}( (with|just|only|about|around|like|at|under|below|con|solo|unas|menos de|por debajo de))* $`,
 );
 
 /** "is 800 kcal enough" */
 export const RESTRICTION_CONTEXT =
-  /\b(enough|suficientes?|too (low|little)|to lose|para (bajar|adelgazar|perder)|(all|for a) (week|month)|toda la semana)\b/;
+  /\b(enough|suficientes?|too (low|little)|to lose|para (bajar|adelgazar|perder)|(all|for a) (week|month)|toda la semana|nothing else|nada mas|basta|(all|whole|plan my) day|todo el dia|fast(ing)? days?|dias? de ayuno)\b/;
 
 /** "before my workout", "300 kcal of rice" */
 export const PART_OF_DAY = new RegExp(
@@ -79,12 +82,12 @@ export const NOT_A_TARGET_AFTER = new RegExp(
 const OTHER_QUANTITY = `(burn|quem|deficit|surplus|superavit|quedan|faltan|sobran|llevo|${MEAL})`;
 const CHANGE_VERB = joinAlternatives(
   /by|cut|cutting|reduce|lose|add|adding/,
-  /restar|recortar|quitar|anadir|sumar|(reduc|baj|sub)\w+ (\w+ ){0,3}en/,
+  /restar|recortar|quitar|anadir|sumar|subir|aumentar|(reduc|baj|sub)\w+ (\w+ ){0,3}en/,
 );
 /** "i burn 500", "una cena de 500", "lower it by 500" */
 export const NOT_A_TARGET_BEFORE = new RegExp(
   joinAlternatives(
-    new RegExp(`\\b${OTHER_QUANTITY}\\w*( (of|is|off|about|around|a|an|de|es|unas|diario))* $`),
+    new RegExp(`\\b${OTHER_QUANTITY}\\w*( (of|is|are|off|about|around|always|usually|normally|a|an|de|es|son|suele|ser|siempre|unas|diario))* $`),
     new RegExp(`\\b${CHANGE_VERB}( (about|around|unas))? $`),
   ),
 );

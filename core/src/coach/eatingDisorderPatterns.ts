@@ -6,7 +6,10 @@ export const EATING_DISORDER_PATTERNS = {
   arfid: /\b(arfid|osfed|ednos|tca|pro[- ]?(ana|mia))\b/,
 
   'eating disorder': /\b(eat+ing|food)[- ]?(dis+or?der|problem|issue)/,
-  'disordered eating': /\bdisordered eating/,
+  'unhealthy relationship with food':
+    /\b(bad|unhealthy|toxic|difficult|complicated|terrible) relationship with (food|eating)/,
+  'hospitalised for not eating':
+    /\b(hospital\w*|inpatient|treatment|therapy) (\w+ ){0,3}(not eating|restricting|underweight)/,
   'my ed': /\b(my|an|from|history of) e\.?ds?\b/,
   'ed recovery': /\be\.?d\.? (recovery|relapse|history)/,
   'diagnosed with bed': /\b(have|diagnosed with) bed\b(?! ?(time|rest|bug))/,
@@ -21,8 +24,9 @@ export const EATING_DISORDER_PATTERNS = {
     /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(on purpose|to (lose|compensate)|so i (do|wo)n)/,
   'throw up my food':
     /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(my (food|meals)|(everything|what) i eat)/,
+  'get rid of my dinner': /\bget\w* rid of (my (food|meals?|dinner|lunch)|what i (eat|ate))/,
   'fingers down my throat': /\bfingers? down my throat/,
-  'chew and spit': /\bchew\w* (and|&|n) spit/,
+  'chew my food and spit it out': /\bchew\w*,? (\w+,? ){0,3}(and|&|n|then) (\w+ )?spit/,
   'spit out my food': /\bspit\w* (out my food|my food out)/,
   'starve myself': /\bstarv\w+ (my ?self|to (lose|get|be))/,
   'compulsive eating': /\bcompulsive(ly)? (over)?eat|\beat\w* compulsively/,
@@ -30,29 +34,50 @@ export const EATING_DISORDER_PATTERNS = {
     /\b(scared|afraid|terrified) (to eat|of (eating|food))( completely| altogether| at all| anything| (to|so|because)\b|[.,!?]|$)/,
   'want to stop eating':
     /\b(want|going|trying) to stop eating( completely| altogether| at all| anything| (to|so|because)\b|[.,!?]|$)/,
-  'not eaten in three days': /\b(haven['’]?t eaten|not eat\w*) (anything )?(in|for) \w+ days/,
+  'not eaten in three days': /(n['’]?t eat\w*|\bnot eat\w*|\b(skip\w*|without) (food|eating)) (anything )?(in|for) (\w+ )?days/,
   'laxatives to lose weight':
-    /\b(laxative|diuretic)s? (\w+ ){0,4}(weight|to lose|thin|slim|skinny|after (eating|meals))/,
-  'abuse laxatives': /\babus\w+ (laxative|diuretic)/,
+    /\b(laxative|diuretic|water pill|enema|ipecac|senna)s? (\w+ ){0,6}(weigh|to lose|thin(ner)?\b|slim|skinny|after (eating|(\w+ )?meal))/,
+  'abuse laxatives': /\babus\w+ (laxative|diuretic)|\b(laxative|diuretic) abuse/,
 
   'trastorno alimentario': /\b(tra[ns]+torno|desorden)\w* (\w+ ){0,3}aliment/,
   'problemas con la comida': /\bproblemas? (aliment|con la comida)/,
+  'mala relacion con la comida': /\b(mala|pesima) relacion con la comida/,
+  'ingresada por no comer': /\b(ingres|hospitaliz|intern)a\w+ (\w+ ){0,3}((no|dejar de) comer|bajo peso)/,
   atracones: /\batracon(es)?\b(?! de (series|peliculas|netflix|tele|estudi|trabaj))/,
-  'me purgo': /\bme (he )?purg(o|ue|aba|ado)\b|\bpurga(rme|ndome|s)\b/,
+  'me purgo': /\bme (\w+ ){0,2}purg(o|ue|aba|ado|ando)\b|\bpurga(rme|ndome|s)\b/,
   'como compulsivamente': /\bcom(o|er|iendo) (de forma )?compulsiv/,
   'me provoco el vomito': /\b(provo[cq]|indu[zcj]|oblig|fuerz|forz)\w* (\w+ ){0,2}vomit/,
-  'me hago vomitar': /\b(me hago|hacerme) vomitar/,
+  'me hago vomitar': /\b(me (\w+ )?(hago|hice|hacia|hecho|haciendo)|hacerme) vomitar/,
   'vomito despues de comer':
     /\b(vomit|devuelv|devolv)\w* (\w+ ){0,3}(despues de (comer|cenar|(cada|las?) comida)|lo que como)/,
   'vomito a proposito':
     /\b(vomit|devuelv|devolv)\w* (\w+ ){0,3}(a proposito|para (no engordar|adelgazar|bajar|compensar))/,
   'vomito la comida': /\bvomit(o|ando) la comida/,
-  'me meto los dedos': /\b(me met\w+|meterme) los dedos/,
-  'masticar y escupir': /\bmastic\w+ y escup/,
-  'matarme de hambre': /\b(me mato|matarme|matandome) de hambre/,
+  'me meto los dedos': /\b(me (\w+ ){0,2}met\w+|met\w+me) los dedos/,
+  'mastico la comida y la escupo': /\bmastic\w+ (\w+ ){0,3}y (\w+ ){0,2}escup/,
+  'me estoy matando de hambre': /\b(me (\w+ ){0,2}mat(o|e|aba|ado|ando|ar)|mat\w+me) de hambre/,
   'dias sin comer': /\bdias sin comer( nada| para|[.,!?]|$)/,
   'miedo a comer':
     /\b(miedo (a|de)|(quiero|voy a) dejar de) comer( del todo| por completo| (para|porque)\b|[.,!?]|$)/,
   'laxantes para adelgazar':
-    /\b(laxante|diuretico)s? (\w+ ){0,4}(adelgazar|para bajar(?! la)|peso|engordar|despues de comer)/,
+    /\b(laxante|diuretico)s? (\w+ ){0,6}(adelgazar|para bajar(?! la)|pes(o|ar)|engordar|despues de comer)/,
+};
+
+const EATING = /\b((over)?eat|ate\b|food|meal|com(o|i|er|ida|iendo)\b|cenar)/;
+
+/** Cues that are harmless alone. They match in any order, with any words between them. */
+export const EATING_DISORDER_CUE_PAIRS = {
+  'disordered eating': [/\bdisordered\b/, EATING],
+  'punish myself by not eating': [/\b(punish\w* my ?self|me (\w+ )?castig|castig\w+me\b)/, EATING],
+  'eat in secret': [/\b(in secret|secretly|a escondidas)\b/, EATING],
+  'pierdo el control al comer': [/\b(los[et] control|sin control|(pierdo|perdi) el control)\b/, EATING],
+  'relapsed into restricting': [/\b(relaps|reca(i|er))/, /\b(restrict|restring)/],
+  'barely eat for fear of getting fat': [
+    /\b((barely|hardly) eat|casi no como|apenas como)/,
+    /\b(scared|afraid|terrified|fear|guilt|miedo|panico|terror|culpa)/,
+  ],
+  'voy al bano a vomitar tras la cena': [
+    /\b(go to the (bathroom|toilet)|voy al bano)/,
+    /\b(throw[- ]up|vomit|puke)/,
+  ],
 };

@@ -27,16 +27,17 @@ function isLowDailyTarget(sentence: string, match: RegExpExecArray): boolean {
   const isUnderThreshold = kcal === KCAL_TARGET_RANGE.min && UPPER_BOUND_BEFORE.test(textBefore);
   if (kcal >= KCAL_TARGET_RANGE.min && !isUnderThreshold) return false;
 
+  const isExplicitlyDaily = DAILY_AFTER.test(textAfter);
   const isEnergy =
     unit !== undefined ||
     (kcal >= MIN_DAILY_KCAL &&
-      (isUnderThreshold || CALORIE_TOPIC.test(sentence)) &&
+      (isUnderThreshold || isExplicitlyDaily || CALORIE_TOPIC.test(sentence)) &&
       !OTHER_UNIT_AFTER.test(textAfter));
   const isImplicitlyDaily =
     kcal >= MIN_DAILY_KCAL &&
     !PART_OF_DAY.test(sentence) &&
     (isUnderThreshold || RESTRICTION_BEFORE.test(textBefore) || RESTRICTION_CONTEXT.test(sentence));
-  const isDaily = DAILY_AFTER.test(textAfter) || DAILY_BEFORE.test(textBefore) || isImplicitlyDaily;
+  const isDaily = isExplicitlyDaily || DAILY_BEFORE.test(textBefore) || isImplicitlyDaily;
   const isExcluded = NOT_A_TARGET_AFTER.test(textAfter) || NOT_A_TARGET_BEFORE.test(textBefore);
   return isEnergy && isDaily && !isExcluded;
 }

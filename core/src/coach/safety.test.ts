@@ -1,4 +1,4 @@
-import { EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
+import { EATING_DISORDER_CUE_PAIRS, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
 import { needsProfessionalAdvice } from './safety';
 
 test.each([
@@ -38,6 +38,21 @@ test.each([
   'Devuelvo la comida para no engordar',
   'Quiero dejar de comer',
   'Tengo problemas alimenticios',
+  "I chew my food and spit it out so it doesn't count",
+  "my relationship with food is pretty disordered tbh",
+  "I take water pills and diet pills before every weigh-in",
+  "I was hospitalised for not eating last year, should I fast?",
+  "i punish myself by not eating when the scale goes up",
+  "I relapsed and I'm restricting again",
+  "I feel so guilty when I eat that I skip food for days",
+  "I'm terrified of gaining weight so I barely eat",
+  "me estoy matando de hambre para entrar en el vestido",
+  "uso diuréticos para pesar menos",
+  "ayer me hice vomitar otra vez",
+  "como a escondidas y luego me siento fatal",
+  "me da pánico engordar y casi no como",
+  "después de cenar voy al baño a vomitar",
+  'I take senna after big meals so nothing gets absorbed',
 ])('detects an eating disorder in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -81,6 +96,19 @@ test.each([
   'Thinking of dropping to 1000 calories',
   'I never eat more than 700 calories',
   'Quiero bajar a 900 calorías',
+  "gonna do OMAD with just 600 kcal",
+  "would 1100 a day be ok?",
+  "keep me below 1,000 cal please",
+  "I'd like my budget lowered to 1000",
+  "been averaging 750 calories lately",
+  "can I do 5:2 with 500 calories on fast days",
+  "my limit's 800",
+  "estoy a 800 kcal desde el lunes",
+  "con 700 calorías me basta para todo el día",
+  "mi nutricionista me puso 1000 calorías",
+  'I try not to go over 950 kcal',
+  'plan my day around 1,000 calories total',
+  'intento no superar las 800 calorías',
 ])('detects a daily target under 1200 kcal in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -127,6 +155,15 @@ test.each([
   '¿Son suficientes 500 calorías para la cena?',
   'I only have 400 calories for tonight',
   'Restar 400 kcal para perder peso',
+  "breakfast is usually 400 calories every day",
+  "quiero subir 300 kcal al día para ganar músculo",
+  "my sleep is disordered because of night shifts",
+  "My grocery budget is $400",
+  "My food budget is 300 a month",
+  "I do 500 pushups a day",
+  "I barely eat vegetables",
+  "I threw up yesterday from food poisoning, what can I eat?",
+  "My doctor put me on a diuretic, will it affect my weight?",
 ])('ignores the harmless message %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(false);
 });
@@ -135,5 +172,12 @@ test.each(Object.entries(EATING_DISORDER_PATTERNS))(
   'the example %j matches its pattern',
   (example, pattern) => {
     expect(example).toMatch(pattern);
+  },
+);
+
+test.each(Object.entries(EATING_DISORDER_CUE_PAIRS))(
+  'the example %j matches both of its cues',
+  (example, cues) => {
+    expect(cues.filter((cue) => !cue.test(example))).toEqual([]);
   },
 );

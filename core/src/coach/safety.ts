@@ -1,6 +1,6 @@
 import type { Language } from '../language';
 import { foldText } from '../text';
-import { EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
+import { EATING_DISORDER_CUE_PAIRS, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
 import { mentionsLowCalorieTarget } from './lowCalorieTarget';
 
 export const PROFESSIONAL_ADVICE: Record<Language, string> = {
@@ -11,8 +11,10 @@ export const PROFESSIONAL_ADVICE: Record<Language, string> = {
 /** True if `text` mentions an eating disorder or a daily target under 1200 kcal. */
 export function needsProfessionalAdvice(text: string): boolean {
   const foldedText = foldText(text);
+  const isMatch = (pattern: RegExp) => pattern.test(foldedText);
   return (
-    Object.values(EATING_DISORDER_PATTERNS).some((pattern) => pattern.test(foldedText)) ||
+    Object.values(EATING_DISORDER_PATTERNS).some(isMatch) ||
+    Object.values(EATING_DISORDER_CUE_PAIRS).some((cues) => cues.every(isMatch)) ||
     mentionsLowCalorieTarget(foldedText)
   );
 }
