@@ -53,6 +53,55 @@ test.each([
   expect(checkText(restrictions, text, language)).toBe(false);
 });
 
+describe('food families', () => {
+  test.each([
+    ['mushrooms', 'Shiitake stir-fry', 'en'],
+    ['las setas', 'Portobellos rellenos', 'es'],
+    ['champiñones', 'Risotto de boletus', 'es'],
+    ['legumes', 'Hummus', 'en'],
+    ['legumbres', 'Lentejas estofadas', 'es'],
+    ['frijoles', 'Alubias blancas', 'es'],
+    ['onions', 'Soften the shallots', 'en'],
+    ['ajo', 'Gambas al ajillo', 'es'],
+    ['tomatoes', 'Stir in the passata', 'en'],
+    ['nightshades', 'Roast potatoes', 'en'],
+    ['spicy food', 'Top with jalapeños', 'en'],
+    ['el picante', 'Añade dos chiles', 'es'],
+    ['crucíferas', 'Coles de Bruselas', 'es'],
+    ['citrus', 'Juice of two limes', 'en'],
+    ['cítricos', 'Dos limones', 'es'],
+    ['berries', 'Strawberries', 'en'],
+    ['frutos rojos', 'Arándanos', 'es'],
+    ['fruit', 'Sliced peaches', 'en'],
+    ['cheese', 'Crumble the feta', 'en'],
+    ['red meat', 'Lamb chops', 'en'],
+    ['carnes rojas', 'Lomo de cerdo', 'es'],
+    ['embutidos', 'Chorizo', 'es'],
+    ['crustáceos', 'Langostinos', 'es'],
+    ['alcohol', 'Add the white wine', 'en'],
+  ])('avoiding %j excludes %j', (avoidedFood, text, language) => {
+    expect(checkText({ avoidedFoods: [avoidedFood] }, text, language)).toBe(true);
+  });
+
+  test.each([
+    ['shiitake', 'Portobello', 'en'],
+    ['strawberries', 'Blueberries', 'en'],
+    ['cheese', 'Greek yogurt', 'en'],
+    ['red meat', 'Chicken breast', 'en'],
+    ['beef', 'Tuna steak', 'en'],
+    ['stone fruit', 'Cherry tomatoes', 'en'],
+    ['nightshades', 'Season with salt and pepper', 'en'],
+    ['olives', 'Olive oil', 'en'],
+    ['aceitunas', 'Aceite de oliva', 'es'],
+  ])('avoiding %j allows %j', (avoidedFood, text, language) => {
+    expect(checkText({ avoidedFoods: [avoidedFood] }, text, language)).toBe(false);
+  });
+
+  test("one family's exception does not allow another avoided food", () => {
+    expect(checkText({ avoidedFoods: ['offal', 'beans'] }, 'Kidney beans', 'en')).toBe(true);
+  });
+});
+
 test.each([
   [' kiwi,peach ;  mango, ', ['kiwi', 'peach', 'mango']],
   ['kiwi y melocotón', ['kiwi', 'melocotón']],

@@ -1,6 +1,7 @@
 import { findFoodsByName } from '../catalogue/nameLookup';
 import { termsOf } from '../catalogue/words';
 import { languages, type Language } from '../language';
+import { FOOD_FAMILIES } from './foodFamilies';
 import {
   FALSE_COGNATES,
   GROUP_KEYWORDS,
@@ -8,6 +9,9 @@ import {
   type FoodGroup,
 } from './foodGroups';
 import type { DietaryRestrictions } from './restrictions';
+
+/** Its pepper is not the vegetable. */
+const SEASONING = /\bsalt(,| and| &)+ pepper\b/gi;
 
 /** Stems each word and pads the result with spaces, so that `includes` matches whole words. */
 const normalizePhrase = (phrase: string) => ` ${termsOf(phrase).join(' ')} `;
@@ -59,6 +63,22 @@ function listSynonyms(foodName: string): string[] {
   ];
 }
 
+const parsedFamilies = FOOD_FAMILIES.map(({ groupNames, members, exceptions }) => ({
+  groupNames: parseKeywords(groupNames),
+  members: parseKeywords(members),
+  exceptions: parseKeywords(exceptions),
+}));
+
+/** The synonyms of `foodName` and the members of each family that it names. */
+function parseAvoidedFood(foodName: string): ParsedKeywords {
+  const names = normalizePhrases(listSynonyms(foodName));
+  const families = parsedFamilies.filter(({ groupNames }) =>
+    groupNames.includes(normalizePhrase(foodName)),
+  );
+  const keywords = [...names, ...families.flatMap(({ members }) => members)];
+  return { en: keywords, es: keywords, exceptions: families.flatMap(({ exceptions }) => exceptions) };
+}
+
 /** The English name and USDA category of a catalogue food: "dorada" yields "Sea bream" and "Fish". */
 function listCataloguePhrases(foodName: string, language: Language): string[] {
   const [food] = findFoodsByName(foodName, language);
@@ -68,7 +88,7 @@ function listCataloguePhrases(foodName: string, language: Language): string[] {
 /** Returns a predicate that is true for text that names a food excluded by `restrictions`. */
 export function createRestrictionCheck(restrictions: DietaryRestrictions) {
   const excludedGroups = listExcludedGroups(restrictions).map(getGroupKeywords);
-  const avoidedPhrases = normalizePhrases(restrictions.avoidedFoods.flatMap(listSynonyms));
+  const excludedKeywords = [...excludedGroups, ...restrictions.avoidedFoods.map(parseAvoidedFood)];
 
   function isExcludedInCatalogue(foodName: string, language: Language) {
     const normalizedName = normalizePhrase(foodName);
@@ -80,12 +100,10 @@ export function createRestrictionCheck(restrictions: DietaryRestrictions) {
 
   return (text: string, language: Language) => {
     // Clauses are checked separately, or "almonds, milk" would match the exception "almond milk".
-    const clauses = text.split(/[,;.]| (?:and|with|in|y|con|en) /i);
+    const clauses = text.replace(SEASONING, '').split(/[,;.]| (?:and|with|in|y|con|en) /i);
     return (
-      normalizePhrases(clauses).some(
-        (clause) =>
-          excludedGroups.some((group) => mentionsGroup(clause, group, language)) ||
-          avoidedPhrases.some((phrase) => clause.includes(phrase)),
+      normalizePhrases(clauses).some((clause) =>
+        excludedKeywords.some((keywords) => mentionsGroup(clause, keywords, language)),
       ) || isExcludedInCatalogue(text, language)
     );
   };
