@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isTimeZone } from '../days';
+import { isTimeZone, MAX_INSTANT, MIN_INSTANT } from '../days';
 import { allergens, AVOIDED_FOOD_MAX_LENGTH, diets } from '../diet/restrictions';
 import { fastStates, stateOf, type FastTimes } from '../fasting/fast';
 import { FAST_HOURS_RANGE, schedules } from '../fasting/plan';
@@ -15,12 +15,14 @@ export const EXPORT_FORMAT = 'mesura-export';
 /** A change to `exportFile` needs a new version, and a migration in `parseExportFile`. */
 export const EXPORT_VERSION = 1;
 
+export const IMPLAUSIBLE_TIMESTAMP = 'Expected milliseconds since the epoch, in INSTANT_YEAR_RANGE';
+
 const createBoundedNumber = ({ min, max }: Range) => z.number().min(min).max(max);
 
 const id = z.string().min(1).max(200);
 const name = z.string().min(1).max(1000);
 const day = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
-const timestamp = z.number().min(0).max(Date.UTC(2200, 0));
+const timestamp = z.number().min(MIN_INSTANT, IMPLAUSIBLE_TIMESTAMP).max(MAX_INSTANT, IMPLAUSIBLE_TIMESTAMP);
 const clockTime = z.iso.time({ precision: -1 });
 const amount = z.number().min(0).max(10_000_000);
 const kcalTarget = createBoundedNumber(KCAL_TARGET_RANGE);

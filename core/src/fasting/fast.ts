@@ -11,7 +11,7 @@ export interface FastTimes {
 }
 export type Fast = FastingPlan & FastTimes;
 
-export type FastProblem = 'inFuture' | 'endsBeforeStart' | 'overlaps' | 'hoursOutOfRange';
+export type FastProblem = 'inFuture' | 'tooOld' | 'endsBeforeStart' | 'overlaps' | 'hoursOutOfRange';
 
 export const goalAt = ({ startAt, targetHours }: Pick<Fast, 'startAt' | 'targetHours'>): Instant =>
   startAt + targetHours * HOUR_MS;
@@ -20,9 +20,11 @@ export const goalAt = ({ startAt, targetHours }: Pick<Fast, 'startAt' | 'targetH
 export const elapsedMs = ({ startAt, endAt }: FastTimes, now: Instant) =>
   Math.max(0, (endAt ?? now) - startAt);
 
-/** True from 24 h past the goal, when the user has probably left the timer running. */
+/** This long past the goal, the user has probably left the timer running. */
+export const FORGOTTEN_AFTER_MS = DAY_MS;
+
 export const isLikelyForgotten = (fast: Fast, now: Instant) =>
-  (fast.endAt ?? now) - goalAt(fast) >= DAY_MS;
+  (fast.endAt ?? now) - goalAt(fast) >= FORGOTTEN_AFTER_MS;
 
 export function stateOf(fast: Fast): FastState {
   if (fast.endAt === null) return 'active';

@@ -220,6 +220,29 @@ describe('validation', () => {
     expect(parseExportFile(buildText()).error).toEqual(expectedError);
   });
 
+  test.each([
+    ['seconds', 1_799_328_000],
+    ['microseconds', 1_799_328_000_000_000],
+    ['the last millisecond of 1999', Date.UTC(2000, 0) - 1],
+  ])('rejects a timestamp in %s', (_, loggedAt) => {
+    const text = editExport((file) => (file.weightEntries[0].loggedAt = loggedAt));
+    expect(parseExportFile(text).error).toEqual({
+      kind: 'invalidTimestamp',
+      path: 'weightEntries[0].loggedAt',
+    });
+  });
+
+  test.each(['exportedAt', 'createdAt', 'lastUsedAt', 'loggedAt', 'startAt', 'endAt', 'addedAt'])(
+    'rejects %s in seconds',
+    (fieldName) => {
+      const text = exportText.replace(new RegExp(`("${fieldName}":\\d+)\\d{3}`), '$1');
+      expect(parseExportFile(text).error).toEqual({
+        kind: 'invalidTimestamp',
+        path: expect.stringContaining(fieldName),
+      });
+    },
+  );
+
   test('rejects an oversized file without reading it', async () => {
     const pickedFile = {
       sizeBytes: 101 * 1024 * 1024,

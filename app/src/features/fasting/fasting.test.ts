@@ -86,6 +86,7 @@ test.each([
 
 test.each([
   ['inFuture', (fast) => ({ ...fast, endAt: fast.endAt + MINUTE_MS })],
+  ['tooOld', (fast) => ({ ...fast, startAt: Date.parse('1999-12-31T12:00Z') })],
   ['endsBeforeStart', (fast) => ({ ...fast, endAt: fast.startAt - MINUTE_MS })],
   ['overlaps', (fast) => ({ ...fast, id: 'other' })],
 ])('save rejects invalid times with the problem %s', async (problem, editFast) => {

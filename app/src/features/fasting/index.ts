@@ -1,4 +1,4 @@
-import { addDays, dayOf, type Instant } from '@mesura/core/days';
+import { addDays, dayOf, MIN_INSTANT, type Instant } from '@mesura/core/days';
 import { stateOf, type Fast, type FastProblem } from '@mesura/core/fasting/fast';
 import { DEFAULT_PLAN, FAST_HOURS_RANGE, type FastingPlan } from '@mesura/core/fasting/plan';
 import { isWithin } from '@mesura/core/numbers';
@@ -68,6 +68,7 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
 
   async function putPast(sql: Sql, draft: FastDraft) {
     if (Math.max(draft.startAt, draft.endAt ?? 0) > clock.now()) throw new FastRefused('inFuture');
+    if (draft.startAt < MIN_INSTANT) throw new FastRefused('tooOld');
     return put(sql, draft);
   }
 

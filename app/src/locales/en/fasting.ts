@@ -64,6 +64,7 @@ export const fasting = {
   },
   problems: {
     inFuture: "That time hasn't happened yet.",
+    tooOld: 'That start is too long ago. Check the year.',
     endsBeforeStart: 'The end needs to be after the start.',
     overlaps: 'Those times overlap another fast.',
     hoursOutOfRange: 'Choose a goal of 12 to 23 hours.',

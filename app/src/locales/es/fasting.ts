@@ -69,6 +69,7 @@ export const fasting: typeof english = {
   },
   problems: {
     inFuture: 'Esa hora aún no ha llegado.',
+    tooOld: 'Ese inicio es demasiado antiguo. Revisa el año.',
     endsBeforeStart: 'El fin debe ser posterior al inicio.',
     overlaps: 'Esas horas coinciden con otro ayuno.',
     hoursOutOfRange: 'Elige una meta de 12 a 23 horas.',
