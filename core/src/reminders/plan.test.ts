@@ -6,6 +6,7 @@ import { EVERY_DAY, getReminder, habits } from './reminder';
 const NIGHT = { startTime: '22:00', endTime: '07:00', enabled: true };
 const formatter = {
   formatHabit: (habit) => ({ title: habit, body: '' }),
+  formatStillFasting: () => ({ title: 'still fasting', body: '' }),
   formatFastGoal: ({ isEarly }) => ({ title: isEarly ? 'goal near' : 'goal reached', body: '' }),
 };
 
@@ -124,6 +125,20 @@ describe('habit reminders', () => {
     expect(
       planLocalTimes({ reminders: [lunch], activeFast: createFast('2027-01-06T20:00') })[0],
     ).toBe('2027-01-07 13:00');
+  });
+
+  test('skip a meal that an inexact alarm would move into the fast', () => {
+    const times = planLocalTimes({
+      slackMs: HOUR_MS,
+      reminders: [createReminder('dinner', '21:30')],
+      activeFast: createFast('2027-01-07T05:15'),
+    });
+    expect(times[0]).toBe('2027-01-08 21:00');
+  });
+
+  test('ask about an active fast for 24 h after its goal', () => {
+    const plan = createPlan({ reminders: [lunch], activeFast: createFast('2027-01-06T20:00') });
+    expect(plan.slice(0, 2).map(({ title }) => title)).toEqual(['still fasting', 'lunch']);
   });
 
   test('skip the fast-start reminder during an active fast', () => {

@@ -8,7 +8,7 @@ import {
   type Day,
   type Instant,
 } from '../days';
-import { goalAt as getGoalTime } from '../fasting/fast';
+import { FORGOTTEN_AFTER_MS, goalAt as getGoalTime } from '../fasting/fast';
 import { createQuietWindow, type QuietHours } from './quietHours';
 import {
   getHabit,
@@ -45,6 +45,8 @@ export interface PlannerInput extends DeliveryRules {
 
 export interface TextFormatter {
   formatHabit(habit: Habit): NotificationText;
+  /** Replaces a meal's text while a fast is active past its goal. */
+  formatStillFasting(): NotificationText;
   /** `isEarly` is true when the alert can be delivered before `goalAt`. */
   formatFastGoal(goal: { hours: number; goalAt: Instant; isEarly: boolean }): NotificationText;
 }
@@ -104,6 +106,9 @@ function isSuppressedByFast(goal: FastGoal | null, { kind }: Reminder, day: Day,
   return kind === 'meal' ? at < goal.goalAt : day <= goal.alertDay;
 }
 
+const isMealDuringFast = (goal: FastGoal | null, { kind }: Reminder, at: Instant) =>
+  goal !== null && kind === 'meal' && at < goal.goalAt + FORGOTTEN_AFTER_MS;
+
 const getDestination = ({ kind, slot }: Reminder): Destination =>
   slot ?? (kind === 'weigh_in' ? 'weight' : 'fasting');
 
@@ -122,17 +127,21 @@ function planHabitReminders(today: Day, input: PlannerInput, formatter: TextForm
     const habit = getHabit(reminder);
     if (!habit || isCompleted(habit, day)) return [];
     const occurrence = getOccurrence(reminder, day, input.timeZone);
-    if (!occurrence || isSuppressedByFast(goal, reminder, day, occurrence.at)) return [];
-    const text = formatter.formatHabit(habit);
-    return [{ ...occurrence, ...text, kind: reminder.kind, opens: getDestination(reminder) }];
+    if (!occurrence) return [];
+    const { kind } = reminder;
+    const at = resolveDeliveryTime({ kind, at: occurrence.at }, input);
+    if (!isDeliverable(at, input) || isSuppressedByFast(goal, reminder, day, at)) return [];
+    const text = isMealDuringFast(goal, reminder, at)
+      ? formatter.formatStillFasting()
+      : formatter.formatHabit(habit);
+    return [{ id: occurrence.id, kind, at, opens: getDestination(reminder), ...text }];
   }
 
   const planned: ScheduledReminder[] = [];
   // Starts at yesterday, whose fast-end reminder can still be delayed by quiet hours.
   for (const day of daysFrom(addDays(today, -1), REMINDER_HORIZON_DAYS + 1)) {
     if (planned.length >= MAX_PENDING_COUNT) break;
-    const due = input.reminders.flatMap((reminder) => planReminder(reminder, day));
-    planned.push(...applyDeliveryRules(due, input));
+    planned.push(...input.reminders.flatMap((reminder) => planReminder(reminder, day)));
   }
   return planned;
 }

@@ -1,5 +1,6 @@
 import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { presetPlan } from '@mesura/core/fasting/plan';
 import { EVERY_DAY, getReminder } from '@mesura/core/reminders/reminder';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
@@ -164,5 +165,37 @@ describe('notifySupportReply', () => {
     await runtime.reminders.notifySupportReply(SUPPORT_TEXT);
     await runtime.reminders.reschedule();
     expect(await listPendingTimes(push)).toEqual([parseMadridTime('08T07:00')]);
+  });
+});
+
+describe('with a lunch reminder and a 23 h fast from 12:40', () => {
+  async function startFast() {
+    const context = await startWithReminder();
+    await context.runtime.fasting.choosePlan(presetPlan('omad'));
+    await context.runtime.fasting.begin();
+    await flushPromises();
+    return context;
+  }
+
+  test('a clock jump to just before the goal shows nothing', async () => {
+    const { clock, push } = await startFast();
+    clock.advance(23 * HOUR_MS - 1);
+    expect(listShown(push)).toEqual([]);
+  });
+
+  test('past the goal, the reminder asks about the fast instead of announcing lunch', async () => {
+    const { clock, push } = await startFast();
+    clock.set('2027-01-08T13:00:00+01:00');
+    expect(listShown(push)).toMatchObject([{ title: 'Still fasting?', opens: 'lunch' }]);
+  });
+
+  test('ending the fast restores the usual text', async () => {
+    const { runtime, clock, push } = await startFast();
+    clock.advance(23 * HOUR_MS);
+    await runtime.fasting.end();
+    expect((await listPending(push))[0]).toMatchObject({
+      title: 'Time for lunch',
+      at: parseMadridTime('08T13:00'),
+    });
   });
 });

@@ -9,6 +9,10 @@ export function createTextFormatter({ clock, i18n }: Foundation): TextFormatter 
       title: t(`notifications.${habit}.title`),
       body: t(`notifications.${habit}.body`),
     }),
+    formatStillFasting: () => ({
+      title: t('notifications.stillFasting.title'),
+      body: t('notifications.stillFasting.body'),
+    }),
     formatFastGoal({ hours, goalAt, isEarly }) {
       const key = isEarly ? 'fastGoalNear' : 'fastGoalReached';
       const time = clockTimeOf(wallClock(goalAt, clock.timeZone()).minutes);

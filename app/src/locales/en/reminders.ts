@@ -75,6 +75,10 @@ export const reminders = {
     weigh_in: { title: 'Time to weigh in', body: 'A quick weigh-in keeps your trend up to date.' },
     fast_start: { title: 'Time to start your fast', body: 'Finished eating? Start the timer.' },
     fast_end: { title: 'Time to end your fast', body: 'Your eating window is open.' },
+    stillFasting: {
+      title: 'Still fasting?',
+      body: "You're past your goal. If you've eaten, log it and end your fast.",
+    },
     fastGoalReached: {
       title: 'Fasting goal reached',
       body: 'You reached {{hours}} hours at {{time}}. End your fast when you like.',

@@ -83,6 +83,10 @@ export const reminders: typeof english = {
       body: '¿Terminaste de comer? Inicia el temporizador.',
     },
     fast_end: { title: 'Hora de terminar tu ayuno', body: 'Empieza tu tiempo para comer.' },
+    stillFasting: {
+      title: '¿Sigues en ayuno?',
+      body: 'Ya superaste tu meta. Si ya comiste, regístralo y termina tu ayuno.',
+    },
     fastGoalReached: {
       title: 'Meta de ayuno alcanzada',
       body: 'Cumpliste {{hours}} horas a las {{time}}. Termina tu ayuno cuando quieras.',
