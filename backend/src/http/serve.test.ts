@@ -22,3 +22,9 @@ test('a validation error names the field', async () => {
   const response = await getBackend().as().post('/auth/email', { email: 7 });
   expect(response.json().message).toContain('email');
 });
+
+test("a response may not be stored in the phone's HTTP cache", async () => {
+  const guest = await getBackend().guest();
+  const response = await guest.get('/support/messages');
+  expect(response.headers['cache-control']).toBe('no-store');
+});

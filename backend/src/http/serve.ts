@@ -69,6 +69,8 @@ export function createServe(app: FastifyInstance, db: Database, rateLimits: Rate
       method: endpoint.method,
       url: endpoint.path,
       async handler(request, reply) {
+        // The app's fetch has a disk cache on iOS and Android, which "Delete data" does not clear.
+        reply.header('cache-control', 'no-store');
         const signal = hangUpSignal(reply);
         const caller = endpoint.file
           ? await admitUpload(endpoint, request)
