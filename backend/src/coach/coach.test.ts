@@ -88,6 +88,15 @@ describe('POST /coach/messages', () => {
     expect([response.statusCode, response.json().reason]).toEqual([429, 'free_limit']);
   });
 
+  test("rejects a subscriber's 201st message with fair_use", async () => {
+    const subscriber = await createProUser(getBackend());
+    for (let count = 0; count < 200; count += 1) {
+      expect((await subscriber.post('/coach/messages', QUESTION)).statusCode).toBe(200);
+    }
+    const response = await subscriber.post('/coach/messages', QUESTION);
+    expect([response.statusCode, response.json().reason]).toEqual([429, 'fair_use']);
+  });
+
   test.each([
     ['a blank text', { text: '   ' }],
     ['an oversized text', { text: 'a'.repeat(2001) }],

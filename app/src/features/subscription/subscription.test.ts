@@ -154,6 +154,17 @@ describe('buying', () => {
     expect(receipt.finish).toHaveBeenCalledTimes(1);
   });
 
+  test('a kill between verification and finishing keeps Pro on an offline relaunch', async () => {
+    receipt.finish.mockReturnValueOnce(new Promise(() => undefined));
+    void buyPlan();
+    await flushTasks();
+    server.isReachable = false;
+
+    await relaunchApp();
+
+    expect(runtime.subscription.isPro()).toBe(true);
+  });
+
   test('a verification that ends after sign-out does not grant Pro to the next guest', async () => {
     await runtime.session.save({ token: 'payer' });
     const fetchFromServer = globalThis.fetch;
