@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Metered } from './ai/metered';
 import type { Model } from './ai/model';
 import type { AppleIdentity } from './auth/AppleIdentity';
+import type { CodeHasher } from './auth/codeHasher';
 import type { Database } from './db/database';
 import type { LogStream } from './http/logging';
 import type { Serve } from './http/serve';
@@ -30,4 +31,5 @@ export interface Context extends ServerDeps {
   serve: Serve;
   metered: Metered;
   rateLimits: RateLimits;
+  codeHasher: CodeHasher;
 }

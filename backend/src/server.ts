@@ -7,6 +7,7 @@ import { serveConfig } from './ai/config';
 import { createMetered } from './ai/metered';
 import { serveAllowance } from './allowance';
 import { serveAuth } from './auth';
+import { createCodeHasher } from './auth/codeHasher';
 import { serveCoach } from './coach';
 import type { Context, ServerDeps } from './context';
 import { schedulePurge } from './db/purge';
@@ -65,7 +66,13 @@ export async function buildServer(deps: ServerDeps) {
   });
 
   const rateLimits = createRateLimits(deps.db, deps.now);
-  const base = { ...deps, app, rateLimits, serve: createServe(app, deps.db, rateLimits) };
+  const base = {
+    ...deps,
+    app,
+    rateLimits,
+    codeHasher: createCodeHasher(deps.settings.emailCodeSecret),
+    serve: createServe(app, deps.db, rateLimits),
+  };
   const context: Context = { ...base, metered: createMetered(base) };
   for (const serveFeature of features) await serveFeature(context);
   schedulePurge(context);

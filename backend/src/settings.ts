@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import querystring from 'node:querystring';
 import { emailAddress } from '@mesura/core/contract/auth';
 import { APP_ID } from '@mesura/core/subscription/plans';
 import { z } from 'zod';
@@ -52,6 +53,9 @@ const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
 
+/** Mail providers generate longer passwords. A shorter one may be a person's choice, and guessable. */
+const MIN_SECRET_LENGTH = 32;
+
 const serverEnv = z.object({
   DATABASE_URL: z
     .string()
@@ -72,6 +76,10 @@ const serverEnv = z.object({
     .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
     .pipe(z.array(emailAddress)),
   PUBLIC_URL: address(/^https?$/, 'https://api.example.com').optional(),
+  EMAIL_CODE_SECRET: z
+    .string()
+    .min(MIN_SECRET_LENGTH, `expected at least ${MIN_SECRET_LENGTH} random characters`)
+    .optional(),
   ...modelEnv.shape,
 });
 
@@ -81,6 +89,12 @@ const mailEnv = z.object({
     .string()
     .includes('@', { error: 'expected a sender such as Mesura <hello@example.com>' }),
 });
+
+/** Returns the password in `smtpUrl` if it is long enough to serve as key material. */
+function findSmtpSecret(smtpUrl: string | undefined) {
+  const password = smtpUrl ? querystring.unescape(new URL(smtpUrl).password) : '';
+  return password.length >= MIN_SECRET_LENGTH ? password : undefined;
+}
 
 /** A setting whose value is a path; its output is the parsed content of that file. */
 export const defineFileSetting = <Content>(
@@ -144,6 +158,7 @@ export function readSettings(given: Env) {
     trustProxy: env.TRUST_PROXY,
     publicUrl: env.PUBLIC_URL,
     supportTeamEmails: env.SUPPORT_TEAM_EMAILS,
+    emailCodeSecret: env.EMAIL_CODE_SECRET ?? findSmtpSecret(env.SMTP_URL),
     appleSignIn: readAppleSignInSettings(given),
     model: modelSettingsOf(env),
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,

@@ -139,19 +139,26 @@ describe('a connection lost at any statement', () => {
     }
   });
 
-  test("of a sign-in keeps the guest's messages for the next sign-in", async () => {
-    async function createGuestWithCode() {
-      const guest = { ...(await createGuest()), email: createEmail() };
-      await sendMessage(guest);
-      await guest.post('/auth/email', { email: guest.email });
-      return guest;
-    }
-    const submitCode = ({ email, post }) =>
-      post('/auth/email', { email, code: proxiedBackend.mailbox.codeFor(email) });
+  async function createGuestWithCode() {
+    const guest = { ...(await createGuest()), email: createEmail() };
+    await sendMessage(guest);
+    await guest.post('/auth/email', { email: guest.email });
+    return guest;
+  }
+  const submitCode = ({ email, post }) =>
+    post('/auth/email', { email, code: proxiedBackend.mailbox.codeFor(email) });
 
+  test("of a sign-in keeps the guest's messages for the next sign-in", async () => {
     for (const { user } of await interruptEachStatement(submitCode, createGuestWithCode)) {
       const member = await proxiedBackend.signIn(user.email, user);
       expect(await fetchMessages(member)).toMatchObject([MESSAGE]);
+    }
+  });
+
+  test('of a sign-in, before its COMMIT, leaves the code valid', async () => {
+    const runs = await interruptEachStatement(submitCode, createGuestWithCode);
+    for (const { user } of runs.slice(0, -1)) {
+      expect((await submitCode(user)).statusCode).toBe(200);
     }
   });
 });

@@ -8,15 +8,15 @@ import { HttpError, notConfigured } from '../http/HttpError';
 import { upsertAppleAccount } from './accounts';
 import { completeSignIn } from './completeSignIn';
 import { consumeSecret, storeSecret } from './oneTimeSecrets';
-import { newToken } from './sessions';
+import { hashToken, newToken } from './sessions';
 
 const REQUESTS_PER_ADDRESS = { name: 'apple_sign_in', limit: 100, windowMs: HOUR_MS };
 
 const createNonceSecret = (nonce: string) => ({
   purpose: 'apple_nonce',
   holder: nonce,
-  secret: nonce,
-  isRandomToken: true,
+  // A random token cannot be enumerated, so a plain hash is sufficient.
+  secretHash: hashToken(nonce),
 });
 
 export function serveAppleSignIn({ serve, db, appleIdentity, rateLimits, now }: Context) {

@@ -4,9 +4,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mesura/core/days';
 import { CODE_LENGTH } from '@mesura/core/signInCode';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { runTransaction, type Transaction } from '../db/database';
 import { getClientAddress } from '../http/clientAddress';
 import { HttpError } from '../http/HttpError';
-import { consumeSecret, MAX_ATTEMPTS, storeSecret } from './oneTimeSecrets';
+import { resetCounters } from '../rateLimits';
+import { consumeSecret, MAX_ATTEMPTS, startAttempt, storeSecret } from './oneTimeSecrets';
 
 export interface CodeRequest {
   /** A code is valid only for the purpose that it was issued for. */
@@ -38,7 +40,7 @@ function getRateRules(purpose: CodeRequest['purpose']) {
 
 /** Stores a new random code for `email` and returns it for mailing. Throws a 429 past a limit. */
 export async function issueEmailCode(
-  { db, rateLimits, now }: Context,
+  { db, codeHasher, rateLimits, now }: Context,
   { purpose, email, request }: CodeRequest,
 ) {
   const rules = getRateRules(purpose);
@@ -46,22 +48,43 @@ export async function issueEmailCode(
   for (const rule of rules.codesPerRecipient) await rateLimits.take(rule, email);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await storeSecret(db, { purpose, holder: email, secret: code }, now());
+  const secretHash = await codeHasher.hashCode({ purpose, email, code });
+  await storeSecret(db, { purpose, holder: email, secretHash }, now());
   return code;
 }
 
-/** Consumes `code`. Throws a 400 if it is invalid, or a 429 past the attempt limit. */
-export async function verifyEmailCode(
-  { db, rateLimits, now }: Context,
+const createInvalidCodeError = () =>
+  new HttpError(400, INVALID_CODE, 'The code is incorrect, expired or already used.');
+
+/**
+ * Runs `work` and consumes `code` in one transaction, so the code stays valid if `work` fails.
+ * Throws a 400 if the code is invalid, or a 429 past the attempt limit.
+ */
+export async function redeemEmailCode<Result>(
+  { db, codeHasher, rateLimits, now }: Context,
   { purpose, email, request }: CodeRequest,
   code: string,
+  work: (sql: Transaction) => Promise<Result>,
 ) {
   const rules = getRateRules(purpose);
   await rateLimits.take(rules.attemptsPerAddress, getClientAddress(request));
   for (const rule of rules.attemptsPerRecipient) await rateLimits.take(rule, email);
 
-  if (!(await consumeSecret(db, { purpose, holder: email, secret: code }, now()))) {
-    throw new HttpError(400, INVALID_CODE, 'The code is incorrect, expired or already used.');
+  const secretHash = await startAttempt(db, { purpose, holder: email }, now());
+  if (!secretHash || !(await codeHasher.verifyCode({ purpose, email, code }, secretHash))) {
+    throw createInvalidCodeError();
   }
-  for (const rule of rules.attemptsPerRecipient) await rateLimits.resetCounter(rule, email);
+
+  return runTransaction(db, async (sql) => {
+    // Account, counters, then secret: the lock order of `deleteAccountRows`.
+    const result = await work(sql);
+    await resetCounters(sql, rules.attemptsPerRecipient, email);
+    const wasUnused = await consumeSecret(sql, { purpose, holder: email, secretHash }, now());
+    if (!wasUnused) throw createInvalidCodeError();
+    return result;
+  });
 }
+
+/** Consumes `code`, with the errors of `redeemEmailCode`. */
+export const verifyEmailCode = (context: Context, codeRequest: CodeRequest, code: string) =>
+  redeemEmailCode(context, codeRequest, code, async () => undefined);

@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@mesura/core/days';
+import { eq } from 'drizzle-orm';
+import { oneTimeSecrets } from '../db/schema/accounts';
 import { createEmail, dumpDatabase, setUpBackend } from '../testing/fixtures';
+import { createCodeHasher } from './codeHasher';
+import { hashToken } from './sessions';
 
 const getBackend = setUpBackend();
 
@@ -153,4 +157,28 @@ test('a pending sign-in stores neither the code nor the address in plain text', 
   const dump = await dumpDatabase(getBackend().db);
   expect(dump).not.toContain(`"${code}"`);
   expect(dump).not.toContain(email);
+});
+
+test('a code issued by one process is accepted by another', async () => {
+  const email = createEmail();
+  const code = await requestCode(email);
+  const sibling = await getBackend().startSibling();
+  expect((await sibling.as().post('/auth/email', { email, code })).statusCode).toBe(200);
+});
+
+test('the stored hash cannot confirm a code without the SMTP password', async () => {
+  const email = createEmail();
+  const candidate = { purpose: 'sign_in', email, code: await requestCode(email) };
+  const [{ secretHash }] = await getBackend()
+    .db.select()
+    .from(oneTimeSecrets)
+    .where(eq(oneTimeSecrets.holderHash, hashToken(email)));
+  expect(await createCodeHasher(undefined).verifyCode(candidate, secretHash)).toBe(false);
+});
+
+test('a sign-in resets the attempt count', async () => {
+  const email = createEmail();
+  await submitWrongCodes(email, await requestCode(email), 4);
+  await getBackend().signIn(email);
+  expect((await post({ email, code: await requestCode(email) })).statusCode).toBe(200);
 });

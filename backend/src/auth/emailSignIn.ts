@@ -1,13 +1,12 @@
 import { authEmail } from '@mesura/core/contract/auth';
 import type { Context } from '../context';
-import { runTransaction } from '../db/database';
 import { composeCodeEmail } from '../mail/codeEmail';
 import { upsertEmailAccount } from './accounts';
 import { completeSignIn } from './completeSignIn';
-import { issueEmailCode, verifyEmailCode, type CodeRequest } from './emailCodes';
+import { issueEmailCode, redeemEmailCode, type CodeRequest } from './emailCodes';
 
 export function serveEmailSignIn(context: Context) {
-  const { serve, db, mail, now } = context;
+  const { serve, mail, now } = context;
 
   serve(authEmail, async ({ input: { email, code }, caller, language, request }) => {
     const codeRequest: CodeRequest = { purpose: 'sign_in', email, request };
@@ -17,8 +16,7 @@ export function serveEmailSignIn(context: Context) {
       return { sent: true as const };
     }
 
-    await verifyEmailCode(context, codeRequest, code);
-    return runTransaction(db, async (sql) => {
+    return redeemEmailCode(context, codeRequest, code, async (sql) => {
       const account = await upsertEmailAccount(sql, email, now());
       return completeSignIn(sql, account, caller, now());
     });

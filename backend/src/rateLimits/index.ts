@@ -1,6 +1,6 @@
-import { and, eq, sql as statement } from 'drizzle-orm';
+import { and, eq, inArray, sql as statement } from 'drizzle-orm';
 import { hashToken } from '../auth/sessions';
-import type { Database } from '../db/database';
+import type { Database, Sql } from '../db/database';
 import { rateCounters } from '../db/schema/rateLimits';
 import { tooSoon } from '../http/HttpError';
 
@@ -43,11 +43,17 @@ export function createRateLimits(db: Database, now: () => Date) {
       const seconds = await takeOrGetRetryDelay(rule, subject);
       if (seconds > 0) throw tooSoon(seconds);
     },
-    async resetCounter({ name }: RateRule, subject: string) {
-      await db.delete(rateCounters).where(matchCounter(name, subject));
-    },
   };
 }
 
 const matchCounter = (rule: string, subject: string) =>
   and(eq(rateCounters.subjectHash, hashToken(subject)), eq(rateCounters.rule, rule));
+
+export async function resetCounters(sql: Sql, rules: RateRule[], subject: string) {
+  const ruleNames = rules.map(({ name }) => name);
+  await sql
+    .delete(rateCounters)
+    .where(
+      and(eq(rateCounters.subjectHash, hashToken(subject)), inArray(rateCounters.rule, ruleNames)),
+    );
+}

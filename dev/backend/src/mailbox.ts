@@ -6,6 +6,8 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 const LETTERS_KEPT = 50;
+/** Never checked. It is as long as a mail provider's, so that the backend derives its key from it. */
+const PASSWORD = 'password-of-the-local-dev-mailbox';
 
 /** A real SMTP server on loopback that keeps what it receives, newest first. */
 export async function startMailbox() {
@@ -36,7 +38,7 @@ export async function startMailbox() {
   return {
     /** The settings that point a backend here. */
     env: {
-      SMTP_URL: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`,
+      SMTP_URL: `smtp://dev:${PASSWORD}@127.0.0.1:${(server.address() as AddressInfo).port}`,
       MAIL_FROM: 'Mesura <hello@mesura.test>',
     },
     letters,
