@@ -1,7 +1,7 @@
 import { eq, lt } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
-import { recentCalls } from './ledger';
+import { listRecentCalls } from './ledger';
 
 /** Adds the current usage of `sourceId` to `targetId`. A call that both already have counts once. */
 export async function copyUsage(sql: Transaction, sourceId: string, targetId: string, now: Date) {
@@ -20,7 +20,7 @@ export async function copyUsage(sql: Transaction, sourceId: string, targetId: st
       setWhere: lt(allowanceDays.endsAt, sourceDay.endsAt),
     });
 
-  const calls = await recentCalls(sql, sourceId, now);
+  const calls = await listRecentCalls(sql, sourceId, now);
   if (calls.length === 0) return;
   await sql
     .insert(aiCalls)

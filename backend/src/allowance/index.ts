@@ -1,12 +1,11 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
 import { dailyLimit, type Meter } from '@mesura/core/limits';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { allowanceDays } from '../db/schema/allowance';
 import { isPro } from '../subscription/isPro';
 import { usedToday } from './admission';
 import { currentDay } from './day';
-import { recentCalls } from './ledger';
+import { listRecentCalls } from './ledger';
+import { selectDay } from './queries';
 
 export function serveAllowance(context: Context) {
   const { db, serve } = context;
@@ -15,8 +14,8 @@ export function serveAllowance(context: Context) {
     const now = context.now();
     const [pro, calls, [last]] = await Promise.all([
       isPro(context, accountId),
-      recentCalls(db, accountId, now),
-      db.select().from(allowanceDays).where(eq(allowanceDays.accountId, accountId)),
+      listRecentCalls(db, accountId, now),
+      selectDay(db).execute({ accountId }),
     ]);
     const read = (meter: Meter) => ({
       used: usedToday(meter, calls, now),

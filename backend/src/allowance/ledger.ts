@@ -1,30 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@mesura/core/days';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { runTransaction, type Database, type Sql } from '../db/database';
-import { accounts } from '../db/schema/accounts';
-import { aiCalls, allowanceDays } from '../db/schema/allowance';
+import { aiCalls, allowanceDays, type AiCall } from '../db/schema/allowance';
 import { admit, type Attempt } from './admission';
 import { currentDay } from './day';
+import { insertOrLockDay, insertReservation, lockAccountKey, selectCalls } from './queries';
 
 /** Calls of a day that ended before this no longer matter, even to hourly caps and retries. */
 export const ledgerHorizon = (now: Date) => new Date(now.getTime() - HOUR_MS);
 
-export const recentCalls = (sql: Sql, accountId: string, now: Date) =>
-  sql
-    .select()
-    .from(aiCalls)
-    .where(and(eq(aiCalls.accountId, accountId), gt(aiCalls.countsUntil, ledgerHorizon(now))))
-    .orderBy(aiCalls.startedAt);
+export const listRecentCalls = (sql: Sql, accountId: string, now: Date) =>
+  selectCalls(sql).execute({ accountId, horizon: ledgerHorizon(now) });
 
 async function lockDay(sql: Sql, accountId: string, timeZone: string, now: Date) {
   // Deleting an account locks it and then its day. The same order here prevents a deadlock.
-  await sql.select().from(accounts).where(eq(accounts.id, accountId)).for('key share');
-  const [last] = await sql
-    .insert(allowanceDays)
-    .values({ accountId, ...currentDay(undefined, now, timeZone) })
-    .onConflictDoUpdate({ target: allowanceDays.accountId, set: { accountId } })
-    .returning();
+  await lockAccountKey(sql).execute({ accountId });
+  const firstDay = currentDay(undefined, now, timeZone);
+  const [last] = await insertOrLockDay(sql).execute({ accountId, ...firstDay });
   const today = currentDay(last, now, timeZone);
   if (today !== last) {
     await sql.update(allowanceDays).set(today).where(eq(allowanceDays.accountId, accountId));
@@ -47,10 +40,10 @@ export const reserve = (
 ) =>
   runTransaction(db, async (sql): Promise<string> => {
     const today = await lockDay(sql, accountId, timeZone, now);
-    const earlier = admit(attempt, await recentCalls(sql, accountId, now), now);
+    const earlier = admit(attempt, await listRecentCalls(sql, accountId, now), now);
     const { feature, requestKey, photoKey } = attempt;
     const id = randomUUID();
-    await sql.insert(aiCalls).values({
+    await insertReservation(sql).execute({
       id,
       accountId,
       feature,
@@ -59,10 +52,9 @@ export const reserve = (
       chargeId: earlier?.chargeId ?? id,
       countsUntil: earlier?.countsUntil ?? today.endsAt,
       isFreeFix: earlier?.isFreeFix ?? false,
-      state: 'reserved',
       startedAt: now,
       reservedUntil: new Date(now.getTime() + holdMs),
-    });
+    } satisfies Omit<AiCall, 'state'>);
     return id;
   });
 

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql as statement } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import type { Sql } from '../db/database';
+import { definePreparedQuery, type Sql } from '../db/database';
 import { accounts, sessions } from '../db/schema/accounts';
 import { createUnauthorizedError } from '../http/HttpError';
 
@@ -24,14 +24,19 @@ export async function revokeSession(sql: Sql, token: string) {
   await sql.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
 }
 
-export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Caller | undefined> {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) return undefined;
-  const [account] = await sql
+const selectSessionAccount = definePreparedQuery((sql) =>
+  sql
     .select({ id: accounts.id, email: accounts.email, appleUserId: accounts.appleUserId })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(eq(sessions.tokenHash, hashToken(token)));
+    .where(eq(sessions.tokenHash, statement.placeholder('tokenHash')))
+    .prepare('select_session_account'),
+);
+
+export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Caller | undefined> {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) return undefined;
+  const [account] = await selectSessionAccount(sql).execute({ tokenHash: hashToken(token) });
   return (
     account && { accountId: account.id, isGuest: !account.email && !account.appleUserId, token }
   );

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import { Client, Pool, type PoolClient } from 'pg';
 import { DatabaseConnectionError, isTransientDatabaseError } from './errors';
 
 /** For obtaining a connection, and for each statement outside migrations. */
@@ -10,12 +10,28 @@ const MIGRATION_LOCK = 1;
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: Pool };
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type Transaction = Omit<NodePgDatabase, 'transaction'> & { $client: PoolClient };
 /** For queries that run the same inside a transaction or outside one. */
 export type Sql = Database | Transaction;
 
 // A dropped connection fails its own query. Without a listener, it would also end the process.
 const ignoreConnectionError = () => undefined;
+
+function memoizeByObject<Key extends object, Value>(createValue: (key: Key) => Value) {
+  const values = new WeakMap<Key, Value>();
+  return (key: Key) => {
+    const value = values.get(key) ?? createValue(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+/**
+ * Runs `prepareQuery` once per pool or transaction client. Use it for frequent statements: Drizzle
+ * otherwise rebuilds the SQL on the event loop each time, and PostgreSQL plans it again.
+ */
+export const definePreparedQuery = <Query>(prepareQuery: (sql: Sql) => Query) =>
+  memoizeByObject(prepareQuery);
 
 async function applyMigrations(connectionString: string) {
   const client = new Client({ connectionString, connectionTimeoutMillis: DATABASE_TIMEOUT_MS });
@@ -30,6 +46,9 @@ async function applyMigrations(connectionString: string) {
   }
 }
 
+/** One Drizzle instance per pool client, so that its prepared queries outlive a transaction. */
+const getClientDatabase = memoizeByObject((client: PoolClient) => drizzle(client, DRIZZLE_CONFIG));
+
 /**
  * Use it instead of `db.transaction`. On a pool, Drizzle 0.45 never releases a client whose BEGIN
  * failed, and reuses one whose ROLLBACK timed out.
@@ -43,7 +62,8 @@ export async function runTransaction<Result>(
   });
   let shouldDiscardClient = false;
   try {
-    return await drizzle(client, DRIZZLE_CONFIG).transaction(work);
+    const sql = getClientDatabase(client);
+    return await sql.transaction(() => work(sql));
   } catch (error) {
     shouldDiscardClient = isTransientDatabaseError(error);
     throw error;

@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql as statement } from 'drizzle-orm';
 import { hashToken } from '../auth/sessions';
-import type { Database, Sql } from '../db/database';
+import { definePreparedQuery, type Database, type Sql } from '../db/database';
 import { rateCounters } from '../db/schema/rateLimits';
 import { tooSoon } from '../http/HttpError';
 
@@ -13,24 +13,40 @@ export interface RateRule {
 
 export type RateLimits = ReturnType<typeof createRateLimits>;
 
+const incrementCounter = definePreparedQuery((sql) => {
+  const resetsAt = statement.placeholder('resetsAt');
+  const hasExpired = statement`${rateCounters.resetsAt} <= ${statement.placeholder('now')}`;
+  return sql
+    .insert(rateCounters)
+    .values({
+      subjectHash: statement.placeholder('subjectHash'),
+      rule: statement.placeholder('rule'),
+      count: 1,
+      resetsAt,
+    })
+    .onConflictDoUpdate({
+      target: [rateCounters.subjectHash, rateCounters.rule],
+      set: {
+        count: statement`CASE WHEN ${hasExpired} THEN 1 ELSE ${rateCounters.count} + 1 END`,
+        resetsAt: statement`CASE WHEN ${hasExpired} THEN ${resetsAt} ELSE ${rateCounters.resetsAt} END`,
+      },
+      setWhere: statement`${hasExpired} OR ${rateCounters.count} < ${statement.placeholder('limit')}`,
+    })
+    .prepare('increment_counter');
+});
+
 /** Counters that every process shares. A subject is an account id, an address or a recipient. */
 export function createRateLimits(db: Database, now: () => Date) {
   /** Counts one use and returns 0, or returns the seconds until the window resets if at `limit`. */
   async function takeOrGetRetryDelay({ name, limit, windowMs }: RateRule, subject: string) {
     const time = now();
-    const resetsAt = new Date(time.getTime() + windowMs);
-    const lapsed = statement`${rateCounters.resetsAt} <= ${time}`;
-    const { rowCount } = await db
-      .insert(rateCounters)
-      .values({ subjectHash: hashToken(subject), rule: name, count: 1, resetsAt })
-      .onConflictDoUpdate({
-        target: [rateCounters.subjectHash, rateCounters.rule],
-        set: {
-          count: statement`CASE WHEN ${lapsed} THEN 1 ELSE ${rateCounters.count} + 1 END`,
-          resetsAt: statement`CASE WHEN ${lapsed} THEN ${resetsAt} ELSE ${rateCounters.resetsAt} END`,
-        },
-        setWhere: statement`${lapsed} OR ${rateCounters.count} < ${limit}`,
-      });
+    const { rowCount } = await incrementCounter(db).execute({
+      subjectHash: hashToken(subject),
+      rule: name,
+      limit,
+      now: time,
+      resetsAt: new Date(time.getTime() + windowMs),
+    });
     if (rowCount) return 0;
     const [full] = await db.select().from(rateCounters).where(matchCounter(name, subject));
     return Math.max(1, ((full?.resetsAt ?? time).getTime() - time.getTime()) / 1000);

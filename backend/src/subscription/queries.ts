@@ -1,7 +1,12 @@
 import type { StoreName } from '@mesura/core/subscription/plans';
 import { mergePurchase, type Purchase } from '@mesura/core/subscription/purchase';
-import { and, eq, lte } from 'drizzle-orm';
-import { runTransaction, type Database, type Transaction } from '../db/database';
+import { and, eq, lte, sql as statement } from 'drizzle-orm';
+import {
+  definePreparedQuery,
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../db/database';
 import { purchases } from '../db/schema/purchases';
 import { computeNextCheck } from './checkSchedule';
 import type { Refund, StoreReport } from './storeVerifier';
@@ -66,8 +71,16 @@ export async function rescheduleCheck(
     .where(matchPurchase(purchase));
 }
 
+const selectAccountPurchases = definePreparedQuery((sql) =>
+  sql
+    .select()
+    .from(purchases)
+    .where(eq(purchases.accountId, statement.placeholder('accountId')))
+    .prepare('select_account_purchases'),
+);
+
 export const listAccountPurchases = (db: Database, accountId: string) =>
-  db.select().from(purchases).where(eq(purchases.accountId, accountId));
+  selectAccountPurchases(db).execute({ accountId });
 
 export const listDuePurchases = (db: Database, now: Date, limit: number) =>
   db
