@@ -36,6 +36,19 @@ describe('request', () => {
     expect(server.requests[0]!.photo).toEqual(photo);
   });
 
+  test('a text that quotes the JSON of a photo URL does not receive the photo', async () => {
+    const system = '¿Qué es {"url":"data:image/jpeg;base64,"}?';
+    const photo = Buffer.from([0xff, 0xd8, 0xff]);
+    await callModel({ request: { ...REQUEST, system, photo } });
+    expect(server.requests[0]).toMatchObject({ system, photo });
+  });
+
+  test.each([3, 4, 5])('sends the Content-Length of a body with a %i-byte photo', async (size) => {
+    await callModel({ request: { ...REQUEST, system: '¿Qué es?', photo: Buffer.alloc(size) } });
+    const { headers, body } = server.requests[0]!;
+    expect(Number(headers['content-length'])).toBe(Buffer.byteLength(JSON.stringify(body)));
+  });
+
   test('sends only the configured token cap field, including reasoning tokens', async () => {
     await callModel({
       env: { AI_TOKEN_CAP_FIELD: 'max_completion_tokens', AI_REASONING_TOKENS: '50' },

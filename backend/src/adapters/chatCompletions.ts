@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type OpenAI from 'openai';
 import { request as sendHttpRequest } from 'undici';
 import { z } from 'zod';
@@ -15,6 +16,9 @@ const completion = z.object({
 });
 
 const UNFINISHED = ['length', 'content_filter'];
+const PHOTO_URL_PREFIX = 'data:image/jpeg;base64,';
+/** Message text cannot contain this, because JSON escapes its quotes. */
+const PHOTO_URL_JSON = `"url":"${PHOTO_URL_PREFIX}`;
 
 class ProviderStatusError extends Error {
   constructor(readonly status: number) {
@@ -38,11 +42,10 @@ function buildMessages({
 }: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
   const conversation = turns.map(({ role, text }, index): OpenAI.ChatCompletionMessageParam => {
     if (!photo || index < turns.length - 1) return { role, content: text };
-    const url = `data:image/jpeg;base64,${photo.toString('base64')}`;
     return {
       role: 'user',
       content: [
-        { type: 'image_url', image_url: { url } },
+        { type: 'image_url', image_url: { url: PHOTO_URL_PREFIX } },
         { type: 'text', text },
       ],
     };
@@ -56,6 +59,17 @@ function buildResponseFormat(mode: ModelSettings['schemaMode'], schema: ModelReq
   return { type: mode, json_schema: { name: schema.name, strict: true, schema: schema.json } };
 }
 
+/**
+ * Yields `json` with the base64 of `photo` in its URL. That bypasses `JSON.stringify`, which is slow
+ * on a long string, and lets the base64 be collected while the model is still answering.
+ */
+function* streamWithPhoto(json: string, photo: Buffer) {
+  const offset = json.indexOf(PHOTO_URL_JSON) + PHOTO_URL_JSON.length;
+  yield json.slice(0, offset);
+  yield photo.toString('base64');
+  yield json.slice(offset);
+}
+
 function encodeBody(settings: ModelSettings, request: ModelRequest) {
   const parameters: OpenAI.ChatCompletionCreateParamsNonStreaming = {
     model: settings.name,
@@ -64,7 +78,13 @@ function encodeBody(settings: ModelSettings, request: ModelRequest) {
     reasoning_effort: settings.reasoningEffort,
     [settings.tokenCapField]: request.maxTokens + settings.reasoningTokens,
   };
-  return Buffer.from(JSON.stringify(parameters));
+  const json = JSON.stringify(parameters);
+  const { photo } = request;
+  const base64Length = 4 * Math.ceil((photo?.length ?? 0) / 3);
+  return {
+    content: photo ? Readable.from(streamWithPhoto(json, photo)) : json,
+    byteLength: Buffer.byteLength(json) + base64Length,
+  };
 }
 
 /**
@@ -80,10 +100,12 @@ export function createChatModel(settings: ModelSettings): Model {
   };
 
   async function fetchCompletion(request: ModelRequest, signal: AbortSignal) {
+    const { content, byteLength } = encodeBody(settings, request);
     const { statusCode, body } = await sendHttpRequest(url, {
       method: 'POST',
-      headers,
-      body: encodeBody(settings, request),
+      // Without a length the body would be chunked, which some servers reject.
+      headers: { ...headers, 'content-length': String(byteLength) },
+      body: content,
       signal,
       // `signal` carries the timeout, which may exceed undici's default of five minutes.
       headersTimeout: 0,

@@ -2,7 +2,6 @@ import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint'
 import { HOUR_MS, isTimeZone } from '@mesura/core/days';
 import { preferredLanguage, type Language } from '@mesura/core/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { findCaller, requireCaller, type Caller } from '../auth/sessions';
 import type { Database } from '../db/database';
@@ -13,8 +12,6 @@ import { createUploadReader, type Shrink } from './upload';
 
 // A photo is decoded before the allowance is asked, and that work needs a bound of its own.
 const UPLOADS = { name: 'uploads', limit: 300, windowMs: HOUR_MS };
-/** Keeps a burst of uploads from filling the pool's queue and the event loop. */
-const MAX_CONCURRENT_UPLOAD_ADMISSIONS = 2;
 
 /** Who is asking, and how they want to be answered. */
 export interface Visit<Who = Caller> {
@@ -52,17 +49,14 @@ function hangUpSignal(reply: FastifyReply) {
 
 /** Serves contract endpoints: authenticates, validates the input, and checks the reply. */
 export function createServe(app: FastifyInstance, db: Database, rateLimits: RateLimits): Serve {
-  const readUpload = createUploadReader();
+  const { admitUpload, readUpload } = createUploadReader();
   const identify = { required: requireCaller, optional: findCaller, none: async () => undefined };
 
-  const limitUploadAdmissions = pLimit(MAX_CONCURRENT_UPLOAD_ADMISSIONS);
-
-  const admitUpload = ({ auth }: Endpoint, request: FastifyRequest) =>
-    limitUploadAdmissions(async () => {
-      const caller = await identify[auth](db, request);
-      if (caller) await rateLimits.take(UPLOADS, caller.accountId);
-      return caller;
-    });
+  async function authorizeUpload({ auth }: Endpoint, request: FastifyRequest) {
+    const caller = await identify[auth](db, request);
+    if (caller) await rateLimits.take(UPLOADS, caller.accountId);
+    return caller;
+  }
 
   return (endpoint, handle, { shrink } = {}) =>
     app.route({
@@ -73,7 +67,7 @@ export function createServe(app: FastifyInstance, db: Database, rateLimits: Rate
         reply.header('cache-control', 'no-store');
         const signal = hangUpSignal(reply);
         const caller = endpoint.file
-          ? await admitUpload(endpoint, request)
+          ? await admitUpload(() => authorizeUpload(endpoint, request))
           : await identify[endpoint.auth](db, request);
         const { fields, file } = endpoint.file
           ? await readUpload(request, endpoint.file, shrink)

@@ -7,7 +7,11 @@ import { HttpError } from './HttpError';
 const MEGABYTE = 1024 * 1024;
 const FIELD_LIMITS = { fields: 16, fieldSize: 32 * 1024, parts: 17 };
 const ROOM_FOR_FIELDS = FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
-const LARGE_UPLOADS_AT_ONCE = 6;
+/** Keeps a burst of uploads from filling the pool's queue and the event loop. */
+const MAX_CONCURRENT_ADMISSIONS = 2;
+/** Bounds decoder memory, and leaves two of libuv's four threads to the other routes. */
+const MAX_CONCURRENT_SHRINKS = 2;
+const MAX_CONCURRENT_LARGE_UPLOADS = 6;
 /** Above the usual size of the app's 1024 px JPEGs, and below that of a full-size photo. */
 const MAX_UNQUEUED_BYTES = MEGABYTE / 2;
 
@@ -48,20 +52,33 @@ async function readParts(request: FastifyRequest, rule: FileRule) {
   return { fields, file };
 }
 
-/** Reads uploads into memory. Large ones take turns, and only their shrunken form is kept. */
+/** Reads uploads into memory, at the rate at which they can be shrunk. */
 export function createUploadReader() {
-  const inTurn = pLimit(LARGE_UPLOADS_AT_ONCE);
+  const limitAdmissions = pLimit(MAX_CONCURRENT_ADMISSIONS);
+  const limitShrinks = pLimit(MAX_CONCURRENT_SHRINKS);
+  const limitLargeUploads = pLimit(MAX_CONCURRENT_LARGE_UPLOADS);
+  const waitForQueuedShrinks = () => limitShrinks(() => undefined);
 
-  return (request: FastifyRequest, rule: FileRule, shrink?: Shrink) => {
+  /** Runs `authorize`, then applies backpressure: the bodies of a burst wait in their sockets. */
+  const admitUpload = <Result>(authorize: () => Promise<Result>) =>
+    limitAdmissions(async () => {
+      const result = await authorize();
+      await waitForQueuedShrinks();
+      return result;
+    });
+
+  function readUpload(request: FastifyRequest, rule: FileRule, shrink?: Shrink) {
     const declaredBytes = Number(request.headers['content-length']);
     if (declaredBytes > rule.maxBytes + ROOM_FOR_FIELDS) throw tooLarge(rule);
 
-    async function read() {
+    async function readAndShrink() {
       if (request.raw.destroyed) throw malformed('The upload was abandoned.');
       const { fields, file } = await readParts(request, rule);
-      return { fields, file: shrink ? await shrink(file) : file };
+      return { fields, file: shrink ? await limitShrinks(shrink, file) : file };
     }
     // The app's own photos are small, and never wait behind someone's slow upload.
-    return declaredBytes <= MAX_UNQUEUED_BYTES ? read() : inTurn(read);
-  };
+    return declaredBytes <= MAX_UNQUEUED_BYTES ? readAndShrink() : limitLargeUploads(readAndShrink);
+  }
+
+  return { admitUpload, readUpload };
 }

@@ -1,5 +1,4 @@
 import { PHOTO_MAX_PIXELS, PHOTO_SIDE_PX, scanFailures } from '@mesura/core/recognition/limits';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { HttpError } from '../http/HttpError';
 
@@ -7,22 +6,26 @@ const JPEG_QUALITY = 80;
 /** JPEG, PNG and WebP. Checked first, so that no upload reaches sharp's SVG or TIFF parser. */
 const SUPPORTED_SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 const SIGNATURE_BYTES = 12;
-/** Bounds decoder memory, and leaves two of libuv's four threads to the other routes. */
-const MAX_CONCURRENT_DECODES = 2;
+/** sharp's errors have no code. */
+const PIXEL_LIMIT_MESSAGE = 'exceeds pixel limit';
 
 // The operation cache would keep decoded photos in memory after their scan.
 sharp.cache(false);
 sharp.concurrency(1);
 
-const limitDecodes = pLimit(MAX_CONCURRENT_DECODES);
-
 function rejectAsUnreadable(): never {
   throw new HttpError(415, scanFailures.notAnImage, 'Send a JPEG, PNG or WebP photo.');
 }
 
+function rethrowAsHttpError({ message }: Error): never {
+  if (!message.includes(PIXEL_LIMIT_MESSAGE)) rejectAsUnreadable();
+  const megapixels = PHOTO_MAX_PIXELS / 1_000_000;
+  throw new HttpError(413, scanFailures.tooLarge, `The photo is over ${megapixels} megapixels.`);
+}
+
 const convertToJpeg = (upload: Buffer) =>
   // Some phone cameras write JPEGs that decode correctly but with warnings.
-  sharp(upload, { autoOrient: true, failOn: 'error' })
+  sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: PHOTO_MAX_PIXELS })
     .resize(PHOTO_SIDE_PX, PHOTO_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
@@ -34,12 +37,5 @@ const convertToJpeg = (upload: Buffer) =>
  */
 export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   if (!SUPPORTED_SIGNATURE.test(upload.toString('hex', 0, SIGNATURE_BYTES))) rejectAsUnreadable();
-  const { width, height } = await sharp(upload, { limitInputPixels: false, failOn: 'error' })
-    .metadata()
-    .catch(rejectAsUnreadable);
-  if (width * height > PHOTO_MAX_PIXELS) {
-    const message = `The photo is over ${PHOTO_MAX_PIXELS / 1_000_000} megapixels.`;
-    throw new HttpError(413, scanFailures.tooLarge, message);
-  }
-  return limitDecodes(() => convertToJpeg(upload)).catch(rejectAsUnreadable);
+  return convertToJpeg(upload).catch(rethrowAsHttpError);
 }
