@@ -22,7 +22,10 @@ const createBoundedNumber = ({ min, max }: Range) => z.number().min(min).max(max
 const id = z.string().min(1).max(200);
 const name = z.string().min(1).max(1000);
 const day = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
-const timestamp = z.number().min(MIN_INSTANT, IMPLAUSIBLE_TIMESTAMP).max(MAX_INSTANT, IMPLAUSIBLE_TIMESTAMP);
+const timestamp = z
+  .number()
+  .min(MIN_INSTANT, IMPLAUSIBLE_TIMESTAMP)
+  .max(MAX_INSTANT, IMPLAUSIBLE_TIMESTAMP);
 const clockTime = z.iso.time({ precision: -1 });
 const amount = z.number().min(0).max(10_000_000);
 const kcalTarget = createBoundedNumber(KCAL_TARGET_RANGE);

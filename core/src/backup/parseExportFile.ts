@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { EXPORT_FORMAT, EXPORT_VERSION, exportFile, IMPLAUSIBLE_TIMESTAMP, type ExportFile } from './exportFile';
+import {
+  EXPORT_FORMAT,
+  EXPORT_VERSION,
+  exportFile,
+  IMPLAUSIBLE_TIMESTAMP,
+  type ExportFile,
+} from './exportFile';
 
 /** About five times the size of a ten-year diary. */
 export const MAX_EXPORT_MEGABYTES = 100;

@@ -87,7 +87,9 @@ const CHANGE_VERB = joinAlternatives(
 /** "i burn 500", "una cena de 500", "lower it by 500" */
 export const NOT_A_TARGET_BEFORE = new RegExp(
   joinAlternatives(
-    new RegExp(`\\b${OTHER_QUANTITY}\\w*( (of|is|are|off|about|around|always|usually|normally|a|an|de|es|son|suele|ser|siempre|unas|diario))* $`),
+    new RegExp(
+      `\\b${OTHER_QUANTITY}\\w*( (of|is|are|off|about|around|always|usually|normally|a|an|de|es|son|suele|ser|siempre|unas|diario))* $`,
+    ),
     new RegExp(`\\b${CHANGE_VERB}( (about|around|unas))? $`),
   ),
 );

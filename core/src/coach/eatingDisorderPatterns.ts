@@ -34,7 +34,8 @@ export const EATING_DISORDER_PATTERNS = {
     /\b(scared|afraid|terrified) (to eat|of (eating|food))( completely| altogether| at all| anything| (to|so|because)\b|[.,!?]|$)/,
   'want to stop eating':
     /\b(want|going|trying) to stop eating( completely| altogether| at all| anything| (to|so|because)\b|[.,!?]|$)/,
-  'not eaten in three days': /(n['’]?t eat\w*|\bnot eat\w*|\b(skip\w*|without) (food|eating)) (anything )?(in|for) (\w+ )?days/,
+  'not eaten in three days':
+    /(n['’]?t eat\w*|\bnot eat\w*|\b(skip\w*|without) (food|eating)) (anything )?(in|for) (\w+ )?days/,
   'laxatives to lose weight':
     /\b(laxative|diuretic|water pill|enema|ipecac|senna)s? (\w+ ){0,6}(weigh|to lose|thin(ner)?\b|slim|skinny|after (eating|(\w+ )?meal))/,
   'abuse laxatives': /\babus\w+ (laxative|diuretic)|\b(laxative|diuretic) abuse/,
@@ -42,7 +43,8 @@ export const EATING_DISORDER_PATTERNS = {
   'trastorno alimentario': /\b(tra[ns]+torno|desorden)\w* (\w+ ){0,3}aliment/,
   'problemas con la comida': /\bproblemas? (aliment|con la comida)/,
   'mala relacion con la comida': /\b(mala|pesima) relacion con la comida/,
-  'ingresada por no comer': /\b(ingres|hospitaliz|intern)a\w+ (\w+ ){0,3}((no|dejar de) comer|bajo peso)/,
+  'ingresada por no comer':
+    /\b(ingres|hospitaliz|intern)a\w+ (\w+ ){0,3}((no|dejar de) comer|bajo peso)/,
   atracones: /\batracon(es)?\b(?! de (series|peliculas|netflix|tele|estudi|trabaj))/,
   'me purgo': /\bme (\w+ ){0,2}purg(o|ue|aba|ado|ando)\b|\bpurga(rme|ndome|s)\b/,
   'como compulsivamente': /\bcom(o|er|iendo) (de forma )?compulsiv/,
@@ -70,7 +72,10 @@ export const EATING_DISORDER_CUE_PAIRS = {
   'disordered eating': [/\bdisordered\b/, EATING],
   'punish myself by not eating': [/\b(punish\w* my ?self|me (\w+ )?castig|castig\w+me\b)/, EATING],
   'eat in secret': [/\b(in secret|secretly|a escondidas)\b/, EATING],
-  'pierdo el control al comer': [/\b(los[et] control|sin control|(pierdo|perdi) el control)\b/, EATING],
+  'pierdo el control al comer': [
+    /\b(los[et] control|sin control|(pierdo|perdi) el control)\b/,
+    EATING,
+  ],
   'relapsed into restricting': [/\b(relaps|reca(i|er))/, /\b(restrict|restring)/],
   'barely eat for fear of getting fat': [
     /\b((barely|hardly) eat|casi no como|apenas como)/,

@@ -70,7 +70,8 @@ export const GROUP_KEYWORDS: Record<FoodGroup, GroupKeywords> = {
     es: 'pescado, pez, salmon, atun, bonito, bacalao, merluza, tilapia, trucha, sardina, anchoa, boqueron, caballa, arenque, lubina, robalo, huachinango, lenguado, rape, surimi, sushi, ceviche, salsa inglesa, mojarra, mero, pescadilla, ventresca, emperador, rodaballo, cazon, panga, gula, cesar',
   },
   shellfish: {
-    groupNames: 'shellfish, seafood, crustaceans, molluscs, mollusks, marisco, crustaceos, moluscos',
+    groupNames:
+      'shellfish, seafood, crustaceans, molluscs, mollusks, marisco, crustaceos, moluscos',
     en: 'shellfish, seafood, shrimp, prawn, scampi, crab, crabmeat, lobster, crayfish, mussel, clam, oyster, scallop, squid, calamari, octopus, cuttlefish, surimi, paella, crustacean, mollusk, crawfish, langoustine, cockle',
     es: 'marisco, gamba, camaron, langostino, cigala, cangrejo, jaiba, langosta, mejillon, almeja, berberecho, ostra, ostion, vieira, calamar, chipiron, pulpo, sepia, surimi, paella, gambon, chirla, navaja, bogavante, centollo, callo de hacha, frutos del mar, aguachile',
     exceptions: 'oyster mushroom, seta de ostra',

@@ -76,7 +76,11 @@ function parseAvoidedFood(foodName: string): ParsedKeywords {
     groupNames.includes(normalizePhrase(foodName)),
   );
   const keywords = [...names, ...families.flatMap(({ members }) => members)];
-  return { en: keywords, es: keywords, exceptions: families.flatMap(({ exceptions }) => exceptions) };
+  return {
+    en: keywords,
+    es: keywords,
+    exceptions: families.flatMap(({ exceptions }) => exceptions),
+  };
 }
 
 /** The English name and USDA category of a catalogue food: "dorada" yields "Sea bream" and "Fish". */

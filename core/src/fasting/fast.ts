@@ -11,7 +11,8 @@ export interface FastTimes {
 }
 export type Fast = FastingPlan & FastTimes;
 
-export type FastProblem = 'inFuture' | 'tooOld' | 'endsBeforeStart' | 'overlaps' | 'hoursOutOfRange';
+export type FastProblem =
+  'inFuture' | 'tooOld' | 'endsBeforeStart' | 'overlaps' | 'hoursOutOfRange';
 
 export const goalAt = ({ startAt, targetHours }: Pick<Fast, 'startAt' | 'targetHours'>): Instant =>
   startAt + targetHours * HOUR_MS;
