@@ -4,8 +4,18 @@ import type { SecureStorage } from '@/ports/secureStorage';
 // Background work needs the token while the phone is locked; it never moves to another phone.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+async function readValue(key: string) {
+  try {
+    return await SecureStore.getItemAsync(key, options);
+  } catch (error) {
+    // A damaged Android Keystore entry fails at every launch, and must not block the diary.
+    if ((error as { code?: string }).code === 'ERR_DECRYPT') return null;
+    throw error;
+  }
+}
+
 export const phoneSecureStorage: SecureStorage = {
-  read: (key) => SecureStore.getItemAsync(key, options),
+  read: readValue,
   write: (key, value) => SecureStore.setItemAsync(key, value, options),
   remove: (key) => SecureStore.deleteItemAsync(key, options),
 };
