@@ -8,6 +8,7 @@ const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 const BROWSER_LOCALES = { en: 'en-GB', es: 'es-ES' };
 /** The variant that `npm test` runs: it visits every screen and sheet in Spanish. */
 const ACCEPTANCE_VARIANT = 'es-light-390';
+const ACCEPTANCE_PROJECT_NAME = `acceptance check 12: ${ACCEPTANCE_VARIANT}`;
 
 function createScreenshotProject(
   language: Language,
@@ -16,7 +17,7 @@ function createScreenshotProject(
 ) {
   const variant = `${language}-${colorScheme}-${viewport.width}`;
   return {
-    name: variant === ACCEPTANCE_VARIANT ? `acceptance check 12: ${variant}` : variant,
+    name: variant === ACCEPTANCE_VARIANT ? ACCEPTANCE_PROJECT_NAME : variant,
     testDir: 'tests/screenshots',
     timeout: 360_000,
     use: { language, locale: BROWSER_LOCALES[language], colorScheme, viewport },
@@ -47,5 +48,13 @@ export default defineConfig<ScreenshotOptions>({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  projects: [{ name: 'journeys', testDir: 'tests/journeys' }, ...screenshotProjects],
+  projects: [
+    { name: 'journeys', testDir: 'tests/journeys' },
+    ...screenshotProjects,
+    {
+      name: 'acceptance check 12: route coverage',
+      testDir: 'tests/routeCoverage',
+      dependencies: [ACCEPTANCE_PROJECT_NAME],
+    },
+  ],
 });

@@ -1,3 +1,4 @@
+import { FREE_DAILY } from '@mesura/core/limits';
 import { scaleNutrients } from '@mesura/core/nutrition';
 import type { Page } from '@playwright/test';
 import { seedDiary } from './diary';
@@ -14,3 +15,10 @@ export const stockPantry = (page: Page, items: { name: string; quantity?: string
   page.evaluate(async (pantryItems) => {
     for (const item of pantryItems) await mesuraDev.runtime.pantry.saveItem(item);
   }, items);
+
+export const spendFreeMessages = (page: Page) =>
+  page.evaluate(async (messageCount) => {
+    const { coach, subscription } = mesuraDev.runtime;
+    for (let count = 1; count <= messageCount; count += 1) await coach.sendMessage(`${count}?`);
+    await subscription.refreshAllowance();
+  }, FREE_DAILY.coach);

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { createTranslator } from '../../app/src/locales/createTranslator';
 import { PHONE_VIEWPORT } from './chromium';
 import { expect, test as base } from './journey';
+import { exposeNavigation, logNavigationState } from './routeLog';
 import { findSmallTouchTargets } from './touchTargets';
 import { findUntranslatedTexts } from './untranslatedText';
 import { DEV_TOOLS_SELECTOR, readVisibleTexts } from './visibleText';
@@ -51,6 +52,11 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
 
   t: ({ language }, provide) => provide(createTranslator(language).t),
 
+  async page({ page }, provide) {
+    await exposeNavigation(page);
+    await provide(page);
+  },
+
   async captureScreen({ backend, colorScheme, language, page, viewport }, provide) {
     const variantDirectory = path.join(
       OUTPUT_DIRECTORY,
@@ -73,6 +79,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
         expect.soft(await findSmallTouchTargets(page), `touch targets on ${name}`).toEqual([]);
       }
       if (isAppPage) {
+        await logNavigationState(page);
         const untranslatedTexts = findUntranslatedTexts(await readVisibleTexts(page), language);
         expect.soft(untranslatedTexts, `translations on ${name}`).toEqual([]);
       }
