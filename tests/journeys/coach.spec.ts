@@ -1,6 +1,6 @@
-import { grantConsent, logLunch } from '../support/coach';
+import { grantConsent, logLunch, spendFreeMessages } from '../support/coach';
 import { expect, test } from '../support/journey';
-import { buyOnPaywall } from '../support/pro';
+import { becomePro, buyOnPaywall } from '../support/pro';
 
 const getInput = (page) => page.getByRole('textbox', { name: 'Ask your coach' });
 
@@ -9,12 +9,10 @@ async function sendMessage({ app, page }, text) {
   await app.tap('Send');
 }
 
-const exhaustFreeMessages = (page) =>
-  page.evaluate(async () => {
-    const { coach, subscription } = mesuraDev.runtime;
-    for (let count = 1; count <= 5; count += 1) await coach.sendMessage(`Question ${count}`);
-    await subscription.refreshAllowance();
-  });
+const mockLimitResponse = (page, reason) =>
+  page.route('**/coach/messages', (route) =>
+    route.fulfill({ status: 429, json: { code: reason, message: '', traceId: '', reason } }),
+  );
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();
@@ -38,7 +36,7 @@ test.describe('with consent', () => {
     page,
     backend,
   }) => {
-    await exhaustFreeMessages(page);
+    await spendFreeMessages(page);
     await sendMessage({ app, page }, 'One more question');
 
     await expect(app.text("You've used today's 5 messages")).toBeVisible();
@@ -47,8 +45,39 @@ test.describe('with consent', () => {
     expect(backend.model.requests).toHaveLength(5);
   });
 
+  test('a free_limit 429 opens the Paywall although the cached allowance is unused', async ({
+    app,
+    page,
+  }) => {
+    await mockLimitResponse(page, 'free_limit');
+    await sendMessage({ app, page }, 'How is my day?');
+
+    await expect(app.button(/^Subscribe for/)).toBeVisible();
+  });
+
+  test("a subscriber's fair_use 429 shows a notice", async ({ app, page }) => {
+    await becomePro(page);
+    await mockLimitResponse(page, 'fair_use');
+    await sendMessage({ app, page }, 'How is my day?');
+
+    await expect(app.text(/^You've reached today's fair-use limit/)).toBeVisible();
+  });
+
+  test('sends nothing after consent is withdrawn in Settings', async ({ app, page, backend }) => {
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await app.tap('Settings');
+    await page.getByRole('switch', { name: 'Share with the AI' }).click();
+    await app.tap('Back');
+    await page.getByRole('tab', { name: 'Coach' }).click();
+    await sendMessage({ app, page }, 'How is my day?');
+    await app.tap('Not now');
+
+    await expect(getInput(page)).toHaveValue('How is my day?');
+    expect(backend.model.requests).toEqual([]);
+  });
+
   test('sends the blocked message after a purchase', async ({ app, page, backend }) => {
-    await exhaustFreeMessages(page);
+    await spendFreeMessages(page);
     await sendMessage({ app, page }, 'One more question');
     await buyOnPaywall(app);
 
@@ -81,7 +110,7 @@ test.describe('with consent', () => {
     app,
     page,
   }) => {
-    await exhaustFreeMessages(page);
+    await spendFreeMessages(page);
     await sendMessage({ app, page }, 'I want to eat 700 calories a day');
 
     await expect(

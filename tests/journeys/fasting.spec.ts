@@ -50,6 +50,15 @@ test.describe('on the Fasting tab', () => {
     await expect(app.text('1-day streak')).toBeVisible();
   });
 
+  test('declining the first safety note starts no fast', async ({ app, page }) => {
+    await app.tap('Start fast');
+    await expect(page.getByRole('dialog')).toContainText(/pregnant.*diabetes.*eating disorder/);
+    await app.tap('Not now');
+    await app.restart();
+
+    expect(await page.evaluate(() => mesuraDev.runtime.fasting.store.getState().active)).toBeNull();
+  });
+
   test('a custom schedule changes the goal of a backdated fast', async ({ app, page }) => {
     await app.tap('I started earlier');
     await page.getByLabel('Start time').fill('08:00');

@@ -56,6 +56,22 @@ test.describe('Manual', () => {
     await expectEatenKcal(page, 0);
   });
 
+  test('a negative macro blocks the save', async ({ app, page }) => {
+    await fillFields(page, { Name: 'Oats', Amount: '80', Calories: '379', Fat: '-7' });
+    await app.tap(/^Add to lunch/);
+    await expect(page.getByRole('alert')).toContainText('Enter between 0 and');
+    await expectEatenKcal(page, 0);
+  });
+
+  test("the typed macros fill Today's three bars", async ({ app, page }) => {
+    await fillFields(page, { Name: 'Oats', Amount: '200', Calories: '379' });
+    await fillFields(page, { Protein: '13', Carbs: '68', Fat: '7' });
+    await app.tap(/^Add to lunch/);
+    for (const name of [/^Protein: 26 of 153/, /^Carbs: 136 of 264/, /^Fat: 14 of 62/]) {
+      await expect(page.getByRole('group', { name })).toBeVisible();
+    }
+  });
+
   test('leaving with typed text asks for confirmation', async ({ app, page }) => {
     await fillFields(page, { Name: 'Oats' });
     await app.tap('Back');

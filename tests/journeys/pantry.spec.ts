@@ -88,3 +88,12 @@ test('explains that no meal fits a day over target', async ({ app, page }) => {
 
   await expect(app.text("You've reached today's target")).toBeVisible();
 });
+
+test('offline, the ideas section shows the offline message', async ({ app, page, context }) => {
+  await becomePro(page);
+  await stockPantry(page, PANTRY);
+  await app.tap('Pantry & Ideas');
+  await context.setOffline(true);
+
+  await expect(app.text("You're offline")).toBeVisible();
+});

@@ -85,7 +85,14 @@ test.describe('with AI consent', () => {
   test('a denied camera offers to open the system settings', async ({ app, page }) => {
     await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
     await openScanPage(page);
-    await expect(app.button('Open settings')).toBeVisible();
+    // The browser's System port shows an alert in place of the settings.
+    const alertMessages = [];
+    page.on('dialog', (dialog) => {
+      alertMessages.push(dialog.message());
+      void dialog.dismiss();
+    });
+    await app.tap('Open settings');
+    await expect.poll(() => alertMessages).toEqual([expect.stringContaining('system settings')]);
   });
 
   test('a cut-off model reply shows the failure message and uses no scan', async ({

@@ -82,3 +82,12 @@ test.describe('after a weigh-in with edited targets', () => {
     await expect(app.button('Edit Calories: 2,000 kcal')).toBeVisible();
   });
 });
+
+test('Settings and sign-in say that the diary lives only on this phone', async ({ app }) => {
+  const notice = app.text(/^Your diary lives only on this phone/);
+  await expect(notice).toBeVisible();
+  await app.tap(/^Guest/);
+  await app.tap('Continue with email');
+  await app.button('Send code').waitFor();
+  await expect(notice).toBeVisible();
+});

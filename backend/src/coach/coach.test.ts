@@ -116,6 +116,11 @@ describe('POST /coach/messages', () => {
 });
 
 describe('medical safety', () => {
+  test('tells the model never to diagnose', async () => {
+    await postAsGuest(QUESTION);
+    expect(getLastModelRequest().system).toContain('Never diagnose');
+  });
+
   test("prepends the advice to the model's reply", async () => {
     getBackend().model.queue('Great plan!');
     const response = await postAsGuest(UNSAFE_QUESTION);

@@ -72,6 +72,15 @@ describe('thread', () => {
     expect(await readThread(coach)).toEqual([['Question', 'failed']]);
   });
 
+  test('marks a message failed after 20 s without a reply', async () => {
+    const { coach } = await setUpCoach(() => new Promise(() => undefined));
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    void coach.sendMessage('Question');
+    await jest.advanceTimersByTimeAsync(20_000);
+    jest.useRealTimers();
+    expect(await readThread(coach)).toEqual([['Question', 'failed']]);
+  });
+
   test('marks a message failed when the app closed while sending it', async () => {
     const { respond, restart, sending } = await startPendingMessage();
     expect(await readThread((await restart()).coach)).toEqual([['Question', 'failed']]);

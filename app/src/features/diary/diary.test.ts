@@ -74,6 +74,12 @@ describe('a mixed meal', () => {
     ]);
   });
 
+  test('is repeated with the source "recent"', async () => {
+    const { diary, meal } = await openDiaryWithMeal();
+    const { entries } = await diary.repeat(meal, { date: TOMORROW, slot: 'lunch' });
+    expect(entries).toMatchObject([{ source: 'recent' }, { source: 'recent' }]);
+  });
+
   test('is restored once when undo is called twice after a delete', async () => {
     const { diary, meal } = await openDiaryWithMeal();
     const { undo } = await diary.remove(meal.id);

@@ -1,3 +1,4 @@
+import { rice } from '@mesura/core/diary/testing/foods';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
 test('stores a trimmed item across a restart', async () => {
@@ -22,4 +23,11 @@ test('updates an item without treating it as its own duplicate', async () => {
   await pantry.saveItem({ id: 'tuna', name: 'Tuna' });
   await pantry.saveItem({ id: 'tuna', name: 'Tuna', quantity: '2 cans' });
   expect(await pantry.refreshItems()).toMatchObject([{ name: 'Tuna', quantity: '2 cans' }]);
+});
+
+test('logs an idea with the source "idea"', async () => {
+  const { pantry } = (await openTestRuntime()).runtime;
+  const idea = { name: 'Rice bowl', ingredients: [rice] };
+  const { entries } = await pantry.logIdea(idea, { date: '2027-01-07', slot: 'dinner' });
+  expect(entries).toMatchObject([{ source: 'idea' }]);
 });
