@@ -7,10 +7,14 @@ import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import type { FastSession } from '@/db/schema/habits';
 import { useFormat } from '@/hooks/useFormat';
+import type { DayStyle } from '@/locales/format/formatDay';
 import { useNavigator } from '@/navigation/useNavigator';
 
+export const getEndDay = ({ startAt, endAt, timeZone }: FastSession) =>
+  dayOf(endAt ?? startAt, timeZone);
+
 /** A history row for an ended fast. Pressing it opens the editor. */
-export function FastRow({ fast }: { fast: FastSession }) {
+export function FastRow({ fast, dayStyle }: { fast: FastSession; dayStyle?: DayStyle }) {
   const { t } = useTranslation('fasting');
   const navigation = useNavigator();
   const format = useFormat();
@@ -21,7 +25,7 @@ export function FastRow({ fast }: { fast: FastSession }) {
     <ListRow
       leading={<IconTile icon={isCompleted ? Check : TimerOff} tone={tone} size={32} />}
       title={format.duration(endAt - fast.startAt)}
-      subtitle={`${format.relativeDay(dayOf(endAt, fast.timeZone))} · ${t(`schedules.${fast.schedule}`)}`}
+      subtitle={`${format.relativeDay(getEndDay(fast), dayStyle)} · ${t(`schedules.${fast.schedule}`)}`}
       value={<Tag label={t(`states.${fast.state}`)} tone={tone} />}
       chevron={false}
       onPress={() => navigation.navigate('EditFast', { fast })}

@@ -7,18 +7,19 @@ import { Text } from '@/components/Text';
 import type { WeightEntry } from '@/db/schema/habits';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
+import type { DayStyle } from '@/locales/format/formatDay';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { getChangeTone } from './changeTone';
 
-/** A weigh-in and its change since `previousEntry`. Pressing it opens the editor. */
-export function WeightRow({
-  entry,
-  previousEntry,
-}: {
+interface WeightRowProps {
   entry: WeightEntry;
   previousEntry?: WeightEntry;
-}) {
+  dayStyle?: DayStyle;
+}
+
+/** A weigh-in and its change since `previousEntry`. Pressing it opens the editor. */
+export function WeightRow({ entry, previousEntry, dayStyle }: WeightRowProps) {
   const { t } = useTranslation('progress');
   const navigation = useNavigator();
   const format = useFormat();
@@ -26,7 +27,7 @@ export function WeightRow({
   const changeKg = previousEntry ? entry.kg - previousEntry.kg : null;
   return (
     <ListRow
-      title={format.relativeDay(entry.date)}
+      title={format.relativeDay(entry.date, dayStyle)}
       subtitle={t(`entries.sources.${entry.source}`)}
       onPress={() => navigation.navigate('AddWeight', { entry })}
       trailing={

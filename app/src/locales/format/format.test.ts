@@ -36,7 +36,12 @@ test.each([
 test.each([
   ['en', '2027-01-07', 'full', 'Thursday, 7 January'],
   ['es', '2027-01-07', 'full', 'Jueves, 7 de enero'],
-  ['en', '2026-12-27', 'medium', 'Sun 27 Dec 2026'],
+  ['en', '2026-12-27', 'medium', 'Sun 27 Dec'],
+  ['en', '2026-10-10', 'short', '10 Oct'],
+  ['en', '2026-10-09', 'short', '9 Oct 2026'],
+  ['en', '2028-01-07', 'short', '7 Jan 2028'],
+  ['en', '2025-12-27', 'medium', 'Sat 27 Dec 2025'],
+  ['en', '2025-12-27', 'mediumWithoutYear', 'Sat 27 Dec'],
   ['es', '2026-12-27', 'long', '27 de diciembre de 2026'],
   ['es', '2027-01-06', 'weekday', 'mié'],
   ['en', '2027-09-01', 'month', 'Sep 2027'],

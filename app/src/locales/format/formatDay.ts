@@ -1,4 +1,4 @@
-import { weekdayOf, yearOf, type Day } from '@mesura/core/days';
+import { daysBetween, weekdayOf, yearOf, type Day } from '@mesura/core/days';
 import type { Language } from '@mesura/core/language';
 import { capitalise } from '@mesura/core/text';
 
@@ -17,11 +17,20 @@ const MONTH_NAMES = {
 };
 const LONG_DATE_SEPARATORS = { en: ' ', es: ' de ' };
 const ABBREVIATION_LENGTH = 3;
+const RECENT_DAY_COUNT = 90;
 
 export type DayStyle =
-  'full' | 'long' | 'medium' | 'short' | 'weekday' | 'weekdayLong' | 'month' | 'monthLong';
+  | 'full'
+  | 'long'
+  | 'medium'
+  | 'mediumWithoutYear'
+  | 'short'
+  | 'weekday'
+  | 'weekdayLong'
+  | 'month'
+  | 'monthLong';
 
-/** A date includes its year only when that differs from the year of `today`. */
+/** A date omits the year of `today`. An abbreviated one also omits the year of a recent day. */
 export function formatDay(day: Day, style: DayStyle, language: Language, today: Day): string {
   const dayOfMonth = Number(day.slice(8));
   const month = MONTH_NAMES[language][Number(day.slice(5, 7)) - 1] ?? '';
@@ -30,12 +39,14 @@ export function formatDay(day: Day, style: DayStyle, language: Language, today: 
   const shortWeekday = weekday.slice(0, ABBREVIATION_LENGTH);
   const optionalYear = yearOf(day) === yearOf(today) ? [] : [yearOf(day)];
   const longDate = [dayOfMonth, month, ...optionalYear].join(LONG_DATE_SEPARATORS[language]);
-  const shortDate = [dayOfMonth, shortMonth, ...optionalYear].join(' ');
+  const isRecent = day <= today && daysBetween(day, today) < RECENT_DAY_COUNT;
+  const shortDate = [dayOfMonth, shortMonth, ...(isRecent ? [] : optionalYear)].join(' ');
 
   const textByStyle = {
     full: capitalise(`${weekday}, ${longDate}`),
     long: longDate,
     medium: `${shortWeekday} ${shortDate}`,
+    mediumWithoutYear: `${shortWeekday} ${dayOfMonth} ${shortMonth}`,
     short: shortDate,
     weekday: shortWeekday,
     weekdayLong: weekday,

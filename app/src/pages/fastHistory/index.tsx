@@ -5,7 +5,7 @@ import { PagedList } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { EmptyFastHistory } from '@/features/fasting/EmptyFastHistory';
-import { FastRow } from '@/features/fasting/FastRow';
+import { FastRow, getEndDay } from '@/features/fasting/FastRow';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 
@@ -27,7 +27,8 @@ export function FastHistoryPage({ navigation }: PageProps<'FastHistory'>) {
       <PagedList
         loadRows={fasting.history}
         reloadOn={['fastChanged']}
-        renderRow={(fast) => <FastRow fast={fast} />}
+        getDay={getEndDay}
+        renderRow={(fast) => <FastRow fast={fast} dayStyle="mediumWithoutYear" />}
         emptyState={<EmptyFastHistory />}
       />
     </Screen>

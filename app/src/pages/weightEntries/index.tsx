@@ -24,8 +24,9 @@ export function WeightEntriesPage({ navigation }: PageProps<'WeightEntries'>) {
       <PagedList
         loadRows={weight.entries}
         reloadOn={['weightChanged']}
+        getDay={(entry) => entry.date}
         renderRow={(entry, previousEntry) => (
-          <WeightRow entry={entry} previousEntry={previousEntry} />
+          <WeightRow entry={entry} previousEntry={previousEntry} dayStyle="mediumWithoutYear" />
         )}
         emptyState={<EmptyWeightEntries />}
       />
