@@ -1,19 +1,21 @@
 import { clamp } from '@mesura/core/numbers';
 import { kgFrom, weightIn, weightRule } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { View } from 'react-native';
 import { DayField } from '@/components/DayField';
+import { EditorButtons } from '@/components/EditorButtons';
 import { RulerField } from '@/components/RulerField';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
 import type { PageProps } from '@/navigation/params';
 import { useToday } from '@/runtime/context';
+import { space } from '@/styles/tokens';
 import { WeightSheet } from './components/WeightSheet';
 import { useWeightEditor } from './hooks/useWeightEditor';
 
 export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation('progress');
   const format = useFormat();
   const { units } = useProfile();
   const entry = route.params?.entry;
@@ -44,15 +46,13 @@ export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
           {t('editor.replaces', { weight: format.weight(editor.replacedEntry.kg) })}
         </Text>
       )}
-      <Button label={t('common:save')} onPress={editor.saveEntry} />
-      {entry && (
-        <Button
-          label={t('editor.delete')}
-          variant="danger"
-          size="medium"
-          onPress={() => editor.deleteEntry(entry)}
+      <View style={{ marginTop: space.md }}>
+        <EditorButtons
+          deleteLabel={t('editor.delete')}
+          onSave={editor.saveEntry}
+          onDelete={entry && (() => editor.deleteEntry(entry))}
         />
-      )}
+      </View>
     </WeightSheet>
   );
 }

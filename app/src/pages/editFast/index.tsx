@@ -2,7 +2,7 @@ import { alignEndWithStart, goalAt, isLikelyForgotten } from '@mesura/core/fasti
 import { findPlanByHours } from '@mesura/core/fasting/plan';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { EditorButtons } from '@/components/EditorButtons';
 import { FieldError } from '@/components/FieldError';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
@@ -14,7 +14,7 @@ import { InstantField } from './components/InstantField';
 import { useFastEditor } from './hooks/useFastEditor';
 
 export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
-  const { t } = useTranslation(['fasting', 'common']);
+  const { t } = useTranslation('fasting');
   const { clock } = useRuntime();
   const { draft, problem, updateDraft, saveFast, deleteFast } = useFastEditor(route.params?.fast);
   const { id, startAt, endAt } = draft;
@@ -23,15 +23,11 @@ export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
   const footer = (
     <>
       <FieldError message={problem && t(`problems.${problem}`)} align="center" />
-      <Button label={t('common:save')} onPress={saveFast} />
-      {!!id && (
-        <Button
-          label={t('editor.delete')}
-          variant="danger"
-          size="medium"
-          onPress={() => deleteFast(id)}
-        />
-      )}
+      <EditorButtons
+        deleteLabel={t('editor.delete')}
+        onSave={saveFast}
+        onDelete={id ? () => deleteFast(id) : undefined}
+      />
     </>
   );
 

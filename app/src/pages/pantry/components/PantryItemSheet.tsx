@@ -5,8 +5,8 @@ import {
 } from '@mesura/core/ideas/limits';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
-import { Button } from '@/components/Button';
+import type { TextInput } from 'react-native';
+import { EditorButtons } from '@/components/EditorButtons';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
@@ -14,11 +14,10 @@ import type { PantryItem } from '@/db/schema/coach';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/runtime/context';
-import { layout } from '@/styles/layout';
 
 /** Edits `item`, or adds a new item when it is omitted. */
 export function PantryItemSheet({ item, onClose }: { item?: PantryItem; onClose: () => void }) {
-  const { t } = useTranslation(['pantry', 'common']);
+  const { t } = useTranslation('pantry');
   const { pantry } = useRuntime();
   const confirmDiscard = useConfirmDiscard();
   const quantityRef = useRef<TextInput>(null);
@@ -54,17 +53,11 @@ export function PantryItemSheet({ item, onClose }: { item?: PantryItem; onClose:
   }
 
   const footer = (
-    <View style={layout.row}>
-      {item && (
-        <Button variant="danger" label={t('common:delete')} onPress={() => deleting.run(item)} />
-      )}
-      <Button
-        label={t('common:save')}
-        busy={saving.busy}
-        style={layout.fill}
-        onPress={saving.run}
-      />
-    </View>
+    <EditorButtons
+      isSaving={saving.busy}
+      onSave={saving.run}
+      onDelete={item && (() => deleting.run(item))}
+    />
   );
 
   return (
