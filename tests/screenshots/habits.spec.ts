@@ -14,6 +14,8 @@ test('fasting', async ({ app, page, t, captureScreen }) => {
   await captureScreen('fasting-empty');
   await page.getByRole('radio', { name: t('fasting:schedules.custom') }).click();
   await captureScreen('fasting-custom');
+  await page.getByRole('radio', { name: t('fasting:omadSpoken') }).click();
+  await captureScreen('fasting-omad');
   await page.getByRole('radio', { name: '16:8' }).click();
 
   await loadHistory(page, 30);
@@ -72,6 +74,7 @@ test('progress', async ({ app, page, t, captureScreen }) => {
   await app.tap(t('save'));
   await captureScreen('progress-one-weigh-in');
   await becomePro(page);
+  await app.button(t('undo')).waitFor({ state: 'hidden' });
   await scrollToTop(suggestionTitle);
   await captureScreen('progress-suggestion-collecting');
 

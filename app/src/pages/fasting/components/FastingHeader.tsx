@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -17,16 +18,23 @@ export function FastingHeader() {
   const { fasting } = useRuntime();
   const plan = useStore(fasting.store, (state) => state.active ?? state.plan);
   const { data: streakDays } = useLoaded(fasting.readStreak, ['fastChanged', 'timeChanged']);
+  const isNarrowWindow = useIsNarrowWindow();
   const subtitle =
     plan.schedule === 'omad'
       ? t('omadSummary')
       : t('planSummary', { fasting: plan.targetHours, eating: eatingHours(plan) });
 
   const streakBadge = streakDays !== undefined && (
-    <Card padding={space.sm} style={[layout.row, styles.badge]}>
+    <Card
+      accessible
+      role="status"
+      aria-label={t('streak', { count: streakDays })}
+      padding={space.sm}
+      style={[layout.row, styles.badge]}
+    >
       <Icon icon={Flame} size={16} tone={streakDays > 0 ? 'fat' : 'neutral'} />
       <Text variant="secondary" weight="semibold" style={layout.shrink}>
-        {t('streak', { count: streakDays })}
+        {isNarrowWindow ? streakDays : t('streak', { count: streakDays })}
       </Text>
     </Card>
   );

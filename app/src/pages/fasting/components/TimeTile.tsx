@@ -27,18 +27,20 @@ export function TimeTile({ label, instant, onEdit }: TimeTileProps) {
   const dayStyle = daysAgo < DAYS_PER_WEEK ? 'weekday' : 'short';
   const dayText = daysAgo === 0 ? format.relativeDay(day) : capitalise(format.day(day, dayStyle));
   const content = (
-    <View style={layout.fill}>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
+    <>
+      <View style={layout.spread}>
+        <Text variant="caption" color="secondary" style={layout.shrink}>
+          {label}
+        </Text>
+        {onEdit && <Icon icon={Pencil} size={14} color="green" />}
+      </View>
       <Text weight="semibold">{`${dayText} ${format.time(instant)}`}</Text>
-    </View>
+    </>
   );
-  if (!onEdit) return <View style={[layout.row, styles.tile]}>{content}</View>;
+  if (!onEdit) return <View style={styles.tile}>{content}</View>;
   return (
-    <Touchable onPress={onEdit} style={[layout.row, styles.tile]}>
+    <Touchable onPress={onEdit} style={styles.tile}>
       {content}
-      <Icon icon={Pencil} size={16} color="green" />
     </Touchable>
   );
 }
@@ -46,7 +48,6 @@ export function TimeTile({ label, instant, onEdit }: TimeTileProps) {
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flex: 1,
-    gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.inset,

@@ -1,7 +1,7 @@
 import type { Instant } from '@mesura/core/days';
 import { goalAt, type Phase } from '@mesura/core/fasting/fast';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Ring } from '@/components/Ring';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -38,6 +38,7 @@ export function TimerRing({ phase, now, targetHours }: TimerRingProps) {
 
   const title = t(`timer.${phase.kind}`);
   const { value, caption } = formatReading();
+  const hasTwoDigitHours = value.length > '9:59:59'.length;
   const isFasting = phase.kind === 'fasting' || phase.kind === 'pastGoal';
   return (
     <View style={layout.centre}>
@@ -52,7 +53,13 @@ export function TimerRing({ phase, now, targetHours }: TimerRingProps) {
         <Text variant="secondary" color="secondary" maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
-        <Text variant="ring" tabular numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="ring"
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={hasTwoDigitHours && styles.longValue}
+        >
           {value}
         </Text>
         <Text
@@ -67,3 +74,5 @@ export function TimerRing({ phase, now, targetHours }: TimerRingProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ longValue: { fontSize: 36 } });
