@@ -1,13 +1,16 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { TabBarInset, useBottomInset } from '@/hooks/useBottomInset';
-import { makeStyles } from '@/styles/theme';
+import { layout } from '@/styles/layout';
+import { makeStyles, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { useToastClearance } from './Toast/useToastClearance';
 
-/** A page's pinned actions, on a raised card unless `plain`. */
-export function BottomBar({ plain, style, ...props }: ViewProps & { plain?: boolean }) {
+/** A page's pinned actions, on a raised card. If `plain`, the content fades out above them instead. */
+export function BottomBar({ plain, style, children, ...props }: ViewProps & { plain?: boolean }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const paddingBottom = Math.max(useBottomInset(), space.md);
   const [height, setHeight] = useState(0);
   // Hidden tabs stay mounted, so one tab's bar would offset the toasts of the others.
@@ -18,12 +21,21 @@ export function BottomBar({ plain, style, ...props }: ViewProps & { plain?: bool
       {...props}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.bar, !plain && styles.raised, { paddingBottom }, style]}
-    />
+    >
+      {plain && (
+        <LinearGradient
+          colors={[`${colors.page}00`, colors.page]}
+          style={[styles.fade, layout.untouchable]}
+        />
+      )}
+      {children}
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   bar: { gap: space.xs, paddingTop: space.md, paddingHorizontal: space.gutter },
+  fade: { position: 'absolute', top: -space.md, right: 0, left: 0, height: space.md },
   raised: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/styles/layout';
-import { size } from '@/styles/tokens';
+import { size, space } from '@/styles/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,19 +28,27 @@ export function PageHeader({ title, subtitle, close, onBack, trailing }: PageHea
         label={t(close ? 'close' : 'back')}
         onPress={onBack ?? navigation.goBack}
       />
-      <View style={layout.fill}>
-        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="secondary" align="center">
-            {subtitle}
+      <View style={[layout.fill, styles.content]}>
+        <View style={trailing ? layout.fill : styles.titles}>
+          <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="caption" color="secondary" align="center">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View style={trailing ? [layout.row, styles.trailing] : styles.spacer}>{trailing}</View>
       </View>
-      <View style={[layout.row, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ trailing: { minWidth: size.touch } });
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flexGrow: 1, maxWidth: '100%' },
+  trailing: { minWidth: size.touch, marginLeft: space.sm },
+  // Centres the title by mirroring the back button, and shrinks before a long title wraps.
+  spacer: { width: size.touch + space.sm, flexShrink: 1 },
+});
