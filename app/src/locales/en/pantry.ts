@@ -48,7 +48,7 @@ export const pantry = {
     allExcluded: 'Your diet and allergies rule out everything in your pantry. Add another food.',
     targetReachedTitle: "You've reached today's target",
     targetReachedMessage:
-      'No full meal fits now. If you are still hungry, fruit, raw vegetables or a herbal tea add little. New ideas will be here tomorrow.',
+      'No full meal fits now. Still hungry? Fruit, raw vegetables and herbal tea are light choices. New ideas will be here tomorrow.',
     lowMacros: 'Little or none left today: {{macros}}. These ideas keep that to a few grams.',
     outdated: 'Your day has changed since these ideas. Get new ones to fit what is left.',
     log: 'Log',

@@ -23,9 +23,9 @@ export function PantryPage() {
   const scrollRef = useRef<ScrollView>(null);
   const pantryHeight = useRef(0);
 
-  // On a small screen the pantry would hide newly arrived ideas.
+  // On a small screen the pantry would hide the spinner and the ideas that replace it.
   useEffect(() => {
-    if (batch && !isLoading)
+    if (batch || isLoading)
       scrollRef.current?.scrollTo({ y: pantryHeight.current, animated: false });
   }, [batch, isLoading]);
 

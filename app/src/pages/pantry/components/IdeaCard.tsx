@@ -1,4 +1,5 @@
 import type { MealIdea } from '@mesura/core/contract/ideas';
+import { nutrientsIn } from '@mesura/core/diary/portion';
 import { capitalise } from '@mesura/core/text';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -29,6 +30,12 @@ interface IdeaCardProps {
   onLog: () => Promise<void>;
 }
 
+/** A generic dish takes the icon of its highest-energy ingredient, as its diary row will. */
+function getIconKind({ kind, ingredients }: MealIdea) {
+  if (kind !== 'dish') return kind;
+  return [...ingredients].sort((a, b) => nutrientsIn(b).kcal - nutrientsIn(a).kcal)[0]?.kind;
+}
+
 export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
   const { t } = useTranslation('pantry');
   const format = useFormat();
@@ -38,8 +45,8 @@ export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
   );
 
   async function logFromRecipe() {
-    await onLog();
     setIsRecipeOpen(false);
+    await onLog();
   }
 
   return (
@@ -48,11 +55,11 @@ export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
         style={[layout.row, { gap: space.md, minHeight: size.touch }]}
         onPress={() => setIsRecipeOpen(true)}
       >
-        <FoodIcon kind={idea.kind} />
+        <FoodIcon kind={getIconKind(idea)} />
         <View style={layout.fill}>
           <Text weight="semibold">{idea.name}</Text>
           <Text variant="secondary" color="secondary" numberOfLines={2}>
-            {ingredientNames} · {joinUnits(format.grams(idea.grams))}
+            {`${ingredientNames}\u00a0·\u00a0${joinUnits(format.grams(idea.grams))}`}
           </Text>
         </View>
         <Icon icon={ChevronRight} size={16} color="secondary" />
@@ -80,7 +87,12 @@ export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
         visible={isRecipeOpen}
         title={idea.name}
         footer={
-          !isLogged && <Button icon={Plus} label={t('ideas.logMeal')} onPress={logFromRecipe} />
+          <Button
+            icon={isLogged ? Check : Plus}
+            label={t(isLogged ? 'ideas.logged' : 'ideas.logMeal')}
+            disabled={isLogged}
+            onPress={logFromRecipe}
+          />
         }
         onClose={() => setIsRecipeOpen(false)}
       >

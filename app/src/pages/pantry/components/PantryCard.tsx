@@ -53,6 +53,7 @@ export function PantryCard() {
           label={t('items.add')}
           variant="tint"
           size={32}
+          style={styles.addButton}
           onPress={() => setEditor({})}
         />
       </View>
@@ -68,4 +69,8 @@ export function PantryCard() {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: 14, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: space.xs },
+  // Aligns the 32-point circle, not its 44-point target, with the quantities.
+  addButton: { marginRight: -6 },
+});

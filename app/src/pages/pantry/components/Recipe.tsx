@@ -39,7 +39,7 @@ export function Recipe({ idea }: { idea: MealIdea }) {
       <ListGroup plain title={t('ideas.method')}>
         {idea.method.map((step, index) => (
           <View key={index} style={styles.step}>
-            <Text weight="semibold" color="green">
+            <Text weight="semibold" color="green" tabular>
               {index + 1}.
             </Text>
             <Text style={layout.fill}>{step}</Text>

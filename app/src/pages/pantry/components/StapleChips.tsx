@@ -9,7 +9,7 @@ import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
-const STAPLES = ['eggs', 'rice', 'chicken', 'lentils', 'spinach', 'tomatoes'] as const;
+const STAPLES = ['eggs', 'rice', 'spinach', 'chicken', 'lentils', 'tomatoes'] as const;
 
 export function StapleChips({ items }: { items: PantryItem[] }) {
   const { t } = useTranslation('pantry');
