@@ -10,7 +10,7 @@ test('coach', async ({ app, page, context, backend, t, captureScreen }) => {
   await captureScreen('coach-empty');
 
   await app.tap(t('coach:suggestions.progress'));
-  await expect(app.text(t('coach:messagesLeft', { count: 4, limit: 5 }))).toBeVisible();
+  await expect(app.button(t('coach:messagesLeft', { count: 4, limit: 5 }))).toBeVisible();
   await captureScreen('coach');
 
   await page.getByRole('button', { name: t('coach:summary.title') }).click();
@@ -34,12 +34,30 @@ test('coach', async ({ app, page, context, backend, t, captureScreen }) => {
   await captureScreen('coach-offline');
 });
 
+test('coach with Pro', async ({ app, page, t, captureScreen }) => {
+  await app.open();
+  await grantConsent(page);
+  await becomePro(page);
+  await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 30));
+  await page.getByRole('tab', { name: t('tabs.Coach') }).click();
+  await app.tap(t('coach:suggestions.weeklyReview'));
+  await app.button(t('coach:report.action')).waitFor();
+  await captureScreen('coach-weekly-review');
+
+  await page.getByRole('button', { name: t('coach:summary.title') }).click();
+  await app.text(t('yesterday')).waitFor();
+  await app.text(t('coach:summary.recentDays')).evaluate((element) => element.scrollIntoView());
+  await captureScreen('coach-summary-recent-days');
+});
+
 test('diet', async ({ app, page, t, captureScreen }) => {
   await app.open();
   await app.tap(t('settings:title'));
   await page.getByRole('button', { name: t('coach:diet.title') }).click();
   await page.getByRole('switch', { name: t('coach:diet.allergens.milk') }).click();
   await captureScreen('diet');
+  await app.text(t('coach:diet.avoidedHint')).scrollIntoViewIfNeeded();
+  await captureScreen('diet-avoided-foods');
 });
 
 test('pantry', async ({ app, page, context, backend, t, captureScreen }) => {
@@ -90,6 +108,7 @@ test('pantry', async ({ app, page, context, backend, t, captureScreen }) => {
   await captureScreen('pantry-recipe');
   await app.tap(t('pantry:ideas.logMeal'));
   await context.setOffline(true);
+  await page.getByText(t('pantry:ideas.method')).waitFor({ state: 'detached' });
   await captureScreen('pantry-logged-offline');
 });
 

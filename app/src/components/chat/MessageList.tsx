@@ -11,6 +11,7 @@ import { useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { Banner } from '../Banner';
+import { Card } from '../Card';
 import { Text } from '../Text';
 import { MessageRow } from './MessageRow';
 
@@ -59,9 +60,9 @@ export function MessageList({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.empty}
+        contentContainerStyle={[styles.content, styles.empty]}
       >
-        {emptyState}
+        <Card padding={space.sm}>{emptyState}</Card>
       </ScrollView>
     );
   }
@@ -100,6 +101,6 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.gutter },
+  content: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  empty: { flexGrow: 1, justifyContent: 'center' },
 });

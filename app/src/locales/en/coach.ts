@@ -24,7 +24,7 @@ export const coach = {
   summary: {
     title: 'What your coach sees',
     intro:
-      'This is all that goes to the AI, with your question, your language and units, and up to {{turnCount}} earlier messages. Our server keeps none of it.',
+      'The AI receives only this summary, your question, your language and units, and up to {{turnCount}} earlier messages. Our server keeps none of it.',
     localTime: 'Date and time',
     goal: 'Goal',
     target: 'Target',
@@ -60,7 +60,7 @@ export const coach = {
   diet: {
     title: 'Diet and allergies',
     intro:
-      'Your coach and meal ideas follow this. With a serious allergy, always check labels too.',
+      'Your coach and meal ideas follow these choices. If an allergy is serious, always check labels too.',
     dietHeading: 'Diet',
     allergensHeading: 'Allergies and intolerances',
     avoidedLabel: 'Other foods to avoid',

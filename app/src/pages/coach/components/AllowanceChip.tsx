@@ -1,7 +1,9 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { Tag } from '@/components/Tag';
 import { useAllowance, useIsPro, usePaywall } from '@/features/subscription/hooks';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 
 /** A subscriber sees the fair-use count only when this few messages remain. */
 const PRO_COUNT_THRESHOLD = 20;
@@ -11,6 +13,7 @@ export function AllowanceChip() {
   const { left, limit } = useAllowance().coach;
   const isPro = useIsPro();
   const openPaywall = usePaywall();
+  const isNarrowWindow = useIsNarrowWindow();
   const label = t('messagesLeft', { count: left, limit });
 
   if (isPro)
@@ -19,7 +22,9 @@ export function AllowanceChip() {
     <Chip
       accent
       tone={left === 0 ? 'warning' : undefined}
-      label={label}
+      icon={isNarrowWindow ? MessageCircle : undefined}
+      label={isNarrowWindow ? `${left}/${limit}` : label}
+      aria-label={label}
       style={{ maxWidth: '55%' }}
       onPress={() => openPaywall(left === 0 ? 'coach' : 'settings')}
     />

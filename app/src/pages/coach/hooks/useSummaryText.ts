@@ -2,8 +2,10 @@ import type { CoachSummary, DaySummary } from '@mesura/core/coach/summary';
 import { macros, type Nutrients } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 
-const joinParts = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
+const joinParts = (parts: (string | false | null)[]) =>
+  joinUnits(parts.filter(Boolean).join(' · '));
 
 export function useSummaryText() {
   const { t } = useTranslation(['coach', 'common', 'fasting']);

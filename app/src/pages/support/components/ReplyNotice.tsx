@@ -31,7 +31,7 @@ export function ReplyNotice() {
       </Text>
       {permission.data === 'undecided' && (
         <Button
-          variant="tint"
+          variant="secondary"
           size="small"
           icon={Bell}
           label={t('notifyMe')}
