@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
+import { formatWeekdays } from './formatWeekdays';
 
 export const useRemindersState = () => useStore(useRuntime().reminders.store);
 
@@ -33,14 +34,14 @@ export function useScheduleLabel({ time, days }: Reminder) {
     '6,7': t('schedule.weekends'),
   };
   const presetLabel = presetLabels[selected.map(({ weekday }) => weekday).join()];
-  return `${time} · ${presetLabel ?? selected.map(({ shortName }) => shortName).join(', ')}`;
+  return `${time} · ${presetLabel ?? formatWeekdays(selected)}`;
 }
 
 /** For example "22:00–07:00", or "Off" when there is no window. */
 export function useQuietHoursLabel() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('reminders');
   const { quietHours } = useRemindersState();
   return countQuietMinutes(quietHours) > 0
     ? `${quietHours.startTime}–${quietHours.endTime}`
-    : t('off');
+    : t('quietHours.off');
 }

@@ -14,8 +14,6 @@ export const common = {
   notNow: 'Not now',
   seeAll: 'See all',
   openSettings: 'Open settings',
-  on: 'On',
-  off: 'Off',
   pro: 'Pro',
   terms: 'Terms',
   privacy: 'Privacy',

@@ -2,6 +2,7 @@ export const reminders = {
   title: 'Reminders',
   enabledCount_one: '{{count}} on',
   enabledCount_other: '{{count}} on',
+  off: 'Off',
   mutedTag: 'Muted',
   delayedTag: 'Delayed',
   schedulingFailed: "Couldn't set your reminders on this phone.",
@@ -37,9 +38,9 @@ export const reminders = {
     time: 'Time',
     days: 'Repeat on',
     missingDays: 'Choose at least one day.',
-    dropped: "That's in your quiet hours ({{startTime}}–{{endTime}}), so it won't be sent.",
+    dropped: "That's in your quiet hours ({{startTime}}–\u2060{{endTime}}), so it won't be sent.",
     delayed:
-      "That's in your quiet hours ({{startTime}}–{{endTime}}), so it will wait until they end.",
+      "That's in your quiet hours ({{startTime}}–\u2060{{endTime}}), so it will wait until they end.",
     hints: {
       meal: "Skipped when you've already logged this meal or you're fasting.",
       weigh_in: "Skipped when you've already weighed in that day.",
@@ -52,6 +53,7 @@ export const reminders = {
   quietHours: {
     title: 'Quiet hours',
     toggle: 'Use quiet hours',
+    off: 'Off',
     from: 'From',
     until: 'Until',
     duration: '{{duration}} without notifications, every day',
@@ -90,7 +92,7 @@ export const reminders = {
   },
   ai: {
     title: 'AI notifications',
-    headline: 'A nudge that knows your day',
+    headline: 'A nudge that knows your\u00a0day',
     description: 'Up to two a day, written by your coach from your goal and your latest logs.',
     toggle: 'Send AI notifications',
     unlock: 'Unlock with Pro',
@@ -112,7 +114,7 @@ export const reminders = {
       },
       current: {
         title: 'Always up to date',
-        text: 'Rewritten whenever you log, so the numbers stay true',
+        text: 'Rewritten whenever you log, so the numbers stay accurate',
       },
       privacy: { title: 'Private', text: 'The AI sees only the same summary as your coach' },
     },

@@ -16,8 +16,6 @@ export const common: typeof english = {
   notNow: 'Ahora no',
   seeAll: 'Ver todo',
   openSettings: 'Abrir ajustes',
-  on: 'Activado',
-  off: 'Desactivado',
   pro: 'Pro',
   terms: 'Términos',
   privacy: 'Privacidad',
@@ -61,7 +59,7 @@ export const common: typeof english = {
   },
   discard: {
     title: '¿Descartar los cambios?',
-    message: 'Lo que escribiste no se ha guardado.',
+    message: 'Aún no se han guardado.',
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },

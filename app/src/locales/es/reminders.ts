@@ -4,6 +4,7 @@ export const reminders: typeof english = {
   title: 'Recordatorios',
   enabledCount_one: '{{count}} activo',
   enabledCount_other: '{{count}} activos',
+  off: 'Inactivos',
   mutedTag: 'Silenciado',
   delayedTag: 'Aplazado',
   schedulingFailed: 'No se pudieron programar tus recordatorios en este teléfono.',
@@ -39,9 +40,10 @@ export const reminders: typeof english = {
     time: 'Hora',
     days: 'Repetir',
     missingDays: 'Elige al menos un día.',
-    dropped: 'Cae en tus horas de silencio ({{startTime}}–{{endTime}}), así que no se enviará.',
+    dropped:
+      'Cae en tus horas de silencio ({{startTime}}–\u2060{{endTime}}), así que no se enviará.',
     delayed:
-      'Cae en tus horas de silencio ({{startTime}}–{{endTime}}), así que llegará cuando terminen.',
+      'Cae en tus horas de silencio ({{startTime}}–\u2060{{endTime}}), así que llegará cuando terminen.',
     hints: {
       meal: 'Se omite si ya registraste esta comida o estás ayunando.',
       weigh_in: 'Se omite si ya registraste tu peso ese día.',
@@ -54,6 +56,7 @@ export const reminders: typeof english = {
   quietHours: {
     title: 'Horas de silencio',
     toggle: 'Usar horas de silencio',
+    off: 'Inactivas',
     from: 'Desde',
     until: 'Hasta',
     duration: '{{duration}} sin notificaciones, cada día',
@@ -98,7 +101,7 @@ export const reminders: typeof english = {
   },
   ai: {
     title: 'Notificaciones con IA',
-    headline: 'Un aviso que conoce tu día',
+    headline: 'Un aviso que conoce tu\u00a0día',
     description:
       'Hasta dos al día, escritas por tu coach a partir de tu meta y tus últimos registros.',
     toggle: 'Recibir notificaciones con IA',
@@ -121,7 +124,7 @@ export const reminders: typeof english = {
       },
       current: {
         title: 'Siempre al día',
-        text: 'Se reescriben con cada registro para que las cifras sean ciertas',
+        text: 'Se reescriben con cada registro para que las cifras sean correctas',
       },
       privacy: { title: 'Privadas', text: 'La IA solo ve el mismo resumen que tu coach' },
     },

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { useAction } from '@/hooks/useAction';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useRuntime } from '@/runtime/context';
 import type { Tone } from '@/styles/theme';
 import { useRemindersState, useScheduleLabel } from '../hooks';
@@ -29,6 +30,7 @@ export function ReminderRow({ reminder, title, icon, tone }: ReminderRowProps) {
   const { reminders } = useRuntime();
   const { quietHours } = useRemindersState();
   const scheduleLabel = useScheduleLabel(reminder);
+  const isNarrowWindow = useIsNarrowWindow();
   const [isEditing, setIsEditing] = useState(false);
   const isInQuietHours =
     reminder.enabled &&
@@ -60,7 +62,7 @@ export function ReminderRow({ reminder, title, icon, tone }: ReminderRowProps) {
             />
           )
         }
-        chevron
+        chevron={!isNarrowWindow}
         onPress={() => setIsEditing(true)}
         action={<RowToggle label={title} value={reminder.enabled} onChange={toggle.run} />}
       />

@@ -17,7 +17,14 @@ const BAR_START_MINUTES = Array.from(
   { length: DAY_MINUTES / BAR_MINUTES },
   (_, index) => index * BAR_MINUTES,
 );
-const AXIS_LABELS = ['00', '06', '12', '18', '24'];
+/** The outer labels are half as wide, which centres each inner label on its hour. */
+const AXIS_LABELS = [
+  { hour: '00', align: 'left', flex: 1 },
+  { hour: '06', align: 'center', flex: 2 },
+  { hour: '12', align: 'center', flex: 2 },
+  { hour: '18', align: 'center', flex: 2 },
+  { hour: '24', align: 'right', flex: 1 },
+] as const;
 
 export function QuietHoursTimeline() {
   const { t } = useTranslation('reminders');
@@ -49,9 +56,9 @@ export function QuietHoursTimeline() {
             />
           ))}
         </View>
-        <View style={layout.spread}>
-          {AXIS_LABELS.map((hour) => (
-            <Text key={hour} variant="caption" color="onForest">
+        <View style={styles.axis}>
+          {AXIS_LABELS.map(({ hour, align, flex }) => (
+            <Text key={hour} variant="caption" color="onForest" align={align} style={{ flex }}>
               {hour}
             </Text>
           ))}
@@ -63,6 +70,7 @@ export function QuietHoursTimeline() {
 
 const useStyles = makeStyles(({ colors }) => ({
   chart: { marginTop: space.lg, gap: space.sm },
+  axis: { flexDirection: 'row' },
   bars: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 32 },
   bar: { flex: 1, height: '40%', borderRadius: radius.pill, backgroundColor: colors.glassLine },
   quietBar: { height: '100%', backgroundColor: colors.forestAccent },

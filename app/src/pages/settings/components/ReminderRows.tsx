@@ -6,7 +6,7 @@ import { useRemindersState } from '@/features/reminders/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
 
 export function ReminderRows() {
-  const { t } = useTranslation(['reminders', 'common']);
+  const { t } = useTranslation('reminders');
   const navigation = useNavigator();
   const { permission, reminders } = useRemindersState();
   const enabledCount = reminders.filter(({ kind, enabled }) => enabled && kind !== 'ai').length;
@@ -17,7 +17,7 @@ export function ReminderRows() {
         icon={Bell}
         tone="fat"
         title={t('title')}
-        value={isActive ? t('enabledCount', { count: enabledCount }) : t('common:off')}
+        value={isActive ? t('enabledCount', { count: enabledCount }) : t('off')}
         onPress={() => navigation.navigate('Reminders')}
       />
       <QuietHoursRow />
