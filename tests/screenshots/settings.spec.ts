@@ -1,3 +1,4 @@
+import { signInWithoutUi } from '../support/account';
 import { test } from '../support/screenshots';
 
 test('settings', async ({ app, page, t, captureScreen }) => {
@@ -33,4 +34,28 @@ test('settings', async ({ app, page, t, captureScreen }) => {
   await page.evaluate(() => mesuraDev.runtime.weight.record({ kg: 80 }));
   await app.text(t('settings:targetOffer.title')).scrollIntoViewIfNeeded();
   await captureScreen('goals-offer');
+});
+
+test('settings with an account and a month of data', async ({
+  app,
+  page,
+  backend,
+  t,
+  captureScreen,
+}) => {
+  await app.open();
+  await signInWithoutUi(page, backend, 'alex@example.com');
+  await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 30));
+  await page.evaluate(() =>
+    mesuraDev.runtime.coach.saveRestrictions({
+      diet: 'unrestricted',
+      allergens: ['milk'],
+      avoidedFoods: ['Kiwi'],
+    }),
+  );
+  await app.tap(t('settings:title'));
+  await page.getByRole('switch', { name: t('health:title') }).click();
+  await captureScreen('settings-signed-in');
+  await app.text(t('settings:storageNotice')).scrollIntoViewIfNeeded();
+  await captureScreen('settings-scrolled');
 });

@@ -7,15 +7,15 @@ import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 
-export function LocalDiaryNotice() {
+export function LocalDiaryNotice({ message }: { message?: string }) {
   const { t } = useTranslation('account');
   return (
-    <Card style={[layout.row, { gap: space.md }]}>
+    <Card padding={14} style={[layout.row, { gap: space.md }]}>
       <IconTile icon={Smartphone} />
       <View style={layout.fill}>
         <Text weight="semibold">{t('localDiary.title')}</Text>
         <Text variant="secondary" color="secondary">
-          {t('localDiary.message')}
+          {message ?? t('localDiary.message')}
         </Text>
       </View>
     </Card>

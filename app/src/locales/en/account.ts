@@ -39,12 +39,12 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a code to {{email}}.\nIt works for {{minutes}} minutes.',
+    message: 'We sent a code to {{email}}.\nIt expires in {{minutes}} minutes.',
     label: '{{length}}-digit code',
     incomplete: 'Enter all {{length}} digits.',
     invalid: "That code isn't right, or it has expired. Try again or get a new one.",
     resend: 'Send a new code',
-    resendIn: 'No email? Check spam, or get a new code in {{seconds}}\u00a0s.',
+    resendIn: 'No email? Check spam, or resend in {{seconds}}\u00a0s.',
     resent: 'We sent you a new code.',
   },
   conflict: {
@@ -86,7 +86,7 @@ export const account = {
       label: 'Delete account',
       confirmTitle: 'Delete your account?',
       confirmMessage:
-        'Your account and your diary will be gone for good. A store subscription goes on until you cancel it.',
+        'Your account and your diary will be gone for good. Any subscription continues until you cancel it.',
       offline: 'Nothing was deleted. Connect and try again.',
       unconfirmed: "We couldn't confirm the deletion",
       sessionEnded: 'Your session has ended. Sign in again to delete your account.',

@@ -1,7 +1,6 @@
 export const backup = {
   title: 'Export and import',
-  intro:
-    'Your diary lives only on this phone and is left out of cloud backups. Export it now and then, and before you change phones.',
+  intro: 'It is left out of cloud backups. Export it now and then, and before you change phones.',
   export: {
     title: 'Export',
     everything: {
@@ -17,13 +16,13 @@ export const backup = {
   import: {
     title: 'Import',
     action: 'Import from a file',
-    subtitle: 'Restores a Mesura JSON export, without duplicates',
+    subtitle: 'Restores an export, without duplicates',
     welcomeAction: 'New phone? Import your diary',
     confirmTitle: 'Import this file?',
     contents:
-      'Exported on {{date}}.\nFoods logged: {{entryCount}} · Weigh-ins: {{weightCount}} · Fasts: {{fastCount}}',
+      'Exported on {{date}}.\nFoods:\u00a0{{entryCount}} · Weigh-ins:\u00a0{{weightCount}} · Fasts:\u00a0{{fastCount}}',
     mergeNotice:
-      "What you logged on this phone stays. Your goals, reminders and preferences become the file's.",
+      'What you logged on this phone stays. The file replaces your goals, reminders and preferences.',
     confirm: 'Import',
     done: 'Your data is imported.',
     failed: "Couldn't import that file. Please try again.",

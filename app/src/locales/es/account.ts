@@ -9,8 +9,8 @@ export const account: typeof english = {
     appleAccount: 'Cuenta de Apple',
     signedIn: 'Sesión iniciada',
     notSignedIn: 'Sin iniciar sesión',
-    loggedDays_one: '{{days}} día registrado',
-    loggedDays_other: '{{days}} días registrados',
+    loggedDays_one: '{{days}}\u00a0día\u00a0registrado',
+    loggedDays_other: '{{days}}\u00a0días\u00a0registrados',
     hint: 'Abre tu cuenta',
   },
   options: {
@@ -88,7 +88,7 @@ export const account: typeof english = {
       label: 'Eliminar cuenta',
       confirmTitle: '¿Eliminar tu cuenta?',
       confirmMessage:
-        'Tu cuenta y tu diario desaparecerán para siempre. Una suscripción de la tienda sigue activa hasta que la canceles.',
+        'Tu cuenta y tu diario desaparecerán para siempre. Si tienes una suscripción, seguirá activa hasta que la canceles.',
       offline: 'No se eliminó nada. Conéctate e inténtalo de nuevo.',
       unconfirmed: 'No pudimos confirmar la eliminación',
       sessionEnded: 'Tu sesión terminó. Inicia sesión de nuevo para eliminar tu cuenta.',

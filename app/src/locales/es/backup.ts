@@ -3,7 +3,7 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   title: 'Exportar e importar',
   intro:
-    'Tu diario solo está en este teléfono y no entra en las copias en la nube. Expórtalo de vez en cuando y antes de cambiar de teléfono.',
+    'No se incluye en las copias de seguridad en la nube. Expórtalo de vez en cuando y antes de cambiar de teléfono.',
   export: {
     title: 'Exportar',
     everything: {
@@ -27,12 +27,12 @@ export const backup: typeof english = {
   },
   import: {
     title: 'Importar',
-    action: 'Importar desde un archivo',
-    subtitle: 'Restaura un archivo JSON de Mesura, sin duplicados',
+    action: 'Importar un archivo',
+    subtitle: 'Restaura una copia, sin duplicados',
     welcomeAction: '¿Teléfono nuevo? Importa tu diario',
     confirmTitle: '¿Importar este archivo?',
     contents:
-      'Exportado el {{date}}.\nAlimentos: {{entryCount}} · Pesos: {{weightCount}} · Ayunos: {{fastCount}}',
+      'Exportado el {{date}}.\nAlimentos:\u00a0{{entryCount}} · Pesos:\u00a0{{weightCount}} · Ayunos:\u00a0{{fastCount}}',
     mergeNotice:
       'Lo que registraste en este teléfono se conserva. Tus objetivos, recordatorios y preferencias serán los del archivo.',
     confirm: 'Importar',

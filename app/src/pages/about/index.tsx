@@ -22,9 +22,11 @@ export function AboutPage() {
   const navigation = useNavigator();
   return (
     <Screen header={<PageHeader title={t('about.title')} />} gap={space.md}>
-      <View style={layout.centre}>
+      <View style={[layout.centre, { marginTop: space.md }]}>
         <Logo size={64} />
-        <Text variant="title">Mesura</Text>
+        <Text variant="title" style={{ marginTop: space.sm }}>
+          Mesura
+        </Text>
         <Text variant="secondary" color="secondary">
           {t('about.version', { version: Constants.expoConfig?.version })}
         </Text>

@@ -1,9 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
+import { LocalDiaryNotice } from '@/components/account/LocalDiaryNotice';
 import { ListGroup } from '@/components/ListGroup';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
@@ -16,7 +15,7 @@ export function BackupPage() {
   const { t } = useTranslation('backup');
   return (
     <Screen header={<PageHeader title={t('title')} />} gap={space.md}>
-      <Banner tone="protein" icon={Smartphone} message={t('intro')} />
+      <LocalDiaryNotice message={t('intro')} />
       <ListGroup title={t('export.title')}>
         <ExportRow kind="everything" icon={Archive} tone="green" />
         <ExportRow kind="diary" icon={Utensils} tone="fat" />

@@ -1,4 +1,5 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiFailure } from '@/api/failure';
@@ -13,7 +14,7 @@ function FailureBanner({ failure }: { failure: ApiFailure }) {
   const { t } = useTranslation('account');
   const failureMessage = useFailureMessage()(failure);
   return failure.kind === 'offline' ? (
-    <Banner title={failureMessage} message={t('deletion.account.offline')} />
+    <Banner icon={WifiOff} title={failureMessage} message={t('deletion.account.offline')} />
   ) : (
     <Banner title={t('deletion.account.unconfirmed')} message={failureMessage} />
   );

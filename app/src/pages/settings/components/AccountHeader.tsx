@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
 
 export function AccountHeader() {
   const { t } = useTranslation('account');
@@ -12,7 +13,7 @@ export function AccountHeader() {
   return (
     <Touchable
       accessibilityHint={t('summary.hint')}
-      style={[layout.spread, { paddingRight: 14 }]}
+      style={[layout.spread, { marginTop: space.sm, paddingRight: 14 }]}
       onPress={() => navigation.navigate('Account')}
     >
       <AccountSummary nameLineCount={1} />
