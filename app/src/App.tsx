@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { CrashBoundary } from './components/CrashBoundary';
+import { FormatProvider } from './components/FormatProvider';
 import { ThemeProvider } from './components/ThemeProvider';
 import { hideToast } from './components/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -34,9 +35,11 @@ export function App({ runtime }: { runtime: Runtime }) {
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
         <ThemeProvider>
-          <CrashBoundary>
-            <ThemedNavigation />
-          </CrashBoundary>
+          <FormatProvider>
+            <CrashBoundary>
+              <ThemedNavigation />
+            </CrashBoundary>
+          </FormatProvider>
         </ThemeProvider>
       </I18nextProvider>
     </RuntimeContext>

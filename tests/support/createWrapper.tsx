@@ -1,5 +1,6 @@
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { FormatProvider } from '@/components/FormatProvider';
 import { LayerHost } from '@/components/Layer';
 import { RuntimeContext } from '@/runtime/context';
 import { openTestRuntime } from './runtime';
@@ -14,7 +15,9 @@ export async function createWrapper(person = {}) {
       <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
         <RuntimeContext value={runtime}>
           <I18nextProvider i18n={runtime.i18n}>
-            <LayerHost>{children}</LayerHost>
+            <FormatProvider>
+              <LayerHost>{children}</LayerHost>
+            </FormatProvider>
           </I18nextProvider>
         </RuntimeContext>
       </SafeAreaInsetsContext>

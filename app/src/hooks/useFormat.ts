@@ -1,18 +1,11 @@
-import type { UnitSystem } from '@mesura/core/units';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { createFormat } from '@/locales/format';
-import { useRuntime } from '@/runtime/context';
-import { useLanguage } from './useLanguage';
+import { createContext, useContext } from 'react';
+import type { Format } from '@/locales/format';
 
-/** In the profile's units, unless others are given. */
-export function useFormat(givenUnits?: UnitSystem) {
-  const { calendar, profile } = useRuntime();
-  const language = useLanguage();
-  const { today, timeZone } = useStore(calendar.store);
-  const units = useStore(profile.store, (state) => givenUnits ?? state.profile?.units);
-  return useMemo(
-    () => createFormat({ language, units, timeZone, today }),
-    [language, timeZone, today, units],
-  );
+export const FormatContext = createContext<Format | null>(null);
+
+/** Returns the formatters for the user's language, units and time zone. */
+export function useFormat(): Format {
+  const format = useContext(FormatContext);
+  if (!format) throw new Error('useFormat requires a FormatProvider ancestor.');
+  return format;
 }

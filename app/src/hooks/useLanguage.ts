@@ -1,4 +1,3 @@
-import { preferredLanguage } from '@mesura/core/language';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from './useFormat';
 
-export const useLanguage = () => preferredLanguage([useTranslation().i18n.language]);
+export const useLanguage = () => useFormat().language;

@@ -3,7 +3,8 @@ import { parseFeetAndInches } from '@mesura/core/parseHeight';
 import { CM_PER_INCH, feetAndInches, heightRule, INCHES_PER_FOOT } from '@mesura/core/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
+import { createNumberFormats } from '@/locales/format/numbers';
 import { RulerFieldLayout } from '../Ruler/RulerFieldLayout';
 import { RulerInput } from '../Ruler/RulerInput';
 import type { MeasurementFieldProps } from '../RulerField';
@@ -21,7 +22,7 @@ function formatParts(totalInches: number) {
 
 export function ImperialHeightField({ defaultValue, showError, onChange }: MeasurementFieldProps) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const format = useFormat('imperial');
+  const format = createNumberFormats(useLanguage(), 'imperial');
   const [totalInches, setTotalInches] = useState(clamp(defaultValue / CM_PER_INCH, INCHES_RANGE));
   const [texts, setTexts] = useState(formatParts(totalInches));
   const [isEditing, setIsEditing] = useState(false);

@@ -7,8 +7,9 @@ import {
 } from '@mesura/core/targets';
 import type { UnitSystem } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import { joinUnits } from '@/locales/format/joinUnits';
+import { createNumberFormats } from '@/locales/format/numbers';
 import { space } from '@/styles/tokens';
 import { Card } from '../Card';
 import { ListGroup } from '../ListGroup';
@@ -35,7 +36,7 @@ interface TargetBreakdownProps {
 
 export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownProps) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const format = useFormat(units);
+  const format = createNumberFormats(useLanguage(), units);
   const breakdown = computeTargetBreakdown(person);
   const computedKcal = targetsFor(person).kcal;
   const activityFactor = format.number(ACTIVITY_FACTOR[person.activity], 3);

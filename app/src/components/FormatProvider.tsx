@@ -1,0 +1,20 @@
+import { preferredLanguage } from '@mesura/core/language';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { FormatContext } from '@/hooks/useFormat';
+import { createFormat } from '@/locales/format';
+import { useRuntime } from '@/runtime/context';
+
+/** Subscribes once for the whole app, because nearly every row calls `useFormat`. */
+export function FormatProvider({ children }: { children: ReactNode }) {
+  const { calendar, profile } = useRuntime();
+  const language = preferredLanguage([useTranslation().i18n.language]);
+  const { today, timeZone } = useStore(calendar.store);
+  const units = useStore(profile.store, (state) => state.profile?.units);
+  const format = useMemo(
+    () => createFormat({ language, units, timeZone, today }),
+    [language, timeZone, today, units],
+  );
+  return <FormatContext value={format}>{children}</FormatContext>;
+}
