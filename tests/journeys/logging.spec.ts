@@ -147,6 +147,14 @@ test.describe('Search', () => {
     await app.tap('Search');
   });
 
+  test('scrolling renders the results below the window', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await getField(page, 'Search foods').fill('cheese');
+    await expect(page.getByRole('checkbox')).toHaveCount(9);
+    await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+    await expect(page.getByRole('checkbox')).toHaveCount(12);
+  });
+
   test('logs a food by household measure', async ({ app, page }) => {
     await selectFood(page, 'white rice', 'White rice');
     await page.getByRole('radio', { name: 'cup · 158 g' }).click();

@@ -66,16 +66,23 @@ export function ListRow({
     ) : (
       value
     );
+  const titleElement = (
+    <Text weight="medium" color={tone === 'danger' ? 'danger' : 'text'} style={layout.shrink}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} tone={tone} />)}
       <View style={layout.fill}>
-        <View style={layout.wrap}>
-          <Text weight="medium" color={tone === 'danger' ? 'danger' : 'text'} style={layout.shrink}>
-            {title}
-          </Text>
-          {badge}
-        </View>
+        {badge ? (
+          <View style={layout.wrap}>
+            {titleElement}
+            {badge}
+          </View>
+        ) : (
+          titleElement
+        )}
         {!!subtitle && (
           <Text variant="caption" color="secondary">
             {subtitle}

@@ -24,6 +24,7 @@ interface ScreenProps {
   /** False for content that scrolls itself, such as a FlatList. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: (offsetY: number) => void;
   gap?: number;
   gutter?: number;
   contentStyle?: StyleProp<ViewStyle>;
@@ -37,6 +38,7 @@ export function Screen({
   plainFooter,
   scroll = true,
   scrollRef,
+  onScroll,
   gap = space.sm,
   gutter = space.gutter,
   contentStyle,
@@ -58,6 +60,11 @@ export function Screen({
     contentStyle,
   ];
 
+  function handleScroll(offsetY: number) {
+    setIsScrolled(offsetY > space.xs);
+    onScroll?.(offsetY);
+  }
+
   return (
     <LinearGradient colors={[colors.wash, colors.page]} locations={[0, 0.52]} style={layout.fill}>
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop }]}>
@@ -71,7 +78,7 @@ export function Screen({
             ref={scrollRef}
             tabIndex={0}
             scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > space.xs)}
+            onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
             keyboardShouldPersistTaps="handled"
             style={layout.fill}
             contentContainerStyle={content}

@@ -45,20 +45,20 @@ export function Text({ variant, weight, color, align, tabular, style, ...props }
   // A fixed `lineHeight` does not shrink. If pixel rounding leaves the frame shorter than it, no
   // font size fits and iOS draws the text at 4 pt.
   const hasLineHeight = !nested && !props.adjustsFontSizeToFit;
-  return (
-    <InsideText value>
-      <NativeText
-        maxFontSizeMultiplier={ownVariant && getMaxFontScale(ownVariant, fontScaleLimit)}
-        {...props}
-        style={[
-          ownVariant && (hasLineHeight ? variants[ownVariant] : getInlineStyle(ownVariant)),
-          ownColor && { color: colors[ownColor] },
-          weight && { fontFamily: fonts[weight] },
-          align && { textAlign: align },
-          tabular && { fontVariant: ['tabular-nums'] },
-          style,
-        ]}
-      />
-    </InsideText>
+  const text = (
+    <NativeText
+      maxFontSizeMultiplier={ownVariant && getMaxFontScale(ownVariant, fontScaleLimit)}
+      {...props}
+      style={[
+        ownVariant && (hasLineHeight ? variants[ownVariant] : getInlineStyle(ownVariant)),
+        ownColor && { color: colors[ownColor] },
+        weight && { fontFamily: fonts[weight] },
+        align && { textAlign: align },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
   );
+  const mayContainText = typeof props.children === 'object';
+  return mayContainText ? <InsideText value>{text}</InsideText> : text;
 }

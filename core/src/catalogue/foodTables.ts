@@ -1,17 +1,25 @@
+import type { CatalogueFood } from './food';
 import { decodeFood, decodeFoodId } from './foodRecord';
 import bundle from './foods.generated.json';
 import { createIndexedMatcher } from './matcher';
 
 /** Records are decoded on access, so loading this module does no work per food. */
 function createFoodTable(records: string[]) {
-  const decodeRecord = (record = '') => decodeFood(record, bundle.phrases);
-  let recordsById: Map<string, string> | undefined;
+  // Lookups by id are mostly for search results, which are already decoded.
+  const decodedFoods = new Map<string, CatalogueFood>();
+
+  function decodeRecord(record = '') {
+    const food = decodedFoods.get(decodeFoodId(record)) ?? decodeFood(record, bundle.phrases);
+    decodedFoods.set(food.id, food);
+    return food;
+  }
+
   return {
     getByIndex: (index: number) => decodeRecord(records[index]),
     getAll: () => records.map(decodeRecord),
     findById(id: string) {
-      recordsById ??= new Map(records.map((record) => [decodeFoodId(record), record]));
-      const record = recordsById.get(id);
+      if (decodedFoods.has(id)) return decodedFoods.get(id);
+      const record = records.find((candidate) => decodeFoodId(candidate) === id);
       return record ? decodeRecord(record) : undefined;
     },
   };

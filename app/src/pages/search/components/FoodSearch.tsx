@@ -1,17 +1,17 @@
-import { NAME_MAX_LENGTH, type Portion } from '@mesura/core/diary/portion';
-import { searchScopes, type SearchScope } from '@mesura/core/diary/search';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ScrollView, type TextInput } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { Field } from '@/components/Field';
-import { IconButton } from '@/components/IconButton';
+import type { Portion } from '@mesura/core/diary/portion';
+import type { SearchScope } from '@mesura/core/diary/search';
+import { startTransition, useCallback, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { Screen } from '@/components/Screen';
-import { layout } from '@/styles/layout';
+import { size, space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
+import { ScopeChips } from './ScopeChips';
+import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
+
+const MIN_ROW_HEIGHT = size.tile + 2 * space.sm;
+/** The page title, the field, the scope chips and the first group's title. */
+const MIN_HEIGHT_ABOVE_ROWS = 4 * size.touch;
 
 interface FoodSearchProps {
   header: ReactNode;
@@ -30,70 +30,41 @@ export function FoodSearch({
   selectionBar,
   onPickSingle,
 }: FoodSearchProps) {
-  const { t } = useTranslation('search');
-  const inputRef = useRef<TextInput>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const [query, setQuery] = useState(initialQuery);
+  const [query, setQuery] = useState(initialQuery.trim());
   const [scope, setScope] = useState<SearchScope>('all');
-  const deferredQuery = useDeferredValue(query.trim());
+  // Rows below the window are rendered on the first scroll, not on every keystroke.
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil((height - MIN_HEIGHT_ABOVE_ROWS) / MIN_ROW_HEIGHT);
 
-  function changeQuery(text: string) {
-    setQuery(text);
+  const changeQuery = useCallback((newQuery: string) => {
+    setQuery(newQuery);
+    setHasScrolled(false);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  }, []);
 
-  function clearQuery() {
-    changeQuery('');
-    inputRef.current?.focus();
+  function handleScroll(offsetY: number) {
+    if (offsetY > 0) startTransition(() => setHasScrolled(true));
   }
-
-  const searchField = (
-    <Field
-      ref={inputRef}
-      label={t('fieldLabel')}
-      placeholder={t('fieldLabel')}
-      pill
-      icon={Search}
-      value={query}
-      onChangeText={changeQuery}
-      maxLength={NAME_MAX_LENGTH}
-      autoFocus
-      selectTextOnFocus
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
-      trailing={
-        query !== '' && (
-          <IconButton icon={CircleX} label={t('clear')} variant="plain" onPress={clearQuery} />
-        )
-      }
-    />
-  );
 
   return (
     <Screen
       scrollRef={scrollRef}
+      onScroll={handleScroll}
       header={
         <>
           {header}
-          {searchField}
+          <SearchField initialText={initialQuery} onQueryChange={changeQuery} />
         </>
       }
       footer={selection.isEmpty ? undefined : selectionBar}
     >
-      <View role="radiogroup" aria-label={t('scopeLabel')} style={layout.wrap}>
-        {searchScopes.map((option) => (
-          <Chip
-            key={option}
-            label={t(`scopes.${option}`)}
-            selected={option === scope}
-            onPress={() => setScope(option)}
-          />
-        ))}
-      </View>
+      <ScopeChips scope={scope} onChange={setScope} />
       <SearchResults
-        query={deferredQuery}
+        query={query}
         scope={scope}
+        maxRowCount={hasScrolled ? Infinity : visibleRowCount}
         selection={selection}
         onPickSingle={onPickSingle}
       />

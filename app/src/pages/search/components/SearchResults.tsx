@@ -19,6 +19,7 @@ import { FoodResult } from './FoodResult';
 interface SearchResultsProps {
   query: string;
   scope: SearchScope;
+  maxRowCount: number;
   selection: Selection;
   onPickSingle?: (portion: Portion) => void;
 }
@@ -26,6 +27,7 @@ interface SearchResultsProps {
 export const SearchResults = memo(function SearchResults({
   query,
   scope,
+  maxRowCount,
   selection,
   onPickSingle,
 }: SearchResultsProps) {
@@ -37,16 +39,19 @@ export const SearchResults = memo(function SearchResults({
     () => history && createFoodSearch(history, language),
     [history, language],
   );
-  const groups = useMemo(() => searchFoods?.(query, scope), [query, scope, searchFoods]);
+  const groups = useMemo(
+    () => searchFoods?.(query, scope, maxRowCount),
+    [maxRowCount, query, scope, searchFoods],
+  );
   const emptyReason = query ? 'noMatch' : 'noFoods';
 
   if (failed) return <LoadError onRetry={reload} />;
   if (!groups) return null;
   return (
     <>
-      {/* With index keys, a keystroke updates the rows instead of mounting new ones. */}
-      {groups.map(({ source, portions }, groupIndex) => (
-        <ListGroup key={groupIndex} title={t(`groups.${source}`)}>
+      {/* With these keys, a keystroke updates the rows instead of mounting new ones. */}
+      {groups.map(({ source, portions }) => (
+        <ListGroup key={source === 'common' ? 'catalogue' : source} title={t(`groups.${source}`)}>
           {portions.map((portion, index) => (
             <FoodResult
               key={index}
