@@ -73,6 +73,24 @@ test('touching the chart shows the nearest weigh-in', async ({ app, page }) => {
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', 'Thu 24 Dec: 86.2 kg');
 });
 
+test('a preloaded range includes a weigh-in added later', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 1 });
+  await addWeight({ app, page }, '86.2', '2026-11-01');
+  await page.getByRole('radio', { name: 'All time' }).click();
+
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
+});
+
+test('changing the range clears the selected point', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 1 });
+  await addWeight({ app, page }, '86.2', '2026-12-24');
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
+  await getWeightChart(page).click();
+  await page.getByRole('radio', { name: 'All time' }).click();
+
+  await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', /^Today/);
+});
+
 test('undo restores both entries after one is moved onto the date of another', async ({
   app,
   page,

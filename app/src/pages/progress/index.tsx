@@ -1,28 +1,21 @@
 import { ranges, type ProgressRange } from '@mesura/core/progress/period';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { TargetOffer } from '@/components/targets/TargetOffer';
-import { useLoaded } from '@/hooks/useLoaded';
-import { useRuntime } from '@/runtime/context';
 import { IntakeCard } from './components/IntakeCard';
 import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';
 import { SuggestionCard } from './components/SuggestionCard';
 import { TrendCard } from './components/TrendCard';
+import { useProgress } from './hooks/useProgress';
 
 export function ProgressPage() {
   const { t } = useTranslation('progress');
-  const { weight } = useRuntime();
   const [range, setRange] = useState<ProgressRange>('30d');
-  const loadProgress = useCallback(() => weight.loadProgress(range), [range, weight]);
-  const {
-    data: progress,
-    failed,
-    reload,
-  } = useLoaded(loadProgress, ['weightChanged', 'diaryChanged', 'profileChanged', 'timeChanged']);
+  const { data: progress, failed, reload } = useProgress(range);
   const rangeOptions = ranges.map((value) => ({
     value,
     label: t(`ranges.${value}`),

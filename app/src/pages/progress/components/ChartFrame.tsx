@@ -53,6 +53,7 @@ export function ChartFrame<Item extends { offset: number }>({
   const plotWidth = width - axisWidth - LEFT_INSET;
   const { selectedIndex, setSelectedIndex, panHandlers } = useChartSelection(
     items.map(({ offset }) => offset * plotWidth),
+    `${period.from}/${items.length}`,
   );
 
   const indexRange = { min: 0, max: items.length - 1 };

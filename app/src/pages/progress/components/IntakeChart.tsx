@@ -108,8 +108,6 @@ export function IntakeChart({ progress }: { progress: Progress }) {
 
   return (
     <ChartFrame
-      // Resets the selection when the set of bars changes.
-      key={`${period.from}/${bars.length}`}
       label={t('intake.chart')}
       period={period}
       items={bars}

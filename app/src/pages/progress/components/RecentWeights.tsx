@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadStatus } from '@/components/LoadStatus';
 import { PreviewCard } from '@/components/PreviewCard';
@@ -9,7 +9,7 @@ import { useRuntime } from '@/runtime/context';
 
 const ROW_COUNT = 3;
 
-export function RecentWeights() {
+export const RecentWeights = memo(function RecentWeights() {
   const { t } = useTranslation('progress');
   const { weight } = useRuntime();
   const navigation = useNavigator();
@@ -26,4 +26,4 @@ export function RecentWeights() {
       ))}
     </PreviewCard>
   );
-}
+});

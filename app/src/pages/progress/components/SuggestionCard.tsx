@@ -3,6 +3,7 @@ import { MIN_SAMPLE_COUNTS, sampleKinds } from '@mesura/core/progress/expenditur
 import { suggestTarget } from '@mesura/core/progress/suggestion';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -72,7 +73,7 @@ function UnlockedSuggestion() {
   );
 }
 
-export function SuggestionCard() {
+export const SuggestionCard = memo(function SuggestionCard() {
   const { t } = useTranslation(['progress', 'common']);
   const isPro = useIsPro();
   return (
@@ -87,4 +88,4 @@ export function SuggestionCard() {
       {isPro ? <UnlockedSuggestion /> : <LockedSuggestion />}
     </Card>
   );
-}
+});

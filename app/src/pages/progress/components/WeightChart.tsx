@@ -112,8 +112,6 @@ export function WeightChart({ period, points }: { period: Period; points: readon
 
   return (
     <ChartFrame
-      // Resets the selection when the set of points changes.
-      key={`${period.from}/${items.length}`}
       label={t('trend.chart')}
       period={period}
       items={items}

@@ -1,9 +1,17 @@
 import { useRef, useState } from 'react';
 import { useDrag } from '@/hooks/useDrag';
 
-/** Selects the item nearest to a touch. `positions` are the items' x coordinates, in points. */
-export function useChartSelection(positions: readonly number[]) {
+/**
+ * Selects the item nearest to a touch. `positions` are the items' x coordinates, in points.
+ * The selection is cleared when `resetKey` changes.
+ */
+export function useChartSelection(positions: readonly number[], resetKey: string) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey);
+    setSelectedIndex(null);
+  }
   const startX = useRef(0);
 
   function selectNearest(x: number) {
