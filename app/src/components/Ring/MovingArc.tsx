@@ -1,7 +1,11 @@
 import { memo, useState } from 'react';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { durations } from '@/styles/motion';
 import type { ArcProps } from './StillArc';
+
+// CircularProgressBase calls the deprecated createAnimatedPropAdapter, which warns on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 export const MovingArc = memo(function MovingArc({
   share,
