@@ -17,7 +17,7 @@ export interface Database {
   write<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
 }
 
-async function rowsOf(connection: SQLiteDatabase, query: string, params: SQLiteBindValue[]) {
+async function readRows(connection: SQLiteDatabase, query: string, params: SQLiteBindValue[]) {
   const statement = await connection.prepareAsync(query);
   try {
     const result = await statement.executeForRawResultAsync(params);
@@ -28,28 +28,34 @@ async function rowsOf(connection: SQLiteDatabase, query: string, params: SQLiteB
   }
 }
 
-export async function openDatabase(): Promise<Database> {
+export async function openConnection() {
   const connection = await openDatabaseAsync(FILE_NAME);
   // secure_delete overwrites deleted health records instead of leaving them in free pages.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   await migrate(connection);
   await connection.execAsync('PRAGMA foreign_keys = ON');
+  return connection;
+}
 
+/** Queries wait for `connectionPromise`, and reject if it does. */
+export function createDatabase(connectionPromise: Promise<SQLiteDatabase>): Database {
   const sql = drizzle(
     async (query, params, method) => {
-      const rows = await rowsOf(connection, query, params);
+      const rows = await readRows(await connectionPromise, query, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
     // Drizzle reads `casing` only from the third argument.
     undefined,
     { casing: 'snake_case' },
   );
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
 
   return {
-    read: (work) => inTurn(() => work(sql)),
+    // Awaited outside the query, because Drizzle would wrap a connection error in its own.
+    read: (work) => enqueue(() => connectionPromise.then(() => work(sql))),
     write: <Result>(work: (sql: Sql) => PromiseLike<Result>) =>
-      inTurn(async () => {
+      enqueue(async () => {
+        const connection = await connectionPromise;
         let result!: Result;
         await connection.withTransactionAsync(async () => {
           result = await work(sql);

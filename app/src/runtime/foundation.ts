@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createApiClient } from '@/api/client';
 import { createNetwork } from '@/api/network';
 import { openSession } from '@/api/session';
-import { openDatabase } from '@/db/database';
+import { createDatabase, openConnection } from '@/db/database';
 import { openSettings } from '@/db/settings';
 import { createTranslator } from '@/locales/createTranslator';
 import type { Services } from '@/ports/services';
@@ -24,22 +24,29 @@ export interface Lifecycle {
   runInBackground?(): Promise<void>;
 }
 
+/** Does not wait for the database, so the features are created while it opens on another thread. */
+async function openStorage(secureStorage: Services['secureStorage']) {
+  const connectionPromise = openConnection();
+  const connectionSettled = Promise.allSettled([connectionPromise]);
+  try {
+    const settings = await openSettings();
+    const session = await openSession(secureStorage, settings);
+    return { db: createDatabase(connectionPromise), settings, session };
+  } catch (error) {
+    // Otherwise a retry could migrate the database while this attempt still does.
+    await connectionSettled;
+    throw error;
+  }
+}
+
 export async function openFoundation(services: Services) {
   const { apiUrl, clock, secureStorage } = services;
-  const settingsPromise = openSettings();
-  const sessionPromise = settingsPromise.then((opened) => openSession(secureStorage, opened));
-  const storagePromises = [openDatabase(), settingsPromise, sessionPromise] as const;
-
-  // This setup needs no storage, so it runs while the storage opens on other threads.
+  const { db, settings, session } = await openStorage(secureStorage);
   const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
   const language = () => preferredLanguage([i18n.language]);
   const events = createEvents();
   const network = createNetwork();
   const calendar = createCalendar(clock, events);
-
-  // Rejecting early would let a retry open and migrate the database while this attempt still does.
-  await Promise.allSettled(storagePromises);
-  const [db, settings, session] = await Promise.all(storagePromises);
 
   return {
     services,

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { RuntimeContext } from '@/runtime/context';
 import type { Runtime } from '@/runtime/createRuntime';
 import { PurchaseSheet } from './billing/PurchaseSheet';
@@ -14,8 +14,11 @@ interface DevToolsProps {
 export function DevTools({ openRuntime, panel }: DevToolsProps) {
   const [runtime, setRuntime] = useState<Runtime>();
   useEffect(() => {
-    // The app shows a failed launch itself.
-    openRuntime().then(setRuntime, () => undefined);
+    // The transition lets the app render first. The app shows a failed launch itself.
+    openRuntime().then(
+      (openedRuntime) => startTransition(() => setRuntime(openedRuntime)),
+      () => undefined,
+    );
   }, [openRuntime]);
 
   if (!runtime) return null;

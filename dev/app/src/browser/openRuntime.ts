@@ -14,9 +14,10 @@ import { installSampleCamera } from './sampleCamera';
 import { browserSecureStorage, browserSystem } from './system';
 import { untilOnlyTab } from './untilOnlyTab';
 
+const IDLE_TIMEOUT_MS = 1000;
+
 const prepareBrowser = openOnce(async () => {
   installSampleCamera();
-  serveBarcodeReader();
   await Promise.all([untilOnlyTab(), devClock.load()]);
 });
 
@@ -34,6 +35,13 @@ export const openRuntime = openOnce(async () => {
     secureStorage: browserSecureStorage,
     system: browserSystem,
   });
-  exposeDevHandle(runtime);
+  // Dev tools start after the first screen, so that they do not count towards launch time.
+  requestIdleCallback(
+    () => {
+      serveBarcodeReader();
+      exposeDevHandle(runtime);
+    },
+    { timeout: IDLE_TIMEOUT_MS },
+  );
   return runtime;
 });
