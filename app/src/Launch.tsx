@@ -3,8 +3,9 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { App } from './App';
-import { Recovery } from './components/Recovery';
+import { Recovery, type RecoveryCause } from './components/Recovery';
 import { useSystemTheme } from './components/ThemeProvider';
+import { NewerDatabaseError } from './db/migrate';
 import { createTranslator } from './locales/createTranslator';
 import type { Runtime } from './runtime/createRuntime';
 import { loadFonts } from './styles/loadFonts';
@@ -18,14 +19,14 @@ interface LaunchProps {
 }
 
 /** The user's own language and appearance could not be read, so it takes the phone's. */
-function FailedLaunch({ onRetry }: { onRetry: () => void }) {
+function FailedLaunch({ cause, onRetry }: { cause: RecoveryCause; onRetry: () => void }) {
   const [i18n] = useState(() =>
     createTranslator(preferredLanguage(getLocales().map((locale) => locale.languageTag))),
   );
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={useSystemTheme()}>
-        <Recovery from="launch" onRetry={onRetry} />
+        <Recovery cause={cause} onRetry={onRetry} />
       </ThemeContext>
     </I18nextProvider>
   );
@@ -33,21 +34,25 @@ function FailedLaunch({ onRetry }: { onRetry: () => void }) {
 
 /** What an entry point mounts, inside its `SafeAreaProvider`. */
 export function Launch({ openRuntime, onReady }: LaunchProps) {
-  const [state, setState] = useState<Runtime | 'opening' | 'failed'>('opening');
+  const [state, setState] = useState<Runtime | 'opening' | RecoveryCause>('opening');
   useEffect(() => watchReducedMotion(), []);
   useEffect(() => {
     if (state !== 'opening') return;
     // Without its fonts the app still works, in the system's.
     void Promise.allSettled([openRuntime(), loadFonts()]).then(([runtime]) => {
-      setState(runtime.status === 'fulfilled' ? runtime.value : 'failed');
-      if (runtime.status === 'rejected') console.error(runtime.reason);
+      if (runtime.status === 'fulfilled') {
+        setState(runtime.value);
+      } else {
+        console.error(runtime.reason);
+        setState(runtime.reason instanceof NewerDatabaseError ? 'outdatedApp' : 'launch');
+      }
       onReady?.();
     });
   }, [openRuntime, onReady, state]);
 
   if (state === 'opening') return null;
-  return state === 'failed' ? (
-    <FailedLaunch onRetry={() => setState('opening')} />
+  return typeof state === 'string' ? (
+    <FailedLaunch cause={state} onRetry={() => setState('opening')} />
   ) : (
     <App runtime={state} />
   );

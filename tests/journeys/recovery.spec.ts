@@ -1,5 +1,9 @@
 import { expect, test } from '../support/journey';
-import { injectLaunchFault, injectRenderFault } from '../support/recovery';
+import {
+  injectLaunchFault,
+  injectNewerSchemaVersion,
+  injectRenderFault,
+} from '../support/recovery';
 
 test.beforeEach(({ app }) => app.open());
 
@@ -28,4 +32,10 @@ test('retrying a failed launch opens the existing diary', async ({ app, page }) 
   await removeFault();
   await app.tap('Try again');
   await expect(app.button('Add food')).toBeVisible();
+});
+
+test('a database from a newer version asks for an app update', async ({ app, page }) => {
+  await injectNewerSchemaVersion(page);
+  await page.reload();
+  await expect(app.text('Mesura needs an update')).toBeVisible();
 });

@@ -1,4 +1,8 @@
-import { injectLaunchFault, injectRenderFault } from '../support/recovery';
+import {
+  injectLaunchFault,
+  injectNewerSchemaVersion,
+  injectRenderFault,
+} from '../support/recovery';
 import { test } from '../support/screenshots';
 
 test('recovery', async ({ app, page, t, captureScreen }) => {
@@ -9,6 +13,11 @@ test('recovery', async ({ app, page, t, captureScreen }) => {
   await injectRenderFault(page);
   await app.tap(t('settings:title'));
   await captureScreen('recovery-crash');
+
+  await injectNewerSchemaVersion(page);
+  await page.reload();
+  await app.text(t('recovery.outdatedAppTitle')).waitFor();
+  await captureScreen('recovery-outdated-app');
 
   await injectLaunchFault(page);
   await page.reload();

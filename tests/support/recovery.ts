@@ -25,3 +25,7 @@ export async function injectLaunchFault(page: Page) {
   });
   return () => page.evaluate(() => globalThis.removeLaunchFault());
 }
+
+/** Gives the database a schema version that this build does not know. */
+export const injectNewerSchemaVersion = (page: Page) =>
+  page.evaluate(() => mesuraDev.runtime.db.write((sql) => sql.run('PRAGMA user_version = 999')));

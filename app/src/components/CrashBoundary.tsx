@@ -16,7 +16,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
     if (!this.state.crashed) return this.props.children;
     return (
       <Recovery
-        from="crash"
+        cause="crash"
         onRetry={() => this.setState({ crashed: false })}
         onLeave={this.props.onLeave}
       />

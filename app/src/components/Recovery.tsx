@@ -5,14 +5,16 @@ import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
+export type RecoveryCause = 'crash' | 'launch' | 'outdatedApp';
+
 interface RecoveryProps {
-  from: 'crash' | 'launch';
+  cause: RecoveryCause;
   onRetry: () => void;
   onLeave?: () => void;
 }
 
 /** It never offers a reset: the diary exists only on this phone. */
-export function Recovery({ from, onRetry, onLeave }: RecoveryProps) {
+export function Recovery({ cause, onRetry, onLeave }: RecoveryProps) {
   const { t } = useTranslation();
   return (
     <Screen contentStyle={{ justifyContent: 'center' }}>
@@ -20,8 +22,8 @@ export function Recovery({ from, onRetry, onLeave }: RecoveryProps) {
         <EmptyState
           icon={LifeBuoy}
           tone="warning"
-          title={t(`recovery.${from}Title`)}
-          message={t(`recovery.${from}Message`)}
+          title={t(`recovery.${cause}Title`)}
+          message={t(`recovery.${cause}Message`)}
           action={{ label: t('retry'), onPress: onRetry }}
         >
           {onLeave && <Button label={t('recovery.goBack')} variant="text" onPress={onLeave} />}

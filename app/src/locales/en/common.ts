@@ -92,6 +92,9 @@ export const common = {
     launchTitle: "Mesura couldn't start",
     launchMessage:
       'Nothing has been deleted. If it happens again, free up some storage or restart your phone.',
+    outdatedAppTitle: 'Mesura needs an update',
+    outdatedAppMessage:
+      'A newer version saved your diary. Update Mesura to open it. Nothing has been deleted.',
     goBack: 'Go back',
   },
 };

@@ -93,6 +93,9 @@ export const common: typeof english = {
     crashMessage: 'Esta pantalla dejó de funcionar. Todo lo que guardaste sigue en este teléfono.',
     launchTitle: 'Mesura no pudo iniciarse',
     launchMessage: 'No se borró nada. Si vuelve a pasar, libera espacio o reinicia el teléfono.',
+    outdatedAppTitle: 'Mesura necesita una actualización',
+    outdatedAppMessage:
+      'Tu diario se guardó con una versión más reciente. Actualiza Mesura para abrirlo. No se borró nada.',
     goBack: 'Volver',
   },
 };
