@@ -1,29 +1,39 @@
-import { eq, lt } from 'drizzle-orm';
-import type { Transaction } from '../db/database';
+import { and, eq, getTableColumns, gt, sql as statement } from 'drizzle-orm';
+import { definePreparedQuery, type Transaction } from '../db/database';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
-import { listRecentCalls } from './ledger';
+import { ledgerHorizon } from './ledger';
+
+const { placeholder } = statement;
+const targetAccountId = statement`${placeholder('targetId')}::uuid`.as('account_id');
+
+/** The target keeps its own day if that ends later. */
+const copyDay = definePreparedQuery((sql) => {
+  const sourceDay = sql
+    .select({ ...getTableColumns(allowanceDays), accountId: targetAccountId })
+    .from(allowanceDays)
+    .where(eq(allowanceDays.accountId, placeholder('sourceId')));
+  return sql
+    .insert(allowanceDays)
+    .select(sourceDay)
+    .onConflictDoUpdate({
+      target: allowanceDays.accountId,
+      set: { day: statement`excluded.day`, endsAt: statement`excluded.ends_at` },
+      setWhere: statement`${allowanceDays.endsAt} < excluded.ends_at`,
+    })
+    .prepare('copy_allowance_day');
+});
+
+const copyCalls = definePreparedQuery((sql) => {
+  const isRecent = gt(aiCalls.countsUntil, placeholder('horizon'));
+  const sourceCalls = sql
+    .select({ ...getTableColumns(aiCalls), accountId: targetAccountId })
+    .from(aiCalls)
+    .where(and(eq(aiCalls.accountId, placeholder('sourceId')), isRecent));
+  return sql.insert(aiCalls).select(sourceCalls).onConflictDoNothing().prepare('copy_ai_calls');
+});
 
 /** Adds the current usage of `sourceId` to `targetId`. A call that both already have counts once. */
 export async function copyUsage(sql: Transaction, sourceId: string, targetId: string, now: Date) {
-  const [sourceDay] = await sql
-    .select({ day: allowanceDays.day, endsAt: allowanceDays.endsAt })
-    .from(allowanceDays)
-    .where(eq(allowanceDays.accountId, sourceId));
-  if (!sourceDay) return;
-
-  await sql
-    .insert(allowanceDays)
-    .values({ accountId: targetId, ...sourceDay })
-    .onConflictDoUpdate({
-      target: allowanceDays.accountId,
-      set: sourceDay,
-      setWhere: lt(allowanceDays.endsAt, sourceDay.endsAt),
-    });
-
-  const calls = await listRecentCalls(sql, sourceId, now);
-  if (calls.length === 0) return;
-  await sql
-    .insert(aiCalls)
-    .values(calls.map((call) => ({ ...call, accountId: targetId })))
-    .onConflictDoNothing();
+  await copyDay(sql).execute({ sourceId, targetId });
+  await copyCalls(sql).execute({ sourceId, targetId, horizon: ledgerHorizon(now) });
 }

@@ -1,10 +1,21 @@
 import assert from 'node:assert';
 import { eq, inArray, sql as statement } from 'drizzle-orm';
-import type { Transaction } from '../db/database';
+import { definePreparedQuery, type Transaction } from '../db/database';
 import { accounts, oneTimeSecrets, type Account } from '../db/schema/accounts';
 import { rateCounters } from '../db/schema/rateLimits';
 import type { AppleUser } from './AppleIdentity';
 import { hashToken } from './sessions';
+
+const { placeholder } = statement;
+
+const upsertAccountByEmail = definePreparedQuery((sql) =>
+  sql
+    .insert(accounts)
+    .values({ email: placeholder('email'), createdAt: placeholder('now') })
+    .onConflictDoUpdate({ target: accounts.email, set: { email: accounts.email } })
+    .returning()
+    .prepare('upsert_account_by_email'),
+);
 
 export async function insertAccount(sql: Transaction, values: typeof accounts.$inferInsert) {
   const [account] = await sql.insert(accounts).values(values).returning();
@@ -13,11 +24,7 @@ export async function insertAccount(sql: Transaction, values: typeof accounts.$i
 }
 
 export async function upsertEmailAccount(sql: Transaction, email: string, now: Date) {
-  const [account] = await sql
-    .insert(accounts)
-    .values({ email, createdAt: now })
-    .onConflictDoUpdate({ target: accounts.email, set: { email } })
-    .returning();
+  const [account] = await upsertAccountByEmail(sql).execute({ email, now });
   assert(account, 'Expected the upsert into accounts to return a row');
   return account;
 }
@@ -58,6 +65,8 @@ export async function deleteAccountRows(sql: Transaction, accountId: string) {
   const [account] = await sql.delete(accounts).where(eq(accounts.id, accountId)).returning();
   const hashes = (account?.email ? [accountId, account.email] : [accountId]).map(hashToken);
   await sql.delete(rateCounters).where(inArray(rateCounters.subjectHash, hashes));
-  await sql.delete(oneTimeSecrets).where(inArray(oneTimeSecrets.holderHash, hashes));
+  if (account?.email) {
+    await sql.delete(oneTimeSecrets).where(eq(oneTimeSecrets.holderHash, hashToken(account.email)));
+  }
   return account;
 }

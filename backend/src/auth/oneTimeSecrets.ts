@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@mesura/core/days';
 import { CODE_LIFETIME_MINUTES } from '@mesura/core/signInCode';
 import { and, eq, gt, lt, sql as statement } from 'drizzle-orm';
-import type { Database, Sql } from '../db/database';
+import { definePreparedQuery, type Database, type Sql } from '../db/database';
 import { oneTimeSecrets } from '../db/schema/accounts';
 import { hashToken } from './sessions';
 
@@ -16,12 +16,28 @@ interface SecretId {
 
 type HashedSecret = SecretId & { secretHash: string };
 
-const matchUnexpiredSecret = ({ purpose, holder }: SecretId, now: Date) =>
-  and(
-    eq(oneTimeSecrets.holderHash, hashToken(holder)),
-    eq(oneTimeSecrets.purpose, purpose),
-    gt(oneTimeSecrets.expiresAt, now),
-  );
+const { placeholder } = statement;
+const isUnexpiredSecret = and(
+  eq(oneTimeSecrets.holderHash, placeholder('holderHash')),
+  eq(oneTimeSecrets.purpose, placeholder('purpose')),
+  gt(oneTimeSecrets.expiresAt, placeholder('now')),
+);
+
+const incrementAttemptCount = definePreparedQuery((sql) =>
+  sql
+    .update(oneTimeSecrets)
+    .set({ attemptCount: statement`${oneTimeSecrets.attemptCount} + 1` })
+    .where(and(isUnexpiredSecret, lt(oneTimeSecrets.attemptCount, MAX_ATTEMPTS)))
+    .returning({ secretHash: oneTimeSecrets.secretHash })
+    .prepare('increment_attempt_count'),
+);
+
+const deleteSecret = definePreparedQuery((sql) =>
+  sql
+    .delete(oneTimeSecrets)
+    .where(and(isUnexpiredSecret, eq(oneTimeSecrets.secretHash, placeholder('secretHash'))))
+    .prepare('delete_secret'),
+);
 
 /** Replaces any earlier secret with the same `holder` and `purpose`. */
 export async function storeSecret(
@@ -43,21 +59,15 @@ export async function storeSecret(
  * Returns the stored hash, at most `MAX_ATTEMPTS` times per secret. The attempt is committed before
  * the caller compares, so concurrent requests cannot exceed the limit.
  */
-export async function startAttempt(db: Database, secretId: SecretId, now: Date) {
-  const [secret] = await db
-    .update(oneTimeSecrets)
-    .set({ attemptCount: statement`${oneTimeSecrets.attemptCount} + 1` })
-    .where(and(matchUnexpiredSecret(secretId, now), lt(oneTimeSecrets.attemptCount, MAX_ATTEMPTS)))
-    .returning({ secretHash: oneTimeSecrets.secretHash });
+export async function startAttempt(db: Database, { purpose, holder }: SecretId, now: Date) {
+  const holderHash = hashToken(holder);
+  const [secret] = await incrementAttemptCount(db).execute({ holderHash, purpose, now });
   return secret?.secretHash;
 }
 
 /** Returns true at most once per stored secret. A guessable secret needs `startAttempt` first. */
 export async function consumeSecret(sql: Sql, secret: HashedSecret, now: Date) {
-  const { rowCount } = await sql
-    .delete(oneTimeSecrets)
-    .where(
-      and(matchUnexpiredSecret(secret, now), eq(oneTimeSecrets.secretHash, secret.secretHash)),
-    );
+  const holderHash = hashToken(secret.holder);
+  const { rowCount } = await deleteSecret(sql).execute({ ...secret, holderHash, now });
   return rowCount === 1;
 }

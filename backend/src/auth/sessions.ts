@@ -14,9 +14,22 @@ export interface Caller {
 export const newToken = () => randomBytes(32).toString('base64url');
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
+const { placeholder } = statement;
+
+const insertSession = definePreparedQuery((sql) =>
+  sql
+    .insert(sessions)
+    .values({
+      tokenHash: placeholder('tokenHash'),
+      accountId: placeholder('accountId'),
+      createdAt: placeholder('now'),
+    })
+    .prepare('insert_session'),
+);
+
 export async function startSession(sql: Sql, accountId: string, now: Date): Promise<string> {
   const token = newToken();
-  await sql.insert(sessions).values({ tokenHash: hashToken(token), accountId, createdAt: now });
+  await insertSession(sql).execute({ tokenHash: hashToken(token), accountId, now });
   return token;
 }
 
@@ -29,7 +42,7 @@ const selectSessionAccount = definePreparedQuery((sql) =>
     .select({ id: accounts.id, email: accounts.email, appleUserId: accounts.appleUserId })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(eq(sessions.tokenHash, statement.placeholder('tokenHash')))
+    .where(eq(sessions.tokenHash, placeholder('tokenHash')))
     .prepare('select_session_account'),
 );
 
