@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { accounts } from '../../db/schema/accounts';
 import { supportMessages, supportThreads } from '../../db/schema/support';
@@ -32,12 +32,20 @@ export type Conversation = NonNullable<Awaited<ReturnType<typeof findConversatio
 
 /** Unanswered threads first, longest wait first; then answered threads, most recent first. */
 export async function listThreads(db: Database, pageNumber: number) {
-  const rows = await selectThreads(db)
-    .orderBy(supportThreads.unansweredSince, desc(supportThreads.lastCursor))
+  const order = [supportThreads.unansweredSince, desc(supportThreads.lastCursor)];
+  // The ids are read first, so that the rows which OFFSET skips are not joined.
+  const rows = await db
+    .select({ id: supportThreads.id })
+    .from(supportThreads)
+    .orderBy(...order)
     .offset((pageNumber - 1) * THREAD_PAGE_SIZE)
     .limit(THREAD_PAGE_SIZE + 1);
+  const threadIds = rows.slice(0, THREAD_PAGE_SIZE).map(({ id }) => id);
+  const threads = await selectThreads(db)
+    .where(inArray(supportThreads.id, threadIds))
+    .orderBy(...order);
   return {
-    threads: rows.slice(0, THREAD_PAGE_SIZE),
+    threads,
     pageNumber,
     hasNextPage: rows.length > THREAD_PAGE_SIZE,
     unansweredCount: await db.$count(supportThreads, isNotNull(supportThreads.unansweredSince)),
