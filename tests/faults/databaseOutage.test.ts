@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DATABASE_TIMEOUT_MS } from '@mesura/backend/db/database';
 import { createEmail, setUpBackend, waitUntil } from '@mesura/backend/testing/fixtures';
-import { fetchUsedScans, MEAL_REPLY, requestScan } from '@mesura/backend/testing/meteredCalls';
+import {
+  fetchUsedScans,
+  MEAL_REPLY,
+  requestScan,
+  requestScans,
+} from '@mesura/backend/testing/meteredCalls';
 import { SUPPORT_EVENTS_PATH } from '@mesura/core/contract/support';
+import { MINUTE_MS } from '@mesura/core/days';
 import { listEndpoints } from '../../scripts/api-docs/listEndpoints';
 import { startDatabaseProxy } from '../support/databaseProxy';
 import { callEndpoint } from '../support/sampleRequests';
@@ -58,6 +64,35 @@ describe('while PostgreSQL is down', () => {
     releaseReply();
 
     expect((await response).json().items).toHaveLength(1);
+  });
+});
+
+describe('a restart of PostgreSQL', () => {
+  test('gives a 503 on a connection that it terminates', async () => {
+    const guest = await createGuest();
+    proxy.beginRestart();
+    expect(summarizeFailure(await guest.get('/allowance'))).toEqual(UNAVAILABLE);
+  });
+
+  test('gives a 503 on a connection that it cannot accept yet', async () => {
+    const guest = await createGuest();
+    proxy.refuseConnections();
+    await waitUntil(() => proxiedBackend.db.$client.totalCount === 0);
+    proxy.beginRestart();
+    expect(summarizeFailure(await guest.get('/allowance'))).toEqual(UNAVAILABLE);
+  });
+
+  test('leaves the whole allowance after a scan that it kept from being settled', async () => {
+    const guest = await createGuest();
+    const until = proxiedBackend.model.untilAsked().then(proxy.beginRestart);
+    proxiedBackend.model.queue({ text: MEAL_REPLY, until });
+    await requestScan(guest);
+    await restoreDatabase();
+    proxiedBackend.clock.advance(2 * MINUTE_MS);
+
+    await requestScans(guest, 2);
+
+    expect((await requestScan(guest)).statusCode).toBe(200);
   });
 });
 

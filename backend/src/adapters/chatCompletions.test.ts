@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { startScriptedModel } from '@mesura/dev-backend/model/index';
 import type { ModelRequest } from '../ai/model';
 import { readModelSettings } from '../settings';
@@ -102,5 +104,17 @@ describe('response', () => {
     server.always(reply);
     const signal = AbortSignal.timeout(200);
     await expect(callModel({ signal })).rejects.toMatchObject({ code: 'ai_timeout' });
+  });
+});
+
+test('a provider that resets the connection during a photo is unavailable', async () => {
+  const provider = createServer((request) => request.destroy());
+  await once(provider.listen(0, '127.0.0.1'), 'listening');
+  const env = { AI_BASE_URL: `http://127.0.0.1:${provider.address().port}` };
+
+  const reply = callModel({ env, request: { ...REQUEST, photo: Buffer.alloc(5_000_000) } });
+
+  await expect(reply.finally(() => provider.close())).rejects.toMatchObject({
+    kind: 'unavailable',
   });
 });

@@ -10,7 +10,7 @@ const ROOM_FOR_FIELDS = FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
 /** Keeps a burst of uploads from filling the pool's queue and the event loop. */
 const MAX_CONCURRENT_ADMISSIONS = 2;
 /** Bounds decoder memory, and leaves two of libuv's four threads to the other routes. */
-const MAX_CONCURRENT_SHRINKS = 2;
+export const MAX_CONCURRENT_SHRINKS = 2;
 const MAX_CONCURRENT_LARGE_UPLOADS = 6;
 /** Above the usual size of the app's 1024 px JPEGs, and below that of a full-size photo. */
 const MAX_UNQUEUED_BYTES = MEGABYTE / 2;

@@ -162,6 +162,27 @@ describe('rechecks', () => {
     expect(await isPro(user)).toBe(true);
   });
 
+  test('an outage does not extend Pro past the verified expiry', async () => {
+    await buySubscription();
+    googlePlay.state.failingPath = /./;
+    clock.set('2027-02-07T12:01:00Z');
+    expect(await isPro(user)).toBe(false);
+  });
+
+  test('a renewal during an outage restores Pro within a minute of its end', async () => {
+    const { token } = await buySubscription();
+    const renewal = { expiryTime: '2027-03-07T12:00:00Z', latestSuccessfulOrderId: 'GPA.1..0' };
+    setSubscription(token, 'ACTIVE', { lineItems: [buildLineItem(renewal)] });
+    googlePlay.state.failingPath = /./;
+    clock.set('2027-02-07T12:01:00Z');
+    await fetchEntitlement(user);
+
+    googlePlay.state.failingPath = null;
+    clock.advance(MINUTE_MS);
+
+    expect(await isPro(user)).toBe(true);
+  });
+
   test('the hourly job imports refunds from every page of voided purchases', async () => {
     const { token } = await buySubscription();
     googlePlay.state.voidedPurchases = [
