@@ -63,8 +63,11 @@ export async function startFakeApple() {
     return { identityToken, authorizationCode };
   }
 
+  const settings = { ...CLIENT, privateKey: clientKeys.privateKey };
   return {
-    identity: createAppleIdentity({ ...CLIENT, privateKey: clientKeys.privateKey }, origin),
+    origin,
+    settings,
+    identity: createAppleIdentity(settings, origin),
     issueCredential,
     revokedTokens,
     addRoutes(app: FastifyInstance) {

@@ -12,11 +12,14 @@ const PASSWORD = 'password-of-the-local-dev-mailbox';
 /** A real SMTP server on loopback that keeps what it receives, newest first. */
 export async function startMailbox() {
   const letters: (Letter & { id: string; code?: string })[] = [];
+  let lastConnectionTime = 0;
+  let servingMs = 0;
 
   async function receive(raw: Buffer, to: string) {
     const { messageId = '', subject = '', text = '' } = await PostalMime.parse(raw);
     letters.unshift({ id: messageId, to, subject, text, code: /\b\d{6}\b/.exec(text)?.[0] });
     letters.splice(LETTERS_KEPT);
+    servingMs += performance.now() - lastConnectionTime;
   }
 
   const smtp = new SMTPServer({
@@ -33,6 +36,7 @@ export async function startMailbox() {
   // A sender that hangs up is no reason to stop.
   smtp.on('error', () => undefined);
   const server = smtp.listen(0, '127.0.0.1');
+  server.on('connection', () => (lastConnectionTime = performance.now()));
   await once(server, 'listening');
 
   return {
@@ -43,6 +47,8 @@ export async function startMailbox() {
     },
     letters,
     codeFor: (address: string) => letters.find(({ to, code }) => to === address && code)?.code,
+    /** Total time from connection to receipt. Valid while senders connect one at a time. */
+    getServingMs: () => servingMs,
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
