@@ -40,6 +40,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
-    boxShadow: shadows.bottomBar,
+    boxShadow: `${shadows.bottomBar}, ${shadows.card}`,
   },
 }));
