@@ -65,7 +65,7 @@ test.describe('on the Fasting tab', () => {
     await app.tap('Save');
     await app.tap('Got it, start');
     await page.getByRole('radio', { name: 'Custom' }).click();
-    await app.tap('Decrease Fasting hours');
+    await app.tap('Decrease Fasting goal');
 
     await expect(app.button('Goal Today 23:00')).toBeVisible();
   });

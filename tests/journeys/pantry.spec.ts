@@ -66,7 +66,7 @@ test('leaves an allergen set in Settings out of the ideas', async ({ app, page }
   await app.tap('Diet and allergies');
   await page.getByRole('switch', { name: 'Egg' }).click();
   await app.tap('Save');
-  await expect(app.text('1 food avoided')).toBeVisible();
+  await expect(app.text('1 excluded')).toBeVisible();
   await app.tap('Back');
   await app.tap('Pantry & Ideas');
   await app.tap('Get meal ideas');

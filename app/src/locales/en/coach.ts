@@ -68,8 +68,8 @@ export const coach = {
     avoidedHint: 'Separate foods with commas.',
     tooMany: 'List up to {{max}} foods.',
     tooLong: 'Keep each food to {{max}} characters, with commas between them.',
-    exclusionCount_one: '{{count}} food avoided',
-    exclusionCount_other: '{{count}} foods avoided',
+    exclusionCount_one: '{{count}} excluded',
+    exclusionCount_other: '{{count}} excluded',
     diets: {
       unrestricted: 'No special diet',
       no_pork: 'No pork',

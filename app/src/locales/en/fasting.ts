@@ -8,7 +8,7 @@ export const fasting = {
   schedules: { '16_8': '16:8', '18_6': '18:6', omad: 'OMAD', custom: 'Custom' },
   omadSpoken: 'OMAD, one meal a day',
   omadSummary: 'One meal a day: 23 h fast',
-  fastingHours: 'Fasting hours',
+  fastingHours: 'Fasting goal',
   start: 'Start fast',
   end: 'End fast',
   sinceLastMeal: 'Since my last meal ({{time}})',

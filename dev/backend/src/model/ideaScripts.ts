@@ -20,7 +20,7 @@ const RECIPE_TEMPLATES = [
   },
   {
     kind: 'soup',
-    en: ['{foods} stew', 'Cover the {foods} with water.', 'Simmer for 20 minutes and season.'],
+    en: ['Stew of {foods}', 'Cover the {foods} with water.', 'Simmer for 20 minutes and season.'],
     es: [
       'Guiso de {foods}',
       'Cubre con agua: {foods}.',
@@ -29,7 +29,7 @@ const RECIPE_TEMPLATES = [
   },
   {
     kind: 'salad',
-    en: ['Warm {foods} salad', 'Prepare the {foods}.', 'Toss with salt and herbs while warm.'],
+    en: ['Warm salad of {foods}', 'Prepare the {foods}.', 'Toss with salt and herbs while warm.'],
     es: ['Ensalada tibia de {foods}', 'Prepara: {foods}.', 'Mezcla en caliente con sal y hierbas.'],
   },
 ] as const;

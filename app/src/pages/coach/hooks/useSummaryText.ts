@@ -63,12 +63,13 @@ export function useSummaryText() {
         fasting.elapsedHours !== null && formatFasted(fasting.elapsedHours),
         formatWeeklyChange(weight),
       ]),
-    formatDay: ({ eaten, targetKcal, fastedHours, weight }: DaySummary) =>
-      joinParts([
-        eaten && formatNutrients(eaten),
+    formatDay({ eaten, targetKcal, fastedHours, weight }: DaySummary) {
+      const details = joinParts([
         t('summary.dayTarget', { kcal: format.kcal(targetKcal) }),
         fastedHours !== null && formatFasted(fastedHours),
         formatWeight(weight),
-      ]),
+      ]);
+      return eaten ? `${formatNutrients(eaten)}\n${details}` : details;
+    },
   };
 }
