@@ -21,12 +21,12 @@ const matchPurchase = ({ store, id }: Pick<Purchase, 'store' | 'id'>) =>
   and(eq(purchases.store, store), eq(purchases.id, id));
 
 async function upsertPurchase(sql: Transaction, reported: Purchase, now: Date, claim?: Claim) {
-  // Inserting first gives concurrent reports of a new purchase a row to lock.
-  await sql
+  // The no-op update locks and returns an existing row, so concurrent reports merge in turn.
+  const [row] = await sql
     .insert(purchases)
     .values({ store: reported.store, id: reported.id, purchase: reported, checkedAt: now })
-    .onConflictDoNothing();
-  const [row] = await sql.select().from(purchases).where(matchPurchase(reported)).for('update');
+    .onConflictDoUpdate({ target: [purchases.store, purchases.id], set: { id: reported.id } })
+    .returning();
 
   const purchase = mergePurchase(row?.purchase ?? reported, reported);
   const accountId = claim?.takeOver ? claim.accountId : (row?.accountId ?? claim?.accountId);
