@@ -1,6 +1,8 @@
+import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
 import { grantConsent } from '../support/coach';
 import { becomePro } from '../support/pro';
 import {
+  getReviewItem,
   getSaveButton,
   openScanPage,
   pickFromGallery,
@@ -100,6 +102,18 @@ test('scan review', async ({ app, page, captureScreen, t }) => {
   await scanWithCamera(page);
   await app.button(/^(Your usual|Tus) 170/).scrollIntoViewIfNeeded();
   await captureScreen('review-usual-amount');
+});
+
+test('review of a mixed meal over the target', async ({ app, page, captureScreen, t }) => {
+  await app.open();
+  await grantConsent(page);
+  await page.evaluate(() => mesuraDev.sampleDiary.exceedTarget(mesuraDev.runtime));
+  await openScanPage(page);
+  await pickFromGallery(page, getPlateImagePath('bowl'));
+  await expect(app.text(t('review:remaining.today.over'))).toBeVisible();
+  await captureScreen('review-mixed-over-target');
+  await getReviewItem(page, 'Guacamole').scrollIntoViewIfNeeded();
+  await captureScreen('review-mixed-items');
 });
 
 test('describe a meal', async ({ app, backend, page, captureScreen, t }) => {

@@ -8,10 +8,11 @@ export function KcalText({
   color = 'text',
 }: { kcal: number } & Pick<TextProps, 'variant' | 'color'>) {
   const format = useFormat();
+  const isHero = variant === 'hero';
   return (
-    <Text variant={variant ?? 'secondary'} weight="semibold" color={color}>
+    <Text variant={variant ?? 'secondary'} weight={isHero ? 'bold' : 'semibold'} color={color}>
       {format.number(kcal)}
-      <Text variant="secondary" color="secondary">
+      <Text variant={isHero ? 'heading' : 'secondary'} weight="regular" color="secondary">
         {'\u00a0kcal'}
       </Text>
     </Text>

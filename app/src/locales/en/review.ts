@@ -10,12 +10,13 @@ export const review = {
   },
   details: { title: 'Meal details', name: 'Meal name' },
   range: {
+    label: 'Likely',
     likely: 'likely {{range}}',
     title: 'How sure is this?',
     meaning:
-      'About half of meals like this really have {{range}} kcal. The other half have more or less.',
+      'About half of meals like this have between {{min}} and {{max}}\u00a0kcal. The rest fall outside that range.',
     estimated:
-      'Portion size is the main source of error. Weigh your food and turn on “I weighed it” to narrow the range.',
+      'Portion size is the main source of error. Weigh your food and turn on “I\u00a0weighed\u00a0it” to narrow the range.',
     weighed: 'The range is narrower because you weighed the food.',
     source: 'Based on AI photo estimates of 402 weighed plates from the Nutrition5k study.',
   },
@@ -30,7 +31,7 @@ export const review = {
   item: {
     source: { catalogue: 'USDA', estimate: 'AI estimate', user: 'Your values' },
     check: 'Check this',
-    checkPrompt: 'Is the food and its amount right?',
+    checkPrompt: 'Are the food and amount right?',
     alternativesPrompt: 'Could it be one of these?',
     other: 'Other',
     confirm: 'Looks right',

@@ -12,10 +12,11 @@ export const review: typeof english = {
   },
   details: { title: 'Datos de la comida', name: 'Nombre de la comida' },
   range: {
-    likely: 'aprox. {{range}}',
+    label: 'Probable',
+    likely: 'probable {{range}}',
     title: '¿Es fiable esta cifra?',
     meaning:
-      'Cerca de la mitad de las comidas como esta tienen en realidad {{range}} kcal. La otra mitad queda por encima o por debajo.',
+      'Cerca de la mitad de las comidas como esta tienen entre {{min}} y {{max}}\u00a0kcal. El resto queda por encima o por debajo.',
     estimated:
       'El tamaño de la porción es la mayor fuente de error. Pesa la comida y activa «Lo pesé» para reducir el margen.',
     weighed: 'El margen es menor porque pesaste la comida.',

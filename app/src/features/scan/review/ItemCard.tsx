@@ -1,33 +1,15 @@
 import { nutrientsIn } from '@mesura/core/diary/portion';
 import type { Suggestions } from '@mesura/core/review/corrections';
-import {
-  confirmItem,
-  removeItem,
-  setGrams,
-  swapFood,
-  type ReviewEdit,
-} from '@mesura/core/review/edits';
+import { removeItem, setGrams, swapFood, type ReviewEdit } from '@mesura/core/review/edits';
 import { createFoodFromPortion, type ReviewItem } from '@mesura/core/review/review';
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { AmountStepper } from '@/components/food/AmountStepper';
-import { KcalText } from '@/components/food/KcalText';
-import { Icon } from '@/components/Icon';
-import { MacroLine } from '@/components/MacroLine';
+import { PortionCard } from '@/components/food/PortionCard';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { usePickFoods } from '@/features/foods/usePickFoods';
-import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
-import { size, space } from '@/styles/tokens';
 import { ItemSheet } from './ItemSheet';
+import { LowConfidencePrompt } from './LowConfidencePrompt';
 import { SuggestionChips } from './SuggestionChips';
 import { SwipeToRemove } from './SwipeToRemove';
 
@@ -42,8 +24,7 @@ export function ItemCard({ item, suggestions, onEdit }: ItemCardProps) {
   const styles = useStyles();
   const pickFoods = usePickFoods();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { id, name, alternatives, nutrientSource } = item;
-  const nutrients = nutrientsIn(item);
+  const { id, isLowConfidence, nutrientSource } = item;
 
   async function swapFromSearch() {
     const [portion] = await pickFoods({ single: true });
@@ -52,70 +33,25 @@ export function ItemCard({ item, suggestions, onEdit }: ItemCardProps) {
 
   return (
     <SwipeToRemove onRemove={() => onEdit(removeItem(id))}>
-      <Card
-        role="group"
-        aria-label={name}
-        padding={0}
-        style={[styles.card, item.isLowConfidence && styles.flaggedCard]}
+      <PortionCard
+        portion={item}
+        nutrients={nutrientsIn(item)}
+        badge={
+          <Tag
+            label={t(`item.source.${nutrientSource}`)}
+            tone={nutrientSource === 'catalogue' ? 'green' : 'neutral'}
+          />
+        }
+        editHint={t('item.editHint')}
+        onEdit={() => setSheetOpen(true)}
+        onGramsChange={(grams) => onEdit(setGrams(id, grams))}
+        style={isLowConfidence && styles.flaggedCard}
       >
-        <Touchable
-          accessibilityHint={t('item.editHint')}
-          onPress={() => setSheetOpen(true)}
-          style={styles.titleRow}
-        >
-          <View style={[layout.fill, layout.wrap]}>
-            <Text weight="semibold" style={layout.shrink}>
-              {name}
-            </Text>
-            <Tag
-              label={t(`item.source.${nutrientSource}`)}
-              tone={nutrientSource === 'catalogue' ? 'green' : 'neutral'}
-            />
-          </View>
-          <KcalText kcal={nutrients.kcal} variant="body" />
-          <Icon icon={ChevronRight} size={16} color="secondary" />
-        </Touchable>
-        <View style={styles.amountRow}>
-          <View style={layout.fill}>
-            <MacroLine nutrients={nutrients} />
-          </View>
-          {!item.unweighed && (
-            <AmountStepper
-              food={item}
-              grams={item.grams}
-              onChange={(grams) => onEdit(setGrams(id, grams))}
-            />
-          )}
-        </View>
         {suggestions && <SuggestionChips item={item} suggestions={suggestions} onEdit={onEdit} />}
-        {item.isLowConfidence && (
-          <>
-            <View style={layout.wrap}>
-              <Tag tone="warning" icon={TriangleAlert} label={t('item.check')} />
-              <Text variant="caption" color="secondary">
-                {t(alternatives.length > 0 ? 'item.alternativesPrompt' : 'item.checkPrompt')}
-              </Text>
-            </View>
-            <View style={layout.wrap}>
-              {alternatives.map((food) => (
-                <Chip
-                  key={food.name}
-                  label={food.name}
-                  tone="warning"
-                  onPress={() => onEdit(swapFood(id, food))}
-                />
-              ))}
-              <Chip label={t('item.other')} tone="warning" onPress={swapFromSearch} />
-              <Chip
-                label={t('item.confirm')}
-                tone="green"
-                icon={Check}
-                onPress={() => onEdit(confirmItem(id))}
-              />
-            </View>
-          </>
+        {isLowConfidence && (
+          <LowConfidencePrompt item={item} onEdit={onEdit} onSearch={swapFromSearch} />
         )}
-      </Card>
+      </PortionCard>
       {isSheetOpen && (
         <ItemSheet
           item={item}
@@ -129,8 +65,5 @@ export function ItemCard({ item, suggestions, onEdit }: ItemCardProps) {
 }
 
 const useStyles = makeStyles(({ tones }) => ({
-  card: { paddingLeft: 14, paddingRight: 10, paddingBottom: 6 },
   flaggedCard: { boxShadow: `0 0 0 1.5px ${tones.warning.fill}` },
-  titleRow: { ...layout.row, gap: space.xs, minHeight: size.touch, paddingTop: 6 },
-  amountRow: { ...layout.row, minHeight: size.chip, marginTop: -space.xs },
 }));

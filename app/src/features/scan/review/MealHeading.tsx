@@ -8,6 +8,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -24,6 +25,7 @@ export function MealHeading({ editor, onShowItem }: MealHeadingProps) {
   const { t } = useTranslation(['review', 'addFood']);
   const format = useFormat();
   const today = useToday();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const { review, summary, placement } = editor;
   const flaggedItems = summary.foodItems.filter((item) => item.isLowConfidence);
@@ -38,8 +40,8 @@ export function MealHeading({ editor, onShowItem }: MealHeadingProps) {
 
   return (
     <View style={layout.row}>
-      <View style={layout.fill}>
-        <Text role="heading" variant="title">
+      <View style={styles.titleBlock}>
+        <Text role="heading" variant={isNarrowWindow ? 'heading' : 'title'}>
           {summary.name || t('emptyMeal')}
         </Text>
         <View style={layout.wrap}>
@@ -64,6 +66,7 @@ export function MealHeading({ editor, onShowItem }: MealHeadingProps) {
 }
 
 const styles = StyleSheet.create({
+  titleBlock: { ...layout.fill, gap: 2, paddingBottom: 2 },
   // The negative margin keeps a full-size touch target from making the line taller.
   flagButton: { minHeight: size.touch, justifyContent: 'center', marginVertical: -space.md },
 });

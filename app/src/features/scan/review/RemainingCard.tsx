@@ -25,9 +25,12 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
   if (!loggedTotals || !targets) return null;
 
   const dayTotals = totalOf([loggedTotals, mealTotals]);
-  const remaining = remainingOf(targets, dayTotals);
   const progress = dayTotals.kcal / targets.kcal;
-  const isOverTarget = remaining.kcal < 0;
+  const isOverTarget = dayTotals.kcal > targets.kcal;
+  // Under the "over" caption, the macros are an excess too, like the calories.
+  const difference = isOverTarget
+    ? remainingOf(dayTotals, targets)
+    : remainingOf(targets, dayTotals);
 
   return (
     <Card padding={space.md} style={[layout.row, { gap: space.md }]}>
@@ -37,7 +40,7 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
         valueText={format.percent(progress)}
         size={56}
         stroke={6}
-        tone={isOverTarget ? 'fat' : 'green'}
+        tone={isOverTarget ? 'danger' : 'green'}
       >
         <Text variant="tag" weight="bold" maxFontSizeMultiplier={1}>
           {format.percent(progress)}
@@ -48,11 +51,11 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
           {t(`remaining.${dayKey}.${isOverTarget ? 'over' : 'left'}`)}
         </Text>
         <KcalText
-          kcal={Math.abs(remaining.kcal)}
+          kcal={difference.kcal}
           variant="heading"
-          color={isOverTarget ? 'fat' : 'text'}
+          color={isOverTarget ? 'danger' : 'text'}
         />
-        <MacroLine nutrients={remaining} />
+        <MacroLine nutrients={difference} />
       </View>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { clamp } from '@mesura/core/numbers';
 import type { ReviewSummary } from '@mesura/core/review/summary';
 import { LinearGradient } from 'expo-linear-gradient';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -21,8 +22,8 @@ import { formatKcalRange } from './formatKcalRange';
 
 const HEADER_HEIGHT = 56;
 /** The height of the header, totals, first items and footer. The photo gets the remainder. */
-const RESERVED_HEIGHT = 720;
-const MIN_REVEAL_HEIGHT = { photo: 40, description: 104 };
+const RESERVED_HEIGHT = 690;
+const REVEAL_HEIGHT_RANGES = { photo: { min: 40, max: 280 }, description: { min: 104, max: 104 } };
 
 export interface ReviewLayoutHandle {
   scrollToView(view: View): void;
@@ -55,9 +56,9 @@ export function ReviewLayout({
   const sheetRef = useRef<View>(null);
   const scrollY = useAnimatedValue(0);
 
-  const revealHeight = Math.max(
+  const revealHeight = clamp(
     useWindowDimensions().height - RESERVED_HEIGHT,
-    MIN_REVEAL_HEIGHT[source.kind],
+    REVEAL_HEIGHT_RANGES[source.kind],
   );
   const photoHeight = useSafeAreaInsets().top + HEADER_HEIGHT + revealHeight + radius.sheet;
   const compactStyle = {
@@ -156,7 +157,7 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.forestDeep,
   },
-  quote: { backgroundColor: colors.forestDeep },
+  quote: { paddingBottom: space.lg, backgroundColor: colors.forestDeep },
   viewport: { ...roundedTop, flex: 1, overflow: 'hidden' },
   sheet: { ...roundedTop, gap: space.sm, padding: space.gutter, backgroundColor: colors.page },
 }));

@@ -1,27 +1,21 @@
 import { KCAL_PER_GRAM, kcalFromMacros, macros } from '@mesura/core/nutrition';
 import type { ReviewSummary } from '@mesura/core/review/summary';
-import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { Sheet } from '@/components/Sheet';
+import { KcalText } from '@/components/food/KcalText';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { macroTones, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
-import { formatKcalRange } from './formatKcalRange';
+import { RangeButton } from './RangeButton';
 
 export function TotalsCard({ summary }: { summary: ReviewSummary }) {
-  const { t } = useTranslation(['review', 'common']);
+  const { t } = useTranslation();
   const format = useFormat();
   const { tones } = useTheme();
-  const [isExplanationOpen, setExplanationOpen] = useState(false);
   const { totals } = summary;
-  const isWeighed = summary.distribution?.ok;
-  const range = formatKcalRange(format, summary.kcalRange);
   const macroKcal = kcalFromMacros(totals);
   const macroShares = macros.map((macro) => ({
     macro,
@@ -32,18 +26,8 @@ export function TotalsCard({ summary }: { summary: ReviewSummary }) {
   return (
     <Card gap={10} padding={14}>
       <View style={styles.wrappingRow}>
-        <Text variant="hero">
-          {format.number(totals.kcal)}
-          <Text variant="heading" weight="regular" color="secondary">
-            {' kcal'}
-          </Text>
-        </Text>
-        <Chip
-          label={t('range.likely', { range })}
-          tone={isWeighed ? 'green' : 'neutral'}
-          trailingIcon={Info}
-          onPress={() => setExplanationOpen(true)}
-        />
+        <KcalText kcal={totals.kcal} variant="hero" />
+        <RangeButton summary={summary} />
       </View>
       <View aria-hidden style={styles.bar}>
         {macroShares.map(({ macro, share, backgroundColor }) => (
@@ -56,7 +40,7 @@ export function TotalsCard({ summary }: { summary: ReviewSummary }) {
             <View style={styles.macroLabel}>
               <View style={[styles.dot, { backgroundColor }]} />
               <Text variant="caption" color="secondary">
-                {t(`common:macros.${macro}`)}
+                {t(`macros.${macro}`)}
               </Text>
             </View>
             <Text variant="heading">
@@ -68,17 +52,6 @@ export function TotalsCard({ summary }: { summary: ReviewSummary }) {
           </View>
         ))}
       </View>
-      <Sheet
-        visible={isExplanationOpen}
-        title={t('range.title')}
-        onClose={() => setExplanationOpen(false)}
-      >
-        <Text>{t('range.meaning', { range })}</Text>
-        <Text>{t(isWeighed ? 'range.weighed' : 'range.estimated')}</Text>
-        <Text variant="secondary" color="secondary">
-          {t('range.source')}
-        </Text>
-      </Sheet>
     </Card>
   );
 }

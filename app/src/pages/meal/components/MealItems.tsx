@@ -1,23 +1,13 @@
 import { portionOfEntry, type FoodEntry } from '@mesura/core/diary/entry';
 import type { DiaryRow } from '@mesura/core/diary/rows';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { AmountStepper } from '@/components/food/AmountStepper';
-import { KcalText } from '@/components/food/KcalText';
-import { Icon } from '@/components/Icon';
-import { MacroLine } from '@/components/MacroLine';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { PortionCard } from '@/components/food/PortionCard';
 import { usePickFoods } from '@/features/foods/usePickFoods';
 import { useAction } from '@/hooks/useAction';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
-import { layout } from '@/styles/layout';
-import { size, space } from '@/styles/tokens';
 
 function MealItem({ entry }: { entry: FoodEntry }) {
   const { diary } = useRuntime();
@@ -26,26 +16,12 @@ function MealItem({ entry }: { entry: FoodEntry }) {
     diary.edit(entry.id, { ...portionOfEntry(entry), grams }),
   );
   return (
-    <Card padding={space.xs} style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('EditEntry', { id: entry.id })}
-        style={[layout.row, styles.titleRow]}
-      >
-        <Text weight="semibold" style={layout.fill}>
-          {entry.name}
-        </Text>
-        <KcalText kcal={entry.kcal} variant="body" />
-        <Icon icon={ChevronRight} size={16} color="secondary" />
-      </Touchable>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <MacroLine nutrients={entry} />
-        </View>
-        {!entry.unweighed && (
-          <AmountStepper food={entry} grams={entry.grams} onChange={changeGrams.run} />
-        )}
-      </View>
-    </Card>
+    <PortionCard
+      portion={entry}
+      nutrients={entry}
+      onEdit={() => navigation.navigate('EditEntry', { id: entry.id })}
+      onGramsChange={changeGrams.run}
+    />
   );
 }
 
@@ -66,8 +42,3 @@ export function MealItems({ meal }: { meal: DiaryRow }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingLeft: 14, paddingRight: 10, paddingBottom: space.sm },
-  titleRow: { minHeight: size.touch },
-});
