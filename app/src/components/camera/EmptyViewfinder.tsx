@@ -1,8 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
-import { View } from 'react-native';
-import { layout } from '@/styles/layout';
-import { makeStyles } from '@/styles/theme';
 import { Icon } from '../Icon';
 import { Viewfinder } from './Viewfinder';
 
@@ -14,16 +11,9 @@ interface EmptyViewfinderProps {
 
 /** A Viewfinder for a page that has neither a camera preview nor a photo. */
 export function EmptyViewfinder({ icon = UtensilsCrossed, aspectRatio }: EmptyViewfinderProps) {
-  const styles = useStyles();
   return (
-    <Viewfinder aspectRatio={aspectRatio}>
-      <View style={[layout.cover, layout.centre, styles.placeholder]}>
-        <Icon icon={icon} size={72} color="forestAccent" strokeWidth={1.25} />
-      </View>
+    <Viewfinder aspectRatio={aspectRatio} isFilled>
+      <Icon icon={icon} size={72} color="forestAccent" strokeWidth={1.25} />
     </Viewfinder>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  placeholder: { backgroundColor: colors.forest },
-}));

@@ -1,13 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { radius, space } from '@/styles/tokens';
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
+
+/** In a shorter window, the icon would take the space that the viewfinder needs. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
 
 export interface NoticeCardProps {
   icon: LucideIcon;
@@ -28,12 +32,14 @@ export function NoticeCard({
   secondaryActions,
   children,
 }: NoticeCardProps) {
+  const showsIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  const isNarrowWindow = useIsNarrowWindow();
   useAnnouncement(title);
   return (
     <Card gap={space.lg} style={styles.card}>
       <View role="alert" style={[layout.centre, layout.stack]}>
-        <IconTile icon={icon} tone="warning" size={52} />
-        <Text role="heading" variant="title" align="center">
+        {showsIcon && <IconTile icon={icon} tone="warning" size={52} />}
+        <Text role="heading" variant={isNarrowWindow ? 'heading' : 'title'} align="center">
           {title}
         </Text>
         <Text color="secondary" align="center">
@@ -48,7 +54,7 @@ export function NoticeCard({
             <Button
               key={action.label}
               variant="tint"
-              size="medium"
+              size={isNarrowWindow ? 'small' : 'medium'}
               style={styles.secondaryAction}
               {...action}
             />
@@ -62,5 +68,5 @@ export function NoticeCard({
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch', marginTop: 'auto', borderRadius: radius.sheet },
   secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  secondaryAction: { flexGrow: 1, maxWidth: '100%' },
+  secondaryAction: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: 6 },
 });

@@ -36,7 +36,7 @@ export function ScanningView({ photoUri, title, message, onCancel, children }: S
       background={!!photoUri && <BlurredPhoto uri={photoUri} />}
       header={<CameraHeader />}
     >
-      <Viewfinder>
+      <Viewfinder isFilled={!photoUri}>
         {photoUri ? <TemporaryPhoto uri={photoUri} /> : children}
         <ScanLine />
       </Viewfinder>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
@@ -8,16 +8,18 @@ import { radius, space } from '@/styles/tokens';
 /** Below this the brackets would overlap, so nothing is drawn. */
 const MIN_SIDE = 140;
 const MAX_SIDE = 420;
-const TOP_LEFT_BRACKET = 'M2 62V40A38 38 0 0 1 40 2H62';
+const TOP_LEFT_BRACKET = 'M3 62V40A37 37 0 0 1 40 3H62';
 
 interface ViewfinderProps {
   /** Width divided by height. */
   aspectRatio?: number;
+  /** Gives the frame a background, for content other than a photo or the camera preview. */
+  isFilled?: boolean;
   children?: ReactNode;
 }
 
 /** Corner brackets around the largest frame that fits the free space. `children` fill that frame. */
-export function Viewfinder({ aspectRatio = 1, children }: ViewfinderProps) {
+export function Viewfinder({ aspectRatio = 1, isFilled, children }: ViewfinderProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const height = width / aspectRatio;
@@ -34,18 +36,18 @@ export function Viewfinder({ aspectRatio = 1, children }: ViewfinderProps) {
     <View aria-hidden onLayout={measureWidth} style={[layout.centre, styles.container]}>
       {height >= MIN_SIDE && (
         <View style={[styles.frame, { width, height }]}>
-          <View style={[layout.centre, styles.content]}>{children}</View>
+          <View
+            style={[layout.centre, styles.content, isFilled && { backgroundColor: colors.forest }]}
+          >
+            {children}
+          </View>
           <Svg width={width} height={height} style={layout.cover}>
             {cornerTransforms.map((transform) => (
-              <Path
-                key={transform}
-                d={TOP_LEFT_BRACKET}
-                transform={transform}
-                fill="none"
-                stroke={colors.white}
-                strokeWidth={4}
-                strokeLinecap="round"
-              />
+              <G key={transform} transform={transform} fill="none" strokeLinecap="round">
+                {/* The outline keeps the bracket visible over a white plate or package. */}
+                <Path d={TOP_LEFT_BRACKET} stroke={colors.glass} strokeWidth={6} />
+                <Path d={TOP_LEFT_BRACKET} stroke={colors.white} strokeWidth={4} />
+              </G>
             ))}
           </Svg>
         </View>

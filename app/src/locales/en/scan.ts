@@ -26,6 +26,7 @@ export const scan = {
     label: 'What did you eat?',
     hint: "Add amounts if you know them. You'll check everything before it's saved.",
     submit: 'Estimate meal',
+    quote: '“{{text}}”',
     examplesTitle: 'Try an example',
     examples: {
       egg: 'Two fried eggs on toast with avocado',
@@ -44,6 +45,7 @@ export const scan = {
       photo: 'Good light and the whole plate in view usually help on a second try.',
       description: 'Naming each food and roughly how much usually helps on a second try.',
     },
+    unavailable: "The AI isn't available right now. You can try again in a moment.",
     unreadablePhoto: "That file couldn't be opened as a photo.",
     offline: 'Recognising a meal needs a connection. Search and manual logging still work.',
     rateLimited: 'Time for a short break',

@@ -29,6 +29,7 @@ export const scan: typeof english = {
     label: '¿Qué comiste?',
     hint: 'Añade las cantidades si las sabes. Podrás revisarlo todo antes de guardar.',
     submit: 'Calcular comida',
+    quote: '«{{text}}»',
     examplesTitle: 'Prueba con un ejemplo',
     examples: {
       egg: 'Dos huevos fritos con tostada y aguacate',
@@ -47,6 +48,7 @@ export const scan: typeof english = {
       photo: 'Con buena luz y el plato entero a la vista suele salir mejor.',
       description: 'Suele ayudar nombrar cada alimento y su cantidad aproximada.',
     },
+    unavailable: 'La IA no está disponible ahora. Puedes reintentarlo en un momento.',
     unreadablePhoto: 'No se pudo abrir ese archivo como foto.',
     offline: 'Para reconocer una comida hace falta conexión. Puedes buscarla o añadirla a mano.',
     rateLimited: 'Hagamos una breve pausa',

@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { space } from '@/styles/tokens';
 
 /** Takes the photo's position for a meal described in words. */
 export function DescriptionQuote({ text }: { text: string }) {
+  const { t } = useTranslation('scan');
   return (
     <Text
       variant="heading"
@@ -13,7 +15,7 @@ export function DescriptionQuote({ text }: { text: string }) {
       numberOfLines={4}
       style={styles.quote}
     >
-      “{text}”
+      {t('describe.quote', { text })}
     </Text>
   );
 }

@@ -67,7 +67,7 @@ function useFailureNotice({
   const buildTransientNotice = (message: string) => ({
     ...unrecognizedNotice,
     message,
-    secondaryActions: [restartAction, ...otherActions, retryAction],
+    secondaryActions: [retryAction, restartAction, ...otherActions],
   });
 
   const paywallReason = getPaywallReason(failure);
@@ -102,7 +102,7 @@ function useFailureNotice({
     case 'unavailable':
       if (failure.code === AI_UNUSABLE) return unrecognizedNotice;
       return buildTransientNotice(
-        formatFailure(failure.code === AI_TIMEOUT ? { kind: 'timeout' } : failure),
+        failure.code === AI_TIMEOUT ? formatFailure({ kind: 'timeout' }) : t('failure.unavailable'),
       );
     default:
       return buildTransientNotice(formatFailure(failure));
@@ -112,7 +112,7 @@ function useFailureNotice({
 function SourcePreview({ source }: { source?: MealSource }) {
   if (!source) return <EmptyViewfinder />;
   return (
-    <Viewfinder>
+    <Viewfinder isFilled={source.kind === 'description'}>
       {source.kind === 'photo' ? (
         <TemporaryPhoto uri={source.uri} />
       ) : (
