@@ -36,21 +36,17 @@ export function PlanCard(props: PlanCardProps) {
   const equivalentCost = plan.id === 'yearly' ? computeMonthlyCost(plan) : computeYearlyCost(plan);
   const amount = formatAmount(plan, equivalentCost);
 
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      disabled={isCurrent}
-      onPress={onPress}
-      style={[styles.card, isSelected && styles.selected, style]}
-    >
-      <View style={layout.spread}>
+  const content = (
+    <>
+      <View style={styles.titleRow}>
         <Text weight="semibold" style={layout.shrink}>
           {t(`plans.${plan.id}.name`)}
         </Text>
-        <RadioMark selected={isSelected} />
+        {!isCurrent && <RadioMark selected={isSelected} />}
       </View>
-      <Text variant={priceVariant}>{plan.displayPrice}</Text>
+      <Text variant={priceVariant} color={isCurrent ? 'secondary' : 'text'}>
+        {plan.displayPrice}
+      </Text>
       <Text variant="secondary" weight="medium">
         {t(`plans.${plan.id}.billing`)}
       </Text>
@@ -73,6 +69,25 @@ export function PlanCard(props: PlanCardProps) {
           />
         )}
       </View>
+    </>
+  );
+
+  // A disabled Touchable would fade the price that the user is comparing against.
+  if (isCurrent) {
+    return (
+      <View accessible style={[styles.card, style]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selected, style]}
+    >
+      {content}
     </Touchable>
   );
 }
@@ -91,7 +106,6 @@ export function PlanCardSkeleton({ style }: { style: ViewStyle }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    minHeight: 120,
     padding: space.md,
     paddingTop: 14,
     borderWidth: 2,
@@ -100,6 +114,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary },
+  titleRow: { ...layout.spread, minHeight: 22 },
   // Anchored by its bottom edge, so large text grows away from the plan's name.
   tagAnchor: {
     position: 'absolute',
@@ -108,6 +123,6 @@ const useStyles = makeStyles(({ colors }) => ({
     height: 40,
     justifyContent: 'flex-end',
   },
-  skeleton: { justifyContent: 'space-around' },
+  skeleton: { minHeight: 120, justifyContent: 'space-around' },
   skeletonLine: { height: 12, borderRadius: space.sm, backgroundColor: colors.track },
 }));

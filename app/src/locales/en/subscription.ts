@@ -3,14 +3,14 @@ export const subscription = {
   productName: 'Mesura Pro',
   free: 'Free',
   unlimited: 'Unlimited',
-  stores: { app_store: 'the App Store', google_play: 'Google Play' },
+  stores: { app_store: 'the App\u00a0Store', google_play: 'Google Play' },
   reasons: {
     scans: {
-      title: "You've used today's {{scans}} scans",
+      title: "You've used today's\u00a0{{scans}}\u00a0scans",
       message: 'Go unlimited now, or get {{scans}} more at midnight.',
     },
     coach: {
-      title: "You've used today's {{coach}} messages",
+      title: "You've used today's\u00a0{{coach}}\u00a0messages",
       message: 'Keep talking now, or get {{coach}} more at midnight.',
     },
     weeklyReview: {
@@ -35,7 +35,7 @@ export const subscription = {
     },
     settings: {
       title: 'Get more from every meal',
-      message: 'Unlimited scans and a coach that knows your week.',
+      message: 'Unlimited scans and a coach that knows you.',
     },
   },
   remainingTitles: {
@@ -47,7 +47,7 @@ export const subscription = {
   comparison: {
     heading: 'What you get',
     perDay: '{{limit}} a day',
-    advancedCoach: 'Weekly review, 14-day trends',
+    advancedCoach: 'Weekly coach review',
     included: 'Included',
     excluded: 'Not included',
     rowLabel: '{{benefit}}. Free: {{free}}. Pro: {{pro}}.',
@@ -73,14 +73,14 @@ export const subscription = {
     startTrial: 'Try {{duration}} free',
     yearly: {
       name: 'Yearly',
-      billing: 'billed every year',
-      equivalent: "That's {{amount}} a month",
+      billing: 'billed yearly',
+      equivalent: '{{amount}} a month',
       rate: '{{price}} a year',
     },
     monthly: {
       name: 'Monthly',
-      billing: 'billed every month',
-      equivalent: '{{amount}} over a year',
+      billing: 'billed monthly',
+      equivalent: '{{amount}} a year',
       rate: '{{price}} a month',
     },
     subscribe: 'Subscribe for {{rate}}',
@@ -118,7 +118,7 @@ export const subscription = {
     },
     storeUnreachable: {
       title: "Can't reach the store",
-      message: "Check that you're signed in to {{store}}, then try again.",
+      message: "Check your connection and that you're signed in to {{store}}.",
     },
     failed: {
       title: "The purchase didn't go through",
@@ -187,10 +187,10 @@ export const subscription = {
   details: {
     plan: 'Plan',
     nextPlan: 'From the next renewal',
-    status: 'Status',
     testPurchase: 'Test purchase',
     paymentProblem: 'Check payment',
     manageHint: 'Cancel or change how you pay',
+    resumeHint: 'Resume your subscription',
     otherStore: 'You subscribed in {{store}}. Change or cancel your plan there.',
     earlyAccess: 'Early access',
     included: 'Included in Pro',
@@ -199,7 +199,8 @@ export const subscription = {
   },
   changePlan: {
     confirm: 'Switch to {{rate}}',
-    message: 'It replaces your current plan. The store shows when it starts before you confirm.',
+    message:
+      'The new plan replaces your current one. The store shows its start date before you confirm.',
     done: 'Your plan change is confirmed.',
   },
 };

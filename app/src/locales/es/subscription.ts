@@ -5,14 +5,14 @@ export const subscription: typeof english = {
   productName: 'Mesura Pro',
   free: 'Gratis',
   unlimited: 'Sin límite',
-  stores: { app_store: 'App Store', google_play: 'Google Play' },
+  stores: { app_store: 'App\u00a0Store', google_play: 'Google Play' },
   reasons: {
     scans: {
-      title: 'Ya usaste tus {{scans}} escaneos de hoy',
-      message: 'Escanea sin límite o recibe {{scans}} más a medianoche.',
+      title: 'Ya usaste tus {{scans}}\u00a0escaneos\u00a0de\u00a0hoy',
+      message: 'Sigue sin límite o recibe {{scans}} más a medianoche.',
     },
     coach: {
-      title: 'Ya usaste tus {{coach}} mensajes de hoy',
+      title: 'Ya usaste tus {{coach}}\u00a0mensajes\u00a0de\u00a0hoy',
       message: 'Sigue hablando o recibe {{coach}} más a medianoche.',
     },
     weeklyReview: {
@@ -76,13 +76,13 @@ export const subscription: typeof english = {
     yearly: {
       name: 'Anual',
       billing: 'cada año',
-      equivalent: 'Son {{amount}} al mes',
+      equivalent: '{{amount}} al mes',
       rate: '{{price}} al año',
     },
     monthly: {
       name: 'Mensual',
       billing: 'cada mes',
-      equivalent: '{{amount}} en un año',
+      equivalent: '{{amount}} al año',
       rate: '{{price}} al mes',
     },
     subscribe: 'Suscribirme: {{rate}}',
@@ -120,7 +120,7 @@ export const subscription: typeof english = {
     },
     storeUnreachable: {
       title: 'La tienda no responde',
-      message: 'Comprueba que iniciaste sesión en {{store}} e inténtalo de nuevo.',
+      message: 'Comprueba tu conexión y que iniciaste sesión en {{store}}.',
     },
     failed: {
       title: 'La compra no se completó',
@@ -190,10 +190,10 @@ export const subscription: typeof english = {
   details: {
     plan: 'Plan',
     nextPlan: 'Desde la renovación',
-    status: 'Estado',
     testPurchase: 'Compra de prueba',
     paymentProblem: 'Revisa el pago',
     manageHint: 'Cancela o cambia tu forma de pago',
+    resumeHint: 'Reanuda tu suscripción',
     otherStore: 'Te suscribiste en {{store}}. Cambia o cancela tu plan allí.',
     earlyAccess: 'Acceso anticipado',
     included: 'Incluido en Pro',
@@ -202,7 +202,8 @@ export const subscription: typeof english = {
   },
   changePlan: {
     confirm: 'Cambiar a {{rate}}',
-    message: 'Sustituye a tu plan actual. La tienda te dice cuándo empieza antes de confirmar.',
+    message:
+      'El plan nuevo sustituye al actual. Antes de confirmar, la tienda te dirá cuándo empieza.',
     done: 'Cambio de plan confirmado.',
   },
 };

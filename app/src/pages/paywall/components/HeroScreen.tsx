@@ -111,7 +111,7 @@ const useStyles = makeStyles(({ colors }) => ({
   hero: {
     ...layout.centre,
     flexGrow: 1,
-    gap: 2,
+    gap: space.xs,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
     borderBottomLeftRadius: radius.sheet,

@@ -16,9 +16,16 @@ import {
   useCheckoutState,
   useManageInStore,
 } from '@/features/subscription/useCheckout';
-import { useMembership } from '@/features/subscription/useMembership';
+import { useMembership, type Membership } from '@/features/subscription/useMembership';
 import { useRuntime } from '@/runtime/context';
 import { ChangePlanSheet } from './ChangePlanSheet';
+
+const NON_RENEWING_STATUSES: Membership['status'][] = [
+  'cancelled',
+  'paused',
+  'expired',
+  'refunded',
+];
 
 export function PlanActions() {
   const { t } = useTranslation('subscription');
@@ -55,7 +62,11 @@ export function PlanActions() {
           <ListRow
             icon={ExternalLink}
             title={t('actions.manageInStore', { store })}
-            subtitle={t('details.manageHint')}
+            subtitle={t(
+              NON_RENEWING_STATUSES.includes(membership.status)
+                ? 'details.resumeHint'
+                : 'details.manageHint',
+            )}
             onPress={manageInStore.run}
           />
         )}

@@ -1,3 +1,5 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -12,13 +14,20 @@ export function PlanDetails({ membership }: { membership: Membership }) {
   return (
     <ListGroup>
       <ListRow
+        icon={CreditCard}
         title={t('details.plan')}
+        // A subscriber's status is on the membership card.
+        subtitle={isPro ? undefined : statusText}
         badge={sandbox && <Tag tone="neutral" label={t('details.testPurchase')} />}
         value={t(`plans.${plan}.name`)}
       />
-      {/* A subscriber's status is on the membership card. */}
-      {!isPro && <ListRow title={t('details.status')} value={statusText} />}
-      {nextPlan && <ListRow title={t('details.nextPlan')} value={t(`plans.${nextPlan}.name`)} />}
+      {nextPlan && (
+        <ListRow
+          icon={CalendarCheck}
+          title={t('details.nextPlan')}
+          value={t(`plans.${nextPlan}.name`)}
+        />
+      )}
     </ListGroup>
   );
 }
