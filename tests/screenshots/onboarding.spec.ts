@@ -2,8 +2,12 @@ import { test } from '../support/screenshots';
 
 test('welcome and onboarding', async ({ app, page, t, captureScreen }) => {
   const selectOption = (name) => page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
-  const fillField = (key, text) => page.getByRole('textbox', { name: t(key) }).fill(text);
   const goForward = () => app.tap(t('continue'));
+  async function fillField(key, text) {
+    const field = page.getByRole('textbox', { name: t(key) });
+    await field.fill(text);
+    await field.blur();
+  }
 
   await app.install();
   await captureScreen('welcome');

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { makeStyles, type Tone } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import { Card } from './Card';
@@ -16,7 +17,8 @@ interface OptionCardProps {
   tone?: Tone;
   selected: boolean;
   onPress: () => unknown;
-  style?: StyleProp<ViewStyle>;
+  /** Ignored in a narrow window, where more options have to fit. */
+  minHeight?: number;
 }
 
 /** One of a set of large choices. */
@@ -28,18 +30,19 @@ export function OptionCard({
   tone,
   selected,
   onPress,
-  style,
+  minHeight,
 }: OptionCardProps) {
   const styles = useStyles();
+  const isCompact = useIsNarrowWindow();
   return (
     <Card
       role="radio"
       aria-checked={selected}
-      padding={14}
+      padding={isCompact ? 10 : 14}
       onPress={onPress}
-      style={[styles.card, selected && styles.selected, style]}
+      style={[styles.card, isCompact ? styles.compact : { minHeight }, selected && styles.selected]}
     >
-      {icon && <IconTile icon={icon} tone={tone} size={tag ? 56 : undefined} />}
+      {icon && <IconTile icon={icon} tone={tone} size={tag && !isCompact ? 56 : undefined} />}
       <View style={styles.words}>
         <Text variant="heading">{title}</Text>
         {!!subtitle && (
@@ -62,6 +65,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  compact: { gap: 10 },
   selected: { borderColor: colors.primary },
   words: { flex: 1, gap: 2 },
   tag: { alignSelf: 'flex-start', marginTop: space.xs },

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { macroTones, useTheme } from '@/styles/theme';
@@ -24,6 +25,7 @@ export function TargetsCard({ targets, onChange }: TargetsCardProps) {
   const { t } = useTranslation(['onboarding', 'common']);
   const { tones } = useTheme();
   const format = useFormat();
+  const isNarrowWindow = useIsNarrowWindow();
   const [editedName, setEditedName] = useState<TargetName | null>(null);
   return (
     <Card padding={space.md} gap={space.lg}>
@@ -56,20 +58,24 @@ export function TargetsCard({ targets, onChange }: TargetsCardProps) {
               value: format.grams(targets[macro]),
             })}
             onPress={() => setEditedName(macro)}
-            style={[styles.tile, { backgroundColor: tones[macroTones[macro]].tint }]}
+            style={[
+              styles.tile,
+              !isNarrowWindow && styles.equalTile,
+              { backgroundColor: tones[macroTones[macro]].tint },
+            ]}
           >
-            <View style={layout.spread}>
-              <Text variant="secondary" weight="semibold" color={macroTones[macro]}>
-                {t(`common:macros.${macro}`)}
-              </Text>
-              <Icon icon={Pencil} size={13} tone={macroTones[macro]} />
-            </View>
-            <Text variant="title">
-              {format.number(targets[macro])}
-              <Text variant="secondary" color="secondary">
-                {' g'}
-              </Text>
+            <Text variant="caption" weight="semibold" color={macroTones[macro]}>
+              {t(`common:macros.${macro}`)}
             </Text>
+            <View style={layout.spread}>
+              <Text variant={isNarrowWindow ? 'heading' : 'title'}>
+                {format.number(targets[macro])}
+                <Text variant="secondary" color="secondary">
+                  {' g'}
+                </Text>
+              </Text>
+              {!isNarrowWindow && <Icon icon={Pencil} size={13} tone={macroTones[macro]} />}
+            </View>
           </Touchable>
         ))}
       </View>
@@ -89,5 +95,7 @@ const styles = StyleSheet.create({
   donut: { alignSelf: 'center', width: DONUT_SIZE, height: DONUT_SIZE, marginTop: space.xs },
   editHint: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: 6 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: { flexGrow: 1, minWidth: 84, padding: space.sm, borderRadius: radius.inset },
+  tile: { flexGrow: 1, padding: space.sm, borderRadius: radius.inset },
+  // In a narrow window, "Carbohidratos" needs more than a third of the row.
+  equalTile: { minWidth: '31%' },
 });

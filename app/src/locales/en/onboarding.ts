@@ -9,7 +9,7 @@ export const onboarding = {
   },
   stepCounter: '{{current}} of {{total}}',
   choiceRequired: 'Choose an option to continue.',
-  changeLater: 'You can change this at any time in Settings.',
+  changeLater: 'You can change this later in Settings.',
   rulerHint: 'Slide the ruler or tap the number',
   whyWeAsk: 'Why we ask',
   preferences: {
@@ -33,7 +33,7 @@ export const onboarding = {
   birthYear: { label: 'Birth year', tooYoung: 'Mesura is for people aged 18 and over.' },
   height: {
     title: 'How tall are you?',
-    subtitle: 'Without shoes, as near as you know.',
+    subtitle: 'Without shoes. A close guess is fine.',
     label: 'Height',
     feet: 'Feet',
     inches: 'Inches',

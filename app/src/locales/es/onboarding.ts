@@ -23,15 +23,15 @@ export const onboarding: typeof english = {
     subtitle: 'Tu meta define tus objetivos diarios.',
     label: 'Meta',
     fat_loss: {
-      description: 'Baja de peso a un ritmo constante',
+      description: 'Baja de peso poco a poco',
       effect: 'Déficit del 20 %',
     },
-    muscle_gain: { description: 'Gana masa comiendo algo más', effect: 'Superávit del 10 %' },
+    muscle_gain: { description: 'Come algo más y entrena', effect: 'Superávit del 10 %' },
     performance: {
-      description: 'Energía para entrenar y recuperarte',
+      description: 'Energía para entrenar',
       effect: 'Mantenimiento',
     },
-    habits: { description: 'Come de forma más consciente', effect: 'Mantenimiento' },
+    habits: { description: 'Come con más atención', effect: 'Mantenimiento' },
   },
   demographics: {
     title: 'Un poco sobre ti',

@@ -29,7 +29,7 @@ export function ActivityStep({ onboarding: { answers, updateAnswers } }: StepPro
           subtitle={t(`activity.level${activity}.description`)}
           selected={activity === answers.activity}
           onPress={() => updateAnswers({ activity })}
-          style={{ minHeight: 88 }}
+          minHeight={88}
         />
       ))}
     </OptionGroup>

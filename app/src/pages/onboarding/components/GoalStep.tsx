@@ -31,7 +31,7 @@ export function GoalStep({ onboarding: { answers, updateAnswers } }: StepProps) 
             tag={t(`goal.${goal}.effect`)}
             selected={goal === answers.goal}
             onPress={() => updateAnswers({ goal })}
-            style={{ minHeight: 116 }}
+            minHeight={116}
           />
         ))}
       </OptionGroup>
