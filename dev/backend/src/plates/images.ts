@@ -2,21 +2,31 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { plateIds, type PlateId } from './plates';
 
-/** Together these turn a 900 px drawing into a 9:16 frame with the plate inside the viewfinder. */
-const FRAME_CROP = { left: 0, top: 0, width: 900, height: 820 };
-const FRAME_PADDING = { top: 300, bottom: 480, extendWith: 'copy' } as const;
+/** A 9:16 frame, and the offset that puts a 900 px drawing's plate inside the viewfinder. */
+const FRAME_SIZE = { width: 900, height: 1600 };
+const DRAWING_OFFSET = { left: 0, top: 300 };
+/** Completes the napkin that the salmon drawing's bottom edge crops. */
+const NAPKIN_CORNER = Buffer.from(`<svg width="900" height="1100">
+  <path d="M0 899H490L0 1058Z" fill="#769687"/>
+  <path d="M327 899L0 1005M364 899L0 1017" stroke="#c5d5cc" stroke-width="3"/>
+</svg>`);
 const THUMBNAIL_SIDE_PX = 16;
 /** The mean difference per colour channel (0–255) that resizing and re-encoding stay under. */
 const MAX_THUMBNAIL_DISTANCE = 10;
 
 export const getPlateImagePath = (id: PlateId) => path.join(__dirname, 'images', `${id}.jpg`);
 
-export const renderCameraFrame = (id: PlateId) =>
-  sharp(getPlateImagePath(id))
-    .extract(FRAME_CROP)
-    .extend(FRAME_PADDING)
+export function renderCameraFrame(id: PlateId) {
+  const imagePath = getPlateImagePath(id);
+  const layers = id === 'salmon' ? [NAPKIN_CORNER, imagePath] : [imagePath];
+  // Every table has a vertical grain, so its top row can be stretched into the background.
+  return sharp(imagePath)
+    .extract({ left: 0, top: 0, width: FRAME_SIZE.width, height: 1 })
+    .resize({ ...FRAME_SIZE, fit: 'fill', kernel: 'nearest' })
+    .composite(layers.map((input) => ({ input, ...DRAWING_OFFSET })))
     .jpeg({ quality: 90 })
     .toBuffer();
+}
 
 const renderThumbnail = (image: Buffer | string) =>
   sharp(image)
