@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { space } from '@/styles/tokens';
 import { Banner } from '../Banner';
 import { NumberField } from '../NumberField';
@@ -23,10 +24,10 @@ function NutrientWarning({ inputs: { value }, grams }: NutrientFieldsProps) {
   const macroKcal = findMacroMismatch(value);
   if (macroKcal !== null) {
     const amounts = { macroKcal: format.kcal(macroKcal), kcal: format.kcal(value.kcal) };
-    return <Banner message={t('nutrients.mismatch', amounts)} />;
+    return <Banner message={joinUnits(t('nutrients.mismatch', amounts))} />;
   }
   if (grams && isTooDense(value, grams)) {
-    return <Banner message={t('nutrients.tooDense', { grams: format.grams(grams) })} />;
+    return <Banner message={joinUnits(t('nutrients.tooDense', { grams: format.grams(grams) }))} />;
   }
   return null;
 }

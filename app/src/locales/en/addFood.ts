@@ -19,7 +19,7 @@ export const addFood = {
   quickAdd: {
     title: 'Quick add',
     caption: 'Recent foods',
-    empty: 'Foods you log will appear here, ready to repeat in one tap.',
+    empty: 'Foods you log appear here, to repeat in one tap.',
     add: 'Add {{name}}',
     addLeftovers: 'Add leftovers of {{name}}',
     undo: 'Undo adding {{name}}',

@@ -13,7 +13,7 @@ export const barcode = {
     problems: {
       notDigits: 'A barcode has only digits.',
       length: 'A barcode has 8, 12, 13 or 14 digits. Include the small ones at each end.',
-      checkDigit: "The last digit, the check digit, doesn't match the others. Look for a typo.",
+      checkDigit: "The check digit at the end doesn't match the others. Look for a typo.",
     },
   },
   product: {
@@ -26,12 +26,12 @@ export const barcode = {
   },
   newProduct: {
     title: 'New product',
-    message: "We don't have this barcode yet. Add it just once.",
+    message: 'This barcode is new. Add it just once.',
   },
   label: {
     open: 'Scan the nutrition label',
     openHint: 'A photo fills in the numbers',
-    cost: 'Uses a photo scan · {{left}} of {{limit}} left today',
+    cost: 'Uses a scan · {{left}} of {{limit}} left today',
     title: 'Nutrition label',
     hint: 'Fit the whole table in the frame',
     progressTitle: 'Reading the label',

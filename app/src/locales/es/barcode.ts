@@ -28,7 +28,7 @@ export const barcode: typeof english = {
   },
   newProduct: {
     title: 'Producto nuevo',
-    message: 'Aún no tenemos este código. Basta con añadirlo una vez.',
+    message: 'Este código es nuevo. Añádelo solo una vez.',
   },
   label: {
     open: 'Escanear la etiqueta',

@@ -58,7 +58,9 @@ export function ManualEntryPage({ route }: PageProps<'ManualEntry'>) {
     >
       {!!barcode && (
         <>
-          <Text color="secondary">{t('barcode:newProduct.message')}</Text>
+          <Text variant="secondary" color="secondary" align="center">
+            {t('barcode:newProduct.message')}
+          </Text>
           <LabelScanCard form={form} />
         </>
       )}

@@ -9,6 +9,10 @@ import { layout } from '@/styles/layout';
 import { macroTones, makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
+const REFERENCE_TEXT = { variant: 'secondary', color: 'secondary' } as const;
+/** The last column holds the values that will be logged. */
+const PORTION_TEXT = { weight: 'semibold' } as const;
+
 interface NutritionRowProps {
   label: string;
   color?: TextProps['color'];
@@ -28,8 +32,14 @@ function NutritionRow({ label, color, cells }: NutritionRowProps) {
       <Text variant="secondary" weight="semibold" color={color} style={styles.label}>
         {label}
       </Text>
-      {cells.map(({ heading, value }) => (
-        <Text key={heading} weight="medium" align="right" tabular style={styles.cell}>
+      {cells.map(({ heading, value }, index) => (
+        <Text
+          key={heading}
+          {...(index === cells.length - 1 ? PORTION_TEXT : REFERENCE_TEXT)}
+          align="right"
+          tabular
+          style={styles.cell}
+        >
           {value}
         </Text>
       ))}
@@ -99,6 +109,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.inset,
     backgroundColor: colors.inset,
   },
-  label: { flex: 3 },
-  cell: { flex: 2 },
+  label: { flex: 4 },
+  cell: { flex: 3 },
 }));
