@@ -70,6 +70,7 @@ test('scan review', async ({ app, page, captureScreen, t }) => {
   await grantConsent(page);
   await scanWithCamera(page);
   await expect(getSaveButton(page)).toBeVisible();
+  await expect(getReviewItem(page, /^(Grilled salmon|Salmón a la plancha)$/)).toBeInViewport();
   await captureScreen('review-top');
 
   await app.tap(/\d–\d/);
@@ -111,6 +112,8 @@ test('review of a mixed meal over the target', async ({ app, page, captureScreen
   await openScanPage(page);
   await pickFromGallery(page, getPlateImagePath('bowl'));
   await expect(app.text(t('review:remaining.today.over'))).toBeVisible();
+  const macroExcess = `${t('macros.carbsG')} 4 g, ${t('macros.fatG')} 17 g`;
+  await expect(page.getByRole('group', { name: macroExcess })).toBeVisible();
   await captureScreen('review-mixed-over-target');
   await getReviewItem(page, 'Guacamole').scrollIntoViewIfNeeded();
   await captureScreen('review-mixed-items');

@@ -77,9 +77,19 @@ export function Slider({
         </View>
         <View style={[layout.untouchable, styles.thumb, { left: offset }]} />
       </View>
-      <View aria-hidden style={layout.spread}>
-        {marks.map((mark) => (
-          <Text key={mark} variant="caption" color="secondary">
+      <View aria-hidden style={styles.marks}>
+        {marks.map((mark, index) => (
+          <Text
+            key={mark}
+            variant="caption"
+            color="secondary"
+            maxFontSizeMultiplier={1.3}
+            style={[
+              styles.mark,
+              index === 0 && styles.firstMark,
+              index === marks.length - 1 && styles.lastMark,
+            ]}
+          >
             {mark}
           </Text>
         ))}
@@ -101,6 +111,11 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   fill: { position: 'absolute', left: 0, height: 6, backgroundColor: colors.mint },
   notch: { width: 2, backgroundColor: colors.card },
+  marks: { flexDirection: 'row' },
+  // An end mark spans half an interval and half the thumb, which centres the rest on their notches.
+  mark: { flexGrow: 2, flexBasis: 0, textAlign: 'center' },
+  firstMark: { flexGrow: 1, flexBasis: THUMB / 2, textAlign: 'left' },
+  lastMark: { flexGrow: 1, flexBasis: THUMB / 2, textAlign: 'right' },
   thumb: {
     position: 'absolute',
     width: THUMB,

@@ -84,5 +84,6 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 60, maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
+  // Fits "2 cucharaditas", so that the minus button does not move when a caption appears.
+  value: { minWidth: 84, maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
 });

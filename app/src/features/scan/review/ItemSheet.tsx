@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
@@ -17,6 +17,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
 
 interface ItemSheetProps {
   item: ReviewItem;
@@ -78,9 +79,18 @@ export function ItemSheet({ item, onEdit, onSearch, onClose }: ItemSheetProps) {
         onChangeText={setName}
       />
       <View>
-        <Text role="heading" weight="semibold">
-          {t('item.swapTitle')}
-        </Text>
+        <View style={styles.swapHeader}>
+          <Text role="heading" weight="semibold">
+            {t('item.swapTitle')}
+          </Text>
+          <Button
+            label={t('item.search')}
+            variant="text"
+            size="small"
+            icon={Search}
+            onPress={openSearch}
+          />
+        </View>
         <View style={layout.wrap}>
           {getSwapOptions(item).map((food) => (
             <Chip
@@ -90,7 +100,6 @@ export function ItemSheet({ item, onEdit, onSearch, onClose }: ItemSheetProps) {
               onPress={() => applyAndClose(swapFood(item.id, food))}
             />
           ))}
-          <Chip label={t('item.search')} tone="green" icon={Search} onPress={openSearch} />
         </View>
       </View>
       <Text role="heading" weight="semibold">
@@ -100,3 +109,12 @@ export function ItemSheet({ item, onEdit, onSearch, onClose }: ItemSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  swapHeader: {
+    ...layout.wrap,
+    justifyContent: 'space-between',
+    marginTop: -space.sm,
+    marginRight: -space.sm,
+  },
+});

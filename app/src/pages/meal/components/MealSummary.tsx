@@ -61,7 +61,7 @@ export function MealSummary({ meal }: { meal: DiaryRow }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { gap: space.md },
+  titleRow: { gap: space.md, marginRight: -space.md },
   macroRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   macroTile: { flexGrow: 1, padding: 10, borderRadius: radius.inset },
 });
