@@ -18,11 +18,13 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'warning', icon, action }: BannerProps) {
-  const { text: color, tint } = useTheme().tones[tone];
+  const { text: color, tint, fill } = useTheme().tones[tone];
   const urgent = tone === 'warning' || tone === 'danger';
+  // The outline separates a green or blue tint from the page's background.
+  const toneStyle = { backgroundColor: tint, boxShadow: `inset 0 0 0 1px ${fill}4d` };
   useAnnouncement(urgent ? (title ?? message) : null);
   return (
-    <View role={urgent ? 'alert' : undefined} style={[styles.banner, { backgroundColor: tint }]}>
+    <View role={urgent ? 'alert' : undefined} style={[styles.banner, toneStyle]}>
       <Icon icon={icon ?? (urgent ? TriangleAlert : Info)} size={18} tone={tone} />
       <View style={styles.words}>
         {!!title && (
