@@ -2,7 +2,12 @@ import { openDiaryRow } from '../support/diary';
 import { test } from '../support/screenshots';
 
 const logWeek = (page) => page.evaluate(() => mesuraDev.sampleDiary.logWeek(mesuraDev.runtime));
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+
+async function fillField(page, name, text) {
+  const field = page.getByRole('textbox', { name, exact: true });
+  await field.fill(text);
+  await field.blur();
+}
 
 test('Today and the Add sheet', async ({ app, page, captureScreen, t }) => {
   await app.open();

@@ -50,6 +50,7 @@ test('paywall', async ({ app, page, context, t, captureScreen }) => {
   await pressStoreControl(app, 'Store unreachable');
   await pressStoreControl(app, 'Offer a trial');
   await app.tap(t('retry'));
+  await expect(page.getByRole('radio').first()).toBeInViewport({ ratio: 1 });
   await captureScreen('paywall-trial');
 
   const duration = getText('durations.day', { count: 7 });

@@ -40,7 +40,7 @@ export const review = {
     swapTitle: 'Swap for',
     search: 'Search foods',
     nutrientsTitle: 'Nutrients in {{amount}}',
-    removed: 'Removed {{name}}',
+    removed: 'Removed “{{name}}”',
   },
   suggestion: {
     amount: 'Your usual {{amount}}',
@@ -62,8 +62,8 @@ export const review = {
   },
   share: {
     title: 'How much did you eat?',
-    hint: "What you don't eat waits in Quick add as leftovers.",
-    leftovers: 'The other {{kcal}} will wait in Quick add as leftovers.',
+    hint: 'Any leftovers will appear in Quick add.',
+    leftovers: 'The other {{kcal}} will appear in Quick add.',
     eaten: '{{percent}} eaten',
     all: 'All',
   },

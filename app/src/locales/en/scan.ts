@@ -75,7 +75,7 @@ export const scan = {
       text: 'We send the photo and your note or description.',
     },
     summary: {
-      title: 'For coaching, ideas and nudges',
+      title: 'Coach, ideas and nudges',
       text: 'We send your messages or pantry list, and a short summary of your diary, goals, diet, fasting and weight.',
     },
     recipient: {
@@ -86,7 +86,7 @@ export const scan = {
     },
     storage: {
       title: 'Mesura keeps none of it',
-      text: 'Your diary stays on this phone. You can turn this off in Settings.',
+      text: 'Your diary stays on this phone. You can turn the AI off in Settings.',
     },
     setting: {
       title: 'Share with the AI',

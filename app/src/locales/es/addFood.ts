@@ -21,7 +21,7 @@ export const addFood: typeof english = {
   quickAdd: {
     title: 'Añadir rápido',
     caption: 'Recientes',
-    empty: 'Lo que registres aparecerá aquí para repetirlo con un toque.',
+    empty: 'Aquí podrás repetir con un toque lo que registres.',
     add: 'Añadir {{name}}',
     addLeftovers: 'Añadir las sobras de {{name}}',
     undo: 'Deshacer: {{name}}',
@@ -65,7 +65,7 @@ export const addFood: typeof english = {
     barcodeHint: 'Se guarda en Mis alimentos para el próximo escaneo.',
     serving: 'Tamaño de la ración',
     optional: 'Opcional',
-    gramsRequired: 'Escribe los gramos o, si no los sabes, elige «Esta porción».',
+    gramsRequired: 'Escribe los gramos o, si no los sabes, elige «Esta\u00a0porción».',
     basis: 'Los valores son',
     per100g: 'Por 100 g',
     portion: 'Esta porción',

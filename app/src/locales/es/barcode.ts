@@ -33,7 +33,7 @@ export const barcode: typeof english = {
   label: {
     open: 'Escanear la etiqueta',
     openHint: 'Una foto completa los valores',
-    cost: 'Usa un escaneo · Hoy: {{left}} de {{limit}}',
+    cost: 'Usa 1 escaneo · {{left}} de {{limit}} para hoy',
     title: 'Etiqueta nutricional',
     hint: 'Encuadra la tabla completa',
     progressTitle: 'Leyendo la etiqueta',

@@ -11,7 +11,7 @@ export const onboarding: typeof english = {
   },
   stepCounter: '{{current}} de {{total}}',
   choiceRequired: 'Elige una opción para continuar.',
-  changeLater: 'Puedes cambiarlo cuando quieras en Ajustes.',
+  changeLater: 'Puedes cambiarlo después en Ajustes.',
   rulerHint: 'Desliza la regla o toca el número',
   whyWeAsk: 'Por qué lo preguntamos',
   preferences: {
@@ -35,7 +35,7 @@ export const onboarding: typeof english = {
   },
   demographics: {
     title: 'Un poco sobre ti',
-    subtitle: 'El sexo y la edad influyen en lo que gastas en reposo.',
+    subtitle: 'El sexo y la edad influyen en tu metabolismo.',
   },
   sex: { label: 'Sexo', female: 'Mujer', male: 'Hombre' },
   birthYear: { label: 'Año de nacimiento', tooYoung: 'Mesura es para personas de 18 años o más.' },
@@ -45,7 +45,7 @@ export const onboarding: typeof english = {
     label: 'Estatura',
     feet: 'Pies',
     inches: 'Pulgadas',
-    reason: 'Un cuerpo más alto gasta más energía en reposo.',
+    reason: 'A más estatura, más gasto en reposo.',
     inchesOutOfRange: 'Las pulgadas van de 0 a menos de 12.',
   },
   weight: {
@@ -59,10 +59,10 @@ export const onboarding: typeof english = {
     subtitle: 'Piensa en una semana normal.',
     label: 'Actividad',
     level1: { name: 'Vida sedentaria', description: 'Poco o nada de ejercicio' },
-    level2: { name: 'Actividad ligera', description: 'Ejercicio 1–2 días por semana' },
-    level3: { name: 'Actividad moderada', description: 'Ejercicio 3–5 días por semana' },
-    level4: { name: 'Actividad alta', description: 'Ejercicio 6–7 días por semana' },
-    level5: { name: 'Actividad muy alta', description: 'Trabajo físico y entrenamiento' },
+    level2: { name: 'Actividad ligera', description: '1–2 días de ejercicio' },
+    level3: { name: 'Actividad moderada', description: '3–5 días de ejercicio' },
+    level4: { name: 'Actividad alta', description: '6–7 días de ejercicio' },
+    level5: { name: 'Actividad muy alta', description: 'Trabajo físico y deporte' },
   },
   targets: {
     title: 'Tus objetivos diarios',
@@ -88,7 +88,7 @@ export const onboarding: typeof english = {
     clamp: 'Rango seguro',
     clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
     total: 'Objetivo sugerido',
-    note: 'Son 1,8 g de proteína por kg, un 25 % de las calorías en grasas y el resto en carbohidratos. Es una estimación, no un consejo médico.',
+    note: 'Proteínas: 1,8 g/kg. Grasas: 25 % de las kcal. El resto, carbohidratos. Es una estimación, no consejo médico.',
   },
   underweight: {
     title: 'Quizá no te convenga perder grasa',
@@ -98,7 +98,7 @@ export const onboarding: typeof english = {
   },
   permissions: {
     title: 'Dos cosas más',
-    subtitle: 'Las dos son opcionales. Puedes omitirlas.',
+    subtitle: 'Son opcionales: puedes omitirlas.',
     confirm: 'Empezar',
   },
 };

@@ -43,7 +43,7 @@ export const review: typeof english = {
     swapTitle: 'Cambiar por',
     search: 'Buscar alimento',
     nutrientsTitle: 'Nutrientes en {{amount}}',
-    removed: 'Quitaste {{name}}',
+    removed: 'Quitaste «{{name}}»',
   },
   suggestion: {
     amount: 'Tus {{amount}} de siempre',
@@ -65,15 +65,15 @@ export const review: typeof english = {
   },
   share: {
     title: '¿Cuánto comiste?',
-    hint: 'Lo que no comas quedará como sobras, para añadirlo con un toque.',
-    leftovers: 'Las otras {{kcal}} quedarán como sobras, para añadirlas con un toque.',
+    hint: 'Las sobras aparecerán en «Añadir rápido».',
+    leftovers: 'Las otras {{kcal}} irán a «Añadir rápido».',
     eaten: 'comiste el {{percent}}',
     all: 'Todo',
   },
   fix: {
     prompt: '¿Algo no cuadra?',
     title: 'Corregir',
-    explanation: 'Cuéntalo con tus palabras y Mesura volverá a mirar. Tus cambios se conservan.',
+    explanation: 'Dilo con tus palabras y Mesura lo revisará. Tus cambios se conservan.',
     label: '¿Qué está mal?',
     placeholder: 'Es pavo, y no lleva queso',
     submit: 'Actualizar comida',

@@ -46,11 +46,11 @@ export const scan: typeof english = {
     unrecognized: 'No pudimos reconocer esta comida: añádela a mano.',
     hint: {
       photo: 'Con buena luz y el plato entero a la vista suele salir mejor.',
-      description: 'Suele ayudar nombrar cada alimento y su cantidad aproximada.',
+      description: 'Prueba a indicar cada alimento y su cantidad aproximada.',
     },
     unavailable: 'La IA no está disponible ahora. Puedes reintentarlo en un momento.',
     unreadablePhoto: 'No se pudo abrir ese archivo como foto.',
-    offline: 'Para reconocer una comida hace falta conexión. Puedes buscarla o añadirla a mano.',
+    offline: 'La IA necesita internet. Puedes buscar la comida o añadirla a mano.',
     rateLimited: 'Hagamos una breve pausa',
     noScanUsed: 'No cuenta como escaneo · {{left}} de {{limit}} para hoy',
     upgrade: {
@@ -79,7 +79,7 @@ export const scan: typeof english = {
       text: 'Enviamos la foto y tu nota o descripción.',
     },
     summary: {
-      title: 'Para el coach, las ideas y los avisos con IA',
+      title: 'Coach, ideas y avisos',
       text: 'Enviamos tus mensajes o tu despensa, y un breve resumen de tu diario, objetivos, dieta, ayuno y peso.',
     },
     recipient: {
@@ -89,8 +89,8 @@ export const scan: typeof english = {
       selfHosted: 'Solo los servidores de Mesura, donde se ejecuta la IA.',
     },
     storage: {
-      title: 'Mesura no guarda nada de esto',
-      text: 'Tu diario se queda en este teléfono. Puedes desactivarlo en Ajustes.',
+      title: 'Mesura no lo guarda',
+      text: 'Tu diario se queda en este teléfono. Puedes desactivar la IA en Ajustes.',
     },
     setting: {
       title: 'Compartir con la IA',

@@ -15,7 +15,7 @@ export const search: typeof english = {
   kcalPer100g: '{{kcal}} por 100 g',
   noMatch: {
     title: 'Sin resultados para «{{query}}»',
-    message: 'Prueba con una palabra más sencilla o crea tú el alimento.',
+    message: 'Prueba con otra palabra o crea el alimento.',
   },
   noFoods: {
     title: 'Aún no hay alimentos',

@@ -58,13 +58,13 @@ export const subscription: typeof english = {
     scans: { title: 'Escaneos de fotos', detail: 'Todos los que quieras' },
     coach: { title: 'Mensajes al coach', detail: 'Hasta {{limit}} al día' },
     weeklyReview: { title: 'Repaso semanal', detail: 'Tu coach ve tus últimos 14 días' },
-    ideas: { title: 'Ideas con tu despensa', detail: 'Ajustadas a los macros que te quedan' },
+    ideas: { title: 'Ideas con tu despensa', detail: 'Según los macros que te quedan' },
     aiNotifications: { title: 'Notificaciones con IA', detail: 'Actívalas en Ajustes' },
     suggestedTarget: {
       title: 'Objetivo calórico sugerido',
       detail: 'Según lo que comes y tu peso',
     },
-    earlyAccess: { title: 'Acceso anticipado', detail: 'Ahora: describe una comida con palabras' },
+    earlyAccess: { title: 'Acceso anticipado', detail: 'Ahora: describe tu comida' },
   },
   plans: {
     label: 'Planes',
@@ -89,7 +89,7 @@ export const subscription: typeof english = {
     renewalTerms:
       'Se renueva automáticamente por {{rate}} si no cancelas en {{store}} al menos 24 horas antes.',
     trialTerms:
-      '{{duration}} gratis y después {{rate}}. Se renueva automáticamente si no cancelas en {{store}} al menos 24 horas antes.',
+      '{{duration}} gratis, luego {{rate}}. Renovación automática si no cancelas en {{store}} al menos 24 horas antes.',
   },
   durations: {
     day_one: '{{count}} día',
@@ -170,12 +170,12 @@ export const subscription: typeof english = {
     trial: 'Prueba gratis hasta el {{date}}',
     active: 'Se renueva el {{date}}',
     cancelled: 'Termina el {{date}}',
-    grace: 'Pago pendiente hasta el {{date}}',
+    grace: 'El pago vence el {{date}}',
     pending: 'Pendiente de aprobación',
-    on_hold: 'Suspendida desde el {{date}}',
+    on_hold: 'Suspendido desde el {{date}}',
     paused: 'En pausa desde el {{date}}',
     expired: 'Terminó el {{date}}',
-    refunded: 'Reembolsada',
+    refunded: 'Reembolsado',
     unconfirmed: 'Debía renovarse el {{date}}',
   },
   membership: {
@@ -192,13 +192,13 @@ export const subscription: typeof english = {
     nextPlan: 'Desde la renovación',
     testPurchase: 'Compra de prueba',
     paymentProblem: 'Revisa el pago',
-    manageHint: 'Cancela o cambia tu forma de pago',
+    manageHint: 'Cancelación y forma de pago',
     resumeHint: 'Reanuda tu suscripción',
     otherStore: 'Te suscribiste en {{store}}. Cambia o cancela tu plan allí.',
     earlyAccess: 'Acceso anticipado',
     included: 'Incluido en Pro',
     restored: 'Pro está activo en este teléfono.',
-    dataIsKept: 'Si Pro termina, todo lo que registraste sigue en tu teléfono, sin bloqueos.',
+    dataIsKept: 'Si Pro termina, conservas el acceso a todo tu diario.',
   },
   changePlan: {
     confirm: 'Cambiar a {{rate}}',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme, type Tone } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
@@ -17,6 +18,7 @@ interface OptionTileProps {
 
 export function OptionTile({ icon, tone, title, hint, onPress }: OptionTileProps) {
   const styles = useStyles();
+  const titleVariant = useIsNarrowWindow() ? 'secondary' : 'body';
   const { text, tint } = useTheme().tones[tone];
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function OptionTile({ icon, tone, title, hint, onPress }: OptionTileProps
       <View style={[layout.centre, styles.iconCircle]}>
         <Icon icon={icon} size={22} tone={tone} />
       </View>
-      <Text weight="semibold" align="center" style={{ color: text }}>
+      <Text variant={titleVariant} weight="semibold" align="center" style={{ color: text }}>
         {title}
       </Text>
       <Text variant="caption" color="secondary" align="center">
