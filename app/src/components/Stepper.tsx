@@ -20,6 +20,8 @@ interface StepperProps {
   /** The value as it is shown, such as "140 g". */
   text?: string;
   caption?: string;
+  /** Reserves room for a long `caption`, so that the buttons do not move when it appears. */
+  minValueWidth?: number;
   /** Makes the value a button, to type it. */
   onPressValue?: () => void;
   /** In place of the text and its caption. */
@@ -34,10 +36,12 @@ export function Stepper({
   onChange,
   text,
   caption,
+  minValueWidth = 60,
   onPressValue,
   children,
 }: StepperProps) {
   const { t } = useTranslation();
+  const valueStyle = [styles.value, { minWidth: minValueWidth }];
   const stepButton = (direction: 1 | -1) => (
     <IconButton
       icon={direction > 0 ? Plus : Minus}
@@ -69,11 +73,11 @@ export function Stepper({
       {stepButton(-1)}
       {children ??
         (onPressValue ? (
-          <Touchable aria-label={`${label}: ${text}`} onPress={onPressValue} style={styles.value}>
+          <Touchable aria-label={`${label}: ${text}`} onPress={onPressValue} style={valueStyle}>
             {reading}
           </Touchable>
         ) : (
-          <View aria-live="polite" style={styles.value}>
+          <View aria-live="polite" style={valueStyle}>
             {reading}
           </View>
         ))}
@@ -84,6 +88,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  // Fits "2 cucharaditas", so that the minus button does not move when a caption appears.
-  value: { minWidth: 84, maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
+  value: { maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
 });

@@ -9,6 +9,9 @@ import { Stepper } from '../Stepper';
 import { AmountInput } from './AmountInput';
 import { useAmountText } from './useAmountText';
 
+/** Fits the measure "2 cucharaditas". */
+const MIN_VALUE_WIDTH = 84;
+
 interface AmountStepperProps {
   food: MeasurableFood;
   grams: number;
@@ -51,6 +54,7 @@ export function AmountStepper(props: AmountStepperProps) {
         {...getStepRule({ grams })}
         text={format.grams(grams)}
         caption={formatMeasure(food, { grams })}
+        minValueWidth={MIN_VALUE_WIDTH}
         onChange={(steppedGrams) => onChange(applySteppedGrams({ grams }, steppedGrams).grams)}
         onPressValue={() => setSheetOpen(true)}
       />
