@@ -20,7 +20,7 @@ export const onboarding = {
     title: 'What brings you here?',
     subtitle: 'Your goal shapes your daily targets.',
     label: 'Goal',
-    fat_loss: { description: 'Lose weight at a steady pace', effect: '20% below maintenance' },
+    fat_loss: { description: 'Lose weight steadily', effect: '20% below maintenance' },
     muscle_gain: { description: 'Build with a small surplus', effect: '10% above maintenance' },
     performance: { description: 'Fuel training and recovery', effect: 'At maintenance' },
     habits: { description: 'Eat with more awareness', effect: 'At maintenance' },

@@ -65,7 +65,7 @@ export const scan = {
     addManually: 'Add manually',
     search: 'Search foods',
     upgrade: 'Get Pro',
-    restart: { photo: 'Retake photo', description: 'Edit description' },
+    restart: { photo: 'Retake photo', description: 'Edit text' },
   },
   consent: {
     title: 'Use AI features?',

@@ -59,9 +59,9 @@ export const onboarding: typeof english = {
     subtitle: 'Piensa en una semana normal.',
     label: 'Actividad',
     level1: { name: 'Vida sedentaria', description: 'Poco o nada de ejercicio' },
-    level2: { name: 'Actividad ligera', description: '1–2 días de ejercicio' },
-    level3: { name: 'Actividad moderada', description: '3–5 días de ejercicio' },
-    level4: { name: 'Actividad alta', description: '6–7 días de ejercicio' },
+    level2: { name: 'Actividad ligera', description: 'Ejercicio 1–2 días/semana' },
+    level3: { name: 'Actividad moderada', description: 'Ejercicio 3–5 días/semana' },
+    level4: { name: 'Actividad alta', description: 'Ejercicio 6–7 días/semana' },
     level5: { name: 'Actividad muy alta', description: 'Trabajo físico y deporte' },
   },
   targets: {
