@@ -19,19 +19,19 @@ export const subscription = {
     },
     ideas: {
       title: 'Meals from what you have',
-      message: 'Three pantry ideas that fit the macros you have left.',
+      message: 'Three pantry ideas that fit your macros.',
     },
     aiNotifications: {
       title: 'Nudges that know your day',
       message: 'Up to two a day, written from what you log.',
     },
     suggestedTarget: {
-      title: 'A target that learns from you',
-      message: 'Worked out from your own intake and weight trend.',
+      title: 'A target that fits you',
+      message: 'Based on your intake and weight trend.',
     },
     earlyAccess: {
       title: 'Try new features first',
-      message: 'Out now: describe a meal in words, no photo needed.',
+      message: 'Out now: log a meal by describing it.',
     },
     settings: {
       title: 'Get more from every meal',

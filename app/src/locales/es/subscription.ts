@@ -13,7 +13,7 @@ export const subscription: typeof english = {
     },
     coach: {
       title: 'Ya usaste tus {{coach}}\u00a0mensajes\u00a0de\u00a0hoy',
-      message: 'Sigue hablando o recibe {{coach}} más a medianoche.',
+      message: 'Sigue ahora o recibe {{coach}} más a medianoche.',
     },
     weeklyReview: {
       title: 'Tu semana, a fondo',
@@ -21,18 +21,18 @@ export const subscription: typeof english = {
     },
     ideas: {
       title: 'Cocina con lo que tienes',
-      message: 'Tres ideas de tu despensa para los macros que te quedan.',
+      message: 'Tres ideas con tu despensa y tus macros.',
     },
     aiNotifications: {
       title: 'Avisos que conocen tu día',
       message: 'Hasta dos al día, según lo que registras.',
     },
     suggestedTarget: {
-      title: 'Un objetivo que aprende de ti',
-      message: 'Calculado con lo que comes y la tendencia de tu peso.',
+      title: 'Un objetivo a tu medida',
+      message: 'Calculado con lo que comes y tu peso.',
     },
     earlyAccess: {
-      title: 'Prueba antes las novedades',
+      title: 'Estrena las novedades',
       message: 'Ya disponible: describe una comida, sin foto.',
     },
     settings: {
