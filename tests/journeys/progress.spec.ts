@@ -36,7 +36,7 @@ test("93,5 typed offline from Today's tile is saved as 93.5 kg", async ({ app, p
   await context.setOffline(true);
   await addWeight({ app, page }, '93,5');
 
-  await expect(app.button('Weight, 93.5 kg, Logged today')).toBeVisible();
+  await expect(app.button('Weight, 93.5 kg, Today')).toBeVisible();
 });
 
 test('dragging the ruler by ten ticks adds 1 kg', async ({ app, page }) => {

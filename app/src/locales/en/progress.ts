@@ -68,5 +68,4 @@ export const progress = {
     apply: 'Use {{target}}',
     upToDate: 'Your target matches',
   },
-  tile: { loggedToday: 'Logged today' },
 };

@@ -71,5 +71,4 @@ export const progress: typeof english = {
     apply: 'Usar {{target}}',
     upToDate: 'Tu objetivo coincide',
   },
-  tile: { loggedToday: 'Hoy' },
 };

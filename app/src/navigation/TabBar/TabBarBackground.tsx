@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import { ADD_BUTTON_OVERHANG } from './geometry';
@@ -22,6 +22,8 @@ export function TabBarBackground({ height }: { height: number }) {
       style={[layout.cover, layout.untouchable]}
     >
       <Svg width={width} height={height} fill="none">
+        {/* Hides the content that scrolls behind the notch. */}
+        <Rect y={ADD_BUTTON_OVERHANG} width={width} height={height} fill={colors.page} />
         {SHADOW_STROKE_WIDTHS.map((strokeWidth) => (
           <Path
             key={strokeWidth}

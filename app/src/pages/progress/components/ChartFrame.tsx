@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import type { ColorName } from '@/styles/palette';
+import { useTheme } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import { useChartSelection } from '../hooks/useChartSelection';
 
@@ -49,6 +50,7 @@ export function ChartFrame<Item extends { offset: number }>({
   renderPlot,
 }: ChartFrameProps<Item>) {
   const format = useFormat();
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const plotWidth = width - axisWidth - LEFT_INSET;
   const { selectedIndex, setSelectedIndex, panHandlers } = useChartSelection(
@@ -77,7 +79,7 @@ export function ChartFrame<Item extends { offset: number }>({
     >
       <View aria-hidden style={[layout.untouchable, styles.content]}>
         <View style={[styles.tooltip, selectedIndex === null && styles.hidden]}>
-          <Tag label={currentText} />
+          <Tag label={currentText} style={{ borderWidth: 1, borderColor: colors.glassLine }} />
         </View>
         <View style={{ height }}>
           {plotWidth > 0 && (

@@ -10,10 +10,14 @@ export function ProgressHeader({ period }: { period?: Period }) {
   const { t } = useTranslation('progress');
   const navigation = useNavigator();
   const format = useFormat();
+  // The blank line keeps the title in position while the period loads.
+  const subtitle = period
+    ? `${format.day(period.from, 'short')} – ${format.relativeDay(period.to, 'short')}`
+    : '\u00a0';
   return (
     <TabHeader
       title={t('title')}
-      subtitle={period && `${format.day(period.from, 'short')} – ${format.day(period.to, 'short')}`}
+      subtitle={subtitle}
       trailing={
         <Button
           label={t('weight')}

@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
@@ -42,7 +42,7 @@ export function FastingTile() {
     ? ({ label: activeLabel, tone: 'green' } as const)
     : ({ label: t(`schedules.${plan.schedule}`), tone: 'neutral' } as const);
   const { icon, label, shortLabel, onPress } = active
-    ? { icon: Square, label: t('end'), shortLabel: t('tile.end'), onPress: endFast }
+    ? { icon: CircleStop, label: t('end'), shortLabel: t('tile.end'), onPress: endFast }
     : { icon: Play, label: t('start'), shortLabel: t('tile.start'), onPress: startFast };
 
   return (

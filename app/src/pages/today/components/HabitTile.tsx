@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { makeStyles, type Tone } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
@@ -39,6 +40,7 @@ export function HabitTile({
 }: HabitTileProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const reading = unit ? `${value} ${unit}` : value;
   return (
     <Card padding={space.md} gap={2} style={styles.card}>
@@ -50,7 +52,7 @@ export function HabitTile({
       />
       <View aria-hidden style={[layout.wrap, layout.untouchable, styles.row]}>
         <View style={[layout.row, styles.title]}>
-          <Icon icon={icon} tone={tone} size={16} />
+          {!isNarrowWindow && <Icon icon={icon} tone={tone} size={16} />}
           <Text variant="secondary" weight="semibold">
             {title}
           </Text>

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useShownDay } from '@/features/diary/hooks';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow, useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -31,6 +32,7 @@ export function TodayHeader() {
   const today = useToday();
   const selectDay = useSelectDay();
   const { minutes } = wallClock(useNow(MINUTE_MS), useTimeZone());
+  const isNarrowWindow = useIsNarrowWindow();
   const [isCalendarOpen, setCalendarOpen] = useState(false);
 
   const isToday = day === today;
@@ -46,7 +48,9 @@ export function TodayHeader() {
         style={styles.dateButton}
       >
         <View style={layout.row}>
-          {isToday && <Icon icon={DAY_PART_ICONS[dayPart]} size={22} color="green" />}
+          {isToday && !isNarrowWindow && (
+            <Icon icon={DAY_PART_ICONS[dayPart]} size={22} color="green" />
+          )}
           <Text role="heading" variant="title" style={layout.shrink}>
             {title}
           </Text>

@@ -7,22 +7,16 @@ import { getChangeTone } from '@/features/weight/changeTone';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
 import { useNavigator } from '@/navigation/useNavigator';
-import { useRuntime, useToday } from '@/runtime/context';
+import { useRuntime } from '@/runtime/context';
 import { HabitTile } from './HabitTile';
 
 export function WeightTile() {
   const { t } = useTranslation('progress');
   const navigation = useNavigator();
   const format = useFormat();
-  const today = useToday();
   const { goal, weightKg: startingKg } = useProfile();
   const { latest, previous } = useStore(useRuntime().weight.store);
   const changeKg = latest && previous ? latest.kg - previous.kg : null;
-
-  function formatCaption() {
-    if (!latest) return t('trend.startingWeight');
-    return latest.date === today ? t('tile.loggedToday') : format.relativeDay(latest.date, 'short');
-  }
 
   return (
     <HabitTile
@@ -36,7 +30,7 @@ export function WeightTile() {
       }
       value={format.weightValue(latest?.kg ?? startingKg)}
       unit={format.weightUnit}
-      caption={formatCaption()}
+      caption={latest ? format.relativeDay(latest.date, 'short') : t('trend.startingWeight')}
       onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
       action={
         <IconButton
