@@ -62,6 +62,15 @@ test.each(['', 'http://api.example.com'])('rejects EXPO_PUBLIC_API_URL=%p', asyn
   await expect(introspectConfig(apiUrl)).rejects.toThrow('Set EXPO_PUBLIC_API_URL');
 });
 
+test('embeds the four Inter weights', () => {
+  expect(ios.infoPlist.UIAppFonts).toEqual([
+    'Inter_400Regular.ttf',
+    'Inter_500Medium.ttf',
+    'Inter_600SemiBold.ttf',
+    'Inter_700Bold.ttf',
+  ]);
+});
+
 describe.each(['ios', 'android'])('autolinking on %s', (platform) => {
   test("includes the app workspace's native modules", () => {
     expect(linkedPackages[platform]).toEqual(

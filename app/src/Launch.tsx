@@ -8,7 +8,6 @@ import { useSystemTheme } from './components/ThemeProvider';
 import { NewerDatabaseError } from './db/migrate';
 import { createTranslator } from './locales/createTranslator';
 import type { Runtime } from './runtime/createRuntime';
-import { loadFonts } from './styles/loadFonts';
 import { watchReducedMotion } from './styles/motion';
 import { ThemeContext } from './styles/theme';
 
@@ -38,16 +37,12 @@ export function Launch({ openRuntime, onReady }: LaunchProps) {
   useEffect(() => watchReducedMotion(), []);
   useEffect(() => {
     if (state !== 'opening') return;
-    // Without its fonts the app still works, in the system's.
-    void Promise.allSettled([openRuntime(), loadFonts()]).then(([runtime]) => {
-      if (runtime.status === 'fulfilled') {
-        setState(runtime.value);
-      } else {
-        console.error(runtime.reason);
-        setState(runtime.reason instanceof NewerDatabaseError ? 'outdatedApp' : 'launch');
-      }
-      onReady?.();
-    });
+    void openRuntime()
+      .then(setState, (error: unknown) => {
+        console.error(error);
+        setState(error instanceof NewerDatabaseError ? 'outdatedApp' : 'launch');
+      })
+      .then(onReady);
   }, [openRuntime, onReady, state]);
 
   if (state === 'opening') return null;

@@ -12,6 +12,9 @@ import { privacyManifest } from './privacyManifest';
 const BUILD_NUMBER = 1;
 const WASH = { light: '#e2f3eb', dark: '#1a2c25' };
 const HEALTH_CONNECT_MIN_SDK = 26;
+const FONT_FILES = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map(
+  (weight) => `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+);
 
 const asset = (name: string) => path.join(__dirname, '../assets', name);
 
@@ -60,6 +63,7 @@ export function createAppConfig({
         },
       ],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-font', { fonts: FONT_FILES }],
       'expo-iap',
       ['expo-image-picker', { microphonePermission: false }],
       // Android would otherwise mirror the layout when the system language is right-to-left.

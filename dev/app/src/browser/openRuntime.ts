@@ -9,6 +9,7 @@ import { createLocalHealthStore } from '../health';
 import { createBrowserPush } from '../push/browserPush';
 import { exposeDevHandle } from './devHandle';
 import { browserFiles } from './files';
+import { loadFonts } from './loadFonts';
 import { browserPickers } from './pickers';
 import { installSampleCamera } from './sampleCamera';
 import { browserSecureStorage, browserSystem } from './system';
@@ -23,7 +24,7 @@ const prepareBrowser = openOnce(async () => {
 
 export const openRuntime = openOnce(async () => {
   await prepareBrowser();
-  const runtime = await createRuntime({
+  const runtimePromise = createRuntime({
     apiUrl,
     appleSignIn: createLocalAppleSignIn(),
     billing: createLocalBilling(),
@@ -35,6 +36,7 @@ export const openRuntime = openOnce(async () => {
     secureStorage: browserSecureStorage,
     system: browserSystem,
   });
+  const [runtime] = await Promise.all([runtimePromise, loadFonts()]);
   // Dev tools start after the first screen, so that they do not count towards launch time.
   requestIdleCallback(
     () => {
