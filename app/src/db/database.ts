@@ -1,7 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
-import pLimit from 'p-limit';
 import { migrate } from './migrate';
+import { createReadWriteQueue } from './readWriteQueue';
 
 const FILE_NAME = 'mesura.db';
 
@@ -48,13 +48,20 @@ export function createDatabase(connectionPromise: Promise<SQLiteDatabase>): Data
     undefined,
     { casing: 'snake_case' },
   );
-  const enqueue = pLimit(1);
+  const queue = createReadWriteQueue();
 
   return {
-    // Awaited outside the query, because Drizzle would wrap a connection error in its own.
-    read: (work) => enqueue(() => connectionPromise.then(() => work(sql))),
+    read: (work) =>
+      queue.enqueueRead(async () => {
+        try {
+          return await work(sql);
+        } finally {
+          // Throws a connection error as it is, which Drizzle would wrap in its own.
+          await connectionPromise;
+        }
+      }),
     write: <Result>(work: (sql: Sql) => PromiseLike<Result>) =>
-      enqueue(async () => {
+      queue.enqueueWrite(async () => {
         const connection = await connectionPromise;
         let result!: Result;
         await connection.withTransactionAsync(async () => {

@@ -64,7 +64,7 @@ export async function createRuntime(services: Services) {
   const parts = [network, calendar, ...Object.values(features)] as Lifecycle[];
 
   async function load() {
-    for (const part of parts) await part.load?.();
+    await Promise.all(parts.map(async (part) => part.load?.()));
   }
   await load();
 

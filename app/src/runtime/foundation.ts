@@ -16,7 +16,10 @@ export type Foundation = Awaited<ReturnType<typeof openFoundation>>;
 
 /** The moments at which the runtime calls a feature, in the order that features were created. */
 export interface Lifecycle {
-  /** Reads stored state: before the first screen, and after an import or a wipe. No network. */
+  /**
+   * Reads stored state before the first screen, and after an import or a wipe. Features load
+   * concurrently, so it must not read another feature's state. No network.
+   */
   load?(): Promise<void>;
   /** Begins listening and syncing, once the first screen is up. Returns the way to stop. */
   start?(): () => void;

@@ -34,8 +34,11 @@ export function targetsOn(periods: TargetPeriod[], day: Day): Nutrients | null {
 }
 
 async function readState(sql: Sql): Promise<ProfileState> {
-  const [profile = null] = await sql.select().from(profiles).limit(1);
-  return { profile, periods: await sql.select().from(targetPeriods).orderBy(targetPeriods.since) };
+  const [[profile = null], periods] = await Promise.all([
+    sql.select().from(profiles).limit(1),
+    sql.select().from(targetPeriods).orderBy(targetPeriods.since),
+  ]);
+  return { profile, periods };
 }
 
 /** Starts a target period on `since` if the profile's targets differ from those of that day. */
