@@ -10,11 +10,11 @@ import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';
 import { SuggestionCard } from './components/SuggestionCard';
 import { TrendCard } from './components/TrendCard';
-import { useProgress } from './hooks/useProgress';
+import { INITIAL_RANGE, useProgress } from './hooks/useProgress';
 
 export function ProgressPage() {
   const { t } = useTranslation('progress');
-  const [range, setRange] = useState<ProgressRange>('30d');
+  const [range, setRange] = useState<ProgressRange>(INITIAL_RANGE);
   const { data: progress, failed, reload } = useProgress(range);
   const rangeOptions = ranges.map((value) => ({
     value,

@@ -7,8 +7,8 @@ import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
-import { buildPillsPath } from './buildPillsPath';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
+import { buildPillsProps, formatCoordinates } from './svgPaths';
 
 const HEIGHT = 84;
 const AXIS_WIDTH = 48;
@@ -65,7 +65,7 @@ export function IntakeChart({ progress }: { progress: Progress }) {
     if (!first || !last) return null;
     const barWidth = Math.min(MAX_BAR_WIDTH, (plotWidth / bucketCount) * BAR_FILL_RATIO);
     const targetPoints = [{ ...first, offset: 0 }, ...bars, { ...last, offset: 1 }]
-      .map(({ offset, targetKcal }) => `${offset * plotWidth},${scaleKcal(targetKcal)}`)
+      .map(({ offset, targetKcal }) => formatCoordinates(offset * plotWidth, scaleKcal(targetKcal)))
       .join(' ');
     const selected = selectedIndex === null ? undefined : bars[selectedIndex];
     const buildPill = ({ offset, kcal }: Bar) => ({
@@ -73,19 +73,19 @@ export function IntakeChart({ progress }: { progress: Progress }) {
       top: scaleKcal(kcal),
       height: HEIGHT - scaleKcal(kcal),
     });
-    const buildBarsPath = (pathBars: Bar[]) => buildPillsPath(pathBars.map(buildPill), barWidth);
+    const buildBarsProps = (pathBars: Bar[]) => buildPillsProps(pathBars.map(buildPill), barWidth);
 
     return (
       <>
         {[...new Set(bars.map(({ color }) => color))].map((color) => (
           <Path
             key={color}
-            d={buildBarsPath(bars.filter((bar) => bar.color === color))}
-            fill={color}
+            {...buildBarsProps(bars.filter((bar) => bar.color === color))}
+            stroke={color}
             opacity={selected ? 0.4 : 1}
           />
         ))}
-        {selected && <Path d={buildBarsPath([selected])} fill={selected.color} />}
+        {selected && <Path {...buildBarsProps([selected])} stroke={selected.color} />}
         <Polyline
           points={targetPoints}
           fill="none"

@@ -19,8 +19,8 @@ import {
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
-import { buildPillsPath } from './buildPillsPath';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
+import { buildPillsProps, formatCoordinates } from './svgPaths';
 
 const HEIGHT = 112;
 const AXIS_WIDTH = 42;
@@ -61,8 +61,8 @@ export function WeightChart({ period, points }: { period: Period; points: readon
     const marker = selected
       ? { cx: selected.x, cy: selected.weightY }
       : { cx: last.x, cy: last.trendY };
-    const trendPoints = dots.map(({ x, trendY }) => `${x},${trendY}`).join(' ');
-    const dotsPath = buildPillsPath(
+    const trendPoints = dots.map(({ x, trendY }) => formatCoordinates(x, trendY)).join(' ');
+    const dotsProps = buildPillsProps(
       dots.map(({ x, weightY }) => ({ x, top: weightY - DOT_RADIUS, height: 2 * DOT_RADIUS })),
       2 * DOT_RADIUS,
     );
@@ -94,7 +94,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
           points={`${first.x},${HEIGHT} ${trendPoints} ${last.x},${HEIGHT}`}
           fill="url(#trendFill)"
         />
-        <Path d={dotsPath} fill={colors.onForest} opacity={0.7} />
+        <Path {...dotsProps} stroke={colors.onForest} opacity={0.7} />
         <Polyline
           points={trendPoints}
           fill="none"

@@ -1,12 +1,13 @@
 import type { ProgressRange } from '@mesura/core/progress/period';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 
-function useRangeProgress(range: ProgressRange, selectedRange: ProgressRange) {
+export const INITIAL_RANGE = '30d';
+
+function useRangeProgress(range: ProgressRange, shouldLoad: boolean) {
   const { weight } = useRuntime();
-  const shouldLoad = useIsFocused() || range === selectedRange;
   const loadProgress = useCallback(
     async () => (shouldLoad ? weight.loadProgress(range) : undefined),
     [range, shouldLoad, weight],
@@ -21,12 +22,14 @@ function useRangeProgress(range: ProgressRange, selectedRange: ProgressRange) {
 
 /** While the tab is focused, every range is preloaded, so that selecting one needs no query. */
 export function useProgress(selectedRange: ProgressRange) {
-  // The queries run in this order, so the initial range is first.
+  const initial = useRangeProgress(INITIAL_RANGE, true);
+  // The deferred value lets the initial range render before the other queries start.
+  const shouldPreload = useDeferredValue(useIsFocused() && initial.data !== undefined);
   const progressByRange = {
-    '30d': useRangeProgress('30d', selectedRange),
-    '7d': useRangeProgress('7d', selectedRange),
-    '90d': useRangeProgress('90d', selectedRange),
-    all: useRangeProgress('all', selectedRange),
+    [INITIAL_RANGE]: initial,
+    '7d': useRangeProgress('7d', shouldPreload || selectedRange === '7d'),
+    '90d': useRangeProgress('90d', shouldPreload || selectedRange === '90d'),
+    all: useRangeProgress('all', shouldPreload || selectedRange === 'all'),
   };
   return progressByRange[selectedRange];
 }
