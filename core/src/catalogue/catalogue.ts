@@ -1,6 +1,6 @@
 import type { Language } from '../language';
 import type { CatalogueFood } from './food';
-import { descriptionMatcher, everydayFoods, everydayMatcher, otherFoods } from './foodTables';
+import { descriptionMatcher, everydayMatcher } from './foodTables';
 import { listBroaderQueries, searchWithFallback } from './query';
 import { splitWords } from './words';
 
@@ -9,8 +9,7 @@ const MIN_DESCRIPTION_WORD_LENGTH = 3;
 /** With fewer results than this, matches in the other language are appended. */
 const MIN_OWN_LANGUAGE_RESULTS = 3;
 
-export const findCatalogueFood = (id: string): CatalogueFood | undefined =>
-  everydayFoods.findById(id) ?? otherFoods.findById(id);
+export { findCatalogueFood } from './foodTables';
 
 function searchLabels(query: string, language: Language, limit: number, allowTypos: boolean) {
   const foods = everydayMatcher[language]().search(query, limit, { allowTypos });

@@ -3,25 +3,27 @@ import { decodeFood, decodeFoodId } from './foodRecord';
 import bundle from './foods.generated.json';
 import { createIndexedMatcher } from './matcher';
 
+// Lookups by id are mostly for search results, which are already decoded.
+const decodedFoods = new Map<string, CatalogueFood>();
+
+function decodeRecord(record = '') {
+  const food = decodedFoods.get(decodeFoodId(record)) ?? decodeFood(record, bundle.phrases);
+  decodedFoods.set(food.id, food);
+  return food;
+}
+
+export function findCatalogueFood(id: string): CatalogueFood | undefined {
+  if (decodedFoods.has(id)) return decodedFoods.get(id);
+  const hasId = (record: string) => decodeFoodId(record) === id;
+  const record = bundle.everyday.find(hasId) ?? bundle.others.find(hasId);
+  return record ? decodeRecord(record) : undefined;
+}
+
 /** Records are decoded on access, so loading this module does no work per food. */
 function createFoodTable(records: string[]) {
-  // Lookups by id are mostly for search results, which are already decoded.
-  const decodedFoods = new Map<string, CatalogueFood>();
-
-  function decodeRecord(record = '') {
-    const food = decodedFoods.get(decodeFoodId(record)) ?? decodeFood(record, bundle.phrases);
-    decodedFoods.set(food.id, food);
-    return food;
-  }
-
   return {
     getByIndex: (index: number) => decodeRecord(records[index]),
     getAll: () => records.map(decodeRecord),
-    findById(id: string) {
-      if (decodedFoods.has(id)) return decodedFoods.get(id);
-      const record = records.find((candidate) => decodeFoodId(candidate) === id);
-      return record ? decodeRecord(record) : undefined;
-    },
   };
 }
 

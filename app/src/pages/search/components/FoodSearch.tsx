@@ -2,6 +2,7 @@ import type { Portion } from '@mesura/core/diary/portion';
 import type { SearchScope } from '@mesura/core/diary/search';
 import { startTransition, useCallback, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/Screen';
 import { size, space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
@@ -9,9 +10,9 @@ import { ScopeChips } from './ScopeChips';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 
-const MIN_ROW_HEIGHT = size.tile + 2 * space.sm;
+const MIN_ROW_HEIGHT = size.tile + 2 * space.sm + 1;
 /** The page title, the field, the scope chips and the first group's title. */
-const MIN_HEIGHT_ABOVE_ROWS = 4 * size.touch;
+const MIN_HEIGHT_ABOVE_ROWS = 4 * size.touch + space.lg;
 
 interface FoodSearchProps {
   header: ReactNode;
@@ -35,7 +36,7 @@ export function FoodSearch({
   const [scope, setScope] = useState<SearchScope>('all');
   // Rows below the window are rendered on the first scroll, not on every keystroke.
   const [hasScrolled, setHasScrolled] = useState(false);
-  const { height } = useWindowDimensions();
+  const height = useWindowDimensions().height - useSafeAreaInsets().top;
   const visibleRowCount = Math.ceil((height - MIN_HEIGHT_ABOVE_ROWS) / MIN_ROW_HEIGHT);
 
   const changeQuery = useCallback((newQuery: string) => {
