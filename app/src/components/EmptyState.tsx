@@ -8,7 +8,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   tone?: Tone;
   title: string;
   message?: string;
@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, message, action, children }: EmptyStateProps) {
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={48} />
+      {icon && <IconTile icon={icon} tone={tone} size={48} />}
       <View style={styles.words}>
         <Text role="heading" variant="heading" align="center">
           {title}

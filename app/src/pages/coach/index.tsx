@@ -10,6 +10,7 @@ import { MessageList } from '@/components/chat/MessageList';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useOnline, useRuntime } from '@/runtime/context';
 import { space } from '@/styles/tokens';
@@ -30,11 +31,14 @@ export function CoachPage() {
     thread.store,
     (state) => state.messages?.[0]?.status === 'sending',
   );
+  const isShortWindow = useIsShortWindow();
+  const hasBanner = !isOnline || chat.errorMessage !== null;
+  const hasSpaceForSummary = !isKeyboardOpen && !(isShortWindow && hasBanner);
 
   const header = (
     <>
       <TabHeader title={t('title')} subtitle={t('subtitle')} trailing={<AllowanceChip />} />
-      {!isKeyboardOpen && <SummaryCard />}
+      {hasSpaceForSummary && <SummaryCard />}
       {!isOnline && <Banner icon={WifiOff} message={t('common:failures.offline')} />}
       {isOnline && chat.errorMessage !== null && <Banner message={chat.errorMessage} />}
     </>

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/hooks/useAction';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
@@ -30,6 +31,7 @@ interface SelectionBarProps {
 export function SelectionBar({ selection, submitLabel, onSubmit }: SelectionBarProps) {
   const { t } = useTranslation('search');
   const format = useFormat();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const portions = selection.items.map(({ portion }) => portion);
   const total = totalIn(portions);
@@ -64,7 +66,7 @@ export function SelectionBar({ selection, submitLabel, onSubmit }: SelectionBarP
         onPress={openSheet}
         style={layout.row}
       >
-        <IconTile icon={ShoppingBasket} size={size.touch} />
+        {!isNarrowWindow && <IconTile icon={ShoppingBasket} size={size.touch} />}
         <View>
           <KcalText kcal={total.kcal} variant="heading" />
           <View style={styles.countRow}>

@@ -10,6 +10,7 @@ import { AddMark } from '@/components/food/AddMark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useStartScan } from '@/features/scan/useStartScan';
+import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { makeStyles } from '@/styles/theme';
@@ -21,11 +22,12 @@ export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean })
   const navigation = useNavigator();
   const { diary } = useRuntime();
   const startScan = useStartScan();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Card padding={0}>
       <EmptyState
-        icon={Utensils}
+        icon={isShortWindow ? undefined : Utensils}
         title={t('empty.title')}
         message={t(isFirstUse ? 'empty.firstMessage' : 'empty.message')}
         action={{
