@@ -1,17 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
+import { useIsNarrowWindow, useIsShortWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { radius, space } from '@/styles/tokens';
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
-
-/** In a shorter window, the icon would take the space that the viewfinder needs. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
 
 export interface NoticeCardProps {
   icon: LucideIcon;
@@ -32,7 +29,8 @@ export function NoticeCard({
   secondaryActions,
   children,
 }: NoticeCardProps) {
-  const showsIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  // In a short window, the icon would take the space that the viewfinder needs.
+  const showsIcon = !useIsShortWindow();
   const isNarrowWindow = useIsNarrowWindow();
   useAnnouncement(title);
   return (

@@ -22,14 +22,16 @@ export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean })
   const navigation = useNavigator();
   const { diary } = useRuntime();
   const startScan = useStartScan();
+  // In a short window, the icon and the message would push the action under the tab bar.
   const isShortWindow = useIsShortWindow();
+  const message = t(isFirstUse ? 'empty.firstMessage' : 'empty.message');
 
   return (
     <Card padding={0}>
       <EmptyState
         icon={isShortWindow ? undefined : Utensils}
         title={t('empty.title')}
-        message={t(isFirstUse ? 'empty.firstMessage' : 'empty.message')}
+        message={isShortWindow ? undefined : message}
         action={{
           label: t(isFirstUse ? 'empty.firstAction' : 'empty.action'),
           icon: Camera,
