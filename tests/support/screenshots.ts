@@ -37,14 +37,15 @@ async function findSeriousViolations(page: Page) {
     );
 }
 
-function collectConsoleErrors(page: Page) {
-  const consoleErrors: string[] = [];
+function collectConsoleProblems(page: Page) {
+  const consoleProblems: string[] = [];
   page.on('console', (message) => {
     // Chromium logs every failed request, and the tests of failure states cause those on purpose.
     const isFromApp = !message.text().startsWith('Failed to load resource');
-    if (message.type() === 'error' && isFromApp) consoleErrors.push(message.text().slice(0, 300));
+    const isProblem = ['error', 'warning'].includes(message.type());
+    if (isProblem && isFromApp) consoleProblems.push(message.text().slice(0, 300));
   });
-  return consoleErrors;
+  return consoleProblems;
 }
 
 export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
@@ -62,7 +63,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
       OUTPUT_DIRECTORY,
       `${language}-${colorScheme}-${viewport.width}`,
     );
-    const consoleErrors = collectConsoleErrors(page);
+    const consoleProblems = collectConsoleProblems(page);
 
     await provide(async (name) => {
       // The team's inbox is in English only, and its CSP reports an injected style.
@@ -85,6 +86,6 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
       }
     });
 
-    expect(consoleErrors).toEqual([]);
+    expect(consoleProblems).toEqual([]);
   },
 });
