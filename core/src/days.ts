@@ -7,10 +7,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Bounds a stored instant. A value in seconds falls in 1970, and so outside it. */
-export const INSTANT_YEAR_RANGE = { min: 2000, max: 2199 };
-export const MIN_INSTANT: Instant = Date.UTC(INSTANT_YEAR_RANGE.min, 0);
-export const MAX_INSTANT: Instant = Date.UTC(INSTANT_YEAR_RANGE.max + 1, 0) - 1;
+/** The bounds of a plausible instant. */
+export const MIN_INSTANT: Instant = Date.UTC(2000, 0);
+export const MAX_INSTANT: Instant = Date.UTC(2200, 0);
 
 const utcMidnight = (day: Day) => Date.parse(`${day}T00:00:00Z`);
 const utcDay = (instant: Instant): Day => new Date(instant).toISOString().slice(0, 10);

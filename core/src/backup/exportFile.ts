@@ -15,17 +15,18 @@ export const EXPORT_FORMAT = 'mesura-export';
 /** A change to `exportFile` needs a new version, and a migration in `parseExportFile`. */
 export const EXPORT_VERSION = 1;
 
-export const IMPLAUSIBLE_TIMESTAMP = 'Expected milliseconds since the epoch, in INSTANT_YEAR_RANGE';
-
 const createBoundedNumber = ({ min, max }: Range) => z.number().min(min).max(max);
+
+/** A plausible instant in seconds would otherwise be read as a day in early 1970. */
+function convertToMilliseconds(value: number) {
+  const isInSeconds = value * 1000 >= MIN_INSTANT && value * 1000 <= MAX_INSTANT;
+  return isInSeconds ? Math.round(value * 1000) : value;
+}
 
 const id = z.string().min(1).max(200);
 const name = z.string().min(1).max(1000);
 const day = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
-const timestamp = z
-  .number()
-  .min(MIN_INSTANT, IMPLAUSIBLE_TIMESTAMP)
-  .max(MAX_INSTANT, IMPLAUSIBLE_TIMESTAMP);
+const timestamp = z.number().min(0).max(MAX_INSTANT).overwrite(convertToMilliseconds);
 const clockTime = z.iso.time({ precision: -1 });
 const amount = z.number().min(0).max(10_000_000);
 const kcalTarget = createBoundedNumber(KCAL_TARGET_RANGE);

@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  EXPORT_FORMAT,
-  EXPORT_VERSION,
-  exportFile,
-  IMPLAUSIBLE_TIMESTAMP,
-  type ExportFile,
-} from './exportFile';
+import { EXPORT_FORMAT, EXPORT_VERSION, exportFile, type ExportFile } from './exportFile';
 
 /** About five times the size of a ten-year diary. */
 export const MAX_EXPORT_MEGABYTES = 100;
@@ -13,7 +7,7 @@ export const MAX_EXPORT_MEGABYTES = 100;
 export type ImportError =
   | { kind: 'tooLarge' | 'notAnExport' | 'malformedJson' | 'newerVersion' }
   /** `path` locates the value, such as "foodEntries[3].grams". */
-  | { kind: 'invalidValue' | 'invalidTimestamp'; path: string };
+  | { kind: 'invalidValue'; path: string };
 
 export type ParsedExport = { ok: true; file: ExportFile } | { ok: false; error: ImportError };
 
@@ -37,9 +31,8 @@ export function parseExportFile(text: string): ParsedExport {
 
   const parsed = exportFile.safeParse(json);
   if (parsed.success) return { ok: true, file: parsed.data };
-  const [issue] = parsed.error.issues;
-  const kind = issue?.message === IMPLAUSIBLE_TIMESTAMP ? 'invalidTimestamp' : 'invalidValue';
-  return { ok: false, error: { kind, path: z.core.toDotPath(issue?.path ?? []) } };
+  const path = z.core.toDotPath(parsed.error.issues[0]?.path ?? []);
+  return { ok: false, error: { kind: 'invalidValue', path } };
 }
 
 /** Escapes non-ASCII characters, so the file survives an editor that saves in a legacy encoding. */

@@ -1,5 +1,5 @@
 import { MAX_EXPORT_MEGABYTES } from '@mesura/core/backup/parseExportFile';
-import { dayOf, INSTANT_YEAR_RANGE } from '@mesura/core/days';
+import { dayOf } from '@mesura/core/days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
@@ -22,13 +22,8 @@ export function useImport() {
     if (!picked) return;
     if (!picked.ok) {
       const { error } = picked;
-      const values = {
-        path: 'path' in error ? error.path : '',
-        max: MAX_EXPORT_MEGABYTES,
-        firstYear: INSTANT_YEAR_RANGE.min,
-        lastYear: INSTANT_YEAR_RANGE.max,
-      };
-      return setErrorMessage(t(`import.errors.${error.kind}`, values));
+      const path = error.kind === 'invalidValue' ? error.path : '';
+      return setErrorMessage(t(`import.errors.${error.kind}`, { path, max: MAX_EXPORT_MEGABYTES }));
     }
 
     const { file } = picked;

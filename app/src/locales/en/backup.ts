@@ -34,8 +34,6 @@ export const backup = {
         'That export is incomplete or was changed. Export it again from your other phone.',
       newerVersion: 'That export comes from a newer Mesura. Update the app, then try again.',
       invalidValue: 'That export has a missing or impossible value at {{path}}.',
-      invalidTimestamp:
-        'That export has an impossible time at {{path}}. Times must be in milliseconds, not seconds, and between the years {{firstYear}} and {{lastYear}}.',
     },
   },
   columns: { date: 'Date', slot: 'Meal', dish: 'Dish', food: 'Food', grams: 'Amount (g)' },

@@ -47,8 +47,6 @@ export const backup: typeof english = {
       newerVersion:
         'El archivo es de una versión más reciente de Mesura. Actualiza la app e inténtalo de nuevo.',
       invalidValue: 'En el archivo falta un valor, o es imposible, en {{path}}.',
-      invalidTimestamp:
-        'El archivo tiene una fecha imposible en {{path}}. Las fechas deben estar en milisegundos, no en segundos, y entre los años {{firstYear}} y {{lastYear}}.',
     },
   },
   columns: {
