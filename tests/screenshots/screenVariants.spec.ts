@@ -92,8 +92,8 @@ test("a guest's deletion, then an import on Welcome", async ({ app, page, t, cap
   await importButton.waitFor();
   // Removes the deletion toast, which would cover the error.
   await app.restart();
-  const fileInSeconds = { ...JSON.parse(exportText), exportedAt: 1_799_328_000 };
-  await pickFile(page, importButton, Buffer.from(JSON.stringify(fileInSeconds)));
+  const invalidFile = { ...JSON.parse(exportText), exportedAt: -1 };
+  await pickFile(page, importButton, Buffer.from(JSON.stringify(invalidFile)));
   await app.text(/exportedAt/).scrollIntoViewIfNeeded();
   await captureScreen('welcome-import-refused');
   await pickFile(page, importButton, Buffer.from(exportText));
