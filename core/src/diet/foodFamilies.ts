@@ -11,6 +11,7 @@ const LEGUMES = 'legumes, pulses, legumbres, leguminosas';
 const NIGHTSHADES = 'nightshades, solanaceas';
 const FRUIT = 'fruit, fruta';
 const RED_MEAT = 'red meat, carne roja';
+const PEPPERS = 'pepper, capsicum, paprika, pimiento, morron, piquillo, poblano, pimenton, pisto';
 
 /** Families that users avoid by name, as comma-separated phrases. Model-labelled. */
 export const FOOD_FAMILIES: FoodFamily[] = [
@@ -48,9 +49,11 @@ export const FOOD_FAMILIES: FoodFamily[] = [
     members:
       'tomato, passata, marinara, ketchup, bolognese, shakshuka, tomate, jitomate, catsup, boloñesa, gazpacho, salmorejo, pisto, sofrito, pico de gallo',
   },
+  // "Pepper" alone may also mean the spice, so it has no exceptions.
+  { groupNames: 'pepper', members: PEPPERS },
   {
-    groupNames: `peppers, bell pepper, pimiento, ${NIGHTSHADES}`,
-    members: 'pepper, capsicum, paprika, pimiento, morron, piquillo, poblano, pimenton, pisto',
+    groupNames: `bell pepper, pimiento, ${NIGHTSHADES}`,
+    members: PEPPERS,
     exceptions: 'black pepper, white pepper, ground pepper',
   },
   {

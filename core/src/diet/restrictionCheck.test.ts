@@ -79,6 +79,11 @@ describe('food families', () => {
     ['embutidos', 'Chorizo', 'es'],
     ['crustáceos', 'Langostinos', 'es'],
     ['alcohol', 'Add the white wine', 'en'],
+    ['peppers', 'Add the paprika', 'en'],
+    ['pepper', 'Add black pepper', 'en'],
+    ['pepper', 'Season with salt and pepper', 'en'],
+    ['black pepper', 'Season with salt and pepper', 'en'],
+    ['salt', 'Season with salt and pepper', 'en'],
   ])('avoiding %j excludes %j', (avoidedFood, text, language) => {
     expect(checkText({ avoidedFoods: [avoidedFood] }, text, language)).toBe(true);
   });

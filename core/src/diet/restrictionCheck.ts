@@ -10,7 +10,7 @@ import {
 } from './foodGroups';
 import type { DietaryRestrictions } from './restrictions';
 
-/** Its pepper is not the vegetable. */
+/** Its pepper is black pepper, not the vegetable. */
 const SEASONING = /\bsalt(,| and| &)+ pepper\b/gi;
 
 /** Stems each word and pads the result with spaces, so that `includes` matches whole words. */
@@ -104,7 +104,9 @@ export function createRestrictionCheck(restrictions: DietaryRestrictions) {
 
   return (text: string, language: Language) => {
     // Clauses are checked separately, or "almonds, milk" would match the exception "almond milk".
-    const clauses = text.replace(SEASONING, '').split(/[,;.]| (?:and|with|in|y|con|en) /i);
+    const clauses = text
+      .replace(SEASONING, 'salt, black pepper')
+      .split(/[,;.]| (?:and|with|in|y|con|en) /i);
     return (
       normalizePhrases(clauses).some((clause) =>
         excludedKeywords.some((keywords) => mentionsGroup(clause, keywords, language)),
