@@ -7,7 +7,7 @@ import { tick } from '@/styles/motion';
 import { makeStyles } from '@/styles/theme';
 import { radius, size } from '@/styles/tokens';
 import { adjustable } from './adjustable';
-import { Text } from './Text';
+import { LimitedFontScale, Text } from './Text';
 
 const THUMB = 28;
 
@@ -78,21 +78,22 @@ export function Slider({
         <View style={[layout.untouchable, styles.thumb, { left: offset }]} />
       </View>
       <View aria-hidden style={styles.marks}>
-        {marks.map((mark, index) => (
-          <Text
-            key={mark}
-            variant="caption"
-            color="secondary"
-            maxFontSizeMultiplier={1.3}
-            style={[
-              styles.mark,
-              index === 0 && styles.firstMark,
-              index === marks.length - 1 && styles.lastMark,
-            ]}
-          >
-            {mark}
-          </Text>
-        ))}
+        <LimitedFontScale>
+          {marks.map((mark, index) => (
+            <Text
+              key={mark}
+              variant="caption"
+              color="secondary"
+              style={[
+                styles.mark,
+                index === 0 && styles.firstMark,
+                index === marks.length - 1 && styles.lastMark,
+              ]}
+            >
+              {mark}
+            </Text>
+          ))}
+        </LimitedFontScale>
       </View>
     </View>
   );

@@ -1,3 +1,5 @@
+import { roundTo } from '@mesura/core/numbers';
+
 interface Pill {
   /** The horizontal centre. */
   x: number;
@@ -6,7 +8,7 @@ interface Pill {
 }
 
 /** Full precision would triple the length of the strings that the SVG renderer parses. */
-const roundCoordinate = (value: number) => Math.round(value * 100) / 100;
+const roundCoordinate = (value: number) => roundTo(value, 2);
 
 export const formatCoordinates = (x: number, y: number) =>
   `${roundCoordinate(x)},${roundCoordinate(y)}`;
