@@ -9,6 +9,24 @@ export function switchPhone(id: string) {
   phone = id;
 }
 
+/** As in expo-sqlite, executing reads one row and leaves the statement active until the last. */
+function wrapStatement(statement) {
+  return {
+    async executeForRawResultAsync(params) {
+      statement.bind(params);
+      let hasRow = statement.step();
+      return {
+        async getAllAsync() {
+          const rows = [];
+          for (; hasRow; hasRow = statement.step()) rows.push(statement.get());
+          return rows;
+        },
+      };
+    },
+    finalizeAsync: async () => void statement.free(),
+  };
+}
+
 export async function openDatabaseAsync(name) {
   const key = `${phone}/${name}`;
   const { Database } = await initSqlJs();
@@ -25,13 +43,7 @@ export async function openDatabaseAsync(name) {
           )
         : null;
     },
-    prepareAsync: async (query) => ({
-      async executeForRawResultAsync(params) {
-        const rows = database.exec(query, params)[0]?.values ?? [];
-        return { getAllAsync: async () => rows };
-      },
-      finalizeAsync: async () => undefined,
-    }),
+    prepareAsync: async (query) => wrapStatement(database.prepare(query)),
     async withTransactionAsync(work) {
       database.exec('BEGIN');
       try {

@@ -4,6 +4,8 @@ import { migrate } from './migrate';
 import { createReadWriteQueue } from './readWriteQueue';
 
 const FILE_NAME = 'mesura.db';
+const TABLE_NAMES_QUERY =
+  "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'";
 
 export type Sql = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
@@ -15,6 +17,8 @@ export interface Database {
   read<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
   /** Runs `work` as one transaction. */
   write<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
+  /** Deletes the rows of every table, and leaves no copy of them in the database's files. */
+  clear(): Promise<void>;
 }
 
 async function readRows(connection: SQLiteDatabase, query: string, params: SQLiteBindValue[]) {
@@ -26,6 +30,17 @@ async function readRows(connection: SQLiteDatabase, query: string, params: SQLit
     // After a failed statement, finalizing throws too and would hide the real message.
     await statement.finalizeAsync().catch(() => undefined);
   }
+}
+
+async function deleteAllRows(connection: SQLiteDatabase) {
+  const tables = await readRows(connection, TABLE_NAMES_QUERY, []);
+  await connection.withTransactionAsync(async () => {
+    await connection.execAsync('PRAGMA defer_foreign_keys = ON');
+    for (const [name] of tables) await connection.execAsync(`DELETE FROM "${String(name)}"`);
+  });
+  // secure_delete does not reach the earlier page versions in the write-ahead log. The checkpoint
+  // fails inside a transaction, and while any other statement is active.
+  await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
 export async function openConnection() {
@@ -69,5 +84,6 @@ export function createDatabase(connectionPromise: Promise<SQLiteDatabase>): Data
         });
         return result;
       }),
+    clear: () => queue.enqueueWrite(async () => deleteAllRows(await connectionPromise)),
   };
 }

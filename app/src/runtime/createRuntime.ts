@@ -67,6 +67,7 @@ export async function createRuntime(services: Services) {
     await Promise.all(parts.map(async (part) => part.load?.()));
   }
   await load();
+  await features.backup.finishInterruptedWipe();
 
   return {
     ...base,

@@ -5,12 +5,12 @@ import {
   serializeExportFile,
   type ParsedExport,
 } from '@mesura/core/backup/parseExportFile';
-import { sql as statement } from 'drizzle-orm';
 import type { Foundation } from '@/runtime/foundation';
 import { appearanceSetting } from '@/styles/appearance';
 import { buildDiaryCsv, buildWeightCsv } from './csv';
 import { mergeExportFile } from './mergeExportFile';
 import { readExportFile } from './readExportFile';
+import { createWipe } from './wipe';
 
 export type Backup = ReturnType<typeof createBackup>;
 
@@ -33,6 +33,7 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
   }
 
   return {
+    ...createWipe(deps),
     buildExportText,
 
     async shareExport(kind: ExportKind) {
@@ -55,23 +56,6 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
       await reload();
       await appearanceSetting(settings).set(file.appearance);
       await session.pastWelcome.set(true);
-    },
-
-    /** Empties the phone: database, settings and token. */
-    async wipe() {
-      await db.write(async (sql) => {
-        await sql.run(statement`PRAGMA defer_foreign_keys = ON`);
-        const tables = await sql.values<[string]>(
-          statement`SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
-        );
-        for (const [name] of tables)
-          await sql.run(statement`DELETE FROM ${statement.identifier(name)}`);
-      });
-      await session.end();
-      await settings.clear();
-      await reload();
-      // secure_delete does not reach the earlier page versions in the write-ahead log.
-      await db.read((sql) => sql.run(statement`PRAGMA wal_checkpoint(TRUNCATE)`));
     },
   };
 }

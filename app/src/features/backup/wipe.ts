@@ -1,0 +1,29 @@
+import type { Foundation } from '@/runtime/foundation';
+
+export function createWipe(deps: Foundation & { reload: () => Promise<void> }) {
+  const { db, reload, session, settings } = deps;
+  // The three stores share no transaction. `settings.clear()` resets this, so it runs last.
+  const isWipeInProgress = settings.define('isWipeInProgress', false);
+
+  /** Deletes the database contents, the token and the settings. */
+  async function wipe() {
+    try {
+      await isWipeInProgress.set(true);
+      await db.clear();
+      await session.end();
+      await settings.clear();
+    } catch (error) {
+      // The user sees the error and may keep logging, so a later launch must not delete anything.
+      await isWipeInProgress.set(false);
+      throw error;
+    }
+    await reload();
+  }
+
+  return {
+    wipe,
+    async finishInterruptedWipe() {
+      if (isWipeInProgress.get()) await wipe();
+    },
+  };
+}
