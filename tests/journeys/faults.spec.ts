@@ -6,21 +6,23 @@ import { expectEatenKcal } from '../support/diary';
 import { expect, test } from '../support/journey';
 import { getSaveButton, scanWithCamera } from '../support/scan';
 
+const INSERT_ENTRIES = 'insert into "food_entries"';
+
 /**
- * Keeps the COMMIT of the next transaction that inserts food entries from reaching SQLite's worker.
+ * Keeps the COMMIT that follows `statementPrefix` from reaching SQLite's worker.
  * Returns a function that waits until all other statements of that transaction have run.
  */
-async function withholdCommit(page: Page) {
-  await page.evaluate(() => {
+async function withholdCommit(page: Page, statementPrefix: string) {
+  await page.evaluate((prefix) => {
     const { postMessage } = Worker.prototype;
-    let hasInsertedEntries = false;
+    let hasStatementRun = false;
     Worker.prototype.postMessage = function (message) {
       const statement = message.data?.source ?? '';
-      hasInsertedEntries ||= statement.startsWith('insert into "food_entries"');
-      if (hasInsertedEntries && statement === 'COMMIT') globalThis.isCommitWithheld = true;
+      hasStatementRun ||= statement.startsWith(prefix);
+      if (hasStatementRun && statement === 'COMMIT') globalThis.isCommitWithheld = true;
       else postMessage.call(this, message);
     };
-  });
+  }, statementPrefix);
   return () => page.waitForFunction(() => globalThis.isCommitWithheld);
 }
 
@@ -43,7 +45,7 @@ test.beforeEach(async ({ app, page }) => {
 test('a kill during a save stores no part of the meal', async ({ app, page }) => {
   await logLunch(page);
   await scanWithCamera(page);
-  const waitForCommit = await withholdCommit(page);
+  const waitForCommit = await withholdCommit(page, INSERT_ENTRIES);
   await getSaveButton(page).click();
   await waitForCommit();
 
@@ -70,7 +72,7 @@ test.describe('after a kill during an import', () => {
     await page.evaluate(() => mesuraDev.skipOnboarding(mesuraDev.runtime));
     await logLunch(page);
 
-    const waitForCommit = await withholdCommit(page);
+    const waitForCommit = await withholdCommit(page, INSERT_ENTRIES);
     await importFromSettings({ app, page });
     await waitForCommit();
     await app.restart();
@@ -86,6 +88,18 @@ test.describe('after a kill during an import', () => {
     const expectedCount = JSON.parse(exportText).foodEntries.length + 1;
     await expect.poll(() => countFoodEntries(page)).toBe(expectedCount);
   });
+});
+
+test('the next launch finishes a data deletion that was killed', async ({ app, page }) => {
+  await logLunch(page);
+  const waitForCommit = await withholdCommit(page, 'DELETE FROM "food_entries"');
+  await page.evaluate(() => void mesuraDev.runtime.account.deleteLocalData());
+  await waitForCommit();
+
+  await app.restart();
+
+  await expect(app.button('Continue without account')).toBeVisible();
+  expect(await page.evaluate(() => mesuraDev.runtime.diary.store.getState().isBlank)).toBe(true);
 });
 
 test('a coach message interrupted by a kill is kept, and its retry is charged once', async ({
