@@ -9,8 +9,11 @@ const PAGE_SIZE = 50;
 
 export type ChatThread = ReturnType<typeof createChatThread>;
 
-/** Sends `message` to the server. A string value is stored as the assistant's reply. */
-export type DeliverMessage = (message: ChatMessage) => Promise<ApiResult<string | null>>;
+/** A string value is stored as the assistant's reply. */
+type DeliveryResult = ApiResult<string | null>;
+
+/** Sends `message` to the server. */
+export type DeliverMessage = (message: ChatMessage) => Promise<DeliveryResult>;
 
 interface ThreadState {
   /** Newest first. `null` until the first `refresh`, which keeps the query out of app launch. */
@@ -79,6 +82,22 @@ export function createChatThread(
   const appendReply = (sql: Sql, text: string) =>
     appendMessage(sql, { id: newId(), role: 'assistant', text, status: 'sent', requestBody: null });
 
+  async function saveResult(sql: Sql, id: string, result: DeliveryResult): Promise<DeliveryResult> {
+    const hasId = eq(chatMessages.id, id);
+    const [message] = await sql.select().from(chatMessages).where(hasId);
+    // The user deleted the thread or all data during the request.
+    if (!message) return result;
+    // A fetch confirmed the message during the request, so only the response was lost.
+    if (!result.ok && message.status === 'sent') return { ok: true, value: null };
+
+    await sql
+      .update(chatMessages)
+      .set(result.ok ? { status: 'sent', requestBody: null } : { status: 'failed' })
+      .where(hasId);
+    if (result.ok && result.value) await appendReply(sql, result.value);
+    return result;
+  }
+
   /** Stores and delivers a message. Passing a failed message retries it at the end of the thread. */
   async function sendMessage({
     id = newId(),
@@ -91,17 +110,7 @@ export function createChatThread(
         appendMessage(sql, { id, role: 'user', text, status: 'sending', requestBody }),
       );
       const result = await deliverMessage(message);
-      await db.write(async (sql) => {
-        const updatedRows = await sql
-          .update(chatMessages)
-          .set(result.ok ? { status: 'sent', requestBody: null } : { status: 'failed' })
-          .where(eq(chatMessages.id, id))
-          .returning({ id: chatMessages.id });
-        // No row means that the user deleted the thread or all data during the request.
-        if (updatedRows.length > 0 && result.ok && result.value)
-          await appendReply(sql, result.value);
-      });
-      return result;
+      return await db.write((sql) => saveResult(sql, id, result));
     } finally {
       inFlightIds.delete(id);
       await refresh();

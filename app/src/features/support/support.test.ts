@@ -69,6 +69,28 @@ describe('sending', () => {
     await support.runInBackground();
     expect(await support.thread.readNewestMessages(2)).toMatchObject([{ status: 'sent' }]);
   });
+
+  describe('a message that a fetch confirmed before its request failed', () => {
+    async function sendConfirmedMessage() {
+      const { api, support, storeOnServer } = await setUpSupport();
+      api.routes['POST /support/messages'] = async ({ body }) => {
+        storeOnServer('user', body.text, body.id);
+        await support.runInBackground();
+        throw new TypeError('Network request failed');
+      };
+      return { support, result: await support.send('Question') };
+    }
+
+    test('stays marked sent', async () => {
+      const { support } = await sendConfirmedMessage();
+      expect(await support.thread.readNewestMessages(2)).toMatchObject([{ status: 'sent' }]);
+    });
+
+    test('is reported as a success', async () => {
+      const { result } = await sendConfirmedMessage();
+      expect(result.ok).toBe(true);
+    });
+  });
 });
 
 describe('receiving', () => {
