@@ -30,3 +30,10 @@ export type DaySummary = {
   fastedHours: number | null;
   weight: number | null;
 };
+
+/** Omits the time of day and the elapsed hours, which change without any logging. */
+export const omitClockFields = (summary: CoachSummary) => ({
+  ...summary,
+  localTime: summary.localTime.date,
+  fasting: { ...summary.fasting, elapsedHours: undefined },
+});

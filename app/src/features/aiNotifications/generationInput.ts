@@ -1,4 +1,4 @@
-import type { CoachSummary } from '@mesura/core/coach/summary';
+import { omitClockFields, type CoachSummary } from '@mesura/core/coach/summary';
 import type { Delivery } from '@mesura/core/contract/notifications';
 import { daysFrom, type Instant } from '@mesura/core/days';
 import { goalAt } from '@mesura/core/fasting/fast';
@@ -69,11 +69,8 @@ export async function buildGenerationInput(
   if ((await services.push.permission()) !== 'granted') return null;
 
   const summary = await coach.buildSummary();
-  // Omits the time of day and the elapsed hours, which change without any logging.
   const fingerprint = JSON.stringify({
-    ...summary,
-    localTime: summary.localTime.date,
-    fasting: { ...summary.fasting, elapsedHours: undefined },
+    ...omitClockFields(summary),
     fastStartAt: fasting.store.getState().active?.startAt,
     language: language(),
   });

@@ -116,22 +116,52 @@ describe('thread', () => {
 });
 
 describe('retry', () => {
-  async function retryAfter(delayMs) {
-    const { clock, coach, getRequestBodies } = await setUpCoach(failRequest);
+  /** Returns both request bodies. Each callback receives the test runtime. */
+  async function retryAfter(beforeRetry, beforeSend = () => undefined) {
+    const setup = await setUpCoach(failRequest);
+    const { coach, getRequestBodies } = setup;
+    await beforeSend(setup);
     await coach.sendMessage('Question');
-    clock.advance(delayMs);
+    await beforeRetry(setup);
     await coach.retryMessage((await coach.thread.readNewestMessages(1))[0]);
     return getRequestBodies();
   }
 
+  const advanceHours =
+    (hourCount) =>
+    ({ clock }) =>
+      clock.advance(hourCount * HOUR_MS);
+  const beginFast = ({ clock, runtime }) => runtime.fasting.begin(clock.now());
+
   test('repeats the identical request on the same day', async () => {
-    const [firstBody, retryBody] = await retryAfter(HOUR_MS);
+    const [firstBody, retryBody] = await retryAfter(advanceHours(1));
+    expect(retryBody).toEqual(firstBody);
+  });
+
+  test('repeats the identical request half an hour further into a fast', async () => {
+    const [firstBody, retryBody] = await retryAfter(advanceHours(0.5), beginFast);
     expect(retryBody).toEqual(firstBody);
   });
 
   test('rebuilds the summary on a later day', async () => {
-    const [, retryBody] = await retryAfter(24 * HOUR_MS);
+    const [, retryBody] = await retryAfter(advanceHours(24));
     expect(retryBody.summary.localTime.date).toBe('2027-01-08');
+  });
+
+  test('sends the food that was logged after the failure', async () => {
+    const [, retryBody] = await retryAfter(({ runtime }) => logOats(runtime, '2027-01-07'));
+    expect(retryBody.summary.eaten.kcal).toBe(303);
+  });
+
+  test('sends an allergy that was added after the failure', async () => {
+    const restrictions = { diet: 'unrestricted', allergens: ['peanut'], avoidedFoods: [] };
+    const [, retryBody] = await retryAfter(({ coach }) => coach.saveRestrictions(restrictions));
+    expect(retryBody.summary.restrictions).toEqual(restrictions);
+  });
+
+  test('sends the current length of a fast hours later', async () => {
+    const [, retryBody] = await retryAfter(advanceHours(5), beginFast);
+    expect(retryBody.summary.fasting.elapsedHours).toBe(5);
   });
 });
 

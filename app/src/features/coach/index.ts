@@ -5,7 +5,7 @@ import type { ApiFailure } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
 import { createChatThread } from '../chat/thread';
 import type { CoachDeps } from './deps';
-import { buildRequest, type CoachRequest } from './requests';
+import { buildRequest, isSummaryOutdated, type CoachRequest } from './requests';
 import { readRestrictions, saveRestrictions } from './restrictions';
 import { buildRecentDays, buildSummary } from './summary';
 
@@ -18,7 +18,7 @@ export const requiresUpgrade = (failure: ApiFailure) =>
   failure.kind === 'proRequired' || (failure.kind === 'limit' && failure.reason === 'free_limit');
 
 export function createCoach(deps: CoachDeps) {
-  const { api, calendar, language, newId, profile, subscription } = deps;
+  const { api, language, newId, profile, subscription } = deps;
 
   const thread = createChatThread(deps, 'coach', async (message) => {
     const request = parseRequest(message);
@@ -63,11 +63,11 @@ export function createCoach(deps: CoachDeps) {
       return result;
     },
 
-    /** Repeats the stored request, so it is charged once. On a later day the summary is rebuilt. */
+    /** Repeats the stored request, so it is charged once, unless its summary is outdated. */
     async retryMessage(message: ChatMessage) {
       const storedRequest = parseRequest(message);
       const request =
-        storedRequest?.date === calendar.today()
+        storedRequest && !isSummaryOutdated(storedRequest.input.summary, await buildSummary(deps))
           ? storedRequest
           : await buildRequest(deps, thread, storedRequest?.kind ?? 'message', message.text);
       const result = await thread.sendMessage({ ...message, requestBody: JSON.stringify(request) });

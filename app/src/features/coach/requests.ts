@@ -1,13 +1,25 @@
 import { MAX_TURN_COUNT, MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
+import { omitClockFields, type CoachSummary } from '@mesura/core/coach/summary';
 import type { CoachMessageInput, CoachReviewInput } from '@mesura/core/contract/coach';
-import type { Day } from '@mesura/core/days';
 import type { ChatThread } from '../chat/thread';
 import type { CoachDeps } from './deps';
 import { buildRecentDays, buildSummary, requireProfile } from './summary';
 
-export type CoachRequest = { date: Day } & (
+export type CoachRequest = { input: { summary: CoachSummary } } & (
   { kind: 'message'; input: CoachMessageInput } | { kind: 'review'; input: CoachReviewInput }
 );
+
+/** A reply that is this far behind an active fast states a visibly wrong length. */
+const MAX_FAST_LAG_HOURS = 1;
+
+/** True if a reply to `stored` would quote a day, figures or restrictions that have changed. */
+export function isSummaryOutdated(stored: CoachSummary, current: CoachSummary) {
+  const lagHours = (current.fasting.elapsedHours ?? 0) - (stored.fasting.elapsedHours ?? 0);
+  return (
+    Math.abs(lagHours) >= MAX_FAST_LAG_HOURS ||
+    JSON.stringify(omitClockFields(stored)) !== JSON.stringify(omitClockFields(current))
+  );
+}
 
 async function readRecentTurns(thread: ChatThread) {
   const newestFirst = await thread.readNewestMessages(MAX_TURN_COUNT);
@@ -26,7 +38,6 @@ export async function buildRequest(
   kind: CoachRequest['kind'],
   text: string,
 ): Promise<CoachRequest> {
-  const date = deps.calendar.today();
   const context = {
     summary: await buildSummary(deps),
     language: deps.language(),
@@ -34,9 +45,9 @@ export async function buildRequest(
     requestId: deps.newId(),
   };
   if (kind === 'review') {
-    return { date, kind, input: { ...context, recentDays: await buildRecentDays(deps) } };
+    return { kind, input: { ...context, recentDays: await buildRecentDays(deps) } };
   }
   const recentDays = deps.subscription.isPro() ? await buildRecentDays(deps) : undefined;
   const turns = await readRecentTurns(thread);
-  return { date, kind, input: { ...context, text, turns, recentDays } };
+  return { kind, input: { ...context, text, turns, recentDays } };
 }
