@@ -86,11 +86,11 @@ export function applyEvent(
     case 'refund':
       return { id, period: { ...period, refunded: true }, renewal: { intent: 'cancel' } };
     case 'grace':
-      return endPeriod({ intent: 'retry_payment', graceEndsAt: now + GRACE_MS });
+      return endPeriod({ intent: 'retry_payment', plan, graceEndsAt: now + GRACE_MS });
     case 'hold':
-      return endPeriod({ intent: 'retry_payment' });
+      return endPeriod({ intent: 'retry_payment', plan });
     case 'pause':
-      return endPeriod({ intent: 'pause' });
+      return endPeriod({ intent: 'pause', plan });
     case 'expire':
       return endPeriod({ intent: 'cancel' });
   }

@@ -1,4 +1,5 @@
 import { createEmail, setUpBackend } from '@mesura/backend/testing/fixtures';
+import { DAY_MS } from '@mesura/core/days';
 
 const getBackend = setUpBackend();
 
@@ -16,4 +17,28 @@ test('switching to an account without a purchase leaves nothing to restore', asy
   await user.post('/dev/store', { event: 'buy' });
   const response = await user.post('/dev/store/account', { accountId: user.accountId });
   expect(response.json().token).toBeNull();
+});
+
+async function sendStoreEvent(event: string, order = {}) {
+  const response = await getBackend()
+    .as()
+    .post('/dev/store', { event, ...order });
+  return response.json().entitlement;
+}
+
+test('renewals keep the billing date when the clock skips past them', async () => {
+  const backend = getBackend();
+  await sendStoreEvent('signOut');
+  const { until } = await sendStoreEvent('buy', { plan: 'monthly' });
+  backend.clock.advance(65 * DAY_MS);
+  const { entitlement } = (await backend.as().get('/dev/store')).json();
+  expect(entitlement.until).toBe(until + 60 * DAY_MS);
+});
+
+test('a deferred plan change applies when a failed renewal is paid', async () => {
+  await sendStoreEvent('signOut');
+  await sendStoreEvent('buy', { plan: 'yearly' });
+  await sendStoreEvent('buy', { plan: 'monthly' });
+  await sendStoreEvent('hold');
+  expect((await sendStoreEvent('resume')).plan).toBe('monthly');
 });

@@ -39,12 +39,17 @@ export async function openStoreAccount(db: Database, clock: DevClock) {
   let subscription = await loadSubscription(db, like(purchases.id, `${ID_PREFIX}%`));
   let lastReportedAt = 0;
 
+  /** Each renewal starts when the previous period ended, however far the dev clock has moved. */
+  function applyDueRenewals() {
+    while (subscription?.renewal.intent === 'renew' && subscription.period.endsAt <= getNow()) {
+      subscription = applyEvent(subscription, 'renew', subscription.period.endsAt);
+    }
+  }
+
   return {
     readPurchase() {
+      applyDueRenewals();
       if (!subscription) return undefined;
-      const isRenewalDue =
-        subscription.renewal.intent === 'renew' && subscription.period.endsAt <= getNow();
-      if (isRenewalDue) subscription = applyEvent(subscription, 'renew', getNow());
       // Strictly increasing, because the dev clock can be set back.
       lastReportedAt = Math.max(getNow(), lastReportedAt + 1);
       return buildPurchase(subscription, lastReportedAt);
