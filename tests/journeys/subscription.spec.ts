@@ -133,6 +133,17 @@ test.describe('a subscriber', () => {
     expect((await backend.db.$client.query('SELECT FROM purchases')).rowCount).toBe(1);
   });
 
+  test('with a deferred plan change sees that plan labelled as the next one', async ({
+    app,
+    page,
+  }) => {
+    await becomePro(page);
+    await storeEvent(page, 'buy', { plan: 'monthly' });
+    await openSubscriptionPage(app);
+    await app.tap('Change plan');
+    await expect(page.getByRole('radiogroup', { name: 'Plans' })).toHaveText(/Monthly.*Next plan$/);
+  });
+
   test('fixes a payment problem from its notice', async ({ app, page }) => {
     await becomePro(page);
     await storeEvent(page, 'hold');

@@ -6,6 +6,7 @@ import {
 } from '@mesura/core/subscription/pricing';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
+import { useEntitlement } from '@/features/subscription/hooks';
 import { usePlanText } from '@/features/subscription/usePlanText';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
@@ -32,6 +33,7 @@ export function PlanCard(props: PlanCardProps) {
   const format = useFormat();
   const styles = useStyles();
   const describePlan = usePlanText();
+  const isNextPlan = useEntitlement()?.nextPlan === plan.id;
   const { trialLabel } = describePlan(plan);
   const equivalentCost = plan.id === 'yearly' ? computeMonthlyCost(plan) : computeYearlyCost(plan);
   const amount = formatAmount(plan, equivalentCost);
@@ -61,7 +63,7 @@ export function PlanCard(props: PlanCardProps) {
         </Text>
       )}
       <View style={styles.tagAnchor}>
-        {isCurrent && <Tag tone="neutral" label={t('plans.current')} />}
+        {isCurrent && <Tag tone="neutral" label={t(isNextPlan ? 'plans.next' : 'plans.current')} />}
         {!isCurrent && savingPercent > 0 && (
           <Tag
             tone="gold"

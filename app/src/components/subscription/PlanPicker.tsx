@@ -20,7 +20,7 @@ interface PlanPickerProps {
   /** Undefined while loading. */
   plans?: Plan[];
   selectedId?: PlanId;
-  /** The subscriber's plan, which cannot be selected. */
+  /** The plan that the subscription renews as, which cannot be selected. */
   currentId?: PlanId;
   onSelect?: (planId: PlanId) => void;
 }

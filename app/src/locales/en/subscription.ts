@@ -69,6 +69,7 @@ export const subscription = {
     loading: 'Loading prices…',
     saving: 'Save {{percent}}',
     current: 'Current plan',
+    next: 'Next plan',
     trial: '{{duration}} free',
     startTrial: 'Try {{duration}} free',
     yearly: {

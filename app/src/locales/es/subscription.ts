@@ -71,6 +71,7 @@ export const subscription: typeof english = {
     loading: 'Cargando precios…',
     saving: 'Ahorra un {{percent}}',
     current: 'Plan actual',
+    next: 'Próximo plan',
     trial: '{{duration}} gratis',
     startTrial: 'Probar {{duration}} gratis',
     yearly: {
