@@ -1,3 +1,4 @@
+import { DAY_MS } from '@mesura/core/days';
 import { grantConsent, logLunch, spendFreeMessages } from '../support/coach';
 import { expect, test } from '../support/journey';
 import { becomePro, buyOnPaywall } from '../support/pro';
@@ -53,6 +54,40 @@ test.describe('with consent', () => {
     await sendMessage({ app, page }, 'How is my day?');
 
     await expect(app.button(/^Subscribe for/)).toBeVisible();
+  });
+
+  test('after a flight, the Paywall gives the time at which the allowance resets', async ({
+    app,
+    page,
+  }) => {
+    await spendFreeMessages(page);
+    await app.travel('America/New_York');
+    await sendMessage({ app, page }, 'One more question');
+
+    await expect(app.text('Keep talking now, or get 5 more on Thu 7 Jan at 18:00.')).toBeVisible();
+  });
+
+  test('a weekly review refused after a refund opens the Paywall for the review', async ({
+    app,
+    backend,
+    page,
+  }) => {
+    await becomePro(page);
+    await backend.as().post('/dev/store', { event: 'refund' });
+    await app.tap('Review my week');
+
+    await expect(app.text('Your week, reviewed')).toBeVisible();
+  });
+
+  test('the fair-use notice is gone on the next day', async ({ app, page }) => {
+    const notice = app.text("You've reached today's fair-use limit. It resets at midnight.");
+    await becomePro(page);
+    await mockLimitResponse(page, 'fair_use');
+    await sendMessage({ app, page }, 'How is my day?');
+    await notice.waitFor();
+    await app.advanceClock(DAY_MS);
+
+    await expect(notice).toBeHidden();
   });
 
   test("a subscriber's fair_use 429 shows a notice", async ({ app, page }) => {

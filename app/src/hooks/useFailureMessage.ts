@@ -2,11 +2,12 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiFailure } from '@/api/failure';
+import { useResetTime } from '@/features/subscription/useResetTime';
 
-function failureMessage(t: TFunction, failure: ApiFailure): string {
+function failureMessage(t: TFunction, failure: ApiFailure, resetTime: string): string {
   if (failure.kind !== 'limit') return t(`failures.${failure.kind}`);
   if (failure.reason !== 'rate' || !failure.retryAfterSeconds)
-    return t(`failures.${failure.reason}`);
+    return t(`failures.${failure.reason}`, { resetTime });
   const minutes = Math.ceil(failure.retryAfterSeconds / 60);
   return minutes > 90
     ? t('failures.waitHours', { hours: Math.ceil(minutes / 60) })
@@ -15,5 +16,9 @@ function failureMessage(t: TFunction, failure: ApiFailure): string {
 
 export function useFailureMessage() {
   const { t } = useTranslation();
-  return useCallback((failure: ApiFailure) => failureMessage(t, failure), [t]);
+  const resetTime = useResetTime();
+  return useCallback(
+    (failure: ApiFailure) => failureMessage(t, failure, resetTime),
+    [t, resetTime],
+  );
 }

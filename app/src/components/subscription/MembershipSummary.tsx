@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsPro, usePaywall } from '@/features/subscription/hooks';
 import { useMembership } from '@/features/subscription/useMembership';
+import { useResetTime } from '@/features/subscription/useResetTime';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -48,6 +49,7 @@ export function MembershipSummary({ onManage }: { onManage?: () => void }) {
   const isPro = useIsPro();
   const membership = useMembership();
   const openPaywall = usePaywall();
+  const resetTime = useResetTime();
   useEffect(() => void subscription.refresh(), [subscription]);
 
   return (
@@ -61,7 +63,7 @@ export function MembershipSummary({ onManage }: { onManage?: () => void }) {
             </Text>
           </View>
           <Text variant="caption" color={isPro ? 'onForest' : 'white'}>
-            {isPro ? membership?.statusText : t('membership.resets')}
+            {isPro ? membership?.statusText : t('membership.resets', { resetTime })}
           </Text>
         </View>
         {isPro && onManage && <PillButton label={t('actions.manage')} onPress={onManage} />}

@@ -40,6 +40,7 @@ export function createSubscription(deps: Foundation & { profile: ProfileFeature 
       () => clearTimeout(soon),
       cache.start(),
       checkout.start(),
+      usage.start(),
       cache.store.subscribe(mirrorInProfile),
       events.on(['profileChanged', 'reloaded'], mirrorInProfile),
       // Coming to the front raises several of these at once.

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@mesura/core/days';
+import { DAY_MS, MINUTE_MS } from '@mesura/core/days';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
 const NOW = '2027-01-07T12:00:00Z';
@@ -254,5 +254,17 @@ test('the cached allowance resets at local midnight while offline', async () => 
   server.isReachable = false;
   clock.set('2027-01-08T00:00:00+01:00');
   await relaunchApp();
+  expect(runtime.subscription.allowance('scans').left).toBe(3);
+});
+
+test("after a flight, the open app's allowance resets at the server's time", async () => {
+  clock.travel('America/New_York');
+  clock.set('2027-01-07T17:59:00-05:00');
+  await runtime.session.save({ token: 'guest' });
+  await runtime.subscription.refreshAllowance();
+
+  clock.advance(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
   expect(runtime.subscription.allowance('scans').left).toBe(3);
 });

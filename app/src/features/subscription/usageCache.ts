@@ -1,12 +1,18 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
+import { DAY_MS, type Instant } from '@mesura/core/days';
 import type { Meter } from '@mesura/core/limits';
 import { createStore } from 'zustand';
 import { usage, type Usage } from '@/db/schema/usage';
 import type { Foundation } from '@/runtime/foundation';
 
+interface UsageState extends Record<Meter, number> {
+  /** Null until the server has reported the current allowance day. */
+  resetsAt: Instant | null;
+}
+
 /** How much of today's allowance is used. It fills the meters; the server decides each call. */
 export function createUsageCache({ api, calendar, clock, db, session }: Foundation) {
-  const store = createStore<Record<Meter, number>>(() => ({ scans: 0, coach: 0 }));
+  const store = createStore<UsageState>(() => ({ scans: 0, coach: 0, resetsAt: null }));
   const hasToken = () => session.store.getState().credentials !== null;
   let counted: Usage | undefined;
   let questionsAsked = 0;
@@ -14,7 +20,11 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
 
   function publish() {
     const current = counted && hasToken() && clock.now() < counted.resetsAt ? counted : undefined;
-    store.setState({ scans: current?.photoScans ?? 0, coach: current?.coachMessages ?? 0 });
+    store.setState({
+      scans: current?.photoScans ?? 0,
+      coach: current?.coachMessages ?? 0,
+      resetsAt: current?.resetsAt ?? null,
+    });
   }
 
   async function load() {
@@ -44,5 +54,19 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
       .catch(() => undefined);
   }
 
-  return { store, load, refresh };
+  /** After a change of time zone the reset is not at local midnight, so it needs its own timer. */
+  function start() {
+    let resetTimer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(({ resetsAt }) => {
+      clearTimeout(resetTimer);
+      if (resetsAt === null) return;
+      resetTimer = setTimeout(() => void refresh(), Math.min(resetsAt - clock.now(), DAY_MS));
+    });
+    return () => {
+      clearTimeout(resetTimer);
+      unsubscribe();
+    };
+  }
+
+  return { store, load, refresh, start };
 }

@@ -4,14 +4,15 @@ export const subscription = {
   free: 'Free',
   unlimited: 'Unlimited',
   stores: { app_store: 'the App\u00a0Store', google_play: 'Google Play' },
+  resetTime: { midnight: 'at midnight', exact: 'on {{day}} at {{time}}' },
   reasons: {
     scans: {
       title: "You've used today's\u00a0{{scans}}\u00a0scans",
-      message: 'Go unlimited now, or get {{scans}} more at midnight.',
+      message: 'Go unlimited now, or get {{scans}} more {{resetTime}}.',
     },
     coach: {
       title: "You've used today's\u00a0{{coach}}\u00a0messages",
-      message: 'Keep talking now, or get {{coach}} more at midnight.',
+      message: 'Keep talking now, or get {{coach}} more {{resetTime}}.',
     },
     weeklyReview: {
       title: 'Your week, reviewed',
@@ -178,7 +179,7 @@ export const subscription = {
   },
   membership: {
     freePlan: 'Free plan',
-    resets: 'Allowances reset at midnight',
+    resets: 'Allowances reset {{resetTime}}',
     scans: 'Scans',
     coach: 'Coach',
     remaining_one: '{{count}} of {{limit}} left',

@@ -6,14 +6,15 @@ export const subscription: typeof english = {
   free: 'Gratis',
   unlimited: 'Sin límite',
   stores: { app_store: 'App\u00a0Store', google_play: 'Google Play' },
+  resetTime: { midnight: 'a medianoche', exact: 'el {{day}} a las {{time}}' },
   reasons: {
     scans: {
       title: 'Ya usaste tus {{scans}}\u00a0escaneos\u00a0de\u00a0hoy',
-      message: 'Sigue sin límite o recibe {{scans}} más a medianoche.',
+      message: 'Sigue sin límite o recibe {{scans}} más {{resetTime}}.',
     },
     coach: {
       title: 'Ya usaste tus {{coach}}\u00a0mensajes\u00a0de\u00a0hoy',
-      message: 'Sigue ahora o recibe {{coach}} más a medianoche.',
+      message: 'Sigue ahora o recibe {{coach}} más {{resetTime}}.',
     },
     weeklyReview: {
       title: 'Tu semana, a fondo',
@@ -181,7 +182,7 @@ export const subscription: typeof english = {
   },
   membership: {
     freePlan: 'Plan gratis',
-    resets: 'Nuevo cupo a medianoche',
+    resets: 'Nuevo cupo {{resetTime}}',
     scans: 'Escaneos',
     coach: 'Coach',
     remaining_one: 'Queda {{count}}/{{limit}}',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiResult } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
@@ -7,25 +7,29 @@ import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall } from '@/features/subscription/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
+import type { PaywallReason } from '@/navigation/params/subscription';
 import { useRuntime } from '@/runtime/context';
 
 export function useCoachChat() {
   const { t } = useTranslation('coach');
-  const { coach, subscription } = useRuntime();
+  const { calendar, coach, subscription } = useRuntime();
   const requireConsent = useRequireAiConsent();
   const openPaywall = usePaywall();
   const getFailureMessage = useFailureMessage();
   const [draft, setDraft] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  // The tab stays mounted for days, and a limit or an outage describes only the day it occurred.
+  useEffect(() => calendar.store.subscribe(() => setErrorMessage(null)), [calendar]);
+
   /** A user who needs the professional advice sees it instead of the Paywall. */
-  const offerUpgrade = async (text: string) =>
-    !(await coach.addAdviceIfNeeded(text)) && openPaywall('coach');
+  const offerUpgrade = async (text: string, reason: PaywallReason) =>
+    !(await coach.addAdviceIfNeeded(text)) && openPaywall(reason);
 
   async function checkCanSend(text: string, isRetry: boolean) {
     const isAtFreeLimit = !subscription.isPro() && subscription.allowance('coach').left === 0;
     // A retry of a charged message is free, which only the server can tell.
-    if (isAtFreeLimit && !isRetry && !(await offerUpgrade(text))) return false;
+    if (isAtFreeLimit && !isRetry && !(await offerUpgrade(text, 'coach'))) return false;
     if (await requireConsent()) return true;
     await coach.addAdviceIfNeeded(text);
     return false;
@@ -41,7 +45,8 @@ export function useCoachChat() {
     setErrorMessage(null);
     let result = await sendRequest();
     if (!result.ok && requiresUpgrade(result.failure)) {
-      if (!(await offerUpgrade(text))) return;
+      const reason = result.failure.kind === 'proRequired' ? 'weeklyReview' : 'coach';
+      if (!(await offerUpgrade(text, reason))) return;
       result = await sendRequest();
     }
     // The page has its own offline banner.

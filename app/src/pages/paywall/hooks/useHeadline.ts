@@ -1,6 +1,7 @@
 import { FREE_DAILY, type Meter } from '@mesura/core/limits';
 import { useTranslation } from 'react-i18next';
 import { useAllowance } from '@/features/subscription/hooks';
+import { useResetTime } from '@/features/subscription/useResetTime';
 import type { PaywallReason } from '@/navigation/params/subscription';
 
 export const isMeter = (reason: PaywallReason): reason is Meter => reason in FREE_DAILY;
@@ -9,6 +10,7 @@ export const isMeter = (reason: PaywallReason): reason is Meter => reason in FRE
 export function useHeadline(reason: PaywallReason) {
   const { t } = useTranslation('subscription');
   const allowance = useAllowance();
+  const resetTime = useResetTime();
   if (isMeter(reason) && allowance[reason].left > 0) {
     return {
       title: t(`remainingTitles.${reason}`, { count: allowance[reason].left }),
@@ -17,6 +19,6 @@ export function useHeadline(reason: PaywallReason) {
   }
   return {
     title: t(`reasons.${reason}.title`, FREE_DAILY),
-    message: t(`reasons.${reason}.message`, FREE_DAILY),
+    message: t(`reasons.${reason}.message`, { ...FREE_DAILY, resetTime }),
   };
 }
