@@ -81,6 +81,29 @@ test.describe('on the Fasting tab', () => {
     await expect(app.text('No streak yet')).toBeVisible();
   });
 
+  test('ending a forgotten timer from the food offer asks when the fast ended', async ({
+    app,
+    page,
+  }) => {
+    await startFirstFast(app);
+    await app.advanceClock(120 * HOUR_MS);
+    await logFood(page);
+    await app.tap(/^End at/);
+
+    await expect(app.button('I ate at my goal time')).toBeVisible();
+  });
+
+  test('undoing the deletion of a forgotten timer restores it as active', async ({ app }) => {
+    await startFirstFast(app);
+    await app.advanceClock(120 * HOUR_MS);
+    await app.tap('End fast');
+    await app.tap('Delete fast');
+    await expect(app.button('Start fast')).toBeVisible();
+    await app.tap('Undo');
+
+    await expect(app.button('End fast')).toBeVisible();
+  });
+
   test('a fast starts from the last meal', async ({ app, page }) => {
     await logFood(page);
     await app.advanceClock(2 * HOUR_MS);

@@ -118,6 +118,26 @@ test('a streak longer than the initial query limit is counted in full', async ()
   expect(await fasting.readStreak()).toBe(70);
 });
 
+describe('a timer left running for a week', () => {
+  async function createForgottenFast() {
+    const { fasting, clock } = await createFixture();
+    await fasting.begin();
+    clock.advance(7 * DAY_MS);
+    return fasting;
+  }
+
+  test('adds only the day of its goal to the streak', async () => {
+    const fasting = await createForgottenFast();
+    expect(await fasting.readStreak()).toBe(1);
+  });
+
+  test('adds every day to the streak once its end is saved', async () => {
+    const fasting = await createForgottenFast();
+    await fasting.end();
+    expect(await fasting.readStreak()).toBe(7);
+  });
+});
+
 describe('findBackdatedStart', () => {
   test('returns the time of the last meal', async () => {
     const { fasting, clock, logFood } = await createFixture();

@@ -44,12 +44,21 @@ export function useStartFast() {
   }).run;
 }
 
-/** Ends the active fast at `endAt` without confirmation, and offers undo. */
+/**
+ * Ends the active fast at `endAt` and offers undo. Long after its goal, it opens the editor
+ * instead, so that a forgotten timer does not inflate the streak.
+ */
 export function useEndFastAt() {
   const { t } = useTranslation('fasting');
-  const { fasting } = useRuntime();
+  const { clock, fasting } = useRuntime();
   const format = useFormat();
+  const navigation = useNavigator();
   return useAction(async (endAt: Instant) => {
+    const { active } = fasting.store.getState();
+    if (active && isLikelyForgotten(active, endAt)) {
+      const draft = { ...active, endAt, timeZone: clock.timeZone() };
+      return navigation.navigate('EditFast', { fast: draft });
+    }
     const fast = await fasting.end(endAt);
     if (!fast) return;
     const messageKey = fast.state === 'completed' ? 'endedToast.completed' : 'endedToast.broken';
@@ -60,16 +69,12 @@ export function useEndFastAt() {
   }).run;
 }
 
-/**
- * Ends the active fast now. Before its goal, it asks for confirmation. Long after its goal, it
- * opens the editor, so that a forgotten timer does not inflate the streak.
- */
+/** Ends the active fast now. Before its goal, it asks for confirmation. */
 export function useEndFast() {
   const { t } = useTranslation('fasting');
   const { clock, fasting } = useRuntime();
   const format = useFormat();
   const confirm = useConfirm();
-  const navigation = useNavigator();
   const endFastAt = useEndFastAt();
 
   const confirmEarlyEnd = (remainingMs: number) =>
@@ -85,10 +90,6 @@ export function useEndFast() {
   return async function endFast() {
     const { active } = fasting.store.getState();
     if (!active) return;
-    if (isLikelyForgotten(active, clock.now())) {
-      const fast = { ...active, endAt: clock.now(), timeZone: clock.timeZone() };
-      return navigation.navigate('EditFast', { fast });
-    }
     const remainingMs = goalAt(active) - clock.now();
     if (remainingMs <= 0 || (await confirmEarlyEnd(remainingMs))) await endFastAt(clock.now());
   };

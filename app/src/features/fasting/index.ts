@@ -1,5 +1,11 @@
 import { addDays, dayOf, MIN_INSTANT, type Instant } from '@mesura/core/days';
-import { stateOf, type Fast, type FastProblem } from '@mesura/core/fasting/fast';
+import {
+  FORGOTTEN_AFTER_MS,
+  goalAt,
+  stateOf,
+  type Fast,
+  type FastProblem,
+} from '@mesura/core/fasting/fast';
 import { DEFAULT_PLAN, FAST_HOURS_RANGE, type FastingPlan } from '@mesura/core/fasting/plan';
 import { isWithin } from '@mesura/core/numbers';
 import { eq } from 'drizzle-orm';
@@ -114,8 +120,15 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
 
     /** Adds, corrects or restores a fast. Its state follows from its times. */
     save: (draft: FastDraft) => change((sql) => putPast(sql, draft)),
+    /** Returns the fast as it was stored, or `null` if `id` is unknown. */
     remove: (id: string) =>
-      change(async (sql) => void (await sql.delete(fastSessions).where(eq(fastSessions.id, id)))),
+      change(async (sql) => {
+        const [fast = null] = await sql
+          .delete(fastSessions)
+          .where(eq(fastSessions.id, id))
+          .returning();
+        return fast;
+      }),
 
     /** Returns the time of the last meal if a new fast can start then without overlap, else `null`. */
     async findBackdatedStart() {
@@ -133,6 +146,13 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
 
     /** Ended fasts, newest first. */
     history: (limit: number) => db.read((sql) => readHistory(sql, limit)),
-    readStreak: () => db.read((sql) => readStreak(sql, clock.now(), clock.timeZone())),
+
+    /** The streak stops growing while the active fast is likely forgotten. */
+    readStreak() {
+      const { active } = store.getState();
+      const forgottenAt = active ? goalAt(active) + FORGOTTEN_AFTER_MS : Infinity;
+      const countedUntil = Math.min(clock.now(), forgottenAt);
+      return db.read((sql) => readStreak(sql, countedUntil, clock.timeZone()));
+    },
   };
 }

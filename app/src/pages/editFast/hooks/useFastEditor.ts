@@ -54,8 +54,10 @@ export function useFastEditor(fast?: FastDraft) {
   });
 
   const { run: deleteFast } = useAction(async (id: string) => {
-    await fasting.remove(id);
-    showToast({ message: t('editor.deleted'), undo: () => fasting.save(initialDraft) });
+    const deletedFast = await fasting.remove(id);
+    if (deletedFast) {
+      showToast({ message: t('editor.deleted'), undo: () => fasting.save(deletedFast) });
+    }
     closeEditor();
   });
 
