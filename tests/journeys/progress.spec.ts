@@ -151,3 +151,13 @@ test('the suggested target is applied only when tapped', async ({ app, page }) =
 
   await expect.poll(() => getKcalTarget(page)).toBe(suggestedKcal);
 });
+
+test("applying the suggested target dismisses the formula's offer", async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 30 });
+  await becomePro(page);
+  await addWeight({ app, page }, '80');
+  await expect(app.button('Use new targets')).toBeVisible();
+  await app.tap(/^Use [\d,]+ kcal$/);
+
+  await expect(app.button('Use new targets')).toHaveCount(0);
+});

@@ -62,6 +62,23 @@ test('changing the height recomputes the targets', async ({ app, page }) => {
   await expect(app.button('Edit Calories: 2,303 kcal')).toBeVisible();
 });
 
+test.describe('after a weigh-in with computed targets', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.tap(/^Goals and targets/);
+    await page.evaluate(() => mesuraDev.runtime.weight.record({ kg: 80 }));
+  });
+
+  test('changing the goal computes the targets for the new weight', async ({ app, page }) => {
+    await selectOption({ app, page }, 'Goal ', 'Muscle gain');
+    await expect(app.button('Edit Calories: 2,975 kcal')).toBeVisible();
+  });
+
+  test('selecting the current goal leaves the targets unchanged', async ({ app, page }) => {
+    await selectOption({ app, page }, 'Goal ', 'Fat loss');
+    await expect(app.button('Edit Calories: 2,226 kcal')).toBeVisible();
+  });
+});
+
 test.describe('after a weigh-in with edited targets', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.tap(/^Goals and targets/);

@@ -95,9 +95,10 @@ export function createProfile({ calendar, clock, db, events, i18n, newId }: Foun
     updateDetails: (details: Partial<PersonalDetails>) => updateAndRecompute(details),
     /** Replaces the targets, edited or not, with those computed for `weightKg`. */
     resetTargets: (weightKg: number) => updateAndRecompute({ weightKg, targetsEdited: false }),
-    /** Declines the targets computed for `weightKg`; the current ones then count as edited. */
-    keepTargets: (weightKg: number) => update({ weightKg, targetsEdited: true }),
-    setCustomTargets: (targets: Nutrients) =>
-      update({ ...toTargetColumns(targets), targetsEdited: true }),
+    /** Declines the targets computed for `weightKg`. */
+    keepTargets: (weightKg: number) => update({ weightKg }),
+    /** Also declines the targets computed for `weightKg`. */
+    setCustomTargets: (targets: Nutrients, weightKg: number) =>
+      update({ ...toTargetColumns(targets), weightKg, targetsEdited: true }),
   };
 }

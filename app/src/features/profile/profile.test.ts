@@ -27,9 +27,16 @@ test('updateDetails recomputes targets that were not edited', async () => {
 
 test('updateDetails preserves edited targets', async () => {
   const { profile } = (await openTestRuntime()).runtime;
-  await profile.setCustomTargets(CUSTOM_TARGETS);
+  await profile.setCustomTargets(CUSTOM_TARGETS, 85);
   await profile.updateDetails({ goal: 'habits' });
   expect(profile.targetsOn('2027-01-07')).toEqual(CUSTOM_TARGETS);
+});
+
+test('updateDetails recomputes the targets after an offer was declined', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.keepTargets(80);
+  await profile.updateDetails({ goal: 'muscle_gain' });
+  expect(profile.current().kcalTarget).toBe(2975);
 });
 
 test('a weigh-in does not change the targets', async () => {
@@ -40,7 +47,7 @@ test('a weigh-in does not change the targets', async () => {
 
 test('resetTargets replaces edited targets with those computed for the given weight', async () => {
   const { profile } = (await openTestRuntime()).runtime;
-  await profile.setCustomTargets(CUSTOM_TARGETS);
+  await profile.setCustomTargets(CUSTOM_TARGETS, 85);
   await profile.resetTargets(80);
   expect(profile.current()).toMatchObject({
     kcalTarget: 2164,

@@ -6,6 +6,7 @@ import { TargetOffer } from '@/components/targets/TargetOffer';
 import { TargetsCard } from '@/components/targets/TargetsCard';
 import { targetsOf } from '@/features/profile';
 import { toPerson } from '@/features/profile/personalDetails';
+import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
 import { useProfile } from '@/hooks/useProfile';
 import { useRuntime, useToday } from '@/runtime/context';
 import { space } from '@/styles/tokens';
@@ -16,11 +17,15 @@ export function GoalsPage() {
   const { t } = useTranslation('settings');
   const { setCustomTargets } = useRuntime().profile;
   const profile = useProfile();
+  const { weightKg } = useSuggestedTargets();
   const today = useToday();
   return (
     <Screen header={<PageHeader title={t('goals.title')} />} gap={space.md}>
       <TargetOffer />
-      <TargetsCard targets={targetsOf(profile)} onChange={setCustomTargets} />
+      <TargetsCard
+        targets={targetsOf(profile)}
+        onChange={(targets) => setCustomTargets(targets, weightKg)}
+      />
       <ResetTargets />
       <DetailsSection />
       <TargetBreakdown

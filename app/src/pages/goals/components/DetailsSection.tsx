@@ -1,12 +1,14 @@
 import { activityLevels, goals, sexes, type Goal } from '@mesura/core/targets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { BirthYearField } from '@/components/profile/BirthYearField';
 import { HeightField } from '@/components/profile/HeightField';
 import { SelectRow } from '@/components/SelectRow';
 import { UnderweightWarning } from '@/components/targets/UnderweightWarning';
+import type { PersonalDetails } from '@/features/profile/personalDetails';
 import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,11 +22,17 @@ export function DetailsSection() {
   const navigation = useNavigator();
   const format = useFormat();
   const profile = useProfile();
-  const { updateDetails } = useRuntime().profile;
+  const runtime = useRuntime();
   const { weightKg } = useSuggestedTargets();
   const changeGoal = useAction((goal: Goal) => updateDetails({ goal }));
   const [openSheet, setOpenSheet] = useState<'birthYear' | 'height' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  /** Includes the latest weigh-in, so that recomputed targets follow from the details shown. */
+  async function updateDetails(changes: Partial<PersonalDetails>) {
+    const isUnchanged = shallow(profile, { ...profile, ...changes });
+    if (!isUnchanged) await runtime.profile.updateDetails({ ...changes, weightKg });
+  }
 
   return (
     <>

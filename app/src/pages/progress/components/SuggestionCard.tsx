@@ -55,7 +55,9 @@ function UnlockedSuggestion() {
   if (!records) return <LoadStatus failed={failed} onRetry={reload} />;
 
   const suggestion = suggestTarget({ ...profile, ageYears, weightKg }, records);
-  if (suggestion.isReady) return <SuggestionDetails suggestion={suggestion} />;
+  if (suggestion.isReady) {
+    return <SuggestionDetails suggestion={suggestion} latestKg={weightKg} />;
+  }
   return (
     <>
       <Text variant="secondary" color="secondary">

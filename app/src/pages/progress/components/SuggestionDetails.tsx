@@ -34,21 +34,31 @@ function TermRow({ label, value, isTotal }: { label: string; value: string; isTo
   );
 }
 
-export function SuggestionDetails({ suggestion }: { suggestion: ReadySuggestion }) {
+interface SuggestionDetailsProps {
+  suggestion: ReadySuggestion;
+  /** The weight that `suggestion` was computed for. */
+  latestKg: number;
+}
+
+export function SuggestionDetails({ suggestion, latestKg }: SuggestionDetailsProps) {
   const { t } = useTranslation(['progress', 'common']);
   const format = useFormat();
   const runtime = useRuntime();
   const profile = useProfile();
-  const { goal, kcalTarget, proteinG, carbsG, fatG, targetsEdited } = profile;
+  const { goal, kcalTarget, proteinG, carbsG, fatG, targetsEdited, weightKg } = profile;
   const { expenditure, goalAdjustmentKcal, clampAdjustmentKcal, sampleCounts, targetKcal } =
     suggestion;
   const isUpToDate = Math.abs(targetKcal - kcalTarget) < MIN_DIFFERENCE_KCAL;
 
   const { run: applyTarget } = useAction(async () => {
-    await runtime.profile.setCustomTargets(editTarget(targetsOf(profile), 'kcal', targetKcal));
+    await runtime.profile.setCustomTargets(
+      editTarget(targetsOf(profile), 'kcal', targetKcal),
+      latestKg,
+    );
     showToast({
       message: t('targetApplied', { target: format.kcal(targetKcal) }),
-      undo: () => runtime.profile.update({ kcalTarget, proteinG, carbsG, fatG, targetsEdited }),
+      undo: () =>
+        runtime.profile.update({ kcalTarget, proteinG, carbsG, fatG, targetsEdited, weightKg }),
     });
   });
 
