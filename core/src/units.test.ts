@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { isWithin, roundTo } from './numbers';
 import {
   cmFrom,
+  computeDisplayedChangeKg,
   feetAndInches,
   HEIGHT_CM_RANGE,
   heightRule,
@@ -35,3 +36,14 @@ describe.each(unitSystems)('%s limits', (units) => {
     expect(isWithin(cmFrom(units, heightRule(units).range[bound]), HEIGHT_CM_RANGE)).toBe(true);
   });
 });
+
+test.each([
+  ['metric', 82.94, 82.96, 0.1],
+  ['metric', 84.86, 84.94, 0],
+  ['imperial', 83.5, 83.8, 0.6],
+])(
+  'in %s units, %d kg to %d kg is displayed as a change of %d',
+  (units, fromKg, toKg, expected) => {
+    expect(weightIn(units, computeDisplayedChangeKg(units, fromKg, toKg))).toBeCloseTo(expected, 6);
+  },
+);

@@ -1,4 +1,4 @@
-import type { Range } from './numbers';
+import { roundTo, type Range } from './numbers';
 
 export const unitSystems = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof unitSystems)[number];
@@ -18,6 +18,12 @@ export const weightIn = (units: UnitSystem, kg: number) =>
 /** A typed weight as it is stored: metric and unrounded, so that it reads back as it was typed. */
 export const kgFrom = (units: UnitSystem, weight: number) =>
   units === 'metric' ? weight : weight * KG_PER_LB;
+
+/** The change in kg between two weights as they are displayed: in `units`, with one decimal. */
+export function computeDisplayedChangeKg(units: UnitSystem, fromKg: number, toKg: number) {
+  const roundWeight = (kg: number) => roundTo(weightIn(units, kg), 1);
+  return kgFrom(units, roundWeight(toKg) - roundWeight(fromKg));
+}
 
 /** A stored height in centimetres or inches. */
 export const heightIn = (units: UnitSystem, cm: number) =>

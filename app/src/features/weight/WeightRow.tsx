@@ -1,4 +1,4 @@
-import { weightIn } from '@mesura/core/units';
+import { computeDisplayedChangeKg, weightIn } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
@@ -24,7 +24,9 @@ export function WeightRow({ entry, previousEntry, dayStyle }: WeightRowProps) {
   const navigation = useNavigator();
   const format = useFormat();
   const { goal, units } = useProfile();
-  const changeKg = previousEntry ? entry.kg - previousEntry.kg : null;
+  const changeKg = previousEntry
+    ? computeDisplayedChangeKg(units, previousEntry.kg, entry.kg)
+    : null;
   return (
     <ListRow
       title={format.relativeDay(entry.date, dayStyle)}

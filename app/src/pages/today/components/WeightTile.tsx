@@ -1,3 +1,4 @@
+import { computeDisplayedChangeKg } from '@mesura/core/units';
 import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +15,10 @@ export function WeightTile() {
   const { t } = useTranslation('progress');
   const navigation = useNavigator();
   const format = useFormat();
-  const { goal, weightKg: startingKg } = useProfile();
+  const { goal, units, weightKg: startingKg } = useProfile();
   const { latest, previous } = useStore(useRuntime().weight.store);
-  const changeKg = latest && previous ? latest.kg - previous.kg : null;
+  const changeKg =
+    latest && previous ? computeDisplayedChangeKg(units, previous.kg, latest.kg) : null;
 
   return (
     <HabitTile
