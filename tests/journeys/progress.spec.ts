@@ -1,3 +1,4 @@
+import { DAY_MS } from '@mesura/core/days';
 import { expect, test } from '../support/journey';
 import { becomePro, buyOnPaywall } from '../support/pro';
 
@@ -37,6 +38,17 @@ test("93,5 typed offline from Today's tile is saved as 93.5 kg", async ({ app, p
   await addWeight({ app, page }, '93,5');
 
   await expect(app.button('Weight, 93.5 kg, Today')).toBeVisible();
+});
+
+test('a sheet left open overnight saves the weight for the new day', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Add weight');
+  await getWeightInput(page).waitFor();
+  await app.advanceClock(DAY_MS);
+  await getWeightInput(page).fill('84');
+  await app.tap('Save');
+
+  await expect(app.button('Weight, 84.0 kg, Today')).toBeVisible();
 });
 
 test('dragging the ruler by ten ticks adds 1 kg', async ({ app, page }) => {

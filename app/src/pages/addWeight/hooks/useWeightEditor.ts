@@ -1,3 +1,4 @@
+import type { Day } from '@mesura/core/days';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
@@ -7,28 +8,27 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useProfile } from '@/hooks/useProfile';
 import { useNavigator } from '@/navigation/useNavigator';
-import { useRuntime } from '@/runtime/context';
+import { useRuntime, useToday } from '@/runtime/context';
 
 /** Edits `entry`, or adds a weigh-in for today if it is omitted. */
 export function useWeightEditor(entry?: WeightEntry) {
   const { t } = useTranslation('progress');
-  const { calendar, weight } = useRuntime();
+  const { weight } = useRuntime();
   const navigation = useNavigator();
   const format = useFormat();
   const profile = useProfile();
 
-  const [initial] = useState(
-    () =>
-      entry ?? {
-        date: calendar.today(),
-        kg: weight.store.getState().latest?.kg ?? profile.weightKg,
-      },
+  const today = useToday();
+  const [initialKg] = useState(
+    () => (entry ?? weight.store.getState().latest)?.kg ?? profile.weightKg,
   );
-  const [date, setDate] = useState(initial.date);
+  // The default follows the calendar, because the sheet can stay open overnight.
+  const defaultDate = entry?.date ?? today;
+  const [date = defaultDate, setDate] = useState<Day>();
   // Stored in kg, so that saving an unedited value never rounds it. `null` while the input is invalid.
-  const [kg, setKg] = useState<number | null>(initial.kg);
+  const [kg, setKg] = useState<number | null>(initialKg);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isDirty = kg !== initial.kg || date !== initial.date;
+  const isDirty = kg !== initialKg || date !== defaultDate;
 
   const findReplacedEntry = useCallback(async () => {
     const existingEntry = await weight.findEntry(date);
@@ -59,7 +59,7 @@ export function useWeightEditor(entry?: WeightEntry) {
   });
 
   return {
-    initialKg: initial.kg,
+    initialKg,
     date,
     isDirty,
     hasSubmitted,
