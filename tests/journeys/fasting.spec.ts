@@ -113,6 +113,13 @@ test.describe('on the Fasting tab', () => {
     await expect(app.text(/^2 h.*elapsed$/)).toBeVisible();
   });
 
+  test('a last meal logged yesterday is labelled with its day', async ({ app, page }) => {
+    await logFood(page);
+    await app.advanceClock(25 * HOUR_MS);
+
+    await expect(app.button(/^Since my last meal \(yesterday\s14:2\d\)$/)).toBeVisible();
+  });
+
   test('the end of an active fast can be backdated', async ({ app, page }) => {
     await startFirstFast(app);
     await app.advanceClock(20 * HOUR_MS);

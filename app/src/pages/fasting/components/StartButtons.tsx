@@ -1,3 +1,4 @@
+import { dayOf, type Instant } from '@mesura/core/days';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { useStartFast } from '@/features/fasting/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useNavigator } from '@/navigation/useNavigator';
-import { useRuntime } from '@/runtime/context';
+import { useRuntime, useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
@@ -15,12 +16,19 @@ export function StartButtons() {
   const { clock, fasting } = useRuntime();
   const navigation = useNavigator();
   const format = useFormat();
+  const today = useToday();
+  const timeZone = useTimeZone();
   const startFast = useStartFast();
   const { data: lastMealAt } = useLoaded(fasting.findBackdatedStart, [
     'diaryChanged',
     'fastChanged',
     'timeChanged',
   ]);
+
+  const formatMealTime = (mealAt: Instant) =>
+    dayOf(mealAt, timeZone) === today
+      ? format.time(mealAt)
+      : format.dayAndTime(mealAt).toLowerCase().replace(' ', '\u00a0');
 
   function openStartEditor() {
     const fast = { ...fasting.store.getState().plan, startAt: clock.now(), endAt: null };
@@ -32,7 +40,7 @@ export function StartButtons() {
       <Button label={t('start')} icon={CirclePlay} onPress={startFast} />
       {!!lastMealAt && (
         <Button
-          label={t('sinceLastMeal', { time: format.time(lastMealAt) })}
+          label={t('sinceLastMeal', { time: formatMealTime(lastMealAt) })}
           variant="tint"
           size="medium"
           onPress={() => startFast(lastMealAt)}
