@@ -70,6 +70,20 @@ test.describe('on the Fasting tab', () => {
     await expect(app.button('Goal Today 23:00')).toBeVisible();
   });
 
+  test('every stepper tap counts while a save is pending', async ({ app, page }) => {
+    await page.getByRole('radio', { name: 'Custom' }).click();
+    await app.button('Decrease Fasting goal').waitFor();
+    const blockingWrite = await page.evaluateHandle(() => {
+      const { promise, resolve } = Promise.withResolvers();
+      void mesuraDev.runtime.db.write(() => promise);
+      return { finish: resolve };
+    });
+    for (let tapCount = 0; tapCount < 3; tapCount++) await app.tap('Decrease Fasting goal');
+    await blockingWrite.evaluate(({ finish }) => finish());
+
+    await expect(app.text('13 h fast, 11 h eating window')).toBeVisible();
+  });
+
   test('a timer left running for days can be ended at its goal', async ({ app }) => {
     await startFirstFast(app);
     await app.advanceClock(120 * HOUR_MS);

@@ -1,20 +1,34 @@
-import { customPlan, presetPlan, schedules, type Schedule } from '@mesura/core/fasting/plan';
+import {
+  customPlan,
+  presetPlan,
+  schedules,
+  type FastingPlan,
+  type Schedule,
+} from '@mesura/core/fasting/plan';
+import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { showToast } from '@/components/Toast';
 import { FastingHoursField } from '@/features/fasting/FastingHoursField';
-import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 export function SchedulePicker() {
-  const { t } = useTranslation('fasting');
+  const { t } = useTranslation(['fasting', 'common']);
   const { fasting } = useRuntime();
-  const plan = useStore(fasting.store, (state) => state.active ?? state.plan);
-  const { run: choosePlan } = useAction(fasting.choosePlan);
+  const storedPlan = useStore(fasting.store, (state) => state.active ?? state.plan);
+  // A stepper tap made while the previous one is being saved must count from that one's value.
+  const [plan, setOptimisticPlan] = useOptimistic<FastingPlan>(storedPlan);
+
+  const choosePlan = (nextPlan: FastingPlan) =>
+    startTransition(async () => {
+      setOptimisticPlan(nextPlan);
+      await fasting.choosePlan(nextPlan).catch(() => showToast(t('common:saveFailed')));
+    });
   const selectSchedule = (schedule: Schedule) =>
     choosePlan(schedule === 'custom' ? customPlan(plan.targetHours) : presetPlan(schedule));
 
