@@ -69,6 +69,20 @@ test('tapping a reminder opens its screen', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'Add weight' })).toBeVisible();
 });
 
+test('the weekdays fit in one row at a width of 360', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open();
+  await openReminders(app);
+  await app.tap(/^Dinner/);
+  const weekdays = page.getByRole('checkbox');
+  await expect(weekdays).toHaveCount(7);
+
+  const rowOffsets = await weekdays.evaluateAll((elements) =>
+    elements.map(({ offsetTop }) => offsetTop),
+  );
+  expect(new Set(rowOffsets).size).toBe(1);
+});
+
 test('the denied banner shows until notifications are allowed', async ({ app }) => {
   await app.open();
   await pressDevAction(app, 'Deny notifications');

@@ -1,11 +1,14 @@
 import { capitalise } from '@mesura/core/text';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { useWeekdays } from '../hooks';
+
+/** From this window width, seven touch targets fit in one row of a sheet. */
+const SINGLE_ROW_WINDOW_WIDTH = 360;
 
 interface WeekdayPickerProps {
   label: string;
@@ -17,6 +20,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
   const styles = useStyles();
   const weekdays = useWeekdays();
+  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_WINDOW_WIDTH;
   const toggleWeekday = (weekday: number) =>
     onChange(
       value.includes(weekday)
@@ -27,7 +31,7 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
   return (
     <View role="group" aria-label={label} style={layout.stack}>
       <Text weight="medium">{label}</Text>
-      <View style={styles.options}>
+      <View style={[styles.options, isSingleRow ? styles.singleRow : styles.wrapped]}>
         {weekdays.map(({ weekday, shortName, fullName }) => {
           const isSelected = value.includes(weekday);
           return (
@@ -55,7 +59,9 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  options: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
+  wrapped: { columnGap: space.xs },
+  singleRow: { justifyContent: 'space-between', marginHorizontal: -space.xs },
   option: {
     minWidth: size.touch,
     minHeight: size.touch,
