@@ -93,6 +93,27 @@ test('a preloaded range includes a weigh-in added later', async ({ app, page }) 
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
 });
 
+test('an unfocused tab reloads only its selected range', async ({ app, page }) => {
+  await openProgress({ app, page }, { dayCount: 1 });
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  const listReloadedRanges = () =>
+    page.evaluate(() => {
+      const { events, weight } = mesuraDev.runtime;
+      const { loadProgress } = weight;
+      const ranges = [];
+      weight.loadProgress = (range) => {
+        ranges.push(range);
+        return loadProgress(range);
+      };
+      events.emit('weightChanged');
+      weight.loadProgress = loadProgress;
+      return ranges;
+    });
+
+  await expect.poll(listReloadedRanges).toEqual(['7d']);
+});
+
 test('changing the range clears the selected point', async ({ app, page }) => {
   await openProgress({ app, page }, { dayCount: 1 });
   await addWeight({ app, page }, '86.2', '2026-12-24');

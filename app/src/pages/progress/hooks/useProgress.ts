@@ -22,9 +22,10 @@ function useRangeProgress(range: ProgressRange, shouldLoad: boolean) {
 
 /** While the tab is focused, every range is preloaded, so that selecting one needs no query. */
 export function useProgress(selectedRange: ProgressRange) {
-  const initial = useRangeProgress(INITIAL_RANGE, true);
+  const isFocused = useIsFocused();
+  const initial = useRangeProgress(INITIAL_RANGE, isFocused || selectedRange === INITIAL_RANGE);
   // The deferred value lets the initial range render before the other queries start.
-  const shouldPreload = useDeferredValue(useIsFocused() && initial.data !== undefined);
+  const shouldPreload = useDeferredValue(isFocused && initial.data !== undefined);
   const progressByRange = {
     [INITIAL_RANGE]: initial,
     '7d': useRangeProgress('7d', shouldPreload || selectedRange === '7d'),
