@@ -1,4 +1,4 @@
-import type { Instant } from '@mesura/core/days';
+import type { Day, Instant } from '@mesura/core/days';
 import type { LoggedNutrients, Slot } from '@mesura/core/nutrition';
 
 /** `granted` when Mesura may write both nutrition and weight. */
@@ -22,6 +22,8 @@ export type WeightSample = Sample & { kg: number };
 export interface WeightReading {
   at: Instant;
   kg: number;
+  /** The local date of the measurement, if its source recorded a time zone. */
+  date?: Day;
 }
 
 export interface HealthStore {

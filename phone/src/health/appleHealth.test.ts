@@ -125,6 +125,16 @@ test('writeWeight saves kilograms with a sync version', async () => {
   ]);
 });
 
+test.each([
+  ['Pacific/Auckland', '2027-01-08'],
+  ['Not a zone', undefined],
+])('readWeight maps the time zone %s to the date %s', async (timeZone, expectedDate) => {
+  native.queryQuantitySamples.mockResolvedValue([
+    { startDate: new Date(at), quantity: 80, metadata: { HKTimeZone: timeZone } },
+  ]);
+  expect(await appleHealth.readWeight(0)).toEqual([{ at, kg: 80, date: expectedDate }]);
+});
+
 test("readWeight excludes the app's own samples", async () => {
   await appleHealth.writeWeight(weighIn);
   native.queryQuantitySamples.mockResolvedValue([

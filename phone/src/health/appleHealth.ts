@@ -10,6 +10,7 @@ import {
   type QuantitySampleForSaving,
   type SampleTypeIdentifierWriteable,
 } from '@kingstinct/react-native-healthkit';
+import { dayOf, isTimeZone } from '@mesura/core/days';
 import { Linking } from 'react-native';
 import type { HealthAccess, HealthStore } from '@/ports/healthStore';
 import { isOwnId, ownId } from './ownId';
@@ -102,7 +103,11 @@ export const appleHealth: HealthStore = {
     });
     return samples
       .filter(({ metadata }) => !isOwnId(metadata.HKExternalUUID))
-      .map(({ startDate, quantity }) => ({ at: startDate.getTime(), kg: quantity }));
+      .map(({ startDate, quantity, metadata: { HKTimeZone: timeZone } }) => {
+        const at = startDate.getTime();
+        const date = timeZone && isTimeZone(timeZone) ? dayOf(at, timeZone) : undefined;
+        return { at, kg: quantity, date };
+      });
   },
 
   deleteSample: ({ id, kind }) => (kind === 'weight' ? remove(WEIGHT, id) : removeFood(id)),

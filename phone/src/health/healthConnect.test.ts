@@ -101,6 +101,14 @@ describe('readWeight', () => {
     ]);
   });
 
+  test.each([
+    [{ id: '+13:00', totalSeconds: 46_800 }, '2027-01-08'],
+    [null, undefined],
+  ])('maps the zone offset %j to the date %s', async (zoneOffset, expectedDate) => {
+    native.readRecords.mockResolvedValue({ records: [{ ...createWeightRecord(80), zoneOffset }] });
+    expect(await healthConnect.readWeight(0)).toEqual([{ at, kg: 80, date: expectedDate }]);
+  });
+
   test("excludes the app's own records", async () => {
     await healthConnect.writeWeight({ id: 'weigh-in', version: 7, at, kg: 80 });
     native.readRecords.mockResolvedValue({

@@ -1,4 +1,4 @@
-import type { Instant } from '@mesura/core/days';
+import { dayOf, type Instant } from '@mesura/core/days';
 import {
   deleteRecordsByUuids,
   getGrantedPermissions,
@@ -113,7 +113,11 @@ export const healthConnect: HealthStore = {
     const records = await readAll('Weight', { operator: 'after', startTime: iso(since) });
     return records
       .filter(({ metadata }) => !isOwnId(metadata?.clientRecordId))
-      .map(({ time, weight }) => ({ at: Date.parse(time), kg: weight.inKilograms }));
+      .map(({ time, weight, zoneOffset }) => {
+        const at = Date.parse(time);
+        const date = zoneOffset ? dayOf(at + zoneOffset.totalSeconds * 1000, 'UTC') : undefined;
+        return { at, kg: weight.inKilograms, date };
+      });
   },
 
   async deleteSample(sample) {

@@ -219,6 +219,24 @@ describe('weight', () => {
     expect(await runtime.weight.entries(10)).toMatchObject([{ kg: expectedKg }]);
   });
 
+  test("a reading synced after a westward flight does not replace the previous day's weight", async () => {
+    const { runtime, clock, healthStore } = await startWithSync();
+    await runtime.weight.record({ kg: 81 });
+    clock.advance(DAY_MS);
+    await flushPromises();
+    healthStore.stepOnScale({
+      kg: 80,
+      at: Date.parse('2027-01-08T07:00:00+01:00'),
+      date: '2027-01-08',
+    });
+    clock.travel('America/Los_Angeles');
+    await runtime.health.syncSamples();
+    expect(await runtime.weight.entries(10)).toMatchObject([
+      { date: '2027-01-08', kg: 80 },
+      { date: '2027-01-07', kg: 81 },
+    ]);
+  });
+
   test.each([4.2, 400])('a reading of %d kg is ignored', async (kg) => {
     const { runtime, clock, healthStore } = await startWithSync();
     healthStore.stepOnScale({ kg: 80, at: clock.now() - HOUR_MS });

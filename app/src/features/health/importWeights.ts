@@ -32,8 +32,7 @@ export async function importWeights(
     )
     .sort((a, b) => a.at - b.at);
 
-  for (const { at, kg } of newReadings) {
-    const date = dayOf(at, clock.timeZone());
+  for (const { at, kg, date = dayOf(at, clock.timeZone()) } of newReadings) {
     const [existing] = await db.read((sql) =>
       sql.select().from(weightEntries).where(eq(weightEntries.date, date)),
     );
