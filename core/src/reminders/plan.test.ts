@@ -39,6 +39,7 @@ const createPlan = (overrides) =>
       completedHabits: [],
       activeFast: null,
       composed: [],
+      pendingIds: [],
       ...overrides,
     },
     formatter,

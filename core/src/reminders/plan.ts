@@ -25,6 +25,7 @@ export const MAX_AI_PER_DAY = 2;
 /** Today and tomorrow. Text generated further ahead would not reflect recent logs. */
 export const AI_HORIZON_DAYS = 2;
 const REMINDER_HORIZON_DAYS = 28;
+const GOAL_ALERT_ID = 'fast-goal';
 
 export interface DeliveryRules {
   timeZone: string;
@@ -41,6 +42,8 @@ export interface PlannerInput extends DeliveryRules {
   activeFast: { startAt: Instant; targetHours: number } | null;
   /** Notifications of kind `ai` or `support`, which already have their text. */
   composed: readonly ScheduledReminder[];
+  /** The notifications that the OS has yet to deliver. */
+  pendingIds: readonly string[];
 }
 
 export interface TextFormatter {
@@ -94,10 +97,12 @@ function planGoalAlert(input: PlannerInput, formatter: TextFormatter): Scheduled
   const goal = getFastGoal(input);
   const isEnabled = input.reminders.some((reminder) => reminder.kind === kind && reminder.enabled);
   if (!goal || !isEnabled) return [];
+  // New quiet hours or a new zone must not delay an alert that was already delivered.
+  if (goal.goalAt < input.now && !input.pendingIds.includes(GOAL_ALERT_ID)) return [];
   const at = resolveDeliveryTime({ kind, at: goal.goalAt }, input);
   if (!isDeliverable(at, input)) return [];
   const text = formatter.formatFastGoal({ ...goal, isEarly: at < goal.goalAt });
-  return [{ id: 'fast-goal', kind, at, opens: 'fasting', ...text }];
+  return [{ id: GOAL_ALERT_ID, kind, at, opens: 'fasting', ...text }];
 }
 
 // An active fast suppresses reminders only up to its goal, because users forget to end it.

@@ -86,6 +86,7 @@ export function createReminders(
       activeFast: fasting.store.getState().active,
       completedHabits,
       composed: [...aiNotifications, ...pending.filter(({ kind }) => kind === 'support')],
+      pendingIds: pending.map(({ id }) => id),
     };
     const planned = planNotifications(input, formatter);
     await applyPlan(push, { planned, pending, now: input.now });

@@ -56,6 +56,23 @@ test('a 16:8 fast backdated from 20:00 to 14:00 alerts once, at 07:00', async ()
   ]);
 });
 
+test.each([
+  ['06:30', '08:00'],
+  ['07:05', '07:00'],
+])(
+  'with quiet hours extended to 08:00 at %s, a 06:00 goal alerts once, at %s',
+  async (editTime, expectedTime) => {
+    const { runtime, clock, push } = await startWithReminder('fast_end');
+    clock.set('2027-01-07T14:00:00+01:00');
+    await runtime.fasting.begin();
+    await flushPromises();
+    clock.set(`2027-01-08T${editTime}:00+01:00`);
+    await runtime.reminders.saveQuietHours({ endTime: '08:00' });
+    const alerts = [...listShown(push), ...(await listPending(push))];
+    expect(alerts).toMatchObject([{ at: parseMadridTime(`08T${expectedTime}`) }]);
+  },
+);
+
 test('ending a fast early cancels its goal alert', async () => {
   const { runtime, push } = await startWithReminder('fast_end');
   await runtime.fasting.begin();
