@@ -2,6 +2,7 @@ import { createContext, useContext, useId, useLayoutEffect, useState, type React
 import { View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { layout } from '@/styles/layout';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 
 interface LayerProps {
   /** While true, screen readers skip all that lies beneath. */
@@ -27,6 +28,7 @@ export const useIsCovered = () =>
 function Stack({ children }: { children: ReactNode }) {
   const layers = Object.entries(useStore(useLayers().store));
   const topModal = layers.findLastIndex(([, { modal }]) => modal);
+  useDoubleTapGuard(layers[topModal]?.[0]);
   return (
     <>
       <View aria-hidden={topModal >= 0} collapsable={false} style={layout.fill}>

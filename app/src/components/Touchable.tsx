@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { durations, nativeDriver, useAnimatedValue, useReducedMotion } from '@/styles/motion';
+import { recordTap } from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => unknown;
@@ -37,7 +38,10 @@ export function Touchable({ style, onPress, onPressIn, onPressOut, ...props }: T
     <AnimatedPressable
       role={props.accessibilityRole ? undefined : 'button'}
       {...props}
-      onPress={() => onPress?.()}
+      onPress={(event) => {
+        recordTap(event);
+        onPress?.();
+      }}
       onPressIn={(event) => {
         animatePress(1);
         onPressIn?.(event);

@@ -1,13 +1,20 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { LayerHost } from '@/components/Layer';
 import { hideToast } from '@/components/Toast';
 import { ToastOutlet } from '@/components/Toast/ToastOutlet';
 import { screens } from './screens';
 
-function ToastWhenInFront() {
-  return useIsFocused() ? <ToastOutlet /> : null;
+function FocusedPageOverlay() {
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      <ToastOutlet />
+      <DoubleTapGuard />
+    </>
+  );
 }
 
 /** Wraps every page in a crash boundary and a host for its sheets and for toasts. */
@@ -20,7 +27,7 @@ export function PageFrame({ children }: { children: ReactNode }) {
   }, [isPushedPage]);
   return (
     <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
-      <LayerHost above={<ToastWhenInFront />}>{children}</LayerHost>
+      <LayerHost above={<FocusedPageOverlay />}>{children}</LayerHost>
     </CrashBoundary>
   );
 }

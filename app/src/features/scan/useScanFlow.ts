@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall } from '@/features/subscription/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -48,6 +49,7 @@ export function useScanFlow<Reply, Description extends DescriptionSource>(
   }
 
   const state = useStore(session.store);
+  useDoubleTapGuard(state.stage);
   return { state, submitPhoto, submitDescription, retry, offerUpgrade, reset: session.reset };
 }
 

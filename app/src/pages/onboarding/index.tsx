@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Screen } from '@/components/Screen';
 import { space } from '@/styles/tokens';
 import { ActivityStep } from './components/ActivityStep';
@@ -31,6 +32,7 @@ export function OnboardingPage() {
   const { stepName, stepIndex } = onboarding;
   const Step = STEP_COMPONENTS[stepName];
   const scrollRef = useRef<ScrollView>(null);
+  useDoubleTapGuard(stepName);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [stepName]);

@@ -1,0 +1,79 @@
+import { broccoli, oats, rice, salmon } from '../../core/src/diary/testing/foods';
+import { grantConsent } from '../support/coach';
+import { getField, openDiaryRow, seedDiary } from '../support/diary';
+import { expect, test } from '../support/journey';
+import { becomePro } from '../support/pro';
+
+/** `pauseAt` accepts only a time that is still in the page's future. */
+const PAUSE_LEAD_MS = 5000;
+
+/**
+ * Taps `button`, then the same position once `nextView` is shown. The page's timers are paused
+ * meanwhile, so the interval between the taps does not depend on the machine's speed.
+ */
+async function doubleTap(button, nextView) {
+  const { clock, mouse } = button.page();
+  await button.click({ trial: true });
+  const { x, y, width, height } = await button.boundingBox();
+  await clock.pauseAt(Date.now() + PAUSE_LEAD_MS);
+  await mouse.click(x + width / 2, y + height / 2);
+  await nextView.waitFor();
+  await mouse.click(x + width / 2, y + height / 2);
+  await clock.resume();
+}
+
+/** The read is queued behind any write that a tap started. */
+const readEntries = (page) => page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'));
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  // Sheets open without an animation, which paused timers would stop.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+});
+
+test('a double tap on Continue skips no onboarding step', async ({ app, page }) => {
+  await app.install();
+  await app.tap('Continue without account');
+  await app.tap('Continue');
+  await page.getByRole('radio', { name: /^Fat loss/ }).click();
+  await app.tap('Continue');
+  await page.getByRole('radio', { name: /^Male/ }).click();
+  await doubleTap(app.button('Continue'), getField(page, 'Height'));
+  await expect(app.text('4 of 8')).toBeVisible();
+});
+
+test.describe('after onboarding', () => {
+  test.beforeEach(({ app }) => app.open());
+
+  test('a double tap on Add food logs no suggestion', async ({ app, page }) => {
+    await seedDiary(page, { date: '2027-01-06', items: [oats] });
+    await doubleTap(app.button('Add food'), app.button('Add Oats'));
+    expect(await readEntries(page)).toEqual([]);
+  });
+
+  test("a double tap on an item's Delete keeps the rest of its meal", async ({ app, page }) => {
+    await seedDiary(page, { mealName: 'Salmon plate', items: [salmon, rice, broccoli] });
+    await openDiaryRow(page, 'Salmon plate');
+    await app.tap(/^Broccoli .*kcal$/);
+    await doubleTap(app.button('Delete'), app.button('Add an item'));
+    expect(await readEntries(page)).toHaveLength(2);
+  });
+
+  test('a double tap on Repeat does not submit the sheet that it opens', async ({ app, page }) => {
+    await seedDiary(page, { mealName: 'Salmon plate', items: [salmon, rice] });
+    await openDiaryRow(page, 'Salmon plate');
+    await doubleTap(app.button('Repeat'), app.button('Repeat meal'));
+    expect(await readEntries(page)).toHaveLength(2);
+  });
+
+  test('a double tap on Estimate meal does not cancel the scan', async ({ app, backend, page }) => {
+    await grantConsent(page);
+    await becomePro(page);
+    backend.model.queue({ hang: true });
+    await app.tap('Add food');
+    await app.tap('Describe a meal');
+    await getField(page, 'What did you eat?').fill('rice');
+    await doubleTap(app.button('Estimate meal'), app.button('Cancel'));
+    await expect(app.text('Working out your meal')).toBeVisible();
+  });
+});
