@@ -1,4 +1,4 @@
-import { DAY_MS } from '@mesura/core/days';
+import { DAY_MS, MINUTE_MS } from '@mesura/core/days';
 import { oats } from '@mesura/core/diary/testing/foods';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
@@ -63,4 +63,20 @@ test('a past day selected yesterday is reset when the app returns to the foregro
   clock.advance(DAY_MS);
   runtime.events.emit('foreground');
   expect(await getShownDay(runtime)).toBe('2027-01-08');
+});
+
+test('a past day selected after midnight is reset on the next morning', async () => {
+  const { runtime, clock } = await startDiary({ now: '2027-01-08T00:10:00+01:00' });
+  await runtime.diary.show('2027-01-07');
+  clock.set('2027-01-08T07:30:00+01:00');
+  runtime.events.emit('foreground');
+  expect(await getShownDay(runtime)).toBe('2027-01-08');
+});
+
+test('a selected past day persists across a short time in the background', async () => {
+  const { runtime, clock } = await startDiary();
+  await runtime.diary.show('2027-01-02');
+  clock.advance(10 * MINUTE_MS);
+  runtime.events.emit('foreground');
+  expect(await getShownDay(runtime)).toBe('2027-01-02');
 });

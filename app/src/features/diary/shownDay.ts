@@ -1,4 +1,4 @@
-import type { Day } from '@mesura/core/days';
+import { HOUR_MS, type Day } from '@mesura/core/days';
 import type { FoodEntry } from '@mesura/core/diary/entry';
 import { rowsOf, type DiaryRow } from '@mesura/core/diary/rows';
 import { eq } from 'drizzle-orm';
@@ -7,6 +7,9 @@ import type { Sql } from '@/db/database';
 import { dayTotals, foodEntries } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
 import { readEntries } from './queries';
+
+/** After this time, the app returns to the foreground on today instead of the selected day. */
+const SELECTION_TIMEOUT_MS = HOUR_MS;
 
 export type ShownDay = ReturnType<typeof createShownDay>;
 
@@ -27,10 +30,11 @@ function mergeEntries(state: DiaryState, entries: FoodEntry[]): DiaryState {
   return { ...state, rows: rowsOf([...storedEntries, ...addedEntries]), isBlank: false };
 }
 
-export function createShownDay({ calendar, db, events }: Foundation) {
+export function createShownDay({ calendar, clock, db, events }: Foundation) {
   let selectedDay = calendar.today();
   /** The value of `calendar.today()` when `selectedDay` was set. */
   let todayAtSelection = selectedDay;
+  let selectedAt = clock.now();
   let storedState: DiaryState = { day: selectedDay, rows: [], isBlank: true };
   const pendingBatches = new Set<FoodEntry[]>();
   const store = createStore(() => storedState);
@@ -60,6 +64,7 @@ export function createShownDay({ calendar, db, events }: Foundation) {
   async function showDay(day: Day) {
     selectedDay = day;
     todayAtSelection = calendar.today();
+    selectedAt = clock.now();
     publishState(await db.read(readState));
   }
   const showToday = () => showDay(calendar.today());
@@ -70,9 +75,9 @@ export function createShownDay({ calendar, db, events }: Foundation) {
       events.on(['timeChanged'], () => {
         if (hasDayChanged() && selectedDay === todayAtSelection) void showToday();
       }),
-      // Otherwise new entries would go to a past day that was selected before midnight.
+      // Otherwise new entries would go to a day that was selected in an earlier session.
       events.on(['foreground'], () => {
-        if (hasDayChanged()) void showToday();
+        if (hasDayChanged() || clock.now() - selectedAt > SELECTION_TIMEOUT_MS) void showToday();
       }),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
