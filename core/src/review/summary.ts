@@ -39,7 +39,11 @@ export function summarizeReview(review: Review) {
   }));
   const foodItems = servedItems.filter((item) => !item.isCookingOil);
   const isOilOnlyMeal = review.items.every((item) => item.isCookingOil);
-  const eatenItems = servedItems.map((item) => applyShare(item, share));
+  // A single item is saved as an entry without a meal, so it takes the name typed for the meal.
+  const entryName = servedItems.length === 1 ? review.customName : undefined;
+  const eatenItems = servedItems.map((item) =>
+    applyShare({ ...item, name: entryName ?? item.name }, share),
+  );
   const totals = totalIn(eatenItems);
   const weighedKcal = totalIn(eatenItems.filter((item) => weighedGrams.has(item.id))).kcal;
 

@@ -1,4 +1,4 @@
-import { setGrams, setShare, swapFood } from '@mesura/core/review/edits';
+import { setGrams, setMealName, setShare, swapFood } from '@mesura/core/review/edits';
 import { summarizeReview } from '@mesura/core/review/summary';
 import {
   BOWL_ITEMS,
@@ -22,6 +22,13 @@ test('saveMeal stores one entry per item under a single meal id', async () => {
     source: 'photo',
     entries: [{ kcal: 330 }, { kcal: 195 }, { kcal: 120 }, { kcal: 44 }],
   });
+});
+
+test('saveMeal stores a single item under the meal name that the user typed', async () => {
+  const { runtime } = await openTestRuntime();
+  const review = buildReview(BOWL_ITEMS.slice(0, 1), setMealName('Lunch at work'));
+  await runtime.scan.saveMeal(summarizeReview(review), LUNCH, 'photo');
+  expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Lunch at work' }]);
 });
 
 test('saveMeal stores the uneaten share as leftovers', async () => {
