@@ -187,7 +187,7 @@ test.describe('Search', () => {
     await app.tap('Edit Oats');
     await fillFields(page, { Name: 'Porridge', Calories: '400' });
     await app.tap('Save');
-    await expect(page.getByRole('checkbox')).toHaveText(/Porridge.*400 kcal/);
+    await expect(page.getByRole('checkbox')).toHaveText(/Porridge.*400\u00a0kcal/);
   });
 
   test('"Also save to My foods" applies an entry edit to the own food', async ({ app, page }) => {

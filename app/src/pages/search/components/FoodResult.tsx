@@ -12,6 +12,7 @@ import { FoodIcon } from '@/components/FoodIcon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { useNavigator } from '@/navigation/useNavigator';
 import { space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
@@ -64,7 +65,7 @@ export const FoodResult = memo(function FoodResult({
         role={onPickSingle ? 'button' : 'checkbox'}
         aria-checked={onPickSingle ? undefined : !!selected}
         title={name}
-        subtitle={formatSubtitle()}
+        subtitle={joinUnits(formatSubtitle())}
         leading={<FoodIcon kind={kind} />}
         value={!isEditable && <KcalText kcal={kcal} />}
         trailing={<AddMark isChecked={!!selected} />}
