@@ -29,6 +29,19 @@ test.each([
   ['large apple', 'Apple'],
   ['oat milk latte', 'Latte'],
   ['kohlrabi', 'Kohlrabi, raw'],
+  ['2 baked potatoes', 'Baked potato'],
+  ['1 grilled cheese', 'Grilled cheese sandwich'],
+  ['coffee no sugar', 'Coffee'],
+  ['tea without sugar', 'Tea'],
+  ['oatmeal with banana', 'Porridge'],
+  ['2 poached eggs with spinach', 'Poached egg'],
+  ['mac n cheese', 'Macaroni and cheese'],
+  ['big mac', 'Big Mac'],
+  ['oj', 'Orange juice'],
+  ['iced coffee', 'Coffee'],
+  ['unsweetened tea', 'Tea'],
+  ['eggs and bacon', 'Bacon and eggs'],
+  ['sausage roll', 'Sausage roll'],
 ])('ranks first, for %j in English, %j', (query, expected) => {
   expect(searchNames(query, 'en')[0]).toBe(expected);
 });
@@ -52,6 +65,8 @@ test.each([
   ['merluza al horno', 'Merluza'],
   ['chilaquiles verdes', 'Chilaquiles'],
   ['agua de jamaica', 'Agua fresca'],
+  ['crema de calabacín', 'Crema de calabaza'],
+  ['cochinita pibil', 'Carnitas'],
 ])('ranks first, for %j in Spanish, %j', (query, expected) => {
   expect(searchNames(query, 'es')[0]).toBe(expected);
 });
@@ -92,6 +107,10 @@ test('returns a food with USDA’s values and its portions by id', () => {
     per100g: { kcal: 89, proteinG: 1.1, carbsG: 22.8, fatG: 0.3 },
     portions: expect.arrayContaining([{ measure: 'medium', grams: 118 }]),
   });
+});
+
+test('a magdalena has its own portion, not that of a muffin', () => {
+  expect(searchCatalogue('magdalena', 'es')[0].portions).toEqual([{ measure: 'piece', grams: 30 }]);
 });
 
 test('returns undefined for an unknown id', () => {

@@ -32,6 +32,28 @@ test.each(['ANGELA', 'puding', ' pudd '])('query "%s" finds the own food', (quer
   expect(searchFoods(query, 'own')).toMatchObject([{ portions: [{ foodId: 'pudding' }] }]);
 });
 
+function findFirstName(query, recentName, language = 'en') {
+  const entry = buildEntry({ ...rice, name: recentName }, '2027-01-06T13:00');
+  return createFoodSearch(buildHistory([entry]), language)(query, 'all')[0].portions[0].name;
+}
+
+test.each([
+  ['beer', 'Beer', 'Ground beef', 'en'],
+  ['pear', 'Pear', 'Peas', 'en'],
+  ['grilled cheese', 'Grilled cheese sandwich', 'Cream cheese', 'en'],
+  ['2 boiled eggs', 'Boiled egg', 'Fried egg', 'en'],
+  ['pita', 'Pan de pita', 'Piña', 'es'],
+])('"%s" lists %s first, not the recent %s', (query, expectedName, recentName, language) => {
+  expect(findFirstName(query, recentName, language)).toBe(expectedName);
+});
+
+test.each(['salmon', 'slamon', '100 g salmon', 'large salmon'])(
+  '"%s" lists the recent food first',
+  (query) => {
+    expect(findFirstName(query, 'Salmon from Xuixo')).toBe('Salmon from Xuixo');
+  },
+);
+
 test.each([
   ['banana', 'en', 'Banana'],
   ['platano', 'es', 'Plátano'],

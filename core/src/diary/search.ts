@@ -1,7 +1,8 @@
 import { searchCatalogue } from '../catalogue/catalogue';
 import type { CatalogueFood } from '../catalogue/food';
+import { everydayMatcher } from '../catalogue/foodTables';
 import { createMatcher } from '../catalogue/matcher';
-import { searchWithFallback } from '../catalogue/query';
+import { listQueryVariants, searchWithFallback } from '../catalogue/query';
 import type { Language } from '../language';
 import { clamp } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
@@ -28,10 +29,20 @@ export function buildCataloguePortion(food: CatalogueFood, language: Language): 
   return { name: food.name[language], kind, grams, per100g, catalogueId };
 }
 
-function createPortionFilter(portions: Portion[]) {
+function createPortionFilter(portions: Portion[], language: Language) {
   const matcher = createMatcher(portions, ({ name }) => [name]);
-  return (query: string) =>
-    query ? searchWithFallback(query, (text) => matcher.search(text)) : portions;
+  const isCatalogueName = (text: string) =>
+    everydayMatcher[language]().search(text, 1, { allowTypos: false }).length > 0;
+
+  return (query: string) => {
+    if (!query) return portions;
+    for (const variant of listQueryVariants(query)) {
+      const matches = matcher.search(variant, Infinity, { allowTypos: false });
+      // A looser match for a known name is another food: "beef" for "beer".
+      if (matches.length > 0 || isCatalogueName(variant)) return matches;
+    }
+    return searchWithFallback(query, (variant) => matcher.search(variant));
+  };
 }
 
 /** Returns the same Portion object for a food across queries, so that its row is not re-rendered. */
@@ -72,8 +83,8 @@ function truncateGroups(groups: SearchGroup[], maxCount: number): SearchGroup[] 
 /** Returns a search over recent foods, own foods and the catalogue that lists each food once. */
 export function createFoodSearch(history: FoodHistory, language: Language) {
   const filters = {
-    recent: createPortionFilter(listRecentFoods(history)),
-    own: createPortionFilter(history.ownFoods.map(servingOfFood)),
+    recent: createPortionFilter(listRecentFoods(history), language),
+    own: createPortionFilter(history.ownFoods.map(servingOfFood), language),
     catalogue: createCatalogueFilter(language),
   };
 
