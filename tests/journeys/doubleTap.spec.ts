@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@mesura/core/days';
 import { broccoli, oats, rice, salmon } from '../../core/src/diary/testing/foods';
 import { grantConsent } from '../support/coach';
 import { getField, openDiaryRow, seedDiary } from '../support/diary';
@@ -65,6 +66,23 @@ test.describe('after onboarding', () => {
     await doubleTap(app.button('Repeat'), app.button('Repeat meal'));
     expect(await readEntries(page)).toHaveLength(2);
   });
+
+  for (const tabName of ['Today', 'Fasting']) {
+    test(`a double tap on End fast starts no new fast on ${tabName}`, async ({ app, page }) => {
+      await page.getByRole('tab', { name: tabName }).click();
+      await app.tap('Start fast');
+      await app.tap('Got it, start');
+      await app.button('End fast').waitFor();
+      await app.advanceClock(17 * HOUR_MS);
+      await doubleTap(app.button('End fast'), app.button('Start fast'));
+
+      const activeFast = await page.evaluate(async () => {
+        await mesuraDev.runtime.fasting.load();
+        return mesuraDev.runtime.fasting.store.getState().active;
+      });
+      expect(activeFast).toBeNull();
+    });
+  }
 
   test('a double tap on Estimate meal does not cancel the scan', async ({ app, backend, page }) => {
     await grantConsent(page);

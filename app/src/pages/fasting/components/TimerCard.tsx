@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useEndFast, useFastingStatus } from '@/features/fasting/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
@@ -18,6 +19,7 @@ export function TimerCard() {
   const navigation = useNavigator();
   const { plan, active, latest, now, phase } = useFastingStatus(TICK_INTERVAL_MS);
   const endFast = useEndFast();
+  useDoubleTapGuard(active?.id);
   const editLatestFast = () => latest && navigation.navigate('EditFast', { fast: latest });
 
   return (

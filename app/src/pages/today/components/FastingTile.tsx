@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { useEndFast, useFastingStatus, useStartFast } from '@/features/fasting/hooks';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
@@ -20,6 +21,7 @@ export function FastingTile() {
   const isNarrowWindow = useIsNarrowWindow();
   const startFast = useStartFast();
   const endFast = useEndFast();
+  useDoubleTapGuard(active?.id);
 
   function formatReading() {
     if (phase.kind === 'ready') {
@@ -54,10 +56,18 @@ export function FastingTile() {
       tag={isNarrowWindow ? undefined : tag}
       onPress={() => navigation.navigate('Tabs', { screen: 'Fasting' })}
       action={
+        // The keys prevent a press that began on End from being released on Start.
         isNarrowWindow ? (
-          <IconButton icon={icon} label={label} variant="tint" size={32} onPress={onPress} />
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            variant="tint"
+            size={32}
+            onPress={onPress}
+          />
         ) : (
-          <Chip tone="green" label={shortLabel} aria-label={label} onPress={onPress} />
+          <Chip key={label} tone="green" label={shortLabel} aria-label={label} onPress={onPress} />
         )
       }
     />
