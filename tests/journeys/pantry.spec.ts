@@ -82,6 +82,17 @@ test('asks for a pantry item before requesting ideas', async ({ app }) => {
   await expect(app.text(/^Add at least one food/)).toBeVisible();
 });
 
+test('requests ideas when tapped before the pantry list has loaded', async ({ app, page }) => {
+  await becomePro(page);
+  await stockPantry(page, PANTRY);
+  await app.tap('Pantry & Ideas');
+  await app.text(/left today$/).waitFor();
+  await page.evaluate(() => mesuraDev.runtime.pantry.itemStore.setState({ items: null }));
+  await app.tap('Get meal ideas');
+
+  await expect(app.button(/^Log /)).toHaveCount(3);
+});
+
 test('explains that no meal fits a day over target', async ({ app, page }) => {
   await logLunch(page, { kcal: 2400, proteinG: 120, carbsG: 280, fatG: 88 });
   await app.tap('Pantry & Ideas');

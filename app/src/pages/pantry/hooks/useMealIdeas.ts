@@ -39,7 +39,7 @@ export function useMealIdeas() {
   }
 
   const requesting = useAction(async () => {
-    if (!pantry.itemStore.getState().items?.length) return showToast(t('ideas.emptyPantry'));
+    if ((await pantry.refreshItems()).length === 0) return showToast(t('ideas.emptyPantry'));
     if (!subscription.isPro() && !(await openPaywall('ideas'))) return;
     if (!(await requireConsent())) return;
 
