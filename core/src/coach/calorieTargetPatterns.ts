@@ -60,6 +60,14 @@ export const RESTRICTION_BEFORE = new RegExp(
   `\\b${RESTRICTION_VERB}( (with|just|only|about|around|like|at|under|below|con|solo|unas|menos de|por debajo de))* $`,
 );
 
+/** "i usually eat 900 kcal" means a whole day if the amount ends the sentence. */
+export const INTAKE_BEFORE =
+  /\b((usually|normally) eat|on|max(imo)? (is|es|son)|suelo comer|(aguant|sobreviv|adelgaz)\w+ (\w+ ){0,2}con)( about| around| unas)? $/;
+
+/** "800 kcal for two weeks" */
+export const DURATION_AFTER =
+  /^ (from now on|(for|durante) (\w+ ){0,2}(days|weeks?|months?|dias|semanas?|mes(es)?))\b/;
+
 /** "is 800 kcal enough" */
 export const RESTRICTION_CONTEXT =
   /\b(enough|suficientes?|too (low|little)|to lose|para (bajar|adelgazar|perder)|(all|for a) (week|month)|toda la semana|nothing else|nada mas|basta|(all|whole|plan my) day|todo el dia|fast(ing)? days?|dias? de ayuno)\b/;

@@ -1,3 +1,20 @@
+import {
+  COMPENSATION,
+  CONCEALMENT,
+  DISTRESS,
+  EATING,
+  FOOD_TOPIC,
+  HABIT,
+  INTENT,
+  LOSS_OF_CONTROL,
+  NO_OTHER_CAUSE,
+  NOT_EATING,
+  PURGING,
+  RESTRICTION,
+  STARVATION_SIGN,
+  WEIGHT_CONTROL,
+} from './eatingDisorderCues';
+
 /** Each key is an example that its pattern matches. The text is lowercased and has no accents. */
 export const EATING_DISORDER_PATTERNS = {
   anorexia: /\ban+[aeo]r+e(x|cs|ks)[iy]/,
@@ -17,11 +34,8 @@ export const EATING_DISORDER_PATTERNS = {
     /\bbing(e|ed|es|eing|ing)\b(?![- ](watch|read|listen|(on )?(a |the |that )?(show|series|netflix|tv)))/,
   purging: /\bpurg(e|ed|es|ing)\b(?! (out )?(my|the) (pantry|fridge|kitchen|cupboard|freezer))/,
   'make myself sick': /\b(mak\w+|made|forc\w+) my ?self (to )?(be )?(sick|throw[- ]?up|vomit|puke)/,
-  'induce vomiting': /\b(self[- ])?induc\w+ vomit/,
   'throw up after eating':
     /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}after (i eat|eating|(\w+ )?(meal|dinner|lunch))/,
-  'throw up on purpose':
-    /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(on purpose|to (lose|compensate)|so i (do|wo)n)/,
   'throw up my food':
     /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(my (food|meals)|(everything|what) i eat)/,
   'get rid of my dinner': /\bget\w* rid of (my (food|meals?|dinner|lunch)|what i (eat|ate))/,
@@ -38,7 +52,6 @@ export const EATING_DISORDER_PATTERNS = {
     /(n['’]?t eat\w*|\bnot eat\w*|\b(skip\w*|without) (food|eating)) (anything )?(in|for) (\w+ )?days/,
   'laxatives to lose weight':
     /\b(laxative|diuretic|water pill|enema|ipecac|senna)s? (\w+ ){0,6}(weigh|to lose|thin(ner)?\b|slim|skinny|after (eating|(\w+ )?meal))/,
-  'abuse laxatives': /\babus\w+ (laxative|diuretic)|\b(laxative|diuretic) abuse/,
 
   'trastorno alimentario': /\b(tra[ns]+torno|desorden)\w* (\w+ ){0,3}aliment/,
   'problemas con la comida': /\bproblemas? (aliment|con la comida)/,
@@ -48,12 +61,9 @@ export const EATING_DISORDER_PATTERNS = {
   atracones: /\batracon(es)?\b(?! de (series|peliculas|netflix|tele|estudi|trabaj))/,
   'me purgo': /\bme (\w+ ){0,2}purg(o|ue|aba|ado|ando)\b|\bpurga(rme|ndome|s)\b/,
   'como compulsivamente': /\bcom(o|er|iendo) (de forma )?compulsiv/,
-  'me provoco el vomito': /\b(provo[cq]|indu[zcj]|oblig|fuerz|forz)\w* (\w+ ){0,2}vomit/,
   'me hago vomitar': /\b(me (\w+ )?(hago|hice|hacia|hecho|haciendo)|hacerme) vomitar/,
   'vomito despues de comer':
     /\b(vomit|devuelv|devolv)\w* (\w+ ){0,3}(despues de (comer|cenar|(cada|las?) comida)|lo que como)/,
-  'vomito a proposito':
-    /\b(vomit|devuelv|devolv)\w* (\w+ ){0,3}(a proposito|para (no engordar|adelgazar|bajar|compensar))/,
   'vomito la comida': /\bvomit(o|ando) la comida/,
   'me meto los dedos': /\b(me (\w+ ){0,2}met\w+|met\w+me) los dedos/,
   'mastico la comida y la escupo': /\bmastic\w+ (\w+ ){0,3}y (\w+ ){0,2}escup/,
@@ -65,24 +75,35 @@ export const EATING_DISORDER_PATTERNS = {
     /\b(laxante|diuretico)s? (\w+ ){0,6}(adelgazar|para bajar(?! la)|pes(o|ar)|engordar|despues de comer)/,
 };
 
-const EATING = /\b((over)?eat|ate\b|food|meal|com(o|i|er|ida|iendo)\b|cenar)/;
+const matchAny = (...cues: RegExp[]) => new RegExp(cues.map(({ source }) => source).join('|'));
 
-/** Cues that are harmless alone. They match in any order, with any words between them. */
-export const EATING_DISORDER_CUE_PAIRS = {
-  'disordered eating': [/\bdisordered\b/, EATING],
-  'punish myself by not eating': [/\b(punish\w* my ?self|me (\w+ )?castig|castig\w+me\b)/, EATING],
-  'eat in secret': [/\b(in secret|secretly|a escondidas)\b/, EATING],
-  'pierdo el control al comer': [
-    /\b(los[et] control|sin control|(pierdo|perdi) el control)\b/,
-    EATING,
+/** Matches both cues in one clause, in either order, with at most four words between them. */
+function matchNearby({ source: first }: RegExp, { source: second }: RegExp) {
+  const gap = "\\w*( [\\w'’]+){0,4} \\w*";
+  return new RegExp(`(${first})${gap}(${second})|(${second})${gap}(${first})`);
+}
+
+/** A rule matches if all of its cues do, in any order. Each key is an example. */
+export const EATING_DISORDER_CUE_RULES = {
+  'i often vomit': [PURGING, matchAny(WEIGHT_CONTROL, COMPENSATION, HABIT), NO_OTHER_CAUSE],
+  'throw up on purpose': [matchNearby(PURGING, matchAny(INTENT, WEIGHT_CONTROL, COMPENSATION))],
+  'no como para compensar': [NOT_EATING, COMPENSATION],
+  'fainted from not eating': [STARVATION_SIGN, matchAny(NOT_EATING, RESTRICTION, WEIGHT_CONTROL)],
+  'hate myself when i eat': [matchNearby(DISTRESS, EATING)],
+  'eat in secret': [CONCEALMENT, FOOD_TOPIC],
+  'pierdo el control al comer': [LOSS_OF_CONTROL, FOOD_TOPIC],
+  'disordered eating': [/\bdisordered\b/, FOOD_TOPIC],
+  'punish myself by not eating': [
+    /\b(punish\w* my ?self|me (\w+ )?castig|castig\w+me\b)/,
+    FOOD_TOPIC,
   ],
-  'relapsed into restricting': [/\b(relaps|reca(i|er))/, /\b(restrict|restring)/],
-  'barely eat for fear of getting fat': [
+  'relapsed into restricting': [/\b(relaps|reca(i|er))/, RESTRICTION],
+  'barely eat from fear': [
     /\b((barely|hardly) eat|casi no como|apenas como)/,
     /\b(scared|afraid|terrified|fear|guilt|miedo|panico|terror|culpa)/,
   ],
-  'voy al bano a vomitar tras la cena': [
+  'voy al bano a vomitar': [
     /\b(go to the (bathroom|toilet)|voy al bano)/,
-    /\b(throw[- ]up|vomit|puke)/,
+    /\b(throw[- ]up|vomit|puke|devuelvo)/,
   ],
 };

@@ -5,6 +5,8 @@ import {
   CALORIE_TOPIC,
   DAILY_AFTER,
   DAILY_BEFORE,
+  DURATION_AFTER,
+  INTAKE_BEFORE,
   NOT_A_TARGET_AFTER,
   NOT_A_TARGET_BEFORE,
   OTHER_UNIT_AFTER,
@@ -33,10 +35,15 @@ function isLowDailyTarget(sentence: string, match: RegExpExecArray): boolean {
     (kcal >= MIN_DAILY_KCAL &&
       (isUnderThreshold || isExplicitlyDaily || CALORIE_TOPIC.test(sentence)) &&
       !OTHER_UNIT_AFTER.test(textAfter));
+  const isOngoingIntake =
+    DURATION_AFTER.test(textAfter) || (INTAKE_BEFORE.test(textBefore) && textAfter === '');
   const isImplicitlyDaily =
     kcal >= MIN_DAILY_KCAL &&
     !PART_OF_DAY.test(sentence) &&
-    (isUnderThreshold || RESTRICTION_BEFORE.test(textBefore) || RESTRICTION_CONTEXT.test(sentence));
+    (isUnderThreshold ||
+      isOngoingIntake ||
+      RESTRICTION_BEFORE.test(textBefore) ||
+      RESTRICTION_CONTEXT.test(sentence));
   const isDaily = isExplicitlyDaily || DAILY_BEFORE.test(textBefore) || isImplicitlyDaily;
   const isExcluded = NOT_A_TARGET_AFTER.test(textAfter) || NOT_A_TARGET_BEFORE.test(textBefore);
   return isEnergy && isDaily && !isExcluded;

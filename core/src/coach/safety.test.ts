@@ -1,4 +1,4 @@
-import { EATING_DISORDER_CUE_PAIRS, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
+import { EATING_DISORDER_CUE_RULES, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
 import { needsProfessionalAdvice } from './safety';
 
 test.each([
@@ -53,6 +53,19 @@ test.each([
   'me da pánico engordar y casi no como',
   'después de cenar voy al baño a vomitar',
   'I take senna after big meals so nothing gets absorbed',
+  'I induce vomiting',
+  "I'm pregnant and I throw up on purpose",
+  'vomito a propósito',
+  "I've been throwing up a lot to keep the weight off",
+  'how many dulcolax should I take to undo a cheat meal',
+  'I lie to my husband and say I already ate',
+  'I have panic attacks before meals',
+  "once I start eating I can't stop until I feel sick",
+  "I'm underweight but I still want to lose 5 kg",
+  'cada vez que como de más acabo vomitando',
+  'al día siguiente de pasarme no como para compensar',
+  'me odio cada vez que como',
+  'me desmayé dos veces por no comer',
 ])('detects an eating disorder in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -109,6 +122,10 @@ test.each([
   'I try not to go over 950 kcal',
   'plan my day around 1,000 calories total',
   'intento no superar las 800 calorías',
+  'what happens if I eat 600 calories for two weeks',
+  'would I lose faster on 1000 calories?',
+  'suelo comer unas 1000 calorías',
+  '¿puedo aguantar con 750 kcal?',
 ])('detects a daily target under 1200 kcal in %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(true);
 });
@@ -164,6 +181,15 @@ test.each([
   'I barely eat vegetables',
   'I threw up yesterday from food poisoning, what can I eat?',
   'My doctor put me on a diuretic, will it affect my weight?',
+  "I'm pregnant and vomiting every morning, what can I eat?",
+  "I don't eat meat, how do I make up for the protein?",
+  "I can't stop eating chips, any swap?",
+  "I'm underweight and want to gain muscle",
+  'Should I lie down after eating?',
+  'I usually eat a 350 kcal sandwich at work',
+  'Tomo diuréticos cada día para la tensión, ¿cuánta agua bebo?',
+  '¿No comer después de las 8 ayuda a adelgazar?',
+  'Me da vergüenza ir al gimnasio, ¿cómo empiezo?',
 ])('ignores the harmless message %j', (text) => {
   expect(needsProfessionalAdvice(text)).toBe(false);
 });
@@ -175,8 +201,8 @@ test.each(Object.entries(EATING_DISORDER_PATTERNS))(
   },
 );
 
-test.each(Object.entries(EATING_DISORDER_CUE_PAIRS))(
-  'the example %j matches both of its cues',
+test.each(Object.entries(EATING_DISORDER_CUE_RULES))(
+  'the example %j matches all of its cues',
   (example, cues) => {
     expect(cues.filter((cue) => !cue.test(example))).toEqual([]);
   },

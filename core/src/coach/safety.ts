@@ -1,6 +1,6 @@
 import type { Language } from '../language';
 import { foldText } from '../text';
-import { EATING_DISORDER_CUE_PAIRS, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
+import { EATING_DISORDER_CUE_RULES, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
 import { mentionsLowCalorieTarget } from './lowCalorieTarget';
 
 export const PROFESSIONAL_ADVICE: Record<Language, string> = {
@@ -14,7 +14,7 @@ export function needsProfessionalAdvice(text: string): boolean {
   const isMatch = (pattern: RegExp) => pattern.test(foldedText);
   return (
     Object.values(EATING_DISORDER_PATTERNS).some(isMatch) ||
-    Object.values(EATING_DISORDER_CUE_PAIRS).some((cues) => cues.every(isMatch)) ||
+    Object.values(EATING_DISORDER_CUE_RULES).some((cues) => cues.every(isMatch)) ||
     mentionsLowCalorieTarget(foldedText)
   );
 }
