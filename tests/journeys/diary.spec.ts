@@ -1,5 +1,6 @@
 import { oats, rice, salmon } from '../../core/src/diary/testing/foods';
 import {
+  blockDatabase,
   expectEatenKcal,
   getCalorieRing,
   getDiaryRow,
@@ -119,6 +120,13 @@ test.describe('with a saved meal', () => {
     await getField(page, 'Amount of White rice').fill('100');
     await app.tap('Done');
     await expectEatenKcal(page, 288 + 130);
+  });
+
+  test('stepper taps made during a write all count', async ({ app, page }) => {
+    const unblockDatabase = await blockDatabase(page);
+    await app.button('Increase White rice').click({ clickCount: 4 });
+    await unblockDatabase();
+    await expectEatenKcal(page, 288 + 260);
   });
 
   test('a searched food is added as an item', async ({ app, page }) => {

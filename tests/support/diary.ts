@@ -20,6 +20,16 @@ export const seedDiary = (page: Page, logging) =>
     await diary.log({ date: calendar.today(), slot: 'lunch', source: 'manual', ...overrides });
   }, logging);
 
+/** Holds a transaction open, which delays all other database work. Returns a callback that ends it. */
+export async function blockDatabase(page: Page) {
+  const gate = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    void mesuraDev.runtime.db.write(() => promise);
+    return { resolve };
+  });
+  return () => gate.evaluate(({ resolve }) => resolve());
+}
+
 export const getField = (page: Page, name: string | RegExp) =>
   page.getByRole('textbox', { name, exact: true });
 

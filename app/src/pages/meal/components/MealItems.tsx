@@ -1,26 +1,38 @@
 import { portionOfEntry, type FoodEntry } from '@mesura/core/diary/entry';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { PortionCard } from '@/components/food/PortionCard';
+import { showToast } from '@/components/Toast';
 import { usePickFoods } from '@/features/foods/usePickFoods';
 import { useAction } from '@/hooks/useAction';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 
 function MealItem({ entry }: { entry: FoodEntry }) {
+  const { t } = useTranslation();
   const { diary } = useRuntime();
   const navigation = useNavigator();
-  const changeGrams = useAction((grams: number) =>
-    diary.edit(entry.id, { ...portionOfEntry(entry), grams }),
-  );
+  // Shown until `entry` is reloaded, so that each tap steps from the previous one.
+  const [pendingGrams, setPendingGrams] = useState<number>();
+  if (pendingGrams === entry.grams) setPendingGrams(undefined);
+
+  function changeGrams(grams: number) {
+    setPendingGrams(grams);
+    diary.edit(entry.id, { ...portionOfEntry(entry), grams }).catch(() => {
+      setPendingGrams(undefined);
+      showToast(t('saveFailed'));
+    });
+  }
+
   return (
     <PortionCard
-      portion={entry}
+      portion={{ ...entry, grams: pendingGrams ?? entry.grams }}
       nutrients={entry}
       onEdit={() => navigation.navigate('EditEntry', { id: entry.id })}
-      onGramsChange={changeGrams.run}
+      onGramsChange={changeGrams}
     />
   );
 }
