@@ -1,5 +1,6 @@
-import { oats, rice, salmon } from '../../core/src/diary/testing/foods';
+import { broccoli, oats, rice, salmon } from '../../core/src/diary/testing/foods';
 import {
+  blockDatabase,
   expectEatenKcal,
   getDiaryRow,
   getField,
@@ -127,6 +128,18 @@ test.describe('Quick add', () => {
     await expectEatenKcal(page, 496);
     await app.tap('Undo adding Salmon plate');
     await expectEatenKcal(page, 0);
+  });
+
+  test('loading the suggestions does not move the options above them', async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await seedDiary(page, { items: [salmon, rice, broccoli, oats] });
+    const unblockDatabase = await blockDatabase(page);
+    await app.tap('Add food');
+    await app.button('Search').click({ trial: true });
+    const loadingBox = await app.button('Search').boundingBox();
+    await unblockDatabase();
+    await app.button('Show more').waitFor();
+    expect(await app.button('Search').boundingBox()).toEqual(loadingBox);
   });
 
   test('logs leftovers to the selected slot', async ({ app, page }) => {

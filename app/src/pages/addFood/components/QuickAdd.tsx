@@ -10,11 +10,14 @@ import { Text } from '@/components/Text';
 import { useFoodHistory } from '@/features/diary/hooks';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
-import { space } from '@/styles/tokens';
+import { size, space } from '@/styles/tokens';
 import { SuggestionRow } from './SuggestionRow';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 8;
+const ROW_HEIGHT = size.tile + 2 * space.sm;
+/** The initial rows, their dividers and "Show more". */
+const INITIAL_LIST_HEIGHT = INITIAL_ROW_COUNT * ROW_HEIGHT + (INITIAL_ROW_COUNT - 1) + size.touch;
 
 export function QuickAdd({ placement }: { placement: Placement }) {
   const { t } = useTranslation('addFood');
@@ -22,6 +25,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
   const { data: history, failed, reload } = useFoodHistory();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { date, slot } = placement;
+  const areRowsPending = !history && !failed && !diary.store.getState().isBlank;
 
   const suggestions = useMemo(() => {
     const isCurrentMeal = date === calendar.today() && slot === diary.slotNow();
@@ -39,6 +43,8 @@ export function QuickAdd({ placement }: { placement: Placement }) {
         </Text>
       </View>
       {failed && <LoadError onRetry={reload} />}
+      {/* The sheet grows upwards, so late rows would move its options from under a tap. */}
+      {areRowsPending && <View style={styles.placeholder} />}
       {history && suggestions.length === 0 && (
         <Text variant="secondary" color="secondary">
           {t('quickAdd.empty')}
@@ -60,4 +66,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.xs, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  section: { gap: space.xs, marginTop: space.xs },
+  placeholder: { height: INITIAL_LIST_HEIGHT },
+});
