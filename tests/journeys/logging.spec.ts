@@ -218,6 +218,23 @@ test.describe('Search', () => {
     await expect(page.getByRole('checkbox')).toHaveText(/^Porridge/);
   });
 
+  test('"Also save to My foods" keeps a serving size set after logging', async ({ app, page }) => {
+    await page.getByRole('checkbox', { name: 'Oats' }).click();
+    await app.tap('Add to lunch');
+    await page.evaluate((portion) => mesuraDev.runtime.foods.save(portion), {
+      ...oats,
+      servingG: 40,
+    });
+    await getDiaryRow(page, 'Oats').click();
+    await fillFields(page, { Protein: '12' });
+    await page.getByRole('switch', { name: 'Also save to My foods' }).click();
+    await app.tap('Save');
+    await app.text('Changes saved').waitFor();
+
+    const ownFoods = await page.evaluate(() => mesuraDev.runtime.foods.all());
+    expect(ownFoods).toMatchObject([{ proteinPer100g: 12, servingG: 40 }]);
+  });
+
   test('no longer lists a deleted own food', async ({ app, page }) => {
     await page.getByRole('radio', { name: 'My foods' }).click();
     await app.tap('Edit Oats');

@@ -48,7 +48,9 @@ export function EntryEditor({ entry, ownFood }: { entry: FoodEntry; ownFood: Foo
       ? t('moved', { placement: formatPlacement(form.placement) })
       : t('entry.saved');
     if (canUpdateOwnFood && isOwnFoodUpdateOn) {
-      await foods.save({ ...form.portion, foodId: ownFood?.id });
+      // The entry's copy of the serving size is stale if the Food was edited after logging.
+      const { servingG } = ownFood && !entry.unweighed ? ownFood : entry;
+      await foods.save({ ...form.portion, servingG, foodId: ownFood?.id });
       // `undo` would restore the entry but not the Food, so it is not offered.
       showToast(message);
     } else {
