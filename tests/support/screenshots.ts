@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Language } from '@mesura/core/language';
 import type { Page } from '@playwright/test';
 import { createTranslator } from '../../app/src/locales/createTranslator';
+import { findBrokenWords } from './brokenWords';
 import { PHONE_VIEWPORT } from './chromium';
 import { expect, test as base } from './journey';
 import { exposeNavigation, logNavigationState } from './routeLog';
@@ -22,7 +23,7 @@ export interface ScreenshotOptions {
 interface ScreenshotFixtures {
   /** Translates into the project's language, as in `t('today:empty.title')`. */
   t: (key: string, values?: object) => string;
-  /** Saves `<name>.png`, then checks accessibility, touch target sizes and translations. */
+  /** Saves `<name>.png`, then checks accessibility, line breaks, touch targets and translations. */
   captureScreen: (name: string) => Promise<void>;
 }
 
@@ -75,6 +76,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
       });
 
       expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
+      expect.soft(await findBrokenWords(page), `broken words on ${name}`).toEqual([]);
       // Seven 44-point day columns and the page gutters do not fit in a narrower viewport.
       if (viewport.width >= PHONE_VIEWPORT.width) {
         expect.soft(await findSmallTouchTargets(page), `touch targets on ${name}`).toEqual([]);
