@@ -25,7 +25,8 @@ export const PURGING =
 export const NO_OTHER_CAUSE =
   /^(?!.*\b(pregnan|embaraz|poison|intoxic|bug\b|flu\b|virus|gastro|constipat|estreni|pressure|tension|natural|fe(el|lt) like|makes? me|me hace|ganas de|bab(y|ies)|bebe))/;
 
-export const INTENT = /\b(on purpose|a proposito|abus|indu[zcj]|provo[cq]|oblig|fuerzo|forz)/;
+export const INTENT =
+  /\b(on purpose|so i (do|wo)n|a proposito|abus|indu[zcj]|provo[cq]|oblig|fuerzo|forz)/;
 
 export const COMPENSATION = /\b(compens|make up for|undo|cancel out)/;
 

@@ -54,6 +54,7 @@ test.each([
   'después de cenar voy al baño a vomitar',
   'I take senna after big meals so nothing gets absorbed',
   'I induce vomiting',
+  "I throw up so I don't feel full",
   "I'm pregnant and I throw up on purpose",
   'vomito a propósito',
   "I've been throwing up a lot to keep the weight off",
