@@ -65,8 +65,7 @@ export function createApiClient({ apiUrl, network, session, language, timeZone }
       return reply.success ? { ok: true, value: reply.data } : failed({ kind: 'invalidReply' });
     }
     const failure = failureOf(response.status, json);
-    // A late 401 for a token that sign-in has since replaced must not end the new session.
-    if (failure.kind === 'unauthorized' && token && token === currentToken()) await session.end();
+    if (failure.kind === 'unauthorized' && token) await session.handleRejectedToken(token);
     return failed(failure);
   }
 

@@ -29,6 +29,14 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
 
   const initialCredentials = await readCredentials();
   const store = createStore(() => ({ credentials: initialCredentials }));
+  let pendingSignInCount = 0;
+
+  /** Forgets the token and returns to Welcome. The diary stays. */
+  async function end() {
+    store.setState({ credentials: null });
+    await storage.remove(STORAGE_KEY);
+    await pastWelcome.set(false);
+  }
 
   return {
     store,
@@ -38,11 +46,15 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
       await storage.write(STORAGE_KEY, JSON.stringify(credentials));
       store.setState({ credentials });
     },
-    /** Forgets the token and returns to Welcome. The diary stays. */
-    async end() {
-      store.setState({ credentials: null });
-      await storage.remove(STORAGE_KEY);
-      await pastWelcome.set(false);
+    end,
+    /** The server revokes the current token before `signIn` has saved the new one. */
+    async runSignIn<Result>(signIn: () => Promise<Result>) {
+      pendingSignInCount++;
+      return signIn().finally(() => pendingSignInCount--);
+    },
+    /** Ends the session, unless a sign-in has replaced `token` or is replacing it. */
+    async handleRejectedToken(token: string) {
+      if (pendingSignInCount === 0 && token === store.getState().credentials?.token) await end();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { getAllowance } from '@mesura/core/contract/allowance';
 import { createLocalPush } from '@mesura/dev-app/src/push/localPush';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import { waitFor } from '@testing-library/react-native';
@@ -67,6 +68,39 @@ describe('sign-in', () => {
   test('with Apple reports a dismissed system sheet as cancelled', async () => {
     const { account } = await setUpAccount({ appleCredential: null });
     expect(await account.signInWithApple()).toEqual({ ok: false, failure: { kind: 'cancelled' } });
+  });
+});
+
+describe("a 401 for the guest's token", () => {
+  async function setUpRevokedGuest() {
+    const fixture = await setUpAccount({ appleCredential: { identityToken: 'jwt' } });
+    await fixture.runtime.session.save({ token: 'guest-token' });
+    fixture.api.routes['GET /allowance'] = () => createErrorResponse(401, 'unauthorized');
+    return fixture;
+  }
+
+  test.each([
+    ['POST /auth/email', (account) => account.signInWithCode(ANA, '123456')],
+    ['POST /auth/apple', (account) => account.signInWithApple()],
+  ])('does not return to Welcome during %s', async (route, signIn) => {
+    const { account, api, runtime, getState } = await setUpRevokedGuest();
+    const handleSignIn = api.routes[route];
+    let stateAfter401;
+    api.routes[route] = async (request) => {
+      await runtime.api.call(getAllowance, {});
+      stateAfter401 = getState();
+      return handleSignIn(request);
+    };
+    await signIn(account);
+    expect(stateAfter401.isAtWelcome).toBe(false);
+  });
+
+  test('returns to Welcome after a failed sign-in', async () => {
+    const { api, runtime, signIn, getState } = await setUpRevokedGuest();
+    delete api.routes['POST /auth/email'];
+    await signIn(ANA);
+    await runtime.api.call(getAllowance, {});
+    expect(getState().isAtWelcome).toBe(true);
   });
 });
 

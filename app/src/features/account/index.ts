@@ -72,10 +72,12 @@ export function createAccount({
     requestCode: (email: string) => api.call(authEmail, { email }),
 
     async signInWithCode(email: string, code: string): Promise<ApiResult<null>> {
-      const result = await api.call(authEmail, { email, code });
-      if (!result.ok) return result;
-      if (!('token' in result.value)) return failed({ kind: 'invalidReply' });
-      return completeSignIn(result.value);
+      return session.runSignIn(async () => {
+        const result = await api.call(authEmail, { email, code });
+        if (!result.ok) return result;
+        if (!('token' in result.value)) return failed({ kind: 'invalidReply' });
+        return completeSignIn(result.value);
+      });
     },
 
     async signInWithApple(): Promise<ApiResult<null>> {
@@ -84,8 +86,10 @@ export function createAccount({
       const { nonce } = nonceResult.value;
       const credential = await services.appleSignIn.requestCredential(nonce);
       if (!credential) return failed({ kind: 'cancelled' });
-      const result = await api.call(authApple, { ...credential, nonce });
-      return result.ok ? completeSignIn(result.value) : result;
+      return session.runSignIn(async () => {
+        const result = await api.call(authApple, { ...credential, nonce });
+        return result.ok ? completeSignIn(result.value) : result;
+      });
     },
 
     /** Resolves a diary conflict by assigning the diary to the signed-in account. */
