@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { tick } from '@/styles/motion';
 import { size } from '@/styles/tokens';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LimitedFontScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface StepperProps {
@@ -61,9 +61,11 @@ export function Stepper({
         {text}
       </Text>
       {!!caption && (
-        <Text variant="caption" color="secondary" align="center">
-          {caption}
-        </Text>
+        <LimitedFontScale>
+          <Text variant="caption" color="secondary" align="center">
+            {caption}
+          </Text>
+        </LimitedFontScale>
       )}
     </>
   );

@@ -14,6 +14,8 @@ export const layout = StyleSheet.create({
     gap: space.sm,
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  /** Takes a whole line of a `wrap` container. */
+  fullRow: { width: '100%' },
   stack: { gap: space.sm },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   untouchable: { pointerEvents: 'none' },

@@ -2,6 +2,7 @@ import type { Placement } from '@mesura/core/diary/entry';
 import { slots } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { Chip } from '../Chip';
 import { DayField } from '../DayField';
@@ -15,6 +16,7 @@ interface PlacementFieldsProps {
 /** Inline slot and date inputs, for a card or a sheet. */
 export function PlacementFields({ value, onChange }: PlacementFieldsProps) {
   const { t } = useTranslation(['common', 'addFood']);
+  const isLargeText = useIsLargeText();
   return (
     <View style={layout.stack}>
       <View role="radiogroup" aria-label={t('addFood:placement.slot')} style={layout.wrap}>
@@ -26,7 +28,7 @@ export function PlacementFields({ value, onChange }: PlacementFieldsProps) {
             tone="neutral"
             selected={slot === value.slot}
             onPress={() => onChange({ date: value.date, slot })}
-            style={styles.chip}
+            style={isLargeText ? layout.fullRow : styles.chip}
           />
         ))}
       </View>

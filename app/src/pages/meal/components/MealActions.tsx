@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { PlacementFields } from '@/components/food/PlacementFields';
 import { usePlacementText } from '@/components/food/usePlacementText';
 import { Sheet } from '@/components/Sheet';
+import { LimitedFontScale } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useAction } from '@/hooks/useAction';
@@ -58,19 +59,21 @@ export function MealActions({ meal }: { meal: DiaryRow }) {
 
   return (
     <View style={layout.row}>
-      <Button
-        label={t('meal.move')}
-        icon={CalendarDays}
-        variant="tint"
-        onPress={() => setOpenSheet('move')}
-        style={layout.fill}
-      />
-      <Button
-        label={t('meal.repeat')}
-        icon={Repeat}
-        onPress={() => setOpenSheet('repeat')}
-        style={layout.fill}
-      />
+      <LimitedFontScale>
+        <Button
+          label={t('meal.move')}
+          icon={CalendarDays}
+          variant="tint"
+          onPress={() => setOpenSheet('move')}
+          style={layout.fill}
+        />
+        <Button
+          label={t('meal.repeat')}
+          icon={Repeat}
+          onPress={() => setOpenSheet('repeat')}
+          style={layout.fill}
+        />
+      </LimitedFontScale>
       {openSheet === 'move' && (
         <PlacementSheet
           label={t('meal.moveMeal')}

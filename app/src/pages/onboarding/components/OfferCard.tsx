@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { ToggleMark } from '@/components/Toggle';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import type { Tone } from '@/styles/theme';
 import { space } from '@/styles/tokens';
@@ -21,10 +22,11 @@ interface OfferCardProps extends OfferProps {
 }
 
 export function OfferCard({ icon, tone, title, message, accepted, onChange }: OfferCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card role="switch" aria-checked={accepted} gap={space.md} onPress={() => onChange(!accepted)}>
       <View style={[layout.row, { gap: space.md }]}>
-        <IconTile icon={icon} tone={tone} size={48} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} size={48} />}
         <Text variant="heading" style={layout.fill}>
           {title}
         </Text>

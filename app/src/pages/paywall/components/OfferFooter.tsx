@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
 import { LegalLinks } from '@/components/subscription/LegalLinks';
 import { NoticeBanner } from '@/components/subscription/SubscriptionNotice';
-import { Text } from '@/components/Text';
+import { LimitedFontScale, Text } from '@/components/Text';
 import { useManageInStore } from '@/features/subscription/useCheckout';
 import { usePlanText } from '@/features/subscription/usePlanText';
 import { useAction } from '@/hooks/useAction';
@@ -70,15 +70,17 @@ export function OfferFooter({ paywall }: { paywall: PaywallState }) {
           </Text>
         )}
       </View>
-      <LegalLinks>
-        <Button
-          variant="text"
-          size="small"
-          label={t('actions.restore')}
-          disabled={operation !== null || blocker === 'offline'}
-          onPress={paywall.restorePurchases}
-        />
-      </LegalLinks>
+      <LimitedFontScale>
+        <LegalLinks>
+          <Button
+            variant="text"
+            size="small"
+            label={t('actions.restore')}
+            disabled={operation !== null || blocker === 'offline'}
+            onPress={paywall.restorePurchases}
+          />
+        </LegalLinks>
+      </LimitedFontScale>
     </View>
   );
 }

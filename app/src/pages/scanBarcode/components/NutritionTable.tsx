@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { Text, type TextProps } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { macroTones, makeStyles } from '@/styles/theme';
@@ -21,15 +22,21 @@ interface NutritionRowProps {
 
 function NutritionRow({ label, color, cells }: NutritionRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const spokenCells = cells.map(({ heading, value }) => `${heading}: ${value}`);
   return (
     <View
       accessible
       role="group"
       aria-label={[label, ...spokenCells].join('. ')}
-      style={layout.row}
+      style={layout.wrap}
     >
-      <Text variant="secondary" weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color={color}
+        style={isLargeText ? layout.fullRow : styles.label}
+      >
         {label}
       </Text>
       {cells.map(({ heading, value }, index) => (
@@ -52,6 +59,7 @@ export function NutritionTable({ portion, isLiquid }: { portion: Portion; isLiqu
   const { t } = useTranslation(['barcode', 'addFood', 'common']);
   const styles = useStyles();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const unit = isLiquid ? 'ml' : 'g';
   const columns = portion.unweighed
     ? [{ heading: t('addFood:amount.onePortion'), nutrients: nutrientsIn(portion) }]
@@ -67,7 +75,7 @@ export function NutritionTable({ portion, isLiquid }: { portion: Portion; isLiqu
   return (
     <View style={styles.table}>
       <View aria-hidden style={layout.row}>
-        <View style={styles.label} />
+        {!isLargeText && <View style={styles.label} />}
         {columns.map(({ heading }) => (
           <Text key={heading} variant="caption" color="secondary" align="right" style={styles.cell}>
             {heading}

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import type { BarcodeMatch } from '@/features/barcode';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -34,6 +35,7 @@ export function ProductSheet({ visible, match, placement, onEdit, onClose }: Pro
   const { diary } = useRuntime();
   const { returnToToday } = useLogFeedback();
   const isToday = date === useToday();
+  const isLargeText = useIsLargeText();
   const [slot, setSlot] = useState(placement.slot);
   const [editedAmount, setEditedAmount] = useState<AmountDraft>();
   const amount = editedAmount && !serving.unweighed ? editedAmount : { grams: serving.grams };
@@ -60,8 +62,8 @@ export function ProductSheet({ visible, match, placement, onEdit, onClose }: Pro
       {!isToday && (
         <Banner tone="green" message={t('addFood:forDay', { day: format.day(date, 'long') })} />
       )}
-      <View style={layout.spread}>
-        <View style={layout.fill}>
+      <View style={layout.wrap}>
+        <View style={isLargeText ? layout.fullRow : layout.fill}>
           {!!product?.brand && <Text weight="medium">{product.brand}</Text>}
           <Text variant="secondary" color="secondary">
             {barcode}

@@ -11,7 +11,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { MacroLine } from '@/components/MacroLine';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { LimitedFontScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
@@ -61,23 +61,25 @@ export function SelectionBar({ selection, submitLabel, onSubmit }: SelectionBarP
 
   return (
     <View style={styles.bar}>
-      <Touchable
-        aria-label={`${t('selection.title')}: ${countText}, ${format.kcal(total.kcal)}`}
-        onPress={openSheet}
-        style={layout.row}
-      >
-        {!isNarrowWindow && <IconTile icon={ShoppingBasket} size={size.touch} />}
-        <View>
-          <KcalText kcal={total.kcal} variant="heading" />
-          <View style={styles.countRow}>
-            <Text variant="caption" color="secondary">
-              {countText}
-            </Text>
-            <Icon icon={ChevronUp} size={14} color="secondary" />
+      <LimitedFontScale>
+        <Touchable
+          aria-label={`${t('selection.title')}: ${countText}, ${format.kcal(total.kcal)}`}
+          onPress={openSheet}
+          style={layout.row}
+        >
+          {!isNarrowWindow && <IconTile icon={ShoppingBasket} size={size.touch} />}
+          <View>
+            <KcalText kcal={total.kcal} variant="heading" />
+            <View style={styles.countRow}>
+              <Text variant="caption" color="secondary">
+                {countText}
+              </Text>
+              <Icon icon={ChevronUp} size={14} color="secondary" />
+            </View>
           </View>
-        </View>
-      </Touchable>
-      <Button {...submitProps} style={styles.submitButton} />
+        </Touchable>
+        <Button {...submitProps} style={styles.submitButton} />
+      </LimitedFontScale>
       <Sheet
         visible={isSheetOpen}
         title={t('selection.title')}

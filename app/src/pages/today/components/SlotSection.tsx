@@ -73,13 +73,15 @@ export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
     <View style={styles.section}>
       <View style={layout.row}>
         <Icon icon={slotIcons[slot]} size={16} color="secondary" />
-        <Text role="heading" weight="semibold" style={layout.fill}>
-          {t(`slots.${slot}`)}
-        </Text>
-        <KcalText
-          kcal={sum(rows.map(({ total }) => total.kcal))}
-          color={rows.length > 0 ? 'text' : 'secondary'}
-        />
+        <View style={[layout.fill, layout.wrap, styles.heading]}>
+          <Text role="heading" weight="semibold">
+            {t(`slots.${slot}`)}
+          </Text>
+          <KcalText
+            kcal={sum(rows.map(({ total }) => total.kcal))}
+            color={rows.length > 0 ? 'text' : 'secondary'}
+          />
+        </View>
         <AddButton
           aria-label={t(`addFood:addTo.${slot}`)}
           onPress={() => navigation.navigate('AddFood', { slot })}
@@ -94,6 +96,7 @@ export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
 
 const styles = StyleSheet.create({
   section: { paddingVertical: 2 },
+  heading: { justifyContent: 'space-between' },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.sm },
   entryText: { flex: 1, marginLeft: space.xs },
   chevron: { paddingHorizontal: space.sm },
