@@ -53,7 +53,7 @@ export const scan = {
     upgrade: {
       scans: {
         title: 'No scans left today',
-        message: 'Get Pro to scan this photo now. Your free scans come back at midnight.',
+        message: 'Get Pro to scan this photo now. Your free scans come back {{resetTime}}.',
       },
       earlyAccess: {
         title: 'This is part of Mesura Pro',

@@ -57,7 +57,7 @@ export const scan: typeof english = {
       scans: {
         title: 'No te quedan escaneos hoy',
         message:
-          'Hazte Pro para escanear esta foto ahora. Tus escaneos gratis vuelven a medianoche.',
+          'Hazte Pro para escanear esta foto ahora. Tus escaneos gratis vuelven {{resetTime}}.',
       },
       earlyAccess: {
         title: 'Esto es parte de Mesura Pro',

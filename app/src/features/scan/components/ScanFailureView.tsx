@@ -17,6 +17,7 @@ import { BlurredPhoto, TemporaryPhoto } from '@/components/camera/TemporaryPhoto
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Tag } from '@/components/Tag';
 import { useAllowance } from '@/features/subscription/hooks';
+import { useResetTime } from '@/features/subscription/useResetTime';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { getPaywallReason, type MealSource } from '../recognizer';
 import type { ScanFailure } from '../session';
@@ -46,6 +47,7 @@ function useFailureNotice({
 }: ScanFailureViewProps): NoticeCardProps {
   const { t } = useTranslation(['scan', 'common']);
   const formatFailure = useFailureMessage();
+  const resetTime = useResetTime();
   const sourceKind = source?.kind ?? 'photo';
   const retryAction = { label: t('common:retry'), icon: RefreshCw, onPress: flow.retry };
   const restartAction = {
@@ -75,7 +77,7 @@ function useFailureNotice({
     return {
       icon: Sparkles,
       title: t(`failure.upgrade.${paywallReason}.title`),
-      message: t(`failure.upgrade.${paywallReason}.message`),
+      message: t(`failure.upgrade.${paywallReason}.message`, { resetTime }),
       primaryAction: { label: t('actions.upgrade'), icon: Sparkles, onPress: flow.offerUpgrade },
       secondaryActions: [manualAction, ...otherActions],
     };
