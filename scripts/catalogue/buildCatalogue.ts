@@ -1,5 +1,5 @@
 import { listNames, type CatalogueFood } from '@mesura/core/catalogue/food';
-import { encodeFood, splitPhrases } from '@mesura/core/catalogue/foodRecord';
+import { encodeFood, encodeNames, splitPhrases } from '@mesura/core/catalogue/foodRecord';
 import { buildSearchIndex } from '@mesura/core/catalogue/searchIndex';
 import { readEverydayFoods } from './everyday';
 import { selectGenericFoods } from './selectGenericFoods';
@@ -27,6 +27,7 @@ export function buildCatalogue() {
     labels: 'Short names, synonyms, added portions and recipes are model-labelled',
     phrases,
     everyday: everyday.map((food) => encodeFood(food, phraseIndexes)),
+    everydaySpanishNames: everyday.map((food) => encodeNames(food, 'es')),
     others: others.map((food) => encodeFood(food, phraseIndexes)),
     indexes: {
       en: buildSearchIndex(everyday.map((food) => listNames(food, 'en'))),

@@ -1,7 +1,8 @@
 // A food is bundled as one string, with indexes in place of its kind, measures and phrases.
-// In Hermes bytecode this takes a fraction of the space of the equivalent objects.
+// In Hermes bytecode this takes a fraction of the space of the equivalent objects. Spanish
+// names are a second string, because one accent makes Hermes store a whole string as UTF-16.
 import { foodKinds, type FoodKind } from '../foodKinds';
-import { languages } from '../language';
+import type { Language } from '../language';
 import { listNames, type CatalogueFood } from './food';
 import { measures, type HouseholdMeasure, type Measure } from './measures';
 
@@ -21,9 +22,12 @@ function decodePortion(portion: string): HouseholdMeasure {
   };
 }
 
+export const encodeNames = (food: CatalogueFood, language: Language) =>
+  listNames(food, language).join(';');
+
 export function encodeFood(food: CatalogueFood, phraseIndexes: Map<string, number>): string {
   const { id, kind, description, per100g, portions, name } = food;
-  const labelLanguages = name.es === description && name.en === description ? [] : languages;
+  const isLabelled = name.es !== description || name.en !== description;
   return [
     id,
     foodKinds.indexOf(kind).toString(INDEX_RADIX),
@@ -35,29 +39,23 @@ export function encodeFood(food: CatalogueFood, phraseIndexes: Map<string, numbe
     per100g.carbsG,
     per100g.fatG,
     portions.map(encodePortion).join(' '),
-    ...labelLanguages.map((language) => listNames(food, language).join(';')),
+    ...(isLabelled ? [encodeNames(food, 'en')] : []),
   ].join('|');
 }
 
-export function decodeFood(record: string, phrases: readonly string[]): CatalogueFood {
-  const [
-    id = '',
-    kind = '',
-    phraseList = '',
-    kcal,
-    protein,
-    carbs,
-    fat,
-    portions,
-    english,
-    spanish,
-  ] = record.split('|');
+export function decodeFood(
+  record: string,
+  phrases: readonly string[],
+  spanishNames?: string,
+): CatalogueFood {
+  const [id = '', kind = '', phraseList = '', kcal, protein, carbs, fat, portions, englishNames] =
+    record.split('|');
   const description = phraseList
     .split(' ')
     .map((phraseIndex) => phrases[parseInt(phraseIndex, INDEX_RADIX)])
     .join(PHRASE_SEPARATOR);
-  const [en = description, ...enSynonyms] = english?.split(';') ?? [];
-  const [es = description, ...esSynonyms] = spanish?.split(';') ?? [];
+  const [en = description, ...enSynonyms] = englishNames?.split(';') ?? [];
+  const [es = description, ...esSynonyms] = spanishNames?.split(';') ?? [];
   return {
     id,
     name: { en, es },

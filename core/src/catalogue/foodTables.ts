@@ -6,31 +6,34 @@ import { createIndexedMatcher } from './matcher';
 // Lookups by id are mostly for search results, which are already decoded.
 const decodedFoods = new Map<string, CatalogueFood>();
 
-function decodeRecord(record = '') {
-  const food = decodedFoods.get(decodeFoodId(record)) ?? decodeFood(record, bundle.phrases);
-  decodedFoods.set(food.id, food);
-  return food;
-}
-
-export function findCatalogueFood(id: string): CatalogueFood | undefined {
-  if (decodedFoods.has(id)) return decodedFoods.get(id);
-  const hasId = (record: string) => decodeFoodId(record) === id;
-  const record = bundle.everyday.find(hasId) ?? bundle.others.find(hasId);
-  return record ? decodeRecord(record) : undefined;
-}
-
 /** Records are decoded on access, so loading this module does no work per food. */
-function createFoodTable(records: string[]) {
+function createFoodTable(records: string[], spanishNames: string[] = []) {
+  function getByIndex(index: number) {
+    const record = records[index] ?? '';
+    const food =
+      decodedFoods.get(decodeFoodId(record)) ??
+      decodeFood(record, bundle.phrases, spanishNames[index]);
+    decodedFoods.set(food.id, food);
+    return food;
+  }
+
   return {
-    getByIndex: (index: number) => decodeRecord(records[index]),
-    getAll: () => records.map(decodeRecord),
+    getByIndex,
+    getAll: () => records.map((_, index) => getByIndex(index)),
+    findById(id: string) {
+      const index = records.findIndex((record) => decodeFoodId(record) === id);
+      return index < 0 ? undefined : getByIndex(index);
+    },
   };
 }
 
 /** The foods labelled in both languages. Of two with the same name, the more common is first. */
-export const everydayFoods = createFoodTable(bundle.everyday);
+export const everydayFoods = createFoodTable(bundle.everyday, bundle.everydaySpanishNames);
 /** The remaining USDA foods, named only by their English description. */
 export const otherFoods = createFoodTable(bundle.others);
+
+export const findCatalogueFood = (id: string) =>
+  decodedFoods.get(id) ?? everydayFoods.findById(id) ?? otherFoods.findById(id);
 
 export const everydayMatcher = {
   en: () => createIndexedMatcher(bundle.indexes.en, everydayFoods.getByIndex),
