@@ -59,6 +59,14 @@ test.describe('with one entry', () => {
     await expectEatenKcal(page, 50);
   });
 
+  test('an edited macro scales with a new amount while Calories is blank', async ({ page }) => {
+    await openDiaryRow(page, 'Oats');
+    await getField(page, 'Protein').fill('20');
+    await getField(page, 'Calories').fill('');
+    await getField(page, 'Amount of Oats').fill('40');
+    await expect(getField(page, 'Protein')).toHaveValue('10');
+  });
+
   test('the editor moves it to another date', async ({ app, page }) => {
     await openDiaryRow(page, 'Oats');
     await getField(page, 'Date').fill('2027-01-05');

@@ -26,6 +26,14 @@ export function useNutrientInputs(initial?: LoggedNutrients) {
     ...inputs,
     /** Null while any field is invalid. */
     value,
+    /** Returns the typed values, with that of `fallback` for each invalid field. */
+    getValuesOr(fallback: LoggedNutrients) {
+      const values = { ...fallback, kcal: kcal.value ?? fallback.kcal };
+      for (const macro of macros) {
+        if (inputs[macro].valid) values[macro] = inputs[macro].value;
+      }
+      return values;
+    },
     isDirty: allInputs.some((input) => input.dirty),
     showErrors: () => allInputs.forEach((input) => input.check()),
     setValues(nutrients: LoggedNutrients) {

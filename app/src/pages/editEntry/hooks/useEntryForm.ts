@@ -20,10 +20,9 @@ export function useEntryForm(entry: FoodEntry) {
     grams: amount.grams,
     per100g,
   };
-  const nutrients = useNutrientInputs(nutrientsIn(scaledPortion));
-  const portion = nutrients.value
-    ? applyPortionNutrients(scaledPortion, nutrients.value)
-    : scaledPortion;
+  const scaledNutrients = nutrientsIn(scaledPortion);
+  const nutrients = useNutrientInputs(scaledNutrients);
+  const portion = applyPortionNutrients(scaledPortion, nutrients.getValuesOr(scaledNutrients));
 
   function changeAmount(newAmount: AmountDraft) {
     setAmount(newAmount);
