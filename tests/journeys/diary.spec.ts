@@ -169,6 +169,15 @@ test.describe('with a saved meal', () => {
     await expect(getDiaryRow(page, 'Salmon plate')).toHaveCount(2);
   });
 
+  test('deleting its last item returns to Today', async ({ app }) => {
+    for (const name of [/^Salmon \d/, /^White rice \d/]) {
+      await app.tap(name);
+      await app.text('Edit entry').waitFor();
+      await app.tap('Delete');
+    }
+    await expect(app.text('Nothing logged yet')).toBeVisible();
+  });
+
   test('it is deleted with all its items', async ({ app }) => {
     await app.tap('Delete');
     await expect(app.text('Nothing logged yet')).toBeVisible();

@@ -7,7 +7,7 @@ import { showToast } from '../Toast';
 interface DeleteButtonProps {
   name: string;
   onDelete: () => Promise<{ undo: () => unknown }>;
-  onDeleted: () => void;
+  onDeleted?: () => void;
 }
 
 /** A header button that deletes without confirmation and offers Undo in a toast. */
@@ -16,7 +16,7 @@ export function DeleteButton({ name, onDelete, onDeleted }: DeleteButtonProps) {
   const remove = useAction(async () => {
     const { undo } = await onDelete();
     showToast({ message: t('today:deleted', { name }), undo });
-    onDeleted();
+    onDeleted?.();
   });
   return <IconButton icon={Trash} label={t('delete')} color="danger" onPress={remove.run} />;
 }

@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '@/components/food/DeleteButton';
 import { RecordPlaceholder } from '@/components/food/RecordPlaceholder';
@@ -21,15 +22,14 @@ export function MealPage({ navigation, route }: PageProps<'Meal'>) {
   const loadMeal = useCallback(() => diary.meal(id), [diary, id]);
   const query = useLoaded(loadMeal, ['diaryChanged']);
   const meal = query.data;
+  // Deleting the last item, on the page above this one, also deletes the meal.
+  const shouldClose = useIsFocused() && meal === null;
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [navigation, shouldClose]);
   if (!meal) return <RecordPlaceholder title={t('meal.title')} query={query} />;
 
-  const deleteButton = (
-    <DeleteButton
-      name={meal.name}
-      onDelete={() => diary.remove(id)}
-      onDeleted={navigation.goBack}
-    />
-  );
+  const deleteButton = <DeleteButton name={meal.name} onDelete={() => diary.remove(id)} />;
   return (
     <Screen
       header={<PageHeader title={formatPlacement(meal)} trailing={deleteButton} />}
