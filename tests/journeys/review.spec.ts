@@ -141,6 +141,13 @@ test('closing an edited review asks for confirmation', async ({ app }) => {
   await expect(app.button('White rice: 170 g')).toBeVisible();
 });
 
+for (const buttonName of ['Close', 'Retake photo']) {
+  test(`${buttonName} asks before discarding an unedited review`, async ({ app }) => {
+    await app.tap(buttonName);
+    await expect(app.text('Discard this meal?')).toBeVisible();
+  });
+}
+
 test('the meal is saved under the name and slot chosen in its details', async ({ app, page }) => {
   await app.tap('Meal details');
   await page.getByRole('textbox', { name: 'Meal name' }).fill('Friday fish');

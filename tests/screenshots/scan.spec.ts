@@ -72,6 +72,9 @@ test('scan review', async ({ app, page, captureScreen, t }) => {
   await expect(getSaveButton(page)).toBeVisible();
   await expect(getReviewItem(page, /^(Grilled salmon|Salmón a la plancha)$/)).toBeInViewport();
   await captureScreen('review-top');
+  await app.tap(t('close'));
+  await captureScreen('review-discard');
+  await app.tap(t('discard.cancel'));
 
   await app.tap(/\d–\d/);
   await captureScreen('review-range');

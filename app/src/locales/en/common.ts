@@ -56,8 +56,8 @@ export const common = {
     habits: 'Better habits',
   },
   discard: {
-    title: 'Discard your changes?',
-    message: "What you entered hasn't been saved.",
+    changes: { title: 'Discard your changes?', message: "What you entered hasn't been saved." },
+    meal: { title: 'Discard this meal?', message: "It isn't in your diary yet." },
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -58,8 +58,8 @@ export const common: typeof english = {
     habits: 'Mejores hábitos',
   },
   discard: {
-    title: '¿Descartar los cambios?',
-    message: 'Aún no se han guardado.',
+    changes: { title: '¿Descartar los cambios?', message: 'Aún no se han guardado.' },
+    meal: { title: '¿Descartar esta comida?', message: 'Aún no está en tu diario.' },
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },

@@ -29,12 +29,12 @@ export function MealReview({ request, reply, initialPlacement, onRestart }: Meal
   const editor = useMealReview(request, reply, initialPlacement);
   const { review, summary, applyEdit, placement } = editor;
   const corrections = useCorrections(review.items);
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard('meal');
   const layoutRef = useRef<ReviewLayoutHandle>(null);
   const itemViews = useRef(new Map<string, View | null>());
 
   async function restart() {
-    if (!editor.isDirty || (await confirmDiscard())) onRestart();
+    if (await confirmDiscard()) onRestart();
   }
 
   function scrollToItem(id: string) {

@@ -16,12 +16,11 @@ export type ReviewEditor = ReturnType<typeof useMealReview>;
 export function useMealReview(request: MealRequest, reply: ScanReply, initialPlacement: Placement) {
   const { newId, scan } = useRuntime();
   const { returnToToday } = useLogFeedback();
-  const [initialReview] = useState(() => createReview(reply, newId));
-  const [review, setReview] = useState(initialReview);
+  const [review, setReview] = useState(() => createReview(reply, newId));
   const [placement, setPlacement] = useState(initialPlacement);
   const summary = summarizeReview(review);
-  const isDirty = review !== initialReview || placement !== initialPlacement;
-  const allowLeave = useLeaveGuard(isDirty);
+  // An unedited review is guarded too, because its scan has used the allowance.
+  const allowLeave = useLeaveGuard(true, 'meal');
 
   // The button remains pressable during the closing transition.
   const isSaved = useRef(false);
@@ -34,5 +33,5 @@ export function useMealReview(request: MealRequest, reply: ScanReply, initialPla
   });
 
   const applyEdit = (edit: ReviewEdit) => setReview(edit);
-  return { review, summary, applyEdit, placement, setPlacement, isDirty, save };
+  return { review, summary, applyEdit, placement, setPlacement, save };
 }
