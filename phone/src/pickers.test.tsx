@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createWrapper } from '../../tests/support/createWrapper';
 import { phonePickers } from './pickers';
@@ -16,7 +16,7 @@ async function openPicker(Picker, props) {
     wrapper: await createWrapper(),
   });
   if (Platform.OS === 'ios') return DateTimePicker.mock.lastCall[0];
-  fireEvent.press(screen.getByRole('button'));
+  await userEvent.press(screen.getByRole('button'));
   return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
