@@ -71,10 +71,20 @@ export async function ensureDatabase(url: string) {
   }
 }
 
+/** Without superuser rights, `WITH (FORCE)` fails while an autovacuum worker is connected. */
+async function dropDatabase(url: string, name: string) {
+  await administer(
+    url,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${name}' AND usename = current_user`,
+  );
+  await administer(url, `DROP DATABASE ${name}`);
+}
+
 /** An empty database of its own on the dev server, for a test or a benchmark. */
 export async function createScratchDatabase() {
   const name = `mesura_scratch_${randomBytes(8).toString('hex')}`;
   const url = withDatabase(devDatabaseUrl(), name);
   await administer(url, `CREATE DATABASE ${name}`);
-  return { url, drop: () => administer(url, `DROP DATABASE ${name} WITH (FORCE)`) };
+  return { url, drop: () => dropDatabase(url, name) };
 }
