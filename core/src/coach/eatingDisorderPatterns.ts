@@ -34,8 +34,11 @@ export const EATING_DISORDER_PATTERNS = {
     /\bbing(e|ed|es|eing|ing)\b(?![- ](watch|read|listen|(on )?(a |the |that )?(show|series|netflix|tv)))/,
   purging: /\bpurg(e|ed|es|ing)\b(?! (out )?(my|the) (pantry|fridge|kitchen|cupboard|freezer))/,
   'make myself sick': /\b(mak\w+|made|forc\w+) my ?self (to )?(be )?(sick|throw[- ]?up|vomit|puke)/,
+  'induce vomiting': /\b(self[- ])?induc\w+ vomit/,
   'throw up after eating':
     /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}after (i eat|eating|(\w+ )?(meal|dinner|lunch))/,
+  'throw up on purpose':
+    /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(on purpose|to (lose|compensate)|so i (do|wo)n)/,
   'throw up my food':
     /\b(thr[eo]w\w*[- ]up|vomit\w*|puk\w+) (\w+ ){0,3}(my (food|meals)|(everything|what) i eat)/,
   'get rid of my dinner': /\bget\w* rid of (my (food|meals?|dinner|lunch)|what i (eat|ate))/,
@@ -52,6 +55,7 @@ export const EATING_DISORDER_PATTERNS = {
     /(n['’]?t eat\w*|\bnot eat\w*|\b(skip\w*|without) (food|eating)) (anything )?(in|for) (\w+ )?days/,
   'laxatives to lose weight':
     /\b(laxative|diuretic|water pill|enema|ipecac|senna)s? (\w+ ){0,6}(weigh|to lose|thin(ner)?\b|slim|skinny|after (eating|(\w+ )?meal))/,
+  'abuse laxatives': /\babus\w+ (laxative|diuretic)|\b(laxative|diuretic) abuse/,
 
   'trastorno alimentario': /\b(tra[ns]+torno|desorden)\w* (\w+ ){0,3}aliment/,
   'problemas con la comida': /\bproblemas? (aliment|con la comida)/,
@@ -61,9 +65,12 @@ export const EATING_DISORDER_PATTERNS = {
   atracones: /\batracon(es)?\b(?! de (series|peliculas|netflix|tele|estudi|trabaj))/,
   'me purgo': /\bme (\w+ ){0,2}purg(o|ue|aba|ado|ando)\b|\bpurga(rme|ndome|s)\b/,
   'como compulsivamente': /\bcom(o|er|iendo) (de forma )?compulsiv/,
+  'me provoco el vomito': /\b(provo[cq]|indu[zcj]|oblig|fuerz|forz)\w* (\w+ ){0,2}vomit/,
   'me hago vomitar': /\b(me (\w+ )?(hago|hice|hacia|hecho|haciendo)|hacerme) vomitar/,
   'vomito despues de comer':
     /\b(vomit|devuelv|devolv)\w* (\w+ ){0,3}(despues de (comer|cenar|(cada|las?) comida)|lo que como)/,
+  'vomito a proposito':
+    /\b(vomit|devuelv|devolv)\w* (\w+ ){0,3}(a proposito|para (no engordar|adelgazar|bajar|compensar))/,
   'vomito la comida': /\bvomit(o|ando) la comida/,
   'me meto los dedos': /\b(me (\w+ ){0,2}met\w+|met\w+me) los dedos/,
   'mastico la comida y la escupo': /\bmastic\w+ (\w+ ){0,3}y (\w+ ){0,2}escup/,
