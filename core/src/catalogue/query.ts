@@ -46,11 +46,11 @@ export function searchWithFallback<Item>(query: string, search: (query: string) 
  * English, first in Spanish.
  */
 export function listBroaderQueries(query: string, language: Language): string[] {
-  const [mainFood = ''] = foldText(query).split(ACCOMPANIMENT);
+  const [mainFood = '', accompaniment] = foldText(query).split(ACCOMPANIMENT);
   const words = splitWords(simplifyQuery(mainFood));
   const headQueries = [2, 1]
     .filter((wordCount) => wordCount < words.length)
     .map((wordCount) => (language === 'es' ? words.slice(0, wordCount) : words.slice(-wordCount)))
     .map((headWords) => headWords.join(' '));
-  return [...listQueryVariants(mainFood), ...headQueries];
+  return accompaniment ? [...listQueryVariants(mainFood), ...headQueries] : headQueries;
 }

@@ -54,7 +54,8 @@ export function createCoach(deps: CoachDeps) {
     /** A message that requires an upgrade is not kept in the thread. */
     async sendMessage(text: string, kind: CoachRequest['kind'] = 'message') {
       const id = newId();
-      const requestBody = JSON.stringify(await buildRequest(deps, thread, kind, text));
+      const summary = await buildSummary(deps);
+      const requestBody = JSON.stringify(await buildRequest(deps, thread, kind, text, summary));
       const result = await thread.sendMessage({ id, text, requestBody });
       if (!result.ok) {
         if (requiresUpgrade(result.failure)) await thread.deleteMessage(id);
@@ -66,10 +67,17 @@ export function createCoach(deps: CoachDeps) {
     /** Repeats the stored request, so it is charged once, unless its summary is outdated. */
     async retryMessage(message: ChatMessage) {
       const storedRequest = parseRequest(message);
+      const summary = await buildSummary(deps);
       const request =
-        storedRequest && !isSummaryOutdated(storedRequest.input.summary, await buildSummary(deps))
+        storedRequest && !isSummaryOutdated(storedRequest.input.summary, summary)
           ? storedRequest
-          : await buildRequest(deps, thread, storedRequest?.kind ?? 'message', message.text);
+          : await buildRequest(
+              deps,
+              thread,
+              storedRequest?.kind ?? 'message',
+              message.text,
+              summary,
+            );
       const result = await thread.sendMessage({ ...message, requestBody: JSON.stringify(request) });
       if (!result.ok) await addAdviceIfNeeded(message.text);
       return result;

@@ -3,7 +3,7 @@ import { omitClockFields, type CoachSummary } from '@mesura/core/coach/summary';
 import type { CoachMessageInput, CoachReviewInput } from '@mesura/core/contract/coach';
 import type { ChatThread } from '../chat/thread';
 import type { CoachDeps } from './deps';
-import { buildRecentDays, buildSummary, requireProfile } from './summary';
+import { buildRecentDays, requireProfile } from './summary';
 
 export type CoachRequest = { input: { summary: CoachSummary } } & (
   { kind: 'message'; input: CoachMessageInput } | { kind: 'review'; input: CoachReviewInput }
@@ -37,9 +37,10 @@ export async function buildRequest(
   thread: ChatThread,
   kind: CoachRequest['kind'],
   text: string,
+  summary: CoachSummary,
 ): Promise<CoachRequest> {
   const context = {
-    summary: await buildSummary(deps),
+    summary,
     language: deps.language(),
     units: requireProfile(deps).units,
     requestId: deps.newId(),

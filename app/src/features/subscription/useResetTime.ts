@@ -1,4 +1,5 @@
 import { addDays, dayOf, instantOf } from '@mesura/core/days';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,7 +10,9 @@ export function useResetTime() {
   const { t } = useTranslation('subscription');
   const format = useFormat();
   const timeZone = useTimeZone();
-  const midnight = instantOf(addDays(useToday(), 1), 0, timeZone);
+  const today = useToday();
+  // Pages with a text field render on every keystroke, and `instantOf` calls Intl.
+  const midnight = useMemo(() => instantOf(addDays(today, 1), 0, timeZone), [timeZone, today]);
   const resetsAt = useStore(useRuntime().subscription.usageStore, (state) => state.resetsAt);
 
   if (resetsAt === null || resetsAt === midnight) return t('resetTime.midnight');
