@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@mesura/core/days';
+import { blockDatabase } from '../support/diary';
 import { expect, test } from '../support/journey';
 
 async function startFirstFast(app) {
@@ -73,13 +74,9 @@ test.describe('on the Fasting tab', () => {
   test('every stepper tap counts while a save is pending', async ({ app, page }) => {
     await page.getByRole('radio', { name: 'Custom' }).click();
     await app.button('Decrease Fasting goal').waitFor();
-    const blockingWrite = await page.evaluateHandle(() => {
-      const { promise, resolve } = Promise.withResolvers();
-      void mesuraDev.runtime.db.write(() => promise);
-      return { finish: resolve };
-    });
+    const unblockDatabase = await blockDatabase(page);
     for (let tapCount = 0; tapCount < 3; tapCount++) await app.tap('Decrease Fasting goal');
-    await blockingWrite.evaluate(({ finish }) => finish());
+    await unblockDatabase();
 
     await expect(app.text('13 h fast, 11 h eating window')).toBeVisible();
   });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LoadError } from '@/components/food/LoadError';
 import { ListGroup } from '@/components/ListGroup';
+import { TILE_ROW_HEIGHT } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useFoodHistory } from '@/features/diary/hooks';
 import { useRuntime } from '@/runtime/context';
@@ -15,9 +16,9 @@ import { SuggestionRow } from './SuggestionRow';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 8;
-const ROW_HEIGHT = size.tile + 2 * space.sm;
 /** The initial rows, their dividers and "Show more". */
-const INITIAL_LIST_HEIGHT = INITIAL_ROW_COUNT * ROW_HEIGHT + (INITIAL_ROW_COUNT - 1) + size.touch;
+const INITIAL_LIST_HEIGHT =
+  INITIAL_ROW_COUNT * TILE_ROW_HEIGHT + (INITIAL_ROW_COUNT - 1) + size.touch;
 
 export function QuickAdd({ placement }: { placement: Placement }) {
   const { t } = useTranslation('addFood');

@@ -3,6 +3,7 @@ import type { SearchScope } from '@mesura/core/diary/search';
 import { startTransition, useCallback, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TILE_ROW_HEIGHT } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { size, space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
@@ -10,7 +11,7 @@ import { ScopeChips } from './ScopeChips';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 
-const MIN_ROW_HEIGHT = size.tile + 2 * space.sm + 1;
+const MIN_ROW_HEIGHT = TILE_ROW_HEIGHT + 1;
 /** The page title, the field, the scope chips and the first group's title. */
 const MIN_HEIGHT_ABOVE_ROWS = 4 * size.touch + space.lg;
 
