@@ -188,7 +188,8 @@ test('the suggested target is applied only when tapped', async ({ app, page }) =
 test("applying the suggested target dismisses the formula's offer", async ({ app, page }) => {
   await openProgress({ app, page }, { dayCount: 30 });
   await becomePro(page);
-  await addWeight({ app, page }, '80');
+  // A much lower weight would bring the suggestion to the current target, and hide its button.
+  await addWeight({ app, page }, '83.9');
   await expect(app.button('Use new targets')).toBeVisible();
   await app.tap(/^Use [\d,]+ kcal$/);
 
