@@ -98,6 +98,18 @@ describe('response', () => {
   });
 
   test.each([
+    ['message.refusal', { refusal: 'No.' }],
+    [
+      'a filtered reply',
+      { rawBody: '{"choices":[{"finish_reason":"content_filter","message":{}}]}' },
+    ],
+    ['a filtered prompt', { status: 400, rawBody: '{"error":{"code":"content_filter"}}' }],
+  ])('%s is a refusal', async (_description, reply) => {
+    server.always(reply);
+    await expect(callModel()).rejects.toMatchObject({ kind: 'refusal' });
+  });
+
+  test.each([
     ['headers', { hang: true }],
     ['body', { trickle: true }],
   ])('the abort signal ends the wait for the response %s', async (_part, reply) => {

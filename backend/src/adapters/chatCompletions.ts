@@ -10,12 +10,14 @@ const completion = z.object({
   choices: z.array(
     z.object({
       finish_reason: z.string().nullish(),
-      message: z.object({ content: z.string(), refusal: z.string().nullish() }),
+      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
     }),
   ),
 });
 
-const UNFINISHED = ['length', 'content_filter'];
+/** The body of Azure OpenAI's status 400 for a filtered prompt. */
+const contentFilterError = z.object({ error: z.object({ code: z.literal('content_filter') }) });
+
 const PHOTO_URL_PREFIX = 'data:image/jpeg;base64,';
 /** Message text cannot contain this, because JSON escapes its quotes. */
 const PHOTO_URL_JSON = `"url":"${PHOTO_URL_PREFIX}`;
@@ -28,10 +30,11 @@ class ProviderStatusError extends Error {
 
 function extractText(reply: unknown): string {
   const choice = completion.safeParse(reply).data?.choices[0];
-  const text = withoutReasoning(choice?.message.content ?? '');
-  if (!text || choice?.message.refusal || UNFINISHED.includes(choice?.finish_reason ?? '')) {
-    throw new ModelError('unusable');
+  if (choice?.message.refusal || choice?.finish_reason === 'content_filter') {
+    throw new ModelError('refusal');
   }
+  const text = withoutReasoning(choice?.message.content ?? '');
+  if (!text || choice?.finish_reason === 'length') throw new ModelError('unusable');
   return text;
 }
 
@@ -111,13 +114,15 @@ export function createChatModel(settings: ModelSettings): Model {
       headersTimeout: 0,
     });
     if (statusCode === 200) return body.json();
-    await body.dump();
+    const errorBody = await body.json().catch(() => undefined);
+    if (contentFilterError.safeParse(errorBody).success) throw new ModelError('refusal');
     throw new ProviderStatusError(statusCode);
   }
 
   return {
     async complete(request, signal) {
       const reply = await fetchCompletion(request, signal).catch((cause: unknown) => {
+        if (cause instanceof ModelError) throw cause;
         throw new ModelError(signal.aborted ? 'timeout' : 'unavailable', cause);
       });
       return extractText(reply);

@@ -23,6 +23,7 @@ export type Ask = (request: ModelRequest) => Promise<string>;
 // A provider's own 401 or 429 is never passed on: the app would sign out or open the Paywall.
 const failures = {
   unusable: [502, AI_UNUSABLE, 'The AI gave no usable answer.'],
+  refusal: [502, AI_UNUSABLE, 'The AI declined to answer.'],
   unavailable: [503, AI_UNAVAILABLE, 'The AI is not available right now.'],
   timeout: [504, AI_TIMEOUT, 'The AI took too long.'],
 } as const;
