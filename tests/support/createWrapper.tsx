@@ -1,7 +1,7 @@
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { FormatProvider } from '@/components/FormatProvider';
 import { LayerHost } from '@/components/Layer';
+import { FormatProvider } from '@/features/profile/components/FormatProvider';
 import { RuntimeContext } from '@/runtime/context';
 import { openTestRuntime } from './runtime';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { space } from '@/styles/tokens';
-import { LoadError } from './food/LoadError';
+import { LoadError } from './LoadError';
 import { Spinner } from './Spinner';
 
 /** The placeholder for a `useLoaded` query that has no data: a spinner, or an error with a retry. */

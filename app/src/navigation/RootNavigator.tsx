@@ -7,8 +7,7 @@ import { WelcomePage } from '@/pages/welcome';
 import { useRuntime } from '@/runtime/context';
 import { getDefaultPresentation } from './getDefaultPresentation';
 import { PageFrame } from './PageFrame';
-import { screens } from './screens';
-import type { ScreenEntry } from './screens/types';
+import { screens, type ScreenEntry } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();

@@ -1,6 +1,5 @@
 import type { Route } from '@react-navigation/native';
-import { screens } from './screens';
-import type { ScreenEntry } from './screens/types';
+import { screens, type ScreenEntry } from './screens';
 
 function isModalRoute({ name }: Route<string>) {
   const screensByName: Record<string, ScreenEntry<never>> = screens;

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useId, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useLayers } from '@/components/Layer';
 import { useRuntime } from '@/runtime/context';
-import { ConsentSheet } from './ConsentSheet';
+import { ConsentSheet } from './components/ConsentSheet';
 
 /**
  * Returns a function to await before an AI request. It resolves to whether consent is granted,

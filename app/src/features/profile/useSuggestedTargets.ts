@@ -1,10 +1,10 @@
 import { roundTo } from '@mesura/core/numbers';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { useProfile } from '@/hooks/useProfile';
 import { useRuntime, useToday } from '@/runtime/context';
 import { targetsOf } from '.';
 import { computeTargets } from './personalDetails';
+import { useProfile } from './useProfile';
 
 /** Smaller changes are within day-to-day fluctuation. */
 const OFFER_THRESHOLD_KG = 1;

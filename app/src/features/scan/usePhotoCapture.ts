@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Camera } from '@/components/camera/useCamera';
+import type { Camera } from '@/features/camera/useCamera';
 import { useAction } from '@/hooks/useAction';
 import { pickGalleryPhoto } from './photos';
 

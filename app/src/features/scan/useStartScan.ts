@@ -1,5 +1,5 @@
 import { usePaywall } from '@/features/subscription/hooks';
-import type { ScanParams, ScanTarget } from '@/navigation/params/scan';
+import type { ScanTarget } from '@/navigation/params';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 
@@ -13,14 +13,14 @@ export function useStartScan({ replace = false } = {}) {
   const navigation = useNavigator();
   const openPaywall = usePaywall();
 
-  async function checkAccess(page: keyof ScanParams) {
+  async function checkAccess(page: 'ScanPhoto' | 'DescribeMeal') {
     if (page === 'DescribeMeal') return subscription.isPro() || openPaywall('earlyAccess');
     // A purchase is impossible offline, and the scan page shows the offline message.
     if (!network.isOnline()) return true;
     return subscription.allowance('scans').left > 0 || openPaywall('scans');
   }
 
-  return async (target: ScanTarget, page: keyof ScanParams = 'ScanPhoto') => {
+  return async (target: ScanTarget, page: 'ScanPhoto' | 'DescribeMeal' = 'ScanPhoto') => {
     if (!(await checkAccess(page))) return;
     if (replace) navigation.replace(page, target);
     else navigation.navigate(page, target);

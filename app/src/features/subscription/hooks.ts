@@ -2,7 +2,7 @@ import { isProStatus } from '@mesura/core/subscription/entitlement';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useSetting } from '@/db/settings';
-import type { PaywallReason } from '@/navigation/params/subscription';
+import type { PaywallReason } from '@/navigation/params';
 import { useVisit } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { readMeter } from '.';

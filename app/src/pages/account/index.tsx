@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AccountSummary } from '@/components/account/AccountSummary';
-import { LocalDiaryNotice } from '@/components/account/LocalDiaryNotice';
-import { SignInOptions } from '@/components/account/SignInOptions';
 import { Card } from '@/components/Card';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
+import { AccountSummary } from '@/features/account/components/AccountSummary';
+import { LocalDiaryNotice } from '@/features/account/components/LocalDiaryNotice';
+import { SignInOptions } from '@/features/account/components/SignInOptions';
 import { useSignedInAccount } from '@/features/account/hooks';
 import { space } from '@/styles/tokens';
 import { AccountActions } from './components/AccountActions';

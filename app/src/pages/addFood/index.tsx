@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
-import { SlotPicker } from '@/components/food/SlotPicker';
 import { Sheet } from '@/components/Sheet';
+import { SlotPicker } from '@/features/diary/components/SlotPicker';
 import { useShownDay } from '@/features/diary/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import type { PageProps } from '@/navigation/params';

@@ -6,7 +6,7 @@ import { EditorButtons } from '@/components/EditorButtons';
 import { FieldError } from '@/components/FieldError';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { FastingHoursField } from '@/features/fasting/FastingHoursField';
+import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 import { DraftSummary } from './components/DraftSummary';

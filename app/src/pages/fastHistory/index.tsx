@@ -4,8 +4,8 @@ import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
-import { EmptyFastHistory } from '@/features/fasting/EmptyFastHistory';
-import { FastRow, getEndDay } from '@/features/fasting/FastRow';
+import { EmptyFastHistory } from '@/features/fasting/components/EmptyFastHistory';
+import { FastRow, getEndDay } from '@/features/fasting/components/FastRow';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
-import { TargetBreakdown } from '@/components/targets/TargetBreakdown';
-import { TargetOffer } from '@/components/targets/TargetOffer';
-import { TargetsCard } from '@/components/targets/TargetsCard';
 import { targetsOf } from '@/features/profile';
+import { TargetBreakdown } from '@/features/profile/components/TargetBreakdown';
+import { TargetOffer } from '@/features/profile/components/TargetOffer';
+import { TargetsCard } from '@/features/profile/components/TargetsCard';
 import { toPerson } from '@/features/profile/personalDetails';
+import { useProfile } from '@/features/profile/useProfile';
 import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
-import { useProfile } from '@/hooks/useProfile';
 import { useRuntime, useToday } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 import { DetailsSection } from './components/DetailsSection';

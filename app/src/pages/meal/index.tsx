@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteButton } from '@/components/food/DeleteButton';
-import { RecordPlaceholder } from '@/components/food/RecordPlaceholder';
-import { usePlacementText } from '@/components/food/usePlacementText';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
+import { DeleteButton } from '@/features/diary/components/DeleteButton';
+import { RecordPlaceholder } from '@/features/diary/components/RecordPlaceholder';
+import { usePlacementText } from '@/features/diary/usePlacementText';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';

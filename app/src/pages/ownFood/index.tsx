@@ -1,7 +1,7 @@
 import { findBundledProduct } from '@mesura/core/barcode/products';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordPlaceholder } from '@/components/food/RecordPlaceholder';
+import { RecordPlaceholder } from '@/features/diary/components/RecordPlaceholder';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
-import { TargetOffer } from '@/components/targets/TargetOffer';
+import { TargetOffer } from '@/features/profile/components/TargetOffer';
 import { IntakeCard } from './components/IntakeCard';
 import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';

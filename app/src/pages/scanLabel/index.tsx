@@ -1,6 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
-import { ScanningView } from '@/components/camera/ScanningView';
+import { ScanningView } from '@/features/camera/components/ScanningView';
 import { PhotoCamera } from '@/features/scan/components/PhotoCamera';
 import { ScanFailureView } from '@/features/scan/components/ScanFailureView';
 import { ScanHeader } from '@/features/scan/components/ScanHeader';

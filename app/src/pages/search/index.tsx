@@ -1,8 +1,8 @@
 import type { Portion } from '@mesura/core/diary/portion';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoggingHeader } from '@/components/food/LoggingHeader';
 import { PageHeader } from '@/components/PageHeader';
+import { LoggingHeader } from '@/features/diary/components/LoggingHeader';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PageProps } from '@/navigation/params';

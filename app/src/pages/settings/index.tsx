@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { ListGroup } from '@/components/ListGroup';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { DeleteAccountRow } from '@/features/account/components/DeleteAccountRow';
 import { space } from '@/styles/tokens';
 import { AboutRow } from './components/AboutRow';
 import { AccountHeader } from './components/AccountHeader';

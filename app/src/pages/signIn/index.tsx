@@ -1,9 +1,9 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { LocalDiaryNotice } from '@/components/account/LocalDiaryNotice';
-import { SignInStep } from '@/components/account/SignInStep';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
+import { LocalDiaryNotice } from '@/features/account/components/LocalDiaryNotice';
+import { SignInStep } from '@/features/account/components/SignInStep';
 import { useEmailForm } from './hooks/useEmailForm';
 
 export function SignInPage() {

@@ -1,7 +1,7 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@mesura/core/signInCode';
 import { useTranslation } from 'react-i18next';
-import { SignInStep } from '@/components/account/SignInStep';
 import { Card } from '@/components/Card';
+import { SignInStep } from '@/features/account/components/SignInStep';
 import type { PageProps } from '@/navigation/params';
 import { CodeInput } from './components/CodeInput';
 import { ResendButton } from './components/ResendButton';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
-import { BenefitList } from '@/components/subscription/BenefitList';
-import { LegalLinks } from '@/components/subscription/LegalLinks';
-import { MembershipSummary } from '@/components/subscription/MembershipSummary';
 import { Text } from '@/components/Text';
+import { BenefitList } from '@/features/subscription/components/BenefitList';
+import { LegalLinks } from '@/features/subscription/components/LegalLinks';
+import { MembershipSummary } from '@/features/subscription/components/MembershipSummary';
 import { useMembership } from '@/features/subscription/useMembership';
 import { space } from '@/styles/tokens';
 import { PlanActions } from './components/PlanActions';

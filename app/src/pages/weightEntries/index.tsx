@@ -4,7 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
-import { WeightRow } from '@/features/weight/WeightRow';
+import { WeightRow } from '@/features/weight/components/WeightRow';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 import { EmptyWeightEntries } from './components/EmptyWeightEntries';

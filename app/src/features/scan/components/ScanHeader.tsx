@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CameraHeader, CameraTitle } from '@/components/camera/CameraHeader';
+import { CameraHeader, CameraTitle } from '@/features/camera/components/CameraHeader';
 import { useAllowance } from '@/features/subscription/hooks';
 
 /** A camera header that shows a free user's remaining photo scans under `title`. */

@@ -1,7 +1,7 @@
 import type { Placement } from '@mesura/core/diary/entry';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScanningView } from '@/components/camera/ScanningView';
+import { ScanningView } from '@/features/camera/components/ScanningView';
 import { MealReview } from '../review/MealReview';
 import { useFallbackActions } from '../useFallbackActions';
 import type { ScanFlow } from '../useScanFlow';

@@ -6,7 +6,7 @@ import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useIsPro } from '@/features/subscription/hooks';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import type { MealFix } from './useMealFix';
 
 export function FixSheet({ fix }: { fix: MealFix }) {

@@ -4,8 +4,8 @@ import { removeItem, setGrams, swapFood, type ReviewEdit } from '@mesura/core/re
 import { createFoodFromPortion, type ReviewItem } from '@mesura/core/review/review';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PortionCard } from '@/components/food/PortionCard';
 import { Tag } from '@/components/Tag';
+import { PortionCard } from '@/features/diary/components/PortionCard';
 import { usePickFoods } from '@/features/foods/usePickFoods';
 import { makeStyles } from '@/styles/theme';
 import { ItemSheet } from './ItemSheet';

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { PlacementFields } from '@/components/food/PlacementFields';
 import { Sheet } from '@/components/Sheet';
+import { PlacementFields } from '@/features/diary/components/PlacementFields';
 import type { ReviewEditor } from './useMealReview';
 
 /** Edits the meal's name, slot and date. Changes apply immediately, so closing loses nothing. */

@@ -1,7 +1,7 @@
 import type { Range } from '@mesura/core/numbers';
 import { View } from 'react-native';
-import { KcalText } from '@/components/food/KcalText';
 import { Text } from '@/components/Text';
+import { KcalText } from '@/features/foods/components/KcalText';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';

@@ -8,9 +8,9 @@ import { Animated, useWindowDimensions, View, type ScrollView } from 'react-nati
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/BottomBar';
-import { CameraHeader, CameraTitle } from '@/components/camera/CameraHeader';
-import { BlurredPhoto, TemporaryPhoto } from '@/components/camera/TemporaryPhoto';
 import { IconButton } from '@/components/IconButton';
+import { CameraHeader, CameraTitle } from '@/features/camera/components/CameraHeader';
+import { BlurredPhoto, TemporaryPhoto } from '@/features/camera/components/TemporaryPhoto';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { nativeDriver, useAnimatedValue, useReducedMotion } from '@/styles/motion';

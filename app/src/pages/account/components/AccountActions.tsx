@@ -1,13 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
 import { showToast } from '@/components/Toast';
+import { DeleteAccountRow } from '@/features/account/components/DeleteAccountRow';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useRuntime } from '@/runtime/context';
 
 export function AccountActions() {

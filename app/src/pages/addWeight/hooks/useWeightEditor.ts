@@ -3,10 +3,10 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import type { WeightEntry } from '@/db/schema/habits';
+import { useProfile } from '@/features/profile/useProfile';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useProfile } from '@/hooks/useProfile';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime, useToday } from '@/runtime/context';
 

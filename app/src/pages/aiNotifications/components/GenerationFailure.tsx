@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { ApiFailure } from '@/api/failure';
 import { Banner } from '@/components/Banner';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useRuntime } from '@/runtime/context';
 
 export function GenerationFailure({ failure }: { failure: ApiFailure }) {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip } from '@/components/Chip';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/features/profile/useProfile';
 import { useNow, useRuntime, useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChatBubble } from '@/components/chat/ChatBubble';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
+import { ChatBubble } from '@/features/chat/components/ChatBubble';
 import { layout } from '@/styles/layout';
 
 export function TypingIndicator() {

@@ -5,9 +5,9 @@ import type { ChatMessage } from '@/db/schema/chat';
 import { requiresUpgrade } from '@/features/coach';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall } from '@/features/subscription/hooks';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useAction } from '@/hooks/useAction';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
-import type { PaywallReason } from '@/navigation/params/subscription';
+import type { PaywallReason } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 
 export function useCoachChat() {

@@ -6,7 +6,7 @@ import type { ApiFailure } from '@/api/failure';
 import { Banner } from '@/components/Banner';
 import { showToast } from '@/components/Toast';
 import { useSignedInAccount } from '@/features/account/hooks';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useRuntime } from '@/runtime/context';
 import { DeletionCard } from './DeletionCard';
 

@@ -4,7 +4,7 @@ import { nutrientsIn, per100gOf } from '@mesura/core/diary/portion';
 import { applyPortionNutrients } from '@mesura/core/diary/typedNutrients';
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { useNutrientInputs } from '@/components/food/useNutrientInputs';
+import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
 
 /** Editor state for `entry`. The nutrient inputs hold the portion's values and scale with its amount. */
 export function useEntryForm(entry: FoodEntry) {

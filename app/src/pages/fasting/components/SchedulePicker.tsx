@@ -12,7 +12,7 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { showToast } from '@/components/Toast';
-import { FastingHoursField } from '@/features/fasting/FastingHoursField';
+import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';

@@ -2,11 +2,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { useResetTargets } from '@/components/targets/useResetTargets';
 import { Text } from '@/components/Text';
+import { useProfile } from '@/features/profile/useProfile';
+import { useResetTargets } from '@/features/profile/useResetTargets';
 import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
 import { useFormat } from '@/hooks/useFormat';
-import { useProfile } from '@/hooks/useProfile';
 import { space } from '@/styles/tokens';
 
 export function ResetTargets() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HeightField } from '@/components/profile/HeightField';
+import { HeightField } from '@/features/profile/components/HeightField';
 import type { StepProps } from '../hooks/useOnboarding';
 import { MeasurementCards } from './MeasurementCards';
 

@@ -6,8 +6,8 @@ import type { ApiFailure } from '@/api/failure';
 import { showToast } from '@/components/Toast';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall } from '@/features/subscription/hooks';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useAction } from '@/hooks/useAction';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime, useToday } from '@/runtime/context';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { benefits } from '@/components/subscription/benefits';
 import { Text } from '@/components/Text';
-import type { PaywallReason } from '@/navigation/params/subscription';
+import { benefits } from '@/features/subscription/benefits';
+import type { PaywallReason } from '@/navigation/params';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 

@@ -1,10 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { benefits } from '@/components/subscription/benefits';
-import { PlanPicker } from '@/components/subscription/PlanPicker';
-import { NoticeCard } from '@/components/subscription/SubscriptionNotice';
-import type { PaywallReason } from '@/navigation/params/subscription';
+import { benefits } from '@/features/subscription/benefits';
+import { PlanPicker } from '@/features/subscription/components/PlanPicker';
+import { NoticeCard } from '@/features/subscription/components/SubscriptionNotice';
+import type { PaywallReason } from '@/navigation/params';
 import { isMeter, useHeadline } from '../hooks/useHeadline';
 import type { PaywallState } from '../hooks/usePaywallState';
 import { ComparisonTable } from './ComparisonTable';

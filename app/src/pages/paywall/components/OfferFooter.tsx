@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
-import { LegalLinks } from '@/components/subscription/LegalLinks';
-import { NoticeBanner } from '@/components/subscription/SubscriptionNotice';
 import { LimitedFontScale, Text } from '@/components/Text';
+import { LegalLinks } from '@/features/subscription/components/LegalLinks';
+import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { useManageInStore } from '@/features/subscription/useCheckout';
 import { usePlanText } from '@/features/subscription/usePlanText';
 import { useAction } from '@/hooks/useAction';

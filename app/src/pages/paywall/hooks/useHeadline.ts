@@ -2,7 +2,7 @@ import { FREE_DAILY, type Meter } from '@mesura/core/limits';
 import { useTranslation } from 'react-i18next';
 import { useAllowance } from '@/features/subscription/hooks';
 import { useResetTime } from '@/features/subscription/useResetTime';
-import type { PaywallReason } from '@/navigation/params/subscription';
+import type { PaywallReason } from '@/navigation/params';
 
 export const isMeter = (reason: PaywallReason): reason is Meter => reason in FREE_DAILY;
 

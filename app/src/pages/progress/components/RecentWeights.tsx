@@ -2,7 +2,7 @@ import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadStatus } from '@/components/LoadStatus';
 import { PreviewCard } from '@/components/PreviewCard';
-import { WeightRow } from '@/features/weight/WeightRow';
+import { WeightRow } from '@/features/weight/components/WeightRow';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';

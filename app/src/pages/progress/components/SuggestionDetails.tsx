@@ -9,9 +9,9 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { targetsOf } from '@/features/profile';
+import { useProfile } from '@/features/profile/useProfile';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useProfile } from '@/hooks/useProfile';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 

@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Timer from 'lucide-react-native/icons/timer';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
-import { slotIcons } from '@/components/food/slotIcons';
+import { slotIcons } from '@/features/diary/slotIcons';
 import { ReminderRow } from '@/features/reminders/components/ReminderRow';
 import { useRemindersState } from '@/features/reminders/hooks';
 import { useLanguage } from '@/hooks/useLanguage';

@@ -1,9 +1,9 @@
 import type { Placement } from '@mesura/core/diary/entry';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { CameraLayout } from '@/components/camera/CameraLayout';
-import { EmptyViewfinder } from '@/components/camera/EmptyViewfinder';
-import { NoticeCard } from '@/components/camera/NoticeCard';
+import { CameraLayout } from '@/features/camera/components/CameraLayout';
+import { EmptyViewfinder } from '@/features/camera/components/EmptyViewfinder';
+import { NoticeCard } from '@/features/camera/components/NoticeCard';
 import { useFallbackActions } from '@/features/scan/useFallbackActions';
 import { MealScanHeader } from './MealScanHeader';
 

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { AccountSummary } from '@/components/account/AccountSummary';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { AccountSummary } from '@/features/account/components/AccountSummary';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';

@@ -1,9 +1,9 @@
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
+import { useProfile } from '@/features/profile/useProfile';
 import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
 import { useFormat } from '@/hooks/useFormat';
-import { useProfile } from '@/hooks/useProfile';
 import { useNavigator } from '@/navigation/useNavigator';
 
 export function GoalsRow() {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ListRow } from '@/components/ListRow';
 import { useAccessDialog } from '@/features/health/useAccessDialog';
+import { useProfile } from '@/features/profile/useProfile';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useProfile';
 import { useRuntime } from '@/runtime/context';
 
 export function HealthSyncRow() {

@@ -1,4 +1,4 @@
-import { MembershipSummary } from '@/components/subscription/MembershipSummary';
+import { MembershipSummary } from '@/features/subscription/components/MembershipSummary';
 import { useNavigator } from '@/navigation/useNavigator';
 
 export function MembershipCard() {

@@ -6,7 +6,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/SelectRow';
 import { useSetting } from '@/db/settings';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/features/profile/useProfile';
 import { useRuntime } from '@/runtime/context';
 import { appearances, appearanceSetting } from '@/styles/appearance';
 

@@ -1,8 +1,8 @@
 import { emailAddress } from '@mesura/core/contract/auth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useAction } from '@/hooks/useAction';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 

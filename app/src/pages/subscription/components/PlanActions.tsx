@@ -7,9 +7,9 @@ import { Banner } from '@/components/Banner';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
-import { NoticeBanner } from '@/components/subscription/SubscriptionNotice';
 import { showToast } from '@/components/Toast';
 import type { CheckoutError } from '@/features/subscription/checkout';
+import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { useIsPro } from '@/features/subscription/hooks';
 import {
   findCheckoutError,

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { hasStatusNotice, NoticeBanner } from '@/components/subscription/SubscriptionNotice';
+import {
+  hasStatusNotice,
+  NoticeBanner,
+} from '@/features/subscription/components/SubscriptionNotice';
 import { useCheckoutState, useManageInStore } from '@/features/subscription/useCheckout';
 import { useMembership } from '@/features/subscription/useMembership';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApiResult } from '@/api/failure';
 import { showToast } from '@/components/Toast';
 import type { ChatMessage } from '@/db/schema/chat';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/runtime/context';
 

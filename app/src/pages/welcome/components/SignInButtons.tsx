@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { SignInOptions } from '@/components/account/SignInOptions';
 import { Banner } from '@/components/Banner';
+import { SignInOptions } from '@/features/account/components/SignInOptions';
 import { useSignedInAccount } from '@/features/account/hooks';
 import { useRuntime } from '@/runtime/context';
 import { DiaryConflictSheet } from './DiaryConflictSheet';

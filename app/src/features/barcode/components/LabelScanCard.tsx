@@ -1,0 +1,63 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { IconTile } from '@/components/IconTile';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import type { FoodForm } from '@/features/foods/useFoodForm';
+import { useAllowance, usePaywall } from '@/features/subscription/hooks';
+import { useAction } from '@/hooks/useAction';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useVisit } from '@/navigation/useNavigator';
+import { useOnline, useRuntime } from '@/runtime/context';
+
+/** Opens the ScanLabel page and fills `form` with its result. */
+export function LabelScanCard({ form }: { form: FoodForm }) {
+  const { t } = useTranslation(['barcode', 'common']);
+  const { labelStore } = useRuntime().barcodes;
+  const { left, limit } = useAllowance().scans;
+  const isOnline = useOnline();
+  const openPaywall = usePaywall();
+  const visit = useVisit();
+  const [isFilled, setFilled] = useState(false);
+  useAnnouncement(isFilled ? t('label.filled') : null);
+
+  const scanLabel = useAction(async () => {
+    Keyboard.dismiss();
+    const hasAccess = left > 0 || (await openPaywall('scans'));
+    if (!hasAccess) return;
+
+    labelStore.setState({ label: null });
+    await visit('ScanLabel', undefined);
+    const { label } = labelStore.getState();
+    if (!label) return;
+
+    form.setValues({ basis: 'per100g', nutrients: label.per100g });
+    if (label.name && !form.nameField.value.trim()) form.setValues({ name: label.name });
+    if (!form.gramsField.value.trim()) form.setValues({ grams: label.servingG });
+    form.setLabelServingG(label.servingG);
+    setFilled(true);
+  });
+
+  return (
+    <>
+      {isOnline ? (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={ScanText} tone="green" />}
+            title={t('label.open')}
+            subtitle={limit === null ? t('label.openHint') : t('label.cost', { left, limit })}
+            onPress={scanLabel.run}
+          />
+        </ListGroup>
+      ) : (
+        <Banner icon={WifiOff} title={t('common:failures.offline')} message={t('label.offline')} />
+      )}
+      {isFilled && <Banner tone="green" icon={CircleCheck} message={t('label.filled')} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Day } from '@mesura/core/days';
+import type { Placement } from '@mesura/core/diary/entry';
+import type { LegalDocumentName } from '@mesura/core/legal/document';
+import type { Slot } from '@mesura/core/nutrition';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WeightEntry } from '@/db/schema/habits';
+import type { FastDraft } from '@/features/fasting';
+
+/** Where in the diary a scanned meal will go. */
+export type ScanTarget = { date: Day; slot: Slot };
+
+export type PaywallReason =
+  | 'scans'
+  | 'coach'
+  | 'weeklyReview'
+  | 'ideas'
+  | 'aiNotifications'
+  | 'suggestedTarget'
+  | 'earlyAccess'
+  | 'settings';
+
+export type TabParams = {
+  Today: undefined;
+  Fasting: undefined;
+  Coach: undefined;
+  Progress: undefined;
+};
+
+export type RouteParams = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  AddFood: { slot?: Slot } | undefined;
+  ManualEntry: Placement & { barcode?: string; name?: string };
+  Search: Placement;
+  /** Opened through `usePickFoods`, which gets the choice back. */
+  PickFood: { query?: string; single?: boolean };
+  EditEntry: { id: string };
+  Meal: { id: string };
+  /** Without an `id`, a new Food. With a `barcode`, it starts from that bundled product. */
+  OwnFood: { id?: string; name?: string; barcode?: string };
+
+  ScanPhoto: ScanTarget;
+  DescribeMeal: ScanTarget;
+
+  ScanBarcode: Placement;
+  /** Opened by LabelScanCard, which receives the result. */
+  ScanLabel: undefined;
+
+  /** With `entry`, the sheet edits that entry. */
+  AddWeight: { entry: WeightEntry } | undefined;
+  WeightEntries: undefined;
+  /** Without `fast`, the sheet adds a past fast. */
+  EditFast: { fast: FastDraft } | undefined;
+  FastHistory: undefined;
+
+  Diet: undefined;
+  Pantry: undefined;
+
+  Reminders: undefined;
+  QuietHours: undefined;
+  AiNotifications: undefined;
+
+  Paywall: { reason: PaywallReason };
+  Subscription: undefined;
+  Legal: { document: LegalDocumentName };
+
+  Account: undefined;
+  DeleteAccount: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
+  Support: undefined;
+
+  Settings: undefined;
+  Goals: undefined;
+  About: undefined;
+
+  Backup: undefined;
+};
+
+export type PageProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -1,4 +1,0 @@
-export type CoachParams = {
-  Diet: undefined;
-  Pantry: undefined;
-};

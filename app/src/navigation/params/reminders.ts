@@ -1,5 +1,0 @@
-export type RemindersParams = {
-  Reminders: undefined;
-  QuietHours: undefined;
-  AiNotifications: undefined;
-};

@@ -1,1 +1,0 @@
-export type SettingsParams = { Settings: undefined; Goals: undefined; About: undefined };
