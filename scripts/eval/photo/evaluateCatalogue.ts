@@ -3,9 +3,10 @@ import { sum } from '@mesura/core/numbers';
 import { scaleNutrients } from '@mesura/core/nutrition';
 import { findCandidates } from '@mesura/core/recognition/catalogueStep';
 import { buildNameKey } from '@mesura/core/recognition/mealItem';
+import { formatPercent, formatTable } from '../table';
 import type { LabelledMeal, MealTotals } from './labels';
 import { sumTotals, type Prediction } from './metrics';
-import { ERROR_COLUMNS, formatPercent, formatPredictions, formatTable } from './report';
+import { ERROR_COLUMNS, formatPredictions } from './report';
 
 const LISTED_NAME_COUNT = 10;
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { ModelRequest } from '@mesura/backend/ai/model';
+import { ModelError, type Ask, type ModelRequest } from '@mesura/backend/ai/model';
 import { readJsonReply } from '@mesura/backend/ai/readReply';
 import { HttpError } from '@mesura/backend/http/HttpError';
 import { preparePhoto } from '@mesura/backend/scan/preparePhoto';
@@ -10,9 +10,9 @@ import { KCAL_PER_GRAM } from '@mesura/core/nutrition';
 import { likelyRange } from '@mesura/core/recognition/likelyRange';
 import { modelReply } from '@mesura/core/recognition/modelReply';
 import { z } from 'zod';
+import type { Recording } from '../recording';
 import { mealTotals, type LabelledMeal, type MealTotals } from './labels';
 import { scaleTotals, sumTotals, type Prediction } from './metrics';
-import type { FetchReply, RecordedReply } from './replyCache';
 
 const SCAN_INPUT = { language: 'en' } as const;
 const GRAM_OF_OIL = { grams: 1, kcal: KCAL_PER_GRAM.fatG, proteinG: 0, carbsG: 0, fatG: 1 };
@@ -30,9 +30,14 @@ const buildPlainRequest = (photo: Buffer): ModelRequest => ({
   maxTokens: 1000,
 });
 
+const PROMPTS = [
+  { name: 'scan', buildRequest: (photo: Buffer) => buildMealRequest(SCAN_INPUT, photo) },
+  { name: 'plain', buildRequest: buildPlainRequest },
+] as const;
+
 interface Method {
   name: string;
-  reply: 'scan' | 'plain';
+  prompt: (typeof PROMPTS)[number]['name'];
   estimateTotals(replyText: string, meal: LabelledMeal): MealTotals;
   rangeBasis?: Parameters<typeof likelyRange>[1];
 }
@@ -40,10 +45,10 @@ interface Method {
 const runPipeline = (replyText: string) => sumTotals(parseMeal(replyText, SCAN_INPUT).items);
 
 const METHODS: Method[] = [
-  { name: 'Pipeline', reply: 'scan', estimateTotals: runPipeline, rangeBasis: 'photo' },
+  { name: 'Pipeline', prompt: 'scan', estimateTotals: runPipeline, rangeBasis: 'photo' },
   {
     name: 'Pipeline, weighed',
-    reply: 'scan',
+    prompt: 'scan',
     estimateTotals(replyText, meal) {
       const totals = runPipeline(replyText);
       return scaleTotals(totals, meal.grams / totals.grams);
@@ -52,7 +57,7 @@ const METHODS: Method[] = [
   },
   {
     name: 'Scan prompt, unprocessed',
-    reply: 'scan',
+    prompt: 'scan',
     estimateTotals(replyText) {
       const { items, cookingOilG = 0 } = readJsonReply(replyText, modelReply);
       return sumTotals([...items, scaleTotals(GRAM_OF_OIL, cookingOilG)]);
@@ -60,7 +65,7 @@ const METHODS: Method[] = [
   },
   {
     name: 'Baseline: one-line prompt',
-    reply: 'plain',
+    prompt: 'plain',
     estimateTotals: (replyText) => readJsonReply(replyText, mealTotals),
   },
 ];
@@ -68,7 +73,7 @@ const METHODS: Method[] = [
 /** A failure is scored as `meanTotals`, so that failing on hard meals cannot lower the error. */
 function predictMeal(
   method: Method,
-  { text = '', latencyMs }: RecordedReply,
+  { text, latencyMs }: { text: string; latencyMs?: number },
   meal: LabelledMeal,
   meanTotals: MealTotals,
 ): Prediction {
@@ -89,27 +94,36 @@ async function readPhoto(photoPath: string) {
   });
 }
 
-interface PhotoEvaluationOptions {
-  photoDirectory: string;
-  fetchReply: FetchReply;
-  onProgress(completedCount: number): void;
-}
-
 /** Estimates each meal from its photo with the production pipeline and with the baselines. */
-export async function evaluatePhotos(meals: LabelledMeal[], options: PhotoEvaluationOptions) {
+export async function evaluatePhotos(
+  meals: LabelledMeal[],
+  photoDirectory: string,
+  recording: Recording,
+) {
   const meanTotals = scaleTotals(sumTotals(meals), 1 / meals.length);
-  const predictions: Prediction[] = [];
-  for (const [index, meal] of meals.entries()) {
-    const photo = await readPhoto(path.resolve(options.photoDirectory, meal.file));
-    const replies = {
-      scan: await options.fetchReply(buildMealRequest(SCAN_INPUT, photo)),
-      plain: await options.fetchReply(buildPlainRequest(photo)),
-    };
-    predictions.push(
-      ...METHODS.map((method) => predictMeal(method, replies[method.reply], meal, meanTotals)),
-      { method: 'Baseline: always the mean', meal, estimate: meanTotals },
-    );
-    options.onProgress(index + 1);
+
+  /** A model failure becomes an empty text, which every method scores as a failure. */
+  async function fetchReply(ask: Ask, request: ModelRequest) {
+    const text = await ask(request).catch((error: unknown) => {
+      if (error instanceof ModelError) return '';
+      throw error;
+    });
+    return { text, latencyMs: recording.getLatencyMs(request) };
   }
-  return predictions;
+
+  // One case per request, so that an offline run writes both requests of a meal.
+  const cases = meals.flatMap((meal) => PROMPTS.map((prompt) => ({ meal, prompt })));
+  const predictions = await recording.runCases(cases, async ({ meal, prompt }, ask) => {
+    const photo = await readPhoto(path.resolve(photoDirectory, meal.file));
+    const reply = await fetchReply(ask, prompt.buildRequest(photo));
+    return METHODS.filter((method) => method.prompt === prompt.name).map((method) =>
+      predictMeal(method, reply, meal, meanTotals),
+    );
+  });
+  const meanPredictions = meals.map((meal): Prediction => ({
+    method: 'Baseline: always the mean',
+    meal,
+    estimate: meanTotals,
+  }));
+  return [...predictions.flat(), ...meanPredictions];
 }

@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { createNumberSchema } from '@mesura/core/recognition/modelReply';
 import { z } from 'zod';
+import { readJsonLines } from '../jsonLines';
 
 const grams = createNumberSchema('g').pipe(z.number().nonnegative());
 const kcal = createNumberSchema('kcal').pipe(z.number().nonnegative());
@@ -15,24 +15,9 @@ const labelledMeal = mealTotals.extend({
 });
 export type LabelledMeal = z.output<typeof labelledMeal>;
 
-function parseLabel(line: string, location: string): LabelledMeal {
-  try {
-    return labelledMeal.parse(JSON.parse(line));
-  } catch (error) {
-    const reason =
-      error instanceof z.ZodError
-        ? z.prettifyError(error)
-        : 'expected one JSON object per line, encoded as UTF-8';
-    throw new Error(`${location}: ${reason}`);
-  }
-}
-
 /** Reads a JSON Lines file with one weighed meal per line. */
 export function readLabels(labelsPath: string): LabelledMeal[] {
-  const meals = new TextDecoder()
-    .decode(readFileSync(labelsPath))
-    .split(/\r\n?|\n/)
-    .flatMap((line, index) => (line.trim() ? parseLabel(line, `${labelsPath}:${index + 1}`) : []));
+  const meals = readJsonLines(labelsPath, labelledMeal);
   if (meals.length === 0) throw new Error(`${labelsPath}: expected at least one meal`);
   return meals;
 }

@@ -1,4 +1,5 @@
 import { quantile } from '@mesura/core/numbers';
+import { formatPercent, formatTable } from '../table';
 import { computeBias, computeError, computeRangeCoverage, type Prediction } from './metrics';
 
 type Columns = Record<string, (predictions: Prediction[]) => string>;
@@ -8,9 +9,6 @@ const MEAL_GROUPS: Record<string, (prediction: Prediction) => boolean> = {
   'Single foods': ({ meal }) => meal.ingredients.length === 1,
   'Mixed plates': ({ meal }) => meal.ingredients.length > 1,
 };
-
-export const formatPercent = (ratio: number) =>
-  Number.isFinite(ratio) ? `${(ratio * 100).toFixed(1)}%` : '–';
 
 function formatLatency(predictions: Prediction[], fraction: number) {
   const latenciesMs = predictions.flatMap(({ latencyMs }) => latencyMs ?? []);
@@ -33,16 +31,6 @@ export const PHOTO_COLUMNS: Columns = {
   p50: (predictions) => formatLatency(predictions, 0.5),
   p95: (predictions) => formatLatency(predictions, 0.95),
 };
-
-/** Aligns the first column left and the others right. */
-export function formatTable(header: string[], rows: string[][]) {
-  const widths = header.map((title, index) =>
-    Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),
-  );
-  const padCell = (cell: string, index: number) =>
-    index === 0 ? cell.padEnd(widths[index] ?? 0) : cell.padStart(widths[index] ?? 0);
-  return [header, ...rows].map((row) => row.map(padCell).join('  ')).join('\n');
-}
 
 function formatGroupTable(title: string, predictions: Prediction[], columns: Columns) {
   const methods = [...new Set(predictions.map(({ method }) => method))];
