@@ -167,3 +167,8 @@ describe('Android', () => {
     expect(resource._).toBe(`${API_URL}/legal/privacy`);
   });
 });
+
+test("Metro's cache version changes with EXPO_PUBLIC_API_URL", async () => {
+  const args = ['--print', "JSON.stringify(require('./metro.config').cacheVersion)", '--'];
+  expect(await runCli(args, 'https://other.example.com')).not.toBe(await runCli(args));
+});

@@ -1,5 +1,16 @@
 import fc from 'fast-check';
-import { addDays, dayOf, instantOf, isDay, mondayOf, nextMidnight, wallClock } from './days';
+import {
+  addDays,
+  clockTimeOf,
+  DAY_MS,
+  dayOf,
+  HOUR_MS,
+  instantOf,
+  isDay,
+  mondayOf,
+  nextMidnight,
+  wallClock,
+} from './days';
 
 test('just after and just before midnight in Los Angeles are the same day', () => {
   expect(dayOf(Date.parse('2027-01-07T00:10-08:00'), 'America/Los_Angeles')).toBe('2027-01-07');
@@ -28,4 +39,19 @@ test('the next midnight is the first instant of the next day in any zone', () =>
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test.each([
+  ['Europe/Madrid', '2027-03-28T01:00Z'],
+  ['Australia/Lord_Howe', '2027-04-03T15:00Z'],
+  ['America/St_Johns', '2010-03-14T03:31Z'],
+  ['America/Recife', '2000-10-15T02:00Z'],
+  ['Pacific/Apia', '2011-12-30T10:00Z'],
+])('wallClock equals Intl around the offset change in %s at %s', (timeZone, changeTime) => {
+  const intl = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  for (const distanceMs of [-8 * DAY_MS, -3 * DAY_MS, -HOUR_MS, -1, 0, HOUR_MS, 3 * DAY_MS]) {
+    const instant = Date.parse(changeTime) + distanceMs;
+    const { day, minutes } = wallClock(instant, timeZone);
+    expect(`${day} ${clockTimeOf(minutes)}`).toBe(intl.format(instant));
+  }
 });

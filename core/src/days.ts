@@ -58,7 +58,7 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-function zoneOffsetMs(instant: Instant, timeZone: string): number {
+function readZoneOffsetMs(instant: Instant, timeZone: string): number {
   const parts = zoneFormatter(timeZone).formatToParts(instant);
   const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
   // With hour12 off, some engines write midnight as 24.
@@ -67,9 +67,37 @@ function zoneOffsetMs(instant: Instant, timeZone: string): number {
   return wall - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 
+/** About 5.7 days. No zone changes its offset and changes it back within this interval. */
+const OFFSET_SAMPLE_INTERVAL_MS = 2 ** 13 * MINUTE_MS;
+const sampledOffsets = new Map<string, number>();
+
+function sampleZoneOffsetMs(instant: Instant, timeZone: string): number {
+  const key = `${timeZone.toLowerCase()}@${instant}`;
+  const offset = sampledOffsets.get(key) ?? readZoneOffsetMs(instant, timeZone);
+  sampledOffsets.set(key, offset);
+  return offset;
+}
+
+/**
+ * On Hermes each `formatToParts` is a synchronous native call, so offsets come from cached samples.
+ * An interval that contains an offset change is bisected towards `instant`.
+ */
+function getZoneOffsetMs(instant: Instant, timeZone: string): number {
+  let length = OFFSET_SAMPLE_INTERVAL_MS;
+  let start = Math.floor(instant / length) * length;
+  while (
+    length > MINUTE_MS &&
+    sampleZoneOffsetMs(start, timeZone) !== sampleZoneOffsetMs(start + length, timeZone)
+  ) {
+    length /= 2;
+    if (instant >= start + length) start += length;
+  }
+  return sampleZoneOffsetMs(start, timeZone);
+}
+
 /** What a calendar and a clock in that zone show; `minutes` counts from midnight. */
 export function wallClock(instant: Instant, timeZone: string): { day: Day; minutes: number } {
-  const wall = instant + zoneOffsetMs(instant, timeZone);
+  const wall = instant + getZoneOffsetMs(instant, timeZone);
   const day = utcDay(wall);
   return { day, minutes: Math.floor((wall - utcMidnight(day)) / MINUTE_MS) };
 }
@@ -79,10 +107,10 @@ export const dayOf = (instant: Instant, timeZone: string): Day => wallClock(inst
 /** When clocks change, a repeated time means its first occurrence and a skipped one moves forward. */
 export function instantOf(day: Day, minutes: number, timeZone: string): Instant {
   const wall = utcMidnight(day) + minutes * MINUTE_MS;
-  const before = wall - zoneOffsetMs(wall - DAY_MS, timeZone);
-  const after = wall - zoneOffsetMs(wall + DAY_MS, timeZone);
+  const before = wall - getZoneOffsetMs(wall - DAY_MS, timeZone);
+  const after = wall - getZoneOffsetMs(wall + DAY_MS, timeZone);
   if (before === after) return before;
-  return [before, after].find((each) => each + zoneOffsetMs(each, timeZone) === wall) ?? before;
+  return [before, after].find((each) => each + getZoneOffsetMs(each, timeZone) === wall) ?? before;
 }
 
 export const nextMidnight = (instant: Instant, timeZone: string): Instant =>
