@@ -8,13 +8,18 @@ import { requireApiUrl } from './config/apiUrl';
 import { registerBackgroundWork } from './src/backgroundWork';
 import { createStoreBilling } from './src/billing';
 import { createDeviceServices } from './src/deviceServices';
+import { createPhoneErrorLog, recordUncaughtErrors } from './src/errorLog';
 import { createPhonePush } from './src/push';
+
+const errorLog = createPhoneErrorLog();
+recordUncaughtErrors(errorLog);
 
 const openRuntime = openOnce(async () =>
   createRuntime({
     ...createDeviceServices(),
     apiUrl: requireApiUrl(process.env.EXPO_PUBLIC_API_URL),
     billing: createStoreBilling(),
+    errorLog,
     push: createPhonePush(),
   }),
 );
@@ -28,5 +33,5 @@ function Root() {
 }
 
 void SplashScreen.preventAutoHideAsync();
-registerBackgroundWork(openRuntime);
+registerBackgroundWork(openRuntime, errorLog);
 registerRootComponent(Root);

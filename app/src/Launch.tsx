@@ -6,6 +6,7 @@ import { App } from './App';
 import { Recovery, type RecoveryCause } from './components/Recovery';
 import { useSystemTheme } from './components/ThemeProvider';
 import { NewerDatabaseError } from './db/migrate';
+import { logError } from './errors/logError';
 import { createTranslator } from './locales/createTranslator';
 import type { Runtime } from './runtime/createRuntime';
 import { watchReducedMotion } from './styles/motion';
@@ -39,7 +40,7 @@ export function Launch({ openRuntime, onReady }: LaunchProps) {
     if (state !== 'opening') return;
     void openRuntime()
       .then(setState, (error: unknown) => {
-        console.error(error);
+        logError('launch', error);
         setState(error instanceof NewerDatabaseError ? 'outdatedApp' : 'launch');
       })
       .then(onReady);

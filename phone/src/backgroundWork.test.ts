@@ -22,3 +22,12 @@ test.each([
   const [, runTask] = defineTask.mock.lastCall;
   expect(await runTask()).toBe(expected);
 });
+
+test('records a failed launch of the task', async () => {
+  const error = new Error('Failed');
+  const errorLog = { record: jest.fn() };
+  registerBackgroundWork(() => Promise.reject(error), errorLog);
+  const [, runTask] = defineTask.mock.lastCall;
+  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+  expect(errorLog.record).toHaveBeenCalledWith('background.launch', error);
+});

@@ -8,7 +8,10 @@ import { phoneSecureStorage } from './secureStorage';
 import { createPhoneSystem } from './system';
 
 /** The adapters that a release and a development build have in common. */
-export const createDeviceServices = (): Omit<Services, 'apiUrl' | 'billing' | 'push'> => ({
+export const createDeviceServices = (): Omit<
+  Services,
+  'apiUrl' | 'billing' | 'errorLog' | 'push'
+> => ({
   appleSignIn: createPhoneAppleSignIn(),
   clock: phoneClock,
   files: phoneFiles,

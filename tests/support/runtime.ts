@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createErrorLog } from '@/errors/createErrorLog';
 import { createRuntime } from '@/runtime/createRuntime';
 import { openDatabaseAsync, switchPhone } from './sqliteInMemory';
 
@@ -23,6 +25,11 @@ function createTestClock(startsAt: string, startZone: string) {
     travel: (timeZone: string) => jump(now, timeZone),
   };
 }
+
+export const createMemoryStorage = (text: string | null = null) => ({
+  read: () => text,
+  write: (newText: string) => void (text = newText),
+});
 
 /** A port that the test does not care about: listeners never fire and calls resolve to nothing. */
 const idlePort = () =>
@@ -50,6 +57,7 @@ export async function openTestRuntime({
     appleSignIn: { isAvailable: false },
     billing: idlePort(),
     clock,
+    errorLog: createErrorLog(createMemoryStorage(), clock),
     files: idlePort(),
     healthStore: idlePort(),
     pickers: { DayPicker: () => null, TimePicker: () => null },
@@ -59,7 +67,7 @@ export async function openTestRuntime({
       write: async (key, value) => void secrets.set(key, value),
       remove: async (key) => void secrets.delete(key),
     },
-    system: { openSettings: async () => undefined },
+    system: { readRegion: () => SAMPLE_REGIONS.GB, openSettings: async () => undefined },
     ...overrides,
   };
   const phone = randomUUID();

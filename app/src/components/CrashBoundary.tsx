@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { logError } from '@/errors/logError';
 import { Recovery } from './Recovery';
 
 interface CrashBoundaryProps {
@@ -11,6 +12,10 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
   override state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
+
+  override componentDidCatch(error: unknown) {
+    logError('crash.render', error);
+  }
 
   override render() {
     if (!this.state.crashed) return this.props.children;

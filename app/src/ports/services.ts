@@ -1,6 +1,7 @@
 import type { AppleSignIn } from './appleSignIn';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
+import type { ErrorLog } from './errorLog';
 import type { Files } from './files';
 import type { HealthStore } from './healthStore';
 import type { Pickers } from './pickers';
@@ -14,6 +15,7 @@ export interface Services {
   appleSignIn: AppleSignIn;
   billing: Billing;
   clock: Clock;
+  errorLog: ErrorLog;
   files: Files;
   healthStore: HealthStore;
   pickers: Pickers;

@@ -6,10 +6,12 @@ import { createNetwork } from '@/api/network';
 import { openSession } from '@/api/session';
 import { createDatabase, openConnection } from '@/db/database';
 import { openSettings } from '@/db/settings';
+import { setErrorLog } from '@/errors/logError';
 import { createTranslator } from '@/locales/createTranslator';
 import type { Services } from '@/ports/services';
 import { createCalendar } from './calendar';
 import { createEvents } from './events';
+import { createRegionStore } from './region';
 
 /** What every feature is built on. */
 export type Foundation = Awaited<ReturnType<typeof openFoundation>>;
@@ -43,7 +45,8 @@ async function openStorage(secureStorage: Services['secureStorage']) {
 }
 
 export async function openFoundation(services: Services) {
-  const { apiUrl, clock, secureStorage } = services;
+  const { apiUrl, clock, errorLog, secureStorage, system } = services;
+  setErrorLog(errorLog);
   const { db, settings, session } = await openStorage(secureStorage);
   const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
   const language = () => preferredLanguage([i18n.language]);
@@ -62,6 +65,7 @@ export async function openFoundation(services: Services) {
     events,
     network,
     calendar,
+    regionStore: createRegionStore(system, events),
     api: createApiClient({ apiUrl, network, session, language, timeZone: () => clock.timeZone() }),
     newId: (): string => randomUUID(),
   };

@@ -1,3 +1,4 @@
+import { getStackFrames } from '@mesura/core/errors/stackFrames';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { PinoLoggerOptions } from 'fastify/types/logger';
 
@@ -8,14 +9,6 @@ export interface LogStream {
 
 const MAX_CAUSE_DEPTH = 4;
 const IDENTIFIER = /^[\w.-]{1,64}$/;
-
-/** `error.stack` starts with the message, which may itself contain lines that resemble frames. */
-function getStackFrames({ stack = '', message }: Error) {
-  const messageIndex = stack.indexOf(message);
-  if (messageIndex < 0) return [];
-  const lines = stack.slice(messageIndex + message.length).split('\n');
-  return lines.map((line) => line.trim()).filter((line) => line.startsWith('at '));
-}
 
 /** Omits `message`: database, model and SMTP errors quote the user's input in it. */
 export function serializeError(error: unknown, depth = 0): object | undefined {

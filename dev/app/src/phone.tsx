@@ -1,5 +1,6 @@
 import { registerBackgroundWork } from '@mesura/phone/src/backgroundWork';
 import { createDeviceServices } from '@mesura/phone/src/deviceServices';
+import { createPhoneErrorLog, recordUncaughtErrors } from '@mesura/phone/src/errorLog';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Launch } from '@/Launch';
 import { createRuntime } from '@/runtime/createRuntime';
@@ -8,8 +9,12 @@ import { createLocalBilling } from './billing';
 import { devClock } from './clock/devClock';
 import { apiUrl } from './devApi';
 import { DevTools } from './DevTools';
+import { addConsoleOutput } from './errors/addConsoleOutput';
 import { PanelDrawer } from './panel/PanelDrawer';
 import { createNotifeePush } from './push/notifeePush';
+
+const errorLog = addConsoleOutput(createPhoneErrorLog());
+recordUncaughtErrors(errorLog);
 
 const openRuntime = openOnce(async () => {
   await devClock.load();
@@ -18,11 +23,12 @@ const openRuntime = openOnce(async () => {
     apiUrl,
     billing: createLocalBilling(),
     clock: devClock,
+    errorLog,
     push: createNotifeePush(),
   });
 });
 
-registerBackgroundWork(openRuntime);
+registerBackgroundWork(openRuntime, errorLog);
 
 export function Root() {
   return (

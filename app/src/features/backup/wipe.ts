@@ -1,16 +1,17 @@
 import type { Foundation } from '@/runtime/foundation';
 
 export function createWipe(deps: Foundation & { reload: () => Promise<void> }) {
-  const { db, reload, session, settings } = deps;
-  // The three stores share no transaction. `settings.clear()` resets this, so it runs last.
+  const { db, reload, services, session, settings } = deps;
+  // The stores share no transaction. `settings.clear()` resets this, so it runs last.
   const isWipeInProgress = settings.define('isWipeInProgress', false);
 
-  /** Deletes the database contents, the token and the settings. */
+  /** Deletes the database contents, the token, the error log and the settings. */
   async function wipe() {
     try {
       await isWipeInProgress.set(true);
       await db.clear();
       await session.end();
+      services.errorLog.clear();
       await settings.clear();
     } catch (error) {
       // The user sees the error and may keep logging, so a later launch must not delete anything.

@@ -8,6 +8,7 @@ import { apiUrl } from '../devApi';
 import { createLocalHealthStore } from '../health';
 import { createBrowserPush } from '../push/browserPush';
 import { exposeDevHandle } from './devHandle';
+import { browserErrorLog } from './errorLog';
 import { browserFiles } from './files';
 import { loadFonts } from './loadFonts';
 import { browserPickers } from './pickers';
@@ -29,6 +30,7 @@ export const openRuntime = openOnce(async () => {
     appleSignIn: createLocalAppleSignIn(),
     billing: createLocalBilling(),
     clock: devClock,
+    errorLog: browserErrorLog,
     files: browserFiles,
     healthStore: createLocalHealthStore(),
     pickers: browserPickers,
