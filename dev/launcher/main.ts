@@ -2,16 +2,30 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { devDatabaseUrl, ensureDatabase, SetupError } from '@mesura/dev-backend/postgres';
+import { loadReplay } from '@mesura/dev-backend/replay/loadReplay';
 import { startDevBackend } from '@mesura/dev-backend/startDevBackend';
+import { resolveArgumentPath } from '../../scripts/cli';
 import { expoCli, expoEnv } from '../../scripts/expoCli';
 import { lanAddress, requireFreePort, untilAnswering } from './addresses';
 
 const ENV_FILE = path.join(__dirname, '../../.env');
 
+const loadReplayArgument = (argument: string) =>
+  loadReplay(resolveArgumentPath(argument)).catch(({ message }: Error) => {
+    throw new SetupError(
+      `${message}\n--replay takes a directory with photos/ and replies/, or one file in its replies/.`,
+    );
+  });
+
 async function main() {
   if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
-  const forPhone = process.argv.includes('--phone');
+  const { values } = parseArgs({
+    options: { phone: { type: 'boolean' }, replay: { type: 'string' } },
+  });
+  const forPhone = values.phone;
+  const replay = values.replay === undefined ? undefined : await loadReplayArgument(values.replay);
   const publicHost = forPhone ? lanAddress() : '127.0.0.1';
   const apiPort = await requireFreePort('PORT', 3000);
   const appPort = await requireFreePort('APP_PORT', 8081);
@@ -23,6 +37,7 @@ async function main() {
     env: { PUBLIC_URL: apiUrl, ...process.env },
     host: forPhone ? '0.0.0.0' : publicHost,
     port: apiPort,
+    replay,
     onLogWarning: console.error,
   });
 

@@ -14,6 +14,8 @@ import { startMailbox } from './mailbox';
 import { startScriptedModel } from './model';
 import { addPanelRoutes } from './panelRoutes';
 import { addPlateRoutes } from './plates/routes';
+import type { Replay } from './replay/loadReplay';
+import { addReplayRoutes } from './replay/routes';
 import { createLocalStore } from './store';
 
 export const DEV_TEAM_EMAIL = 'team@mesura.test';
@@ -25,6 +27,8 @@ export interface DevBackendOptions {
   env?: Env;
   host?: string;
   port?: number;
+  /** Recorded replies, which the scripted model prefers to its scripts. */
+  replay?: Replay;
   /** Receives log lines at level warn or above. */
   onLogWarning?: (line: string) => void;
 }
@@ -35,15 +39,16 @@ export async function startDevBackend({
   env = {},
   host = '127.0.0.1',
   port = 0,
+  replay,
   onLogWarning,
 }: DevBackendOptions) {
   const [model, mailbox, apple] = await Promise.all([
-    startScriptedModel(),
+    startScriptedModel(replay?.findReply),
     startMailbox(),
     startFakeApple(),
   ]);
   const log = createLogBuffer(onLogWarning);
-  const scripted = !env.AI_BASE_URL;
+  const scripted = !env.AI_BASE_URL || replay !== undefined;
   const settings = readSettings({
     SUPPORT_TEAM_EMAILS: DEV_TEAM_EMAIL,
     ...env,
@@ -71,7 +76,8 @@ export async function startDevBackend({
   await app.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'DELETE'] });
   clock.addRoutes(app);
   store.addRoutes(app);
-  addPlateRoutes(app, model);
+  addPlateRoutes(app, model, replay);
+  addReplayRoutes(app, replay?.photos ?? []);
   addLabelRoutes(app);
   apple.addRoutes(app);
   addPanelRoutes(app, { db, clock, store });

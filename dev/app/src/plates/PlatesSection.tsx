@@ -5,12 +5,14 @@ import { useRuntime } from '@/runtime/context';
 import { apiUrl, devApi } from '../devApi';
 import { Action, Actions, Note, Section } from '../panel/parts';
 import { cameraFeed, getPlateFrameUrl } from './cameraFeed';
+import { ReplaySection } from './ReplaySection';
 
 type Plate = { id: string; name: string };
 
 const fetchPanelState = async () => ({
   ...(await devApi<{ plates: Plate[]; modes: string[]; mode: string }>('/plates')),
   ...(await devApi<{ scripted: boolean }>('/model')),
+  ...(await devApi<{ photoIds: string[] }>('/replay')),
 });
 
 function CameraFeedControls({ plates }: { plates: Plate[] }) {
@@ -50,38 +52,41 @@ export function PlatesSection() {
   if (!data) return null;
 
   return (
-    <Section title="Photo scans">
-      {Platform.OS === 'web' && <CameraFeedControls plates={data.plates} />}
-      <Note>Download a plate, then pick it under Gallery.</Note>
-      <Actions>
-        {data.plates.map(({ id }) => (
-          <Action
-            key={id}
-            label={`${id}.jpg`}
-            onPress={() => Linking.openURL(`${apiUrl}/dev/plates/${id}/download`)}
-          />
-        ))}
-      </Actions>
-      {data.scripted ? (
-        <>
-          <Note>
-            The model is scripted. Try the note “180 g rice, half is mine”, or on the bowl the fix
-            “that’s turkey, and there’s no cheese”. Its mode applies to every AI request:
-          </Note>
-          <Actions>
-            {data.modes.map((mode) => (
-              <Action
-                key={mode}
-                label={mode}
-                selected={mode === data.mode}
-                onPress={() => devApi('/plates/model-mode', { mode }).then(reload)}
-              />
-            ))}
-          </Actions>
-        </>
-      ) : (
-        <Note>Scans go to the model at AI_BASE_URL.</Note>
-      )}
-    </Section>
+    <>
+      <Section title="Photo scans">
+        {Platform.OS === 'web' && <CameraFeedControls plates={data.plates} />}
+        <Note>Download a plate, then pick it under Gallery.</Note>
+        <Actions>
+          {data.plates.map(({ id }) => (
+            <Action
+              key={id}
+              label={`${id}.jpg`}
+              onPress={() => Linking.openURL(`${apiUrl}/dev/plates/${id}/download`)}
+            />
+          ))}
+        </Actions>
+        {data.scripted ? (
+          <>
+            <Note>
+              The model is scripted. Try the note “180 g rice, half is mine”, or on the bowl the fix
+              “that’s turkey, and there’s no cheese”. Its mode applies to every AI request:
+            </Note>
+            <Actions>
+              {data.modes.map((mode) => (
+                <Action
+                  key={mode}
+                  label={mode}
+                  selected={mode === data.mode}
+                  onPress={() => devApi('/plates/model-mode', { mode }).then(reload)}
+                />
+              ))}
+            </Actions>
+          </>
+        ) : (
+          <Note>Scans go to the model at AI_BASE_URL.</Note>
+        )}
+      </Section>
+      <ReplaySection photoIds={data.photoIds} />
+    </>
   );
 }

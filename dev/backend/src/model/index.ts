@@ -13,7 +13,7 @@ import { ideaScripts } from './ideaScripts';
 import { labelScripts } from './labelScripts';
 import { mealScripts } from './mealScripts';
 import { notificationScripts } from './notificationScripts';
-import type { ScriptedRequest } from './script';
+import type { Script, ScriptedRequest } from './script';
 import { completionOf, readChatRequest } from './wire';
 
 const TRICKLE_MS = 50;
@@ -51,8 +51,11 @@ export async function runScripts(request: ScriptedRequest) {
   return undefined;
 }
 
-/** A Chat Completions server on loopback that answers from scripts, or as a test tells it to. */
-export async function startScriptedModel() {
+/**
+ * A Chat Completions server on loopback. It answers as a test tells it to, otherwise with
+ * `findRecordedReply`, otherwise from the scripts.
+ */
+export async function startScriptedModel(findRecordedReply?: Script) {
   const queued: QueuedReply[] = [];
   const requests: Received[] = [];
   const arrivals = new EventEmitter();
@@ -75,7 +78,11 @@ export async function startScriptedModel() {
     if (reply.rawBody !== undefined) response.end(reply.rawBody);
     else if (reply.status) response.end(JSON.stringify({ error: { message: 'Scripted error' } }));
     else if (reply.refusal) response.end(completionOf(reply));
-    else response.end(completionOf({ ...reply, text: reply.text ?? (await runScripts(request)) }));
+    else {
+      const text =
+        reply.text ?? (await findRecordedReply?.(request)) ?? (await runScripts(request));
+      response.end(completionOf({ ...reply, text }));
+    }
   }
 
   const server = createServer((incoming, response) => {

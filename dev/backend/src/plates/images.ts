@@ -1,5 +1,6 @@
 import path from 'node:path';
 import sharp from 'sharp';
+import { computeDistance, renderThumbnail } from '../thumbnails';
 import { plateIds, type PlateId } from './plates';
 
 /** A 9:16 frame, and the offset that puts a 900 px drawing's plate inside the viewfinder. */
@@ -10,7 +11,6 @@ const NAPKIN_CORNER = Buffer.from(`<svg width="900" height="1100">
   <path d="M0 899H490L0 1058Z" fill="#769687"/>
   <path d="M327 899L0 1005M364 899L0 1017" stroke="#c5d5cc" stroke-width="3"/>
 </svg>`);
-const THUMBNAIL_SIDE_PX = 16;
 /** The mean difference per colour channel (0–255) that resizing and re-encoding stay under. */
 const MAX_THUMBNAIL_DISTANCE = 10;
 
@@ -27,17 +27,6 @@ export function renderCameraFrame(id: PlateId) {
     .jpeg({ quality: 90 })
     .toBuffer();
 }
-
-const renderThumbnail = (image: Buffer | string) =>
-  sharp(image)
-    .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, { fit: 'fill' })
-    .removeAlpha()
-    .raw()
-    .toBuffer();
-
-const computeDistance = (first: Buffer, second: Buffer) =>
-  first.reduce((total, value, index) => total + Math.abs(value - (second[index] ?? 0)), 0) /
-  first.length;
 
 /** Returns the id of the drawing that `photo` shows, as a file or as a camera frame. */
 export async function identifyPlate(photo: Buffer): Promise<PlateId | undefined> {

@@ -3,6 +3,7 @@ import { MEAL_SCHEMA_NAME } from '@mesura/core/recognition/mealAnswer';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { QueuedReply, startScriptedModel } from '../model';
+import type { Replay } from '../replay/loadReplay';
 import { getPlateImagePath, identifyPlate, renderCameraFrame } from './images';
 import { plateIds, samplePlates } from './plates';
 
@@ -22,7 +23,7 @@ const plateParams = z.object({ id: z.enum(plateIds) });
 const modeBody = z.object({ mode: z.enum(Object.keys(MODEL_MODES)) });
 
 /** Serves the sample plates and the scripted model's failure modes to the dev panel. */
-export function addPlateRoutes(app: FastifyInstance, model: ScriptedModel) {
+export function addPlateRoutes(app: FastifyInstance, model: ScriptedModel, replay?: Replay) {
   let mode = 'Normal';
 
   app.get('/dev/plates', async () => ({
@@ -40,7 +41,9 @@ export function addPlateRoutes(app: FastifyInstance, model: ScriptedModel) {
   app.get('/dev/plates/last-scan', async () => {
     const lastRequest = model.requests.at(-1);
     const photo = lastRequest?.schemaName === MEAL_SCHEMA_NAME ? lastRequest.photo : undefined;
-    return { isUnknownPhoto: photo !== undefined && !(await identifyPlate(photo)) };
+    if (!photo) return { isUnknownPhoto: false };
+    const match = (await replay?.identifyPhoto(photo)) ?? (await identifyPlate(photo));
+    return { isUnknownPhoto: !match };
   });
 
   app.get('/dev/plates/:id/camera-frame', async (request, reply) =>
