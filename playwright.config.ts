@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { languages, type Language } from '@mesura/core/language';
 import { defineConfig, type ViewportSize } from '@playwright/test';
-import { getChromiumOptions, PHONE_VIEWPORT } from './tests/support/chromium';
+import { getChromiumOptions, PHONE_EMULATION, PHONE_VIEWPORT } from './tests/support/chromium';
 import type { ScreenshotOptions } from './tests/support/screenshots';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
@@ -42,7 +42,7 @@ export default defineConfig<ScreenshotOptions>({
   reporter: 'list',
   use: {
     launchOptions: getChromiumOptions(),
-    viewport: PHONE_VIEWPORT,
+    ...PHONE_EMULATION,
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',
     actionTimeout: 20_000,

@@ -64,7 +64,7 @@ test('sign-out revokes the token', async ({ app, page, backend }) => {
   await app.tap('Settings');
   await app.tap(/^ana@/);
   await app.tap('Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
 
   await expect(app.button('Continue without account')).toBeVisible();
   expect((await backend.as(token).get('/allowance')).statusCode).toBe(401);
@@ -138,7 +138,7 @@ test('Delete data wipes the phone while offline', async ({ app, page, backend, c
 
 test("the dev panel's Pro login is Pro on the server", async ({ app, page, backend }) => {
   await app.install();
-  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Pro user' }).click());
+  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Pro user' }).tap());
   await expect(getTodayTab(page)).toBeVisible();
 
   const allowance = await backend.as((await readCredentials(page)).token).get('/allowance');

@@ -30,7 +30,7 @@ test('acceptance check 4: a known barcode shows its name and per-100 g macros, a
     - text: /Open Food Facts/
   `);
 
-  await getAddButton(page).click();
+  await getAddButton(page).tap();
   await expectEatenKcal(page, 140);
   const entries = await page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'));
   expect(entries).toMatchObject([{ name: 'Cheerios', source: 'barcode', barcode: '016000275263' }]);
@@ -49,7 +49,7 @@ test('a barcode with an amount takes 4 actions', async ({ app, page }) => {
   const getActionCount = await startActionCounter(page);
   await openBarcodePage(app);
   await getField(page, 'Amount of Cheerios').fill('60');
-  await getAddButton(page).click();
+  await getAddButton(page).tap();
   await expectEatenKcal(page, 215);
   expect(await getActionCount()).toBe(4);
 });
@@ -92,7 +92,7 @@ test('offline, the photo camera switches to a working barcode scanner', async ({
 
 test.describe('with the camera denied', () => {
   test.beforeEach(async ({ app }) => {
-    await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
+    await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).tap());
     await openBarcodePage(app);
   });
 

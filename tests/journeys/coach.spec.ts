@@ -17,7 +17,7 @@ const mockLimitResponse = (page, reason) =>
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();
-  await page.getByRole('tab', { name: 'Coach' }).click();
+  await page.getByRole('tab', { name: 'Coach' }).tap();
 });
 
 test("asks for consent, then answers from today's totals", async ({ app, page }) => {
@@ -99,11 +99,11 @@ test.describe('with consent', () => {
   });
 
   test('sends nothing after consent is withdrawn in Settings', async ({ app, page, backend }) => {
-    await page.getByRole('tab', { name: 'Today' }).click();
+    await page.getByRole('tab', { name: 'Today' }).tap();
     await app.tap('Settings');
-    await page.getByRole('switch', { name: 'Share with the AI' }).click();
+    await page.getByRole('switch', { name: 'Share with the AI' }).tap();
     await app.tap('Back');
-    await page.getByRole('tab', { name: 'Coach' }).click();
+    await page.getByRole('tab', { name: 'Coach' }).tap();
     await sendMessage({ app, page }, 'How is my day?');
     await app.tap('Not now');
 

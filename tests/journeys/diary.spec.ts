@@ -12,7 +12,7 @@ import { expect, test } from '../support/journey';
 import { swipeHorizontally } from '../support/swipe';
 
 const TEN_HOURS_MS = 10 * 60 * 60 * 1000;
-const selectRadio = (page, name) => page.getByRole('radio', { name }).click();
+const selectRadio = (page, name) => page.getByRole('radio', { name }).tap();
 
 test.describe('with one entry', () => {
   test.beforeEach(async ({ app, page }) => {
@@ -132,14 +132,14 @@ test.describe('with a saved meal', () => {
 
   test('stepper taps made during a write all count', async ({ app, page }) => {
     const unblockDatabase = await blockDatabase(page);
-    await app.button('Increase White rice').click({ clickCount: 4 });
+    for (let tapCount = 0; tapCount < 4; tapCount += 1) await app.tap('Increase White rice');
     await unblockDatabase();
     await expectEatenKcal(page, 288 + 260);
   });
 
   test('a searched food is added as an item', async ({ app, page }) => {
     await app.tap('Add an item');
-    await page.getByRole('checkbox', { name: 'Banana' }).click();
+    await page.getByRole('checkbox', { name: 'Banana' }).tap();
     await app.tap('Add');
     await expect(app.text('3 items')).toBeVisible();
   });

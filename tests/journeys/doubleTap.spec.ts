@@ -13,13 +13,13 @@ const PAUSE_LEAD_MS = 5000;
  * meanwhile, so the interval between the taps does not depend on the machine's speed.
  */
 async function doubleTap(button, nextView) {
-  const { clock, mouse } = button.page();
-  await button.click({ trial: true });
+  const { clock, touchscreen } = button.page();
+  await button.tap({ trial: true });
   const { x, y, width, height } = await button.boundingBox();
   await clock.pauseAt(Date.now() + PAUSE_LEAD_MS);
-  await mouse.click(x + width / 2, y + height / 2);
+  await touchscreen.tap(x + width / 2, y + height / 2);
   await nextView.waitFor();
-  await mouse.click(x + width / 2, y + height / 2);
+  await touchscreen.tap(x + width / 2, y + height / 2);
   await clock.resume();
 }
 
@@ -36,9 +36,9 @@ test('a double tap on Continue skips no onboarding step', async ({ app, page }) 
   await app.install();
   await app.tap('Continue without account');
   await app.tap('Continue');
-  await page.getByRole('radio', { name: /^Fat loss/ }).click();
+  await page.getByRole('radio', { name: /^Fat loss/ }).tap();
   await app.tap('Continue');
-  await page.getByRole('radio', { name: /^Male/ }).click();
+  await page.getByRole('radio', { name: /^Male/ }).tap();
   await doubleTap(app.button('Continue'), getField(page, 'Height'));
   await expect(app.text('4 of 8')).toBeVisible();
 });
@@ -69,7 +69,7 @@ test.describe('after onboarding', () => {
 
   for (const tabName of ['Today', 'Fasting']) {
     test(`a double tap on End fast starts no new fast on ${tabName}`, async ({ app, page }) => {
-      await page.getByRole('tab', { name: tabName }).click();
+      await page.getByRole('tab', { name: tabName }).tap();
       await app.tap('Start fast');
       await app.tap('Got it, start');
       await app.button('End fast').waitFor();

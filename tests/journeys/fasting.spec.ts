@@ -19,7 +19,7 @@ const logFood = (page) =>
 test.describe('on the Fasting tab', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.open();
-    await page.getByRole('tab', { name: 'Fasting' }).click();
+    await page.getByRole('tab', { name: 'Fasting' }).tap();
   });
 
   test('acceptance check 7: a 16:8 fast ended at 16 h 1 min is completed, with a streak of 1', async ({
@@ -65,14 +65,14 @@ test.describe('on the Fasting tab', () => {
     await page.getByLabel('Start time').fill('08:00');
     await app.tap('Save');
     await app.tap('Got it, start');
-    await page.getByRole('radio', { name: 'Custom' }).click();
+    await page.getByRole('radio', { name: 'Custom' }).tap();
     await app.tap('Decrease Fasting goal');
 
     await expect(app.button('Goal Today 23:00')).toBeVisible();
   });
 
   test('every stepper tap counts while a save is pending', async ({ app, page }) => {
-    await page.getByRole('radio', { name: 'Custom' }).click();
+    await page.getByRole('radio', { name: 'Custom' }).tap();
     await app.button('Decrease Fasting goal').waitFor();
     const unblockDatabase = await blockDatabase(page);
     for (let tapCount = 0; tapCount < 3; tapCount++) await app.tap('Decrease Fasting goal');
@@ -136,7 +136,7 @@ test.describe('on the Fasting tab', () => {
     await app.advanceClock(20 * HOUR_MS);
     await app.tap(/^Started/);
     await page.getByLabel('Start time').fill('14:00');
-    await page.getByRole('switch', { name: "I'm still fasting" }).click();
+    await page.getByRole('switch', { name: "I'm still fasting" }).tap();
     await page.getByLabel('End time').fill('07:30');
     await app.tap('Save');
 
@@ -160,7 +160,7 @@ test('logging food during a fast offers to end it', async ({ app, page }) => {
   await startFirstFast(app);
   await app.advanceClock(3 * HOUR_MS);
   await app.tap('Add food');
-  await page.getByRole('dialog').getByRole('button', { name: /Oats/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /Oats/ }).tap();
   await app.tap('Close');
   await app.tap(/^End at 17:2\d$/);
 

@@ -46,7 +46,7 @@ test('a kill during a save stores no part of the meal', async ({ app, page }) =>
   await logLunch(page);
   await scanWithCamera(page);
   const waitForCommit = await withholdCommit(page, INSERT_ENTRIES);
-  await getSaveButton(page).click();
+  await getSaveButton(page).tap();
   await waitForCommit();
 
   await app.restart();
@@ -108,13 +108,13 @@ test('a coach message interrupted by a kill is kept, and its retry is charged on
   page,
 }) => {
   backend.model.queue({ hang: true }, 'Have the salmon.');
-  await page.getByRole('tab', { name: 'Coach' }).click();
+  await page.getByRole('tab', { name: 'Coach' }).tap();
   await page.getByRole('textbox', { name: 'Ask your coach' }).fill('What is good for dinner?');
   await app.tap('Send');
   await backend.model.untilAsked();
 
   await app.restart();
-  await page.getByRole('tab', { name: 'Coach' }).click();
+  await page.getByRole('tab', { name: 'Coach' }).tap();
   await app.tap('Retry');
 
   await expect(app.text('Have the salmon.')).toBeVisible();

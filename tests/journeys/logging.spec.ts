@@ -21,7 +21,7 @@ async function selectFood(page, query, name) {
   await page
     .getByRole('checkbox')
     .filter({ has: page.getByText(name, { exact: true }) })
-    .click();
+    .tap();
 }
 
 test.beforeEach(({ app }) => app.open());
@@ -42,7 +42,7 @@ test.describe('Manual', () => {
   });
 
   test('mismatched macros show a warning but save the typed calories', async ({ app, page }) => {
-    await page.getByRole('radio', { name: 'This portion' }).click();
+    await page.getByRole('radio', { name: 'This portion' }).tap();
     await fillFields(page, { Name: 'Beer', Amount: '330', Calories: '142' });
     await fillFields(page, { Protein: '1,5', Carbs: '12', Fat: '0' });
     await expect(page.getByRole('alert')).toContainText('add up to 54 kcal, not 142 kcal');
@@ -135,7 +135,7 @@ test.describe('Quick add', () => {
     await seedDiary(page, { items: [salmon, rice, broccoli, oats] });
     const unblockDatabase = await blockDatabase(page);
     await app.tap('Add food');
-    await app.button('Search').click({ trial: true });
+    await app.button('Search').tap({ trial: true });
     const loadingBox = await app.button('Search').boundingBox();
     await unblockDatabase();
     await app.button('Show more').waitFor();
@@ -146,7 +146,7 @@ test.describe('Quick add', () => {
     await seedDiary(page, { date: YESTERDAY, items: [{ ...rice, leftoverG: 100 }] });
     await app.tap('Add food');
     await app.tap('Meal: Lunch');
-    await page.getByRole('radio', { name: 'Dinner' }).click();
+    await page.getByRole('radio', { name: 'Dinner' }).tap();
     await app.tap('Add leftovers of White rice');
     await app.tap('Close');
     await expect(app.text('Dinner').locator('..')).toContainText('130');
@@ -170,7 +170,7 @@ test.describe('Search', () => {
 
   test('logs a food by household measure', async ({ app, page }) => {
     await selectFood(page, 'white rice', 'White rice');
-    await page.getByRole('radio', { name: 'cup · 158 g' }).click();
+    await page.getByRole('radio', { name: 'cup · 158 g' }).tap();
     await app.tap('Increase White rice');
     await app.tap('Add to lunch');
     await expect(getDiaryRow(page, 'White rice, 237 g')).toBeVisible();
@@ -196,7 +196,7 @@ test.describe('Search', () => {
   });
 
   test('lists an edited own food with its new values', async ({ app, page }) => {
-    await page.getByRole('radio', { name: 'My foods' }).click();
+    await page.getByRole('radio', { name: 'My foods' }).tap();
     await app.tap('Edit Oats');
     await fillFields(page, { Name: 'Porridge', Calories: '400' });
     await app.tap('Save');
@@ -204,30 +204,30 @@ test.describe('Search', () => {
   });
 
   test('"Also save to My foods" applies an entry edit to the own food', async ({ app, page }) => {
-    await page.getByRole('radio', { name: 'My foods' }).click();
-    await page.getByRole('checkbox').click();
+    await page.getByRole('radio', { name: 'My foods' }).tap();
+    await page.getByRole('checkbox').tap();
     await app.tap('Add to lunch');
-    await getDiaryRow(page, 'Oats').click();
+    await getDiaryRow(page, 'Oats').tap();
     await fillFields(page, { Name: 'Porridge' });
-    await page.getByRole('switch', { name: 'Also save to My foods' }).click();
+    await page.getByRole('switch', { name: 'Also save to My foods' }).tap();
     await app.tap('Save');
 
     await app.tap('Add food');
     await app.tap('Search');
-    await page.getByRole('radio', { name: 'My foods' }).click();
+    await page.getByRole('radio', { name: 'My foods' }).tap();
     await expect(page.getByRole('checkbox')).toHaveText(/^Porridge/);
   });
 
   test('"Also save to My foods" keeps a serving size set after logging', async ({ app, page }) => {
-    await page.getByRole('checkbox', { name: 'Oats' }).click();
+    await page.getByRole('checkbox', { name: 'Oats' }).tap();
     await app.tap('Add to lunch');
     await page.evaluate((portion) => mesuraDev.runtime.foods.save(portion), {
       ...oats,
       servingG: 40,
     });
-    await getDiaryRow(page, 'Oats').click();
+    await getDiaryRow(page, 'Oats').tap();
     await fillFields(page, { Protein: '12' });
-    await page.getByRole('switch', { name: 'Also save to My foods' }).click();
+    await page.getByRole('switch', { name: 'Also save to My foods' }).tap();
     await app.tap('Save');
     await app.text('Changes saved').waitFor();
 
@@ -236,7 +236,7 @@ test.describe('Search', () => {
   });
 
   test('no longer lists a deleted own food', async ({ app, page }) => {
-    await page.getByRole('radio', { name: 'My foods' }).click();
+    await page.getByRole('radio', { name: 'My foods' }).tap();
     await app.tap('Edit Oats');
     await app.tap('Delete');
     await expect(app.text('No foods here yet')).toBeVisible();

@@ -1,7 +1,8 @@
 import { expect, test } from '../support/journey';
+import { swipeHorizontally } from '../support/swipe';
 
 const selectOption = (page, name) =>
-  page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+  page.getByRole('radio', { name: new RegExp(`^${name}`) }).tap();
 const getField = (page, name) => page.getByRole('textbox', { name });
 const getCalorieRing = (page) => page.getByRole('progressbar', { name: 'Calories' });
 
@@ -99,11 +100,7 @@ test('dragging the ruler by 100 points adds 1 kg', async ({ app, page }) => {
   // Reduced motion disables the fling, whose distance depends on timing.
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await advanceToStep({ app, page }, 'weight');
-  const { x, y } = await page.getByRole('slider', { name: 'Weight' }).boundingBox();
-  await page.mouse.move(x + 200, y + 40);
-  await page.mouse.down();
-  await page.mouse.move(x + 100, y + 40, { steps: 5 });
-  await page.mouse.up();
+  await swipeHorizontally(page.getByRole('slider', { name: 'Weight' }), -100);
   await expect(getField(page, 'Weight')).toHaveValue('71.0');
 });
 
@@ -134,7 +131,7 @@ test('accepted offers enable health sync and reminders', async ({ app, page }) =
   await advanceToStep({ app, page }, 'targets');
   await app.tap('Use these targets');
   for (const name of ['Apple Health', 'Reminders']) {
-    await page.getByRole('switch', { name }).click();
+    await page.getByRole('switch', { name }).tap();
     await expect(page.getByRole('switch', { name })).toBeChecked();
   }
   await app.tap('Start my diary');

@@ -50,7 +50,7 @@ test('logs an idea as one meal in one tap', async ({ app, page }) => {
 test('logging an idea returns Today from a past day to the logged day', async ({ app, page }) => {
   await becomePro(page);
   await stockPantry(page, PANTRY);
-  await page.getByRole('radio', { name: 'Tuesday, 5 January' }).click();
+  await page.getByRole('radio', { name: 'Tuesday, 5 January' }).tap();
   await app.tap('Pantry & Ideas');
   await app.tap('Get meal ideas');
   await app.tap('Log Chicken, rice and spinach bowl');
@@ -64,7 +64,7 @@ test('leaves an allergen set in Settings out of the ideas', async ({ app, page }
   await stockPantry(page, PANTRY);
   await app.tap('Settings');
   await app.tap('Diet and allergies');
-  await page.getByRole('switch', { name: 'Egg' }).click();
+  await page.getByRole('switch', { name: 'Egg' }).tap();
   await app.tap('Save');
   await expect(app.text('1 excluded')).toBeVisible();
   await app.tap('Back');

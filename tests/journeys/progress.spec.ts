@@ -1,6 +1,7 @@
 import { DAY_MS } from '@mesura/core/days';
 import { expect, test } from '../support/journey';
 import { becomePro, buyOnPaywall } from '../support/pro';
+import { swipeHorizontally } from '../support/swipe';
 
 const getWeightChart = (page) => page.getByRole('slider', { name: 'Weight chart' });
 const getWeightInput = (page) => page.getByRole('textbox', { name: 'Weight' });
@@ -9,7 +10,7 @@ const getKcalTarget = (page) => page.evaluate(() => mesuraDev.runtime.profile.cu
 async function openProgress({ app, page }, { dayCount = 0, units = 'metric' } = {}) {
   await app.open({ units });
   await page.evaluate((count) => mesuraDev.loadSampleHistory(mesuraDev.runtime, count), dayCount);
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await page.getByRole('tab', { name: 'Progress' }).tap();
 }
 
 async function addWeight({ app, page }, text, date = '2027-01-07') {
@@ -52,12 +53,11 @@ test('a sheet left open overnight saves the weight for the new day', async ({ ap
 });
 
 test('dragging the ruler by ten ticks adds 1 kg', async ({ app, page }) => {
+  // Reduced motion disables the fling, whose distance depends on timing.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open();
   await app.tap('Add weight');
-  const ruler = page.getByRole('slider', { name: 'Weight' });
-  await ruler.hover({ position: { x: 200, y: 40 } });
-  await page.mouse.down();
-  await ruler.hover({ position: { x: 100, y: 40 } });
+  await swipeHorizontally(page.getByRole('slider', { name: 'Weight' }), -100);
 
   await expect(getWeightInput(page)).toHaveValue('86.0');
 });
@@ -80,7 +80,7 @@ test('touching the chart shows the nearest weigh-in', async ({ app, page }) => {
   await openProgress({ app, page }, { dayCount: 1 });
   await addWeight({ app, page }, '86.2', '2026-12-24');
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
-  await getWeightChart(page).click();
+  await getWeightChart(page).tap();
 
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', 'Thu 24 Dec: 86.2 kg');
 });
@@ -88,15 +88,15 @@ test('touching the chart shows the nearest weigh-in', async ({ app, page }) => {
 test('a preloaded range includes a weigh-in added later', async ({ app, page }) => {
   await openProgress({ app, page }, { dayCount: 1 });
   await addWeight({ app, page }, '86.2', '2026-11-01');
-  await page.getByRole('radio', { name: 'All time' }).click();
+  await page.getByRole('radio', { name: 'All time' }).tap();
 
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
 });
 
 test('an unfocused tab reloads only its selected range', async ({ app, page }) => {
   await openProgress({ app, page }, { dayCount: 1 });
-  await page.getByRole('radio', { name: '7 days' }).click();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('radio', { name: '7 days' }).tap();
+  await page.getByRole('tab', { name: 'Today' }).tap();
   const listReloadedRanges = () =>
     page.evaluate(() => {
       const { events, weight } = mesuraDev.runtime;
@@ -118,8 +118,8 @@ test('changing the range clears the selected point', async ({ app, page }) => {
   await openProgress({ app, page }, { dayCount: 1 });
   await addWeight({ app, page }, '86.2', '2026-12-24');
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuemax', '1');
-  await getWeightChart(page).click();
-  await page.getByRole('radio', { name: 'All time' }).click();
+  await getWeightChart(page).tap();
+  await page.getByRole('radio', { name: 'All time' }).tap();
 
   await expect(getWeightChart(page)).toHaveAttribute('aria-valuetext', /^Today/);
 });
@@ -133,7 +133,7 @@ test('undo restores both entries after one is moved onto the date of another', a
   await expect(rows).toHaveCount(2);
   const expectedTexts = await rows.allTextContents();
 
-  await rows.first().click();
+  await rows.first().tap();
   await getWeightInput(page).fill('90');
   await page.getByLabel('Date', { exact: true }).fill('2027-01-06');
   await app.tap('Save');
@@ -180,7 +180,7 @@ test('the suggested target is applied only when tapped', async ({ app, page }) =
   const applyButton = app.button(/^Use [\d,]+ kcal$/);
   const suggestedKcal = Number((await applyButton.textContent()).replace(/\D/g, ''));
   expect(await getKcalTarget(page)).toBe(2226);
-  await applyButton.click();
+  await applyButton.tap();
 
   await expect.poll(() => getKcalTarget(page)).toBe(suggestedKcal);
 });

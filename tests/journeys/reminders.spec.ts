@@ -12,13 +12,13 @@ const RICE = {
 
 const getSwitch = (page, name) => page.getByRole('switch', { name });
 const getNotification = (page) => page.getByRole('status', { name: 'Notification' });
-const tapNotification = (page, title) => getNotification(page).getByText(title).click();
+const tapNotification = (page, title) => getNotification(page).getByText(title).tap();
 const countPending = (page) =>
   page.evaluate(async () => (await mesuraDev.runtime.services.push.pending()).length);
 const listHealthSamples = (page) =>
   page.evaluate(() => mesuraDev.runtime.services.healthStore.records.getState().samples);
 const pressDevAction = (app, name) =>
-  app.inDevPanel((panel) => panel.getByRole('button', { name }).click());
+  app.inDevPanel((panel) => panel.getByRole('button', { name }).tap());
 
 async function openReminders(app) {
   await app.tap('Settings');
@@ -53,7 +53,7 @@ test('acceptance check 9: a meal reminder at 23:00 does not fire in quiet hours 
 test('tapping a reminder opens its screen', async ({ app, page }) => {
   await app.open();
   await openReminders(app);
-  for (const name of ['Weigh-in', 'Fast start', 'Snack']) await getSwitch(page, name).click();
+  for (const name of ['Weigh-in', 'Fast start', 'Snack']) await getSwitch(page, name).tap();
   await expect(app.text('Today 17:00')).toBeVisible();
 
   await app.advanceClock(3 * HOUR_MS);
@@ -96,7 +96,7 @@ test('the denied banner shows until notifications are allowed', async ({ app }) 
 test('deleting a synced entry removes its health sample', async ({ app, page }) => {
   await app.open();
   await app.tap('Settings');
-  await getSwitch(page, 'Health sync').click();
+  await getSwitch(page, 'Health sync').tap();
   await app.tap('Back');
   await seedDiary(page, { items: [RICE] });
   await expect.poll(() => listHealthSamples(page)).toMatchObject([{ name: 'Rice', carbsG: 20 }]);
@@ -109,12 +109,12 @@ test('deleting a synced entry removes its health sample', async ({ app, page }) 
 test('denying health access turns the toggle off', async ({ app, page }) => {
   await app.open();
   await app.tap('Settings');
-  await getSwitch(page, 'Health sync').click();
+  await getSwitch(page, 'Health sync').tap();
   await expect(getSwitch(page, 'Health sync')).toBeChecked();
   await pressDevAction(app, 'Deny health access');
   await expect(getSwitch(page, 'Health sync')).not.toBeChecked();
 
-  await getSwitch(page, 'Health sync').click();
+  await getSwitch(page, 'Health sync').tap();
   await app.tap('Not now');
   await expect(getSwitch(page, 'Health sync')).not.toBeChecked();
 });
@@ -125,7 +125,7 @@ test('AI notifications are locked, resume after a purchase and stop after a refu
 }) => {
   await app.open();
   await app.tap('Settings');
-  await getSwitch(page, 'AI notifications').click();
+  await getSwitch(page, 'AI notifications').tap();
   await buyOnPaywall(app);
   await app.tap(/^Allow/);
   await expect(app.text(/You have 2,226 kcal left today/)).toBeVisible();

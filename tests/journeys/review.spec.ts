@@ -2,6 +2,7 @@ import { grantConsent } from '../support/coach';
 import { expectEatenKcal } from '../support/diary';
 import { expect, test } from '../support/journey';
 import { getReviewItem, getSaveButton, scanWithCamera } from '../support/scan';
+import { swipeHorizontally } from '../support/swipe';
 
 const expectMealKcal = (page, kcal) => expect(getSaveButton(page)).toContainText(` ${kcal} kcal`);
 
@@ -39,7 +40,7 @@ test('a swap from search keeps the grams', async ({ app, page }) => {
   await app
     .button(/^Banana/)
     .first()
-    .click();
+    .tap();
   await expect(app.button('Banana: 160 g')).toBeVisible();
 });
 
@@ -49,7 +50,7 @@ test('an item added from search counts towards the total', async ({ app, page })
   await page
     .getByRole('checkbox', { name: /^Banana/ })
     .first()
-    .click();
+    .tap();
   await app.tap('Add');
   await expectMealKcal(page, 650 + 105);
 });
@@ -63,32 +64,28 @@ test('the item form changes the name and the nutrients', async ({ app, page }) =
 });
 
 test('an item removed by a swipe can be restored', async ({ app, page }) => {
-  const { x, y, width } = await getReviewItem(page, 'Grilled salmon').boundingBox();
-  await page.mouse.move(x + width - 30, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x + 30, y + 20, { steps: 10 });
-  await page.mouse.up();
+  await swipeHorizontally(getReviewItem(page, 'Grilled salmon'), -180);
   await expectMealKcal(page, 650 - 288);
   await app.tap('Undo');
   await expectMealKcal(page, 650);
 });
 
 test('an oil level replaces the estimated oil', async ({ page }) => {
-  await page.getByRole('radio', { name: 'Regular' }).click();
+  await page.getByRole('radio', { name: 'Regular' }).tap();
   await expectMealKcal(page, 650 - 44 + 124);
 });
 
 test('a weighed total rescales the items', async ({ app, page }) => {
-  await page.getByRole('switch', { name: 'I weighed it' }).click();
+  await page.getByRole('switch', { name: 'I weighed it' }).tap();
   await page.getByRole('textbox', { name: 'Total weight' }).fill('830');
   await app.tap('Done');
   await expect(app.button('White rice: 320 g')).toBeVisible();
 });
 
 test('the uneaten share can be logged from Quick add', async ({ app, page }) => {
-  await page.getByRole('slider', { name: 'How much did you eat?' }).click();
+  await page.getByRole('slider', { name: 'How much did you eat?' }).tap();
   await expectMealKcal(page, 325);
-  await getSaveButton(page).click();
+  await getSaveButton(page).tap();
   await app.tap('Add food');
   await app.tap(/^Add leftovers of Salmon/);
   await expectEatenKcal(page, 650);
@@ -120,14 +117,17 @@ test('a failed fix leaves the meal unchanged', async ({ app, backend, page }) =>
 
 test('a corrected amount is offered on the next scan', async ({ app, page }) => {
   await typeRiceGrams({ app, page }, '180');
-  await getSaveButton(page).click();
+  await getSaveButton(page).tap();
   await scanWithCamera(page);
   await app.tap('Your usual 180 g');
   await expect(app.button('White rice: 180 g')).toBeVisible();
 });
 
 test('a double tap on Save stores the meal once', async ({ page }) => {
-  await getSaveButton(page).dblclick();
+  await getSaveButton(page).tap({ trial: true });
+  const { x, y, width, height } = await getSaveButton(page).boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
   await expectEatenKcal(page, 650);
   expect(await page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'))).toHaveLength(
     5,
@@ -151,8 +151,8 @@ for (const buttonName of ['Close', 'Retake photo']) {
 test('the meal is saved under the name and slot chosen in its details', async ({ app, page }) => {
   await app.tap('Meal details');
   await page.getByRole('textbox', { name: 'Meal name' }).fill('Friday fish');
-  await page.getByRole('radio', { name: 'Dinner' }).click();
+  await page.getByRole('radio', { name: 'Dinner' }).tap();
   await app.tap('Done');
-  await getSaveButton(page).click();
+  await getSaveButton(page).tap();
   await expect(app.text('Added to dinner: Friday fish')).toBeVisible();
 });

@@ -43,7 +43,7 @@ test.describe('with AI consent', () => {
   test('a camera photo becomes one meal in Today in four taps', async ({ page }) => {
     await openScanPage(page);
     await pressShutter(page);
-    await getSaveButton(page).click();
+    await getSaveButton(page).tap();
     await expect(getDiaryRow(page, 'Salmon, rice and broccoli')).toBeVisible();
     await expectEatenKcal(page, 650);
   });
@@ -51,7 +51,7 @@ test.describe('with AI consent', () => {
   test('a gallery photo becomes one meal in Today', async ({ page }) => {
     await openScanPage(page);
     await pickFromGallery(page, getPlateImagePath('pasta'));
-    await getSaveButton(page).click();
+    await getSaveButton(page).tap();
     await expect(getDiaryRow(page, 'Spaghetti bolognese')).toContainText('4 items');
   });
 
@@ -83,7 +83,7 @@ test.describe('with AI consent', () => {
   });
 
   test('a denied camera offers to open the system settings', async ({ app, page }) => {
-    await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
+    await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).tap());
     await openScanPage(page);
     // The browser's System port shows an alert in place of the settings.
     const alertMessages = [];
@@ -185,7 +185,7 @@ test.describe('in Spanish', () => {
     await app.tap(/^Postre de la casa .*kcal$/);
     await expect(page.getByRole('textbox', { name: 'Grasas' })).toHaveValue('2,4');
     await app.tap('Listo');
-    await getSaveButton(page).click();
+    await getSaveButton(page).tap();
 
     await expectEatenKcal(page, 58);
     const [entry] = await page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'));

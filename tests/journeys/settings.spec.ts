@@ -4,7 +4,7 @@ import { readVisibleTexts } from '../support/visibleText';
 
 async function selectOption({ app, page }, rowTitle, optionLabel) {
   await app.tap(new RegExp(`^${rowTitle}`));
-  await page.getByRole('radio', { name: optionLabel }).click();
+  await page.getByRole('radio', { name: optionLabel }).tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
@@ -21,7 +21,7 @@ test('acceptance check 12: switching to Spanish translates the pages already ope
   await app.tap('Back');
   await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 7));
   for (const name of ['Fasting', 'Coach', 'Progress', 'Today']) {
-    await page.getByRole('tab', { name }).click();
+    await page.getByRole('tab', { name }).tap();
   }
   await app.tap('Settings');
   await expect.poll(findEnglishTexts).toContain('Language');
@@ -31,7 +31,7 @@ test('acceptance check 12: switching to Spanish translates the pages already ope
   await expect.poll(findEnglishTexts).toEqual([]);
   await app.tap('Atrás');
   for (const name of ['Ayuno', 'Coach', 'Progreso', 'Hoy']) {
-    await page.getByRole('tab', { name }).click();
+    await page.getByRole('tab', { name }).tap();
     await expect.poll(findEnglishTexts, `English text on ${name}`).toEqual([]);
   }
 });

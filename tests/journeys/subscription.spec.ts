@@ -23,7 +23,7 @@ test.beforeEach(({ app }) => app.open());
 test.describe('buying', () => {
   test('a guest buys the monthly plan and returns to Settings as Pro', async ({ app, page }) => {
     await openPaywall(app);
-    await page.getByRole('radio', { name: /^Monthly/ }).click();
+    await page.getByRole('radio', { name: /^Monthly/ }).tap();
     await buyOnPaywall(app);
     await expect(app.text('Renews on 6 February')).toBeVisible();
   });
@@ -76,7 +76,7 @@ test.describe('buying', () => {
   }) => {
     const earlyAccessSwitch = page.getByRole('switch', { name: /^Early access/ });
     await app.tap('Settings');
-    await earlyAccessSwitch.click();
+    await earlyAccessSwitch.tap();
     await expect(app.text('Try new features first')).toBeVisible();
     await buyOnPaywall(app);
     await expect(earlyAccessSwitch).toBeChecked();

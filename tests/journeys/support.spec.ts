@@ -27,9 +27,9 @@ test('a reply written in the team inbox arrives in the app', async ({
 
   const inbox = await context.newPage();
   await signInToInbox(inbox, backend);
-  await inbox.getByRole('link', { name: QUESTION }).click();
+  await inbox.getByRole('link', { name: QUESTION }).tap();
   await inbox.getByLabel('Your reply').fill(ANSWER);
-  await inbox.getByRole('button', { name: 'Send reply' }).click();
+  await inbox.getByRole('button', { name: 'Send reply' }).tap();
 
   await expect(app.text(ANSWER)).toBeVisible();
 });

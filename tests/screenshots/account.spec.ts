@@ -35,7 +35,7 @@ test('sign-in and account', async ({ app, page, backend, t, captureScreen }) => 
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('account:signOut.label') })
-    .click();
+    .tap();
   await expect(app.text(t('account:signedOutNotice'))).toBeVisible();
   await captureScreen('account-signed-out');
 

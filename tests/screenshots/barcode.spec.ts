@@ -23,7 +23,7 @@ test('barcode scanner and product sheet', async ({ app, page, captureScreen, t }
 
 test('typed barcode with the camera denied', async ({ app, page, captureScreen, t }) => {
   await app.open();
-  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
+  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).tap());
   await openBarcodePage(app);
   await captureScreen('barcode-denied');
 
@@ -55,7 +55,7 @@ test('unknown barcode and label photo', async ({
   await context.setOffline(false);
 
   await selectCameraFrame(app, 'No energy');
-  await app.text(t('barcode:label.open')).click();
+  await app.text(t('barcode:label.open')).tap();
   await pressShutter(page);
   await app.text(t('barcode:label.failed')).waitFor();
   await captureScreen('label-failed');

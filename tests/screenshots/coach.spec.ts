@@ -6,14 +6,14 @@ test('coach', async ({ app, page, context, backend, t, captureScreen }) => {
   await app.open();
   await grantConsent(page);
   await logLunch(page);
-  await page.getByRole('tab', { name: t('tabs.Coach') }).click();
+  await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
   await captureScreen('coach-empty');
 
   await app.tap(t('coach:suggestions.progress'));
   await expect(app.button(t('coach:messagesLeft', { count: 4, limit: 5 }))).toBeVisible();
   await captureScreen('coach');
 
-  await page.getByRole('button', { name: t('coach:summary.title') }).click();
+  await page.getByRole('button', { name: t('coach:summary.title') }).tap();
   await captureScreen('coach-summary');
   await app.tap(t('coach:clear.action'));
   await captureScreen('coach-clear');
@@ -39,12 +39,12 @@ test('coach with Pro', async ({ app, page, t, captureScreen }) => {
   await grantConsent(page);
   await becomePro(page);
   await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 30));
-  await page.getByRole('tab', { name: t('tabs.Coach') }).click();
+  await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
   await app.tap(t('coach:suggestions.weeklyReview'));
   await app.button(t('coach:report.action')).waitFor();
   await captureScreen('coach-weekly-review');
 
-  await page.getByRole('button', { name: t('coach:summary.title') }).click();
+  await page.getByRole('button', { name: t('coach:summary.title') }).tap();
   await app.text(t('yesterday')).waitFor();
   await app.text(t('coach:summary.recentDays')).evaluate((element) => element.scrollIntoView());
   await captureScreen('coach-summary-recent-days');
@@ -53,8 +53,8 @@ test('coach with Pro', async ({ app, page, t, captureScreen }) => {
 test('diet', async ({ app, page, t, captureScreen }) => {
   await app.open();
   await app.tap(t('settings:title'));
-  await page.getByRole('button', { name: t('coach:diet.title') }).click();
-  await page.getByRole('switch', { name: t('coach:diet.allergens.milk') }).click();
+  await page.getByRole('button', { name: t('coach:diet.title') }).tap();
+  await page.getByRole('switch', { name: t('coach:diet.allergens.milk') }).tap();
   await captureScreen('diet');
   await app.text(t('coach:diet.avoidedHint')).scrollIntoViewIfNeeded();
   await captureScreen('diet-avoided-foods');
@@ -86,7 +86,7 @@ test('pantry', async ({ app, page, context, backend, t, captureScreen }) => {
       quantity,
     })),
   );
-  await app.text(t('pantry:staples.rice')).click();
+  await app.text(t('pantry:staples.rice')).tap();
   await captureScreen('pantry-edit-item');
   await app.tap(t('close'));
 
@@ -104,7 +104,7 @@ test('pantry', async ({ app, page, context, backend, t, captureScreen }) => {
   await page
     .getByRole('button', { name: /bowl|Bol de/ })
     .first()
-    .click();
+    .tap();
   await captureScreen('pantry-recipe');
   await app.tap(t('pantry:ideas.logMeal'));
   await context.setOffline(true);

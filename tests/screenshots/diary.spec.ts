@@ -20,14 +20,14 @@ test('Today and the Add sheet', async ({ app, page, captureScreen, t }) => {
   await captureScreen('today');
   await app.tap(t('tabs.addFood'));
   await captureScreen('add-food');
-  await page.getByRole('dialog').getByRole('button', { name: /Salm/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /Salm/ }).tap();
   await fillField(page, t('calories'), '350');
   await captureScreen('add-food-calories');
   await app.tap(t('addFood:quickCalories.add'));
   await app.button(t('undo')).waitFor();
 
   await page.evaluate(() => mesuraDev.sampleDiary.exceedTarget(mesuraDev.runtime, -2));
-  await page.getByRole('radio', { name: t('today:dayStatuses.overTarget') }).click();
+  await page.getByRole('radio', { name: t('today:dayStatuses.overTarget') }).tap();
   await captureScreen('today-over-target');
   await app.tap(new RegExp(t('today:calendar.title')));
   await captureScreen('today-calendar');
@@ -41,7 +41,7 @@ test('Manual entry and the editors', async ({ app, page, captureScreen, t }) => 
   await captureScreen('manual-empty');
   await app.tap(t('addFood:addTo.lunch'));
   await captureScreen('manual-errors');
-  await page.getByRole('radio', { name: t('addFood:form.portion') }).click();
+  await page.getByRole('radio', { name: t('addFood:form.portion') }).tap();
   await fillField(page, t('addFood:form.name'), 'Lager');
   await fillField(page, t('addFood:amount.label'), '330');
   await fillField(page, t('calories'), '142');
@@ -78,9 +78,9 @@ test('Search and own foods', async ({ app, page, captureScreen, t }) => {
   await app.tap(t('tabs.addFood'));
   await app.tap(t('addFood:options.search'));
   await captureScreen('search-initial');
-  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').first().tap();
   await fillField(page, t('search:fieldLabel'), 'yogur');
-  await page.getByRole('checkbox', { name: /yogur/i }).first().click();
+  await page.getByRole('checkbox', { name: /yogur/i }).first().tap();
   await captureScreen('search');
   await app.tap(new RegExp(`^${t('search:selection.title')}`));
   await captureScreen('search-selection');
@@ -94,7 +94,7 @@ test('Search and own foods', async ({ app, page, captureScreen, t }) => {
   await app.tap(t('search:createFood'));
   await fillField(page, t('calories'), '410');
   await app.tap(t('save'));
-  await page.getByRole('radio', { name: t('search:scopes.own') }).click();
+  await page.getByRole('radio', { name: t('search:scopes.own') }).tap();
   await captureScreen('search-own-foods');
   await app.tap(t('search:editFood', { name: 'Xuixo' }));
   await captureScreen('own-food-editor');

@@ -7,16 +7,16 @@ const loadHistory = (page, dayCount) =>
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 test('fasting', async ({ app, page, t, captureScreen }) => {
-  const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click();
+  const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).tap();
   await app.open();
   await openTab('Fasting');
   await expect(app.text(t('fasting:history.emptyTitle'))).toBeVisible();
   await captureScreen('fasting-empty');
-  await page.getByRole('radio', { name: t('fasting:schedules.custom') }).click();
+  await page.getByRole('radio', { name: t('fasting:schedules.custom') }).tap();
   await captureScreen('fasting-custom');
-  await page.getByRole('radio', { name: t('fasting:omadSpoken') }).click();
+  await page.getByRole('radio', { name: t('fasting:omadSpoken') }).tap();
   await captureScreen('fasting-omad');
-  await page.getByRole('radio', { name: '16:8' }).click();
+  await page.getByRole('radio', { name: '16:8' }).tap();
 
   await loadHistory(page, 30);
   await captureScreen('fasting-eating-window');
@@ -62,7 +62,7 @@ test('progress', async ({ app, page, t, captureScreen }) => {
   const suggestionTitle = page.getByRole('heading', { name: t('progress:suggestion.title') });
   const weightInput = page.getByRole('textbox', { name: t('progress:weight') });
   await app.open();
-  await page.getByRole('tab', { name: t('tabs.Progress') }).click();
+  await page.getByRole('tab', { name: t('tabs.Progress') }).tap();
   await suggestionTitle.waitFor();
   await captureScreen('progress-empty');
   await app.tap(t('progress:addWeight'));
@@ -83,11 +83,11 @@ test('progress', async ({ app, page, t, captureScreen }) => {
   await scrollToTop(suggestionTitle);
   await captureScreen('progress-suggestion');
   for (const range of ['7d', '90d', 'all', '30d']) {
-    await page.getByRole('radio', { name: t(`progress:rangesSpoken.${range}`) }).click();
+    await page.getByRole('radio', { name: t(`progress:rangesSpoken.${range}`) }).tap();
     await captureScreen(`progress-${range}`);
   }
-  await page.getByRole('slider', { name: t('progress:trend.chart') }).click();
-  await page.getByRole('slider', { name: t('progress:intake.chart') }).click();
+  await page.getByRole('slider', { name: t('progress:trend.chart') }).tap();
+  await page.getByRole('slider', { name: t('progress:intake.chart') }).tap();
   await captureScreen('progress-selection');
   await app.tap(t('seeAll'));
   await captureScreen('progress-entries');
@@ -101,7 +101,7 @@ test('progress while loading and after a failed query', async ({ app, page, t, c
     mesuraDev.runtime.weight.loadProgress = () =>
       new Promise((_, reject) => (globalThis.rejectProgressQuery = reject));
   });
-  await page.getByRole('tab', { name: t('tabs.Progress') }).click();
+  await page.getByRole('tab', { name: t('tabs.Progress') }).tap();
   await captureScreen('progress-loading');
   await page.evaluate(() => rejectProgressQuery(new Error('Simulated query failure')));
   await captureScreen('progress-failed');

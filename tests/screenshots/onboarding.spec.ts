@@ -1,7 +1,7 @@
 import { test } from '../support/screenshots';
 
 test('welcome and onboarding', async ({ app, page, t, captureScreen }) => {
-  const selectOption = (name) => page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+  const selectOption = (name) => page.getByRole('radio', { name: new RegExp(`^${name}`) }).tap();
   const goForward = () => app.tap(t('continue'));
   async function fillField(key, text) {
     const field = page.getByRole('textbox', { name: t(key) });

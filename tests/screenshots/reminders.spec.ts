@@ -3,7 +3,7 @@ import { becomePro } from '../support/pro';
 import { test } from '../support/screenshots';
 
 const matchPrefix = (text) => new RegExp(`^${text}`);
-const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click();
+const toggleSwitch = (page, name) => page.getByRole('switch', { name }).tap();
 
 test('reminders and health sync', async ({ app, page, t, captureScreen }) => {
   const openRow = (key) => app.tap(matchPrefix(t(key)));
@@ -21,7 +21,7 @@ test('reminders and health sync', async ({ app, page, t, captureScreen }) => {
   await app.tap(t('close'));
   await openRow('reminders:habits.dinner');
   await page.getByLabel(t('reminders:editor.time'), { exact: true }).fill('23:00');
-  await page.getByRole('checkbox').last().click();
+  await page.getByRole('checkbox').last().tap();
   await captureScreen('reminders-edit-muted');
   await app.tap(t('save'));
   await app.button(t('save')).waitFor({ state: 'hidden' });
@@ -34,7 +34,7 @@ test('reminders and health sync', async ({ app, page, t, captureScreen }) => {
   await app.tap(t('back'));
 
   await app.inDevPanel(async (panel) => {
-    await panel.getByRole('button', { name: 'Deny notifications' }).click();
+    await panel.getByRole('button', { name: 'Deny notifications' }).tap();
     // A click can miss: this button moves when the scheduled notifications above it are removed.
     await panel.getByRole('button', { name: 'Deny health access' }).press('Enter');
   });

@@ -15,7 +15,7 @@ test.beforeEach(async ({ app, page }) => {
 });
 
 test('tabs with the sample month', async ({ app, page, t, captureScreen }) => {
-  const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click();
+  const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).tap();
   await captureScreen('sample-today');
   await openTab('Progress');
   await app.text(t('progress:trend.title')).waitFor();

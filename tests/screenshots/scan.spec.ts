@@ -47,7 +47,7 @@ test('camera and scan failures', async ({ app, backend, context, page, captureSc
   await captureScreen('scan-unreadable');
   await app.tap(t('scan:actions.restart.photo'));
 
-  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).click());
+  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).tap());
   await captureScreen('scan-denied');
   await context.setOffline(true);
   await captureScreen('scan-offline');
@@ -89,19 +89,19 @@ test('scan review', async ({ app, page, captureScreen, t }) => {
   await captureScreen('review-item-sheet');
   await app.tap(t('remove'));
   await app.tap(new RegExp(`^${t('increase', { label: '(White rice|Arroz blanco)' })}`));
-  await page.getByRole('switch', { name: t('review:weight.toggle') }).click();
+  await page.getByRole('switch', { name: t('review:weight.toggle') }).tap();
   await page.getByRole('textbox').fill('100');
   await app.tap(t('done'));
   await captureScreen('review-weight-conflict');
   await page.getByRole('textbox').fill('450');
   await app.tap(t('done'));
-  await page.getByRole('slider').click();
+  await page.getByRole('slider').tap();
   await captureScreen('review-adjusted');
 
   await app.tap(t('review:fix.title'));
   await captureScreen('review-fix');
   await app.tap(t('close'));
-  await getSaveButton(page).click();
+  await getSaveButton(page).tap();
 
   await scanWithCamera(page);
   await app.button(/^(Your usual|Tus) 170/).scrollIntoViewIfNeeded();

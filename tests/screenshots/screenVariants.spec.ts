@@ -13,7 +13,7 @@ test.beforeEach(async ({ app, page }) => {
 });
 
 test('the Paywall for each locked feature', async ({ app, page, t, captureScreen }) => {
-  const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click();
+  const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).tap();
   async function capturePaywall(reason) {
     await app.text(t('subscription:plans.yearly.name')).waitFor();
     await captureScreen(`paywall-${reason}`);
@@ -39,9 +39,9 @@ test('the Paywall for each locked feature', async ({ app, page, t, captureScreen
   await app.tap(t('back'));
 
   await app.tap(t('settings:title'));
-  await page.getByRole('switch', { name: t('subscription:details.earlyAccess') }).click();
+  await page.getByRole('switch', { name: t('subscription:details.earlyAccess') }).tap();
   await capturePaywall('early-access');
-  await page.getByRole('switch', { name: t('reminders:ai.title') }).click();
+  await page.getByRole('switch', { name: t('reminders:ai.title') }).tap();
   await capturePaywall('ai-notifications');
 });
 
@@ -60,7 +60,7 @@ test("a yearly subscriber's sheets in Settings", async ({ app, page, t, captureS
   await captureSheet('goals-macro-target');
 
   await app.tap(matchPrefix(t('reminders:ai.title')));
-  await page.getByRole('switch', { name: t('reminders:ai.toggle') }).click();
+  await page.getByRole('switch', { name: t('reminders:ai.toggle') }).tap();
   await app.tap(matchPrefix(t('reminders:ai.reminders.ai_first')));
   await captureSheet('ai-notifications-edit-time');
 
@@ -71,7 +71,7 @@ test("a yearly subscriber's sheets in Settings", async ({ app, page, t, captureS
 
 test("the coach's professional advice", async ({ app, page, context, t, captureScreen }) => {
   await context.setOffline(true);
-  await page.getByRole('tab', { name: t('tabs.Coach') }).click();
+  await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
   await page.getByRole('textbox').fill('Anorexia');
   await app.tap(t('chat:send'));
   await app.button(t('coach:report.action')).waitFor();

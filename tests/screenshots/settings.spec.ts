@@ -54,7 +54,7 @@ test('settings with an account and a month of data', async ({
     }),
   );
   await app.tap(t('settings:title'));
-  await page.getByRole('switch', { name: t('health:title') }).click();
+  await page.getByRole('switch', { name: t('health:title') }).tap();
   await captureScreen('settings-signed-in');
   await app.text(t('settings:storageNotice')).scrollIntoViewIfNeeded();
   await captureScreen('settings-scrolled');

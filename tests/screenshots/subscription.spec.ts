@@ -80,7 +80,7 @@ test('subscription', async ({ app, page, t, captureScreen }) => {
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('close') })
-    .click();
+    .tap();
 
   await app.tap(t('settings:title'));
   await captureScreen('subscription-settings-free');

@@ -37,7 +37,7 @@ test('support chat', async ({ app, page, backend, context, language, t, captureS
   await app.tap(t('back'));
   await captureScreen('support-unread-today');
   await app.tap(t('settings:title'));
-  await unreadBadge.click();
+  await unreadBadge.tap();
   await captureScreen('support-reply');
 
   await context.setOffline(true);
@@ -61,7 +61,7 @@ test('team inbox', async ({ page, backend, language, captureScreen }) => {
   await page.reload();
   await captureScreen('inbox-threads');
 
-  await page.getByRole('link', { name: 'alex@example.com' }).click();
+  await page.getByRole('link', { name: 'alex@example.com' }).tap();
   await sendTeamReply(backend, answer);
   await user.post('/support/messages', { text: followUp }, headers);
   await expect(page.getByRole('region').getByText(followUp)).toBeVisible();

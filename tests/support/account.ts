@@ -15,10 +15,10 @@ export async function signInWithoutUi(page: Page, backend: TestBackend, email: s
 export async function signInToInbox(page: Page, backend: TestBackend) {
   await page.goto(`${backend.url}/inbox`);
   await page.getByLabel('Team email').fill(DEV_TEAM_EMAIL);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('button', { name: 'Send code' }).tap();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
   await page.getByLabel('6-digit code').fill(backend.mailbox.codeFor(DEV_TEAM_EMAIL));
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).tap();
   await expect(page.getByRole('heading', { name: 'Conversations' })).toBeVisible();
 }
 

@@ -6,7 +6,7 @@ export const selectCameraFrame = (app: App, title: string) =>
     panel
       .getByRole('group', { name: 'Barcodes' })
       .getByRole('button', { name: title, exact: true })
-      .click(),
+      .tap(),
   );
 
 /** From Today, in either language: presses "+" and "Barcode". */

@@ -1,6 +1,7 @@
 import which from 'which';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const PHONE_EMULATION = { viewport: PHONE_VIEWPORT, isMobile: true, hasTouch: true };
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

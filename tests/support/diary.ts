@@ -11,7 +11,7 @@ export const expectEatenKcal = (page: Page, expectedKcal: string | number) =>
 export const getDiaryRow = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}.* kcal$`) });
 
-export const openDiaryRow = (page: Page, name: string) => getDiaryRow(page, name).click();
+export const openDiaryRow = (page: Page, name: string) => getDiaryRow(page, name).tap();
 
 /** Logs through the runtime, without the UI. Defaults to a manual entry for today's lunch. */
 export const seedDiary = (page: Page, logging) =>

@@ -18,7 +18,7 @@ export function driveApp(page: Page) {
 
   return {
     button,
-    tap: (name: string | RegExp) => button(name).click(),
+    tap: (name: string | RegExp) => button(name).tap(),
     /** Text on the page in front; pages beneath it and other tabs do not count. */
     text: (text: string | RegExp) =>
       page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden=true] *)')),

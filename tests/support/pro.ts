@@ -40,7 +40,7 @@ export const pressStoreControl = (app: App, name: string) =>
     panel
       .getByRole('group', { name: 'Store', exact: true })
       .getByRole('button', { name, exact: true })
-      .click(),
+      .tap(),
   );
 
 /** On the open Paywall, in English: buys the yearly plan and returns to the previous page. */

@@ -9,8 +9,8 @@ const getButton = (page: Page, name: RegExp) => page.getByRole('button', { name 
 
 /** From Today: presses "+" and "Scan photo". */
 export async function openScanPage(page: Page) {
-  await getButton(page, /^(Add food|Añadir alimento)$/).click();
-  await getButton(page, /^(Scan photo|Escanear foto)/).click();
+  await getButton(page, /^(Add food|Añadir alimento)$/).tap();
+  await getButton(page, /^(Scan photo|Escanear foto)/).tap();
 }
 
 export async function pressShutter(page: Page) {
@@ -18,13 +18,13 @@ export async function pressShutter(page: Page) {
   await page.waitForFunction(
     () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
   );
-  await getButton(page, /^(Take photo|Tomar foto)$/).click();
+  await getButton(page, /^(Take photo|Tomar foto)$/).tap();
 }
 
 /** `file` is a path or a Playwright file payload. */
 export async function pickFromGallery(page: Page, file) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^(Gallery|Galería)$/).click();
+  await getButton(page, /^(Gallery|Galería)$/).tap();
   await (await fileChooser).setFiles(file);
 }
 

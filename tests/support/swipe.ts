@@ -1,10 +1,13 @@
 import type { Locator } from '@playwright/test';
 
-const STEP_COUNT = 10;
+const STEP_COUNT = 25;
+/** Lifting a moving finger starts a fling, and Chromium spends the next tap on stopping it. */
+const HOLD_MS = 200;
 
-/** Uses touch events, as on a phone: a mouse drag would also click the element under the pointer. */
+/** Drags one finger from the centre of `target`. Playwright's touchscreen API has only `tap`. */
 export async function swipeHorizontally(target: Locator, distancePx: number) {
   const page = target.page();
+  await target.tap({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
   const createTouchPoints = (offsetPx: number) => [
@@ -19,5 +22,6 @@ export async function swipeHorizontally(target: Locator, distancePx: number) {
     const touchPoints = createTouchPoints((distancePx * step) / STEP_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  await page.waitForTimeout(HOLD_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
