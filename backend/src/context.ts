@@ -32,4 +32,6 @@ export interface Context extends ServerDeps {
   metered: Metered;
   rateLimits: RateLimits;
   codeHasher: CodeHasher;
+  /** A keyed hash for guessable values, such as an email address. */
+  hashIdentifier: (identifier: string) => string;
 }

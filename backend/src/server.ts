@@ -8,6 +8,7 @@ import { createMetered } from './ai/metered';
 import { serveAllowance } from './allowance';
 import { serveAuth } from './auth';
 import { createCodeHasher } from './auth/codeHasher';
+import { createIdentifierHasher } from './auth/identifierHasher';
 import { serveCoach } from './coach';
 import type { Context, ServerDeps } from './context';
 import { schedulePurge } from './db/purge';
@@ -71,6 +72,7 @@ export async function buildServer(deps: ServerDeps) {
     app,
     rateLimits,
     codeHasher: createCodeHasher(deps.settings.emailCodeSecret),
+    hashIdentifier: createIdentifierHasher(deps.settings),
     serve: createServe(app, deps.db, rateLimits),
   };
   const context: Context = { ...base, metered: createMetered(base) };

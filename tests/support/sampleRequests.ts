@@ -68,6 +68,7 @@ const SAMPLE_INPUTS = {
   'GET /health': {},
   'GET /subscription': {},
   'POST /subscription/app-store-notifications': { signedPayload: 'a.b.c' },
+  'POST /subscription/orders': {},
   'POST /subscription/receipts': { store: 'app_store', token: 'a.b.c', takeOver: true },
   'GET /support/messages': { since: 0 },
   'POST /support/messages': { id: '6f1c1b0e-5a55-4c0e-9d0a-3b8f6f0c2a11', text: 'Hello' },

@@ -3,27 +3,28 @@ import { DAY_MS } from '@mesura/core/days';
 import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
 
-/** How much of the day's budget may be gone before each kind of user is refused. */
-const shares = { guest: 0.6, free: 0.8, pro: 1 };
+/** The fraction of the daily budget from which each tier is refused. Pro is only counted. */
+const SHARES = { guest: 0.6, free: 0.8, pro: Infinity };
+const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
+
+export class BudgetSpentError extends HttpError {
+  constructor(details: { budgetResetsAt: number; retryAfterSeconds: number }) {
+    const options = { cause: { code: 'budget_spent' } };
+    super(503, AI_UNAVAILABLE, "The server's daily AI budget is spent.", details, options);
+  }
+}
 
 /** Counts one model call against the whole server's budget for the UTC day. */
 export async function spendBudget(
   { rateLimits, settings, now }: Pick<Context, 'rateLimits' | 'settings' | 'now'>,
-  tier: keyof typeof shares,
+  tier: keyof typeof SHARES,
 ) {
-  const rule = {
-    name: 'ai_budget',
-    limit: Math.ceil(settings.model.dailyCalls * shares[tier]),
-    windowMs: DAY_MS - (now().getTime() % DAY_MS),
-  };
-  const seconds = await rateLimits.takeOrGetRetryDelay(rule, 'server');
-  if (seconds > 0) {
-    throw new HttpError(
-      503,
-      AI_UNAVAILABLE,
-      'The AI is too busy today.',
-      { retryAfterSeconds: Math.ceil(seconds) },
-      { cause: { code: 'budget_spent' } },
-    );
+  const nowMs = now().getTime();
+  const windowMs = DAY_MS - (nowMs % DAY_MS);
+  const limit = Math.min(Math.ceil(settings.model.dailyCalls * SHARES[tier]), MAX_POSTGRES_INTEGER);
+  const rule = { name: 'ai_budget', limit, windowMs };
+  const retryAfterSeconds = Math.ceil(await rateLimits.takeOrGetRetryDelay(rule, 'server'));
+  if (retryAfterSeconds > 0) {
+    throw new BudgetSpentError({ budgetResetsAt: nowMs + windowMs, retryAfterSeconds });
   }
 }

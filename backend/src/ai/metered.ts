@@ -1,12 +1,12 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { PRO_REQUIRED } from '@mesura/core/contract/problem';
 import pLimit from 'p-limit';
-import { reserve, settle } from '../allowance/ledger';
+import { reserve, settleCall, type CallOutcome } from '../allowance/ledger';
 import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
 import type { Visit } from '../http/serve';
-import { isPro } from '../subscription/isPro';
-import { spendBudget } from './budget';
+import { findProPurchaseKey } from '../subscription/loadEntitlement';
+import { BudgetSpentError, spendBudget } from './budget';
 import { aiFeatures, type AiFeature } from './features';
 import type { Ask } from './model';
 
@@ -39,11 +39,12 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
   async function admitCall(call: AiVisit, feature: AiFeature, timeoutMs: number) {
     const { accountId } = call.caller;
     // Not limited, because it may wait for a store's API.
-    const pro = await isPro(context, accountId);
+    const purchaseKey = await findProPurchaseKey(context, accountId);
+    const pro = purchaseKey !== null;
     if (aiFeatures[feature].needsPro && !pro) {
       throw new HttpError(403, PRO_REQUIRED, 'This needs Mesura Pro.');
     }
-    const attempt = { feature, isPro: pro, ...keysOf(call, feature) };
+    const attempt = { feature, purchaseKey, ...keysOf(call, feature) };
     const holdMs = timeoutMs + SETTLING_MS;
     const id = await limitQueries(() =>
       reserve(db, { accountId, timeZone: call.timeZone, attempt, holdMs }, now()),
@@ -58,7 +59,7 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
     const timer = setTimeout(() => deadline.abort(), timeoutMs);
     const signal = AbortSignal.any([call.signal, deadline.signal]);
     let reservation: string | undefined;
-    let succeeded = false;
+    let outcome: CallOutcome = 'failed';
 
     try {
       const { id, pro } = await admitCall(call, feature, timeoutMs);
@@ -69,15 +70,18 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
         return model.complete(request, signal);
       };
       const result = await work(ask, { isPro: pro });
-      succeeded = true;
+      if (!call.signal.aborted) outcome = 'succeeded';
       return result;
+    } catch (error) {
+      if (error instanceof BudgetSpentError) outcome = 'refused';
+      throw error;
     } finally {
       clearTimeout(timer);
       const id = reservation;
       if (id) {
         // If this fails the reservation lapses uncharged, and the user still gets the answer.
-        await limitQueries(() => settle(db, id, succeeded && !call.signal.aborted)).catch(
-          (err: unknown) => call.request.log.error({ err }, 'call not settled'),
+        await limitQueries(() => settleCall(db, id, outcome)).catch((err: unknown) =>
+          call.request.log.error({ err }, 'call not settled'),
         );
       }
     }

@@ -7,7 +7,7 @@ import { HttpError, tooSoon } from '../http/HttpError';
 /** Failures cost the user nothing but still cost model time. */
 export const FAILURES = { perHour: 30, perDay: 100 };
 
-export type Attempt = Pick<AiCall, 'feature' | 'requestKey' | 'photoKey'> & { isPro: boolean };
+export type Attempt = Pick<AiCall, 'feature' | 'requestKey' | 'photoKey' | 'purchaseKey'>;
 type Charge = Pick<AiCall, 'chargeId' | 'countsUntil' | 'isFreeFix'>;
 
 const hasSucceeded = (call: AiCall) => call.state === 'succeeded';
@@ -47,7 +47,8 @@ function earlierCharge(attempt: Attempt, standing: AiCall[]): Charge | undefined
   return fixCount < FREE_FIXES ? { ...scan, isFreeFix: true } : undefined;
 }
 
-function requireAllowance({ feature, isPro }: Attempt, standing: AiCall[], now: Date) {
+function requireAllowance({ feature, purchaseKey }: Attempt, standing: AiCall[], now: Date) {
+  const isPro = purchaseKey !== null;
   const { meter } = aiFeatures[feature];
   const limit = meter && dailyLimit(meter, isPro);
   if (!meter || !limit || chargesOn(meter, standing, now) < limit) return;

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, sql as statement } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, or, sql as statement } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../db/database';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
 import { ledgerHorizon } from './ledger';
@@ -25,15 +25,20 @@ const copyDay = definePreparedQuery((sql) => {
 
 const copyCalls = definePreparedQuery((sql) => {
   const isRecent = gt(aiCalls.countsUntil, placeholder('horizon'));
+  const isIncluded = or(isNull(aiCalls.purchaseKey), statement`${placeholder('includePro')}`);
   const sourceCalls = sql
     .select({ ...getTableColumns(aiCalls), accountId: targetAccountId })
     .from(aiCalls)
-    .where(and(eq(aiCalls.accountId, placeholder('sourceId')), isRecent));
+    .where(and(eq(aiCalls.accountId, placeholder('sourceId')), isRecent, isIncluded));
   return sql.insert(aiCalls).select(sourceCalls).onConflictDoNothing().prepare('copy_ai_calls');
 });
 
 /** Adds the current usage of `sourceId` to `targetId`. A call that both already have counts once. */
-export async function copyUsage(sql: Transaction, sourceId: string, targetId: string, now: Date) {
-  await copyDay(sql).execute({ sourceId, targetId });
-  await copyCalls(sql).execute({ sourceId, targetId, horizon: ledgerHorizon(now) });
+export async function copyUsage(
+  sql: Transaction,
+  copy: { sourceId: string; targetId: string; includePro: boolean },
+  now: Date,
+) {
+  await copyDay(sql).execute(copy);
+  await copyCalls(sql).execute({ ...copy, horizon: ledgerHorizon(now) });
 }

@@ -1,7 +1,7 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
 import { dailyLimit, type Meter } from '@mesura/core/limits';
 import type { Context } from '../context';
-import { isPro } from '../subscription/isPro';
+import { findProPurchaseKey } from '../subscription/loadEntitlement';
 import { usedToday } from './admission';
 import { currentDay } from './day';
 import { listRecentCalls } from './ledger';
@@ -11,15 +11,15 @@ export function serveAllowance(context: Context) {
   const { db, serve } = context;
 
   serve(getAllowance, async ({ caller: { accountId }, timeZone }) => {
+    const purchaseKey = await findProPurchaseKey(context, accountId);
     const now = context.now();
-    const [pro, calls, [last]] = await Promise.all([
-      isPro(context, accountId),
-      listRecentCalls(db, accountId, now),
+    const [calls, [last]] = await Promise.all([
+      listRecentCalls(db, { accountId, purchaseKey }, now),
       selectDay(db).execute({ accountId }),
     ]);
     const read = (meter: Meter) => ({
       used: usedToday(meter, calls, now),
-      limit: dailyLimit(meter, pro),
+      limit: dailyLimit(meter, purchaseKey !== null),
     });
     return {
       scans: read('scans'),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@mesura/core/days';
-import { eq } from 'drizzle-orm';
+import { eq, sql as statement } from 'drizzle-orm';
 import { runTransaction, type Database, type Sql } from '../db/database';
 import { aiCalls, allowanceDays, type AiCall } from '../db/schema/allowance';
 import { admit, type Attempt } from './admission';
@@ -10,8 +10,12 @@ import { insertOrLockDay, insertReservation, lockAccountKey, selectCalls } from 
 /** Calls of a day that ended before this no longer matter, even to hourly caps and retries. */
 export const ledgerHorizon = (now: Date) => new Date(now.getTime() - HOUR_MS);
 
-export const listRecentCalls = (sql: Sql, accountId: string, now: Date) =>
-  selectCalls(sql).execute({ accountId, horizon: ledgerHorizon(now) });
+/** The calls of `accountId`, and those that other accounts made under `purchaseKey`. */
+export const listRecentCalls = (
+  sql: Sql,
+  user: Pick<AiCall, 'accountId' | 'purchaseKey'>,
+  now: Date,
+) => selectCalls(sql).execute({ ...user, horizon: ledgerHorizon(now) });
 
 async function lockDay(sql: Sql, accountId: string, timeZone: string, now: Date) {
   // Deleting an account locks it and then its day. The same order here prevents a deadlock.
@@ -39,16 +43,21 @@ export const reserve = (
   now: Date,
 ) =>
   runTransaction(db, async (sql): Promise<string> => {
+    const { purchaseKey } = attempt;
     const today = await lockDay(sql, accountId, timeZone, now);
-    const earlier = admit(attempt, await listRecentCalls(sql, accountId, now), now);
-    const { feature, requestKey, photoKey } = attempt;
+    if (purchaseKey) {
+      // Serializes the reservations of all accounts that share the purchase.
+      await sql.execute(
+        statement`SELECT pg_advisory_xact_lock(hashtextextended(${purchaseKey}, 0))`,
+      );
+    }
+    const calls = await listRecentCalls(sql, { accountId, purchaseKey }, now);
+    const earlier = admit(attempt, calls, now);
     const id = randomUUID();
     await insertReservation(sql).execute({
+      ...attempt,
       id,
       accountId,
-      feature,
-      requestKey,
-      photoKey,
       chargeId: earlier?.chargeId ?? id,
       countsUntil: earlier?.countsUntil ?? today.endsAt,
       isFreeFix: earlier?.isFreeFix ?? false,
@@ -58,9 +67,10 @@ export const reserve = (
     return id;
   });
 
-export async function settle(db: Database, id: string, succeeded: boolean) {
-  await db
-    .update(aiCalls)
-    .set({ state: succeeded ? 'succeeded' : 'failed' })
-    .where(eq(aiCalls.id, id));
+/** A `refused` call counts towards no limit, not even the limit on failures. */
+export type CallOutcome = 'succeeded' | 'failed' | 'refused';
+
+export async function settleCall(db: Database, id: string, outcome: CallOutcome) {
+  if (outcome === 'refused') await db.delete(aiCalls).where(eq(aiCalls.id, id));
+  else await db.update(aiCalls).set({ state: outcome }).where(eq(aiCalls.id, id));
 }

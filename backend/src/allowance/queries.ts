@@ -1,10 +1,11 @@
-import { and, eq, gt, sql as statement } from 'drizzle-orm';
+import { and, eq, gt, or, sql as statement } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/database';
 import { accounts } from '../db/schema/accounts';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
 
 const { placeholder } = statement;
 const accountId = placeholder('accountId');
+const purchaseKey = placeholder('purchaseKey');
 
 export const lockAccountKey = definePreparedQuery((sql) =>
   sql
@@ -40,7 +41,12 @@ export const selectCalls = definePreparedQuery((sql) =>
   sql
     .select()
     .from(aiCalls)
-    .where(and(eq(aiCalls.accountId, accountId), gt(aiCalls.countsUntil, placeholder('horizon'))))
+    .where(
+      and(
+        or(eq(aiCalls.accountId, accountId), eq(aiCalls.purchaseKey, purchaseKey)),
+        gt(aiCalls.countsUntil, placeholder('horizon')),
+      ),
+    )
     .orderBy(aiCalls.startedAt)
     .prepare('select_ai_calls'),
 );
@@ -51,6 +57,7 @@ export const insertReservation = definePreparedQuery((sql) =>
     .values({
       id: placeholder('id'),
       accountId,
+      purchaseKey,
       feature: placeholder('feature'),
       requestKey: placeholder('requestKey'),
       photoKey: placeholder('photoKey'),

@@ -1,16 +1,17 @@
 import { deleteAccount } from '@mesura/core/contract/auth';
 import type { FastifyBaseLogger } from 'fastify';
+import { retainUsage } from '../allowance/retainedUsage';
 import type { Context } from '../context';
 import { runTransaction } from '../db/database';
 import { deleteAccountRows } from './accounts';
 
 /** Deletes the rows of `accountId`, then revokes its Apple refresh token. */
-export async function purgeAccount(
-  { db, appleIdentity }: Context,
-  accountId: string,
-  log: FastifyBaseLogger,
-) {
-  const account = await runTransaction(db, (sql) => deleteAccountRows(sql, accountId));
+export async function purgeAccount(context: Context, accountId: string, log: FastifyBaseLogger) {
+  const { db, appleIdentity } = context;
+  const account = await runTransaction(db, async (sql) => {
+    await retainUsage(context, sql, accountId);
+    return deleteAccountRows(sql, accountId);
+  });
   if (account?.appleRefreshToken) {
     // An outage at Apple must not prevent the deletion.
     await appleIdentity?.revokeRefreshToken(account.appleRefreshToken).catch((error: unknown) => {

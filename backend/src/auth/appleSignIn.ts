@@ -19,7 +19,9 @@ const createNonceSecret = (nonce: string) => ({
   secretHash: hashToken(nonce),
 });
 
-export function serveAppleSignIn({ serve, db, appleIdentity, rateLimits, now }: Context) {
+export function serveAppleSignIn(context: Context) {
+  const { serve, db, appleIdentity, rateLimits, now } = context;
+
   function requireAppleIdentity() {
     if (!appleIdentity) throw notConfigured('Sign in with Apple');
     return appleIdentity;
@@ -54,7 +56,7 @@ export function serveAppleSignIn({ serve, db, appleIdentity, rateLimits, now }: 
     const refreshToken = await fetchRefreshToken(input.authorizationCode, request.log);
     return runTransaction(db, async (sql) => {
       const account = await upsertAppleAccount(sql, { ...user, refreshToken }, now());
-      return completeSignIn(sql, account, caller, now());
+      return completeSignIn(context, sql, account, caller);
     });
   });
 }

@@ -1,6 +1,7 @@
 import type { SignInReply } from '@mesura/core/contract/auth';
 import { eq } from 'drizzle-orm';
 import { copyUsage } from '../allowance/copyUsage';
+import { applyRetainedUsage, type RetentionContext } from '../allowance/retainedUsage';
 import type { Transaction } from '../db/database';
 import { accounts } from '../db/schema/accounts';
 import { carryOverSubscription } from '../subscription/carryOver';
@@ -11,21 +12,23 @@ import { revokeSession, startSession, type Caller } from './sessions';
 async function mergeGuest(sql: Transaction, guestId: string, accountId: string, now: Date) {
   // The lock blocks inserts that reference the guest, which the final delete would cascade to.
   await sql.select().from(accounts).where(eq(accounts.id, guestId)).for('update');
-  await copyUsage(sql, guestId, accountId, now);
-  await carryOverSubscription(sql, guestId, accountId);
+  await copyUsage(sql, { sourceId: guestId, targetId: accountId, includePro: true }, now);
+  await carryOverSubscription(sql, guestId, accountId, now);
   await carryOverSupport(sql, guestId, accountId);
   await deleteAccountRows(sql, guestId);
 }
 
 /** Replaces the session of `caller` with one for `account`. A guest caller is merged into it. */
 export async function completeSignIn(
+  context: RetentionContext,
   sql: Transaction,
   account: SignInReply['account'],
   caller: Caller | undefined,
-  now: Date,
 ): Promise<SignInReply> {
+  const now = context.now();
   if (caller?.isGuest) await mergeGuest(sql, caller.accountId, account.id, now);
   else if (caller) await revokeSession(sql, caller.token);
+  await applyRetainedUsage(context, sql, account.id);
 
   const token = await startSession(sql, account.id, now);
   return { token, account: { id: account.id, email: account.email } };

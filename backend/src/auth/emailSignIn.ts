@@ -18,7 +18,7 @@ export function serveEmailSignIn(context: Context) {
 
     return redeemEmailCode(context, codeRequest, code, async (sql) => {
       const account = await upsertEmailAccount(sql, email, now());
-      return completeSignIn(sql, account, caller, now());
+      return completeSignIn(context, sql, account, caller);
     });
   });
 }

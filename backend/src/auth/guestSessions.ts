@@ -2,6 +2,8 @@ import { authDevice, authSignOut } from '@mesura/core/contract/auth';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import type { FastifyRequest } from 'fastify';
 import { copyUsage } from '../allowance/copyUsage';
+import { currentDay } from '../allowance/day';
+import { raiseFreeUsage } from '../allowance/freeUsage';
 import type { Context } from '../context';
 import { runTransaction } from '../db/database';
 import { getClientAddress } from '../http/clientAddress';
@@ -27,11 +29,15 @@ export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
     return 0;
   }
 
-  serve(authDevice, async ({ request }) => {
+  serve(authDevice, async ({ input: { usedToday }, request, timeZone }) => {
     const retryAfterSeconds = await countNewGuest(request);
     if (retryAfterSeconds > 0) throw tooSoon(retryAfterSeconds);
     return runTransaction(db, async (sql) => {
       const guest = await insertAccount(sql, { createdAt: now() });
+      if (usedToday) {
+        const today = currentDay(undefined, now(), timeZone);
+        await raiseFreeUsage(sql, guest.id, { ...today, ...usedToday }, now());
+      }
       return { token: await startSession(sql, guest.id, now()) };
     });
   });
@@ -42,7 +48,11 @@ export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
       await revokeSession(sql, caller.token);
       if (isRateLimited) return {};
       const guest = await insertAccount(sql, { createdAt: now() });
-      await copyUsage(sql, caller.accountId, guest.id, now());
+      await copyUsage(
+        sql,
+        { sourceId: caller.accountId, targetId: guest.id, includePro: false },
+        now(),
+      );
       return { token: await startSession(sql, guest.id, now()) };
     });
   });

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { eq, sql as statement } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { definePreparedQuery, type Sql } from '../db/database';
-import { accounts, sessions } from '../db/schema/accounts';
+import { accounts, sessions, type Account } from '../db/schema/accounts';
 import { createUnauthorizedError } from '../http/HttpError';
 
 export interface Caller {
@@ -13,6 +13,9 @@ export interface Caller {
 
 export const newToken = () => randomBytes(32).toString('base64url');
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export const isGuestAccount = ({ email, appleUserId }: Pick<Account, 'email' | 'appleUserId'>) =>
+  !email && !appleUserId;
 
 const { placeholder } = statement;
 
@@ -50,9 +53,7 @@ export async function findCaller(sql: Sql, request: FastifyRequest): Promise<Cal
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) return undefined;
   const [account] = await selectSessionAccount(sql).execute({ tokenHash: hashToken(token) });
-  return (
-    account && { accountId: account.id, isGuest: !account.email && !account.appleUserId, token }
-  );
+  return account && { accountId: account.id, isGuest: isGuestAccount(account), token };
 }
 
 export async function requireCaller(sql: Sql, request: FastifyRequest): Promise<Caller> {

@@ -4,7 +4,8 @@ import { ledgerHorizon } from '../allowance/ledger';
 import type { Context } from '../context';
 import type { Database } from './database';
 import { oneTimeSecrets } from './schema/accounts';
-import { aiCalls } from './schema/allowance';
+import { aiCalls, retainedUsage } from './schema/allowance';
+import { purchaseOrders } from './schema/purchases';
 import { rateCounters } from './schema/rateLimits';
 import { inboxSessions } from './schema/support';
 
@@ -12,6 +13,8 @@ const PURGE_INTERVAL_MS = 15 * MINUTE_MS;
 
 export async function purgeExpiredRows(db: Database, now: Date) {
   await db.delete(aiCalls).where(lte(aiCalls.countsUntil, ledgerHorizon(now)));
+  await db.delete(retainedUsage).where(lte(retainedUsage.endsAt, now));
+  await db.delete(purchaseOrders).where(lte(purchaseOrders.expiresAt, now));
   await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
   await db.delete(oneTimeSecrets).where(lte(oneTimeSecrets.expiresAt, now));
   await db.delete(inboxSessions).where(lte(inboxSessions.expiresAt, now));

@@ -6,7 +6,7 @@ export class HttpError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly details: Pick<Problem, 'reason' | 'retryAfterSeconds'> = {},
+    readonly details: Omit<Problem, 'code' | 'message' | 'traceId'> = {},
     options?: ErrorOptions,
   ) {
     super(message, options);

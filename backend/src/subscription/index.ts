@@ -1,5 +1,6 @@
 import {
   appStoreNotification,
+  createOrder,
   getSubscription,
   verifyReceipt,
 } from '@mesura/core/contract/subscription';
@@ -7,10 +8,13 @@ import { HOUR_MS } from '@mesura/core/days';
 import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
 import { loadEntitlement } from './loadEntitlement';
+import { insertOrder } from './orders';
+import type { Claim } from './ownership';
 import { applyReport, reconcilePurchases, requireVerifier } from './reconcile';
 
 /** Above the app's retry rate of one a minute; each upload costs a call to the store's API. */
 const RECEIPT_UPLOADS = { name: 'receipts', limit: 120, windowMs: HOUR_MS };
+const ORDERS = { name: 'orders', limit: 60, windowMs: HOUR_MS };
 /** The app requests its entitlement on foreground, often straight from the store's settings. */
 const FOREGROUND_MAX_AGE_MS = 10_000;
 const RECONCILE_INTERVAL_MS = HOUR_MS;
@@ -18,6 +22,11 @@ const RECONCILE_INTERVAL_MS = HOUR_MS;
 function rethrowAsHttpError(cause: unknown): never {
   if (cause instanceof HttpError) throw cause;
   throw new HttpError(503, 'store_unavailable', 'The store API request failed.', {}, { cause });
+}
+
+function getClaimMode(input: { takeOver: boolean; restore?: boolean }): Claim['mode'] {
+  if (input.takeOver) return 'takeOver';
+  return input.restore ? 'restore' : 'ifUnowned';
 }
 
 function scheduleReconciliation(context: Context) {
@@ -36,12 +45,18 @@ export function serveSubscription(context: Context) {
     entitlement: await loadEntitlement(context, caller.accountId, FOREGROUND_MAX_AGE_MS),
   }));
 
-  serve(verifyReceipt, async ({ caller: { accountId }, input: { store, token, takeOver } }) => {
-    const verifier = requireVerifier(context, store);
+  serve(createOrder, async ({ caller: { accountId } }) => {
+    await rateLimits.take(ORDERS, accountId);
+    return { orderId: await insertOrder(context.db, accountId, context.now()) };
+  });
+
+  serve(verifyReceipt, async ({ caller: { accountId }, input }) => {
+    const verifier = requireVerifier(context, input.store);
     await rateLimits.take(RECEIPT_UPLOADS, accountId);
-    const report = await verifier.verifyReceipt(token).catch(rethrowAsHttpError);
-    await applyReport(context, report, { accountId, takeOver });
-    return { entitlement: await loadEntitlement(context, accountId) };
+    const report = await verifier.verifyReceipt(input.token).catch(rethrowAsHttpError);
+    const claim = { accountId, mode: getClaimMode(input) };
+    const { needsTakeOver } = await applyReport(context, report, claim);
+    return { entitlement: await loadEntitlement(context, accountId), needsTakeOver };
   });
 
   serve(appStoreNotification, async ({ input }) => {

@@ -1,52 +1,12 @@
 import type { StoreName } from '@mesura/core/subscription/plans';
 import { mergePurchase, type Purchase } from '@mesura/core/subscription/purchase';
-import { and, eq, lte, sql as statement } from 'drizzle-orm';
-import {
-  definePreparedQuery,
-  runTransaction,
-  type Database,
-  type Transaction,
-} from '../db/database';
-import { purchases } from '../db/schema/purchases';
-import { computeNextCheck } from './checkSchedule';
-import type { Refund, StoreReport } from './storeVerifier';
+import { and, eq, getTableColumns, lte, sql as statement } from 'drizzle-orm';
+import { definePreparedQuery, runTransaction, type Database } from '../db/database';
+import { purchaseLinks, purchases } from '../db/schema/purchases';
+import type { Refund } from './storeVerifier';
 
-/** An account's request to own a purchase. Without `takeOver`, an existing owner keeps it. */
-export interface Claim {
-  accountId: string;
-  takeOver: boolean;
-}
-
-const matchPurchase = ({ store, id }: Pick<Purchase, 'store' | 'id'>) =>
+export const matchPurchase = ({ store, id }: Pick<Purchase, 'store' | 'id'>) =>
   and(eq(purchases.store, store), eq(purchases.id, id));
-
-async function upsertPurchase(sql: Transaction, reported: Purchase, now: Date, claim?: Claim) {
-  // The no-op update locks and returns an existing row, so concurrent reports merge in turn.
-  const [row] = await sql
-    .insert(purchases)
-    .values({ store: reported.store, id: reported.id, purchase: reported, checkedAt: now })
-    .onConflictDoUpdate({ target: [purchases.store, purchases.id], set: { id: reported.id } })
-    .returning();
-
-  const purchase = mergePurchase(row?.purchase ?? reported, reported);
-  const accountId = claim?.takeOver ? claim.accountId : (row?.accountId ?? claim?.accountId);
-  await sql
-    .update(purchases)
-    .set({ purchase, accountId, checkedAt: now, nextCheckAt: computeNextCheck(purchase, now) })
-    .where(matchPurchase(purchase));
-}
-
-export function saveReport(db: Database, report: StoreReport, now: Date, claim?: Claim) {
-  const { purchase, replacedId } = report;
-  return runTransaction(db, async (sql) => {
-    await upsertPurchase(sql, purchase, now, claim);
-    // A sandbox purchase never replaces a paid one, and expires within a day anyway.
-    if (!replacedId || purchase.sandbox) return;
-    const { store } = purchase;
-    const tombstone = { store, id: replacedId, sandbox: false, periods: [], replaced: true };
-    await upsertPurchase(sql, tombstone, now);
-  });
-}
 
 /** Leaves the check schedule as it is: a refund says nothing about later periods. */
 export function saveRefund(db: Database, store: StoreName, { purchaseId, periodId }: Refund) {
@@ -71,14 +31,27 @@ export async function rescheduleCheck(
     .where(matchPurchase(purchase));
 }
 
-const selectAccountPurchases = definePreparedQuery((sql) =>
-  sql
-    .select()
+const selectAccountPurchases = definePreparedQuery((sql) => {
+  const accountId = statement.placeholder('accountId');
+  const columns = getTableColumns(purchases);
+  const owned = sql
+    .select({ ...columns, transferredAt: statement<Date | null>`NULL` })
     .from(purchases)
-    .where(eq(purchases.accountId, statement.placeholder('accountId')))
-    .prepare('select_account_purchases'),
-);
+    .where(eq(purchases.accountId, accountId));
+  const isLinked = and(
+    eq(purchaseLinks.store, purchases.store),
+    eq(purchaseLinks.purchaseId, purchases.id),
+  );
+  return sql
+    .select({ ...columns, transferredAt: purchaseLinks.transferredAt })
+    .from(purchases)
+    .innerJoin(purchaseLinks, isLinked)
+    .where(eq(purchaseLinks.accountId, accountId))
+    .unionAll(owned)
+    .prepare('select_account_purchases');
+});
 
+/** The purchases that `accountId` owns, shares or, if `transferredAt` is set, has lost. */
 export const listAccountPurchases = (db: Database, accountId: string) =>
   selectAccountPurchases(db).execute({ accountId });
 

@@ -1,17 +1,20 @@
-import { MINUTE_MS } from '@mesura/core/days';
 import { storeNames, type StoreName } from '@mesura/core/subscription/plans';
 import type { Purchase } from '@mesura/core/subscription/purchase';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
+import { runTransaction } from '../db/database';
 import { notConfigured } from '../http/HttpError';
-import { listDuePurchases, rescheduleCheck, saveRefund, saveReport, type Claim } from './queries';
+import { composeTransferEmail } from '../mail/transferEmail';
+import { RETRY_DELAY_MS } from './checkSchedule';
+import type { Claim } from './ownership';
+import { listDuePurchases, rescheduleCheck, saveRefund } from './queries';
+import { saveReport } from './saveReport';
 import type { StoreReport } from './storeVerifier';
 
-const RETRY_DELAY_MS = MINUTE_MS;
 const BATCH_SIZE = 5_000;
 const CONCURRENT_CHECKS = 4;
 
-export type SubscriptionContext = Pick<Context, 'app' | 'db' | 'now' | 'subscription'>;
+export type SubscriptionContext = Pick<Context, 'app' | 'db' | 'mail' | 'now' | 'subscription'>;
 
 export function requireVerifier({ subscription }: SubscriptionContext, store: StoreName) {
   const verifier = subscription.verifiers[store];
@@ -24,11 +27,20 @@ export async function applyReport(
   report: StoreReport,
   claim?: Claim,
 ) {
-  await saveReport(context.db, report, context.now(), claim);
+  const { needsTakeOver, formerOwner } = await runTransaction(context.db, (sql) =>
+    saveReport(sql, report, context.now(), claim),
+  );
   // The next check retries, within a day; Google Play allows three.
   await report.acknowledge?.().catch((error: unknown) => {
     context.app.log.warn({ err: error }, 'purchase acknowledgement failed');
   });
+  if (formerOwner?.email) {
+    // The former owner's entitlement also reports the transfer.
+    await context.mail.send(composeTransferEmail(formerOwner.email)).catch((error: unknown) => {
+      context.app.log.warn({ err: error }, 'transfer email failed');
+    });
+  }
+  return { needsTakeOver };
 }
 
 /** If the store is unavailable, the last verified state stays in force and a retry is scheduled. */

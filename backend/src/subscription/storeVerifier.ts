@@ -9,6 +9,8 @@ export interface StoreReport {
   purchase: Purchase;
   /** The id of the purchase that this one replaced in a plan change. */
   replacedId?: string;
+  /** The id from `POST /subscription/orders` that the app passed to the store. */
+  orderId?: string;
   /** Present while the store awaits confirmation. Call it only after the report is saved. */
   acknowledge?: () => Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FREE_DAILY } from '../limits';
 import { CODE_LENGTH, normalizeCode } from '../signInCode';
 import { defineEndpoint } from './endpoint';
 
@@ -27,7 +28,15 @@ export const authDevice = defineEndpoint({
   path: '/auth/device',
   summary: 'Gives a guest a device token.',
   auth: 'none',
-  input: z.object({}),
+  input: z.object({
+    usedToday: z
+      .object({
+        scans: z.int().min(0).max(FREE_DAILY.scans),
+        coach: z.int().min(0).max(FREE_DAILY.coach),
+      })
+      .optional()
+      .describe('The free allowance that this phone used under a token that it no longer has.'),
+  }),
   reply: z.object({ token: z.string() }),
 });
 
@@ -76,7 +85,7 @@ export const authSignOut = defineEndpoint({
     token: z
       .string()
       .optional()
-      .describe("A device token with today's usage. Absent past the device-token rate limit."),
+      .describe("A device token with today's free usage. Absent past the device-token rate limit."),
   }),
 });
 

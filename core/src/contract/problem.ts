@@ -19,5 +19,7 @@ export const problem = z.object({
   traceId: z.string(),
   reason: z.enum(limitReasons).optional(),
   retryAfterSeconds: z.number().optional(),
+  /** Only when the server's daily AI budget is spent. Milliseconds since the epoch. */
+  budgetResetsAt: z.number().optional(),
 });
 export type Problem = z.infer<typeof problem>;

@@ -13,6 +13,8 @@ const entitlement: z.ZodType<Entitlement, Entitlement> = z.object({
   nextPlan: z.enum(planIds).nullable(),
   until: z.number(),
   sandbox: z.boolean(),
+  firstChargeAt: z.number().optional().describe('Only during a trial that is set to renew.'),
+  transferred: z.boolean().optional().describe('The purchase moved to another account at `until`.'),
 });
 const reply = z.object({ entitlement: entitlement.nullable() });
 
@@ -25,12 +27,23 @@ export const getSubscription = defineEndpoint({
   reply,
 });
 
+export const createOrder = defineEndpoint({
+  method: 'POST',
+  path: '/subscription/orders',
+  summary:
+    'Issues the id to pass to the store as `appAccountToken` or `obfuscatedAccountId`. ' +
+    'The purchase that carries it serves the caller, whoever uploads its receipt.',
+  auth: 'required',
+  input: z.object({}),
+  reply: z.object({ orderId: z.string() }),
+});
+
 export const verifyReceipt = defineEndpoint({
   method: 'POST',
   path: '/subscription/receipts',
   summary:
     'Verifies an App Store signed transaction or a Google Play purchase token. ' +
-    'With `takeOver`, a purchase that serves another account moves to the caller.',
+    'Without `restore` or `takeOver`, the caller gets only a purchase that has no owner.',
   auth: 'required',
   input: z.object({
     store: z.enum(storeNames),
@@ -38,9 +51,20 @@ export const verifyReceipt = defineEndpoint({
       .string()
       .max(16_000)
       .regex(/^[\w-][!-~]*$/),
-    takeOver: z.boolean(),
+    restore: z
+      .boolean()
+      .optional()
+      .describe('Shares the purchase, unless both the caller and its owner are signed in.'),
+    takeOver: z
+      .boolean()
+      .describe('Like `restore`, but also moves it from one signed-in account to another.'),
   }),
-  reply,
+  reply: reply.extend({
+    needsTakeOver: z
+      .boolean()
+      .optional()
+      .describe('`restore` found an active purchase that another account owns.'),
+  }),
 });
 
 export const appStoreNotification = defineEndpoint({

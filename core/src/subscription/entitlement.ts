@@ -14,6 +14,8 @@ export const statuses = [
 export type Status = (typeof statuses)[number];
 
 export const SANDBOX_LIFETIME_MS = DAY_MS;
+/** How long Pro outlasts a renewal date while the renewal cannot be verified. */
+export const RENEWAL_LEEWAY_MS = 3 * DAY_MS;
 
 export interface Entitlement {
   status: Status;
@@ -24,12 +26,22 @@ export interface Entitlement {
   /** When Pro renews, ends or ended. */
   until: Instant;
   sandbox: boolean;
+  /** Present only during a trial that is set to renew. */
+  firstChargeAt?: Instant;
+  /** With status `expired`: the purchase moved to another account at `until`. */
+  transferred?: boolean;
 }
 
 export const isProStatus = (status: Status) => proStatuses.some((each) => each === status);
 
+export const isRenewingStatus = (status: Status) => status === 'trial' || status === 'active';
+
+/** When `entitlement` stops granting Pro, unless a newer one replaces it first. */
+export const getAccessEnd = ({ status, sandbox, until }: Entitlement): Instant =>
+  isRenewingStatus(status) && !sandbox ? until + RENEWAL_LEEWAY_MS : until;
+
 export const grantsPro = (entitlement: Entitlement | null, now: Instant) =>
-  entitlement !== null && isProStatus(entitlement.status) && entitlement.until > now;
+  entitlement !== null && isProStatus(entitlement.status) && getAccessEnd(entitlement) > now;
 
 function deriveState(purchase: Purchase, now: Instant) {
   const { periods, renewal, sandbox, voidedPeriodIds } = purchase;
@@ -58,7 +70,12 @@ function deriveState(purchase: Purchase, now: Instant) {
     if (intent === 'cancel') return buildState('cancelled', paidUntil);
     if (intent !== 'retry_payment') return buildState(period.trial ? 'trial' : 'active', paidUntil);
   }
-  if (intent !== 'retry_payment') return buildState('expired', paidUntil);
+  if (intent === 'cancel') return buildState('expired', paidUntil);
+  if (intent !== 'retry_payment') {
+    const isExpiryVerified = (renewal ?? period).asOf >= paidUntil;
+    const isInLeeway = !sandbox && !isExpiryVerified && now < paidUntil + RENEWAL_LEEWAY_MS;
+    return buildState(isInLeeway ? 'active' : 'expired', paidUntil);
+  }
   const graceUntil = Math.max(paidUntil, capSandboxEnd(period, renewal?.graceEndsAt ?? 0));
   return buildState(graceUntil > now ? 'grace' : 'on_hold', graceUntil);
 }
@@ -67,26 +84,29 @@ function deriveState(purchase: Purchase, now: Instant) {
 export function deriveEntitlement(purchase: Purchase, now: Instant): Entitlement | null {
   const state = purchase.replaced ? undefined : deriveState(purchase, now);
   if (!state) return null;
-  const renews = state.status === 'trial' || state.status === 'active';
   const renewsAs = purchase.renewal?.plan ?? state.plan;
   return {
     ...state,
     store: purchase.store,
-    nextPlan: renews && renewsAs !== state.plan ? renewsAs : null,
+    nextPlan: isRenewingStatus(state.status) && renewsAs !== state.plan ? renewsAs : null,
     sandbox: purchase.sandbox,
+    firstChargeAt: state.status === 'trial' ? state.until : undefined,
   };
 }
 
-/** An account's one entitlement: Pro before lapsed, paid before sandbox, then the longest. */
-export function selectEntitlement(purchases: Purchase[], now: Instant): Entitlement | null {
-  const [best = null] = [...purchases]
+/** The purchase that decides an account's plan: Pro before lapsed, paid before sandbox, then the longest. */
+export function selectPurchase(purchases: Purchase[], now: Instant) {
+  return [...purchases]
     .sort((a, b) => (a.store + a.id < b.store + b.id ? -1 : 1))
-    .flatMap((purchase) => deriveEntitlement(purchase, now) ?? [])
+    .flatMap((purchase) => {
+      const entitlement = deriveEntitlement(purchase, now);
+      return entitlement ? { purchase, entitlement } : [];
+    })
     .sort(
-      (a, b) =>
+      ({ entitlement: a }, { entitlement: b }) =>
         Number(grantsPro(b, now)) - Number(grantsPro(a, now)) ||
         Number(a.sandbox) - Number(b.sandbox) ||
         b.until - a.until,
-    );
-  return best;
+    )
+    .at(0);
 }

@@ -1,4 +1,9 @@
-import { computeMonthlyCost, computeSavingPercent, formatAmount } from './pricing';
+import {
+  computeFirstChargeAt,
+  computeMonthlyCost,
+  computeSavingPercent,
+  formatAmount,
+} from './pricing';
 
 const buildPlan = (id, price, displayPrice = '') => ({ id, price, displayPrice, currency: 'USD' });
 
@@ -28,4 +33,15 @@ test.each([
 ])('the monthly cost of %s (%d) is formatted as %s', (displayPrice, price, expected) => {
   const plan = buildPlan('yearly', price, displayPrice);
   expect(formatAmount(plan, computeMonthlyCost(plan))).toBe(expected);
+});
+
+test.each([
+  [3, 'day', '2027-02-03'],
+  [2, 'week', '2027-02-14'],
+  [1, 'month', '2027-02-28'],
+  [2, 'month', '2027-03-31'],
+  [1, 'year', '2028-01-31'],
+])('a trial of %i %s from 31 January is first charged on %s', (count, unit, expectedDay) => {
+  const firstChargeAt = computeFirstChargeAt({ count, unit }, Date.parse('2027-01-31T12:00:00Z'));
+  expect(firstChargeAt).toBe(Date.parse(`${expectedDay}T12:00:00Z`));
 });

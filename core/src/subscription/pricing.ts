@@ -1,4 +1,17 @@
+import { DAY_MS, type Instant } from '../days';
 import type { PlanId } from './plans';
+
+export interface Duration {
+  count: number;
+  unit: 'day' | 'week' | 'month' | 'year';
+}
+
+/** A reduced price that is charged `periodCount` times, once per `period`. */
+export interface IntroductoryPrice {
+  displayPrice: string;
+  period: Duration;
+  periodCount: number;
+}
 
 /** A plan as the user's store offers it. */
 export interface Plan {
@@ -9,10 +22,22 @@ export interface Plan {
   /** ISO 4217. */
   currency: string;
   /** Only when this store account may still take one. */
-  trial?: { count: number; unit: 'day' | 'week' | 'month' | 'year' };
+  trial?: Duration;
+  /** Only when this store account is eligible. It follows `trial` and precedes `price`. */
+  introductoryPrice?: IntroductoryPrice;
 }
 
 const MONTHS_PER_YEAR = 12;
+
+/** When a `trial` that starts at `now` ends. A month from 31 January ends on February's last day. */
+export function computeFirstChargeAt({ count, unit }: Duration, now: Instant): Instant {
+  if (unit === 'day') return now + count * DAY_MS;
+  if (unit === 'week') return now + count * 7 * DAY_MS;
+  const end = new Date(now);
+  end.setUTCMonth(end.getUTCMonth() + (unit === 'year' ? count * MONTHS_PER_YEAR : count));
+  const hasOverflowed = end.getUTCDate() !== new Date(now).getUTCDate();
+  return hasOverflowed ? end.setUTCDate(0) : end.getTime();
+}
 
 export const computeYearlyCost = ({ id, price }: Plan) =>
   id === 'yearly' ? price : price * MONTHS_PER_YEAR;

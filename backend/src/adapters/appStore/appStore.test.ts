@@ -156,6 +156,12 @@ describe('Server Notifications V2', () => {
     },
   );
 
+  test('appAccountToken gives the buyer Pro without an upload', async () => {
+    const { orderId } = (await user.post('/subscription/orders')).json();
+    await sendNotification('SUBSCRIBED', await signStatus({ appAccountToken: orderId }));
+    expect(await isPro(user)).toBe(true);
+  });
+
   test('a notification signed before a refund and delivered after it changes nothing', async () => {
     await uploadTransaction();
     const staleStatus = await signStatus();

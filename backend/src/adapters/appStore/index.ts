@@ -59,7 +59,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): StoreVerifier 
       .catch(rethrowVerificationError);
   }
 
-  async function decodePurchase({ signedTransactionInfo, signedRenewalInfo }: SignedData = {}) {
+  async function decodeReport({ signedTransactionInfo, signedRenewalInfo }: SignedData = {}) {
     if (!signedTransactionInfo) return undefined;
     const transaction = await verifyJws((verifier) =>
       verifier.verifyAndDecodeTransaction(signedTransactionInfo),
@@ -67,31 +67,33 @@ export function createAppStoreVerifier(options: AppStoreOptions): StoreVerifier 
     const renewalInfo = signedRenewalInfo
       ? await verifyJws((verifier) => verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo))
       : undefined;
-    return mapTransaction(transaction, renewalInfo);
+    const purchase = mapTransaction(transaction, renewalInfo);
+    return purchase && { purchase, orderId: transaction.appAccountToken };
   }
 
   async function fetchReport(purchase: Purchase) {
     const baseUrl = purchase.sandbox ? options.sandboxUrl : options.productionUrl;
     const signedData = await fetchLatestTransaction(baseUrl, options, purchase.id);
-    const latest = await decodePurchase(signedData);
-    return { purchase: latest ? mergePurchase(purchase, latest) : purchase };
+    const latest = await decodeReport(signedData);
+    if (!latest) return { purchase };
+    return { ...latest, purchase: mergePurchase(purchase, latest.purchase) };
   }
 
   return {
     fetchReport,
     async verifyReceipt(token) {
-      const purchase = await decodePurchase({ signedTransactionInfo: token });
-      if (!purchase) throw new InvalidReceiptError('productId is not a Pro subscription');
+      const report = await decodeReport({ signedTransactionInfo: token });
+      if (!report) throw new InvalidReceiptError('productId is not a Pro subscription');
       // The API adds renewal info and later refunds. If it is down, the signature is sufficient.
-      return fetchReport(purchase).catch(() => ({ purchase }));
+      const { purchase } = await fetchReport(report.purchase).catch(() => report);
+      return { ...report, purchase };
     },
     async verifyNotification(signedPayload) {
       const { data } = await verifyJws((verifier) =>
         verifier.verifyAndDecodeNotification(signedPayload),
       );
       // The signed transaction and renewal info hold the full state, whatever `notificationType` is.
-      const purchase = await decodePurchase(data);
-      return purchase && { purchase };
+      return decodeReport(data);
     },
   };
 }

@@ -13,6 +13,11 @@ import { startFakeGooglePlay } from './testing/fakeGooglePlay';
 const START_TIME = '2027-01-07T12:00:00Z';
 const ACKNOWLEDGED = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
 const YEARLY = { productId: 'app.mesura.pro.yearly', expiryTime: '2028-01-07T12:00:00Z' };
+/** Until the payment clears, Google Play reports no start, expiry or order. */
+const PENDING_FIELDS = {
+  startTime: undefined,
+  lineItems: [{ productId: 'app.mesura.pro.monthly' }],
+};
 
 const clock = createDevClock();
 let googlePlay;
@@ -87,6 +92,17 @@ describe('purchase tokens', () => {
     expect(await fetchEntitlement(user)).toMatchObject({ sandbox: true });
   });
 
+  test('obfuscatedExternalAccountId assigns the purchase to its buyer', async () => {
+    const { orderId } = (await user.post('/subscription/orders')).json();
+    const token = randomUUID();
+    setSubscription(token, 'ACTIVE', {
+      externalAccountIdentifiers: { obfuscatedExternalAccountId: orderId },
+    });
+    const uploader = await backend.createGuest();
+    await uploadReceipt(uploader, token, { store: 'google_play', takeOver: false });
+    expect([await isPro(user), await isPro(uploader)]).toEqual([true, false]);
+  });
+
   test('an unknown token is rejected', async () => {
     expect((await uploadToken('unknown')).json().code).toBe('invalid_receipt');
   });
@@ -113,6 +129,16 @@ describe('acknowledgement', () => {
   test('a pending purchase is not acknowledged', async () => {
     const { token } = await buySubscription('PENDING');
     expect(getAcknowledgement(token)).not.toBe(ACKNOWLEDGED);
+  });
+
+  test('a pending payment that clears on day 5 is acknowledged within an hour, without the app', async () => {
+    const { token } = await buySubscription('PENDING', PENDING_FIELDS);
+    clock.advance(5 * DAY_MS);
+    await backend.runHourlyJob();
+    setSubscription(token, 'ACTIVE');
+    clock.advance(HOUR_MS);
+    await backend.runHourlyJob();
+    expect(getAcknowledgement(token)).toBe(ACKNOWLEDGED);
   });
 
   test('a failed acknowledgement does not delay Pro', async () => {
@@ -162,19 +188,30 @@ describe('rechecks', () => {
     expect(await isPro(user)).toBe(true);
   });
 
-  test('an outage does not extend Pro past the verified expiry', async () => {
-    await buySubscription();
+  test.each([
+    ['ACTIVE', '2027-02-10T11:59:00Z', true],
+    ['ACTIVE', '2027-02-10T12:01:00Z', false],
+    ['CANCELED', '2027-02-07T12:01:00Z', false],
+  ])('in an outage, %s until 7 February gives at %s isPro %s', async (state, time, expected) => {
+    await buySubscription(state);
     googlePlay.state.failingPath = /./;
+    clock.set(time);
+    expect(await isPro(user)).toBe(expected);
+  });
+
+  test('the renewal leeway ends when the store reports a failed payment', async () => {
+    const { token } = await buySubscription();
+    setSubscription(token, 'ON_HOLD');
     clock.set('2027-02-07T12:01:00Z');
     expect(await isPro(user)).toBe(false);
   });
 
-  test('a renewal during an outage restores Pro within a minute of its end', async () => {
+  test('a renewal during a long outage restores Pro within a minute of its end', async () => {
     const { token } = await buySubscription();
     const renewal = { expiryTime: '2027-03-07T12:00:00Z', latestSuccessfulOrderId: 'GPA.1..0' };
     setSubscription(token, 'ACTIVE', { lineItems: [buildLineItem(renewal)] });
     googlePlay.state.failingPath = /./;
-    clock.set('2027-02-07T12:01:00Z');
+    clock.set('2027-02-11T12:00:00Z');
     await fetchEntitlement(user);
 
     googlePlay.state.failingPath = null;
@@ -199,8 +236,19 @@ describe('plan changes', () => {
   test('a paid replacement retires the linked token', async () => {
     const { token: linkedPurchaseToken } = await buySubscription();
     const replacement = { linkedPurchaseToken, lineItems: [buildLineItem(YEARLY)] };
-    await buySubscription('ACTIVE', replacement, await backend.createGuest());
-    expect((await uploadToken(linkedPurchaseToken)).json().entitlement).toBeNull();
+    await buySubscription('ACTIVE', replacement);
+    const response = await uploadToken(linkedPurchaseToken, await backend.createGuest());
+    expect(response.json().entitlement).toBeNull();
+  });
+
+  test('a replacement serves every phone that shared the linked token', async () => {
+    const { token: linkedPurchaseToken } = await buySubscription();
+    const [secondPhone, thirdPhone] = [await backend.createGuest(), await backend.createGuest()];
+    await uploadToken(linkedPurchaseToken, secondPhone);
+    const replacement = { linkedPurchaseToken, lineItems: [buildLineItem(YEARLY)] };
+    await buySubscription('ACTIVE', replacement, thirdPhone);
+    const entitlements = await Promise.all([user, secondPhone, thirdPhone].map(fetchEntitlement));
+    expect(entitlements.map(({ plan }) => plan)).toEqual(['yearly', 'yearly', 'yearly']);
   });
 
   test('a pending replacement leaves the linked token active', async () => {

@@ -29,7 +29,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): StoreVerif
     // Taken before the request, so a slow response never overrides a newer one.
     const asOf = options.now().getTime();
     const response = await client.sendRequest('GET', `/subscriptionsv2/${tokenPath}`);
-    const { purchase, productId, replacedId, needsAcknowledgement } = mapSubscription(
+    const { productId, needsAcknowledgement, ...report } = mapSubscription(
       token,
       await response.json(),
       asOf,
@@ -37,7 +37,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): StoreVerif
     async function acknowledge() {
       await client.sendRequest('POST', `/subscriptions/${productId}/${tokenPath}:acknowledge`);
     }
-    return { purchase, replacedId, acknowledge: needsAcknowledgement ? acknowledge : undefined };
+    return { ...report, acknowledge: needsAcknowledgement ? acknowledge : undefined };
   }
 
   /** Covers the last 30 days. */

@@ -12,6 +12,9 @@ const subscriptionResponse = z.object({
   acknowledgementState: z.string().optional(),
   startTime: instant.optional(),
   linkedPurchaseToken: z.string().optional(),
+  externalAccountIdentifiers: z
+    .object({ obfuscatedExternalAccountId: z.string().optional() })
+    .optional(),
   testPurchase: z.object({}).optional(),
   lineItems: z.array(
     z.object({
@@ -76,6 +79,7 @@ export function mapSubscription(token: string, body: unknown, asOf: Instant) {
   return {
     purchase,
     productId: item.productId,
+    orderId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
     replacedId: wasPaid ? subscription.linkedPurchaseToken : undefined,
     needsAcknowledgement:
       hasAccess && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',

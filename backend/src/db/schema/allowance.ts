@@ -2,6 +2,7 @@ import {
   boolean,
   date,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -29,6 +30,8 @@ export const aiCalls = pgTable(
     accountId: uuid()
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
+    /** Null for a free call. Calls with one `purchaseKey` share Pro's limits across accounts. */
+    purchaseKey: text(),
     feature: text().$type<AiFeature>().notNull(),
     /** Shared by a call, its retries and its fixes, which together use the allowance once. */
     chargeId: uuid().notNull(),
@@ -45,8 +48,19 @@ export const aiCalls = pgTable(
   (table) => [
     primaryKey({ columns: [table.id, table.accountId] }),
     index().on(table.accountId),
+    index().on(table.purchaseKey),
     index().on(table.countsUntil),
   ],
 );
 
 export type AiCall = typeof aiCalls.$inferSelect;
+
+/** The free allowance that a deleted account had used, kept until its day ends. */
+export const retainedUsage = pgTable('retained_usage', {
+  /** A keyed hash of the email address or of the Apple user id. */
+  identifierHash: text().primaryKey(),
+  day: date().notNull(),
+  endsAt: timestamp({ withTimezone: true }).notNull(),
+  scans: integer().notNull(),
+  coach: integer().notNull(),
+});

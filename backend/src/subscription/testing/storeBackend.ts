@@ -18,12 +18,13 @@ export async function startStoreBackend(subscription: SubscriptionDeps, clock = 
     AI_MODEL: 'unused',
   });
   const db = await openDatabase(database.url);
+  const mail = createSmtpMail(settings.smtp);
   const app = await buildServer({
     settings,
     db,
     now: clock.now,
     model: createChatModel(settings.model),
-    mail: createSmtpMail(settings.smtp),
+    mail,
     subscription,
     logStream: { write() {} },
   });
@@ -32,7 +33,7 @@ export async function startStoreBackend(subscription: SubscriptionDeps, clock = 
     app,
     createGuest: async () =>
       createApiUser(app, (await createApiUser(app).post('/auth/device')).json().token),
-    runHourlyJob: () => reconcilePurchases({ app, db, now: clock.now, subscription }),
+    runHourlyJob: () => reconcilePurchases({ app, db, mail, now: clock.now, subscription }),
     async close() {
       await app.close();
       await db.$client.end();

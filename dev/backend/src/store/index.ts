@@ -2,12 +2,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { Database } from '@mesura/backend/db/database';
 import {
   InvalidReceiptError,
+  type StoreReport,
   type StoreVerifier,
 } from '@mesura/backend/subscription/storeVerifier';
 import { appStoreNotification, verifyReceipt } from '@mesura/core/contract/subscription';
 import { deriveEntitlement, grantsPro } from '@mesura/core/subscription/entitlement';
 import { planIds } from '@mesura/core/subscription/plans';
-import type { Purchase } from '@mesura/core/subscription/purchase';
 import type { FastifyInstance } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
@@ -19,6 +19,7 @@ const eventRequest = z.object({
   event: z.enum([...storeEvents, 'buy', 'signOut']),
   plan: z.enum(planIds).default('yearly'),
   trial: z.boolean().default(false),
+  orderId: z.string().optional(),
 });
 
 /** A fake App Store. Its signing key is random and only its own verifier knows it. */
@@ -27,41 +28,46 @@ export async function createLocalStore({ db, clock }: { db: Database; clock: Dev
   const account = await openStoreAccount(db, clock);
   let isVerificationAvailable = true;
 
-  const signPurchase = (purchase: Purchase) =>
-    new SignJWT({ purchase }).setProtectedHeader({ alg: 'HS256' }).sign(signingKey);
+  const signReport = (report: StoreReport) =>
+    new SignJWT({ report }).setProtectedHeader({ alg: 'HS256' }).sign(signingKey);
+
+  function requireVerification() {
+    if (!isVerificationAvailable) throw new Error('Local store verification is disabled');
+  }
 
   async function verifyToken(token: string) {
-    if (!isVerificationAvailable) throw new Error('Local store verification is disabled');
-    const { payload } = await jwtVerify<{ purchase: Purchase }>(token, signingKey).catch(() => {
+    requireVerification();
+    const { payload } = await jwtVerify<{ report: StoreReport }>(token, signingKey).catch(() => {
       throw new InvalidReceiptError('invalid signature');
     });
-    return { purchase: payload.purchase };
+    return payload.report;
   }
 
   const verifier: StoreVerifier = {
     verifyReceipt: verifyToken,
     verifyNotification: verifyToken,
     async fetchReport(purchase) {
-      const current = account.readPurchase();
-      return { purchase: current?.id === purchase.id ? current : purchase };
+      requireVerification();
+      const current = account.readReport();
+      return current?.purchase.id === purchase.id ? current : { purchase };
     },
   };
 
   async function describeAccount() {
     const now = clock.now().getTime();
-    const purchase = account.readPurchase();
-    if (!purchase) return { token: null, entitlement: null };
-    const entitlement = deriveEntitlement(purchase, now);
+    const report = account.readReport();
+    if (!report) return { token: null, entitlement: null };
+    const entitlement = deriveEntitlement(report.purchase, now);
     return {
-      token: grantsPro(entitlement, now) ? await signPurchase(purchase) : null,
+      token: grantsPro(entitlement, now) ? await signReport(report) : null,
       entitlement,
     };
   }
 
   async function sendNotification(app: FastifyInstance) {
-    const purchase = account.readPurchase();
-    if (!purchase) return;
-    const payload = { signedPayload: await signPurchase(purchase) };
+    const report = account.readReport();
+    if (!report) return;
+    const payload = { signedPayload: await signReport(report) };
     await app.inject({ method: 'POST', url: appStoreNotification.path, payload });
   }
 
@@ -93,7 +99,7 @@ export async function createLocalStore({ db, clock }: { db: Database; clock: Dev
     async subscribe(app: FastifyInstance, sessionToken: string) {
       const now = clock.now().getTime();
       const subscription = startPeriod(randomUUID(), { plan: 'yearly', trial: false }, now);
-      const token = await signPurchase(buildPurchase(subscription, now));
+      const token = await signReport({ purchase: buildPurchase(subscription, now) });
       const { statusCode } = await app.inject({
         method: 'POST',
         url: verifyReceipt.path,

@@ -38,6 +38,8 @@ export async function openStoreAccount(db: Database, clock: DevClock) {
   // Recovers the store account after a restart of the dev backend.
   let subscription = await loadSubscription(db, like(purchases.id, `${ID_PREFIX}%`));
   let lastReportedAt = 0;
+  // Like `appAccountToken`, it is repeated in every later report.
+  let lastOrderId: string | undefined;
 
   /** Each renewal starts when the previous period ended, however far the dev clock has moved. */
   function applyDueRenewals() {
@@ -47,14 +49,15 @@ export async function openStoreAccount(db: Database, clock: DevClock) {
   }
 
   return {
-    readPurchase() {
+    readReport() {
       applyDueRenewals();
       if (!subscription) return undefined;
       // Strictly increasing, because the dev clock can be set back.
       lastReportedAt = Math.max(getNow(), lastReportedAt + 1);
-      return buildPurchase(subscription, lastReportedAt);
+      return { purchase: buildPurchase(subscription, lastReportedAt), orderId: lastOrderId };
     },
-    placeOrder({ plan, trial }: Order) {
+    placeOrder({ plan, trial, orderId }: Order & { orderId?: string }) {
+      lastOrderId = orderId;
       subscription =
         subscription && isActive(subscription, getNow())
           ? changePlan(subscription, plan, getNow())
