@@ -7,10 +7,12 @@ interface PlanUpdate {
   planned: readonly ScheduledReminder[];
   pending: readonly ScheduledReminder[];
   now: Instant;
+  /** Also schedules the notifications that `pending` already lists. */
+  rescheduleAll: boolean;
 }
 
-/** Cancels and schedules only the differences between `pending` and `planned`. */
-export async function applyPlan(push: Push, { planned, pending, now }: PlanUpdate) {
+/** Cancels and schedules the differences between `pending` and `planned`. */
+export async function applyPlan(push: Push, { planned, pending, now, rescheduleAll }: PlanUpdate) {
   // Cancelling first keeps the pending count within the iOS limit at every step.
   for (const { id, at } of pending) {
     const isPlanned = planned.some(
@@ -19,8 +21,9 @@ export async function applyPlan(push: Push, { planned, pending, now }: PlanUpdat
     if (!isPlanned) await push.cancel(id);
   }
   for (const notification of planned) {
-    const isUnchanged = pending.some((existing) => shallow(existing, notification));
+    const isScheduled =
+      !rescheduleAll && pending.some((existing) => shallow(existing, notification));
     // A notification whose time has passed may have been delivered; scheduling would duplicate it.
-    if (!isUnchanged && notification.at > now) await push.schedule(notification);
+    if (!isScheduled && notification.at > now) await push.schedule(notification);
   }
 }

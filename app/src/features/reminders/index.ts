@@ -14,6 +14,7 @@ import {
 } from '@mesura/core/reminders/reminder';
 import { createStore } from 'zustand';
 import type { Sql } from '@/db/database';
+import { logError } from '@/errors/logError';
 import type { FastingFeature } from '@/features/fasting';
 import type { ProfileFeature } from '@/features/profile';
 import type { PushPermission } from '@/ports/push';
@@ -56,6 +57,8 @@ export function createReminders(
     hasSchedulingFailed: false,
   }));
 
+  let hasAppliedPlan = false;
+
   const getDeliveryRules = (): DeliveryRules => ({
     timeZone: clock.timeZone(),
     quietHours: store.getState().quietHours,
@@ -89,7 +92,9 @@ export function createReminders(
       pendingIds: pending.map(({ id }) => id),
     };
     const planned = planNotifications(input, formatter);
-    await applyPlan(push, { planned, pending, now: input.now });
+    // A force-stop clears Android's alarms, but `pending` comes from the library's own storage.
+    await applyPlan(push, { planned, pending, now: input.now, rescheduleAll: !hasAppliedPlan });
+    hasAppliedPlan = true;
     return planned;
   }
 
@@ -97,7 +102,8 @@ export function createReminders(
   const reschedule = coalesceCalls(async () => {
     try {
       store.setState({ planned: await syncSchedule(), hasSchedulingFailed: false });
-    } catch {
+    } catch (error) {
+      logError('reminders.schedule', error);
       store.setState({ hasSchedulingFailed: true });
     }
   });

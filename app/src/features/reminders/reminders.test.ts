@@ -37,6 +37,34 @@ test('deleting the logged meal restores its reminder', async () => {
   expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T13:00'));
 });
 
+test.each([
+  ['2031-01-07T12:40:00+01:00', 'no offset change'],
+  ['2031-03-25T12:40:00+01:00', 'a change to daylight saving time'],
+])('a diary write at %s, before %s, makes under 20 date formats', async (now) => {
+  const { runtime, clock } = await startWithReminder();
+  clock.set(now);
+  await runtime.reminders.setEnabled(['breakfast', 'dinner', 'weigh_in'], true);
+  await flushPromises();
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockClear();
+  await logFood(runtime);
+  expect(formatToParts.mock.calls.length).toBeLessThan(20);
+});
+
+test("a process's first sync schedules every pending notification again", async () => {
+  const { push, restartRuntime } = await startWithReminder();
+  const schedule = jest.spyOn(push, 'schedule');
+  await restartRuntime();
+  expect(schedule.mock.calls.flat()).toEqual(await listPending(push));
+});
+
+test('a failed first sync is repeated in full', async () => {
+  const { push, restartRuntime } = await startWithReminder();
+  const schedule = jest.spyOn(push, 'schedule').mockRejectedValueOnce(new Error('Failed'));
+  const restarted = await restartRuntime();
+  await restarted.reminders.reschedule();
+  expect(schedule.mock.calls.slice(1).flat()).toEqual(await listPending(push));
+});
+
 test("a weigh-in cancels today's weigh-in reminder", async () => {
   const { runtime, push } = await startWithReminder('weigh_in', { time: '20:00' });
   await runtime.weight.record({ kg: 80 });
