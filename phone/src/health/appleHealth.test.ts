@@ -78,6 +78,20 @@ describe('writeNutrition', () => {
     expect(native.saveCorrelationSample.mock.lastCall[1]).toMatchObject([{ unit: 'kcal' }]);
   });
 
+  test('saves the meal after an unexpected error from the deletion', async () => {
+    native.deleteObjects.mockRejectedValue(new Error('Error Domain=com.apple.healthkit Code=3'));
+    await appleHealth.writeNutrition(meal);
+    expect(native.saveCorrelationSample).toHaveBeenCalledTimes(1);
+  });
+
+  test('deletes the four nutrient samples when deleting the correlation fails', async () => {
+    native.deleteObjects.mockRejectedValueOnce(
+      new Error('Error Domain=com.apple.healthkit Code=5'),
+    );
+    await appleHealth.writeNutrition(meal);
+    expect(native.deleteObjects.mock.calls.filter(([type]) => type !== FOOD)).toHaveLength(4);
+  });
+
   test('rejects when HealthKit returns no sample', async () => {
     native.saveCorrelationSample.mockResolvedValue(undefined);
     await expect(appleHealth.writeNutrition(meal)).rejects.toThrow('did not save');

@@ -12,6 +12,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { dayOf, isTimeZone } from '@mesura/core/days';
 import { Linking } from 'react-native';
+import { logError } from '@/errors/logError';
 import type { HealthAccess, HealthStore } from '@/ports/healthStore';
 import { isOwnId, ownId } from './ownId';
 
@@ -56,10 +57,14 @@ async function remove(type: SampleTypeIdentifierWriteable, id: string) {
   }
 }
 
-/** Deleting a correlation leaves its samples behind. */
+/** Deleting a correlation leaves its samples behind. Attempts every deletion before it rejects. */
 async function removeFood(id: string) {
-  await remove(FOOD, id);
-  for (const { key, type } of NUTRIENTS) await remove(type, `${id}:${key}`);
+  const deletions = [
+    remove(FOOD, id),
+    ...NUTRIENTS.map(({ key, type }) => remove(type, `${id}:${key}`)),
+  ];
+  await Promise.allSettled(deletions);
+  await Promise.all(deletions);
 }
 
 function requireSaved(sample: object | undefined) {
@@ -83,8 +88,9 @@ export const appleHealth: HealthStore = {
       const metadata = { ...identity(`${id}:${key}`, version), HKFoodType: name };
       return [{ quantityType: type, quantity, unit, startDate: date, endDate: date, metadata }];
     });
-    // Replacing by id would leave behind a macro that the edit made unknown.
-    await removeFood(id);
+    // The deletion is needed only for a macro that an edit made unknown. The sync identifiers
+    // replace all other samples, so a failed deletion must not block the write.
+    await removeFood(id).catch((error) => logError('appleHealth.deleteBeforeWrite', error));
     const metadata = { ...identity(id, version), HKFoodType: name };
     requireSaved(await saveCorrelationSample(FOOD, samples, date, date, metadata));
   },
