@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import { logError } from '@/errors/logError';
 import type { SecureStorage } from '@/ports/secureStorage';
 
 // Background work needs the token while the phone is locked; it never moves to another phone.
@@ -8,9 +9,10 @@ async function readValue(key: string) {
   try {
     return await SecureStore.getItemAsync(key, options);
   } catch (error) {
+    if ((error as { code?: string }).code !== 'ERR_DECRYPT') throw error;
     // A damaged Android Keystore entry fails at every launch, and must not block the diary.
-    if ((error as { code?: string }).code === 'ERR_DECRYPT') return null;
-    throw error;
+    logError('secureStorage.read', error);
+    return null;
   }
 }
 

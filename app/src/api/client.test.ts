@@ -47,3 +47,11 @@ test.each([
   await jest.advanceTimersByTimeAsync(1);
   expect(onResult).toHaveBeenCalledWith({ ok: false, failure: { kind: 'timeout' } });
 });
+
+test('a server error is logged with its route and code', async () => {
+  const { api, services } = await setUpClient(() => createErrorResponse(503, 'ai_unavailable'));
+  await api.call(getAllowance, {});
+  expect(services.errorLog.read()).toMatchObject([
+    { source: 'GET /allowance', description: expect.stringContaining('ai_unavailable') },
+  ]);
+});

@@ -2,6 +2,7 @@ import { authDevice } from '@mesura/core/contract/auth';
 import { getConfig } from '@mesura/core/contract/config';
 import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
 import type { z } from 'zod';
+import { logError } from '@/errors/logError';
 import { encodeRequest } from './encodeRequest';
 import { failed, failureOf, type ApiResult } from './failure';
 import type { Network } from './network';
@@ -23,6 +24,10 @@ interface ClientOptions {
   session: Session;
   language: () => string;
   timeZone: () => string;
+}
+
+function logEndpointError({ method, path }: Endpoint, error: unknown) {
+  return logError(`${method} ${path}`, error);
 }
 
 export function createApiClient({ apiUrl, network, session, language, timeZone }: ClientOptions) {
@@ -58,13 +63,17 @@ export function createApiClient({ apiUrl, network, session, language, timeZone }
       body,
       signal,
     });
-    const json: unknown = await response.json().catch(() => undefined);
+    const json: unknown = await response.json().catch((error) => logEndpointError(endpoint, error));
 
     if (response.ok) {
       const reply = endpoint.reply.safeParse(json);
-      return reply.success ? { ok: true, value: reply.data } : failed({ kind: 'invalidReply' });
+      if (reply.success) return { ok: true, value: reply.data };
+      logEndpointError(endpoint, reply.error);
+      return failed({ kind: 'invalidReply' });
     }
     const failure = failureOf(response.status, json);
+    if (failure.kind === 'unavailable')
+      logEndpointError(endpoint, { code: failure.code ?? `http_${failure.status}` });
     if (failure.kind === 'unauthorized' && token) await session.handleRejectedToken(token);
     return failed(failure);
   }
@@ -89,7 +98,10 @@ export function createApiClient({ apiUrl, network, session, language, timeZone }
       signal?.addEventListener('abort', cancel);
 
       void exchange(endpoint, input, { file, signal: request.signal })
-        .catch(() => failed({ kind: network.isOnline() ? 'unreachable' : 'offline' }))
+        .catch((error) => {
+          if (!request.signal.aborted) logEndpointError(endpoint, error);
+          return failed({ kind: network.isOnline() ? 'unreachable' : 'offline' });
+        })
         .then((result) => {
           clearTimeout(timer);
           signal?.removeEventListener('abort', cancel);

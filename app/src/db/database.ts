@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { logError } from '@/errors/logError';
 import { migrate } from './migrate';
 import { createReadWriteQueue } from './readWriteQueue';
 
@@ -28,7 +29,7 @@ async function readRows(connection: SQLiteDatabase, query: string, params: SQLit
     return (await result.getAllAsync()) as unknown[][];
   } finally {
     // After a failed statement, finalizing throws too and would hide the real message.
-    await statement.finalizeAsync().catch(() => undefined);
+    await statement.finalizeAsync().catch((error) => logError('database.finalize', error));
   }
 }
 

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
+import { logError } from '@/errors/logError';
 import { useLatest } from './useLatest';
 
 /** Runs `work` once however often it is tapped meanwhile, and tells the user if it throws. */
@@ -20,7 +21,8 @@ export function useAction<Args extends unknown[]>(
       setBusy(true);
       try {
         await latest().work(...args);
-      } catch {
+      } catch (error) {
+        logError('action', error);
         showToast(latest().message);
       }
       running.current = false;

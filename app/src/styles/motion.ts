@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 import { createStore, useStore } from 'zustand';
+import { logError } from '@/errors/logError';
 
 export const durations = { value: 600, sheet: 280, fade: 150, press: 100, spin: 800, scan: 2400 };
 
@@ -44,4 +45,4 @@ export function useTransition(target: number, transition: Transition = {}) {
 }
 
 /** The light haptic tick of a stepper, a ruler or a slider. */
-export const tick = () => void selectionAsync().catch(() => undefined);
+export const tick = () => void selectionAsync().catch((error) => logError('haptics', error));

@@ -9,6 +9,7 @@ import {
   restorePurchases,
 } from 'expo-iap';
 import { Platform } from 'react-native';
+import { logError } from '@/errors/logError';
 import type { Billing } from '@/ports/billing';
 import { openOnce } from '@/runtime/openOnce';
 import { fetchStoreProducts } from './products';
@@ -43,7 +44,8 @@ export function createStoreBilling(): Billing {
         await connectToStore();
         productIdInFlight = getProductId(planId);
         return await runPurchaseFlow(planId);
-      } catch {
+      } catch (error) {
+        logError('billing.purchase', error);
         return { kind: 'storeUnreachable' };
       } finally {
         productIdInFlight = undefined;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { logError } from '@/errors/logError';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { layout } from '@/styles/layout';
 import { durations, useTransition } from '@/styles/motion';
@@ -33,7 +34,8 @@ function ToastCard({ message, undo, action }: ToastOptions) {
     hideToast();
     try {
       await button?.onPress();
-    } catch {
+    } catch (error) {
+      logError('toast.action', error);
       showToast({ message: t('saveFailed'), action: button });
     }
   }

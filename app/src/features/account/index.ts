@@ -7,6 +7,7 @@ import {
   type SignInReply,
 } from '@mesura/core/contract/auth';
 import { failed, type ApiResult } from '@/api/failure';
+import { logError } from '@/errors/logError';
 import type { Backup } from '@/features/backup';
 import type { ProfileFeature } from '@/features/profile';
 import type { Foundation } from '@/runtime/foundation';
@@ -125,7 +126,8 @@ export function createAccount({
     // Onboarding or an import can create the profile after sign-in.
     start: () =>
       events.on(['profileChanged', 'reloaded'], () => {
-        if (session.pastWelcome.get()) recordDiaryOwner().catch(console.error);
+        if (session.pastWelcome.get())
+          recordDiaryOwner().catch((error) => logError('account.recordDiaryOwner', error));
       }),
   };
 }

@@ -3,6 +3,7 @@ import { EVERY_DAY, type Reminder } from '@mesura/core/reminders/reminder';
 import { aiReminderIds, ROUTINE_DAY_COUNT, suggestAiTimes } from '@mesura/core/reminders/routine';
 import { createStore } from 'zustand';
 import type { ApiFailure } from '@/api/failure';
+import { logError } from '@/errors/logError';
 import { coalesceCalls } from '@/runtime/coalesceCalls';
 import { deleteStaleNotifications } from './deleteStale';
 import { generateMissingNotifications } from './generateMissing';
@@ -33,7 +34,8 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
     try {
       await deleteStale();
       await generateMissing();
-    } catch {
+    } catch (error) {
+      logError('aiNotifications.generate', error);
       store.setState({ isGenerating: false, failure: { kind: 'unreachable' } });
     }
   }

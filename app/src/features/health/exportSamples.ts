@@ -1,6 +1,7 @@
 import { dayOf, instantOf, minutesOf, type Day, type Instant } from '@mesura/core/days';
 import { DEFAULT_TIMES, type Habit } from '@mesura/core/reminders/reminder';
 import type { Sql } from '@/db/database';
+import { logError } from '@/errors/logError';
 import type { NutritionSample, WeightSample } from '@/ports/healthStore';
 import type { Foundation } from '@/runtime/foundation';
 import {
@@ -64,7 +65,8 @@ export async function exportSamples(deps: Foundation, isEnabled: () => boolean):
         try {
           await queue.sendSample(sample);
           await db.write((sql) => queue.acknowledgeSample(sql, sample.id));
-        } catch {
+        } catch (error) {
+          logError('health.exportSample', error);
           failureCount += 1;
         }
       }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { logError } from '@/errors/logError';
 import type { ProfileFeature } from '@/features/profile';
 import type { WeightFeature } from '@/features/weight';
 import type { HealthAccess } from '@/ports/healthStore';
@@ -33,7 +34,8 @@ export function createHealth(
     if (!isEnabled()) return;
     try {
       store.setState({ error: await runSync() });
-    } catch {
+    } catch (error) {
+      logError('health.sync', error);
       store.setState({ error: 'syncFailed' });
     }
   });

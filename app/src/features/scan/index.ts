@@ -2,6 +2,7 @@ import type { ScanReply } from '@mesura/core/contract/scan';
 import type { Placement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
 import type { ReviewSummary } from '@mesura/core/review/summary';
+import { logError } from '@/errors/logError';
 import type { DiaryFeature } from '@/features/diary';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
@@ -16,7 +17,8 @@ export function createScan(deps: ScanDeps) {
   const { files } = deps.services;
   const recognizeMeal = createRecognizer(deps);
   // A failure is retried at the next launch.
-  const clearTemporaryFiles = () => void files.clearTemporaryFiles().catch(() => undefined);
+  const clearTemporaryFiles = () =>
+    void files.clearTemporaryFiles().catch((error) => logError('scan.clearTemporaryFiles', error));
 
   return {
     recognizeMeal,

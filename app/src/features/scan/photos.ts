@@ -1,6 +1,7 @@
 import { PHOTO_SIDE_PX } from '@mesura/core/recognition/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { logError } from '@/errors/logError';
 import type { Files } from '@/ports/files';
 
 const JPEG_QUALITY = 0.85;
@@ -12,7 +13,8 @@ export async function pickGalleryPhoto() {
 }
 
 /** Never rejects: `clearTemporaryFiles` deletes any remaining file at the next launch. */
-export const deletePhoto = (files: Files, uri: string) => files.discard(uri).catch(() => undefined);
+export const deletePhoto = (files: Files, uri: string) =>
+  files.discard(uri).catch((error) => logError('scan.deletePhoto', error));
 
 async function convertToJpeg(sourceUri: string) {
   const context = ImageManipulator.manipulate(sourceUri);

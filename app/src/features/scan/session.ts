@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import type { ApiFailure, ApiResult } from '@/api/failure';
+import { logError } from '@/errors/logError';
 import type { Files } from '@/ports/files';
 import { deletePhoto, preparePhoto } from './photos';
 
@@ -46,7 +47,9 @@ export function createScanSession<Reply, Description extends DescriptionSource =
     const { signal } = abortController;
     setState({ stage: 'recognizing', request });
     // API failures are returned as values, so a rejection means that the file read failed.
-    const result = await sendRequest(request, signal).catch(() => undefined);
+    const result = await sendRequest(request, signal).catch((error) =>
+      logError('scan.sendRequest', error),
+    );
     if (signal.aborted) return;
     if (result?.ok) setState({ stage: 'review', request, reply: result.value });
     else
@@ -64,7 +67,9 @@ export function createScanSession<Reply, Description extends DescriptionSource =
     async scanPhoto(sourceUri: string, note?: string) {
       const { signal } = abortController;
       setState({ stage: 'recognizing' });
-      const uri = await preparePhoto(files, sourceUri).catch(() => undefined);
+      const uri = await preparePhoto(files, sourceUri).catch((error) =>
+        logError('scan.preparePhoto', error),
+      );
       if (signal.aborted) {
         if (uri) await deletePhoto(files, uri);
       } else if (uri) {

@@ -1,6 +1,7 @@
 import { DAY_MS, type Instant } from '@mesura/core/days';
 import type { PlanId } from '@mesura/core/subscription/plans';
 import { createStore } from 'zustand';
+import { logError } from '@/errors/logError';
 import type { Receipt } from '@/ports/billing';
 import type { Foundation } from '@/runtime/foundation';
 import type { EntitlementCache } from './entitlementCache';
@@ -51,7 +52,7 @@ export function createCheckout(base: Foundation, cache: EntitlementCache) {
 
   async function saveOrder(order: Order | null) {
     // A storage failure must not block the purchase; Restore recovers it.
-    await savedOrder.set(order).catch(() => undefined);
+    await savedOrder.set(order).catch((error) => logError('subscription.saveOrder', error));
     publishOrder();
   }
 
@@ -61,7 +62,9 @@ export function createCheckout(base: Foundation, cache: EntitlementCache) {
   });
 
   async function restorePurchases(): Promise<CheckoutResult> {
-    const receipts = await billing.restore().catch(() => undefined);
+    const receipts = await billing
+      .restore()
+      .catch((error) => logError('subscription.restore', error));
     if (!receipts) return 'storeUnreachable';
     const statuses = await outbox.uploadReceipts(async () => receipts, { takeOver: true });
     if (statuses.includes('unverified')) return 'unverified';
@@ -102,9 +105,10 @@ export function createCheckout(base: Foundation, cache: EntitlementCache) {
 
   function uploadInBackground(getReceipts: () => Promise<Receipt[]>) {
     // If the store is unreachable, receipts that are already queued are still retried.
-    void outbox
-      .uploadReceipts(getReceipts, { takeOver: !!getOpenOrder() })
-      .catch(outbox.flushQueue);
+    void outbox.uploadReceipts(getReceipts, { takeOver: !!getOpenOrder() }).catch((error) => {
+      logError('subscription.uploadReceipts', error);
+      return outbox.flushQueue();
+    });
   }
 
   function uploadUnfinished() {

@@ -2,6 +2,7 @@ import { getSubscription } from '@mesura/core/contract/subscription';
 import { DAY_MS } from '@mesura/core/days';
 import { grantsPro, type Entitlement } from '@mesura/core/subscription/entitlement';
 import { createStore } from 'zustand';
+import { logError } from '@/errors/logError';
 import type { Foundation } from '@/runtime/foundation';
 
 export interface SubscriptionState {
@@ -30,7 +31,9 @@ export function createEntitlementCache({ api, clock, session, settings }: Founda
     if (question < lastAnswered) return;
     lastAnswered = question;
     // Pro applies at once; if it cannot be stored, the next launch asks the server again.
-    const saving = saved.set(entitlement).catch(() => undefined);
+    const saving = saved
+      .set(entitlement)
+      .catch((error) => logError('subscription.saveEntitlement', error));
     publish();
     await saving;
   }

@@ -1,4 +1,5 @@
 import { dailyLimit, remaining, type Meter } from '@mesura/core/limits';
+import { logError } from '@/errors/logError';
 import type { ProfileFeature } from '@/features/profile';
 import type { Foundation } from '@/runtime/foundation';
 import { createCheckout } from './checkout';
@@ -31,7 +32,9 @@ export function createSubscription(deps: Foundation & { profile: ProfileFeature 
   function mirrorInProfile() {
     const current = profile.current();
     if (!current || current.isPro === isPro()) return;
-    profile.update({ isPro: isPro() }).catch(() => undefined);
+    profile
+      .update({ isPro: isPro() })
+      .catch((error) => logError('subscription.updateProfile', error));
   }
 
   function start() {

@@ -2,6 +2,7 @@ import { verifyReceipt } from '@mesura/core/contract/subscription';
 import { MINUTE_MS } from '@mesura/core/days';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
+import { logError } from '@/errors/logError';
 import type { Receipt } from '@/ports/billing';
 import type { Foundation } from '@/runtime/foundation';
 import type { EntitlementCache } from './entitlementCache';
@@ -46,7 +47,7 @@ export function createReceiptOutbox(
     // After a sign-out or a wipe during the request, the entitlement is another account's.
     const hasSessionChanged = credentials && credentials !== session.store.getState().credentials;
     await (hasSessionChanged ? cache.refresh() : cache.save(result.value.entitlement));
-    await receipt.finish().catch(() => undefined);
+    await receipt.finish().catch((error) => logError('subscription.finishReceipt', error));
     return 'verified';
   }
 

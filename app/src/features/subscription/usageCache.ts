@@ -3,6 +3,7 @@ import { DAY_MS, type Instant } from '@mesura/core/days';
 import type { Meter } from '@mesura/core/limits';
 import { createStore } from 'zustand';
 import { usage, type Usage } from '@/db/schema/usage';
+import { logError } from '@/errors/logError';
 import type { Foundation } from '@/runtime/foundation';
 
 interface UsageState extends Record<Meter, number> {
@@ -51,7 +52,7 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
         await sql.insert(usage).values(row);
       })
       // The server has the count, and the next launch asks for it again.
-      .catch(() => undefined);
+      .catch((error) => logError('subscription.saveUsage', error));
   }
 
   /** After a change of time zone the reset is not at local midnight, so it needs its own timer. */

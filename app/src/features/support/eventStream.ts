@@ -1,5 +1,6 @@
 import { HEARTBEAT_INTERVAL_MS, SUPPORT_EVENTS_PATH } from '@mesura/core/contract/support';
 import { createParser } from 'eventsource-parser';
+import { logError } from '@/errors/logError';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -54,9 +55,12 @@ export function openEventStream(apiUrl: string, token: string, onChange: () => v
 
   async function openConnection() {
     request = new AbortController();
+    const { signal } = request;
     resetIdleTimer();
     // A network error and a stream that the server ended both lead to a reconnection.
-    await readEvents(request.signal).catch(() => undefined);
+    await readEvents(signal).catch((error) => {
+      if (!signal.aborted) logError('support.eventStream', error);
+    });
     clearTimeout(idleTimer);
     if (!isClosed) scheduleReconnect();
   }

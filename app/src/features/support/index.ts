@@ -1,6 +1,7 @@
 import { sendSupportMessage } from '@mesura/core/contract/support';
 import { AppState } from 'react-native';
 import type { ChatMessage } from '@/db/schema/chat';
+import { logError } from '@/errors/logError';
 import { createChatThread } from '@/features/chat/thread';
 import type { createReminders } from '@/features/reminders';
 import type { Foundation } from '@/runtime/foundation';
@@ -104,14 +105,30 @@ export function createSupport(
         sync.state.subscribe(updateStream),
         session.store.subscribe(updateStream),
         network.store.subscribe(updateStream),
-        session.pastWelcome.subscribe(() => void sync.updateOwner().catch(console.error)),
-        push.onMessage(() => void fetchReplies().catch(console.error)),
-        events.on(['foreground', 'online'], () => void checkForReplies().catch(console.error)),
-        events.on(['accountChanged'], () => void handleAccountChange().catch(console.error)),
-        events.on(['reloaded'], () => void handleReload().catch(console.error)),
+        session.pastWelcome.subscribe(
+          () => void sync.updateOwner().catch((error) => logError('support.updateOwner', error)),
+        ),
+        push.onMessage(
+          () => void fetchReplies().catch((error) => logError('support.fetchReplies', error)),
+        ),
+        events.on(
+          ['foreground', 'online'],
+          () => void checkForReplies().catch((error) => logError('support.checkForReplies', error)),
+        ),
+        events.on(
+          ['accountChanged'],
+          () =>
+            void handleAccountChange().catch((error) =>
+              logError('support.handleAccountChange', error),
+            ),
+        ),
+        events.on(
+          ['reloaded'],
+          () => void handleReload().catch((error) => logError('support.handleReload', error)),
+        ),
       ];
       updateStream();
-      checkForReplies().catch(console.error);
+      checkForReplies().catch((error) => logError('support.checkForReplies', error));
       return () => cleanups.forEach((cleanup) => cleanup());
     },
     runInBackground: checkForReplies,

@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { showToast } from '@/components/Toast';
+import { logError } from '@/errors/logError';
 import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -27,7 +28,10 @@ export function SchedulePicker() {
   const choosePlan = (nextPlan: FastingPlan) =>
     startTransition(async () => {
       setOptimisticPlan(nextPlan);
-      await fasting.choosePlan(nextPlan).catch(() => showToast(t('common:saveFailed')));
+      await fasting.choosePlan(nextPlan).catch((error) => {
+        logError('fasting.choosePlan', error);
+        showToast(t('common:saveFailed'));
+      });
     });
   const selectSchedule = (schedule: Schedule) =>
     choosePlan(schedule === 'custom' ? customPlan(plan.targetHours) : presetPlan(schedule));

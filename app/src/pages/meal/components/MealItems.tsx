@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { showToast } from '@/components/Toast';
+import { logError } from '@/errors/logError';
 import { PortionCard } from '@/features/diary/components/PortionCard';
 import { usePickFoods } from '@/features/foods/usePickFoods';
 import { useAction } from '@/hooks/useAction';
@@ -21,7 +22,8 @@ function MealItem({ entry }: { entry: FoodEntry }) {
 
   function changeGrams(grams: number) {
     setPendingGrams(grams);
-    diary.edit(entry.id, { ...portionOfEntry(entry), grams }).catch(() => {
+    diary.edit(entry.id, { ...portionOfEntry(entry), grams }).catch((error) => {
+      logError('diary.edit', error);
       setPendingGrams(undefined);
       showToast(t('saveFailed'));
     });

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { logError } from '@/errors/logError';
 import { BenefitList } from '@/features/subscription/components/BenefitList';
 import { useMembership } from '@/features/subscription/useMembership';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -18,7 +19,9 @@ export function WelcomeToPro({ wasRestored }: { wasRestored: boolean }) {
   const title = t(wasRestored ? 'welcome.restoredTitle' : 'welcome.title');
   useAnnouncement(title);
   useEffect(() => {
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    notificationAsync(NotificationFeedbackType.Success).catch((error) =>
+      logError('haptics', error),
+    );
   }, []);
 
   return (

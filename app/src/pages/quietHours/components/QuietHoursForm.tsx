@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { TimeField } from '@/components/TimeField';
 import { showToast } from '@/components/Toast';
+import { logError } from '@/errors/logError';
 import { useRemindersState } from '@/features/reminders/hooks';
 import { useRuntime } from '@/runtime/context';
 import { makeStyles } from '@/styles/theme';
@@ -23,7 +24,8 @@ export function QuietHoursForm() {
     setValues((previous) => ({ ...previous, ...changes }));
     try {
       await reminders.saveQuietHours(changes);
-    } catch {
+    } catch (error) {
+      logError('reminders.saveQuietHours', error);
       setValues(reminders.store.getState().quietHours);
       showToast(t('common:saveFailed'));
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApiResult } from '@/api/failure';
 import { showToast } from '@/components/Toast';
 import type { ChatMessage } from '@/db/schema/chat';
+import { logError } from '@/errors/logError';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/runtime/context';
@@ -17,7 +18,7 @@ export function useSupportChat() {
 
   useFocusEffect(
     useCallback(() => {
-      support.setThreadVisible(true).catch(console.error);
+      support.setThreadVisible(true).catch((error) => logError('support.openThread', error));
       return () => void support.setThreadVisible(false);
     }, [support]),
   );
@@ -32,7 +33,8 @@ export function useSupportChat() {
     setDraft('');
     try {
       reportFailure(await support.send(draft));
-    } catch {
+    } catch (error) {
+      logError('support.send', error);
       // The message could not be stored, so the input is its only copy.
       setDraft((typedSince) => draft + typedSince);
       showToast(t('saveFailed'));
