@@ -7,8 +7,8 @@ import { ThemeProvider } from './components/ThemeProvider';
 import { hideToast } from './components/Toast';
 import { FormatProvider } from './features/profile/components/FormatProvider';
 import { RootNavigator } from './navigation/RootNavigator';
-import { RuntimeContext } from './runtime/context';
 import type { Runtime } from './runtime/createRuntime';
+import { RuntimeProvider } from './runtime/RuntimeProvider';
 import { useTheme } from './styles/theme';
 
 function ThemedNavigation() {
@@ -32,7 +32,7 @@ export function App({ runtime }: { runtime: Runtime }) {
   // A toast's Undo is stale after a wipe, an import or a later diary change.
   useEffect(() => runtime.events.on(['reloaded', 'diaryChanged'], hideToast), [runtime]);
   return (
-    <RuntimeContext value={runtime}>
+    <RuntimeProvider runtime={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
         <ThemeProvider>
           <FormatProvider>
@@ -42,6 +42,6 @@ export function App({ runtime }: { runtime: Runtime }) {
           </FormatProvider>
         </ThemeProvider>
       </I18nextProvider>
-    </RuntimeContext>
+    </RuntimeProvider>
   );
 }

@@ -87,7 +87,10 @@ test('requests ideas when tapped before the pantry list has loaded', async ({ ap
   await stockPantry(page, PANTRY);
   await app.tap('Pantry & Ideas');
   await app.text(/left today$/).waitFor();
-  await page.evaluate(() => mesuraDev.runtime.pantry.itemStore.setState({ items: null }));
+  await page.evaluate(() => {
+    const query = mesuraDev.runtime.queryClient.getQueryCache().find({ queryKey: ['pantry'] });
+    query.setState({ status: 'pending', data: undefined });
+  });
   await app.tap('Get meal ideas');
 
   await expect(app.button(/^Log /)).toHaveCount(3);

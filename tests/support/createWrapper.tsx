@@ -2,7 +2,7 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { LayerHost } from '@/components/Layer';
 import { FormatProvider } from '@/features/profile/components/FormatProvider';
-import { RuntimeContext } from '@/runtime/context';
+import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 import { openTestRuntime } from './runtime';
 
 const SAFE_AREA_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -13,13 +13,13 @@ export async function createWrapper(person = {}) {
   return function Providers({ children }) {
     return (
       <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
-        <RuntimeContext value={runtime}>
+        <RuntimeProvider runtime={runtime}>
           <I18nextProvider i18n={runtime.i18n}>
             <FormatProvider>
               <LayerHost>{children}</LayerHost>
             </FormatProvider>
           </I18nextProvider>
-        </RuntimeContext>
+        </RuntimeProvider>
       </SafeAreaInsetsContext>
     );
   };

@@ -1,8 +1,8 @@
 import type { Day } from '@mesura/core/days';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import { useLoaded } from '@/hooks/useLoaded';
 import { space } from '@/styles/tokens';
 import { Card } from './Card';
 import { LoadStatus } from './LoadStatus';
@@ -10,10 +10,20 @@ import { Text } from './Text';
 
 const PAGE_SIZE = 50;
 
+export function usePaging() {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  return {
+    rowCount,
+    /** The extra row shows whether another page exists, and is the last visible row's `nextRow`. */
+    queryLimit: rowCount + 1,
+    showNextPage: () => setRowCount(rowCount + PAGE_SIZE),
+  };
+}
+
 interface PagedListProps<Row> {
-  /** Returns the first `limit` rows, sorted by day. Must be referentially stable. */
-  loadRows: (limit: number) => Promise<Row[]>;
-  reloadOn: Parameters<typeof useLoaded>[1];
+  paging: ReturnType<typeof usePaging>;
+  /** The first `paging.queryLimit` rows, sorted by day. */
+  query: UseQueryResult<Row[]>;
   getDay: (row: Row) => Day;
   renderRow: (row: Row, nextRow?: Row) => ReactElement;
   emptyState: ReactElement;
@@ -21,25 +31,22 @@ interface PagedListProps<Row> {
 
 /** A virtualised card of ListRows under month headings. It loads another page near its end. */
 export function PagedList<Row extends { id: string }>({
-  loadRows,
-  reloadOn,
+  paging: { rowCount, showNextPage },
+  query,
   getDay,
   renderRow,
   emptyState,
 }: PagedListProps<Row>) {
   const format = useFormat();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  // The extra row shows whether another page exists, and is the `nextRow` of the last visible one.
-  const loadPages = useCallback(() => loadRows(limit + 1), [limit, loadRows]);
-  const { data: rows, failed, reload } = useLoaded(loadPages, reloadOn);
-  if (!rows) return <LoadStatus failed={failed} onRetry={reload} />;
+  const rows = query.data;
+  if (!rows) return <LoadStatus query={query} />;
 
   const formatMonth = (row?: Row) => row && format.day(getDay(row), 'monthLong');
 
   return (
     <Card padding={0} style={styles.card}>
       <FlatList
-        data={rows.slice(0, limit)}
+        data={rows.slice(0, rowCount)}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (
           <View>
@@ -54,7 +61,7 @@ export function PagedList<Row extends { id: string }>({
         ListEmptyComponent={emptyState}
         initialNumToRender={16}
         windowSize={7}
-        onEndReached={rows.length > limit ? () => setLimit(limit + PAGE_SIZE) : undefined}
+        onEndReached={rows.length > rowCount ? showNextPage : undefined}
         contentContainerStyle={styles.rows}
       />
     </Card>

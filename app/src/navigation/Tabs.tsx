@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { hideToast } from '@/components/Toast';
 import { useOfferToEndFast } from '@/features/fasting/useOfferToEndFast';
+import { ScreenVisibilityContext } from '@/hooks/screenVisibility';
 import { TabBarInset } from '@/hooks/useBottomInset';
 import { CoachPage } from '@/pages/coach';
 import { FastingPage } from '@/pages/fasting';
@@ -13,6 +16,16 @@ import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/**
+ * Pauses the subscriptions of a hidden tab. `freezeOnBlur` would too, but it can leave the wrong tab
+ * on screen: https://github.com/software-mansion/react-native-screens/issues/4518
+ */
+function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  // Not `useIsFocused`, because the selected tab stays visible under a sheet.
+  const isSelected = useNavigationState(({ index, routes }) => routes[index]?.key === routeKey);
+  return <ScreenVisibilityContext value={isSelected}>{children}</ScreenVisibilityContext>;
+}
+
 export function Tabs() {
   useNotificationTaps();
   useOfferToEndFast();
@@ -20,6 +33,7 @@ export function Tabs() {
     <TabBarInset value={useTabBarHeight()}>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <TabFrame routeKey={route.key}>{children}</TabFrame>}
         screenListeners={{ tabPress: hideToast }}
         tabBar={(props) => <TabBar {...props} />}
       >

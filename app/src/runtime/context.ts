@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import type { Runtime } from './createRuntime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
@@ -10,9 +10,10 @@ export function useRuntime(): Runtime {
   return runtime;
 }
 
-export const useToday = () => useStore(useRuntime().calendar.store, (state) => state.today);
-export const useTimeZone = () => useStore(useRuntime().calendar.store, (state) => state.timeZone);
-export const useOnline = () => useStore(useRuntime().network.store, (state) => state.online);
+export const useToday = () => useScreenStore(useRuntime().calendar.store, (state) => state.today);
+export const useTimeZone = () =>
+  useScreenStore(useRuntime().calendar.store, (state) => state.timeZone);
+export const useOnline = () => useScreenStore(useRuntime().network.store, (state) => state.online);
 
 /** The time, read again at that interval and whenever the clock jumps. */
 export function useNow(intervalMs: number) {

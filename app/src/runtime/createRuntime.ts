@@ -18,6 +18,7 @@ import { createSupport } from '@/features/support';
 import { createWeight } from '@/features/weight';
 import type { Services } from '@/ports/services';
 import { openFoundation, type Foundation, type Lifecycle } from './foundation';
+import { createQueryClient } from './queryClient';
 
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
 
@@ -72,6 +73,7 @@ export async function createRuntime(services: Services) {
   return {
     ...base,
     ...features,
+    queryClient: createQueryClient(events),
     start() {
       const appState = AppState.addEventListener('change', (state) => {
         if (state === 'active') events.emit('foreground');

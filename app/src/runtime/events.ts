@@ -14,6 +14,7 @@ type AppEvents = {
   /** `logged` is true when food was added, and false for an edit, a delete or an undo. */
   diaryChanged: { days: Day[]; logged: boolean };
   ownFoodsChanged: undefined;
+  pantryChanged: undefined;
   weightChanged: undefined;
   fastChanged: undefined;
   /** Sign-in or sign-out. */
@@ -22,6 +23,7 @@ type AppEvents = {
   reloaded: undefined;
 };
 
+export type EventName = keyof AppEvents;
 export type Events = ReturnType<typeof createEvents>;
 
 export function createEvents() {
@@ -29,7 +31,7 @@ export function createEvents() {
   return {
     emit: emitter.emit,
     /** Returns the way to stop listening. */
-    on<Name extends keyof AppEvents>(names: Name[], listener: (event: AppEvents[Name]) => void) {
+    on<Name extends EventName>(names: Name[], listener: (event: AppEvents[Name]) => void) {
       for (const name of names) emitter.on(name, listener);
       return () => names.forEach((name) => emitter.off(name, listener));
     },

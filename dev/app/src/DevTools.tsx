@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
-import { RuntimeContext } from '@/runtime/context';
 import type { Runtime } from '@/runtime/createRuntime';
+import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 import { PurchaseSheet } from './billing/PurchaseSheet';
 import { ScriptedAnswerNotice } from './plates/ScriptedAnswerNotice';
 import { NotificationBanner } from './push/NotificationBanner';
@@ -23,11 +23,11 @@ export function DevTools({ openRuntime, panel }: DevToolsProps) {
 
   if (!runtime) return null;
   return (
-    <RuntimeContext value={runtime}>
+    <RuntimeProvider runtime={runtime}>
       {panel}
       <ScriptedAnswerNotice />
       <NotificationBanner />
       <PurchaseSheet />
-    </RuntimeContext>
+    </RuntimeProvider>
   );
 }

@@ -118,6 +118,7 @@ export function createChatThread(
   }
 
   return {
+    name: thread,
     store,
     refresh,
     readNewestMessages,

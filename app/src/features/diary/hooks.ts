@@ -1,29 +1,58 @@
+import type { Day } from '@mesura/core/days';
 import type { FoodEntry } from '@mesura/core/diary/entry';
 import type { FoodHistory } from '@mesura/core/diary/recents';
 import { rowsOf } from '@mesura/core/diary/rows';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { showToast } from '@/components/Toast';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import type { Change } from './commit';
 
 /** The day shown on Today, which new entries take. */
-export const useShownDay = () => useStore(useRuntime().diary.store, (state) => state.day);
+export const useShownDay = () => useScreenStore(useRuntime().diary.store, (state) => state.day);
 
-/** Does not reload on diary changes, so an open list keeps its order while the user logs from it. */
+export function useDayEntries(day: Day) {
+  const { diary } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['diary', 'entries', day],
+    queryFn: () => diary.entriesOn(day),
+  });
+}
+
+/** The totals of each logged day from `firstDay` to `lastDay`, inclusive. */
+export function useDayTotals(firstDay: Day, lastDay: Day) {
+  const { diary } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['diary', 'totals', firstDay, lastDay],
+    queryFn: () => diary.totalsBetween(firstDay, lastDay),
+  });
+}
+
+/** An entry and the own Food that it was logged from. `data` is null after its deletion. */
+export function useEntry(id: string) {
+  const { diary, foods } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['diary', 'entry', id],
+    async queryFn() {
+      const entry = await diary.entry(id);
+      const ownFood = entry?.foodId ? await foods.byId(entry.foodId) : null;
+      return entry && { entry, ownFood };
+    },
+  });
+}
+
+export function useMeal(id: string) {
+  const { diary } = useRuntime();
+  return useScreenQuery({ queryKey: ['diary', 'meal', id], queryFn: () => diary.meal(id) });
+}
+
 export function useFoodHistory() {
   const { diary, foods } = useRuntime();
-  const loadHistory = useCallback(
-    async (): Promise<FoodHistory> => ({
-      rows: await diary.recentRows(),
-      ownFoods: await foods.all(),
-    }),
-    [diary, foods],
-  );
-  return useLoaded(loadHistory, ['ownFoodsChanged']);
+  return useScreenQuery<FoodHistory>({
+    queryKey: ['foodHistory'],
+    queryFn: async () => ({ rows: await diary.recentRows(), ownFoods: await foods.all() }),
+  });
 }
 
 const joinRowNames = (entries: FoodEntry[]) =>

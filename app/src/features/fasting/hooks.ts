@@ -1,8 +1,9 @@
 import { MINUTE_MS, type Instant } from '@mesura/core/days';
 import { elapsedMs, goalAt, isLikelyForgotten, phaseAt } from '@mesura/core/fasting/fast';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { showToast } from '@/components/Toast';
+import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
@@ -11,10 +12,30 @@ import { useNow, useRuntime } from '@/runtime/context';
 
 /** The fasting state and its phase, re-evaluated every `intervalMs`. */
 export function useFastingStatus(intervalMs: number) {
-  const { plan, active, latest } = useStore(useRuntime().fasting.store);
+  const { plan, active, latest } = useScreenStore(useRuntime().fasting.store);
   // useNow lags by up to `intervalMs`, so it can precede a start or end that was just saved.
   const now = Math.max(useNow(intervalMs), latest?.endAt ?? latest?.startAt ?? 0);
   return { plan: active ?? plan, active, latest, now, phase: phaseAt(now, latest, plan) };
+}
+
+/** The newest `limit` ended fasts. */
+export function useFastHistory(limit: number) {
+  const { fasting } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['fasts', limit],
+    queryFn: () => fasting.history(limit),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useFastingStreak() {
+  const { fasting } = useRuntime();
+  return useScreenQuery({ queryKey: ['fastingStreak'], queryFn: fasting.readStreak });
+}
+
+export function useBackdatedFastStart() {
+  const { fasting } = useRuntime();
+  return useScreenQuery({ queryKey: ['backdatedFastStart'], queryFn: fasting.findBackdatedStart });
 }
 
 /** Returns a function that shows the safety note until it is accepted, and resolves to whether it was. */

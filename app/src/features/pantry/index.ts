@@ -31,7 +31,7 @@ export function createPantry(deps: Foundation & { coach: CoachFeature; diary: Di
     const { localTime, loggedMeals, remaining, restrictions } = await coach.buildSummary();
     const slot = findNextSlot(diary.slotNow(), loggedMeals);
     // An import can merge two pantries past the limit.
-    const newestItems = (await items.refreshItems()).slice(-MAX_PANTRY_ITEMS);
+    const newestItems = (await items.readItems()).slice(-MAX_PANTRY_ITEMS);
     const pantry = newestItems.map(({ name, quantity }) => ({ name, quantity }));
 
     const input = { pantry, remaining, slot, restrictions, requestId: newId() };
@@ -51,10 +51,7 @@ export function createPantry(deps: Foundation & { coach: CoachFeature; diary: Di
     requestIdeas,
     logIdea: ({ name, ingredients }: MealIdea, { date, slot }: Placement) =>
       diary.log({ date, slot, source: 'idea', mealName: name, items: ingredients }),
-    async load() {
-      items.itemStore.setState({ items: null });
-      clearIdeas();
-    },
+    load: async () => clearIdeas(),
     // Ideas from before the change may contain a food that is now excluded.
     start: () => events.on(['restrictionsChanged'], clearIdeas),
   };

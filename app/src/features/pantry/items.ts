@@ -1,7 +1,6 @@
 import { MAX_PANTRY_ITEMS } from '@mesura/core/ideas/limits';
 import { foldText } from '@mesura/core/text';
 import { eq, sql as sqlExpression } from 'drizzle-orm';
-import { createStore } from 'zustand';
 import type { Sql } from '@/db/database';
 import { pantryItems, type PantryItem } from '@/db/schema/coach';
 import type { Foundation } from '@/runtime/foundation';
@@ -14,15 +13,8 @@ const selectItems = (sql: Sql) =>
     .from(pantryItems)
     .orderBy(pantryItems.addedAt, sqlExpression`rowid`);
 
-export function createPantryItems({ clock, db, newId }: Foundation) {
-  /** `items` is `null` until the first `refreshItems`, which keeps the query out of app launch. */
-  const itemStore = createStore<{ items: PantryItem[] | null }>(() => ({ items: null }));
-
-  async function refreshItems() {
-    const items = await db.read(selectItems);
-    itemStore.setState({ items });
-    return items;
-  }
+export function createPantryItems({ clock, db, events, newId }: Foundation) {
+  const readItems = () => db.read(selectItems);
 
   /** Inserts an item, or updates the one with that `id`. */
   async function saveItem({
@@ -44,14 +36,14 @@ export function createPantryItems({ clock, db, newId }: Foundation) {
         .onConflictDoUpdate({ target: pantryItems.id, set: item });
       return 'saved';
     });
-    await refreshItems();
+    events.emit('pantryChanged');
     return result;
   }
 
   async function deleteItem(id: string) {
     await db.write((sql) => sql.delete(pantryItems).where(eq(pantryItems.id, id)));
-    await refreshItems();
+    events.emit('pantryChanged');
   }
 
-  return { itemStore, refreshItems, saveItem, deleteItem };
+  return { readItems, saveItem, deleteItem };
 }

@@ -4,7 +4,7 @@ import { openTestRuntime } from '../../../../tests/support/runtime';
 test('stores a trimmed item across a restart', async () => {
   const { runtime, restart } = await openTestRuntime();
   await runtime.pantry.saveItem({ name: ' Atún ', quantity: ' ' });
-  expect(await (await restart()).pantry.refreshItems()).toMatchObject([
+  expect(await (await restart()).pantry.readItems()).toMatchObject([
     { name: 'Atún', quantity: null },
   ]);
 });
@@ -22,7 +22,7 @@ test('updates an item without treating it as its own duplicate', async () => {
   const { pantry } = (await openTestRuntime()).runtime;
   await pantry.saveItem({ id: 'tuna', name: 'Tuna' });
   await pantry.saveItem({ id: 'tuna', name: 'Tuna', quantity: '2 cans' });
-  expect(await pantry.refreshItems()).toMatchObject([{ name: 'Tuna', quantity: '2 cans' }]);
+  expect(await pantry.readItems()).toMatchObject([{ name: 'Tuna', quantity: '2 cans' }]);
 });
 
 test('logs an idea with the source "idea"', async () => {

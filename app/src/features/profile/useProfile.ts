@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import type { Profile } from '@/db/schema/profile';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 
 /** `null` until Onboarding is done. */
 export const useOptionalProfile = () =>
-  useStore(useRuntime().profile.store, (state) => state.profile);
+  useScreenStore(useRuntime().profile.store, (state) => state.profile);
 
 /** For pages past Onboarding. After a wipe it holds the last profile while the page leaves. */
 export function useProfile(): Profile {

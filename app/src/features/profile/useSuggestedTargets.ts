@@ -1,6 +1,6 @@
 import { roundTo } from '@mesura/core/numbers';
-import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime, useToday } from '@/runtime/context';
 import { targetsOf } from '.';
 import { computeTargets } from './personalDetails';
@@ -12,7 +12,7 @@ const OFFER_THRESHOLD_KG = 1;
 /** The targets computed for the latest weigh-in, and how they compare with the stored ones. */
 export function useSuggestedTargets() {
   const profile = useProfile();
-  const latestKg = useStore(useRuntime().weight.store, (state) => state.latest?.kg);
+  const latestKg = useScreenStore(useRuntime().weight.store, (state) => state.latest?.kg);
   const weightKg = latestKg ?? profile.weightKg;
   const targets = computeTargets({ ...profile, weightKg }, useToday());
   const isDifferent = !shallow(targets, targetsOf(profile));

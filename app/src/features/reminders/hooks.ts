@@ -2,12 +2,12 @@ import { addDays, mondayOf } from '@mesura/core/days';
 import { countQuietMinutes } from '@mesura/core/reminders/quietHours';
 import { EVERY_DAY, type Reminder } from '@mesura/core/reminders/reminder';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
 import { formatWeekdays } from './formatWeekdays';
 
-export const useRemindersState = () => useStore(useRuntime().reminders.store);
+export const useRemindersState = () => useScreenStore(useRuntime().reminders.store);
 
 /** The localised names of the ISO weekdays, starting at Monday. */
 export function useWeekdays() {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall } from '@/features/subscription/hooks';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { deletePhoto } from './photos';
@@ -48,7 +48,7 @@ export function useScanFlow<Reply, Description extends DescriptionSource>(
     await offerUpgrade();
   }
 
-  const state = useStore(session.store);
+  const state = useScreenStore(session.store);
   useDoubleTapGuard(state.stage);
   return { state, submitPhoto, submitDescription, retry, offerUpgrade, reset: session.reset };
 }

@@ -1,20 +1,21 @@
 import { isProStatus } from '@mesura/core/subscription/entitlement';
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 import { useSetting } from '@/db/settings';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import type { PaywallReason } from '@/navigation/params';
 import { useVisit } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { readMeter } from '.';
 
-export const useIsPro = () => useStore(useRuntime().subscription.store, (state) => state.isPro);
+export const useIsPro = () =>
+  useScreenStore(useRuntime().subscription.store, (state) => state.isPro);
 
 export const useEntitlement = () =>
-  useStore(useRuntime().subscription.store, (state) => state.entitlement);
+  useScreenStore(useRuntime().subscription.store, (state) => state.entitlement);
 
 export function useAllowance() {
   const { usageStore, refreshAllowance } = useRuntime().subscription;
-  const used = useStore(usageStore);
+  const used = useScreenStore(usageStore);
   const isPro = useIsPro();
   return {
     scans: readMeter('scans', used.scans, isPro),

@@ -1,8 +1,6 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import type { CheckoutError, CheckoutResult } from './checkout';
 
@@ -17,17 +15,20 @@ const CHECKOUT_ERRORS: CheckoutError[] = [
 export const findCheckoutError = (result?: CheckoutResult) =>
   CHECKOUT_ERRORS.find((error) => error === result);
 
-export const useCheckoutState = () => useStore(useRuntime().subscription.checkout.store);
+export const useCheckoutState = () => useScreenStore(useRuntime().subscription.checkout.store);
 
 /** The store's plans. `plans` is undefined while loading and after an error. */
 export function usePlans() {
   const { network, services } = useRuntime();
-  const isOnline = useStore(network.store, (state) => state.online);
-  const loadPlans = useCallback(() => services.billing.getPlans(), [services]);
-  const { data, failed, reload } = useLoaded(loadPlans, ['online']);
+  const isOnline = useScreenStore(network.store, (state) => state.online);
+  const { data, isError, refetch } = useScreenQuery({
+    queryKey: ['storePlans'],
+    queryFn: () => services.billing.getPlans(),
+  });
+  const reload = () => void refetch();
 
   if (!isOnline) return { error: 'offline', reload } as const;
-  if (failed || data?.length === 0) return { error: 'storeUnreachable', reload } as const;
+  if (isError || data?.length === 0) return { error: 'storeUnreachable', reload } as const;
   return { plans: data, reload };
 }
 

@@ -1,7 +1,7 @@
 import { addDays, dayOf, instantOf } from '@mesura/core/days';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useTimeZone, useToday } from '@/runtime/context';
 
@@ -13,7 +13,7 @@ export function useResetTime() {
   const today = useToday();
   // Pages with a text field render on every keystroke, and `instantOf` calls Intl.
   const midnight = useMemo(() => instantOf(addDays(today, 1), 0, timeZone), [timeZone, today]);
-  const resetsAt = useStore(useRuntime().subscription.usageStore, (state) => state.resetsAt);
+  const resetsAt = useScreenStore(useRuntime().subscription.usageStore, (state) => state.resetsAt);
 
   if (resetsAt === null || resetsAt === midnight) return t('resetTime.midnight');
   const day = format.day(dayOf(resetsAt, timeZone));

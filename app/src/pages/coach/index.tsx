@@ -3,13 +3,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { MessageInput } from '@/features/chat/components/MessageInput';
 import { MessageList } from '@/features/chat/components/MessageList';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useOnline, useRuntime } from '@/runtime/context';
@@ -27,7 +27,7 @@ export function CoachPage() {
   const chat = useCoachChat();
   const isOnline = useOnline();
   const isKeyboardOpen = useKeyboardOpen();
-  const isAwaitingReply = useStore(
+  const isAwaitingReply = useScreenStore(
     thread.store,
     (state) => state.messages?.[0]?.status === 'sending',
   );

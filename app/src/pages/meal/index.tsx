@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { DeleteButton } from '@/features/diary/components/DeleteButton';
 import { RecordPlaceholder } from '@/features/diary/components/RecordPlaceholder';
+import { useMeal } from '@/features/diary/hooks';
 import { usePlacementText } from '@/features/diary/usePlacementText';
-import { useLoaded } from '@/hooks/useLoaded';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 import { MealActions } from './components/MealActions';
@@ -19,8 +19,7 @@ export function MealPage({ navigation, route }: PageProps<'Meal'>) {
   const { t } = useTranslation('today');
   const { diary } = useRuntime();
   const formatPlacement = usePlacementText();
-  const loadMeal = useCallback(() => diary.meal(id), [diary, id]);
-  const query = useLoaded(loadMeal, ['diaryChanged']);
+  const query = useMeal(id);
   const meal = query.data;
   // Deleting the last item, on the page above this one, also deletes the meal.
   const shouldClose = useIsFocused() && meal === null;

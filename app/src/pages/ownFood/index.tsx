@@ -1,16 +1,13 @@
 import { findBundledProduct } from '@mesura/core/barcode/products';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordPlaceholder } from '@/features/diary/components/RecordPlaceholder';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useOwnFood } from '@/features/foods/hooks';
 import type { PageProps } from '@/navigation/params';
-import { useRuntime } from '@/runtime/context';
 import { OwnFoodEditor } from './components/OwnFoodEditor';
 
 function StoredFoodEditor({ id }: { id: string }) {
   const { t } = useTranslation('search');
-  const { foods } = useRuntime();
-  const query = useLoaded(useCallback(() => foods.byId(id), [foods, id]));
+  const query = useOwnFood(id);
   if (!query.data) return <RecordPlaceholder title={t('ownFood.editTitle')} query={query} />;
   return <OwnFoodEditor food={query.data} barcode={query.data.barcode} />;
 }

@@ -10,12 +10,13 @@ import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';
 import { SuggestionCard } from './components/SuggestionCard';
 import { TrendCard } from './components/TrendCard';
-import { INITIAL_RANGE, useProgress } from './hooks/useProgress';
+import { useProgress } from './hooks/useProgress';
 
 export function ProgressPage() {
   const { t } = useTranslation('progress');
-  const [range, setRange] = useState<ProgressRange>(INITIAL_RANGE);
-  const { data: progress, failed, reload } = useProgress(range);
+  const [range, setRange] = useState<ProgressRange>('30d');
+  const query = useProgress(range);
+  const progress = query.data;
   const rangeOptions = ranges.map((value) => ({
     value,
     label: t(`ranges.${value}`),
@@ -34,7 +35,7 @@ export function ProgressPage() {
           <SuggestionCard />
         </>
       ) : (
-        <LoadStatus failed={failed} onRetry={reload} />
+        <LoadStatus query={query} />
       )}
     </Screen>
   );

@@ -1,17 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
-import { PagedList } from '@/components/PagedList';
+import { PagedList, usePaging } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { WeightRow } from '@/features/weight/components/WeightRow';
+import { useWeightEntries } from '@/features/weight/hooks';
 import type { PageProps } from '@/navigation/params';
-import { useRuntime } from '@/runtime/context';
 import { EmptyWeightEntries } from './components/EmptyWeightEntries';
 
 export function WeightEntriesPage({ navigation }: PageProps<'WeightEntries'>) {
   const { t } = useTranslation('progress');
-  const { weight } = useRuntime();
+  const paging = usePaging();
+  const query = useWeightEntries(paging.queryLimit);
   const addButton = (
     <IconButton
       icon={Plus}
@@ -22,8 +23,8 @@ export function WeightEntriesPage({ navigation }: PageProps<'WeightEntries'>) {
   return (
     <Screen scroll={false} header={<PageHeader title={t('entries.title')} trailing={addButton} />}>
       <PagedList
-        loadRows={weight.entries}
-        reloadOn={['weightChanged']}
+        paging={paging}
+        query={query}
         getDay={(entry) => entry.date}
         renderRow={(entry, previousEntry) => (
           <WeightRow entry={entry} previousEntry={previousEntry} dayStyle="mediumWithoutYear" />

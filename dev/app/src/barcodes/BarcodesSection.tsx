@@ -1,6 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { useLoaded } from '@/hooks/useLoaded';
 import { devApi } from '../devApi';
 import { Action, Actions, Note, Section } from '../panel/parts';
 import { cameraFeed } from '../plates/cameraFeed';
@@ -26,7 +26,10 @@ function FrameAction({ title, svg }: CameraFrame) {
 }
 
 function CameraFrames() {
-  const { data: labelFrames = [] } = useLoaded(fetchLabelFrames);
+  const { data: labelFrames = [] } = useQuery({
+    queryKey: ['remote', 'labelFrames'],
+    queryFn: fetchLabelFrames,
+  });
   return (
     <>
       <Note>Show one to the camera, then open + and Barcode:</Note>

@@ -1,5 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { devApi } from '../devApi';
 import { Action, Actions, Note, Section } from '../panel/parts';
@@ -23,12 +23,15 @@ export function StoreSection() {
   const { subscription } = useRuntime();
   const { isPro, entitlement } = useStore(subscription.store);
   const { reachable, offersTrial, pendingPlan } = useStore(storeOnPhone);
-  const verification = useLoaded(fetchVerification);
+  const verification = useQuery({
+    queryKey: ['remote', 'verification'],
+    queryFn: fetchVerification,
+  });
   const isVerificationDown = verification.data?.available === false;
 
   async function toggleVerification() {
     await devApi('/store/verification', { available: isVerificationDown });
-    verification.reload();
+    await verification.refetch();
   }
 
   return (

@@ -1,6 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { apiUrl, devApi } from '../devApi';
 import { Action, Actions, Note, Section } from '../panel/parts';
@@ -48,7 +48,7 @@ function CameraFeedControls({ plates }: { plates: Plate[] }) {
 }
 
 export function PlatesSection() {
-  const { data, reload } = useLoaded(fetchPanelState);
+  const { data, refetch } = useQuery({ queryKey: ['remote', 'plates'], queryFn: fetchPanelState });
   if (!data) return null;
 
   return (
@@ -77,7 +77,7 @@ export function PlatesSection() {
                   key={mode}
                   label={mode}
                   selected={mode === data.mode}
-                  onPress={() => devApi('/plates/model-mode', { mode }).then(reload)}
+                  onPress={() => devApi('/plates/model-mode', { mode }).then(() => refetch())}
                 />
               ))}
             </Actions>

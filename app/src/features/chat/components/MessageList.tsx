@@ -1,18 +1,16 @@
 import { dayOf } from '@mesura/core/days';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { LoadError } from '@/components/LoadError';
 import { Text } from '@/components/Text';
 import type { ChatMessage } from '@/db/schema/chat';
 import { useFormat } from '@/hooks/useFormat';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import type { ChatThread } from '../thread';
+import { useChatMessages } from '../useChatMessages';
 import { MessageRow } from './MessageRow';
 
 interface MessageListProps {
@@ -35,11 +33,9 @@ export function MessageList({
   renderAction,
   onRetry,
 }: MessageListProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const timeZone = useTimeZone();
-  const loading = useLoaded(thread.refresh);
-  const messages = useStore(thread.store, (state) => state.messages);
+  const { messages, isError, refetch } = useChatMessages(thread);
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const newestId = messages?.[0]?.id;
 
@@ -47,10 +43,10 @@ export function MessageList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestId]);
 
-  if (loading.failed) {
+  if (isError) {
     return (
       <View style={styles.content}>
-        <Banner message={t('loadFailed')} action={{ label: t('retry'), onPress: loading.reload }} />
+        <LoadError onRetry={refetch} />
       </View>
     );
   }

@@ -3,7 +3,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -11,7 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SheetCard } from '@/components/Sheet/SheetCard';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useScreenQuery } from '@/hooks/screenVisibility';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -27,7 +26,10 @@ const DISCLOSURES = [
 function useRecipientText() {
   const { t } = useTranslation('scan');
   const { api } = useRuntime();
-  const config = useLoaded(useCallback(() => api.call(getConfig, {}), [api])).data;
+  const { data: config } = useScreenQuery({
+    queryKey: ['remote', 'config'],
+    queryFn: () => api.call(getConfig, {}),
+  });
   if (!config?.ok) return t('consent.recipient.text');
   const provider = config.value.aiProvider;
   return provider ? t('consent.recipient.named', { provider }) : t('consent.recipient.selfHosted');

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -8,8 +9,8 @@ import { Screen } from '@/components/Screen';
 
 interface RecordPlaceholderProps {
   title: string;
-  /** The result of `useLoaded`. Null `data` means that the record was deleted. */
-  query: { data: unknown; failed: boolean; reload: () => void };
+  /** Null `data` means that the record was deleted. */
+  query: UseQueryResult;
 }
 
 /** The page shown while an entry, meal or own Food is loading, failed to load or is deleted. */
@@ -17,7 +18,7 @@ export function RecordPlaceholder({ title, query }: RecordPlaceholderProps) {
   const { t } = useTranslation('today');
   return (
     <Screen header={<PageHeader title={title} />}>
-      {query.failed && <LoadError onRetry={query.reload} />}
+      {query.isError && <LoadError onRetry={query.refetch} />}
       {query.data === null && (
         <Card>
           <EmptyState icon={SearchX} title={t('missing.title')} message={t('missing.message')} />

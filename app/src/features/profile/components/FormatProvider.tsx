@@ -1,7 +1,7 @@
 import { preferredLanguage } from '@mesura/core/language';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { FormatContext } from '@/hooks/useFormat';
 import { createFormat } from '@/locales/format';
 import { useRuntime } from '@/runtime/context';
@@ -10,8 +10,8 @@ import { useRuntime } from '@/runtime/context';
 export function FormatProvider({ children }: { children: ReactNode }) {
   const { calendar, profile } = useRuntime();
   const language = preferredLanguage([useTranslation().i18n.language]);
-  const { today, timeZone } = useStore(calendar.store);
-  const units = useStore(profile.store, (state) => state.profile?.units);
+  const { today, timeZone } = useScreenStore(calendar.store);
+  const units = useScreenStore(profile.store, (state) => state.profile?.units);
   const format = useMemo(
     () => createFormat({ language, units, timeZone, today }),
     [language, timeZone, today, units],

@@ -1,15 +1,14 @@
 import type { Day } from '@mesura/core/days';
 import { remainingOf, totalOf, type Nutrients } from '@mesura/core/nutrition';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Ring } from '@/components/Ring';
 import { Text } from '@/components/Text';
+import { useDayTotals } from '@/features/diary/hooks';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -18,13 +17,13 @@ import { space } from '@/styles/tokens';
 export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nutrients }) {
   const { t } = useTranslation('review');
   const format = useFormat();
-  const { diary, profile } = useRuntime();
+  const { profile } = useRuntime();
   const dayKey = date === useToday() ? 'today' : 'otherDay';
-  const loggedTotals = useLoaded(useCallback(() => diary.totalOn(date), [date, diary])).data;
+  const loggedTotals = useDayTotals(date, date).data;
   const targets = profile.targetsOn(date);
   if (!loggedTotals || !targets) return null;
 
-  const dayTotals = totalOf([loggedTotals, mealTotals]);
+  const dayTotals = totalOf([...loggedTotals, mealTotals]);
   const progress = dayTotals.kcal / targets.kcal;
   const isOverTarget = dayTotals.kcal > targets.kcal;
   // Under the "over" caption, the macros are an excess too, like the calories.

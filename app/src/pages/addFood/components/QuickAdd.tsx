@@ -23,10 +23,10 @@ const INITIAL_LIST_HEIGHT =
 export function QuickAdd({ placement }: { placement: Placement }) {
   const { t } = useTranslation('addFood');
   const { calendar, clock, diary } = useRuntime();
-  const { data: history, failed, reload } = useFoodHistory();
+  const { data: history, isError, refetch } = useFoodHistory();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { date, slot } = placement;
-  const areRowsPending = !history && !failed && !diary.store.getState().isBlank;
+  const areRowsPending = !history && !isError && !diary.store.getState().isBlank;
 
   const suggestions = useMemo(() => {
     const isCurrentMeal = date === calendar.today() && slot === diary.slotNow();
@@ -43,7 +43,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
           {t('quickAdd.caption')}
         </Text>
       </View>
-      {failed && <LoadError onRetry={reload} />}
+      {isError && <LoadError onRetry={refetch} />}
       {/* The sheet grows upwards, so late rows would move its options from under a tap. */}
       {areRowsPending && <View style={styles.placeholder} />}
       {history && suggestions.length === 0 && (

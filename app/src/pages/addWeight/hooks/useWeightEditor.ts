@@ -1,12 +1,12 @@
 import type { Day } from '@mesura/core/days';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import type { WeightEntry } from '@/db/schema/habits';
 import { useProfile } from '@/features/profile/useProfile';
+import { useWeightEntry } from '@/features/weight/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime, useToday } from '@/runtime/context';
 
@@ -30,18 +30,16 @@ export function useWeightEditor(entry?: WeightEntry) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isDirty = kg !== initialKg || date !== defaultDate;
 
-  const findReplacedEntry = useCallback(async () => {
-    const existingEntry = await weight.findEntry(date);
-    return existingEntry?.id === entry?.id ? null : existingEntry;
-  }, [date, entry, weight]);
-  const { data: replacedEntry } = useLoaded(findReplacedEntry);
+  const excludeEditedEntry = (other?: WeightEntry | null) =>
+    other?.id === entry?.id ? null : other;
+  const replacedEntry = excludeEditedEntry(useWeightEntry(date).data);
 
   const { run: saveEntry } = useAction(async () => {
     setHasSubmitted(true);
     if (kg === null) return;
     if (entry && !isDirty) return navigation.goBack();
 
-    const overwrittenEntry = await findReplacedEntry();
+    const overwrittenEntry = excludeEditedEntry(await weight.findEntry(date));
     const savedEntry = await weight.record({ id: entry?.id, date, kg });
     async function undoSave() {
       await weight.remove(savedEntry.id);

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@mesura/core/days';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Logo } from '@/components/Logo';
 import { Spinner } from '@/components/Spinner';
 import { Tag } from '@/components/Tag';
 import { useRemindersState } from '@/features/reminders/hooks';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow, useRuntime } from '@/runtime/context';
 import { GenerationFailure } from './GenerationFailure';
@@ -15,7 +15,7 @@ export function UpcomingNotifications() {
   const { t } = useTranslation('reminders');
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const { isGenerating, failure } = useStore(useRuntime().aiNotifications.store);
+  const { isGenerating, failure } = useScreenStore(useRuntime().aiNotifications.store);
   const { permission, planned } = useRemindersState();
   const upcoming = planned.filter(({ kind, at }) => kind === 'ai' && at > now);
   const isEmpty = upcoming.length === 0;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useRuntime } from '@/runtime/context';
@@ -8,7 +8,7 @@ import { useRuntime } from '@/runtime/context';
 export function ClearConversationButton({ onCleared }: { onCleared: () => void }) {
   const { t } = useTranslation('coach');
   const { thread } = useRuntime().coach;
-  const hasMessages = useStore(thread.store, (state) => Boolean(state.messages?.length));
+  const hasMessages = useScreenStore(thread.store, (state) => Boolean(state.messages?.length));
   const confirm = useConfirm();
   const clearing = useAction(async () => {
     const isConfirmed = await confirm({

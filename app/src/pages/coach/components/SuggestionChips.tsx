@@ -4,9 +4,9 @@ import { dayPartAt } from '@mesura/core/diary/mealTimes';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Chip } from '@/components/Chip';
 import { useProfile } from '@/features/profile/useProfile';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useNow, useRuntime, useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -25,7 +25,7 @@ export function SuggestionChips({ disabled, onSelect, onWeeklyReview }: Suggesti
   const { goal, language } = useProfile();
   const { height, fontScale } = useWindowDimensions();
   const { minutes } = wallClock(useNow(MINUTE_MS), useTimeZone());
-  const isFasting = useStore(useRuntime().fasting.store, (state) => state.active !== null);
+  const isFasting = useScreenStore(useRuntime().fasting.store, (state) => state.active !== null);
   const labels = listSuggestions({ goal, dayPart: dayPartAt(minutes, language), isFasting }).map(
     (key) => t(`suggestions.${key}`),
   );

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -9,8 +9,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useLoaded } from '@/hooks/useLoaded';
-import { useRuntime } from '@/runtime/context';
+import { useCoachSummary } from '@/features/coach/hooks';
 import { layout } from '@/styles/layout';
 import { useSummaryText } from '../hooks/useSummaryText';
 import { ClearConversationButton } from './ClearConversationButton';
@@ -18,14 +17,14 @@ import { SummaryDetails } from './SummaryDetails';
 
 export function SummaryCard() {
   const { t } = useTranslation('coach');
-  const { data: summary, reload } = useLoaded(useRuntime().coach.buildSummary, ['timeChanged']);
+  const { data: summary, refetch } = useCoachSummary();
   const { formatHeadline } = useSummaryText();
   const [isOpen, setIsOpen] = useState(false);
-  // Reloading on focus, not on every diary event, keeps these queries out of the logging path.
-  useFocusEffect(reload);
+  // The summary includes the time and the fast's elapsed hours, which change without a write.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   function openDetails() {
-    reload();
+    void refetch();
     setIsOpen(true);
   }
 

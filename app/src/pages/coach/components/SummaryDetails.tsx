@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useRecentDays } from '@/features/coach/hooks';
 import { useIsPro } from '@/features/subscription/hooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useLoaded } from '@/hooks/useLoaded';
-import { useRuntime } from '@/runtime/context';
 import { useSummaryText } from '../hooks/useSummaryText';
 
 function RecentDayList() {
   const { t } = useTranslation('coach');
   const format = useFormat();
   const { formatDay } = useSummaryText();
-  const { data: recentDays = [] } = useLoaded(useRuntime().coach.buildRecentDays);
+  const { data: recentDays = [] } = useRecentDays();
   return (
     <ListGroup plain title={t('summary.recentDays')}>
       {[...recentDays].reverse().map((day) => (

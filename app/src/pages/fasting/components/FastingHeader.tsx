@@ -2,13 +2,13 @@ import { eatingHours } from '@mesura/core/fasting/plan';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
+import { useFastingStreak } from '@/features/fasting/hooks';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -16,8 +16,8 @@ import { space } from '@/styles/tokens';
 export function FastingHeader() {
   const { t } = useTranslation('fasting');
   const { fasting } = useRuntime();
-  const plan = useStore(fasting.store, (state) => state.active ?? state.plan);
-  const { data: streakDays } = useLoaded(fasting.readStreak, ['fastChanged', 'timeChanged']);
+  const plan = useScreenStore(fasting.store, (state) => state.active ?? state.plan);
+  const { data: streakDays } = useFastingStreak();
   const isNarrowWindow = useIsNarrowWindow();
   const subtitle =
     plan.schedule === 'omad'

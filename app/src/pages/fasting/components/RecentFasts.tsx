@@ -1,24 +1,21 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { LoadStatus } from '@/components/LoadStatus';
 import { PreviewCard } from '@/components/PreviewCard';
 import { EmptyFastHistory } from '@/features/fasting/components/EmptyFastHistory';
 import { FastRow } from '@/features/fasting/components/FastRow';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useFastHistory } from '@/features/fasting/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
-import { useRuntime } from '@/runtime/context';
 
 const ROW_COUNT = 3;
 
 export function RecentFasts() {
   const { t } = useTranslation('fasting');
-  const { fasting } = useRuntime();
   const navigation = useNavigator();
-  const loadFasts = useCallback(() => fasting.history(ROW_COUNT), [fasting]);
-  const { data: fasts, failed, reload } = useLoaded(loadFasts, ['fastChanged']);
+  const query = useFastHistory(ROW_COUNT);
+  const fasts = query.data;
 
-  if (!fasts) return <LoadStatus failed={failed} onRetry={reload} />;
+  if (!fasts) return <LoadStatus query={query} />;
   if (fasts.length === 0)
     return (
       <Card padding={0}>

@@ -8,12 +8,12 @@ import {
 import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { showToast } from '@/components/Toast';
 import { logError } from '@/errors/logError';
 import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -21,7 +21,7 @@ import { space } from '@/styles/tokens';
 export function SchedulePicker() {
   const { t } = useTranslation(['fasting', 'common']);
   const { fasting } = useRuntime();
-  const storedPlan = useStore(fasting.store, (state) => state.active ?? state.plan);
+  const storedPlan = useScreenStore(fasting.store, (state) => state.active ?? state.plan);
   // A stepper tap made while the previous one is being saved must count from that one's value.
   const [plan, setOptimisticPlan] = useOptimistic<FastingPlan>(storedPlan);
 

@@ -3,9 +3,8 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { useStartFast } from '@/features/fasting/hooks';
+import { useBackdatedFastStart, useStartFast } from '@/features/fasting/hooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime, useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -19,11 +18,7 @@ export function StartButtons() {
   const today = useToday();
   const timeZone = useTimeZone();
   const startFast = useStartFast();
-  const { data: lastMealAt } = useLoaded(fasting.findBackdatedStart, [
-    'diaryChanged',
-    'fastChanged',
-    'timeChanged',
-  ]);
+  const { data: lastMealAt } = useBackdatedFastStart();
 
   const formatMealTime = (mealAt: Instant) =>
     dayOf(mealAt, timeZone) === today

@@ -2,13 +2,11 @@ import type { MealIdea } from '@mesura/core/contract/ideas';
 import { listExhaustedMacros } from '@mesura/core/ideas/budget';
 import { MIN_REMAINING_KCAL } from '@mesura/core/ideas/limits';
 import type { Nutrients } from '@mesura/core/nutrition';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
-import { useLogFeedback } from '@/features/diary/hooks';
+import { useDayEntries, useLogFeedback } from '@/features/diary/hooks';
 import type { IdeaBatch } from '@/features/pantry';
 import { useAction } from '@/hooks/useAction';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { IdeaCard } from './IdeaCard';
 
@@ -16,8 +14,7 @@ export function IdeaList({ batch, remaining }: { batch: IdeaBatch; remaining: Nu
   const { t } = useTranslation(['pantry', 'common']);
   const { diary, pantry } = useRuntime();
   const { showLoggedToast } = useLogFeedback();
-  const loadEntries = useCallback(() => diary.entriesOn(batch.date), [diary, batch.date]);
-  const { data: entries = [] } = useLoaded(loadEntries, ['diaryChanged']);
+  const { data: entries = [] } = useDayEntries(batch.date);
   const logging = useAction(async (idea: MealIdea) => {
     showLoggedToast(await pantry.logIdea(idea, batch));
     await diary.show(batch.date);

@@ -2,14 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { LoadError } from '@/components/LoadError';
 import { Text } from '@/components/Text';
 import type { PantryItem } from '@/db/schema/coach';
-import { useLoaded } from '@/hooks/useLoaded';
-import { useRuntime } from '@/runtime/context';
+import { usePantryItems } from '@/features/pantry/hooks';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { PantryGrid } from './PantryGrid';
@@ -20,19 +18,11 @@ import { StapleChips } from './StapleChips';
 const STOCKED_ITEM_COUNT = 4;
 
 export function PantryCard() {
-  const { t } = useTranslation(['pantry', 'common']);
-  const { pantry } = useRuntime();
-  const { failed, reload } = useLoaded(pantry.refreshItems);
-  const items = useStore(pantry.itemStore, (state) => state.items);
+  const { t } = useTranslation('pantry');
+  const { data: items, isError, refetch } = usePantryItems();
   const [editor, setEditor] = useState<{ item?: PantryItem } | null>(null);
 
-  if (failed)
-    return (
-      <Banner
-        message={t('common:loadFailed')}
-        action={{ label: t('common:retry'), onPress: reload }}
-      />
-    );
+  if (isError) return <LoadError onRetry={refetch} />;
   if (!items) return null;
 
   return (

@@ -1,25 +1,25 @@
 import { MIN_REMAINING_KCAL } from '@mesura/core/ideas/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { ApiFailure } from '@/api/failure';
 import { showToast } from '@/components/Toast';
+import { useCoachSummary } from '@/features/coach/hooks';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime, useToday } from '@/runtime/context';
 
 export function useMealIdeas() {
   const { t } = useTranslation('pantry');
-  const { coach, pantry, subscription } = useRuntime();
+  const { pantry, subscription } = useRuntime();
   const today = useToday();
   const openPaywall = usePaywall();
   const requireConsent = useRequireAiConsent();
   const getFailureMessage = useFailureMessage();
-  const { data: summary } = useLoaded(coach.buildSummary, ['diaryChanged', 'timeChanged']);
-  const batch = useStore(pantry.ideaStore, (state) =>
+  const { data: summary } = useCoachSummary();
+  const batch = useScreenStore(pantry.ideaStore, (state) =>
     state.batch?.date === today ? state.batch : null,
   );
   const [isLoading, setIsLoading] = useState(false);
@@ -39,7 +39,7 @@ export function useMealIdeas() {
   }
 
   const requesting = useAction(async () => {
-    if ((await pantry.refreshItems()).length === 0) return showToast(t('ideas.emptyPantry'));
+    if ((await pantry.readItems()).length === 0) return showToast(t('ideas.emptyPantry'));
     if (!subscription.isPro() && !(await openPaywall('ideas'))) return;
     if (!(await requireConsent())) return;
 

@@ -1,9 +1,9 @@
 import type { PlanId } from '@mesura/core/subscription/plans';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { CheckoutResult } from '@/features/subscription/checkout';
 import { findCheckoutError, useCheckoutState, usePlans } from '@/features/subscription/useCheckout';
 import { useMembership } from '@/features/subscription/useMembership';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useScreenQuery } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 
 /** A reason not to offer the plans. All but the first two mean that the user has already paid. */
@@ -16,8 +16,10 @@ export function usePaywallState() {
   const { operation, confirming, pending } = useCheckoutState();
   const { plans, error: plansError, reload: reloadPlans } = usePlans();
   const membership = useMembership();
-  const checkStoreAccount = useCallback(() => services.billing.isPro(), [services]);
-  const hasStoreSubscription = useLoaded(checkStoreAccount).data;
+  const { data: hasStoreSubscription } = useScreenQuery({
+    queryKey: ['remote', 'storeSubscription'],
+    queryFn: () => services.billing.isPro(),
+  });
   const [selectedId, setSelectedId] = useState<PlanId>('yearly');
   const [lastResult, setLastResult] = useState<CheckoutResult>();
   const [hasTriedRestore, setHasTriedRestore] = useState(false);

@@ -6,7 +6,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -15,7 +14,8 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/features/profile/useProfile';
 import { useIsPro, usePaywall } from '@/features/subscription/hooks';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useEnergyRecords } from '@/features/weight/hooks';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -46,15 +46,11 @@ function UnlockedSuggestion() {
   const { weight } = useRuntime();
   const profile = useProfile();
   const ageYears = yearOf(useToday()) - profile.birthYear;
-  const weightKg = useStore(weight.store, (state) => state.latest?.kg ?? profile.weightKg);
-  const {
-    data: records,
-    failed,
-    reload,
-  } = useLoaded(weight.loadEnergyRecords, ['weightChanged', 'diaryChanged', 'timeChanged']);
-  if (!records) return <LoadStatus failed={failed} onRetry={reload} />;
+  const weightKg = useScreenStore(weight.store, (state) => state.latest?.kg ?? profile.weightKg);
+  const recordsQuery = useEnergyRecords();
+  if (!recordsQuery.data) return <LoadStatus query={recordsQuery} />;
 
-  const suggestion = suggestTarget({ ...profile, ageYears, weightKg }, records);
+  const suggestion = suggestTarget({ ...profile, ageYears, weightKg }, recordsQuery.data);
   if (suggestion.isReady) {
     return <SuggestionDetails suggestion={suggestion} latestKg={weightKg} />;
   }

@@ -6,12 +6,12 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Hero } from '@/components/Hero';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/features/profile/useProfile';
 import type { Progress } from '@/features/weight/progress';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -50,7 +50,7 @@ export const TrendCard = memo(function TrendCard({ progress }: { progress: Progr
   const styles = useStyles();
   const format = useFormat();
   const profile = useProfile();
-  const latestEntry = useStore(useRuntime().weight.store, (state) => state.latest);
+  const latestEntry = useScreenStore(useRuntime().weight.store, (state) => state.latest);
   const { period, weightPoints, trend } = progress;
   const fallbackTitle = t(latestEntry ? 'trend.lastWeight' : 'trend.startingWeight');
 

@@ -1,36 +1,27 @@
-import type { ProgressRange } from '@mesura/core/progress/period';
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useDeferredValue } from 'react';
-import { useLoaded } from '@/hooks/useLoaded';
+import { ranges, type ProgressRange } from '@mesura/core/progress/period';
+import { queryOptions, useQueries } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
+import { useIsScreenVisible, useScreenQuery } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 
-export const INITIAL_RANGE = '30d';
-
-function useRangeProgress(range: ProgressRange, shouldLoad: boolean) {
-  const { weight } = useRuntime();
-  const loadProgress = useCallback(
-    async () => (shouldLoad ? weight.loadProgress(range) : undefined),
-    [range, shouldLoad, weight],
-  );
-  return useLoaded(loadProgress, [
-    'weightChanged',
-    'diaryChanged',
-    'profileChanged',
-    'timeChanged',
-  ]);
-}
-
-/** While the tab is focused, every range is preloaded, so that selecting one needs no query. */
+/** While the tab is visible, every range is preloaded, so that selecting one needs no query. */
 export function useProgress(selectedRange: ProgressRange) {
-  const isFocused = useIsFocused();
-  const initial = useRangeProgress(INITIAL_RANGE, isFocused || selectedRange === INITIAL_RANGE);
-  // The deferred value lets the initial range render before the other queries start.
-  const shouldPreload = useDeferredValue(isFocused && initial.data !== undefined);
-  const progressByRange = {
-    [INITIAL_RANGE]: initial,
-    '7d': useRangeProgress('7d', shouldPreload || selectedRange === '7d'),
-    '90d': useRangeProgress('90d', shouldPreload || selectedRange === '90d'),
-    all: useRangeProgress('all', shouldPreload || selectedRange === 'all'),
-  };
-  return progressByRange[selectedRange];
+  const { weight } = useRuntime();
+  const buildQuery = (range: ProgressRange) =>
+    queryOptions({
+      queryKey: ['progress', 'range', range] as const,
+      queryFn: () => weight.loadProgress(range),
+      staleTime: Infinity,
+    });
+
+  const query = useScreenQuery(buildQuery(selectedRange));
+  // The deferred value lets the selected range render before the other queries start.
+  const shouldPreload = useDeferredValue(useIsScreenVisible() && query.isSuccess);
+  useQueries({
+    queries: (shouldPreload ? ranges : []).map((range) => ({
+      ...buildQuery(range),
+      notifyOnChangeProps: [],
+    })),
+  });
+  return query;
 }

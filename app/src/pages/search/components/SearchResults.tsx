@@ -34,7 +34,7 @@ export const SearchResults = memo(function SearchResults({
   const { t } = useTranslation('search');
   const language = useLanguage();
   const navigation = useNavigator();
-  const { data: history, failed, reload } = useFoodHistory();
+  const { data: history, isError, refetch } = useFoodHistory();
   const searchFoods = useMemo(
     () => history && createFoodSearch(history, language),
     [history, language],
@@ -45,7 +45,7 @@ export const SearchResults = memo(function SearchResults({
   );
   const emptyReason = query ? 'noMatch' : 'noFoods';
 
-  if (failed) return <LoadError onRetry={reload} />;
+  if (isError) return <LoadError onRetry={refetch} />;
   if (!groups) return null;
   return (
     <>

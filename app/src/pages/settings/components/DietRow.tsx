@@ -1,16 +1,13 @@
 import Salad from 'lucide-react-native/icons/salad';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useRestrictions } from '@/features/coach/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
-import { useRuntime } from '@/runtime/context';
 
 export function DietRow() {
   const { t } = useTranslation('coach');
   const navigation = useNavigator();
-  const { data: restrictions } = useLoaded(useRuntime().coach.readRestrictions, [
-    'restrictionsChanged',
-  ]);
+  const { data: restrictions } = useRestrictions();
 
   function formatValue() {
     if (!restrictions) return undefined;

@@ -1,9 +1,9 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ListRow } from '@/components/ListRow';
 import { useAccessDialog } from '@/features/health/useAccessDialog';
 import { useProfile } from '@/features/profile/useProfile';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 
@@ -11,7 +11,7 @@ export function HealthSyncRow() {
   const { t } = useTranslation('health');
   const { health, services } = useRuntime();
   const { healthSync } = useProfile();
-  const error = useStore(health.store, (state) => state.error);
+  const error = useScreenStore(health.store, (state) => state.error);
   const explainAccess = useAccessDialog();
   const provider = t(`${services.healthStore.provider}.name`);
 

@@ -1,27 +1,21 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useRemindersState } from '@/features/reminders/hooks';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 
 /** Shown while the newest message awaits a reply. It offers notifications if they can be requested. */
 export function ReplyNotice() {
   const { t } = useTranslation('support');
-  const { reminders, services, support } = useRuntime();
-  const newestMessage = useStore(support.thread.store, (state) => state.messages?.[0]);
-  const readPermission = useCallback(() => services.push.permission(), [services]);
-  const permission = useLoaded(readPermission, ['foreground']);
-
-  const permissionRequest = useAction(async () => {
-    await reminders.requestPermission();
-    permission.reload();
-  });
+  const { reminders, support } = useRuntime();
+  const newestMessage = useScreenStore(support.thread.store, (state) => state.messages?.[0]);
+  const { permission } = useRemindersState();
+  const permissionRequest = useAction(reminders.requestPermission);
 
   if (newestMessage?.role !== 'user' || newestMessage.status !== 'sent') return null;
   return (
@@ -29,7 +23,7 @@ export function ReplyNotice() {
       <Text variant="secondary" color="secondary" align="center">
         {t('awaitingReply')}
       </Text>
-      {permission.data === 'undecided' && (
+      {permission === 'undecided' && (
         <Button
           variant="secondary"
           size="small"

@@ -1,15 +1,15 @@
 import { slots } from '@mesura/core/nutrition';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 import { EmptyDay } from './EmptyDay';
 import { SlotSection } from './SlotSection';
 
 export function DayMeals() {
-  const { day, rows, isBlank } = useStore(useRuntime().diary.store);
+  const { day, rows, isBlank } = useScreenStore(useRuntime().diary.store);
   if (rows.length === 0) return <EmptyDay day={day} isFirstUse={isBlank} />;
   return (
     <Card padding={2} style={styles.card}>

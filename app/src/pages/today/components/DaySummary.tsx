@@ -1,13 +1,13 @@
 import { macros, totalOf, type Macro } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Bar } from '@/components/Bar';
 import { Card } from '@/components/Card';
 import { Ring } from '@/components/Ring';
 import { Text } from '@/components/Text';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { targetsOn } from '@/features/profile';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
 import { macroTones } from '@/styles/theme';
@@ -52,8 +52,8 @@ export function DaySummary() {
   const { t } = useTranslation(['common', 'today']);
   const format = useFormat();
   const { diary, profile } = useRuntime();
-  const { day, rows } = useStore(diary.store);
-  const periods = useStore(profile.store, (state) => state.periods);
+  const { day, rows } = useScreenStore(diary.store);
+  const periods = useScreenStore(profile.store, (state) => state.periods);
   const isToday = day === useToday();
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const targets = targetsOn(periods, day);

@@ -2,10 +2,10 @@ import { computeDisplayedChangeKg } from '@mesura/core/units';
 import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { IconButton } from '@/components/IconButton';
 import { useProfile } from '@/features/profile/useProfile';
 import { getChangeTone } from '@/features/weight/changeTone';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
@@ -16,7 +16,7 @@ export function WeightTile() {
   const navigation = useNavigator();
   const format = useFormat();
   const { goal, units, weightKg: startingKg } = useProfile();
-  const { latest, previous } = useStore(useRuntime().weight.store);
+  const { latest, previous } = useScreenStore(useRuntime().weight.store);
   const changeKg =
     latest && previous ? computeDisplayedChangeKg(units, previous.kg, latest.kg) : null;
 

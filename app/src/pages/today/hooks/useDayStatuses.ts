@@ -1,20 +1,19 @@
 import type { Day } from '@mesura/core/days';
-import { useCallback } from 'react';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useDayTotals } from '@/features/diary/hooks';
+import { targetsOn } from '@/features/profile';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 
 export type DayStatus = 'logged' | 'overTarget';
 
-/** Loads the status of each logged day from `firstDay` to `lastDay`, inclusive. */
+/** The status of each logged day from `firstDay` to `lastDay`, inclusive. */
 export function useDayStatuses(firstDay: Day, lastDay: Day): Record<Day, DayStatus> {
-  const { diary, profile } = useRuntime();
-  const loadStatuses = useCallback(async () => {
-    const statuses: Record<Day, DayStatus> = {};
-    for (const { date, kcal } of await diary.totalsBetween(firstDay, lastDay)) {
-      const targetKcal = profile.targetsOn(date)?.kcal ?? Infinity;
-      statuses[date] = kcal > targetKcal ? 'overTarget' : 'logged';
-    }
-    return statuses;
-  }, [diary, firstDay, lastDay, profile]);
-  return useLoaded(loadStatuses, ['diaryChanged', 'profileChanged']).data ?? {};
+  const periods = useScreenStore(useRuntime().profile.store, (state) => state.periods);
+  const { data: dayTotals = [] } = useDayTotals(firstDay, lastDay);
+  const statuses: Record<Day, DayStatus> = {};
+  for (const { date, kcal } of dayTotals) {
+    const targetKcal = targetsOn(periods, date)?.kcal ?? Infinity;
+    statuses[date] = kcal > targetKcal ? 'overTarget' : 'logged';
+  }
+  return statuses;
 }

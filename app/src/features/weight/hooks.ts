@@ -1,0 +1,27 @@
+import type { Day } from '@mesura/core/days';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/screenVisibility';
+import { useRuntime } from '@/runtime/context';
+
+/** The newest `limit` weigh-ins. */
+export function useWeightEntries(limit: number) {
+  const { weight } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['weights', 'newest', limit],
+    queryFn: () => weight.entries(limit),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useWeightEntry(date: Day) {
+  const { weight } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['weights', 'day', date],
+    queryFn: () => weight.findEntry(date),
+  });
+}
+
+export function useEnergyRecords() {
+  const { weight } = useRuntime();
+  return useScreenQuery({ queryKey: ['progress', 'energy'], queryFn: weight.loadEnergyRecords });
+}
