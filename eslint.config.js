@@ -70,6 +70,17 @@ module.exports = defineConfig([
               message: 'Import lucide-react-native/icons/<name>: the whole set is 1.9 MB.',
             },
             { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
+            {
+              name: 'react-native',
+              importNames: ['TextInput'],
+              allowTypeImports: true,
+              message: 'Use components/TextInput: in a Sheet, this one resets typed text.',
+            },
+            {
+              name: 'react-native',
+              importNames: ['KeyboardAvoidingView'],
+              message: 'Use Screen, Sheet or react-native-keyboard-controller.',
+            },
           ],
         },
       ],

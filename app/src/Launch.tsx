@@ -2,6 +2,8 @@ import { preferredLanguage } from '@mesura/core/language';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { App } from './App';
 import { Recovery, type RecoveryCause } from './components/Recovery';
 import { useSystemTheme } from './components/ThemeProvider';
@@ -47,9 +49,15 @@ export function Launch({ openRuntime, onReady }: LaunchProps) {
   }, [openRuntime, onReady, state]);
 
   if (state === 'opening') return null;
-  return typeof state === 'string' ? (
-    <FailedLaunch cause={state} onRetry={() => setState('opening')} />
-  ) : (
-    <App runtime={state} />
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        {typeof state === 'string' ? (
+          <FailedLaunch cause={state} onRetry={() => setState('opening')} />
+        ) : (
+          <App runtime={state} />
+        )}
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -5,13 +5,13 @@ const STEP_COUNT = 25;
 const HOLD_MS = 200;
 
 /** Drags one finger from the centre of `target`. Playwright's touchscreen API has only `tap`. */
-export async function swipeHorizontally(target: Locator, distancePx: number) {
+async function swipeBy(target: Locator, deltaX: number, deltaY: number) {
   const page = target.page();
   await target.tap({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
-  const createTouchPoints = (offsetPx: number) => [
-    { x: x + width / 2 + offsetPx, y: y + height / 2 },
+  const createTouchPoints = (progress: number) => [
+    { x: x + width / 2 + deltaX * progress, y: y + height / 2 + deltaY * progress },
   ];
 
   await session.send('Input.dispatchTouchEvent', {
@@ -19,9 +19,14 @@ export async function swipeHorizontally(target: Locator, distancePx: number) {
     touchPoints: createTouchPoints(0),
   });
   for (let step = 1; step <= STEP_COUNT; step += 1) {
-    const touchPoints = createTouchPoints((distancePx * step) / STEP_COUNT);
+    const touchPoints = createTouchPoints(step / STEP_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
   await page.waitForTimeout(HOLD_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+export const swipeHorizontally = (target: Locator, distancePx: number) =>
+  swipeBy(target, distancePx, 0);
+export const swipeVertically = (target: Locator, distancePx: number) =>
+  swipeBy(target, 0, distancePx);

@@ -1,13 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  View,
+  type StyleProp,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { useInputFocus } from '@/hooks/useInputFocus';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { fonts, radius, space } from '@/styles/tokens';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TextInput } from './TextInput';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -20,7 +27,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: Ref<NativeTextInput>;
 }
 
 export function Field({

@@ -1,12 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode, type Ref } from 'react';
 import {
-  KeyboardAvoidingView,
-  ScrollView,
   View,
+  type ScrollView,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { layout } from '@/styles/layout';
@@ -14,6 +20,9 @@ import { useTheme } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import { BottomBar } from './BottomBar';
 import { LimitedFontScale } from './Text';
+
+/** The space kept below the caret, for the rest of its field and an error message. */
+const CARET_MARGIN = 48;
 
 interface ScreenProps {
   /** Pinned above the content. */
@@ -48,6 +57,7 @@ export function Screen({
   const paddingTop = Math.max(useSafeAreaInsets().top, space.sm);
   const bottomInset = useBottomInset();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const headerDivider = {
     borderBottomWidth: 1,
     borderColor: isScrolled ? colors.track : 'transparent',
@@ -65,33 +75,49 @@ export function Screen({
     onScroll?.(offsetY);
   }
 
+  const scrollProps = {
+    tabIndex: 0,
+    onScroll: ({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y),
+    keyboardShouldPersistTaps: 'handled',
+    style: layout.fill,
+    contentContainerStyle: content,
+  } satisfies ScrollViewProps;
+  const bottomOffset = (footer ? footerHeight : 0) + CARET_MARGIN;
+
+  // Content that scrolls here stays behind the keyboard, and scrolls to the focused input. Other
+  // content is resized.
   return (
     <LinearGradient colors={[colors.wash, colors.page]} locations={[0, 0.52]} style={layout.fill}>
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!scroll}
+        style={[layout.fill, { paddingTop }]}
+      >
         {header && (
           <View style={[layout.stack, edges, headerDivider]}>
             <LimitedFontScale>{header}</LimitedFontScale>
           </View>
         )}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-            keyboardShouldPersistTaps="handled"
-            style={layout.fill}
-            contentContainerStyle={content}
+          <KeyboardAwareScrollView
+            ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
+            bottomOffset={bottomOffset}
+            {...scrollProps}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[layout.fill, content]}>{children}</View>
         )}
         {footer && (
-          <BottomBar plain={plainFooter} style={{ paddingHorizontal: gutter || space.gutter }}>
-            {footer}
-          </BottomBar>
+          <KeyboardStickyView
+            enabled={scroll}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            <BottomBar plain={plainFooter} style={{ paddingHorizontal: gutter || space.gutter }}>
+              {footer}
+            </BottomBar>
+          </KeyboardStickyView>
         )}
       </KeyboardAvoidingView>
     </LinearGradient>

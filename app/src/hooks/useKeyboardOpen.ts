@@ -1,18 +1,24 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
-// Only iOS tells ahead of time.
-const MOMENT = Platform.OS === 'ios' ? 'Will' : 'Did';
-
-export function useKeyboardOpen() {
-  const [open, setOpen] = useState(() => Keyboard.isVisible());
+/**
+ * The height at which the keyboard's current animation ends, or 0 if it is closed or closing.
+ * The library's `useKeyboardState` reports a closing keyboard only after its animation.
+ */
+export function useKeyboardHeight() {
+  const [height, setHeight] = useState(() =>
+    KeyboardController.isVisible() ? KeyboardController.state().height : 0,
+  );
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(`keyboard${MOMENT}Show`, () => setOpen(true)),
-      Keyboard.addListener('keyboardWillHide', () => setOpen(false)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+      KeyboardEvents.addListener('keyboardWillShow', (event) => setHeight(event.height)),
+      KeyboardEvents.addListener('keyboardWillHide', () => setHeight(0)),
+      // A component that mounts while the keyboard closes has missed `keyboardWillHide`.
+      KeyboardEvents.addListener('keyboardDidHide', () => setHeight(0)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
-  return open;
+  return height;
 }
+
+export const useKeyboardOpen = () => useKeyboardHeight() > 0;

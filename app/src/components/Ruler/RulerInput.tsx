@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useInputFocus } from '@/hooks/useInputFocus';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { getInlineStyle, Text } from '../Text';
+import { TextInput } from '../TextInput';
 
 /** Below this window width, five characters in the `ruler` variant do not fit between the steppers. */
 const COMPACT_WINDOW_WIDTH = 370;

@@ -15,7 +15,7 @@ export function Sheet({ visible = true, ...props }: SheetProps) {
   useLayoutEffect(() => {
     if (!visible) return;
     hideToast();
-    // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+    // An input on the covered page must not keep receiving keystrokes.
     Keyboard.dismiss();
   }, [visible]);
 

@@ -1,17 +1,16 @@
 import { clamp } from '@mesura/core/numbers';
 import { kgFrom, weightIn, weightRule } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DayField } from '@/components/DayField';
 import { EditorButtons } from '@/components/EditorButtons';
 import { RulerField } from '@/components/RulerField';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/features/profile/useProfile';
 import { useFormat } from '@/hooks/useFormat';
+import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import type { PageProps } from '@/navigation/params';
 import { useToday } from '@/runtime/context';
-import { space } from '@/styles/tokens';
-import { WeightSheet } from './components/WeightSheet';
 import { useWeightEditor } from './hooks/useWeightEditor';
 
 export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
@@ -20,12 +19,23 @@ export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
   const { units } = useProfile();
   const entry = route.params?.entry;
   const editor = useWeightEditor(entry);
+  const confirmDiscard = useConfirmDiscard();
+
+  async function requestClose() {
+    if (!editor.isDirty || (await confirmDiscard())) navigation.goBack();
+  }
 
   return (
-    <WeightSheet
+    <Sheet
       title={t(entry ? 'editor.editTitle' : 'addWeight')}
-      isDirty={editor.isDirty}
-      onClose={navigation.goBack}
+      onClose={requestClose}
+      footer={
+        <EditorButtons
+          deleteLabel={t('editor.delete')}
+          onSave={editor.saveEntry}
+          onDelete={entry && (() => editor.deleteEntry(entry))}
+        />
+      }
     >
       <RulerField
         label={t('weight')}
@@ -46,13 +56,6 @@ export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
           {t('editor.replaces', { weight: format.weight(editor.replacedEntry.kg) })}
         </Text>
       )}
-      <View style={{ marginTop: space.md }}>
-        <EditorButtons
-          deleteLabel={t('editor.delete')}
-          onSave={editor.saveEntry}
-          onDelete={entry && (() => editor.deleteEntry(entry))}
-        />
-      </View>
-    </WeightSheet>
+    </Sheet>
   );
 }

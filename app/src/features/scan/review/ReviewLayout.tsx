@@ -5,7 +5,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/BottomBar';
 import { IconButton } from '@/components/IconButton';
@@ -83,7 +82,7 @@ export function ReviewLayout({
   }));
 
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <View style={styles.page}>
       <View style={[styles.background, { height: photoHeight }]}>
         {source.kind === 'photo' && (
           <>
@@ -141,7 +140,7 @@ export function ReviewLayout({
         </Animated.ScrollView>
       </View>
       <BottomBar>{footer}</BottomBar>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

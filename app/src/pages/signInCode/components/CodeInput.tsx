@@ -1,8 +1,9 @@
 import { CODE_LENGTH } from '@mesura/core/signInCode';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
+import { TextInput } from '@/components/TextInput';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';

@@ -1,34 +1,40 @@
+import { useBottomSheetGestureHandlers } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Pressable, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { IconButton } from '../IconButton';
 import { LimitedFontScale, Text } from '../Text';
 
-interface SheetScrimProps {
-  style: Animated.WithAnimatedObject<ViewStyle>;
-  onPress: () => unknown;
-}
-
-export function SheetScrim({ style, onPress }: SheetScrimProps) {
-  return (
-    <Animated.View style={[layout.cover, useSheetStyles().scrim, style]}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={onPress}
-        style={layout.fill}
-      />
-    </Animated.View>
+/**
+ * The area that drags the sheet. The library's `handleComponent` is mounted outside the content,
+ * where screen readers would not treat it as part of the dialog.
+ */
+export function SheetHandle({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { handleOnStart, handleOnChange, handleOnEnd, handleOnFinalize } =
+    useBottomSheetGestureHandlers().handlePanGestureHandler;
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .onStart(handleOnStart)
+        .onChange(handleOnChange)
+        .onEnd(handleOnEnd)
+        .onFinalize(handleOnFinalize),
+    [handleOnChange, handleOnEnd, handleOnFinalize, handleOnStart],
   );
-}
-
-export function SheetHandle() {
-  return <View style={useSheetStyles().handle} />;
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>
+        <View style={styles.handle} />
+        {children}
+      </View>
+    </GestureDetector>
+  );
 }
 
 interface SheetHeaderProps {
@@ -40,7 +46,7 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View style={useSheetStyles().header}>
+    <View style={useStyles().header}>
       <LimitedFontScale>
         <Text role="heading" variant="title" style={layout.fill}>
           {title}
@@ -52,14 +58,7 @@ export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps) {
   );
 }
 
-export const useSheetStyles = makeStyles(({ colors, shadows }) => ({
-  frame: { flex: 1, overflow: 'hidden' },
-  scrim: { backgroundColor: colors.scrim },
-  surface: {
-    borderRadius: radius.sheet,
-    backgroundColor: colors.card,
-    boxShadow: `${shadows.sheet}, ${shadows.card}`,
-  },
+const useStyles = makeStyles(({ colors }) => ({
   handle: {
     alignSelf: 'center',
     width: 36,
