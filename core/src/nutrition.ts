@@ -56,6 +56,12 @@ export const remainingOf = (target: Nutrients, eaten: Nutrients): Nutrients =>
 export const kcalFromMacros = (grams: Record<Macro, number>) =>
   sum(macros.map((macro) => grams[macro] * KCAL_PER_GRAM[macro]));
 
+/** The fraction of the macros' energy that `macro` supplies, or 0 if they supply none. */
+export function computeEnergyShare(grams: Record<Macro, number>, macro: Macro) {
+  const totalKcal = kcalFromMacros(grams);
+  return totalKcal > 0 ? (grams[macro] * KCAL_PER_GRAM[macro]) / totalKcal : 0;
+}
+
 export const roundNutrients = ({ kcal, proteinG, carbsG, fatG }: Nutrients): Nutrients => ({
   kcal: Math.round(kcal),
   proteinG: Math.round(proteinG),

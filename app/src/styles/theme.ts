@@ -43,6 +43,7 @@ export const macroTones = {
   carbsG: 'carbs',
   fatG: 'fat',
 } as const satisfies Record<Macro, Tone>;
+export const OVER_TARGET_TONE = 'danger' satisfies Tone;
 
 export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);

@@ -1,4 +1,5 @@
-import { getLegalDocument, legalDocumentNames } from '@mesura/core/legal/document';
+import { legalDocumentNames } from '@mesura/core/legal/document';
+import { getLegalDocument } from '@mesura/core/legal/getLegalDocument';
 import type { Context } from '../context';
 import { sendPage } from '../http/page';
 import { serveDeletionPage } from './deletion';

@@ -1,4 +1,5 @@
-import { getLegalDocument, legalDocumentNames } from '@mesura/core/legal/document';
+import { legalDocumentNames } from '@mesura/core/legal/document';
+import { getLegalDocument } from '@mesura/core/legal/getLegalDocument';
 import { setUpBackend } from '../testing/fixtures';
 
 const getBackend = setUpBackend();

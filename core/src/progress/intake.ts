@@ -8,7 +8,7 @@ export interface IntakeSum {
   target: Nutrients;
 }
 
-/** Food logs are imprecise, so an intake within this fraction of the target counts as on target. */
+/** Food logs are imprecise, so an intake up to this fraction below the target is on target. */
 const TARGET_TOLERANCE = 0.03;
 
 export const addIntakeSums = (sums: readonly IntakeSum[]): IntakeSum => ({
@@ -28,7 +28,20 @@ export function computeAverageIntake(sums: readonly IntakeSum[]): IntakeSum | nu
   };
 }
 
-export function compareWithTarget({ eaten, target }: IntakeSum): 'under' | 'onTarget' | 'over' {
-  if (Math.abs(eaten.kcal - target.kcal) <= target.kcal * TARGET_TOLERANCE) return 'onTarget';
-  return eaten.kcal < target.kcal ? 'under' : 'over';
+/**
+ * Compares whole units, as screens show them, so a verdict never contradicts the figures beside it.
+ * The protein target is a minimum and cannot be exceeded.
+ */
+export function isOverTarget(
+  eaten: Nutrients,
+  target: Nutrients,
+  nutrient: keyof Nutrients = 'kcal',
+) {
+  return nutrient !== 'proteinG' && Math.round(eaten[nutrient]) > Math.round(target[nutrient]);
+}
+
+/** `eaten` and `target` are per day. */
+export function compareWithTarget(eaten: Nutrients, target: Nutrients) {
+  if (isOverTarget(eaten, target)) return 'over';
+  return eaten.kcal >= target.kcal * (1 - TARGET_TOLERANCE) ? 'onTarget' : 'under';
 }

@@ -16,3 +16,9 @@ export function useProfile(): Profile {
   if (!profile) throw new Error('useProfile needs Onboarding to be done.');
   return profile;
 }
+
+/** The latest weigh-in or, without one, the weight that the targets were computed from. */
+export function useCurrentWeightKg() {
+  const { weightKg } = useProfile();
+  return useScreenStore(useRuntime().weight.store, (state) => state.latest?.kg ?? weightKg);
+}

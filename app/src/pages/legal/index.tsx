@@ -1,4 +1,4 @@
-import { getLegalDocument } from '@mesura/core/legal/document';
+import { getLegalDocument } from '@mesura/core/legal/getLegalDocument';
 import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
 import { PageHeader } from '@/components/PageHeader';

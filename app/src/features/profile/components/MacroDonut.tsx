@@ -1,11 +1,5 @@
 import { sum } from '@mesura/core/numbers';
-import {
-  KCAL_PER_GRAM,
-  kcalFromMacros,
-  macros,
-  type Macro,
-  type Nutrients,
-} from '@mesura/core/nutrition';
+import { computeEnergyShare, macros, type Macro, type Nutrients } from '@mesura/core/nutrition';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { layout } from '@/styles/layout';
@@ -21,8 +15,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** Draws each macro's share of the energy as a background for its parent. */
 export function MacroDonut({ targets }: { targets: Nutrients }) {
   const { tones } = useTheme();
-  const computeArcLength = (macro: Macro) =>
-    (CIRCUMFERENCE * targets[macro] * KCAL_PER_GRAM[macro]) / kcalFromMacros(targets);
+  const computeArcLength = (macro: Macro) => CIRCUMFERENCE * computeEnergyShare(targets, macro);
   const segments = macros.map((macro, index) => ({
     macro,
     start: sum(macros.slice(0, index).map(computeArcLength)) + SEGMENT_GAP / 2,

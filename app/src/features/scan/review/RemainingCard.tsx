@@ -1,5 +1,6 @@
 import type { Day } from '@mesura/core/days';
 import { remainingOf, totalOf, type Nutrients } from '@mesura/core/nutrition';
+import { isOverTarget } from '@mesura/core/progress/intake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -11,6 +12,7 @@ import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
+import { OVER_TARGET_TONE } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 
 /** What remains of the targets for `date` once the meal is saved. */
@@ -25,11 +27,9 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
 
   const dayTotals = totalOf([...loggedTotals, mealTotals]);
   const progress = dayTotals.kcal / targets.kcal;
-  const isOverTarget = dayTotals.kcal > targets.kcal;
+  const isOver = isOverTarget(dayTotals, targets);
   // Under the "over" caption, the macros are an excess too, like the calories.
-  const difference = isOverTarget
-    ? remainingOf(dayTotals, targets)
-    : remainingOf(targets, dayTotals);
+  const difference = isOver ? remainingOf(dayTotals, targets) : remainingOf(targets, dayTotals);
 
   return (
     <Card padding={space.md} style={[layout.row, { gap: space.md }]}>
@@ -39,7 +39,7 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
         valueText={format.percent(progress)}
         size={56}
         stroke={6}
-        tone={isOverTarget ? 'danger' : 'green'}
+        tone={isOver ? OVER_TARGET_TONE : 'green'}
       >
         <Text variant="tag" weight="bold" maxFontSizeMultiplier={1}>
           {format.percent(progress)}
@@ -47,12 +47,12 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
       </Ring>
       <View style={layout.fill}>
         <Text variant="caption" color="secondary">
-          {t(`remaining.${dayKey}.${isOverTarget ? 'over' : 'left'}`)}
+          {t(`remaining.${dayKey}.${isOver ? 'over' : 'left'}`)}
         </Text>
         <KcalText
           kcal={difference.kcal}
           variant="heading"
-          color={isOverTarget ? 'danger' : 'text'}
+          color={isOver ? OVER_TARGET_TONE : 'text'}
         />
         <MacroLine nutrients={difference} />
       </View>

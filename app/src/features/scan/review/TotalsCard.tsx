@@ -1,4 +1,4 @@
-import { KCAL_PER_GRAM, kcalFromMacros, macros } from '@mesura/core/nutrition';
+import { computeEnergyShare, macros } from '@mesura/core/nutrition';
 import type { ReviewSummary } from '@mesura/core/review/summary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,10 +16,9 @@ export function TotalsCard({ summary }: { summary: ReviewSummary }) {
   const format = useFormat();
   const { tones } = useTheme();
   const { totals } = summary;
-  const macroKcal = kcalFromMacros(totals);
   const macroShares = macros.map((macro) => ({
     macro,
-    share: macroKcal > 0 ? (totals[macro] * KCAL_PER_GRAM[macro]) / macroKcal : 0,
+    share: computeEnergyShare(totals, macro),
     backgroundColor: tones[macroTones[macro]].fill,
   }));
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import type { WeightEntry } from '@/db/schema/habits';
-import { useProfile } from '@/features/profile/useProfile';
+import { useCurrentWeightKg } from '@/features/profile/useProfile';
 import { useWeightEntry } from '@/features/weight/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,12 +16,10 @@ export function useWeightEditor(entry?: WeightEntry) {
   const { weight } = useRuntime();
   const navigation = useNavigator();
   const format = useFormat();
-  const profile = useProfile();
+  const currentKg = useCurrentWeightKg();
 
   const today = useToday();
-  const [initialKg] = useState(
-    () => (entry ?? weight.store.getState().latest)?.kg ?? profile.weightKg,
-  );
+  const [initialKg] = useState(entry?.kg ?? currentKg);
   // The default follows the calendar, because the sheet can stay open overnight.
   const defaultDate = entry?.date ?? today;
   const [date = defaultDate, setDate] = useState<Day>();

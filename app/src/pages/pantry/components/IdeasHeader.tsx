@@ -1,6 +1,7 @@
 import type { CoachSummary } from '@mesura/core/coach/summary';
 import { findNextSlot } from '@mesura/core/ideas/nextSlot';
 import type { Slot } from '@mesura/core/nutrition';
+import { isOverTarget } from '@mesura/core/progress/intake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/Tag';
@@ -16,6 +17,7 @@ export function IdeasHeader({ summary, slot }: { summary: CoachSummary; slot?: S
   const format = useFormat();
   const nextSlot = findNextSlot(useRuntime().diary.slotNow(), summary.loggedMeals);
   const { kcal, proteinG, carbsG, fatG } = summary.remaining;
+  const isOver = isOverTarget(summary.eaten, summary.target);
 
   return (
     <View style={styles.header}>
@@ -27,7 +29,7 @@ export function IdeasHeader({ summary, slot }: { summary: CoachSummary; slot?: S
       </View>
       <View style={[layout.wrap, styles.remaining]}>
         <Text variant="secondary" color="secondary">
-          {t(kcal < 0 ? 'ideas.kcalOver' : 'ideas.kcalLeft', { kcal: format.kcal(Math.abs(kcal)) })}
+          {t(isOver ? 'ideas.kcalOver' : 'ideas.kcalLeft', { kcal: format.kcal(Math.abs(kcal)) })}
         </Text>
         {kcal > 0 && (
           <MacroLine

@@ -1,5 +1,5 @@
 import { macros } from '@mesura/core/nutrition';
-import { compareWithTarget } from '@mesura/core/progress/intake';
+import { compareWithTarget, isOverTarget } from '@mesura/core/progress/intake';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
-import { macroTones } from '@/styles/theme';
+import { macroTones, OVER_TARGET_TONE } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import { IntakeChart } from './IntakeChart';
 import { MeterRow } from './MeterRow';
@@ -33,7 +33,7 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
   }
 
   const { dayCount, eaten, target } = averageIntake;
-  const comparison = compareWithTarget(averageIntake);
+  const comparison = compareWithTarget(eaten, target);
   const differenceKcal = Math.abs(Math.round(eaten.kcal) - Math.round(target.kcal));
   return (
     <Card>
@@ -49,7 +49,7 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
         </View>
         <Tag
           label={t(`intake.${comparison}`, { kcal: format.number(differenceKcal) })}
-          tone={comparison === 'over' ? 'fat' : 'green'}
+          tone={comparison === 'over' ? OVER_TARGET_TONE : 'green'}
         />
       </View>
       <IntakeChart progress={progress} />
@@ -61,7 +61,7 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
             value={eaten[macro]}
             max={target[macro]}
             unit="g"
-            tone={macroTones[macro]}
+            tone={isOverTarget(eaten, target, macro) ? OVER_TARGET_TONE : macroTones[macro]}
           />
         ))}
         <Text variant="caption" color="secondary">

@@ -1,11 +1,12 @@
 import { addDays } from '@mesura/core/days';
-import { compareWithTarget } from '@mesura/core/progress/intake';
+import { scaleNutrients } from '@mesura/core/nutrition';
+import { isOverTarget } from '@mesura/core/progress/intake';
 import { bucketDaysOf, lengthOf } from '@mesura/core/progress/period';
 import { useTranslation } from 'react-i18next';
 import { Path, Polyline, Text as SvgText } from 'react-native-svg';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
-import { useTheme } from '@/styles/theme';
+import { OVER_TARGET_TONE, useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
 import { buildPillsProps, formatCoordinates } from './svgPaths';
@@ -27,22 +28,22 @@ interface Bar {
 
 export function IntakeChart({ progress }: { progress: Progress }) {
   const { t } = useTranslation('progress');
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const format = useFormat();
   const { period, pastIntake, todayIntake } = progress;
   const bucketDays = bucketDaysOf(period);
   const bucketCount = Math.ceil(lengthOf(period) / bucketDays);
 
   const bars = (todayIntake ? [...pastIntake, todayIntake] : pastIntake).map((bucket): Bar => {
-    const kcal = bucket.eaten.kcal / bucket.dayCount;
-    const targetKcal = bucket.target.kcal / bucket.dayCount;
+    const eaten = scaleNutrients(bucket.eaten, 1 / bucket.dayCount);
+    const target = scaleNutrients(bucket.target, 1 / bucket.dayCount);
     const baseColor = bucket === todayIntake ? colors.loggedDay : colors.mint;
     return {
-      kcal,
-      targetKcal,
+      kcal: eaten.kcal,
+      targetKcal: target.kcal,
       bucketIndex: bucket.bucketIndex,
       offset: (bucket.bucketIndex + 0.5) / bucketCount,
-      color: compareWithTarget(bucket) === 'over' ? colors.fatFill : baseColor,
+      color: isOverTarget(eaten, target) ? tones[OVER_TARGET_TONE].fill : baseColor,
     };
   });
   const maxKcal = Math.max(...bars.flatMap(({ kcal, targetKcal }) => [kcal, targetKcal]));

@@ -1,4 +1,3 @@
-import { yearOf } from '@mesura/core/days';
 import { MIN_SAMPLE_COUNTS, sampleKinds } from '@mesura/core/progress/expenditure';
 import { suggestTarget } from '@mesura/core/progress/suggestion';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -12,11 +11,11 @@ import { Icon } from '@/components/Icon';
 import { LoadStatus } from '@/components/LoadStatus';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { useProfile } from '@/features/profile/useProfile';
+import { toPerson } from '@/features/profile/personalDetails';
+import { useCurrentWeightKg, useProfile } from '@/features/profile/useProfile';
 import { useIsPro, usePaywall } from '@/features/subscription/hooks';
 import { useEnergyRecords } from '@/features/weight/hooks';
-import { useScreenStore } from '@/hooks/screenVisibility';
-import { useRuntime, useToday } from '@/runtime/context';
+import { useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { MeterRow } from './MeterRow';
@@ -43,10 +42,9 @@ function LockedSuggestion() {
 
 function UnlockedSuggestion() {
   const { t } = useTranslation('progress');
-  const { weight } = useRuntime();
   const profile = useProfile();
-  const ageYears = yearOf(useToday()) - profile.birthYear;
-  const weightKg = useScreenStore(weight.store, (state) => state.latest?.kg ?? profile.weightKg);
+  const { ageYears } = toPerson(profile, useToday());
+  const weightKg = useCurrentWeightKg();
   const recordsQuery = useEnergyRecords();
   if (!recordsQuery.data) return <LoadStatus query={recordsQuery} />;
 

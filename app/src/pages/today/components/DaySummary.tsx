@@ -1,4 +1,5 @@
-import { macros, totalOf, type Macro } from '@mesura/core/nutrition';
+import { macros, totalOf, type Macro, type Nutrients } from '@mesura/core/nutrition';
+import { isOverTarget } from '@mesura/core/progress/intake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Bar } from '@/components/Bar';
@@ -10,20 +11,24 @@ import { targetsOn } from '@/features/profile';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
-import { macroTones } from '@/styles/theme';
+import { macroTones, OVER_TARGET_TONE } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 
 /** Below this window width the ring shrinks, so that each macro label fits on one line. */
 const COMPACT_WINDOW_WIDTH = 360;
 
-function MacroProgress({ macro, eaten, target }: { macro: Macro; eaten: number; target: number }) {
+interface MacroProgressProps {
+  macro: Macro;
+  eaten: Nutrients;
+  targets: Nutrients;
+}
+
+function MacroProgress({ macro, eaten, targets }: MacroProgressProps) {
   const { t } = useTranslation(['common', 'today']);
   const format = useFormat();
   const name = t(`macros.${macro}`);
-  const amounts = { eaten: format.number(eaten), target: format.grams(target, 0) };
-  // The protein target is a minimum, so exceeding it is not flagged.
-  const isOverTarget = macro !== 'proteinG' && Math.round(eaten) > target;
-  const tone = isOverTarget ? 'danger' : macroTones[macro];
+  const amounts = { eaten: format.number(eaten[macro]), target: format.grams(targets[macro], 0) };
+  const tone = isOverTarget(eaten, targets, macro) ? OVER_TARGET_TONE : macroTones[macro];
 
   return (
     <View
@@ -43,7 +48,7 @@ function MacroProgress({ macro, eaten, target }: { macro: Macro; eaten: number; 
           {` / ${amounts.target}`}
         </Text>
       </View>
-      <Bar progress={eaten / target} tone={tone} />
+      <Bar progress={eaten[macro] / targets[macro]} tone={tone} />
     </View>
   );
 }
@@ -61,7 +66,7 @@ export function DaySummary() {
 
   const eaten = totalOf(rows.map(({ total }) => total));
   const remainingKcal = targets.kcal - eaten.kcal;
-  const isOverTarget = remainingKcal < 0;
+  const isOver = isOverTarget(eaten, targets);
   const remainingLabel = t(isToday ? 'today:summary.leftToday' : 'today:summary.left');
   const amounts = { eaten: format.number(eaten.kcal), target: format.kcal(targets.kcal) };
 
@@ -71,7 +76,7 @@ export function DaySummary() {
         label={t('calories')}
         valueText={t('today:summary.eatenOfTarget', amounts)}
         progress={eaten.kcal / targets.kcal}
-        tone={isOverTarget ? 'danger' : 'green'}
+        tone={isOver ? OVER_TARGET_TONE : 'green'}
         size={isCompact ? 92 : 130}
         stroke={isCompact ? 7 : 11}
       >
@@ -89,17 +94,17 @@ export function DaySummary() {
       </Ring>
       <View style={styles.details}>
         <View style={styles.labelRow}>
-          <Text variant="secondary" color={isOverTarget ? 'danger' : 'secondary'}>
-            {isOverTarget ? t('today:summary.overTarget') : remainingLabel}
+          <Text variant="secondary" color={isOver ? OVER_TARGET_TONE : 'secondary'}>
+            {isOver ? t('today:summary.overTarget') : remainingLabel}
           </Text>
           <KcalText
             kcal={Math.abs(remainingKcal)}
             variant="body"
-            color={isOverTarget ? 'danger' : 'text'}
+            color={isOver ? OVER_TARGET_TONE : 'text'}
           />
         </View>
         {macros.map((macro) => (
-          <MacroProgress key={macro} macro={macro} eaten={eaten[macro]} target={targets[macro]} />
+          <MacroProgress key={macro} macro={macro} eaten={eaten} targets={targets} />
         ))}
       </View>
     </Card>

@@ -1,4 +1,5 @@
 import type { Day } from '@mesura/core/days';
+import { isOverTarget } from '@mesura/core/progress/intake';
 import { useDayTotals } from '@/features/diary/hooks';
 import { targetsOn } from '@/features/profile';
 import { useScreenStore } from '@/hooks/screenVisibility';
@@ -11,9 +12,9 @@ export function useDayStatuses(firstDay: Day, lastDay: Day): Record<Day, DayStat
   const periods = useScreenStore(useRuntime().profile.store, (state) => state.periods);
   const { data: dayTotals = [] } = useDayTotals(firstDay, lastDay);
   const statuses: Record<Day, DayStatus> = {};
-  for (const { date, kcal } of dayTotals) {
-    const targetKcal = targetsOn(periods, date)?.kcal ?? Infinity;
-    statuses[date] = kcal > targetKcal ? 'overTarget' : 'logged';
+  for (const totals of dayTotals) {
+    const targets = targetsOn(periods, totals.date);
+    statuses[totals.date] = targets && isOverTarget(totals, targets) ? 'overTarget' : 'logged';
   }
   return statuses;
 }
