@@ -1,17 +1,31 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { writeAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
+import { joinChunks } from '@/features/backup/chunks';
 import { phoneFiles } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const EXPORT = { name: 'mesura.json', mimeType: 'application/json', text: '{}' };
+const EXPORT = { name: 'mesura.json', mimeType: 'application/json', chunks: ['{', '}'] };
+
+beforeEach(() => {
+  writeAsStringAsync.mockImplementation(async (uri, text, options) => {
+    await new Promise(setImmediate);
+    new File(uri).write(text, options);
+  });
+});
 
 function createCacheFile(directoryName) {
   const file = new File(Paths.cache, directoryName, 'file');
   file.create({ intermediates: true, overwrite: true });
   return file;
+}
+
+function pickFile(copy) {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri }] });
+  return phoneFiles.pick();
 }
 
 async function shareExport(overrides = {}) {
@@ -20,8 +34,20 @@ async function shareExport(overrides = {}) {
 }
 
 test('a second export with the same name replaces the first', async () => {
-  await shareExport({ text: 'a longer, earlier export' });
-  expect(await (await shareExport()).text()).toBe(EXPORT.text);
+  await shareExport({ chunks: ['a longer, earlier export'] });
+  expect(await (await shareExport()).text()).toBe('{}');
+});
+
+test('share writes each chunk before it requests the next', async () => {
+  const writtenSizes = [];
+  async function* generateChunks() {
+    for (const chunk of ['ab', 'cde']) {
+      yield chunk;
+      writtenSizes.push(new File(writeAsStringAsync.mock.lastCall[0]).size);
+    }
+  }
+  await shareExport({ chunks: generateChunks() });
+  expect(writtenSizes).toEqual([2, 5]);
 });
 
 test('clearTemporaryFiles deletes a shared export', async () => {
@@ -41,9 +67,24 @@ test.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
 
 test("reading a picked file deletes the picker's copy", async () => {
   const copy = createCacheFile('DocumentPicker');
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri }] });
-  await (await phoneFiles.pick()).text();
+  await joinChunks((await pickFile(copy)).readChunks());
   expect(copy.exists).toBe(false);
+});
+
+test("an abandoned read deletes the picker's copy", async () => {
+  const copy = createCacheFile('DocumentPicker');
+  copy.write('text');
+  const chunks = (await pickFile(copy)).readChunks();
+  await chunks.next();
+  await chunks.return();
+  expect(copy.exists).toBe(false);
+});
+
+test('a character that spans two chunks is decoded whole', async () => {
+  const text = '€'.repeat(100_000);
+  const copy = createCacheFile('DocumentPicker');
+  copy.write(text);
+  expect(await joinChunks((await pickFile(copy)).readChunks())).toBe(text);
 });
 
 test('pick resolves to null when the user cancels', async () => {

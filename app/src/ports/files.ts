@@ -1,13 +1,14 @@
 export interface TextFile {
   name: string;
   mimeType: string;
-  text: string;
+  /** Each chunk is written before the next is requested. None may split a surrogate pair. */
+  chunks: AsyncIterable<string> | Iterable<string>;
 }
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Call once: the temporary copy is deleted after the read. */
-  text(): Promise<string>;
+  /** Decodes UTF-8. Call once: the temporary copy is deleted when the iteration ends. */
+  readChunks(): AsyncIterable<string>;
 }
 
 export interface Files {

@@ -244,7 +244,9 @@ describe('validation', () => {
   test('rejects an oversized file without reading it', async () => {
     const pickedFile = {
       sizeBytes: 101 * 1024 * 1024,
-      text: () => Promise.reject(new Error('Unexpected read')),
+      readChunks() {
+        throw new Error('Unexpected read');
+      },
     };
     const { runtime } = await openTestRuntime({
       services: { files: { pick: async () => pickedFile } },

@@ -7,6 +7,7 @@ import {
 } from '@mesura/core/backup/parseExportFile';
 import type { Foundation } from '@/runtime/foundation';
 import { appearanceSetting } from '@/styles/appearance';
+import { joinChunks, splitIntoChunks } from './chunks';
 import { buildDiaryCsv, buildWeightCsv } from './csv';
 import { mergeExportFile } from './mergeExportFile';
 import { readExportFile } from './readExportFile';
@@ -39,7 +40,8 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
     async shareExport(kind: ExportKind) {
       const { extension, mimeType } = EXPORT_FILE_TYPES[kind];
       const name = `${i18n.t(`backup:export.${kind}.fileName`)}-${calendar.today()}.${extension}`;
-      await services.files.share({ name, mimeType, text: await buildExportText(kind) });
+      const chunks = splitIntoChunks(await buildExportText(kind));
+      await services.files.share({ name, mimeType, chunks });
     },
 
     /** Returns `null` if the user cancels the picker. */
@@ -48,7 +50,7 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
       if (!pickedFile) return null;
       if (pickedFile.sizeBytes > MAX_EXPORT_MEGABYTES * 1024 * 1024)
         return { ok: false, error: { kind: 'tooLarge' } };
-      return parseExportFile(await pickedFile.text());
+      return parseExportFile(await joinChunks(pickedFile.readChunks()));
     },
 
     async importFile(file: ExportFile) {
