@@ -3,7 +3,7 @@ export const barcode = {
   camera: {
     title: 'Scan barcode',
     subtitle: 'Works offline',
-    hint: 'Hold the barcode inside the frame',
+    hint: "Hold the barcode inside the frame.\nMove back if it's blurry.",
   },
   input: {
     open: 'Type the code',
@@ -33,7 +33,7 @@ export const barcode = {
     openHint: 'A photo fills in the numbers',
     cost: 'Uses a scan · {{left}} of {{limit}} left today',
     title: 'Nutrition label',
-    hint: 'Fit the whole table in the frame',
+    hint: "Fit the whole table in the frame.\nMove back if it's blurry.",
     progressTitle: 'Reading the label',
     progressMessage: 'Copying the calories and macros.\nYou can check them next.',
     filled: 'Filled in from the label. Check the numbers before you save.',

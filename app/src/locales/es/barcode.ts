@@ -5,7 +5,7 @@ export const barcode: typeof english = {
   camera: {
     title: 'Escanear código',
     subtitle: 'Funciona sin conexión',
-    hint: 'Encuadra el código de barras',
+    hint: 'Encuadra el código de barras.\nAléjate si se ve borroso.',
   },
   input: {
     open: 'Escribir código',
@@ -35,7 +35,7 @@ export const barcode: typeof english = {
     openHint: 'Una foto completa los valores',
     cost: 'Usa 1 escaneo · {{left}} de {{limit}} para hoy',
     title: 'Etiqueta nutricional',
-    hint: 'Encuadra la tabla completa',
+    hint: 'Encuadra la tabla completa.\nAléjate si se ve borrosa.',
     progressTitle: 'Leyendo la etiqueta',
     progressMessage: 'Copiando las calorías y los macros.\nDespués podrás revisarlos.',
     filled: 'Valores copiados de la etiqueta. Revísalos antes de guardar.',

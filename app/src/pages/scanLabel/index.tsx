@@ -23,6 +23,7 @@ export function ScanLabelPage({ navigation }: PageProps<'ScanLabel'>) {
         <PhotoCamera
           header={<ScanHeader title={t('label.title')} />}
           hint={t('label.hint')}
+          isCloseUp
           manualAction={manualAction}
           onPhoto={flow.submitPhoto}
         />

@@ -1,18 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type CameraViewProps } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import type { Camera } from '../useCamera';
 
-type CameraPreviewProps = { camera: Camera } & Pick<
+/**
+ * From iPhone 13 Pro, the default lens cannot focus under about 20 cm, so a small subject must fill
+ * the frame from further away. On iOS the factor is `videoMaxZoomFactor ** zoom`: 1.4 to 1.9 for a
+ * maximum of 16 to 190.
+ */
+const IOS_CLOSE_UP_ZOOM = 0.12;
+
+type CameraPreviewProps = { camera: Camera; isCloseUp?: boolean } & Pick<
   CameraViewProps,
   'barcodeScannerSettings' | 'onBarcodeScanned'
 >;
 
 /** The live preview, darkened behind the controls. The camera is released while the page is unfocused. */
-export function CameraPreview({ camera, ...barcodeProps }: CameraPreviewProps) {
+export function CameraPreview({ camera, isCloseUp, ...barcodeProps }: CameraPreviewProps) {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const { hasPermission, isTorchOn, setPreviewStatus, setView } = camera;
@@ -23,6 +30,7 @@ export function CameraPreview({ camera, ...barcodeProps }: CameraPreviewProps) {
       <CameraView
         ref={setView}
         facing="back"
+        zoom={isCloseUp && Platform.OS === 'ios' ? IOS_CLOSE_UP_ZOOM : 0}
         enableTorch={isTorchOn}
         onCameraReady={() =>
           setPreviewStatus((status) => (status === 'pending' ? 'ready' : status))

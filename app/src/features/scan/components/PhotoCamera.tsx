@@ -21,6 +21,7 @@ import { usePhotoCapture } from '../usePhotoCapture';
 interface PhotoCameraProps {
   header: ReactNode;
   hint: string;
+  isCloseUp?: boolean;
   /** Offered beside the gallery when the camera is denied or unavailable. */
   manualAction: ButtonProps;
   /** Takes ownership of the temporary file. */
@@ -30,7 +31,14 @@ interface PhotoCameraProps {
 }
 
 /** The input stage of a photo scan. */
-export function PhotoCamera({ header, hint, manualAction, onPhoto, children }: PhotoCameraProps) {
+export function PhotoCamera({
+  header,
+  hint,
+  isCloseUp,
+  manualAction,
+  onPhoto,
+  children,
+}: PhotoCameraProps) {
   const { t } = useTranslation('scan');
   const camera = useCamera();
   const { takePhoto, pickPhoto } = usePhotoCapture(camera, onPhoto);
@@ -46,7 +54,10 @@ export function PhotoCamera({ header, hint, manualAction, onPhoto, children }: P
   }
 
   return (
-    <CameraLayout background={<CameraPreview camera={camera} />} header={header}>
+    <CameraLayout
+      background={<CameraPreview camera={camera} isCloseUp={isCloseUp} />}
+      header={header}
+    >
       <View style={{ marginTop: space.xxl }}>
         <CameraHint text={hint} />
       </View>

@@ -63,6 +63,7 @@ export function BarcodeCamera({ placement, onScan, onTypeCode }: BarcodeCameraPr
   const preview = (
     <CameraPreview
       camera={camera}
+      isCloseUp
       barcodeScannerSettings={SCANNER_SETTINGS}
       // The result's `type` is not portable: UPC-A is `ean13` on iOS and `upc_a` on Android.
       onBarcodeScanned={({ data }) => onScan(data)}
