@@ -4,10 +4,10 @@ import {
   clockTimeOf,
   DAY_MS,
   dayOf,
+  getWeekStart,
   HOUR_MS,
   instantOf,
   isDay,
-  mondayOf,
   nextMidnight,
   wallClock,
 } from './days';
@@ -19,9 +19,19 @@ test('just after and just before midnight in Los Angeles are the same day', () =
 
 test('day arithmetic crosses months, years and leap days', () => {
   expect(addDays('2028-02-28', 1)).toBe('2028-02-29');
-  expect(mondayOf('2027-01-03')).toBe('2026-12-28');
   expect(['2027-02-29', '2027-1-7', 'soon', '2027-01-07'].filter(isDay)).toEqual(['2027-01-07']);
 });
+
+test.each([
+  [1, '2026-12-28'],
+  [6, '2027-01-02'],
+  [7, '2027-01-03'],
+])(
+  'with first weekday %d, the week of Sunday 2027-01-03 starts on %s',
+  (firstWeekday, expected) => {
+    expect(getWeekStart('2027-01-03', firstWeekday)).toBe(expected);
+  },
+);
 
 test('a skipped time moves forward and a repeated one is its first occurrence', () => {
   expect(instantOf('2027-03-28', 150, 'Europe/Madrid')).toBe(Date.parse('2027-03-28T03:30+02:00'));

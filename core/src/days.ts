@@ -24,7 +24,8 @@ export const daysBetween = (from: Day, to: Day) => (utcMidnight(to) - utcMidnigh
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
 /** ISO weekday: Monday is 1 and Sunday is 7. */
 export const weekdayOf = (day: Day) => new Date(utcMidnight(day)).getUTCDay() || 7;
-export const mondayOf = (day: Day): Day => addDays(day, 1 - weekdayOf(day));
+export const getWeekStart = (day: Day, firstWeekday: number): Day =>
+  addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
 export const daysFrom = (first: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 

@@ -13,8 +13,8 @@ export const ACTIVITY_FACTOR = { 1: 1.2, 2: 1.375, 3: 1.55, 4: 1.725, 5: 1.9 } a
 export const GOAL_FACTOR = { fat_loss: 0.8, muscle_gain: 1.1, performance: 1, habits: 1 } as const;
 export const AGE_YEARS_RANGE: Range = { min: 18, max: 110 };
 /** The World Health Organization's threshold for adults. */
-const UNDERWEIGHT_BMI = 18.5;
-const PROTEIN_G_PER_KG = 1.8;
+export const UNDERWEIGHT_BMI = 18.5;
+export const PROTEIN_G_PER_KG = 1.8;
 const FAT_SHARE = 0.25;
 
 export interface Person {

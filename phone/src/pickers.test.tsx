@@ -1,3 +1,4 @@
+import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -11,9 +12,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 /** Returns the options that the native picker received. */
-async function openPicker(Picker, props) {
+async function openPicker(Picker, props, region = SAMPLE_REGIONS.GB) {
   render(<Picker accessibilityLabel="Start" language="en" scheme="light" {...props} />, {
-    wrapper: await createWrapper(),
+    wrapper: await createWrapper({}, region),
   });
   if (Platform.OS === 'ios') return DateTimePicker.mock.lastCall[0];
   await userEvent.press(screen.getByRole('button'));
@@ -55,4 +56,29 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     options.onValueChange({}, new Date(2027, 0, 7, 21, 5));
     expect(onChange).toHaveBeenCalledWith('21:05');
   });
+});
+
+test.each([
+  ['en', SAMPLE_REGIONS.US, 'en_US@calendar=gregorian;fw=sun;hours=h12'],
+  ['es', SAMPLE_REGIONS.DE, 'es_DE@calendar=gregorian;fw=mon;hours=h23'],
+])(
+  'on iOS, the locale combines the language %s with the region',
+  async (language, region, locale) => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const options = await openPicker(phonePickers.TimePicker, { value: '21:05', language }, region);
+    expect(options.locale).toBe(locale);
+  },
+);
+
+test.each([
+  ['US', { is24Hour: false, firstDayOfWeek: 0 }],
+  ['DE', { is24Hour: true, firstDayOfWeek: 1 }],
+])('on Android, the dialog follows the region %s', async (code, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const options = await openPicker(
+    phonePickers.TimePicker,
+    { value: '21:05' },
+    SAMPLE_REGIONS[code],
+  );
+  expect(options).toMatchObject(expected);
 });

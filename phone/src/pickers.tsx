@@ -1,4 +1,9 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { Language } from '@mesura/core/language';
+import type { Region } from '@mesura/core/region';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
@@ -7,12 +12,17 @@ import type { DayPickerProps, Pickers, TimePickerProps } from '@/ports/pickers';
 import { palettes } from '@/styles/palette';
 import { size } from '@/styles/tokens';
 
-/** Both use day-first dates, Monday-first weeks and 24-hour times, as the rest of the app does. */
-const IOS_LOCALES = { en: 'en-GB', es: 'es-ES' };
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 /** Using the current day would make the hour skipped by daylight saving impossible to select. */
 const TIME_REFERENCE_DAY = '2025-01-08';
-const MONDAY = 1;
+const ICU_WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+
+/** An explicit `NSLocale` ignores the user's settings, so its identifier repeats them as keywords. */
+function buildIosLocale(language: Language, { code, firstWeekday, uses24HourClock }: Region) {
+  const name = code ? `${language}_${code}` : language;
+  const hours = uses24HourClock ? 'h23' : 'h12';
+  return `${name}@calendar=gregorian;fw=${ICU_WEEKDAYS[firstWeekday - 1]};hours=${hours}`;
+}
 
 interface NativePickerProps extends Omit<TimePickerProps, 'value'> {
   mode: 'date' | 'time';
@@ -31,6 +41,7 @@ function NativePicker({
   onChange,
   ...pickerOptions
 }: NativePickerProps) {
+  const { region } = useFormat();
   const onValueChange = (_event: unknown, date: Date) =>
     onChange(moment(date).format(VALUE_FORMATS[pickerOptions.mode]));
 
@@ -40,7 +51,7 @@ function NativePicker({
         {...pickerOptions}
         display="compact"
         accessibilityLabel={accessibilityLabel}
-        locale={IOS_LOCALES[language]}
+        locale={buildIosLocale(language, region)}
         themeVariant={scheme}
         accentColor={palettes[scheme].primary}
         onValueChange={onValueChange}
@@ -57,8 +68,9 @@ function NativePicker({
       onPress={() =>
         DateTimePickerAndroid.open({
           ...pickerOptions,
-          is24Hour: true,
-          firstDayOfWeek: MONDAY,
+          is24Hour: region.uses24HourClock,
+          // The library numbers weekdays from Sunday as 0.
+          firstDayOfWeek: (region.firstWeekday % 7) as AndroidNativeProps['firstDayOfWeek'],
           onValueChange,
         })
       }
@@ -81,12 +93,13 @@ function DayPicker({ value, min, max, ...props }: DayPickerProps) {
 }
 
 function TimePicker({ value, ...props }: TimePickerProps) {
+  const format = useFormat();
   return (
     <NativePicker
       {...props}
       mode="time"
       value={moment(`${TIME_REFERENCE_DAY}T${value}`).toDate()}
-      valueText={value}
+      valueText={format.clockTime(value)}
     />
   );
 }

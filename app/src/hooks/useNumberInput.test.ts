@@ -1,13 +1,14 @@
+import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import { act, renderHook } from '@testing-library/react-native';
 import { createWrapper } from '../../../tests/support/createWrapper';
 import { useNumberInput } from './useNumberInput';
 
 async function renderSpanishInput(initialValue) {
-  const wrapper = await createWrapper({ language: 'es' });
+  const wrapper = await createWrapper({ language: 'es' }, SAMPLE_REGIONS.ES);
   return renderHook(() => useNumberInput(initialValue, { unit: 'g' }), { wrapper }).result;
 }
 
-test('displays 2.4 as "2,4" in Spanish', async () => {
+test('displays 2.4 as "2,4" in Spain', async () => {
   const input = await renderSpanishInput(2.4);
   expect(input.current.field.value).toBe('2,4');
 });

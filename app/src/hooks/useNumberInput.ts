@@ -9,6 +9,7 @@ export function useNumberMessage() {
   const format = useFormat();
   return (problem: NumberProblem, { range, unit }: NumberRule = {}): string =>
     t(`numberProblems.${problem}`, {
+      decimalSeparator: format.region.decimalSeparator,
       min: range && format.input(range.min),
       max: range && [format.input(range.max), unit].filter(Boolean).join(' '),
     });

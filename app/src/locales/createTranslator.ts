@@ -1,5 +1,5 @@
 import type { Language } from '@mesura/core/language';
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 // Hermes has no Intl.PluralRules, which i18next needs for plurals.
 import 'intl-pluralrules';
 import { en } from './en';
@@ -12,15 +12,24 @@ declare module 'i18next' {
   }
 }
 
+/** With an interpolated 12-hour time, corrects "a las 1:05 p.m.." to "a la 1:05 p.m." */
+const spanishTimeGrammar: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'spanishTimeGrammar',
+  process: (text) =>
+    text.replace(/\blas (?=1:\d\d\u00a0)/g, 'la ').replace(/(\u00a0[ap]\.m\.)\./g, '$1'),
+};
+
 /** The Spanish is model-labelled. Its types come from the English, so a missing key fails to compile. */
 export function createTranslator(language: Language) {
-  const i18n = createInstance();
+  const i18n = createInstance().use(spanishTimeGrammar);
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
     resources: { en, es },
     initAsync: false,
+    postProcess: spanishTimeGrammar.name,
     // React Native draws text, never markup.
     interpolation: { escapeValue: false },
   });

@@ -1,4 +1,4 @@
-import { hasOnlyStableFigures, isRepeat, maskFigures } from './aiText';
+import { hasOnlyStableFigures, isRepeat, maskFigures, reformatFigures } from './aiText';
 
 const summary = {
   target: { kcal: 2226, proteinG: 153, carbsG: 264, fatG: 62 },
@@ -50,4 +50,11 @@ describe('isRepeat', () => {
 
 test('maskFigures replaces every number', () => {
   expect(maskFigures('1,149 kcal left at 83.2 kg.')).toBe('# kcal left at # kg.');
+});
+
+test('reformatFigures reads both separators and keeps the punctuation', () => {
+  const text = 'Con 16:8, tu tendencia es 84,6 kg y tu meta 2.226.';
+  expect(reformatFigures(text, (value) => value.toLocaleString('es-MX'))).toBe(
+    'Con 16:8, tu tendencia es 84.6 kg y tu meta 2,226.',
+  );
 });

@@ -16,9 +16,15 @@ const removeThousandsSeparators = (text: string) => text.replace(THOUSANDS_SEPAR
 
 export const maskFigures = (text: string) => removeThousandsSeparators(text).replace(FIGURE, '#');
 
+const parseFigure = (figure: string) => Number(figure.replace(',', '.'));
+
+/** The model writes figures in the notation of the language, which may not be the region's. */
+export const reformatFigures = (text: string, formatNumber: (value: number) => string) =>
+  removeThousandsSeparators(text).replace(FIGURE, (figure) => formatNumber(parseFigure(figure)));
+
 function extractFigures(text: string): number[] {
   const figures = removeThousandsSeparators(text).match(FIGURE) ?? [];
-  return figures.map((figure) => Number(figure.replace(',', '.')));
+  return figures.map(parseFigure);
 }
 
 /** Totals, the streak and the trend expire at midnight; elapsed fasting time is never stable. */

@@ -272,3 +272,16 @@ describe('across time zones and clock changes', () => {
     );
   });
 });
+
+test.each([
+  ['no offset change', '2041-01-07T12:45'],
+  ['a change to daylight saving time', '2042-03-20T12:45'],
+])('with no cached offsets, a plan across %s makes under 20 date formats', (_, localTime) => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockClear();
+  createPlan({
+    now: parseMadridWinterTime(localTime),
+    slackMs: HOUR_MS,
+    reminders: [createReminder('breakfast', '08:00'), createReminder('dinner', '21:00')],
+  });
+  expect(formatToParts.mock.calls.length).toBeLessThan(20);
+});

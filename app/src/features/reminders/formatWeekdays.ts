@@ -5,11 +5,11 @@ interface NamedWeekday {
   shortName: string;
 }
 
-/** Joins sorted `weekdays`, with consecutive ones as a range: "Mon–Wed, Fri". */
+/** Joins `weekdays` in the given order, with consecutive ones as a range: "Mon–Wed, Fri". */
 export function formatWeekdays(weekdays: NamedWeekday[]) {
   const nameGroups: string[][] = [];
   weekdays.forEach(({ weekday, shortName }, index) => {
-    const isConsecutive = weekdays[index - 1]?.weekday === weekday - 1;
+    const isConsecutive = weekdays[index - 1]?.weekday === (weekday - 1 || 7);
     if (isConsecutive) nameGroups.at(-1)?.push(shortName);
     else nameGroups.push([shortName]);
   });

@@ -29,7 +29,7 @@ import {
   writeReminders,
   type ReminderSettings,
 } from './queries';
-import { createTextFormatter } from './textFormatter';
+import { createTextFormatter, localizeFigures } from './textFormatter';
 
 export type RemindersFeature = ReturnType<typeof createReminders>;
 
@@ -80,7 +80,7 @@ export function createReminders(
       return [];
     }
     const completedHabits = await readCompletedHabits();
-    const aiNotifications = await db.read(readAiNotifications);
+    const aiNotifications = localizeFigures(await db.read(readAiNotifications), deps);
     const pending = await push.pending();
     const input = {
       ...getDeliveryRules(),

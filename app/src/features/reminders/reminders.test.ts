@@ -2,6 +2,7 @@ import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { presetPlan } from '@mesura/core/fasting/plan';
 import { EVERY_DAY, getReminder } from '@mesura/core/reminders/reminder';
+import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
 
@@ -63,6 +64,20 @@ test('a failed first sync is repeated in full', async () => {
   const restarted = await restartRuntime();
   await restarted.reminders.reschedule();
   expect(schedule.mock.calls.slice(1).flat()).toEqual(await listPending(push));
+});
+
+test.each([
+  ['en', 'US', 'You reached 16 hours at 1:00\u00a0PM. End'],
+  ['es', 'MX', 'Cumpliste 16 horas a la 1:00\u00a0p.m. Termina'],
+])('in %s, a pending goal alert follows a change of region to %s', async (language, code, text) => {
+  const { runtime, clock, push } = await startWithReminder('fast_end', { days: [] });
+  await runtime.profile.update({ language });
+  clock.set('2027-01-07T21:00:00+01:00');
+  await runtime.fasting.begin();
+  await flushPromises();
+  runtime.services.system.readRegion = () => SAMPLE_REGIONS[code];
+  runtime.events.emit('foreground');
+  expect(await listPending(push)).toMatchObject([{ body: expect.stringContaining(text) }]);
 });
 
 test("a weigh-in cancels today's weigh-in reminder", async () => {

@@ -1,9 +1,29 @@
-import { clockTimeOf, wallClock } from '@mesura/core/days';
+import { reformatFigures } from '@mesura/core/reminders/aiText';
 import type { TextFormatter } from '@mesura/core/reminders/plan';
+import type { ScheduledReminder } from '@mesura/core/reminders/reminder';
+import { createFormat } from '@/locales/format';
 import type { Foundation } from '@/runtime/foundation';
 
-export function createTextFormatter({ clock, i18n }: Foundation): TextFormatter {
-  const t = i18n.getFixedT(null, 'reminders');
+const createCurrentFormat = ({ calendar, clock, language, regionStore }: Foundation) =>
+  createFormat({
+    language: language(),
+    region: regionStore.getState(),
+    timeZone: clock.timeZone(),
+    today: calendar.today(),
+  });
+
+export function localizeFigures(notifications: ScheduledReminder[], deps: Foundation) {
+  const format = createCurrentFormat(deps);
+  const localizeText = (text: string) => reformatFigures(text, (value) => format.number(value, 2));
+  return notifications.map((notification) => ({
+    ...notification,
+    title: localizeText(notification.title),
+    body: localizeText(notification.body),
+  }));
+}
+
+export function createTextFormatter(deps: Foundation): TextFormatter {
+  const t = deps.i18n.getFixedT(null, 'reminders');
   return {
     formatHabit: (habit) => ({
       title: t(`notifications.${habit}.title`),
@@ -15,7 +35,7 @@ export function createTextFormatter({ clock, i18n }: Foundation): TextFormatter 
     }),
     formatFastGoal({ hours, goalAt, isEarly }) {
       const key = isEarly ? 'fastGoalNear' : 'fastGoalReached';
-      const time = clockTimeOf(wallClock(goalAt, clock.timeZone()).minutes);
+      const time = createCurrentFormat(deps).time(goalAt);
       return {
         title: t(`notifications.${key}.title`),
         body: t(`notifications.${key}.body`, { hours, time }),

@@ -1,5 +1,4 @@
 import { addDays, dayOf, instantOf } from '@mesura/core/days';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
@@ -11,8 +10,7 @@ export function useResetTime() {
   const format = useFormat();
   const timeZone = useTimeZone();
   const today = useToday();
-  // Pages with a text field render on every keystroke, and `instantOf` calls Intl.
-  const midnight = useMemo(() => instantOf(addDays(today, 1), 0, timeZone), [timeZone, today]);
+  const midnight = instantOf(addDays(today, 1), 0, timeZone);
   const resetsAt = useScreenStore(useRuntime().subscription.usageStore, (state) => state.resetsAt);
 
   if (resetsAt === null || resetsAt === midnight) return t('resetTime.midnight');

@@ -63,8 +63,8 @@ export const common = {
   },
   numberProblems: {
     empty: 'Enter a number.',
-    notANumber: "That isn't a number. Use digits, like 12.5.",
-    ambiguous: 'That could be thousands or decimals. Write it like 1200 or 1.2.',
+    notANumber: "That isn't a number. Use digits, like 12{{decimalSeparator}}5.",
+    ambiguous: 'That could be thousands or decimals. Write it like 1200 or 1{{decimalSeparator}}2.',
     wrongUnit: "That unit doesn't fit here. Type just the number.",
     notAnInteger: 'Enter a whole number.',
     outOfRange: 'Enter between {{min}} and {{max}}.',

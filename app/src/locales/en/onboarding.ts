@@ -79,12 +79,12 @@ export const onboarding = {
     clamp: 'Safe range',
     clampDetail: 'Targets stay between {{min}} and {{max}}',
     total: 'Suggested target',
-    note: 'Protein is 1.8 g per kg, fat is 25% of calories and carbs make up the rest. An estimate, not medical advice.',
+    note: 'Protein is {{proteinPerKg}} g per kg, fat is 25% of calories and carbs make up the rest. An estimate, not medical advice.',
   },
   underweight: {
     title: 'Fat loss may not be right for you',
     message:
-      'Your weight is below the healthy range for your height (BMI under 18.5). Talk to a doctor before losing more.',
+      'Your weight is below the healthy range for your height (BMI under {{bmi}}). Talk to a doctor before losing more.',
     switchGoal: 'Switch to better habits',
   },
   permissions: {

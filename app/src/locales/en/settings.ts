@@ -41,7 +41,7 @@ export const settings = {
       bmi: {
         title: 'Underweight warning',
         credit:
-          "A body mass index under 18.5, the World Health Organization's threshold for adults.",
+          "A body mass index under {{bmi}}, the World Health Organization's threshold for adults.",
       },
       usda: {
         title: 'Everyday foods',

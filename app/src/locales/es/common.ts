@@ -65,8 +65,8 @@ export const common: typeof english = {
   },
   numberProblems: {
     empty: 'Escribe un número.',
-    notANumber: 'Eso no es un número. Usa cifras, como 12,5.',
-    ambiguous: 'Pueden ser miles o decimales. Escríbelo como 1200 o 1,2.',
+    notANumber: 'Eso no es un número. Usa cifras, como 12{{decimalSeparator}}5.',
+    ambiguous: 'Pueden ser miles o decimales. Escríbelo como 1200 o 1{{decimalSeparator}}2.',
     wrongUnit: 'Esa unidad no sirve aquí. Escribe solo el número.',
     notAnInteger: 'Escribe un número entero.',
     outOfRange: 'Escribe un valor entre {{min}} y {{max}}.',

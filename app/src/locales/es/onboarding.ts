@@ -88,12 +88,12 @@ export const onboarding: typeof english = {
     clamp: 'Rango seguro',
     clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
     total: 'Objetivo sugerido',
-    note: 'Proteínas: 1,8 g/kg. Grasas: 25 % de las kcal. El resto, carbohidratos. Es una estimación, no consejo médico.',
+    note: 'Proteínas: {{proteinPerKg}} g/kg. Grasas: 25 % de las kcal. El resto, carbohidratos. Es una estimación, no consejo médico.',
   },
   underweight: {
     title: 'Quizá no te convenga perder grasa',
     message:
-      'Tu peso está por debajo de lo saludable para tu estatura (IMC inferior a 18,5). Consulta a un médico antes de bajar más.',
+      'Tu peso está por debajo de lo saludable para tu estatura (IMC inferior a {{bmi}}). Consulta a un médico antes de bajar más.',
     switchGoal: 'Cambiar a mejores hábitos',
   },
   permissions: {

@@ -44,7 +44,7 @@ export const settings: typeof english = {
       bmi: {
         title: 'Aviso de bajo peso',
         credit:
-          'Índice de masa corporal inferior a 18,5, el umbral de la Organización Mundial de la Salud para adultos.',
+          'Índice de masa corporal inferior a {{bmi}}, el umbral de la Organización Mundial de la Salud para adultos.',
       },
       usda: {
         title: 'Alimentos comunes',

@@ -1,8 +1,15 @@
 import { HOUR_MS, MINUTE_MS } from '@mesura/core/days';
+import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import { createFormat } from '.';
 
-const createTestFormat = (language, units = 'metric') =>
-  createFormat({ language, units, timeZone: 'Europe/Madrid', today: '2027-01-07' });
+const createTestFormat = (language, overrides = {}) =>
+  createFormat({
+    language,
+    region: language === 'es' ? SAMPLE_REGIONS.ES : SAMPLE_REGIONS.GB,
+    timeZone: 'Europe/Madrid',
+    today: '2027-01-07',
+    ...overrides,
+  });
 
 test.each([
   ['en', 'kcal', 2226, '2,226 kcal'],
@@ -30,7 +37,7 @@ test.each([
   ['weight', 85, '187.4 lb'],
   ['height', 182.5, '6 ft 0 in'],
 ])('in imperial units, %s(%d) returns %j', (method, value, expected) => {
-  expect(createTestFormat('en', 'imperial')[method](value)).toBe(expected);
+  expect(createTestFormat('en', { units: 'imperial' })[method](value)).toBe(expected);
 });
 
 test.each([
@@ -48,4 +55,49 @@ test.each([
   ['es', '2027-09-01', 'monthLong', 'Septiembre de 2027'],
 ])('in %s, %s in the %s style is %j', (language, day, style, expected) => {
   expect(createTestFormat(language).day(day, style)).toBe(expected);
+});
+
+describe.each([
+  ['en', 'US', '9:05\u00a0PM', 'Monday, January 11', 'Sat, Dec 27, 2025', '85.0 kg'],
+  ['en', 'GB', '21:05', 'Monday, 11 January', 'Sat 27 Dec 2025', '85.0 kg'],
+  ['en', 'DE', '21:05', 'Monday, 11 January', 'Sat 27 Dec 2025', '85,0 kg'],
+  ['en', 'MX', '9:05\u00a0PM', 'Monday, 11 January', 'Sat 27 Dec 2025', '85.0 kg'],
+  ['es', 'MX', '9:05\u00a0p.m.', 'Lunes, 11 de enero', 'sáb 27 dic 2025', '85.0 kg'],
+  ['es', 'ES', '21:05', 'Lunes, 11 de enero', 'sáb 27 dic 2025', '85,0 kg'],
+  ['es', 'US', '9:05\u00a0p.m.', 'Lunes, 11 de enero', 'sáb 27 dic 2025', '85.0 kg'],
+])('in %s on a phone in %s', (language, code, time, fullDay, mediumDay, weight) => {
+  const format = createTestFormat(language, { region: SAMPLE_REGIONS[code] });
+
+  test(`a time is ${time}`, () => {
+    expect(format.time(Date.parse('2027-01-07T21:05+01:00'))).toBe(time);
+  });
+
+  test(`a full date is ${fullDay}`, () => {
+    expect(format.day('2027-01-11', 'full')).toBe(fullDay);
+  });
+
+  test(`a medium date is ${mediumDay}`, () => {
+    expect(format.day('2025-12-27')).toBe(mediumDay);
+  });
+
+  test(`a weight is ${weight}`, () => {
+    expect(format.weight(85)).toBe(weight);
+  });
+
+  test.each([999.5, 2226, 1234567.8])('%d has the same separators as in Intl', (value) => {
+    expect(format.number(value, 1)).toBe(value.toLocaleString(`${language}-${code}`));
+  });
+});
+
+test.each([
+  ['00:00', '12:00\u00a0AM'],
+  ['11:59', '11:59\u00a0AM'],
+  ['12:00', '12:00\u00a0PM'],
+])('on a 12-hour clock, %s is %s', (time, expected) => {
+  expect(createTestFormat('en', { region: SAMPLE_REGIONS.US }).clockTime(time)).toBe(expected);
+});
+
+test("the 24-hour setting overrides the region's usual clock", () => {
+  const region = { ...SAMPLE_REGIONS.US, uses24HourClock: true };
+  expect(createTestFormat('en', { region }).clockTime('21:05')).toBe('21:05');
 });

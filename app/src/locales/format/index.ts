@@ -1,11 +1,13 @@
 import type { Day } from '@mesura/core/days';
 import type { Language } from '@mesura/core/language';
+import type { Region } from '@mesura/core/region';
 import type { UnitSystem } from '@mesura/core/units';
 import { createDateFormats } from './dates';
 import { createNumberFormats } from './numbers';
 
 interface FormatOptions {
   language: Language;
+  region: Region;
   units?: UnitSystem;
   timeZone: string;
   today: Day;
@@ -13,9 +15,17 @@ interface FormatOptions {
 
 export type Format = ReturnType<typeof createFormat>;
 
-export const createFormat = ({ language, units = 'metric', timeZone, today }: FormatOptions) => ({
+/** Words follow `language`. The clock, date order and separators follow `region`. */
+export const createFormat = ({
   language,
+  region,
+  units = 'metric',
+  timeZone,
+  today,
+}: FormatOptions) => ({
+  language,
+  region,
   units,
-  ...createNumberFormats(language, units),
-  ...createDateFormats(language, timeZone, today),
+  ...createNumberFormats({ language, region, units }),
+  ...createDateFormats({ language, region, timeZone, today }),
 });

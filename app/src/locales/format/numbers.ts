@@ -1,25 +1,44 @@
 import type { Language } from '@mesura/core/language';
 import { roundTo } from '@mesura/core/numbers';
+import type { Region } from '@mesura/core/region';
 import { feetAndInches, weightIn, weightUnit, type UnitSystem } from '@mesura/core/units';
 
 // Building a formatter costs far more than using one.
 const formatters: Record<string, Intl.NumberFormat> = {};
 
-export function createNumberFormats(language: Language, units: UnitSystem) {
+/** These regions write "2226", and group digits only from 10,000. */
+const LATE_GROUPING_REGIONS = ['BG', 'EE', 'ES', 'LV', 'PL', 'PT'];
+
+interface NumberFormatOptions {
+  language: Language;
+  region: Region;
+  units: UnitSystem;
+}
+
+export function createNumberFormats({ language, region, units }: NumberFormatOptions) {
+  const minGroupedValue = LATE_GROUPING_REGIONS.includes(region.code ?? '') ? 10_000 : 1000;
+
   function formatDecimal(
     value: number,
     minDecimals: number,
     maxDecimals: number,
     useGrouping = true,
   ) {
-    const formatter = (formatters[[language, minDecimals, maxDecimals, useGrouping].join()] ??=
-      new Intl.NumberFormat(language, {
+    const formatter = (formatters[[minDecimals, maxDecimals, useGrouping].join()] ??=
+      new Intl.NumberFormat('en-US', {
         minimumFractionDigits: minDecimals,
         maximumFractionDigits: maxDecimals,
         useGrouping,
       }));
     const rounded = roundTo(value, maxDecimals);
-    return (rounded < 0 ? '−' : '') + formatter.format(Math.abs(rounded));
+    const groupSeparator = Math.abs(rounded) >= minGroupedValue ? region.groupSeparator : '';
+    // A locale tag cannot express the user's own separators, or a pair such as English in Mexico.
+    const text = formatter
+      .format(Math.abs(rounded))
+      .replace(/[.,]/g, (separator) =>
+        separator === '.' ? region.decimalSeparator : groupSeparator,
+      );
+    return (rounded < 0 ? '−' : '') + text;
   }
   const number = (value: number, maxDecimals = 0) => formatDecimal(value, 0, maxDecimals);
   const fixed = (value: number, decimals: number) => formatDecimal(value, decimals, decimals);

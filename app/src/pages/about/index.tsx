@@ -1,3 +1,4 @@
+import { UNDERWEIGHT_BMI } from '@mesura/core/targets';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Logo } from '@/components/Logo';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -19,6 +21,7 @@ const SOURCE_GROUPS = [
 
 export function AboutPage() {
   const { t } = useTranslation(['settings', 'common']);
+  const bmi = useFormat().number(UNDERWEIGHT_BMI, 1);
   const navigation = useNavigator();
   return (
     <Screen header={<PageHeader title={t('about.title')} />} gap={space.md}>
@@ -37,7 +40,7 @@ export function AboutPage() {
             <ListRow
               key={source}
               title={t(`about.sources.${source}.title`)}
-              subtitle={t(`about.sources.${source}.credit`)}
+              subtitle={t(`about.sources.${source}.credit`, { bmi })}
             />
           ))}
         </ListGroup>

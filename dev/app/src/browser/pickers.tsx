@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { DayPickerProps, Pickers } from '@/ports/pickers';
+import type { DayPickerProps, Pickers, TimePickerProps } from '@/ports/pickers';
 import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 
@@ -61,10 +61,12 @@ function DayPicker({ min = '1900-01-01', max = '9999-12-31', ...props }: DayPick
   return <BrowserPicker {...props} type="date" valueText={valueText} min={min} max={max} />;
 }
 
-export const browserPickers: Pickers = {
-  DayPicker,
-  TimePicker: (props) => <BrowserPicker {...props} type="time" valueText={props.value} />,
-};
+function TimePicker(props: TimePickerProps) {
+  const valueText = useFormat().clockTime(props.value);
+  return <BrowserPicker {...props} type="time" valueText={valueText} />;
+}
+
+export const browserPickers: Pickers = { DayPicker, TimePicker };
 
 const useStyles = makeStyles(({ colors }) => ({
   control: {

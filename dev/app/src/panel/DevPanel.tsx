@@ -9,6 +9,7 @@ import { HealthSection } from '../health/HealthSection';
 import { NetworkSection } from '../network/NetworkSection';
 import { PlatesSection } from '../plates/PlatesSection';
 import { NotificationsSection } from '../push/NotificationsSection';
+import { RegionSection } from '../region/RegionSection';
 import { SamplesSection } from '../samples/SamplesSection';
 import { SupportSection } from '../support/SupportSection';
 import { Note, panelColors } from './parts';
@@ -26,6 +27,7 @@ export function DevPanel() {
       <LoginsSection />
       <MailboxSection />
       <ClockSection />
+      <RegionSection />
       <NetworkSection />
       <PlatesSection />
       <BarcodesSection />

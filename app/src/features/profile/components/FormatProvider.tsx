@@ -8,13 +8,14 @@ import { useRuntime } from '@/runtime/context';
 
 /** Subscribes once for the whole app, because nearly every row calls `useFormat`. */
 export function FormatProvider({ children }: { children: ReactNode }) {
-  const { calendar, profile } = useRuntime();
+  const { calendar, profile, regionStore } = useRuntime();
+  const region = useScreenStore(regionStore);
   const language = preferredLanguage([useTranslation().i18n.language]);
   const { today, timeZone } = useScreenStore(calendar.store);
   const units = useScreenStore(profile.store, (state) => state.profile?.units);
   const format = useMemo(
-    () => createFormat({ language, units, timeZone, today }),
-    [language, timeZone, today, units],
+    () => createFormat({ language, region, units, timeZone, today }),
+    [language, region, timeZone, today, units],
   );
   return <FormatContext value={format}>{children}</FormatContext>;
 }

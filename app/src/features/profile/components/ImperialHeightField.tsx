@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RulerFieldLayout } from '@/components/Ruler/RulerFieldLayout';
 import { RulerInput } from '@/components/Ruler/RulerInput';
 import type { MeasurementFieldProps } from '@/components/RulerField';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useFormat } from '@/hooks/useFormat';
 import { createNumberFormats } from '@/locales/format/numbers';
 
 const INCHES_RANGE = heightRule('imperial').range;
@@ -22,7 +22,8 @@ function formatParts(totalInches: number) {
 
 export function ImperialHeightField({ defaultValue, showError, onChange }: MeasurementFieldProps) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const format = createNumberFormats(useLanguage(), 'imperial');
+  const { language, region } = useFormat();
+  const format = createNumberFormats({ language, region, units: 'imperial' });
   const [totalInches, setTotalInches] = useState(clamp(defaultValue / CM_PER_INCH, INCHES_RANGE));
   const [texts, setTexts] = useState(formatParts(totalInches));
   const [isEditing, setIsEditing] = useState(false);
@@ -33,6 +34,7 @@ export function ImperialHeightField({ defaultValue, showError, onChange }: Measu
     if (parsed.ok || (isEditing && !showError)) return null;
     if (parsed.problem === 'inchesOutOfRange') return t('height.inchesOutOfRange');
     return t(`common:numberProblems.${parsed.problem}`, {
+      decimalSeparator: region.decimalSeparator,
       min: formatInches(INCHES_RANGE.min),
       max: formatInches(INCHES_RANGE.max),
     });

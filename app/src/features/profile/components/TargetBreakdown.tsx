@@ -2,6 +2,7 @@ import {
   ACTIVITY_FACTOR,
   computeTargetBreakdown,
   KCAL_TARGET_RANGE,
+  PROTEIN_G_PER_KG,
   targetsFor,
   type Person,
 } from '@mesura/core/targets';
@@ -11,7 +12,7 @@ import { Card } from '@/components/Card';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useFormat } from '@/hooks/useFormat';
 import { joinUnits } from '@/locales/format/joinUnits';
 import { createNumberFormats } from '@/locales/format/numbers';
 import { space } from '@/styles/tokens';
@@ -36,7 +37,8 @@ interface TargetBreakdownProps {
 
 export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownProps) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const format = createNumberFormats(useLanguage(), units);
+  const { language, region } = useFormat();
+  const format = createNumberFormats({ language, region, units });
   const breakdown = computeTargetBreakdown(person);
   const computedKcal = targetsFor(person).kcal;
   const activityFactor = format.number(ACTIVITY_FACTOR[person.activity], 3);
@@ -84,7 +86,7 @@ export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownP
         )}
       </ListGroup>
       <Text variant="caption" color="secondary">
-        {t('breakdown.note')}
+        {t('breakdown.note', { proteinPerKg: format.number(PROTEIN_G_PER_KG, 1) })}
       </Text>
     </Card>
   );

@@ -10,6 +10,7 @@ import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
 import { TimeField } from '@/components/TimeField';
 import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
 import { useRemindersState } from '../hooks';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -21,7 +22,9 @@ interface ReminderFormProps {
 export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const { quietHours } = useRemindersState();
-  const { startTime, endTime } = quietHours;
+  const format = useFormat();
+  const startTime = format.clockTime(quietHours.startTime);
+  const endTime = format.clockTime(quietHours.endTime);
   const [time, setTime] = useState(reminder.time);
   const [days, setDays] = useState(reminder.days);
   const submit = useAction(() => onSubmit({ ...reminder, time, days, enabled: true }));

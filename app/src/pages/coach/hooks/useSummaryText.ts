@@ -29,7 +29,7 @@ export function useSummaryText() {
   function formatFields(summary: CoachSummary): Record<keyof CoachSummary, string> {
     const { localTime, fasting, weight, restrictions } = summary;
     return {
-      localTime: `${format.day(localTime.date, 'long')}, ${localTime.time}`,
+      localTime: `${format.day(localTime.date, 'long')}, ${format.clockTime(localTime.time)}`,
       goal: t(`common:goals.${summary.goal}`),
       target: formatNutrients(summary.target),
       eaten: formatNutrients(summary.eaten),

@@ -20,10 +20,11 @@ export function StartButtons() {
   const startFast = useStartFast();
   const { data: lastMealAt } = useBackdatedFastStart();
 
-  const formatMealTime = (mealAt: Instant) =>
-    dayOf(mealAt, timeZone) === today
-      ? format.time(mealAt)
-      : format.dayAndTime(mealAt).toLowerCase().replace(' ', '\u00a0');
+  function formatMealTime(mealAt: Instant) {
+    const day = dayOf(mealAt, timeZone);
+    const time = format.time(mealAt);
+    return day === today ? time : `${format.relativeDay(day).toLowerCase()}\u00a0${time}`;
+  }
 
   function openStartEditor() {
     const fast = { ...fasting.store.getState().plan, startAt: clock.now(), endAt: null };

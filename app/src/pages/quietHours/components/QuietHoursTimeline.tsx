@@ -19,11 +19,11 @@ const BAR_START_MINUTES = Array.from(
 );
 /** The outer labels are half as wide, which centres each inner label on its hour. */
 const AXIS_LABELS = [
-  { hour: '00', align: 'left', flex: 1 },
-  { hour: '06', align: 'center', flex: 2 },
-  { hour: '12', align: 'center', flex: 2 },
-  { hour: '18', align: 'center', flex: 2 },
-  { hour: '24', align: 'right', flex: 1 },
+  { hour: 0, align: 'left', flex: 1 },
+  { hour: 6, align: 'center', flex: 2 },
+  { hour: 12, align: 'center', flex: 2 },
+  { hour: 18, align: 'center', flex: 2 },
+  { hour: 24, align: 'right', flex: 1 },
 ] as const;
 
 export function QuietHoursTimeline() {
@@ -37,7 +37,11 @@ export function QuietHoursTimeline() {
   return (
     <Hero>
       <View style={layout.spread}>
-        <Text variant="display" color="white" style={layout.shrink}>
+        <Text
+          variant={format.region.uses24HourClock ? 'display' : 'title'}
+          color="white"
+          style={layout.shrink}
+        >
           {label}
         </Text>
         <Icon icon={Moon} size={28} color="forestAccent" />
@@ -59,7 +63,7 @@ export function QuietHoursTimeline() {
         <View style={styles.axis}>
           {AXIS_LABELS.map(({ hour, align, flex }) => (
             <Text key={hour} variant="caption" color="onForest" align={align} style={{ flex }}>
-              {hour}
+              {format.hour(hour)}
             </Text>
           ))}
         </View>

@@ -1,4 +1,4 @@
-import { addDays, daysFrom, mondayOf, type Day } from '@mesura/core/days';
+import { addDays, daysFrom, getWeekStart, type Day } from '@mesura/core/days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
@@ -36,15 +36,15 @@ function MonthGrid({ firstDay, lastDay, onSelect }: MonthGridProps) {
   const format = useFormat();
   const shownDay = useShownDay();
   const statuses = useDayStatuses(firstDay, lastDay);
-  const firstMonday = mondayOf(firstDay);
-  const mondays = Array.from({ length: WEEK_ROW_COUNT }, (_, index) =>
-    addDays(firstMonday, 7 * index),
+  const firstWeekStart = getWeekStart(firstDay, format.region.firstWeekday);
+  const weekStarts = Array.from({ length: WEEK_ROW_COUNT }, (_, index) =>
+    addDays(firstWeekStart, 7 * index),
   );
 
   return (
     <View role="radiogroup" aria-label={format.day(firstDay, 'monthLong')} style={styles.grid}>
       <View aria-hidden style={styles.weekdayRow}>
-        {daysFrom(firstMonday, 7).map((day) => (
+        {daysFrom(firstWeekStart, 7).map((day) => (
           <Text
             key={day}
             variant="caption"
@@ -57,9 +57,9 @@ function MonthGrid({ firstDay, lastDay, onSelect }: MonthGridProps) {
           </Text>
         ))}
       </View>
-      {mondays.map((monday) => (
-        <View key={monday} style={styles.weekRow}>
-          {daysFrom(monday, 7).map((day) =>
+      {weekStarts.map((weekStart) => (
+        <View key={weekStart} style={styles.weekRow}>
+          {daysFrom(weekStart, 7).map((day) =>
             day < firstDay || day > lastDay ? (
               <View key={day} style={layout.fill} />
             ) : (

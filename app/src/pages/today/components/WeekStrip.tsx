@@ -1,7 +1,8 @@
-import { addDays, daysFrom, mondayOf } from '@mesura/core/days';
+import { addDays, daysFrom, getWeekStart } from '@mesura/core/days';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useShownDay } from '@/features/diary/hooks';
+import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/styles/tokens';
 import { useDayStatuses } from '../hooks/useDayStatuses';
 import { useHorizontalSwipe } from '../hooks/useHorizontalSwipe';
@@ -13,8 +14,8 @@ export function WeekStrip() {
   const { t } = useTranslation('today');
   const shownDay = useShownDay();
   const selectDay = useSelectDay();
-  const monday = mondayOf(shownDay);
-  const statuses = useDayStatuses(monday, addDays(monday, 6));
+  const weekStart = getWeekStart(shownDay, useFormat().region.firstWeekday);
+  const statuses = useDayStatuses(weekStart, addDays(weekStart, 6));
   const { panHandlers, translateX } = useHorizontalSwipe((direction) =>
     selectDay(addDays(shownDay, 7 * direction)),
   );
@@ -26,7 +27,7 @@ export function WeekStrip() {
       {...panHandlers}
       style={[styles.strip, { transform: [{ translateX }] }]}
     >
-      {daysFrom(monday, 7).map((day) => (
+      {daysFrom(weekStart, 7).map((day) => (
         <DayCell
           key={day}
           day={day}
