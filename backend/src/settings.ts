@@ -36,10 +36,12 @@ const modelEnv = z.object({
   AI_BASE_URL: address(/^https?$/, 'https://host/v1'),
   AI_MODEL: z.string(),
   AI_API_KEY: z.string().optional(),
-  AI_TOKEN_CAP_FIELD: z.enum(['max_tokens', 'max_completion_tokens']).default('max_tokens'),
+  AI_TOKEN_CAP_FIELD: z
+    .enum(['max_tokens', 'max_completion_tokens'])
+    .default('max_completion_tokens'),
   AI_SCHEMA_MODE: z.enum(['json_schema', 'json_object', 'none']).default('json_schema'),
   AI_REASONING_EFFORT: z.enum(['none', 'minimal', 'low', 'medium', 'high']).optional(),
-  AI_REASONING_TOKENS: wholeNumber(0, 100_000).default(0),
+  AI_REASONING_TOKENS: wholeNumber(0, 100_000).default(8000),
   AI_SCAN_TIMEOUT_MS: wholeNumber(1, 600_000).default(60_000),
   AI_PROVIDER_NAME: z.string().optional(),
   AI_DAILY_CALLS: wholeNumber(1, 1_000_000_000).default(20_000),

@@ -13,7 +13,10 @@ export interface ModelRequest {
 }
 
 export interface Model {
-  /** The whole text of the reply, without reasoning. Rejects with a `ModelError`. */
+  /**
+   * The whole text of the reply, without reasoning. Rejects with a `ModelError`. An abort is a
+   * cancellation if `signal.reason` is a `ClientDisconnectedError`, and otherwise a timeout.
+   */
   complete(request: ModelRequest, signal: AbortSignal): Promise<string>;
 }
 
@@ -26,6 +29,8 @@ const failures = {
   refusal: [502, AI_UNUSABLE, 'The AI declined to answer.'],
   unavailable: [503, AI_UNAVAILABLE, 'The AI is not available right now.'],
   timeout: [504, AI_TIMEOUT, 'The AI took too long.'],
+  // The client has closed its connection, so it never receives this status.
+  cancelled: [499, 'cancelled', 'The request was cancelled.'],
 } as const;
 
 export class ModelError extends HttpError {

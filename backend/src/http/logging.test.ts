@@ -1,4 +1,4 @@
-import { setUpBackend } from '../testing/fixtures';
+import { setUpBackend, waitUntil } from '../testing/fixtures';
 import { requestScan } from '../testing/meteredCalls';
 
 const getBackend = setUpBackend();
@@ -31,6 +31,42 @@ test("logs a model error's status without its message", async () => {
   const response = await requestScan(await getBackend().guest(), { note: USER_TEXT });
   expect(findLogEntries(response)[0].err.cause.status).toBe(400);
   expect(readLog()).not.toContain(USER_TEXT);
+});
+
+test("logs a provider's error.code and error.param", async () => {
+  const error = { code: 'invalid_value', param: 'messages[1].content[0].type' };
+  getBackend().model.always({ status: 400, rawBody: JSON.stringify({ error }) });
+  const response = await requestScan(await getBackend().guest());
+  expect(findLogEntries(response)[0].err.cause).toMatchObject(error);
+});
+
+test('logs the finish_reason of a truncated reply', async () => {
+  getBackend().model.always({ text: '{', cutOff: true });
+  const response = await requestScan(await getBackend().guest());
+  expect(findLogEntries(response)[0].err.cause.finishReason).toBe('length');
+});
+
+test('a cancelled AI call is not logged as a timeout', async () => {
+  const { db, model, url } = getBackend();
+  const { token } = await getBackend().guest();
+  const controller = new AbortController();
+  model.always({ hang: true });
+  const response = fetch(`${url}/coach/messages`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ summary: {}, text: 'What is good for dinner?' }),
+    signal: controller.signal,
+  });
+  await model.untilAsked();
+  const countRunningCalls = async () =>
+    (await db.$client.query("SELECT FROM ai_calls WHERE state = 'reserved'")).rowCount;
+  expect(await countRunningCalls()).toBe(1);
+
+  controller.abort();
+  await expect(response).rejects.toThrow();
+  await waitUntil(async () => (await countRunningCalls()) === 0);
+
+  expect(readLog()).not.toContain('ai_timeout');
 });
 
 test("logs a database error's code without the query parameters", async () => {

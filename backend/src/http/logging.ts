@@ -8,15 +8,21 @@ export interface LogStream {
 }
 
 const MAX_CAUSE_DEPTH = 4;
-const IDENTIFIER = /^[\w.-]{1,64}$/;
+/** A code, or a parameter path such as `messages[1].content`. Prose does not match. */
+const IDENTIFIER = /^[\w.:[\]-]{1,64}$/;
+
+const readIdentifier = (value: unknown) =>
+  typeof value === 'string' && IDENTIFIER.test(value) ? value : undefined;
 
 /** Omits `message`: database, model and SMTP errors quote the user's input in it. */
 export function serializeError(error: unknown, depth = 0): object | undefined {
   if (typeof error !== 'object' || error === null || depth > MAX_CAUSE_DEPTH) return undefined;
-  const { code, status, cause } = error as Record<string, unknown>;
+  const { code, param, finishReason, status, cause } = error as Record<string, unknown>;
   return {
     type: error.constructor?.name,
-    code: typeof code === 'string' && IDENTIFIER.test(code) ? code : undefined,
+    code: readIdentifier(code),
+    param: readIdentifier(param),
+    finishReason: readIdentifier(finishReason),
     status: typeof status === 'number' ? status : undefined,
     frames: depth === 0 && error instanceof Error ? getStackFrames(error) : undefined,
     cause: serializeError(cause, depth + 1),

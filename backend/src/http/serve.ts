@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { findCaller, requireCaller, type Caller } from '../auth/sessions';
 import type { Database } from '../db/database';
 import type { RateLimits } from '../rateLimits';
+import { ClientDisconnectedError } from './ClientDisconnectedError';
 import { HttpError } from './HttpError';
 import { storable } from './storable';
 import { createUploadReader, type Shrink } from './upload';
@@ -42,7 +43,7 @@ export type Serve = <Target extends Endpoint>(
 function hangUpSignal(reply: FastifyReply) {
   const hangUp = new AbortController();
   reply.raw.once('close', () => {
-    if (!reply.raw.writableEnded) hangUp.abort();
+    if (!reply.raw.writableEnded) hangUp.abort(new ClientDisconnectedError());
   });
   return hangUp.signal;
 }

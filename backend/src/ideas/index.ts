@@ -20,7 +20,7 @@ function removeRestrictedItems({ pantry, restrictions }: MealIdeasInput, languag
   );
 }
 
-async function generateIdeas(ask: Ask, input: MealIdeasInput, language: Language) {
+export async function generateIdeas(ask: Ask, input: MealIdeasInput, language: Language) {
   const pantry = removeRestrictedItems(input, language);
   if (pantry.length === 0) {
     throw new HttpError(

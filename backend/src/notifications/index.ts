@@ -10,7 +10,7 @@ import { buildNotificationsRequest, modelReply } from './prompt';
 const summaryRestrictions = mealIdeas.input.pick({ restrictions: true });
 
 /** Returns at most one valid notification per delivery. */
-function parseNotifications(replyText: string, deliveryCount: number) {
+export function parseNotifications(replyText: string, deliveryCount: number) {
   const candidates = readJsonReply(replyText, modelReply).notifications;
   return Array.from({ length: deliveryCount }, (_, index) => {
     const candidate = candidates.find((notification) => notification.index === index);

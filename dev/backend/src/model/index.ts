@@ -17,6 +17,8 @@ import type { Script, ScriptedRequest } from './script';
 import { completionOf, readChatRequest } from './wire';
 
 const TRICKLE_MS = 50;
+/** Longer than the backend waits for a retry, so that one queued error fails one call. */
+const DEFAULT_RETRY_AFTER = '3600';
 
 /** How to answer one request. With no `text` or `refusal`, the scripts write the answer. */
 export interface QueuedReply {
@@ -25,6 +27,8 @@ export interface QueuedReply {
   refusal?: string;
   /** An HTTP error, as a provider gives for a bad key or too many requests. */
   status?: number;
+  /** The Retry-After header that goes with `status`. `null` omits it. */
+  retryAfter?: string | null;
   /** Sent in place of a completion. */
   rawBody?: string;
   hang?: boolean;
@@ -34,6 +38,9 @@ export interface QueuedReply {
   /** Holds the answer until this resolves. */
   until?: Promise<unknown>;
 }
+
+/** Computes a reply from the JSON body of its request. */
+export type ReplyRule = (body: unknown) => QueuedReply;
 
 type Received = ScriptedRequest & { body: unknown; headers: IncomingHttpHeaders };
 
@@ -59,17 +66,19 @@ export async function startScriptedModel(findRecordedReply?: Script) {
   const queued: QueuedReply[] = [];
   const requests: Received[] = [];
   const arrivals = new EventEmitter();
-  let usual: QueuedReply = {};
+  let usual: QueuedReply | ReplyRule = {};
 
   async function answer(incoming: IncomingMessage, response: ServerResponse) {
     const body = await json(incoming);
     const request = readChatRequest(body);
-    const reply = queued.shift() ?? usual;
+    const reply = queued.shift() ?? (typeof usual === 'function' ? usual(body) : usual);
     requests.push({ ...request, body, headers: incoming.headers });
     arrivals.emit('request');
 
     if (reply.hang) return;
     await Promise.all([reply.until, sleep(reply.delayMs ?? 0, undefined, { ref: false })]);
+    const { retryAfter = DEFAULT_RETRY_AFTER } = reply;
+    if (reply.status && retryAfter !== null) response.setHeader('retry-after', retryAfter);
     response.writeHead(reply.status ?? 200, { 'content-type': 'application/json' });
     while (reply.trickle && !response.destroyed) {
       response.write(' ');
@@ -106,6 +115,8 @@ export async function startScriptedModel(findRecordedReply?: Script) {
     queue: (...replies: (QueuedReply | string)[]) => void queued.push(...replies.map(asReply)),
     /** The answer whenever nothing is queued. */
     always: (reply: QueuedReply | string) => void (usual = asReply(reply)),
+    /** Computes the answer whenever nothing is queued. */
+    applyRule: (rule: ReplyRule) => void (usual = rule),
     async untilAsked(count = 1) {
       while (requests.length < count) await once(arrivals, 'request');
     },
