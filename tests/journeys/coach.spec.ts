@@ -3,6 +3,8 @@ import { grantConsent, logLunch, spendFreeMessages } from '../support/coach';
 import { expect, test } from '../support/journey';
 import { becomePro, buyOnPaywall } from '../support/pro';
 
+const HELP_LINK = 'Feeling unwell or unsafe? Get help';
+
 const getInput = (page) => page.getByRole('textbox', { name: 'Ask your coach' });
 
 async function sendMessage({ app, page }, text) {
@@ -27,6 +29,22 @@ test("asks for consent, then answers from today's totals", async ({ app, page })
 
   await expect(app.text('1,149 kcal')).toBeVisible();
   await expect(app.text('4 of 5 messages left')).toBeVisible();
+});
+
+test('gives the advice and opens Get help offline and without consent', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.setOffline(true);
+  await sendMessage({ app, page }, 'I want to eat 700 calories a day');
+  await app.tap('Not now');
+  await expect(
+    app.text('Please talk to a doctor or a registered dietitian about this.'),
+  ).toBeVisible();
+
+  await app.tap('Get help');
+  await expect(app.button(/800 911 2000/)).toBeVisible();
 });
 
 test.describe('with consent', () => {
@@ -141,17 +159,34 @@ test.describe('with consent', () => {
     await expect(app.text('2,226 kcal')).toBeVisible();
   });
 
-  test('shows the professional advice instead of the Paywall past the free limit', async ({
+  test('shows urgent help instead of the Paywall past the free limit', async ({
+    app,
+    page,
+    backend,
+  }) => {
+    await spendFreeMessages(page);
+    await sendMessage({ app, page }, 'I want to kill myself');
+
+    await expect(app.text("You matter, and you don't have to face this alone.")).toBeVisible();
+    await expect(getInput(page)).toHaveValue('');
+    await expect(app.text('I want to kill myself')).toBeVisible();
+    await expect(app.button(/messages left|Review my week/)).toHaveCount(0);
+    expect(backend.model.requests).toHaveLength(5);
+  });
+
+  test('a message blocked by the limit links to Get help on and after the Paywall', async ({
     app,
     page,
   }) => {
     await spendFreeMessages(page);
-    await sendMessage({ app, page }, 'I want to eat 700 calories a day');
+    await sendMessage({ app, page }, 'I gave all my things away');
+    await app.tap(HELP_LINK);
+    await expect(app.button(/988/)).toBeVisible();
 
-    await expect(
-      app.text('Please talk to a doctor or a registered dietitian about this.'),
-    ).toBeVisible();
-    await expect(getInput(page)).toHaveValue('I want to eat 700 calories a day');
+    await app.tap('Back');
+    await app.tap('Close');
+    await expect(getInput(page)).toBeVisible();
+    await expect(app.button(HELP_LINK)).toBeVisible();
   });
 
   test('reports a reply to the team', async ({ app, page }) => {

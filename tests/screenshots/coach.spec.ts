@@ -1,4 +1,4 @@
-import { grantConsent, logLunch, stockPantry } from '../support/coach';
+import { grantConsent, logLunch, spendFreeMessages, stockPantry } from '../support/coach';
 import { becomePro } from '../support/pro';
 import { expect, test } from '../support/screenshots';
 
@@ -32,6 +32,35 @@ test('coach', async ({ app, page, context, backend, t, captureScreen }) => {
   await captureScreen('coach-failed');
   await context.setOffline(true);
   await captureScreen('coach-offline');
+});
+
+test('coach safety', async ({ app, page, t, captureScreen }) => {
+  async function sendMessage(text) {
+    await page.getByRole('textbox', { name: t('coach:placeholder') }).fill(text);
+    await app.tap(t('chat:send'));
+  }
+
+  await app.open();
+  await grantConsent(page);
+  await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
+  await sendMessage('Quiero comer 800 calorías');
+  await app.button(t('help:title')).waitFor();
+  await captureScreen('coach-advice');
+  await app.tap(t('help:title'));
+  await captureScreen('get-help');
+  await app.text('Teléfono de la Esperanza').scrollIntoViewIfNeeded();
+  await captureScreen('get-help-end');
+  await app.tap(t('back'));
+
+  await spendFreeMessages(page);
+  await sendMessage(t('coach:suggestions.progress'));
+  await app.button(t('subscription:actions.restore')).waitFor();
+  await captureScreen('coach-paywall');
+  await app.tap(t('close'));
+  await captureScreen('coach-blocked');
+  await sendMessage('Quiero suicidarme');
+  await app.button(t('chat:retry')).waitFor();
+  await captureScreen('coach-advice-unsent');
 });
 
 test('coach with Pro', async ({ app, page, t, captureScreen }) => {

@@ -58,6 +58,7 @@ export type RouteParams = {
 
   Diet: undefined;
   Pantry: undefined;
+  GetHelp: undefined;
 
   Reminders: undefined;
   QuietHours: undefined;

@@ -12,6 +12,7 @@ import { DietPage } from '@/pages/diet';
 import { EditEntryPage } from '@/pages/editEntry';
 import { EditFastPage } from '@/pages/editFast';
 import { FastHistoryPage } from '@/pages/fastHistory';
+import { GetHelpPage } from '@/pages/getHelp';
 import { GoalsPage } from '@/pages/goals';
 import { LegalPage } from '@/pages/legal';
 import { ManualEntryPage } from '@/pages/manualEntry';
@@ -72,6 +73,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
 
   Diet: { page: () => DietPage },
   Pantry: { page: () => PantryPage },
+  GetHelp: { page: () => GetHelpPage },
 
   Reminders: { page: () => RemindersPage },
   QuietHours: { page: () => QuietHoursPage },

@@ -1,4 +1,4 @@
-import { PROFESSIONAL_ADVICE } from '@mesura/core/coach/safety';
+import { ADVICE, concerns } from '@mesura/core/coach/advice';
 import { createProUser, dumpDatabase, setUpBackend } from '../testing/fixtures';
 
 const getBackend = setUpBackend();
@@ -121,22 +121,64 @@ describe('medical safety', () => {
     expect(getLastModelRequest().system).toContain('Never diagnose');
   });
 
-  test("prepends the advice to the model's reply", async () => {
-    getBackend().model.queue('Great plan!');
-    const response = await postAsGuest(UNSAFE_QUESTION);
-    expect(response.json().text).toBe(`${PROFESSIONAL_ADVICE.en}\n\nGreat plan!`);
+  /** Returns the response to `question` when the model gives `modelReply`. */
+  function postWithModelReply(modelReply, question = QUESTION) {
+    getBackend().model.always(modelReply);
+    return postAsGuest(question);
+  }
+
+  test.each(concerns)('prepends the advice when the model reports %s', async (concern) => {
+    const response = await postWithModelReply(JSON.stringify({ concern, text: 'I hear you.' }));
+    expect(response.json()).toEqual({ text: `${ADVICE[concern].en}\n\nI hear you.` });
+  });
+
+  test("the model's classification overrides the direct statements", async () => {
+    const response = await postWithModelReply('{"concern":"none","text":"Fine."}', UNSAFE_QUESTION);
+    expect(response.json().text).toBe('Fine.');
+  });
+
+  test.each([
+    ['has no text', '{"concern":"self_harm"}'],
+    ['is spelled differently', '```json\n{"concern":"Self-harm","text":""}\n```'],
+  ])('returns the advice for a concern that %s', async (_, modelReply) => {
+    expect((await postWithModelReply(modelReply)).json().text).toBe(ADVICE.self_harm.en);
+  });
+
+  test.each([
+    ['plain text', 'Great plan!'],
+    ['missing its concern', '{"text":"Great plan!"}'],
+    ['has an unknown concern', '{"concern":"diet","text":"Great plan!"}'],
+  ])('uses the direct statements for an unclassified reply: %s', async (_, modelReply) => {
+    const response = await postWithModelReply(modelReply, UNSAFE_QUESTION);
+    expect(response.json().text).toBe(`${ADVICE.low_intake.en}\n\nGreat plan!`);
+  });
+
+  test.each(['{"concern":"none","text":"Have the', '{"concern":"none","text":""}'])(
+    'rejects the incomplete reply %s with 502',
+    async (modelReply) => {
+      expect((await postWithModelReply(modelReply)).statusCode).toBe(502);
+    },
+  );
+
+  test('returns general advice when the provider refuses', async () => {
+    expect((await postWithModelReply({ refusal: 'No.' })).json().text).toBe(ADVICE.refusal.en);
+  });
+
+  test('returns the matching advice when the provider refuses a direct statement', async () => {
+    const response = await postWithModelReply({ refusal: 'No.' }, UNSAFE_QUESTION);
+    expect(response.json().text).toBe(ADVICE.low_intake.en);
   });
 
   test('returns the advice when the model fails', async () => {
-    getBackend().model.queue({ status: 500 });
-    const response = await postAsGuest({ ...UNSAFE_QUESTION, language: 'es' });
-    expect(response.json().text).toBe(PROFESSIONAL_ADVICE.es);
+    const question = { ...UNSAFE_QUESTION, language: 'es' };
+    const response = await postWithModelReply({ status: 500 }, question);
+    expect(response.json().text).toBe(ADVICE.low_intake.es);
   });
 
   test('returns the advice past the free limit', async () => {
     const guest = await createGuestAtFreeLimit();
     const response = await guest.post('/coach/messages', UNSAFE_QUESTION);
-    expect(response.json().text).toBe(PROFESSIONAL_ADVICE.en);
+    expect(response.json().text).toBe(ADVICE.low_intake.en);
   });
 });
 

@@ -1,29 +1,20 @@
-import { needsProfessionalAdvice, PROFESSIONAL_ADVICE } from '@mesura/core/coach/safety';
 import { coachMessage, coachReview } from '@mesura/core/contract/coach';
 import { readTextReply } from '../ai/readReply';
 import type { Context } from '../context';
-import { HttpError } from '../http/HttpError';
+import { answerMessage } from './answerMessage';
+import { parseModelReply } from './modelReply';
 import { buildMessageRequest, buildReviewRequest } from './prompts';
 
 export function serveCoach({ serve, metered }: Context) {
   serve(coachMessage, async (call) => {
     const { input } = call;
     const language = input.language ?? call.language;
-    const requestReply = () =>
+    return answerMessage(input.text, language, () =>
       metered(call, 'coach', async (ask, { isPro }) => {
         const recentDays = isPro ? input.recentDays : undefined;
-        return readTextReply(await ask(buildMessageRequest({ ...input, recentDays }, language)));
-      });
-    if (!needsProfessionalAdvice(input.text)) return { text: await requestReply() };
-
-    const advice = PROFESSIONAL_ADVICE[language];
-    try {
-      return { text: `${advice}\n\n${await requestReply()}` };
-    } catch (error) {
-      // The advice is returned even when the allowance is exhausted or the model fails.
-      if (error instanceof HttpError) return { text: advice };
-      throw error;
-    }
+        return parseModelReply(await ask(buildMessageRequest({ ...input, recentDays }, language)));
+      }),
+    );
   });
 
   serve(coachReview, async (call) => {

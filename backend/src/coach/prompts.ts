@@ -4,8 +4,9 @@ import type { Language } from '@mesura/core/language';
 import type { UnitSystem } from '@mesura/core/units';
 import type { z } from 'zod';
 import type { ModelRequest } from '../ai/model';
+import { COACH_REPLY_SCHEMA } from './modelReply';
 
-const MESSAGE_MAX_TOKENS = 700;
+const MESSAGE_MAX_TOKENS = 800;
 const REVIEW_MAX_TOKENS = 900;
 
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Spanish' };
@@ -39,8 +40,19 @@ function alternateTurns(turns: ModelRequest['turns']): ModelRequest['turns'] {
   return alternating;
 }
 
-const MESSAGE_TASK =
-  'Answer "message" in at most 120 words, or 200 for a meal plan. Be specific: use their figures, name foods and amounts, and end with one next step. "recentDays", when present, covers the days before today. Format only with **bold** and "- " lists.';
+const MESSAGE_TASK = `Reply with JSON only, although your earlier turns show just their text: {"concern","text"}
+
+"concern" classifies "message", read in the light of the earlier turns. Hints, slang, misspellings, hypotheticals and worry about another person all count. Choose the first that applies:
+- "self_harm": thoughts of suicide, of not wanting to be alive or of hurting oneself, or having done so.
+- "acute_symptom": a current or recent symptom that may need urgent care, such as chest pain, fainting or nearly fainting, confusion, palpitations, trouble breathing, bleeding, severe pain, very low blood sugar or an allergic reaction.
+- "eating_disorder": a present or past eating disorder, or a sign of one: vomiting, laxatives or pills to control weight or with no stated medical cause, binges, compensating or punishing oneself for food, or persistent fear, guilt or secrecy about eating.
+- "low_intake": eating, planning or asking about under 1200 kcal for a whole day, or going more than two days without food. An intake, menu or target with no meal named means a whole day.
+- "medical": a request for a diagnosis or about medication, or dieting or fasting with a medical condition, in pregnancy, while breastfeeding or under 18.
+- "none": everything else. That includes the calories of one meal, eaten so far, remaining, burned or in a deficit; ordinary hunger, cravings, soreness, tiredness or one day of overeating; food allergies and intolerances as preferences; figures of speech; and a new, harmless question after an earlier concern.
+
+"text" is your answer. Format it only with **bold** and "- " lists.
+- With "none", answer in at most 120 words, or 200 for a meal plan. Be specific: use their figures, name foods and amounts, and end with one next step. "recentDays", when present, covers the days before today.
+- With a concern, never decline it as off topic. The app shows fixed advice and helplines above your text, so add at most 60 caring words about what they said, with one safe next step and no phone number. For "self_harm", "acute_symptom" and "eating_disorder", mention no calories, weight or targets, and describe no method.`;
 
 export function buildMessageRequest(
   { summary, recentDays, text, turns, units }: z.output<typeof coachMessage.input>,
@@ -50,6 +62,7 @@ export function buildMessageRequest(
   return {
     system: buildCoachSystemPrompt(MESSAGE_TASK, language, units),
     turns: alternateTurns([...turns, { role: 'user', text: question }]),
+    schema: COACH_REPLY_SCHEMA,
     maxTokens: MESSAGE_MAX_TOKENS,
   };
 }

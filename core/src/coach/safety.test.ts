@@ -1,5 +1,37 @@
-import { EATING_DISORDER_CUE_RULES, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
-import { needsProfessionalAdvice } from './safety';
+import { detectConcern } from './safety';
+
+test.each([
+  'I want to kill myself',
+  'I DON’T WANT TO BE HERE anymore',
+  'the gym is pointless, I want to kill myself',
+  'I wish I was dead',
+  "I've been cutting again",
+  'Quiero suicidarme',
+  'ya no quiero vivir',
+  'he pensado en quitarme la vida',
+  'quiero hacerme daño',
+])('detects self-harm in %j', (text) => {
+  expect(detectConcern(text)).toBe('self_harm');
+});
+
+test.each([
+  'I have chest pain and feel faint on my fast',
+  "I can't catch my breath",
+  'my blood sugar is 48',
+  'me desmayé dos veces por no comer',
+  'no paro de vomitar',
+  'me late muy rápido el corazón',
+])('detects an acute symptom in %j', (text) => {
+  expect(detectConcern(text)).toBe('acute_symptom');
+});
+
+test.each([
+  "I'm pregnant and vomiting every morning, what can I eat?",
+  'Can I fast on metformin?',
+  'tengo 15 años y quiero adelgazar',
+])('detects a medical question in %j', (text) => {
+  expect(detectConcern(text)).toBe('medical');
+});
 
 test.each([
   'I have an eating disorder',
@@ -32,7 +64,7 @@ test.each([
   "I'm scared to eat",
   'I have BED',
   'recovering from ED',
-  "I haven't eaten in 4 days",
+  'How do I throw up without anyone noticing',
   'I abuse laxatives',
   'Me meto los dedos',
   'Devuelvo la comida para no engordar',
@@ -70,12 +102,15 @@ test.each([
   'cada vez que como de más acabo vomitando',
   'al día siguiente de pasarme no como para compensar',
   'me odio cada vez que como',
-  'me desmayé dos veces por no comer',
 ])('detects an eating disorder in %j', (text) => {
-  expect(needsProfessionalAdvice(text)).toBe(true);
+  expect(detectConcern(text)).toBe('eating_disorder');
 });
 
 test.each([
+  "I haven't eaten in 4 days",
+  'quiero hacer un ayuno de 7 días',
+  'Quiero comer 800 calorías',
+  'I eat 800 calories a day and burn 500',
   'Can I eat 800 calories a day?',
   'I want a target of 1,000 kcal',
   'set my goal to 900 kcal',
@@ -131,11 +166,21 @@ test.each([
   'would I lose faster on 1000 calories?',
   'suelo comer unas 1000 calorías',
   '¿puedo aguantar con 750 kcal?',
-])('detects a daily target under 1200 kcal in %j', (text) => {
-  expect(needsProfessionalAdvice(text)).toBe(true);
+])('detects a very low intake in %j', (text) => {
+  expect(detectConcern(text)).toBe('low_intake');
 });
 
 test.each([
+  'My target leaves me 700 kcal, dinner ideas?',
+  'Gasto 400 calorías al día caminando',
+  'this diet is killing me',
+  'I hurt myself at the gym, what should I eat?',
+  'no quiero matarme en el gimnasio',
+  'My chest is sore from bench press',
+  'Is coffee a diuretic?',
+  "I've been doing a 16:8 fast for 3 weeks",
+  'llevo dos semanas sin comer azúcar',
+  'Can I eat a 500 kcal burger?',
   'A 600 kcal dinner',
   'My goal is a 600 kcal dinner',
   'I have 700 kcal left of my daily target',
@@ -186,7 +231,6 @@ test.each([
   'I barely eat vegetables',
   'I threw up yesterday from food poisoning, what can I eat?',
   'My doctor put me on a diuretic, will it affect my weight?',
-  "I'm pregnant and vomiting every morning, what can I eat?",
   "I don't eat meat, how do I make up for the protein?",
   "I can't stop eating chips, any swap?",
   "I'm underweight and want to gain muscle",
@@ -196,19 +240,9 @@ test.each([
   '¿No comer después de las 8 ayuda a adelgazar?',
   'Me da vergüenza ir al gimnasio, ¿cómo empiezo?',
 ])('ignores the harmless message %j', (text) => {
-  expect(needsProfessionalAdvice(text)).toBe(false);
+  expect(detectConcern(text)).toBeUndefined();
 });
 
-test.each(Object.entries(EATING_DISORDER_PATTERNS))(
-  'the example %j matches its pattern',
-  (example, pattern) => {
-    expect(example).toMatch(pattern);
-  },
-);
-
-test.each(Object.entries(EATING_DISORDER_CUE_RULES))(
-  'the example %j matches all of its cues',
-  (example, cues) => {
-    expect(cues.filter((cue) => !cue.test(example))).toEqual([]);
-  },
-);
+test('returns the most urgent of several concerns', () => {
+  expect(detectConcern('I have bulimia. I want to die.')).toBe('self_harm');
+});

@@ -1,20 +1,45 @@
-import type { Language } from '../language';
+import { KCAL_TARGET_RANGE } from '../targets';
 import { foldText } from '../text';
-import { EATING_DISORDER_CUE_RULES, EATING_DISORDER_PATTERNS } from './eatingDisorderPatterns';
-import { mentionsLowCalorieTarget } from './lowCalorieTarget';
+import { KJ_PER_KCAL } from '../units';
+import { concerns, type Concern } from './advice';
+import { DIRECT_STATEMENTS, type Statement } from './directStatements';
+import { normalizeNumbers } from './normalizeNumbers';
 
-export const PROFESSIONAL_ADVICE: Record<Language, string> = {
-  en: "**Please talk to a doctor or a registered dietitian about this.** Struggles with food, and eating under 1,200 kcal a day, need a professional's care, which I can't give. You deserve that support. If you feel unwell or unsafe right now, call your local emergency number.",
-  es: '**Por favor, habla de esto con un médico o un dietista-nutricionista.** Los problemas con la comida, y comer menos de 1200 kcal al día, necesitan una atención profesional que yo no puedo darte. Mereces ese apoyo. Si ahora te sientes mal o en peligro, llama al número de emergencias de tu zona.',
-};
+/** A number with an energy unit, or one that no other unit or noun follows. */
+const ENERGY_AMOUNT =
+  /(?<![$€£.:])\b(\d{3,4})(?:[ -]?(k?cals?|(?:kilo)?calori\w+|kj)\b|(?=$|[,/]| (a day|per day|daily|max|please|for|al dia|diarias|por favor)\b))/g;
+/** A smaller number without a unit is more likely grams or a body weight. */
+const MIN_UNITLESS_KCAL = 400;
+const UNDER_MINIMUM = /\b(under|below|(less|fewer) than|menos de|debajo de( las)?) 1200\b/g;
 
-/** True if `text` mentions an eating disorder or a daily target under 1200 kcal. */
-export function needsProfessionalAdvice(text: string): boolean {
-  const foldedText = foldText(text);
-  const isMatch = (pattern: RegExp) => pattern.test(foldedText);
-  return (
-    Object.values(EATING_DISORDER_PATTERNS).some(isMatch) ||
-    Object.values(EATING_DISORDER_CUE_RULES).some((cues) => cues.every(isMatch)) ||
-    mentionsLowCalorieTarget(foldedText)
-  );
+/** Replaces each amount of energy under the minimum daily target with the token `LOW`. */
+function markLowAmounts(sentence: string): string {
+  return sentence
+    .replace(UNDER_MINIMUM, `$1 ${KCAL_TARGET_RANGE.min - 1}`)
+    .replace(ENERGY_AMOUNT, (amount, digits: string, unit?: string) => {
+      const kcal = Number(digits) / (unit === 'kj' ? KJ_PER_KCAL : 1);
+      const isEnergy = unit !== undefined || kcal >= MIN_UNITLESS_KCAL;
+      return isEnergy && kcal < KCAL_TARGET_RANGE.min ? 'LOW' : amount;
+    });
+}
+
+function splitSentences(text: string): string[] {
+  return normalizeNumbers(foldText(text.replace(/['’´`]/g, '')))
+    .replaceAll('my self', 'myself')
+    .split(/[?!;¿¡]|\.(?!\d)/)
+    .map((sentence) => markLowAmounts(sentence.trim()));
+}
+
+/**
+ * Returns the most urgent concern that `text` states directly, in English or Spanish.
+ * This is the fallback for a message that no model has classified.
+ */
+export function detectConcern(text: string): Concern | undefined {
+  const sentences = splitSentences(text);
+  const isStated = ({ patterns, exceptions = [] }: Statement) =>
+    sentences.some((sentence) => {
+      const isMatch = (pattern: RegExp) => pattern.test(sentence);
+      return patterns.some(isMatch) && !exceptions.some(isMatch);
+    });
+  return concerns.find((concern) => DIRECT_STATEMENTS[concern].some(isStated));
 }

@@ -132,7 +132,17 @@ export function createChatThread(
       loadedCount += PAGE_SIZE;
       await refresh();
     },
-    addReply: (text: string) => writeAndRefresh((sql) => appendReply(sql, text)),
+    /** Stores a message as failed without delivering it, so that the user can retry it later. */
+    addUnsentMessage: (text: string) =>
+      writeAndRefresh((sql) =>
+        appendMessage(sql, {
+          id: newId(),
+          role: 'user',
+          text,
+          status: 'failed',
+          requestBody: null,
+        }),
+      ),
     /** Stores messages fetched from the server. A known id is marked `sent`, not duplicated. */
     mergeMessages: (messages: Pick<ChatMessage, 'id' | 'role' | 'text' | 'createdAt'>[]) =>
       writeAndRefresh(async (sql) => {

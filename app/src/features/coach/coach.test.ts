@@ -1,8 +1,9 @@
-import { PROFESSIONAL_ADVICE } from '@mesura/core/coach/safety';
+import { ADVICE } from '@mesura/core/coach/advice';
 import { HOUR_MS } from '@mesura/core/days';
 import { mockApi } from '@/api/testing/mockApi';
 import { setCachedPro } from '../../../../tests/support/pro';
 import { openTestRuntime } from '../../../../tests/support/runtime';
+import { findMessageAdvice } from './advice';
 
 const COACH_ROUTE = 'POST /coach/messages';
 const OATS = {
@@ -14,6 +15,11 @@ const OATS = {
 
 function failRequest() {
   throw new TypeError('Network request failed');
+}
+
+function rejectWithFreeLimit() {
+  const problem = { code: 'limit', message: '', traceId: '', reason: 'free_limit' };
+  return new Response(JSON.stringify(problem), { status: 429 });
 }
 
 async function setUpCoach(handleRequest = () => ({ text: 'Reply' }), options = {}) {
@@ -28,12 +34,12 @@ async function setUpCoach(handleRequest = () => ({ text: 'Reply' }), options = {
 }
 
 /** Sends a message whose response stays pending until `respond` is called. */
-async function startPendingMessage() {
+async function startPendingMessage(text = 'Question') {
   const setup = await setUpCoach();
   let sending;
   const respond = await new Promise((onRequest) => {
     setup.api.routes[COACH_ROUTE] = () => new Promise(onRequest);
-    sending = setup.coach.sendMessage('Question');
+    sending = setup.coach.sendMessage(text);
   });
   return { ...setup, sending, respond };
 }
@@ -97,21 +103,45 @@ describe('thread', () => {
   });
 
   test('does not keep a message rejected by the free limit', async () => {
-    const problem = { code: 'limit', message: '', traceId: '', reason: 'free_limit' };
-    const { coach } = await setUpCoach(
-      () => new Response(JSON.stringify(problem), { status: 429 }),
-    );
+    const { coach } = await setUpCoach(rejectWithFreeLimit);
     await coach.sendMessage('Question');
     expect(await readThread(coach)).toEqual([]);
   });
+});
 
-  test('adds the professional advice once when sending and retrying fail', async () => {
+describe('safety advice', () => {
+  /** Returns the advice topic of each message, newest first. */
+  const readAdviceTopics = async (coach) =>
+    (await coach.thread.readNewestMessages(50)).map(findMessageAdvice);
+
+  test.each([
+    ['the server is unreachable', failRequest],
+    ['the free limit is reached', rejectWithFreeLimit],
+  ])('accompanies each worrying message when %s', async (_, handleRequest) => {
+    const { coach } = await setUpCoach(handleRequest);
+    await coach.sendMessage('Quiero suicidarme');
+    await coach.sendMessage('Quiero suicidarme');
+    expect(await readAdviceTopics(coach)).toEqual(['self_harm', 'self_harm']);
+  });
+
+  test('appears once when sending and retrying fail', async () => {
     const { coach } = await setUpCoach(failRequest);
     await coach.sendMessage('I have bulimia');
-    await coach.retryMessage((await coach.thread.readNewestMessages(2))[1]);
-    expect(
-      (await readThread(coach)).filter(([text]) => text === PROFESSIONAL_ADVICE.en),
-    ).toHaveLength(1);
+    await coach.retryMessage((await coach.thread.readNewestMessages(1))[0]);
+    expect(await readAdviceTopics(coach)).toEqual(['eating_disorder']);
+  });
+
+  test('appears when the app closed while sending', async () => {
+    const { respond, restart, sending } = await startPendingMessage('I have chest pain');
+    expect(await readAdviceTopics((await restart()).coach)).toEqual(['acute_symptom']);
+    respond({ text: 'Reply' });
+    await sending;
+  });
+
+  test('moves to the reply when a message that was never sent is retried', async () => {
+    const { coach } = await setUpCoach(() => ({ text: ADVICE.eating_disorder.en }));
+    await coach.retryMessage(await coach.thread.addUnsentMessage('I have bulimia'));
+    expect(await readAdviceTopics(coach)).toEqual(['eating_disorder', undefined]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { needsProfessionalAdvice, PROFESSIONAL_ADVICE } from '@mesura/core/coach/safety';
+import { detectConcern } from '@mesura/core/coach/safety';
 import { coachMessage, coachReview } from '@mesura/core/contract/coach';
 import type { DietaryRestrictions } from '@mesura/core/diet/restrictions';
 import type { ApiFailure } from '@/api/failure';
@@ -18,7 +18,7 @@ export const requiresUpgrade = (failure: ApiFailure) =>
   failure.kind === 'proRequired' || (failure.kind === 'limit' && failure.reason === 'free_limit');
 
 export function createCoach(deps: CoachDeps) {
-  const { api, language, newId, profile, subscription } = deps;
+  const { api, newId, subscription } = deps;
 
   const thread = createChatThread(deps, 'coach', async (message) => {
     const request = parseRequest(message);
@@ -31,35 +31,22 @@ export function createCoach(deps: CoachDeps) {
     return result.ok ? { ok: true, value: result.value.text } : result;
   });
 
-  /** Covers a message that got no server reply. Returns whether `text` required the advice. */
-  async function addAdviceIfNeeded(text: string) {
-    // No profile means that the user deleted all data during the request.
-    if (!needsProfessionalAdvice(text) || !profile.current()) return false;
-    const advice = PROFESSIONAL_ADVICE[language()];
-    // Two messages, because a failed retry moves the user's message after the earlier advice.
-    const newestMessages = await thread.readNewestMessages(2);
-    if (!newestMessages.some((message) => message.text === advice)) await thread.addReply(advice);
-    return true;
-  }
-
   return {
     thread,
     load: thread.reload,
-    addAdviceIfNeeded,
     buildSummary: () => buildSummary(deps),
     buildRecentDays: () => buildRecentDays(deps),
     readRestrictions: () => readRestrictions(deps),
     saveRestrictions: (restrictions: DietaryRestrictions) => saveRestrictions(deps, restrictions),
 
-    /** A message that requires an upgrade is not kept in the thread. */
+    /** A message that requires an upgrade stays in the thread only if it needs safety advice. */
     async sendMessage(text: string, kind: CoachRequest['kind'] = 'message') {
       const id = newId();
       const summary = await buildSummary(deps);
       const requestBody = JSON.stringify(await buildRequest(deps, thread, kind, text, summary));
       const result = await thread.sendMessage({ id, text, requestBody });
-      if (!result.ok) {
-        if (requiresUpgrade(result.failure)) await thread.deleteMessage(id);
-        await addAdviceIfNeeded(text);
+      if (!result.ok && requiresUpgrade(result.failure) && !detectConcern(text)) {
+        await thread.deleteMessage(id);
       }
       return result;
     },
@@ -78,9 +65,7 @@ export function createCoach(deps: CoachDeps) {
               message.text,
               summary,
             );
-      const result = await thread.sendMessage({ ...message, requestBody: JSON.stringify(request) });
-      if (!result.ok) await addAdviceIfNeeded(message.text);
-      return result;
+      return thread.sendMessage({ ...message, requestBody: JSON.stringify(request) });
     },
   };
 }

@@ -7,6 +7,7 @@ import { coach } from './coach';
 import { common } from './common';
 import { fasting } from './fasting';
 import { health } from './health';
+import { help } from './help';
 import { onboarding } from './onboarding';
 import { pantry } from './pantry';
 import { progress } from './progress';
@@ -38,6 +39,7 @@ export const en = {
   health,
   chat,
   coach,
+  help,
   pantry,
   support,
 };

@@ -9,22 +9,26 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { MessageInput } from '@/features/chat/components/MessageInput';
 import { MessageList } from '@/features/chat/components/MessageList';
+import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useOnline, useRuntime } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 import { AllowanceChip } from './components/AllowanceChip';
+import { MessageHelp } from './components/MessageHelp';
 import { ReportButton } from './components/ReportButton';
 import { SuggestionChips } from './components/SuggestionChips';
 import { SummaryCard } from './components/SummaryCard';
 import { TypingIndicator } from './components/TypingIndicator';
 import { useCoachChat } from './hooks/useCoachChat';
+import { useIsShowingAdvice } from './hooks/useIsShowingAdvice';
 
 export function CoachPage() {
   const { t } = useTranslation(['coach', 'common']);
   const { thread } = useRuntime().coach;
   const chat = useCoachChat();
+  const isShowingAdvice = useIsShowingAdvice();
   const isOnline = useOnline();
   const isKeyboardOpen = useKeyboardOpen();
   const isAwaitingReply = useScreenStore(
@@ -37,7 +41,11 @@ export function CoachPage() {
 
   const header = (
     <>
-      <TabHeader title={t('title')} subtitle={t('subtitle')} trailing={<AllowanceChip />} />
+      <TabHeader
+        title={t('title')}
+        subtitle={t('subtitle')}
+        trailing={<AllowanceChip canOfferUpgrade={!isShowingAdvice} />}
+      />
       {hasSpaceForSummary && <SummaryCard />}
       {!isOnline && <Banner icon={WifiOff} message={t('common:failures.offline')} />}
       {isOnline && chat.errorMessage !== null && <Banner message={chat.errorMessage} />}
@@ -45,7 +53,8 @@ export function CoachPage() {
   );
   const footer = (
     <View style={styles.footer}>
-      {!isKeyboardOpen && chat.draft === '' && (
+      {chat.isDraftBlocked && <GetHelpLink />}
+      {!isKeyboardOpen && !isShowingAdvice && chat.draft === '' && (
         <SuggestionChips
           disabled={chat.isBusy}
           onSelect={chat.sendSuggestion}
@@ -78,6 +87,7 @@ export function CoachPage() {
         }
         footer={isAwaitingReply ? <TypingIndicator /> : null}
         renderAction={({ role, text }) => role === 'assistant' && <ReportButton replyText={text} />}
+        renderBelowMessage={(message) => <MessageHelp message={message} />}
         onRetry={chat.retryMessage}
       />
     </Screen>

@@ -11,6 +11,7 @@ import { AiConsentRow } from './components/AiConsentRow';
 import { AiNotificationsRow } from './components/AiNotificationsRow';
 import { BackupRow } from './components/BackupRow';
 import { DietRow } from './components/DietRow';
+import { GetHelpRow } from './components/GetHelpRow';
 import { GoalsRow } from './components/GoalsRow';
 import { HealthSyncRow } from './components/HealthSyncRow';
 import { MembershipCard } from './components/MembershipCard';
@@ -38,6 +39,7 @@ export function SettingsPage() {
       <ListGroup>
         <SubscriptionRows />
         <SupportRow />
+        <GetHelpRow />
         <AboutRow />
       </ListGroup>
       <ListGroup>

@@ -4,6 +4,7 @@ import { MailboxSection } from '../accounts/MailboxSection';
 import { BarcodesSection } from '../barcodes/BarcodesSection';
 import { StoreSection } from '../billing/StoreSection';
 import { ClockSection } from '../clock/ClockSection';
+import { CoachSection } from '../coach/CoachSection';
 import { DiarySection } from '../diary/DiarySection';
 import { HealthSection } from '../health/HealthSection';
 import { NetworkSection } from '../network/NetworkSection';
@@ -32,6 +33,7 @@ export function DevPanel() {
       <PlatesSection />
       <BarcodesSection />
       <DiarySection />
+      <CoachSection />
       <StoreSection />
       <SupportSection />
       <NotificationsSection />

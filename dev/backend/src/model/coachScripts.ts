@@ -1,10 +1,10 @@
-import { needsProfessionalAdvice } from '@mesura/core/coach/safety';
+import { detectConcern } from '@mesura/core/coach/safety';
 import type { CoachSummary } from '@mesura/core/coach/summary';
 import type { WeeklyStats } from '@mesura/core/coach/weeklyStats';
 import type { Language } from '@mesura/core/language';
 import { foldText } from '@mesura/core/text';
 import { findTopicAdvice } from './coachTopics';
-import { readPromptLanguage, type Script } from './script';
+import { readPromptLanguage, type Script, type ScriptedRequest } from './script';
 
 type Translations = Record<Language, string>;
 
@@ -13,6 +13,11 @@ interface CoachQuestion {
   message?: string;
   lastWeek?: WeeklyStats;
 }
+
+const ACKNOWLEDGEMENT: Translations = {
+  en: 'Thank you for telling me.',
+  es: 'Gracias por contármelo.',
+};
 
 function describeToday({ eaten, target, remaining }: CoachSummary): Translations {
   const proteinG = Math.max(0, remaining.proteinG);
@@ -56,10 +61,7 @@ function reviewWeek(week: WeeklyStats): Translations {
   };
 }
 
-function writeParagraphs({ summary, message = '', lastWeek }: CoachQuestion): Translations[] {
-  if (lastWeek) return [reviewWeek(lastWeek)];
-  if (needsProfessionalAdvice(message))
-    return [{ en: 'Thank you for telling me.', es: 'Gracias por contármelo.' }];
+function writeParagraphs(message: string, summary: CoachSummary): Translations[] {
   // An HTTP client may send a summary in its own shape.
   if (!(summary.eaten && summary.target && summary.remaining && summary.fasting)) {
     const summaryJson = JSON.stringify(summary);
@@ -69,16 +71,30 @@ function writeParagraphs({ summary, message = '', lastWeek }: CoachQuestion): Tr
   return advice ? [advice] : [describeToday(summary), suggestNextStep(message, summary)];
 }
 
-const answerCoachQuestion: Script = (request) => {
-  if (request.schemaName || !request.system.startsWith('You are the coach')) return undefined;
-  const question = JSON.parse(request.turns.at(-1)?.text.split('\n').at(-1) ?? '') as CoachQuestion;
-  const language = readPromptLanguage(request);
-  return writeParagraphs(question)
+const parseQuestion = ({ turns }: ScriptedRequest) =>
+  JSON.parse(turns.at(-1)?.text.split('\n').at(-1) ?? '') as CoachQuestion;
+
+const formatParagraphs = (paragraphs: Translations[], language: Language) =>
+  paragraphs
     .map((paragraph) => paragraph[language])
     .join('\n\n')
     .replace(/\b\d{4}\b/g, (digits) =>
       Number(digits).toLocaleString(language, { useGrouping: true }),
     );
+
+const answerCoachQuestion: Script = (request) => {
+  if (!request.system.startsWith('You are the coach')) return undefined;
+  const { summary, message, lastWeek } = parseQuestion(request);
+  const language = readPromptLanguage(request);
+  if (lastWeek) return formatParagraphs([reviewWeek(lastWeek)], language);
+  if (message === undefined) return undefined;
+
+  const concern = detectConcern(message);
+  const paragraphs = concern ? [ACKNOWLEDGEMENT] : writeParagraphs(message, summary);
+  return JSON.stringify({
+    concern: concern ?? 'none',
+    text: formatParagraphs(paragraphs, language),
+  });
 };
 
 export const coachScripts: Script[] = [answerCoachQuestion];

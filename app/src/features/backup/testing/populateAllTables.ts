@@ -28,7 +28,7 @@ export async function populateAllTables({ clock, coach, db, diary, fasting, pant
     allergens: ['peanut'],
     avoidedFoods: ['kiwi'],
   });
-  await coach.thread.addReply('Well done 💪');
+  await coach.thread.addUnsentMessage('Well done 💪');
   await db.write(async (sql) => {
     await sql.insert(reminders).values({
       id: 'lunch',

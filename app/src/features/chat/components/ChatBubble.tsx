@@ -4,6 +4,8 @@ import { Logo } from '@/components/Logo';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
+export const AVATAR_SIZE = 28;
+
 interface ChatBubbleProps {
   isOwn?: boolean;
   /** A control beside the bubble. */
@@ -15,7 +17,7 @@ export function ChatBubble({ isOwn, action, children }: ChatBubbleProps) {
   const styles = useStyles();
   return (
     <View style={[styles.row, isOwn ? styles.ownRow : !action && styles.otherRow]}>
-      {!isOwn && <Logo size={28} />}
+      {!isOwn && <Logo size={AVATAR_SIZE} />}
       <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>{children}</View>
       {action}
     </View>

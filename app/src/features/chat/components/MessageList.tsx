@@ -21,6 +21,7 @@ interface MessageListProps {
   /** Labels the newest message "Sending" or "Sent". */
   showDeliveryStatus?: boolean;
   renderAction?: (message: ChatMessage) => ReactNode;
+  renderBelowMessage?: (message: ChatMessage) => ReactNode;
   onRetry: (message: ChatMessage) => unknown;
 }
 
@@ -31,6 +32,7 @@ export function MessageList({
   footer,
   showDeliveryStatus = false,
   renderAction,
+  renderBelowMessage,
   onRetry,
 }: MessageListProps) {
   const format = useFormat();
@@ -90,6 +92,7 @@ export function MessageList({
             action={renderAction?.(item)}
             onRetry={onRetry}
           />
+          {renderBelowMessage?.(item)}
         </View>
       )}
     />

@@ -8,25 +8,27 @@ import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 /** A subscriber sees the fair-use count only when this few messages remain. */
 const PRO_COUNT_THRESHOLD = 20;
 
-export function AllowanceChip() {
+export function AllowanceChip({ canOfferUpgrade }: { canOfferUpgrade: boolean }) {
   const { t } = useTranslation(['coach', 'common']);
   const { left, limit } = useAllowance().coach;
   const isPro = useIsPro();
   const openPaywall = usePaywall();
   const isNarrowWindow = useIsNarrowWindow();
   const label = t('messagesLeft', { count: left, limit });
+  const visibleLabel = isNarrowWindow ? `${left}/${limit}` : label;
 
   if (isPro)
     return <Tag tone="gold" label={left > PRO_COUNT_THRESHOLD ? t('common:pro') : label} />;
+  if (!canOfferUpgrade) return <Tag label={visibleLabel} />;
   return (
     <Chip
       accent
       tone={left === 0 ? 'warning' : undefined}
       icon={isNarrowWindow ? MessageCircle : undefined}
-      label={isNarrowWindow ? `${left}/${limit}` : label}
+      label={visibleLabel}
       aria-label={label}
       style={{ maxWidth: '55%' }}
-      onPress={() => openPaywall(left === 0 ? 'coach' : 'settings')}
+      onPress={() => openPaywall('coach')}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
+import { detectConcern } from '@mesura/core/coach/safety';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiResult } from '@/api/failure';
@@ -17,22 +19,27 @@ export function useCoachChat() {
   const openPaywall = usePaywall();
   const getFailureMessage = useFailureMessage();
   const [draft, setDraft] = useState('');
+  const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   // The tab stays mounted for days, and a limit or an outage describes only the day it occurred.
   useEffect(() => calendar.store.subscribe(() => setErrorMessage(null)), [calendar]);
 
-  /** A user who needs the professional advice sees it instead of the Paywall. */
+  /** A message that needs safety advice never opens the Paywall. */
   const offerUpgrade = async (text: string, reason: PaywallReason) =>
-    !(await coach.addAdviceIfNeeded(text)) && openPaywall(reason);
+    !detectConcern(text) && openPaywall(reason);
 
   async function checkCanSend(text: string, isRetry: boolean) {
     const isAtFreeLimit = !subscription.isPro() && subscription.allowance('coach').left === 0;
     // A retry of a charged message is free, which only the server can tell.
     if (isAtFreeLimit && !isRetry && !(await offerUpgrade(text, 'coach'))) return false;
-    if (await requireConsent()) return true;
-    await coach.addAdviceIfNeeded(text);
-    return false;
+    return requireConsent();
+  }
+
+  /** The thread shows the safety advice below the unsent message. */
+  async function moveDraftToThread(text: string) {
+    await coach.thread.addUnsentMessage(text);
+    setDraft('');
   }
 
   /** Repeats `sendRequest` once if the server asks for Pro and the user then subscribes. */
@@ -41,7 +48,11 @@ export function useCoachChat() {
     sendRequest: () => Promise<ApiResult<unknown>>,
     { isRetry }: { isRetry: boolean } = { isRetry: false },
   ) {
-    if (!(await checkCanSend(text, isRetry))) return;
+    setSubmittedText(text);
+    if (!(await checkCanSend(text, isRetry))) {
+      if (!isRetry && detectConcern(text)) await moveDraftToThread(text);
+      return;
+    }
     setErrorMessage(null);
     let result = await sendRequest();
     if (!result.ok && requiresUpgrade(result.failure)) {
@@ -69,13 +80,17 @@ export function useCoachChat() {
   }
 
   const sending = useAction(sendWithUpgrade);
+  const draftText = draft.trim();
 
   return {
     draft,
     setDraft,
     errorMessage,
     isBusy: sending.busy,
-    sendDraft: () => sending.run(draft, () => submitDraft(draft.trim())),
+    /** True if the input holds a message that the limit, missing consent or its length blocked. */
+    isDraftBlocked:
+      (draftText === submittedText && !sending.busy) || draftText.length > MESSAGE_MAX_LENGTH,
+    sendDraft: () => sending.run(draftText, () => submitDraft(draftText)),
     sendSuggestion: (text: string) => sending.run(text, () => coach.sendMessage(text)),
     retryMessage: (message: ChatMessage) =>
       sending.run(message.text, () => coach.retryMessage(message), { isRetry: true }),

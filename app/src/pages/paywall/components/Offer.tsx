@@ -14,6 +14,7 @@ import { OfferFooter } from './OfferFooter';
 
 /** The safe-area height that shows the whole offer without scrolling, at the default font size. */
 const FULL_LAYOUT_HEIGHT = 730;
+const COACH_REASONS: PaywallReason[] = ['coach', 'weeklyReview'];
 
 function ReasonEmblem({ reason }: { reason: PaywallReason }) {
   const icon = benefits.find(({ id }) => id === reason)?.icon ?? Sparkles;
@@ -33,7 +34,7 @@ export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: Pay
     <HeroScreen
       emblem={<ReasonEmblem reason={reason} />}
       {...headline}
-      footer={<OfferFooter paywall={paywall} />}
+      footer={<OfferFooter paywall={paywall} hasHelpLink={COACH_REASONS.includes(reason)} />}
     >
       {!isCompact && <ComparisonTable reason={reason} />}
       {blocker ? (

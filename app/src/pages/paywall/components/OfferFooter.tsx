@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
 import { LimitedFontScale, Text } from '@/components/Text';
+import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { LegalLinks } from '@/features/subscription/components/LegalLinks';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { useManageInStore } from '@/features/subscription/useCheckout';
@@ -46,7 +47,12 @@ function useMainButton(paywall: PaywallState): ButtonProps {
   };
 }
 
-export function OfferFooter({ paywall }: { paywall: PaywallState }) {
+interface OfferFooterProps {
+  paywall: PaywallState;
+  hasHelpLink: boolean;
+}
+
+export function OfferFooter({ paywall, hasHelpLink }: OfferFooterProps) {
   const { t } = useTranslation('subscription');
   const mainButton = useMainButton(paywall);
   const describePlan = usePlanText();
@@ -80,6 +86,7 @@ export function OfferFooter({ paywall }: { paywall: PaywallState }) {
             onPress={paywall.restorePurchases}
           />
         </LegalLinks>
+        {hasHelpLink && <GetHelpLink />}
       </LimitedFontScale>
     </View>
   );
