@@ -1,4 +1,5 @@
 const tests = '\\.test\\.tsx?$|/testing/';
+const BASE_LAYERS = 'api|db|errors|locales|ports|styles';
 const rule = (name, from, to) => ({
   name,
   severity: 'error',
@@ -25,8 +26,16 @@ module.exports = {
     rule('only-navigation-imports-pages', '^app/src/(?!pages|navigation)', {
       path: '^app/src/pages/',
     }),
-    rule('lower-layers-know-no-feature', '^app/src/(db|api|ports|styles|locales)/', {
-      path: '^app/src/(features|components)/',
+    rule('features-know-no-navigator', '^app/src/features/', {
+      path: '^app/src/navigation/',
+      pathNot: '/(params|routeResults|useNavigator)\\.ts$',
+    }),
+    // The runtime holds every feature, so importing it is importing them.
+    rule('lower-layers-know-no-feature', `^app/src/(components|hooks|${BASE_LAYERS})/`, {
+      path: '^app/src/(features|navigation|runtime)/',
+    }),
+    rule('base-layers-know-no-component', `^app/src/(${BASE_LAYERS})/`, {
+      path: '^app/src/(components|hooks)/',
     }),
     {
       name: 'no-cycles',

@@ -34,7 +34,7 @@ export function App({ runtime }: { runtime: Runtime }) {
   return (
     <RuntimeProvider runtime={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        <ThemeProvider>
+        <ThemeProvider settings={runtime.settings}>
           <FormatProvider>
             <CrashBoundary>
               <ThemedNavigation />

@@ -1,6 +1,6 @@
 import { useLanguage } from '@/hooks/useLanguage';
+import { usePickers } from '@/hooks/usePickers';
 import type { DayPickerProps } from '@/ports/pickers';
-import { useRuntime } from '@/runtime/context';
 import { useTheme } from '@/styles/theme';
 import { PickerRow, type PickerLabel } from './PickerRow';
 
@@ -8,7 +8,7 @@ type DayFieldProps = PickerLabel &
   Omit<DayPickerProps, 'accessibilityLabel' | 'language' | 'scheme'>;
 
 export function DayField({ label, hideLabel, ...props }: DayFieldProps) {
-  const { DayPicker } = useRuntime().services.pickers;
+  const { DayPicker } = usePickers();
   return (
     <PickerRow label={label} hideLabel={hideLabel}>
       <DayPicker

@@ -1,15 +1,13 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { useSetting } from '@/db/settings';
-import { useRuntime } from '@/runtime/context';
+import { useSetting, type Settings } from '@/db/settings';
 import { appearanceSetting } from '@/styles/appearance';
 import { ThemeContext, themes } from '@/styles/theme';
 
 export const useSystemTheme = () => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
 
 /** Follows the appearance chosen in Settings. */
-export function ThemeProvider({ children }: { children: ReactNode }) {
-  const { settings } = useRuntime();
+export function ThemeProvider({ settings, children }: { settings: Settings; children: ReactNode }) {
   const choice = useSetting(useMemo(() => appearanceSetting(settings), [settings]));
   const systemTheme = useSystemTheme();
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useLanguage } from '@/hooks/useLanguage';
+import { usePickers } from '@/hooks/usePickers';
 import type { TimePickerProps } from '@/ports/pickers';
-import { useRuntime } from '@/runtime/context';
 import { useTheme } from '@/styles/theme';
 import { PickerRow, type PickerLabel } from './PickerRow';
 
@@ -8,7 +8,7 @@ type TimeFieldProps = PickerLabel &
   Omit<TimePickerProps, 'accessibilityLabel' | 'language' | 'scheme'>;
 
 export function TimeField({ label, hideLabel, ...props }: TimeFieldProps) {
-  const { TimePicker } = useRuntime().services.pickers;
+  const { TimePicker } = usePickers();
   return (
     <PickerRow label={label} hideLabel={hideLabel}>
       <TimePicker

@@ -5,9 +5,8 @@ import { useSetting } from '@/db/settings';
 import { OnboardingPage } from '@/pages/onboarding';
 import { WelcomePage } from '@/pages/welcome';
 import { useRuntime } from '@/runtime/context';
-import { getDefaultPresentation } from './getDefaultPresentation';
 import { PageFrame } from './PageFrame';
-import { screens, type ScreenEntry } from './screens';
+import { getDefaultPresentation, screens, type ScreenEntry } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();

@@ -1,5 +1,7 @@
+import type { LabelReply } from '@mesura/core/contract/label';
 import type { Day } from '@mesura/core/days';
 import type { Placement } from '@mesura/core/diary/entry';
+import type { Portion } from '@mesura/core/diary/portion';
 import type { LegalDocumentName } from '@mesura/core/legal/document';
 import type { Slot } from '@mesura/core/nutrition';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -20,6 +22,14 @@ export type PaywallReason =
   | 'earlyAccess'
   | 'settings';
 
+/** What each page that is opened with `useRequestResult` returns. */
+export type RouteResults = {
+  PickFood: Portion[];
+  ScanLabel: LabelReply;
+};
+
+export type ResultRequest = { requestId: string };
+
 export type TabParams = {
   Today: undefined;
   Fasting: undefined;
@@ -35,8 +45,7 @@ export type RouteParams = {
   AddFood: { slot?: Slot } | undefined;
   ManualEntry: Placement & { barcode?: string; name?: string };
   Search: Placement;
-  /** Opened through `usePickFoods`, which gets the choice back. */
-  PickFood: { query?: string; single?: boolean };
+  PickFood: ResultRequest & { query?: string; single?: boolean };
   EditEntry: { id: string };
   Meal: { id: string };
   /** Without an `id`, a new Food. With a `barcode`, it starts from that bundled product. */
@@ -46,8 +55,7 @@ export type RouteParams = {
   DescribeMeal: ScanTarget;
 
   ScanBarcode: Placement;
-  /** Opened by LabelScanCard, which receives the result. */
-  ScanLabel: undefined;
+  ScanLabel: ResultRequest;
 
   /** With `entry`, the sheet edits that entry. */
   AddWeight: { entry: WeightEntry } | undefined;

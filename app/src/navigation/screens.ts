@@ -1,3 +1,4 @@
+import type { Route } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { AboutPage } from '@/pages/about';
@@ -102,3 +103,18 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
 
   Backup: { page: () => BackupPage },
 };
+
+function isModalRoute({ name }: Route<string>) {
+  const screensByName: Record<string, ScreenEntry<never>> = screens;
+  return screensByName[name]?.options?.presentation !== undefined;
+}
+
+/**
+ * On iOS, a route above a modal defaults to a page sheet. KeyboardAvoidingView does not account
+ * for the sheet's top offset, so the keyboard would cover the page's footer.
+ */
+export function getDefaultPresentation(routes: Route<string>[], routeKey: string) {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  const isAboveModal = routes.some((route, index) => index < routeIndex && isModalRoute(route));
+  return isAboveModal ? 'fullScreenModal' : undefined;
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  deliveryDays,
   MAX_RECENT_TEXT_COUNT,
   NOTIFICATION_BODY_MAX_LENGTH,
   NOTIFICATION_TITLE_MAX_LENGTH,
@@ -10,7 +11,7 @@ import { coachSummary } from './coach';
 import { defineEndpoint } from './endpoint';
 
 const delivery = z.object({
-  day: z.enum(['today', 'tomorrow']),
+  day: z.enum(deliveryDays),
   time: z.iso.time({ precision: -1 }),
   isFasting: z.boolean().describe('Whether the fast in the summary is still short of its goal.'),
 });

@@ -1,10 +1,12 @@
 import type { CoachSummary } from '../coach/summary';
-import type { Delivery } from '../contract/notifications';
 import { foldText } from '../text';
 
 export const NOTIFICATION_TITLE_MAX_LENGTH = 60;
 export const NOTIFICATION_BODY_MAX_LENGTH = 240;
 export const MAX_RECENT_TEXT_COUNT = 20;
+
+export const deliveryDays = ['today', 'tomorrow'] as const;
+type DeliveryDay = (typeof deliveryDays)[number];
 
 /** Two texts are the same message when the Jaccard index of their words reaches this value. */
 const REPEAT_SIMILARITY = 0.7;
@@ -28,7 +30,7 @@ function extractFigures(text: string): number[] {
 }
 
 /** Totals, the streak and the trend expire at midnight; elapsed fasting time is never stable. */
-function listStableFigures(summary: CoachSummary, day: Delivery['day']): number[] {
+function listStableFigures(summary: CoachSummary, day: DeliveryDay): number[] {
   const { target, eaten, remaining, fasting, weight } = summary;
   const targets = [
     ...Object.values(target),
@@ -43,7 +45,7 @@ function listStableFigures(summary: CoachSummary, day: Delivery['day']): number[
 }
 
 /** Whether every number in `text` comes from `summary` and still holds on the day of delivery. */
-export function hasOnlyStableFigures(text: string, summary: CoachSummary, day: Delivery['day']) {
+export function hasOnlyStableFigures(text: string, summary: CoachSummary, day: DeliveryDay) {
   const stableFigures = listStableFigures(summary, day);
   return extractFigures(text).every((figure) => stableFigures.includes(figure));
 }

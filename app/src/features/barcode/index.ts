@@ -2,7 +2,6 @@ import { buildServing, findBundledProduct, type Product } from '@mesura/core/bar
 import { scanLabel, type LabelReply } from '@mesura/core/contract/label';
 import { servingOfFood } from '@mesura/core/diary/food';
 import type { Portion } from '@mesura/core/diary/portion';
-import { createStore } from 'zustand';
 import type { FoodsFeature } from '@/features/foods';
 import { createScanSession, type ScanRequest } from '@/features/scan/session';
 import type { SubscriptionFeature } from '@/features/subscription';
@@ -28,8 +27,6 @@ export function createBarcodes({ api, foods, newId, services, subscription }: Ba
   }
 
   return {
-    /** Holds the result of the ScanLabel page until the form that opened it reads it. */
-    labelStore: createStore<{ label: LabelReply | null }>(() => ({ label: null })),
     createLabelSession: () =>
       createScanSession<LabelReply>({ files, sendRequest: readLabel, generateId: newId }),
 

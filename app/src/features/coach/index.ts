@@ -3,6 +3,7 @@ import { coachMessage, coachReview } from '@mesura/core/contract/coach';
 import type { DietaryRestrictions } from '@mesura/core/diet/restrictions';
 import type { ApiFailure } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
+import { getPaywallReason, PAYWALL_REASONS } from '@/features/subscription/paywallReasons';
 import { createChatThread } from '../chat/thread';
 import type { CoachDeps } from './deps';
 import { buildRequest, isSummaryOutdated, type CoachRequest } from './requests';
@@ -15,7 +16,7 @@ const parseRequest = ({ requestBody }: ChatMessage) =>
   requestBody === null ? null : (JSON.parse(requestBody) as CoachRequest);
 
 export const requiresUpgrade = (failure: ApiFailure) =>
-  failure.kind === 'proRequired' || (failure.kind === 'limit' && failure.reason === 'free_limit');
+  getPaywallReason(PAYWALL_REASONS.coach, failure) !== undefined;
 
 export function createCoach(deps: CoachDeps) {
   const { api, newId, subscription } = deps;

@@ -1,18 +1,12 @@
 import { foodValuesOf, type Food } from '@mesura/core/diary/food';
 import { per100gOf, type Portion } from '@mesura/core/diary/portion';
 import { and, desc, eq, inArray, isNull, type SQL } from 'drizzle-orm';
-import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Sql } from '@/db/database';
 import { foods } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
 
 export type FoodsFeature = ReturnType<typeof createFoods>;
-
-interface FoodsState {
-  /** The result of the PickFood page, until `usePickFoods` reads it. */
-  picked: Portion[];
-}
 
 const readFoods = async (sql: Sql, which?: SQL): Promise<Food[]> =>
   sql.select().from(foods).where(which).orderBy(desc(foods.lastUsedAt));
@@ -27,7 +21,6 @@ async function findSame(sql: Sql, { barcode, name, per100g, unweighed = false }:
 }
 
 export function createFoods({ clock, db, events, newId }: Foundation) {
-  const store = createStore<FoodsState>(() => ({ picked: [] }));
   const findOne = async (which: SQL) => (await db.read((sql) => readFoods(sql, which)))[0] ?? null;
 
   async function writeFoods<Result>(work: (sql: Sql) => PromiseLike<Result>) {
@@ -48,7 +41,6 @@ export function createFoods({ clock, db, events, newId }: Foundation) {
   }
 
   return {
-    store,
     /** Last used first. */
     all: () => db.read((sql) => readFoods(sql)),
     byId: (id: string) => findOne(eq(foods.id, id)),

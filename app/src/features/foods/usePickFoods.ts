@@ -1,20 +1,8 @@
-import type { Portion } from '@mesura/core/diary/portion';
-import { useCallback } from 'react';
-import type { RouteParams } from '@/navigation/params';
-import { useVisit } from '@/navigation/useNavigator';
-import { useRuntime } from '@/runtime/context';
+import { useRequestResult } from '@/navigation/routeResults';
 
-/** Opens Search and resolves to what the user chose, which is nothing if they went back. */
+/** Opens Search and resolves to the chosen portions, or to none if the user goes back. */
 export function usePickFoods() {
-  const { foods } = useRuntime();
-  const visit = useVisit();
-  return useCallback(
-    async (options: RouteParams['PickFood'] = {}): Promise<Portion[]> => {
-      await visit('PickFood', options);
-      const { picked } = foods.store.getState();
-      foods.store.setState({ picked: [] });
-      return picked;
-    },
-    [foods, visit],
-  );
+  const requestFoods = useRequestResult('PickFood');
+  return async (...params: Parameters<typeof requestFoods>) =>
+    (await requestFoods(...params)) ?? [];
 }

@@ -1,7 +1,7 @@
 import type { Day } from '@mesura/core/days';
 import { DEFAULT_QUIET_HOURS, type QuietHours } from '@mesura/core/reminders/quietHours';
 import type { Habit, Reminder, ScheduledReminder } from '@mesura/core/reminders/reminder';
-import { gte } from 'drizzle-orm';
+import { gte, sql as raw } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { foodEntries } from '@/db/schema/diary';
 import { weightEntries } from '@/db/schema/habits';
@@ -12,12 +12,17 @@ export interface ReminderSettings {
   quietHours: QuietHours;
 }
 
+/** One query, because it runs before the first screen. */
 export async function readSettings(sql: Sql): Promise<ReminderSettings> {
   const { startTime, endTime, enabled } = quietHours;
-  const [savedQuietHours] = await sql.select({ startTime, endTime, enabled }).from(quietHours);
+  const rows = await sql
+    .select({ reminder: reminders, quietHours: { startTime, endTime, enabled } })
+    .from(raw`(select 1)`)
+    .leftJoin(quietHours, raw`true`)
+    .leftJoin(reminders, raw`true`);
   return {
-    reminders: await sql.select().from(reminders),
-    quietHours: savedQuietHours ?? DEFAULT_QUIET_HOURS,
+    reminders: rows.flatMap(({ reminder }) => reminder ?? []),
+    quietHours: rows[0]?.quietHours ?? DEFAULT_QUIET_HOURS,
   };
 }
 

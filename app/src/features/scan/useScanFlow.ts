@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
-import { usePaywall } from '@/features/subscription/hooks';
+import { usePaywallRetry } from '@/features/subscription/hooks';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { deletePhoto } from './photos';
-import { getPaywallReason } from './recognizer';
 import type { DescriptionSource, ScanSession } from './session';
 
 export type ScanFlow = ReturnType<typeof useMealScanFlow>;
@@ -18,15 +17,13 @@ export function useScanFlow<Reply, Description extends DescriptionSource>(
   const { services } = useRuntime();
   const navigation = useNavigator();
   const requireAiConsent = useRequireAiConsent();
-  const openPaywall = usePaywall();
+  const { retryAfterPaywall } = usePaywallRetry('scan');
   const [session] = useState(createSession);
   useEffect(() => session.reset, [session]);
 
-  /** If Pro would resolve the current failure, opens the Paywall and retries after a purchase. */
   async function offerUpgrade() {
     const state = session.store.getState();
-    const reason = state.stage === 'failed' && getPaywallReason(state.failure);
-    if (reason && (await openPaywall(reason))) await session.retry();
+    if (state.stage === 'failed') await retryAfterPaywall(state.failure, session.retry);
   }
 
   async function submitPhoto(sourceUri: string, note = '') {

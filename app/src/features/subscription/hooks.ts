@@ -1,11 +1,13 @@
 import { isProStatus } from '@mesura/core/subscription/entitlement';
 import { useCallback } from 'react';
+import type { ApiResult } from '@/api/failure';
 import { useSetting } from '@/db/settings';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import type { PaywallReason } from '@/navigation/params';
 import { useVisit } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { readMeter } from '.';
+import { getPaywallReason, PAYWALL_REASONS } from './paywallReasons';
 
 export const useIsPro = () =>
   useScreenStore(useRuntime().subscription.store, (state) => state.isPro);
@@ -47,4 +49,26 @@ export function usePaywall() {
     },
     [subscription, visit],
   );
+}
+
+/** Opens the Paywall when Pro would resolve a failed request, and retries once after a purchase. */
+export function usePaywallRetry(feature: keyof typeof PAYWALL_REASONS) {
+  const openPaywall = usePaywall();
+
+  /** Resolves to undefined if `retry` did not run. */
+  async function retryAfterPaywall<Result>(
+    failure: { kind: string },
+    retry: () => Promise<Result>,
+  ) {
+    const reason = getPaywallReason(PAYWALL_REASONS[feature], failure);
+    return reason && (await openPaywall(reason)) ? retry() : undefined;
+  }
+
+  async function sendWithPaywall<Value>(sendRequest: () => Promise<ApiResult<Value>>) {
+    const result = await sendRequest();
+    if (result.ok) return result;
+    return (await retryAfterPaywall(result.failure, sendRequest)) ?? result;
+  }
+
+  return { sendWithPaywall, retryAfterPaywall };
 }

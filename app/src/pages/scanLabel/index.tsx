@@ -7,9 +7,9 @@ import { ScanHeader } from '@/features/scan/components/ScanHeader';
 import type { PageProps } from '@/navigation/params';
 import { getLabelErrorCode, useLabelScan } from './hooks/useLabelScan';
 
-export function ScanLabelPage({ navigation }: PageProps<'ScanLabel'>) {
+export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
   const { t } = useTranslation('barcode');
-  const flow = useLabelScan();
+  const flow = useLabelScan(route);
   const { state } = flow;
   const manualAction = {
     label: t('label.typeValues'),

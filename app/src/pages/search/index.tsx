@@ -6,6 +6,7 @@ import { LoggingHeader } from '@/features/diary/components/LoggingHeader';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PageProps } from '@/navigation/params';
+import { returnResult } from '@/navigation/routeResults';
 import { useRuntime } from '@/runtime/context';
 import { FoodSearch } from './components/FoodSearch';
 import { SelectionBar } from './components/SelectionBar';
@@ -46,12 +47,11 @@ export function SearchPage({ route }: PageProps<'Search'>) {
 export function PickFoodPage({ navigation, route }: PageProps<'PickFood'>) {
   const { query, single } = route.params;
   const { t } = useTranslation(['search', 'common']);
-  const { foods } = useRuntime();
   const selection = useSelection();
   const allowLeaving = useLeaveGuard(!selection.isEmpty);
 
-  function returnPortions(picked: Portion[]) {
-    foods.store.setState({ picked });
+  function returnPortions(portions: Portion[]) {
+    returnResult(route, portions);
     allowLeaving();
     navigation.goBack();
   }

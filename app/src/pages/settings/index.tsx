@@ -1,31 +1,33 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { DeleteAccountRow } from '@/features/account/components/DeleteAccountRow';
+import { MembershipSummary } from '@/features/subscription/components/MembershipSummary';
+import type { PageProps } from '@/navigation/params';
 import { space } from '@/styles/tokens';
-import { AboutRow } from './components/AboutRow';
 import { AccountHeader } from './components/AccountHeader';
 import { AiConsentRow } from './components/AiConsentRow';
 import { AiNotificationsRow } from './components/AiNotificationsRow';
-import { BackupRow } from './components/BackupRow';
 import { DietRow } from './components/DietRow';
 import { GetHelpRow } from './components/GetHelpRow';
 import { GoalsRow } from './components/GoalsRow';
 import { HealthSyncRow } from './components/HealthSyncRow';
-import { MembershipCard } from './components/MembershipCard';
 import { PreferenceRows } from './components/PreferenceRows';
 import { ReminderRows } from './components/ReminderRows';
 import { SubscriptionRows } from './components/SubscriptionRows';
 import { SupportRow } from './components/SupportRow';
 
-export function SettingsPage() {
-  const { t } = useTranslation('settings');
+export function SettingsPage({ navigation }: PageProps<'Settings'>) {
+  const { t } = useTranslation(['settings', 'backup']);
   return (
     <Screen header={<PageHeader title={t('title')} />} gap={space.md}>
       <AccountHeader />
-      <MembershipCard />
+      <MembershipSummary onManage={() => navigation.navigate('Subscription')} />
       <ListGroup>
         <GoalsRow />
         <DietRow />
@@ -40,11 +42,20 @@ export function SettingsPage() {
         <SubscriptionRows />
         <SupportRow />
         <GetHelpRow />
-        <AboutRow />
+        <ListRow
+          icon={Info}
+          tone="protein"
+          title={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
       </ListGroup>
       <ListGroup>
         <AiConsentRow />
-        <BackupRow />
+        <ListRow
+          icon={ArrowDownUp}
+          title={t('backup:title')}
+          onPress={() => navigation.navigate('Backup')}
+        />
         <DeleteAccountRow />
       </ListGroup>
       <Text variant="caption" color="secondary" align="center">

@@ -1,5 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList, usePaging } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
@@ -7,7 +9,18 @@ import { Screen } from '@/components/Screen';
 import { WeightRow } from '@/features/weight/components/WeightRow';
 import { useWeightEntries } from '@/features/weight/hooks';
 import type { PageProps } from '@/navigation/params';
-import { EmptyWeightEntries } from './components/EmptyWeightEntries';
+
+function EmptyWeightEntries() {
+  const { t } = useTranslation('progress');
+  return (
+    <EmptyState
+      icon={Weight}
+      tone="protein"
+      title={t('entries.emptyTitle')}
+      message={t('entries.emptyMessage')}
+    />
+  );
+}
 
 export function WeightEntriesPage({ navigation }: PageProps<'WeightEntries'>) {
   const { t } = useTranslation('progress');

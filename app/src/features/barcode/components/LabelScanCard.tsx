@@ -12,17 +12,16 @@ import type { FoodForm } from '@/features/foods/useFoodForm';
 import { useAllowance, usePaywall } from '@/features/subscription/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useVisit } from '@/navigation/useNavigator';
-import { useOnline, useRuntime } from '@/runtime/context';
+import { useRequestResult } from '@/navigation/routeResults';
+import { useOnline } from '@/runtime/context';
 
 /** Opens the ScanLabel page and fills `form` with its result. */
 export function LabelScanCard({ form }: { form: FoodForm }) {
   const { t } = useTranslation(['barcode', 'common']);
-  const { labelStore } = useRuntime().barcodes;
   const { left, limit } = useAllowance().scans;
   const isOnline = useOnline();
   const openPaywall = usePaywall();
-  const visit = useVisit();
+  const requestLabel = useRequestResult('ScanLabel');
   const [isFilled, setFilled] = useState(false);
   useAnnouncement(isFilled ? t('label.filled') : null);
 
@@ -31,9 +30,7 @@ export function LabelScanCard({ form }: { form: FoodForm }) {
     const hasAccess = left > 0 || (await openPaywall('scans'));
     if (!hasAccess) return;
 
-    labelStore.setState({ label: null });
-    await visit('ScanLabel', undefined);
-    const { label } = labelStore.getState();
+    const label = await requestLabel();
     if (!label) return;
 
     form.setValues({ basis: 'per100g', nutrients: label.per100g });

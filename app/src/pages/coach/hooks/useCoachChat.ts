@@ -6,10 +6,9 @@ import type { ApiResult } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
 import { requiresUpgrade } from '@/features/coach';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
-import { usePaywall } from '@/features/subscription/hooks';
+import { usePaywall, usePaywallRetry } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useAction } from '@/hooks/useAction';
-import type { PaywallReason } from '@/navigation/params';
 import { useRuntime } from '@/runtime/context';
 
 export function useCoachChat() {
@@ -17,6 +16,7 @@ export function useCoachChat() {
   const { calendar, coach, subscription } = useRuntime();
   const requireConsent = useRequireAiConsent();
   const openPaywall = usePaywall();
+  const { sendWithPaywall } = usePaywallRetry('coach');
   const getFailureMessage = useFailureMessage();
   const [draft, setDraft] = useState('');
   const [submittedText, setSubmittedText] = useState<string | null>(null);
@@ -26,13 +26,15 @@ export function useCoachChat() {
   useEffect(() => calendar.store.subscribe(() => setErrorMessage(null)), [calendar]);
 
   /** A message that needs safety advice never opens the Paywall. */
-  const offerUpgrade = async (text: string, reason: PaywallReason) =>
-    !detectConcern(text) && openPaywall(reason);
+  const canOfferPro = (text: string) => !detectConcern(text);
 
   async function checkCanSend(text: string, isRetry: boolean) {
     const isAtFreeLimit = !subscription.isPro() && subscription.allowance('coach').left === 0;
     // A retry of a charged message is free, which only the server can tell.
-    if (isAtFreeLimit && !isRetry && !(await offerUpgrade(text, 'coach'))) return false;
+    if (isAtFreeLimit && !isRetry) {
+      const hasUpgraded = canOfferPro(text) && (await openPaywall('coach'));
+      if (!hasUpgraded) return false;
+    }
     return requireConsent();
   }
 
@@ -42,8 +44,7 @@ export function useCoachChat() {
     setDraft('');
   }
 
-  /** Repeats `sendRequest` once if the server asks for Pro and the user then subscribes. */
-  async function sendWithUpgrade(
+  async function sendText(
     text: string,
     sendRequest: () => Promise<ApiResult<unknown>>,
     { isRetry }: { isRetry: boolean } = { isRetry: false },
@@ -54,15 +55,10 @@ export function useCoachChat() {
       return;
     }
     setErrorMessage(null);
-    let result = await sendRequest();
-    if (!result.ok && requiresUpgrade(result.failure)) {
-      const reason = result.failure.kind === 'proRequired' ? 'weeklyReview' : 'coach';
-      if (!(await offerUpgrade(text, reason))) return;
-      result = await sendRequest();
-    }
+    const result = await (canOfferPro(text) ? sendWithPaywall(sendRequest) : sendRequest());
+    if (result.ok || requiresUpgrade(result.failure)) return;
     // The page has its own offline banner.
-    if (!result.ok && result.failure.kind !== 'offline')
-      setErrorMessage(getFailureMessage(result.failure));
+    if (result.failure.kind !== 'offline') setErrorMessage(getFailureMessage(result.failure));
   }
 
   /** The text returns to the input whenever the thread did not keep it. */
@@ -79,7 +75,7 @@ export function useCoachChat() {
     }
   }
 
-  const sending = useAction(sendWithUpgrade);
+  const sending = useAction(sendText);
   const draftText = draft.trim();
 
   return {

@@ -5,7 +5,7 @@ import type { ApiFailure } from '@/api/failure';
 import { showToast } from '@/components/Toast';
 import { useCoachSummary } from '@/features/coach/hooks';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
-import { usePaywall } from '@/features/subscription/hooks';
+import { usePaywall, usePaywallRetry } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
@@ -16,6 +16,7 @@ export function useMealIdeas() {
   const { pantry, subscription } = useRuntime();
   const today = useToday();
   const openPaywall = usePaywall();
+  const { sendWithPaywall } = usePaywallRetry('ideas');
   const requireConsent = useRequireAiConsent();
   const getFailureMessage = useFailureMessage();
   const { data: summary } = useCoachSummary();
@@ -43,9 +44,7 @@ export function useMealIdeas() {
     if (!subscription.isPro() && !(await openPaywall('ideas'))) return;
     if (!(await requireConsent())) return;
 
-    const result = await fetchIdeas();
-    const hasProEnded = !result.ok && result.failure.kind === 'proRequired';
-    if (hasProEnded && (await openPaywall('ideas'))) await fetchIdeas();
+    await sendWithPaywall(fetchIdeas);
   });
 
   return {

@@ -2,6 +2,8 @@ import { LABEL_ERROR_CODES } from '@mesura/core/contract/label';
 import { useEffect } from 'react';
 import type { ScanFailure } from '@/features/scan/session';
 import { useScanFlow } from '@/features/scan/useScanFlow';
+import type { PageProps } from '@/navigation/params';
+import { returnResult } from '@/navigation/routeResults';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 
@@ -12,18 +14,18 @@ export function getLabelErrorCode(failure: ScanFailure) {
   return labelCode ?? LABEL_ERROR_CODES.noLabel;
 }
 
-/** A scan flow that, on success, stores the label and returns to the form for the review. */
-export function useLabelScan() {
-  const { createLabelSession, labelStore } = useRuntime().barcodes;
+/** A scan flow that, on success, returns the label to the form that opened `route`. */
+export function useLabelScan(route: PageProps<'ScanLabel'>['route']) {
+  const { createLabelSession } = useRuntime().barcodes;
   const navigation = useNavigator();
   const flow = useScanFlow(createLabelSession);
   const label = flow.state.stage === 'review' ? flow.state.reply : null;
 
   useEffect(() => {
     if (!label) return;
-    labelStore.setState({ label });
+    returnResult(route, label);
     navigation.pop();
-  }, [label, labelStore, navigation]);
+  }, [label, navigation, route]);
 
   return flow;
 }
