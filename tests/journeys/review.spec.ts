@@ -12,13 +12,19 @@ async function typeRiceGrams({ app, page }, grams) {
   await app.tap('Done');
 }
 
+async function enterTotalWeight({ app, page }, grams) {
+  await page.getByRole('switch', { name: 'I weighed it' }).tap();
+  await page.getByRole('textbox', { name: 'Total weight' }).fill(grams);
+  await app.tap('Done');
+}
+
 async function submitFix({ app, page }, words) {
   await app.tap('Fix it');
   await page.getByRole('textbox', { name: "What's wrong?" }).fill(words);
   await app.tap('Update meal');
 }
 
-// The sample plate: salmon 288, rice 208, broccoli 28, sauce 82 and oil 44, in all 650 kcal in 415 g.
+// The sample plate: salmon 288, rice 208, broccoli 28 and sauce 126 (44 of it oil): 650 kcal in 415 g.
 test.beforeEach(async ({ app, page }) => {
   await app.open();
   await grantConsent(page);
@@ -29,7 +35,7 @@ test.beforeEach(async ({ app, page }) => {
 test('selecting an alternative replaces the low-confidence item', async ({ app, page }) => {
   await app.tap('1 to check');
   await app.tap('Tzatziki');
-  await expect(getReviewItem(page, 'Tzatziki')).toContainText('30 g');
+  await expect(getReviewItem(page, 'Tzatziki')).toContainText('35 g');
   await expect(app.button('1 to check')).toBeHidden();
 });
 
@@ -76,10 +82,19 @@ test('an oil level replaces the estimated oil', async ({ page }) => {
 });
 
 test('a weighed total rescales the items', async ({ app, page }) => {
-  await page.getByRole('switch', { name: 'I weighed it' }).tap();
-  await page.getByRole('textbox', { name: 'Total weight' }).fill('830');
-  await app.tap('Done');
+  await enterTotalWeight({ app, page }, '830');
   await expect(app.button('White rice: 320 g')).toBeVisible();
+});
+
+test('removing a food from a weighed plate asks whether it was on the scale', async ({
+  app,
+  page,
+}) => {
+  await enterTotalWeight({ app, page }, '415');
+  await submitFix({ app, page }, 'no broccoli');
+  await app.tap('Yes, I left it');
+  await expect(app.text(/on the scale/)).toBeHidden();
+  await expectMealKcal(page, 650 - 28);
 });
 
 test('the uneaten share can be logged from Quick add', async ({ app, page }) => {
@@ -96,6 +111,18 @@ test('a fix changes the foods and keeps an edited amount', async ({ app, page })
   await submitFix({ app, page }, "that's quinoa, and there's no broccoli");
   await expect(app.button('Quinoa: 180.5 g')).toBeVisible();
   await expect(getReviewItem(page, 'Broccoli')).toBeHidden();
+});
+
+test('a fix lists its changes and can be undone', async ({ app, page }) => {
+  await submitFix({ app, page }, "that's quinoa");
+  await expect(app.text('White rice → Quinoa')).toBeInViewport();
+  await app.tap('Undo');
+  await expect(app.button('White rice: 160 g')).toBeVisible();
+});
+
+test('a fix that changes nothing says so', async ({ app, page }) => {
+  await submitFix({ app, page }, 'looks good');
+  await expect(app.text(/changed nothing, so it didn't use a fix/)).toBeVisible();
 });
 
 test('a fix uses no additional scan', async ({ app, page }) => {
@@ -130,7 +157,7 @@ test('a double tap on Save stores the meal once', async ({ page }) => {
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   await expectEatenKcal(page, 650);
   expect(await page.evaluate(() => mesuraDev.runtime.diary.entriesOn('2027-01-07'))).toHaveLength(
-    5,
+    4,
   );
 });
 

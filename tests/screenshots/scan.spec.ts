@@ -100,7 +100,19 @@ test('scan review', async ({ app, page, captureScreen, t }) => {
 
   await app.tap(t('review:fix.title'));
   await captureScreen('review-fix');
-  await app.tap(t('close'));
+  await page.getByRole('textbox').fill('OK');
+  await app.tap(t('review:fix.submit'));
+  await expect(app.text(t('review:fix.unchangedFree'))).toBeVisible();
+  await captureScreen('review-fix-unchanged');
+  await page.getByRole('textbox').fill('120 g quinoa, no broccoli, banana');
+  await app.tap(t('review:fix.submit'));
+  await expect(app.button(t('review:fix.dismiss'))).toBeInViewport();
+  await captureScreen('review-fix-changes');
+  await app.tap(t('review:weight.question.removed.yes'));
+  await page
+    .getByRole('group', { name: t('review:fix.applied') })
+    .getByRole('button', { name: t('undo') })
+    .tap();
   await getSaveButton(page).tap();
 
   await scanWithCamera(page);

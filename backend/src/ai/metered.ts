@@ -15,11 +15,12 @@ const SETTLING_MS = 5000;
 
 type AiVisit = Visit & { input: object & { requestId?: string }; file?: Buffer };
 
-/** Runs a route's work with the model. It uses the allowance only if `work` returns. */
+/** Runs a route's work with the model. Only a chargeable result uses the allowance. */
 export type Metered = <Result>(
   call: AiVisit,
   feature: AiFeature,
   work: (ask: Ask, plan: { isPro: boolean }) => Promise<Result>,
+  isChargeable?: (result: Result) => boolean,
 ) => Promise<Result>;
 
 /** Keyed with the caller's token, which is never stored, so the database cannot confirm a guess. */
@@ -52,7 +53,7 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
     return { id, pro };
   }
 
-  return async (call, feature, work) => {
+  return async (call, feature, work, isChargeable = () => true) => {
     const timeoutMs = aiFeatures[feature].timeoutMs ?? settings.model.scanTimeoutMs;
     // On Node 20, AbortSignal.any lets an AbortSignal.timeout be collected before it fires.
     const deadline = new AbortController();
@@ -70,7 +71,7 @@ export function createMetered(context: Omit<Context, 'metered'>): Metered {
         return model.complete(request, signal);
       };
       const result = await work(ask, { isPro: pro });
-      if (!call.signal.aborted) outcome = 'succeeded';
+      if (!call.signal.aborted && isChargeable(result)) outcome = 'succeeded';
       return result;
     } catch (error) {
       if (error instanceof BudgetSpentError) outcome = 'refused';

@@ -8,18 +8,18 @@ export const withoutReasoning = (text: string) =>
     .replace(/<think(?:ing)?>[\s\S]*$/i, '')
     .trim();
 
-/** Each outermost `{…}`. One that never closes yields nothing, so a cut-off reply is not half read. */
-function* objectsIn(text: string) {
-  const opening = /\{\s*"/g;
-  const token = /"(?:[^"\\]|\\[\s\S])*"?|[{}]/g;
+/** Yields each outermost object or array of objects. An unclosed one ends the search. */
+function* extractJsonTexts(text: string) {
+  const opening = /(?:\[\s*)?\{\s*"/g;
+  const token = /"(?:[^"\\]|\\[\s\S])*"?|[{}[\]]/g;
   for (let start = opening.exec(text); start; start = opening.exec(text)) {
     token.lastIndex = start.index;
     let depth = 0;
     do {
       const next = token.exec(text)?.[0];
       if (next === undefined) return;
-      if (next === '{') depth += 1;
-      if (next === '}') depth -= 1;
+      if (next === '{' || next === '[') depth += 1;
+      if (next === '}' || next === ']') depth -= 1;
     } while (depth > 0);
     opening.lastIndex = token.lastIndex;
     yield text.slice(start.index, token.lastIndex);
@@ -34,13 +34,16 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Reads a JSON object through fences, reasoning and prose. Of several, the last valid one counts. */
+/** Reads JSON through fences, reasoning and prose. Of several, the last valid one counts. */
 export function readJsonReply<Shape extends z.ZodType>(
   text: string,
   shape: Shape,
 ): z.output<Shape> {
-  const reply = [...objectsIn(withoutReasoning(text))]
-    .map((candidate) => shape.safeParse(parseJson(candidate)))
+  const reply = [...extractJsonTexts(withoutReasoning(text))]
+    .map(parseJson)
+    // An array is either the reply or a wrapper around it.
+    .flatMap((value): unknown[] => (Array.isArray(value) ? [...value, value] : [value]))
+    .map((candidate) => shape.safeParse(candidate))
     .findLast((each) => each.success);
   if (!reply) throw new ModelError('unusable');
   return reply.data;

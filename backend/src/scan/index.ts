@@ -1,5 +1,6 @@
 import { prepareNameLookup } from '@mesura/core/catalogue/nameLookup';
 import { scanDescribe, scanPhoto } from '@mesura/core/contract/scan';
+import { hasChanges } from '@mesura/core/recognition/buildFixReply';
 import type { Context } from '../context';
 import { preparePhoto } from './preparePhoto';
 import { recognizeMeal } from './recognizeMeal';
@@ -11,8 +12,11 @@ export function serveScan({ serve, metered }: Context) {
     scanPhoto,
     (call) => {
       const { note, fix } = call.input;
-      return metered(call, fix ? 'fix' : 'scan', (ask) =>
-        recognizeMeal(ask, { language: call.language, note, fix }, call.file),
+      return metered(
+        call,
+        fix ? 'fix' : 'scan',
+        (ask) => recognizeMeal(ask, { language: call.language, note, fix }, call.file),
+        (meal) => !fix || hasChanges(meal, fix),
       );
     },
     { shrink: preparePhoto },

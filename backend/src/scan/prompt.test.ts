@@ -22,19 +22,35 @@ test('escapes chat template markers', () => {
   expect(buildUserText({ note: INSTRUCTION_NOTE })).not.toMatch(/<\||\[INST]/);
 });
 
-test('replaces client ids with refs in a correction', () => {
-  const fix = { words: 'no cheese', items: [{ id: 'a', name: 'Rice', grams: 150, edited: true }] };
-  expect(JSON.parse(buildUserText({ fix })).correction).toEqual({
+test('shows the model each item’s number, grams, calories and share', () => {
+  const per100g = { kcal: 130, proteinG: 2.7, carbsG: 28.2, fatG: 0.3 };
+  const items = [{ id: 'a', name: 'Rice', grams: 150, per100g, share: 0.5, edited: true }];
+  const { correction } = JSON.parse(buildUserText({ fix: { words: 'no cheese', items } }));
+  expect(correction).toMatchObject({
     words: 'no cheese',
-    items: [{ ref: 1, name: 'Rice', grams: 150, setByUser: true }],
-    removed: [],
+    items: [{ id: 1, name: 'Rice', grams: 150, kcal: 195, share: 0.5, setByUser: true }],
   });
 });
 
-test('requires every property of each object, as strict schema mode demands', () => {
-  const meal = buildMealRequest({ language: 'en' }).schema.json;
-  const item = meal.properties.items.items;
-  for (const object of [meal, item, item.properties.alternatives.items]) {
+test('requests the items before the other fields', () => {
+  const { properties } = buildMealRequest({ language: 'en' }).schema.json;
+  expect(Object.keys(properties)[0]).toBe('items');
+});
+
+function listObjectSchemas(node) {
+  if (typeof node !== 'object' || node === null) return [];
+  return [
+    ...(node.type === 'object' ? [node] : []),
+    ...Object.values(node).flatMap(listObjectSchemas),
+  ];
+}
+
+test.each([
+  ['a scan', undefined],
+  ['a fix', { words: 'no cheese', items: [] }],
+])('the schema of %s requires every property, as strict mode demands', (_, fix) => {
+  expect.hasAssertions();
+  for (const object of listObjectSchemas(buildMealRequest({ language: 'en', fix }).schema.json)) {
     expect(object).toMatchObject({
       required: Object.keys(object.properties),
       additionalProperties: false,

@@ -1,8 +1,9 @@
 import type { ScanReply } from '@mesura/core/contract/scan';
+import { buildFixReply } from '@mesura/core/recognition/buildFixReply';
 import { buildScanReply, type MealInput } from '@mesura/core/recognition/buildScanReply';
 import { scanFailures } from '@mesura/core/recognition/limits';
 import { ImplausibleReplyError } from '@mesura/core/recognition/mealItem';
-import { modelReply } from '@mesura/core/recognition/modelReply';
+import { modelFixReply, modelReply } from '@mesura/core/recognition/modelReply';
 import { ModelError, type Ask } from '../ai/model';
 import { readJsonReply } from '../ai/readReply';
 import { HttpError } from '../http/HttpError';
@@ -12,7 +13,9 @@ import { buildMealRequest } from './prompt';
 export function parseMeal(replyText: string, input: MealInput): ScanReply {
   let meal: ScanReply;
   try {
-    meal = buildScanReply(readJsonReply(replyText, modelReply), input);
+    meal = input.fix
+      ? buildFixReply(readJsonReply(replyText, modelFixReply), input.fix, input.language)
+      : buildScanReply(readJsonReply(replyText, modelReply), input);
   } catch (error) {
     throw error instanceof ImplausibleReplyError ? new ModelError('unusable', error) : error;
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { measures } from '../catalogue/measures';
 import { foodKinds } from '../foodKinds';
 import { GRAMS_RANGE } from '../nutrition';
 import {
@@ -10,6 +11,7 @@ import {
 import { defineEndpoint } from './endpoint';
 
 const amount = z.number().nonnegative();
+const fraction = z.number().min(0).max(1);
 const nutrients = z.object({ kcal: amount, proteinG: amount, carbsG: amount, fatG: amount });
 const grams = z.number().min(GRAMS_RANGE.min).max(GRAMS_RANGE.max);
 const clientId = z.string().min(1).max(64);
@@ -19,38 +21,66 @@ export const scanFood = z.object({
   kind: z.enum(foodKinds),
   per100g: nutrients,
   values: z.enum(['catalogue', 'estimate']).describe("The catalogue's values, or the model's own."),
-  catalogueId: z.string().optional(),
+  catalogueId: z.string().optional().describe('The catalogue food that supplies its portions.'),
 });
 export type ScanFood = z.infer<typeof scanFood>;
 
+const itemChange = z.enum(['food', 'amount', 'share']);
+export type ItemChange = z.infer<typeof itemChange>;
+
+/** The optional fields that a reply returns and a fix sends back. */
+const itemDetails = z
+  .object({
+    count: z.number().positive().describe('How many of `unit` the grams are.'),
+    unit: z.enum(measures),
+    inedibleG: amount.describe('Bone, peel or shell, which `grams` excludes.'),
+    addedFatG: amount.describe('Oil or butter from cooking, which the nutrients include.'),
+    share: fraction.describe('The part eaten. Absent means all of it.'),
+    drink: z.boolean(),
+    cookingOil: z.boolean().describe("The user's own figure for the meal's cooking oil."),
+  })
+  .partial();
+
 const scanItem = scanFood.partial({ kind: true, per100g: true, values: true }).extend({
-  grams,
+  grams: grams.describe('The edible weight as served.'),
   ...nutrients.shape,
-  confidence: z.number().min(0).max(1),
-  id: clientId.optional().describe('After a fix: the item sent that this one continues.'),
-  stated: z.boolean().optional().describe("The amount is the user's own, not an estimate."),
-  cookingOil: z
-    .boolean()
+  confidence: fraction.describe('That the food is identified correctly, whatever its amount.'),
+  ...itemDetails.shape,
+  point: z
+    .object({ photo: z.int().nonnegative(), x: fraction, y: fraction })
     .optional()
-    .describe("The meal's cooking oil. At most one item has it, and the others leave it out."),
+    .describe("The photo's index, and a spot on the food measured from its top left."),
+  stated: z.boolean().optional().describe("The amount is the user's own, not an estimate."),
+  nutrientsStated: z.boolean().optional().describe('The nutrients come from the user or a label.'),
   alternatives: z.array(scanFood).optional().describe('What else a doubtful item could be.'),
+  id: clientId.optional().describe('After a fix: the item sent that this one continues.'),
+  changed: z.array(itemChange).optional().describe('After a fix: what differs from that item.'),
 });
 export type ScanItem = z.infer<typeof scanItem>;
 
 const scanReply = z.object({
   items: z.array(scanItem).min(1).describe('All that was served, before any share is taken.'),
   mealName: z.string().optional(),
-  share: z.number().gt(0).lt(1).optional().describe('The part eaten, when the user said so.'),
+  scaleG: grams.optional().describe('The reading of a kitchen scale. It may include the plate.'),
+  share: z.number().gt(0).lt(1).optional().describe("The items' shares, weighted by calories."),
 });
 export type ScanReply = z.infer<typeof scanReply>;
 
 const reviewedName = z.string().min(1).max(200);
+const fixItem = z.object({
+  id: clientId,
+  name: reviewedName,
+  grams,
+  per100g: nutrients.optional().describe('If absent, the model estimates the nutrients again.'),
+  edited: z.boolean().optional().describe('The user set its food or its amount.'),
+  ...itemDetails.shape,
+});
+export type FixItem = z.infer<typeof fixItem>;
+
 const scanFix = z.object({
   words: z.string().trim().min(1).max(FIX_MAX_LENGTH),
-  items: z
-    .array(z.object({ id: clientId, name: reviewedName, grams, edited: z.boolean().optional() }))
-    .max(100),
-  removed: z.array(reviewedName).max(100).optional().describe('Items that must not come back.'),
+  items: z.array(fixItem).max(100),
+  removed: z.array(reviewedName).max(100).optional().describe('Items that the user took out.'),
 });
 export type ScanFix = z.infer<typeof scanFix>;
 

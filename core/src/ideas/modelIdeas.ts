@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { allergens } from '../diet/restrictions';
 import { foodKinds } from '../foodKinds';
-import { modelReply } from '../recognition/modelReply';
+import { modelPortion } from '../recognition/modelReply';
 
 export const IDEAS_SCHEMA_NAME = 'meal_ideas';
 /** One more than is shown, so that a rejected idea rarely costs a second request. */
@@ -38,15 +38,14 @@ export const requestedIdeas = z.object({
 });
 export type RequestedIdeas = z.infer<typeof requestedIdeas>;
 
-const scanItem = modelReply.shape.items.element;
 const methodStep = z.string().trim().min(1).max(600);
 
 /** The lenient schema that one idea is parsed with. */
 export const modelIdea = z.object({
-  name: scanItem.shape.name,
-  kind: scanItem.shape.kind,
+  name: modelPortion.shape.name,
+  kind: modelPortion.shape.kind,
   ingredients: z
-    .array(scanItem.omit({ confidence: true }))
+    .array(modelPortion)
     .min(1)
     .max(MAX_INGREDIENT_COUNT * 2),
   method: z.union([

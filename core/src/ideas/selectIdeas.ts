@@ -34,7 +34,7 @@ function removeRestrictedIdeas(
 function resolveIngredients(idea: ModelIdea, language: Language): Ingredient[] {
   try {
     return idea.ingredients.map((ingredient) => {
-      const { food, grams } = resolveItem({ ...ingredient, confidence: 1 }, { language });
+      const { food, grams } = resolveItem({ ...ingredient, confidence: 1 }, language);
       return { ...food, grams };
     });
   } catch (error) {

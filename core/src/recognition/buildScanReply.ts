@@ -1,18 +1,16 @@
 import type { ScanFix, ScanItem, ScanReply } from '../contract/scan';
-import type { FoodKind } from '../foodKinds';
 import type { Language } from '../language';
 import { roundTo } from '../numbers';
-import { GRAMS_RANGE, portionOf } from '../nutrition';
-import { addCookingOil } from './cookingOil';
-import { applyCorrection } from './correction';
+import { portionOf } from '../nutrition';
 import { ImplausibleReplyError, type MealItem } from './mealItem';
+import { computeMealShare } from './mealShare';
 import { mergeDuplicates } from './mergeDuplicates';
 import type { ModelItem, ModelReply } from './modelReply';
-import { MAX_KCAL_PER_GRAM } from './plausibility';
-import { assertGramsInRange, resolveItem } from './resolveItem';
-import { applyStatedAmounts } from './statedAmounts';
+import { isPossible, MAX_KCAL_PER_GRAM } from './plausibility';
+import { assertGramsInRange, isTraceAmount, resolveItem } from './resolveItem';
 
-const ZERO_CALORIE_KINDS: FoodKind[] = ['drink', 'coffee'];
+/** The contract's meal `share` excludes 0. */
+const MIN_MEAL_SHARE = 0.001;
 
 /** What the user supplied besides a photo. */
 export interface MealInput {
@@ -22,60 +20,62 @@ export interface MealInput {
   fix?: ScanFix;
 }
 
-/** A pinch of salt or a herb garnish: below the minimum entry weight, and nutritionally nil. */
-const isTraceAmount = ({ grams, kcal }: ModelItem) =>
-  grams >= 0 && grams < GRAMS_RANGE.min && kcal <= MAX_KCAL_PER_GRAM;
-
-const isBlankEstimate = ({ food }: MealItem) =>
-  food.values === 'estimate' && food.per100g.kcal === 0 && !ZERO_CALORIE_KINDS.includes(food.kind);
+const isBlankEstimate = ({ food, drink, nutrientsStated }: MealItem) =>
+  food.values === 'estimate' && food.per100g.kcal === 0 && !drink && !nutrientsStated;
 
 /** Rounds down to 0.01 g, so that the macros never add up to more than the food. */
 const truncateGrams = (grams: number) => Math.floor(roundTo(grams * 100, 6)) / 100;
 
-function buildScanItem(item: MealItem): ScanItem {
-  const { food, confidence, id, stated, cookingOil, alternatives } = item;
+/** Computes the item's nutrients, and omits the fields that have their default value. */
+function formatItem({ food, ...item }: MealItem): ScanItem {
   const grams = roundTo(item.grams, 1);
   assertGramsInRange(grams);
   const portion = portionOf(food.per100g, grams);
+  // Limits rounding only. A calories-only entry that a fix sends back may exceed it.
+  const maxKcal = Math.floor(grams * MAX_KCAL_PER_GRAM);
+  const fatG = truncateGrams(portion.fatG);
   return {
     ...food,
+    ...item,
     grams,
-    kcal: Math.min(portion.kcal, Math.floor(grams * MAX_KCAL_PER_GRAM)),
+    kcal: isPossible(food.per100g) ? Math.min(portion.kcal, maxKcal) : portion.kcal,
     proteinG: truncateGrams(portion.proteinG),
     carbsG: truncateGrams(portion.carbsG),
-    fatG: truncateGrams(portion.fatG),
-    confidence,
-    ...(id && { id }),
-    ...(stated && { stated }),
-    ...(cookingOil && { cookingOil }),
-    ...(alternatives.length > 0 && { alternatives }),
+    fatG,
+    addedFatG: Math.min(item.addedFatG ?? 0, fatG) || undefined,
+    share: item.share === 1 ? undefined : item.share,
+    drink: item.drink || undefined,
+    stated: item.stated || undefined,
+    nutrientsStated: item.nutrientsStated || undefined,
+    cookingOil: item.cookingOil || undefined,
+    alternatives: item.alternatives?.length ? item.alternatives : undefined,
   };
 }
 
+/** Builds the API response from validated items. */
+export function formatMeal(
+  mealItems: MealItem[],
+  { mealName, scaleG }: Pick<ScanReply, 'mealName' | 'scaleG'>,
+): ScanReply {
+  const items = mealItems.map(formatItem);
+  const share = Math.max(MIN_MEAL_SHARE, computeMealShare(items));
+  return { items, mealName, scaleG, share: share < 1 ? share : undefined };
+}
+
+/** Without user text, a stated amount or a share can only come from writing in the photo. */
+const removeUnsupportedClaims = (item: ModelItem, { note, description }: MealInput): ModelItem =>
+  note || description ? item : { ...item, amountStated: false, share: 1 };
+
 /**
- * Turns a parsed model reply into the API response. `items` is empty when there is no food.
+ * Turns the parsed reply to a scan into the API response. `items` is empty when there is no food.
  * Throws `ImplausibleReplyError` for values that cannot be repaired.
  */
 export function buildScanReply(reply: ModelReply, input: MealInput): ScanReply {
-  const { language, fix } = input;
-  const userText = fix?.words ?? input.description ?? input.note ?? '';
-  // Without user text, a stated amount or a share can only come from writing in the photo.
-  const hasUserText = userText !== '';
-  const oilGrams = reply.cookingOilG ?? 0;
-  const options = { language, hasSeparateOil: oilGrams >= GRAMS_RANGE.min };
-
-  const resolvedItems = reply.items
+  const items = reply.items
     .filter((item) => !isTraceAmount(item))
-    .map((item) => resolveItem({ ...item, stated: hasUserText && item.stated }, options));
-  if (resolvedItems.length > 0 && resolvedItems.every(isBlankEstimate)) {
+    .map((item) => resolveItem(removeUnsupportedClaims(item, input), input.language));
+  if (items.length > 0 && items.every(isBlankEstimate)) {
     throw new ImplausibleReplyError('Expected kcal above 0 for at least one item');
   }
-
-  const mergedItems = addCookingOil(mergeDuplicates(resolvedItems), oilGrams, language);
-  const correctedItems = fix ? applyCorrection(mergedItems, fix) : mergedItems;
-  return {
-    items: applyStatedAmounts(correctedItems, userText, language).map(buildScanItem),
-    mealName: reply.mealName,
-    share: hasUserText ? reply.share : undefined,
-  };
+  return formatMeal(mergeDuplicates(items), reply);
 }

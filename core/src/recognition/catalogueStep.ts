@@ -3,12 +3,16 @@ import { findFoodsByName } from '../catalogue/nameLookup';
 import type { ScanFood } from '../contract/scan';
 import type { FoodKind } from '../foodKinds';
 import type { Language } from '../language';
-import { KCAL_PER_GRAM, macros, type Nutrients } from '../nutrition';
+import { KCAL_PER_GRAM, macros, scaleNutrients, totalOf, type Nutrients } from '../nutrition';
+import { OIL_PER_100G } from './cookingOil';
 
-/** Per 100 g, for the total energy and for each macro's energy. The larger of the two applies. */
-const AGREEMENT_TOLERANCE = { ratio: 0.25, kcal: 20 };
-/** A catalogue food with more extra fat than this per 100 g may include cooking oil. */
-const MAX_EXTRA_FAT_G = 2;
+/**
+ * How far the calories, and each macro's energy, of one food may vary per 100 g. The larger of the
+ * two applies. Beyond it, the name denotes another food, such as dry rice or a corn tortilla.
+ */
+const SAME_FOOD_TOLERANCE = { ratio: 0.25, kcal: 20 };
+/** The most by which catalogue values may change an estimate's calories. */
+const MAX_KCAL_CHANGE_RATIO = 0.1;
 
 export interface FoodEstimate {
   /** The display name, in the user's language. */
@@ -17,12 +21,9 @@ export interface FoodEstimate {
   generic?: string;
   kind?: FoodKind;
   per100g: Nutrients;
-}
-
-export interface ResolveOptions {
-  language: Language;
-  /** The meal lists its cooking oil as a separate item, so `per100g` excludes it. */
-  hasSeparateOil?: boolean;
+  /** The fraction of the weight that is oil or butter from cooking. */
+  addedFatRatio?: number;
+  nutrientsStated?: boolean;
 }
 
 /** Returns the catalogue foods that `generic` or `name` denotes, best first. */
@@ -34,16 +35,29 @@ export const findCandidates = (
   ...findFoodsByName(name, language),
 ];
 
-function isInAgreement(catalogue: Nutrients, estimate: Nutrients) {
+function isSameFood(catalogue: Nutrients, estimate: Nutrients) {
   const toleranceKcal = Math.max(
-    AGREEMENT_TOLERANCE.kcal,
-    AGREEMENT_TOLERANCE.ratio * Math.max(catalogue.kcal, estimate.kcal),
+    SAME_FOOD_TOLERANCE.kcal,
+    SAME_FOOD_TOLERANCE.ratio * Math.max(catalogue.kcal, estimate.kcal),
   );
   const differencesKcal = [
     catalogue.kcal - estimate.kcal,
     ...macros.map((macro) => (catalogue[macro] - estimate[macro]) * KCAL_PER_GRAM[macro]),
   ];
   return differencesKcal.every((difference) => Math.abs(difference) <= toleranceKcal);
+}
+
+const isCloseAgreement = (catalogue: Nutrients, estimate: Nutrients) =>
+  Math.abs(catalogue.kcal - estimate.kcal) <= MAX_KCAL_CHANGE_RATIO * estimate.kcal;
+
+/** Lists `food` with the added fat and as it is, since values such as a fried egg's include it. */
+function listFatVariants(food: CatalogueFood, addedFatRatio = 0): CatalogueFood[] {
+  if (addedFatRatio === 0) return [food];
+  const per100g = totalOf([
+    scaleNutrients(food.per100g, 1 - addedFatRatio),
+    scaleNutrients(OIL_PER_100G, addedFatRatio),
+  ]);
+  return [{ ...food, per100g }, food];
 }
 
 export const createCatalogueScanFood = (name: string, food: CatalogueFood): ScanFood => ({
@@ -55,20 +69,19 @@ export const createCatalogueScanFood = (name: string, food: CatalogueFood): Scan
 });
 
 /**
- * The catalogue step. Returns catalogue values when the name denotes a catalogue food whose values
- * agree with `estimate.per100g`; otherwise returns the estimate, tagged as such.
+ * The catalogue step. Links `estimate` to the catalogue food that it denotes, and takes that food's
+ * values only if they agree closely and the user did not state the nutrients.
  */
-export function resolveFood(estimate: FoodEstimate, options: ResolveOptions): ScanFood {
+export function resolveFood(estimate: FoodEstimate, language: Language): ScanFood {
   const { name, per100g } = estimate;
-  const candidates = findCandidates(estimate, options.language);
-  const maxFatG = options.hasSeparateOil ? per100g.fatG + MAX_EXTRA_FAT_G : Infinity;
-  const match = candidates.find(
-    (food) => food.per100g.fatG <= maxFatG && isInAgreement(food.per100g, per100g),
-  );
-  // The catalogue lists milk as dairy, but a weighed total must exclude a glass of it.
-  const isDairyDrink = estimate.kind === 'drink' && match?.kind === 'dairy';
-  if (match)
-    return createCatalogueScanFood(name, isDairyDrink ? { ...match, kind: 'drink' } : match);
-  const kind = estimate.kind ?? candidates[0]?.kind ?? 'dish';
-  return { name, kind, per100g, values: 'estimate' };
+  const candidates = findCandidates(estimate, language);
+  const matches = candidates
+    .flatMap((food) => listFatVariants(food, estimate.addedFatRatio))
+    .filter((food) => isSameFood(food.per100g, per100g));
+  const closeMatch = matches.find((food) => isCloseAgreement(food.per100g, per100g));
+  if (closeMatch && !estimate.nutrientsStated) return createCatalogueScanFood(name, closeMatch);
+
+  const [match] = matches;
+  const kind = match?.kind ?? estimate.kind ?? candidates[0]?.kind ?? 'dish';
+  return { name, kind, per100g, values: 'estimate', catalogueId: match?.id };
 }

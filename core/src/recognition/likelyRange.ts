@@ -1,16 +1,15 @@
 import type { Range } from '../numbers';
 
-/**
- * True calories ÷ estimated calories for the middle half of 402 Nutrition5k plates, from recorded
- * GPT-5 replies: from the photo alone, and with the plate's true weight.
- */
-export const MIDDLE_HALF = {
-  photo: { min: 0.77, max: 1.3 },
-  weighed: { min: 0.98, max: 1.17 },
+/** True ÷ estimated calories for 8 meals in 10. `npm run eval:photo` prints the fit for a model. */
+const RATIO_RANGES = {
+  photo: { min: 0.7, max: 1.38 },
+  weighed: { min: 0.8, max: 1.28 },
 } satisfies Record<string, Range>;
 
-/** Where the true calories of about half of such meals lie. */
-export function likelyRange(kcal: number, basis: keyof typeof MIDDLE_HALF): Range {
-  const { min, max } = MIDDLE_HALF[basis];
+export type RangeBasis = keyof typeof RATIO_RANGES;
+
+/** The range that holds the true calories of about 8 in 10 such meals. */
+export function computeLikelyRange(kcal: number, basis: RangeBasis): Range {
+  const { min, max } = RATIO_RANGES[basis];
   return { min: kcal * min, max: kcal * max };
 }

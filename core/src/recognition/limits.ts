@@ -7,10 +7,11 @@ export const NOTE_MAX_LENGTH = 200;
 export const FIX_MAX_LENGTH = 300;
 export const DESCRIPTION_MAX_LENGTH = 600;
 export const ITEM_NAME_MAX_LENGTH = 80;
+export const MAX_SCAN_PHOTOS = 4;
 export const MAX_MEAL_ITEMS = 30;
 export const MAX_ALTERNATIVES = 3;
 
-/** An item under this confidence is one for the user to check. */
+/** Under this confidence, the model lists alternatives and the review may flag the item. */
 export const DOUBTFUL_BELOW = 0.6;
 
 /** The `code` of a refused scan, beside those of every AI route. None uses the allowance. */

@@ -1,47 +1,84 @@
 import { z } from 'zod';
+import type { Measure } from '../catalogue/measures';
+import type { FixItem } from '../contract/scan';
 import { foodKinds } from '../foodKinds';
-import { GRAMS_RANGE } from '../nutrition';
-import { MAX_ALTERNATIVES, MAX_MEAL_ITEMS } from './limits';
+import type { Nutrients } from '../nutrition';
 
 export const MEAL_SCHEMA_NAME = 'meal';
+export const EDITS_SCHEMA_NAME = 'meal_edits';
 
-const names = { name: z.string(), generic: z.string() };
+/** The measures in which the model may count an item. */
+export const countUnits = [
+  'piece',
+  'slice',
+  'fillet',
+  'bar',
+  'cup',
+  'tbsp',
+  'tsp',
+  'scoop',
+  'bowl',
+  'glass',
+  'can',
+  'bottle',
+] as const satisfies Measure[];
+
 const nutrients = { kcal: z.number(), proteinG: z.number(), carbsG: z.number(), fatG: z.number() };
 
-/**
- * What the model is asked for. It writes the fields in this order, so it names a food before it
- * weighs it, and weighs it before it counts.
- */
-export const mealAnswer = z.object({
-  mealName: z.string(),
-  items: z
-    .array(
-      z.object({
-        ...names,
-        kind: z.enum(foodKinds),
-        // llama.cpp enforces bounds during generation only for integers.
-        grams: z.int().min(GRAMS_RANGE.min).max(GRAMS_RANGE.max),
-        stated: z.boolean(),
-        ...nutrients,
-        confidence: z.number(),
-        alternatives: z.array(z.object({ ...names, ...nutrients })).max(MAX_ALTERNATIVES),
-        ref: z.number().nullable(),
-      }),
-    )
-    .max(MAX_MEAL_ITEMS),
-  cookingOilG: z.number(),
+/** A strict schema requires every field, so the rarely needed ones share one nullable key. */
+const answerExtra = z.object({
+  inedibleG: z.number(),
   share: z.number(),
+  amountStated: z.boolean(),
+  nutrientsStated: z.boolean(),
+  alternatives: z.array(z.object({ name: z.string(), ...nutrients })),
+});
+
+/** The model writes the fields in this order: identity, then amount, then nutrients. */
+const answerItem = z.object({
+  name: z.string(),
+  generic: z.string().nullable(),
+  kind: z.enum(foodKinds),
+  point: z.array(z.number()).nullable(),
+  count: z.number().nullable(),
+  unit: z.enum(countUnits).nullable(),
+  grams: z.number(),
+  ...nutrients,
+  addedFatG: z.number(),
+  confidence: z.number(),
+  extra: answerExtra.nullable(),
+});
+export type AnswerItem = z.infer<typeof answerItem>;
+
+/** The requested reply to a scan. `items` is first, so that a partial reply is already usable. */
+export const mealAnswer = z.object({
+  items: z.array(answerItem),
+  mealName: z.string(),
+  scaleG: z.number().nullable(),
 });
 export type MealAnswer = z.infer<typeof mealAnswer>;
+
+/** The requested reply to a fix. */
+export const editsAnswer = z.object({
+  change: z.array(z.object({ id: z.number(), item: answerItem })),
+  add: z.array(answerItem),
+  remove: z.array(z.number()),
+  setShare: z.array(z.object({ id: z.number(), share: z.number() })),
+  mealName: z.string().nullable(),
+});
+export type EditsAnswer = z.infer<typeof editsAnswer>;
+
+/** A current item of a fix, as the model sees it. */
+export type QuestionItem = Omit<FixItem, 'id' | 'per100g' | 'edited'> &
+  Partial<Nutrients> & { id: number; setByUser?: boolean };
 
 /** The user's turn. It is sent as JSON, so their words cannot pass for instructions. */
 export interface MealQuestion {
   language: 'English' | 'Spanish';
   note?: string;
   description?: string;
-  correction?: {
-    words: string;
-    items: { ref: number; name: string; grams: number; setByUser: boolean }[];
-    removed: string[];
-  };
+  correction?: { items: QuestionItem[]; removed: string[]; words: string };
 }
+
+/** The id by which the model knows the item at `index` of a fix. Client ids would cost tokens. */
+export const getModelItemId = (index: number) => index + 1;

@@ -3,31 +3,41 @@ import { scaleNutrients, totalOf } from '../nutrition';
 import { buildNameKey, type MealItem } from './mealItem';
 
 function mergeFoods(first: MealItem, second: MealItem): ScanFood {
-  const { name, kind, catalogueId } = first.food;
-  if (catalogueId && catalogueId === second.food.catalogueId) return first.food;
   const totalGrams = first.grams + second.grams;
   const per100g = totalOf(
     [first, second].map(({ food, grams }) => scaleNutrients(food.per100g, grams / totalGrams)),
   );
-  return { name, kind, per100g, values: 'estimate' };
+  const values = first.food.values === second.food.values ? first.food.values : 'estimate';
+  return { ...first.food, per100g, values };
 }
 
-const mergeItems = (first: MealItem, second: MealItem): MealItem => ({
-  ...first,
-  food: mergeFoods(first, second),
-  grams: first.grams + second.grams,
-  confidence: Math.min(first.confidence, second.confidence),
-  stated: first.stated && second.stated,
-  ref: first.ref ?? second.ref,
-});
+function mergeItems(first: MealItem, second: MealItem): MealItem {
+  const sumField = (field: 'count' | 'inedibleG' | 'addedFatG') =>
+    (first[field] ?? 0) + (second[field] ?? 0) || undefined;
+  const hasSameUnit = first.unit === second.unit;
+  return {
+    ...first,
+    food: mergeFoods(first, second),
+    grams: first.grams + second.grams,
+    count: hasSameUnit ? sumField('count') : undefined,
+    unit: hasSameUnit ? first.unit : undefined,
+    inedibleG: sumField('inedibleG'),
+    addedFatG: sumField('addedFatG'),
+    confidence: Math.min(first.confidence, second.confidence),
+  };
+}
+
+/** Items about which the user said different things stay separate. */
+const buildMergeKey = ({ food, drink, share = 1, stated, nutrientsStated }: MealItem) =>
+  [buildNameKey(food.name), share, ...[drink, stated, nutrientsStated].map(Boolean)].join();
 
 /** Sums the items that have the same name, keeping the order of first appearance. */
 export function mergeDuplicates(items: MealItem[]): MealItem[] {
-  const itemsByName = new Map<string, MealItem>();
+  const itemsByKey = new Map<string, MealItem>();
   for (const item of items) {
-    const key = buildNameKey(item.food.name);
-    const duplicate = itemsByName.get(key);
-    itemsByName.set(key, duplicate ? mergeItems(duplicate, item) : item);
+    const key = buildMergeKey(item);
+    const duplicate = itemsByKey.get(key);
+    itemsByKey.set(key, duplicate ? mergeItems(duplicate, item) : item);
   }
-  return [...itemsByName.values()];
+  return [...itemsByKey.values()];
 }

@@ -12,6 +12,13 @@ test.each([
   ['kcal', '1,200', 1200],
   ['confidence', '0.85', 0.85],
   ['confidence', 85, 0.85],
+  ['confidence', '85%', 0.85],
+  ['confidence', 'High', 0.9],
+  ['confidence', 'low', 0.4],
+  ['share', 50, 0.5],
+  ['point', [500, 250], { photo: 0, x: 0.5, y: 0.25 }],
+  ['point', [500, 1200, 1], undefined],
+  ['unit', 'smidgen', undefined],
   ['name', '  white\n\u0000rice\u202e ', 'White rice'],
   ['kind', 'cereal', undefined],
   ['alternatives', ['brown rice'], undefined],
@@ -26,6 +33,7 @@ test.each([
   ['grams', 'a cup'],
   ['proteinG', true],
   ['confidence', -1],
+  ['share', 2],
   ['name', ' '],
   ['name', '???'],
 ])('rejects %s %j', (field, value) => {
@@ -34,4 +42,13 @@ test.each([
 
 test('truncates a name to ITEM_NAME_MAX_LENGTH', () => {
   expect(parseItem({ name: 'a'.repeat(500) }).name).toHaveLength(ITEM_NAME_MAX_LENGTH);
+});
+
+test('accepts a bare array of items', () => {
+  expect(modelReply.parse([RICE]).items).toEqual([RICE]);
+});
+
+test('accepts aliases of the nutrient fields', () => {
+  const item = { name: RICE.name, weight: 200, calories: 280, protein: 5, carbs_g: 60, fat: 1 };
+  expect(modelReply.parse([{ ...item, confidence: 0.9 }]).items).toEqual([RICE]);
 });

@@ -20,10 +20,11 @@ const hasPossibleMacros = (per100g: Nutrients) =>
   macros.every((macro) => per100g[macro] >= 0) &&
   sumMacroGrams(per100g) <= 100 * ROUNDING_TOLERANCE;
 
-function hasPossibleEnergy(per100g: Nutrients) {
-  if (per100g.kcal === 0) return sumMacroGrams(per100g) < 1;
-  return per100g.kcal > 0 && per100g.kcal <= 100 * MAX_KCAL_PER_GRAM * ROUNDING_TOLERANCE;
-}
+const hasPossibleEnergy = ({ kcal }: Nutrients) =>
+  kcal >= 0 && kcal <= 100 * MAX_KCAL_PER_GRAM * ROUNDING_TOLERANCE;
+
+export const hasMissingEnergy = (per100g: Nutrients) =>
+  per100g.kcal === 0 && sumMacroGrams(per100g) >= 1;
 
 export const isPossible = (per100g: Nutrients) =>
   hasPossibleEnergy(per100g) && hasPossibleMacros(per100g);

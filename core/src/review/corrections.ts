@@ -23,7 +23,7 @@ const findByFood = <Value>(valuesByKey: Map<string, Value>, food: NamedFood) =>
 export function extractCorrections({ foodItems }: ReviewSummary): Corrections {
   const corrections: Corrections = { gramsByKey: new Map(), foodsByKey: new Map() };
   for (const item of foodItems.filter(({ unweighed }) => !unweighed)) {
-    if (item.isAmountEdited || item.isWeighed) {
+    if (item.isWeighed) {
       for (const key of getFoodKeys(item)) corrections.gramsByKey.set(key, item.grams);
     }
     const { recognizedFood } = item;
@@ -40,7 +40,8 @@ export function getSuggestions(item: ReviewItem, corrections: Corrections): Sugg
   const food = findByFood(corrections.foodsByKey, item);
   const isSameFood = food?.name === item.name && food.per100g.kcal === item.per100g.kcal;
   return {
-    grams: item.isAmountEdited || item.unweighed || grams === item.grams ? undefined : grams,
+    grams:
+      item.amountSource !== 'scan' || item.unweighed || grams === item.grams ? undefined : grams,
     food: item.isFoodEdited || isSameFood ? undefined : food,
   };
 }

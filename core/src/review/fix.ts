@@ -1,120 +1,128 @@
-import type { ScanFix, ScanItem, ScanReply } from '../contract/scan';
-import { mentionsFood, removeNegatedText, splitClauses } from '../recognition/mentions';
-import { foldText } from '../text';
-import { isOil, type ReviewEdit } from './edits';
-import { getFoodKeys } from './foodKeys';
-import { createItemFromScan, getActiveItems, type Review, type ReviewItem } from './review';
+import type { FixItem, ScanFix, ScanItem, ScanReply } from '../contract/scan';
+import { roundTo } from '../numbers';
+import { totalOf } from '../nutrition';
+import { buildNameKey } from '../recognition/mealItem';
+import { pickFoodFields, type ReviewEdit } from './edits';
+import { limitFlags } from './flags';
+import { getAddedFatRatio } from './oil';
+import {
+  createItemFromScan,
+  type FixChange,
+  type ItemSnapshot,
+  type Review,
+  type ReviewItem,
+} from './review';
+import { getEatenNutrients } from './shares';
+import { summarizeReview } from './summary';
 
-const AMOUNT =
-  /\d|\b(one|two|three|four|five|six|half|double|twice|uno|dos|tres|cuatro|cinco|seis|medi[oa]|mitad|doble)\b/;
-const WHOLE_MEAL_EATEN =
-  /\b(ate|had|finished|comi|comido|termine)\b.*\b(all|everything|whole|tod[oa]|enter[oa])\b|\ball mine\b|\btodo (es |era )?mio\b/;
+function buildFixItem(item: ReviewItem): FixItem {
+  const { id, name, grams, share, unit, inedibleRatio = 0 } = item;
+  const count = unit && roundTo(grams / unit.grams, 1);
+  return {
+    id,
+    name,
+    grams,
+    // Unknown macros are sent as 0.
+    per100g: totalOf([item.per100g]),
+    ...(count && { count, unit: unit.measure }),
+    inedibleG: roundTo(grams * inedibleRatio, 1),
+    addedFatG: roundTo(grams * getAddedFatRatio(item), 1),
+    share,
+    drink: item.isDrink,
+    cookingOil: item.isCookingOil,
+    edited: item.isFoodEdited || item.amountSource === 'user',
+  };
+}
 
-const isEdited = (item: ReviewItem) => item.isAmountEdited || item.isFoodEdited;
-
+/** Describes the meal as the user sees it, with any weighed total applied. */
 export const buildFixRequest = (review: Review, words: string): ScanFix => ({
   words,
-  items: getActiveItems(review).map((item) => ({
-    id: item.id,
-    name: item.name,
-    grams: item.grams,
-    edited: isEdited(item),
-  })),
+  items: summarizeReview(review).servedItems.map(buildFixItem),
   removed: review.items.filter((item) => item.isRemoved).map((item) => item.name),
 });
 
-const hasSameId = (item: ReviewItem, scanItem: ScanItem) => item.id === scanItem.id;
+/** Copies only what `scanItem.changed` lists. Returns `item` itself if that is nothing. */
+function applyItemChanges(item: ReviewItem, scanItem: ScanItem | undefined): ReviewItem {
+  if (item.isRemoved) return item;
+  if (!scanItem) return { ...item, isRemoved: true };
+  const { changed = [], stated } = scanItem;
+  if (changed.length === 0) return item;
 
-function isSameFood(item: ReviewItem, scanItem: ScanItem) {
-  const itemKeys = [item, item.recognizedFood ?? item].flatMap(getFoodKeys);
-  return item.isCookingOil || getFoodKeys(scanItem).some((key) => itemKeys.includes(key));
-}
-
-/** Matches one to one by id, then by food, because the model may omit an id. */
-function matchItems(items: ReviewItem[], scanItems: ScanItem[]) {
-  const matches = new Map<ScanItem, ReviewItem>();
-  let unmatchedItems = items;
-  for (const isMatch of [hasSameId, isSameFood]) {
-    for (const scanItem of scanItems) {
-      if (matches.has(scanItem)) continue;
-      const match = unmatchedItems.find(
-        (item) => item.isCookingOil === Boolean(scanItem.cookingOil) && isMatch(item, scanItem),
-      );
-      if (!match) continue;
-      matches.set(scanItem, match);
-      unmatchedItems = unmatchedItems.filter((item) => item !== match);
-    }
-  }
-  return { matches, unmatchedItems };
-}
-
-/** An oil that the user added in place of the cooking oil absorbs the reply's cooking oil. */
-function linkAddedOil(review: Review, scanItems: ScanItem[]): ScanItem[] {
-  const activeItems = getActiveItems(review);
-  const addedOil = activeItems.find((item) => !item.recognizedFood && isOil(item));
-  if (!addedOil || activeItems.some((item) => item.isCookingOil)) return scanItems;
-  const isListedSeparately = scanItems.some((item) => !item.cookingOil && item.id === addedOil.id);
-  if (isListedSeparately) return scanItems.filter((item) => !item.cookingOil);
-  return scanItems.map((item) =>
-    item.cookingOil ? { ...item, id: addedOil.id, cookingOil: false } : item,
-  );
-}
-
-/** `stated` alone is not enough: the model also sets it for an amount in the scan's note. */
-function isAmountRestated(scanItem: ScanItem, words: string, scanItems: ScanItem[]) {
-  const namesOtherItem = scanItems.some(({ name }) => mentionsFood(words, name, scanItem.name));
-  const relevantClauses = splitClauses(words).filter(
-    (clause) => !namesOtherItem || mentionsFood(clause, scanItem.name),
-  );
-  return scanItem.stated && relevantClauses.some((clause) => AMOUNT.test(foldText(clause)));
-}
-
-function mergeItem(
-  item: ReviewItem,
-  scanItem: ScanItem,
-  words: string,
-  scanItems: ScanItem[],
-): ReviewItem {
-  const affirmedText = removeNegatedText(words);
-  if (item.isRemoved && !mentionsFood(affirmedText, scanItem.name)) return item;
   const replyItem = createItemFromScan(scanItem, item.id);
-  const keepsFood = item.isFoodEdited && !mentionsFood(affirmedText, scanItem.name, item.name);
-  const keepsAmount = item.unweighed
-    ? keepsFood
-    : item.isAmountEdited && !isAmountRestated(scanItem, words, scanItems);
-  const { grams, isAmountEdited } = keepsAmount ? item : replyItem;
-  const base = keepsFood ? item : replyItem;
-  return { ...base, grams, isAmountEdited, isRemoved: false, recognizedFood: item.recognizedFood };
+  const { grams, share, unit, isDrink, isFlagged, alternatives } = replyItem;
+  const food = { ...pickFoodFields(replyItem), isDrink, isFlagged, alternatives };
+  return {
+    ...item,
+    ...(changed.includes('food') && { ...food, isFoodEdited: false }),
+    ...(changed.includes('amount') && { grams, unit, amountSource: 'fix' }),
+    ...(stated && { grams, amountSource: 'user' }),
+    ...(changed.includes('share') && { share }),
+  };
 }
 
-/** The reply has no `share` both when the whole meal was eaten and when the model omits it. */
-function resolveShare(review: Review, reply: ScanReply, words: string) {
-  if (review.isShareEdited) return review.share;
-  return reply.share ?? (WHOLE_MEAL_EATEN.test(removeNegatedText(words)) ? 1 : review.share);
+/** A food that the user had removed takes that item's id, so that Undo cannot list it twice. */
+function addScanItem(items: ReviewItem[], scanItem: ScanItem, generateId: () => string) {
+  const removedItem = items.find(
+    (item) => item.isRemoved && buildNameKey(item.name) === buildNameKey(scanItem.name),
+  );
+  if (!removedItem) return [...items, createItemFromScan(scanItem, generateId())];
+  const { id, recognizedFood, isCookingOil } = removedItem;
+  const restoredItem = { ...createItemFromScan(scanItem, id), recognizedFood, isCookingOil };
+  return items.map((item) => (item === removedItem ? restoredItem : item));
 }
 
-/**
- * Merges the `reply` to the fix `words`. The user's edits, additions and removals are preserved,
- * except for a food that `words` names and the reply changes.
- */
+function createSnapshots(review: Review) {
+  const createSnapshot = (item: ReviewItem): ItemSnapshot => {
+    const { name, grams, share, unweighed } = item;
+    return { name, grams, share, unweighed, kcal: getEatenNutrients(item).kcal };
+  };
+  return new Map(
+    summarizeReview(review).servedItems.map((item) => [item.id, createSnapshot(item)]),
+  );
+}
+
+/** Lists the edited items, and those that a weighed total rescaled as a result. */
+function listChanges(previous: Review, next: Review): FixChange[] {
+  const [before, after] = [createSnapshots(previous), createSnapshots(next)];
+  return next.items
+    .filter(
+      (item) =>
+        !previous.items.includes(item) || before.get(item.id)?.grams !== after.get(item.id)?.grams,
+    )
+    .map(({ id }) => ({ id, before: before.get(id), after: after.get(id) }));
+}
+
+/** Applies the `reply` to `buildFixRequest(review)`, and records what changed in `lastFix`. */
 export const applyFix =
-  (words: string, reply: ScanReply, generateId: () => string): ReviewEdit =>
+  (reply: ScanReply, generateId: () => string): ReviewEdit =>
   (review) => {
-    const scanItems = linkAddedOil(review, reply.items);
-    const { matches, unmatchedItems } = matchItems(review.items, scanItems);
-    const replyItems = scanItems.map((scanItem) => {
-      const item = matches.get(scanItem);
-      return item
-        ? mergeItem(item, scanItem, words, scanItems)
-        : createItemFromScan(scanItem, generateId());
-    });
-    const preservedItems = unmatchedItems
-      .filter((item) => item.isRemoved || isEdited(item))
-      .map((item) => (mentionsFood(words, item.name) ? { ...item, isRemoved: true } : item));
+    const scanItemsById = new Map(reply.items.map((scanItem) => [scanItem.id, scanItem]));
+    let items = review.items.map((item) => applyItemChanges(item, scanItemsById.get(item.id)));
+    for (const scanItem of reply.items.filter(({ id }) => !id)) {
+      items = addScanItem(items, scanItem, generateId);
+    }
+
+    const changes = listChanges(review, { ...review, items });
+    if (changes.length === 0) return review;
+    const previousItems = review.items.filter((item) => !items.includes(item));
     return {
       ...review,
-      items: [...replyItems, ...preservedItems],
-      suggestedName: reply.mealName,
-      share: resolveShare(review, reply, words),
+      items: limitFlags(items),
+      suggestedName: reply.mealName ?? review.suggestedName,
+      lastFix: { changes, previousItems, previousName: review.suggestedName },
     };
   };
+
+export const dismissFix: ReviewEdit = (review) => ({ ...review, lastFix: undefined });
+
+/** Reverts the items that the last fix edited or added. Later edits of other items are kept. */
+export const undoFix: ReviewEdit = (review) => {
+  if (!review.lastFix) return review;
+  const { changes, previousItems, previousName } = review.lastFix;
+  const items = review.items.flatMap((item) => {
+    const previousItem = previousItems.find(({ id }) => id === item.id);
+    const wasAdded = changes.some(({ id, before }) => id === item.id && !before);
+    return previousItem ?? (wasAdded ? [] : item);
+  });
+  return dismissFix({ ...review, items: limitFlags(items), suggestedName: previousName });
+};

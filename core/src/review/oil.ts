@@ -1,15 +1,14 @@
-import { removeItem, updateItem, type ReviewEdit } from './edits';
-import { createItemFromPortion, type ReviewItem } from './review';
+import { roundTo, sum } from '../numbers';
+import { OIL_PER_100G } from '../recognition/cookingOil';
+import type { ReviewEdit } from './edits';
+import { createItemFromPortion, type ReviewFood, type ReviewItem } from './review';
+import { getMealShare } from './shares';
 
 export const oilLevels = ['none', 'light', 'regular', 'heavy'] as const;
 export type OilLevel = (typeof oilLevels)[number];
 
 /** Approximately one teaspoon, one tablespoon and two tablespoons. */
 export const OIL_GRAMS: Record<OilLevel, number> = { none: 0, light: 5, regular: 14, heavy: 28 };
-/** USDA's values for vegetable oils. */
-const OIL_PER_100G = { kcal: 884, proteinG: 0, carbsG: 0, fatG: 100 };
-
-type OilIdentity = Pick<ReviewItem, 'id' | 'name'>;
 
 /** Returns the level nearest to `grams`. Only 0 g maps to `none`. */
 export function getOilLevel(grams: number): OilLevel {
@@ -18,19 +17,49 @@ export function getOilLevel(grams: number): OilLevel {
   return grams < (OIL_GRAMS.regular + OIL_GRAMS.heavy) / 2 ? 'regular' : 'heavy';
 }
 
-function createOilItem({ id, name }: OilIdentity): ReviewItem {
-  const portion = { name, kind: 'fat', grams: OIL_GRAMS.light, per100g: OIL_PER_100G } as const;
-  return { ...createItemFromPortion(portion, id), isCookingOil: true };
+/** Nutrients that the user gave are final, so no part of them counts as adjustable oil. */
+export const getAddedFatRatio = ({ nutrientSource, addedFatRatio = 0 }: ReviewFood) =>
+  nutrientSource === 'user' ? 0 : addedFatRatio;
+
+/** The cooking oil in `items`, whether inside the foods or as an item of its own. */
+export const sumOilGrams = (items: ReviewItem[]) =>
+  roundTo(
+    sum(items.map((item) => item.grams * (item.isCookingOil ? 1 : getAddedFatRatio(item)))),
+    1,
+  );
+
+function removeAddedFat<Food extends ReviewFood>(food: Food): Food {
+  const ratio = getAddedFatRatio(food);
+  if (ratio === 0) return food;
+  const per100g = {
+    ...food.per100g,
+    kcal: Math.max(0, food.per100g.kcal - ratio * OIL_PER_100G.kcal),
+    fatG: Math.max(0, (food.per100g.fatG ?? 0) - ratio * OIL_PER_100G.fatG),
+  };
+  return { ...food, per100g, addedFatRatio: 0 };
 }
 
-/** Sets the amount of the meal's single cooking oil item, creating it as `newOil` if absent. */
+/** Covers the swap options too, so that a later swap does not count the oil twice. */
+const removeItemFat = (item: ReviewItem): ReviewItem => ({
+  ...removeAddedFat(item),
+  alternatives: item.alternatives.map(removeAddedFat),
+  recognizedFood: item.recognizedFood && removeAddedFat(item.recognizedFood),
+});
+
+/**
+ * Replaces the foods' estimated added fat with one cooking oil item. The foods keep their grams,
+ * so a weighed total still holds.
+ */
 export const setOilLevel =
-  (level: OilLevel, newOil: OilIdentity): ReviewEdit =>
+  (level: OilLevel, newOil: Pick<ReviewItem, 'id' | 'name'>): ReviewEdit =>
   (review) => {
-    const existingOil = review.items.find((item) => item.isCookingOil);
-    const oil = existingOil ?? createOilItem(newOil);
-    const reviewWithOil = existingOil ? review : { ...review, items: [...review.items, oil] };
-    if (level === 'none') return removeItem(oil.id)(reviewWithOil);
-    const changes = { grams: OIL_GRAMS[level], isAmountEdited: true, isRemoved: false };
-    return updateItem(oil.id, () => changes)(reviewWithOil);
+    const foods = review.items.filter((item) => !item.isCookingOil).map(removeItemFat);
+    if (level === 'none') return { ...review, items: foods };
+    const { id } = review.items.find((item) => item.isCookingOil) ?? newOil;
+    const oil = createItemFromPortion(
+      { name: newOil.name, kind: 'fat', grams: OIL_GRAMS[level], per100g: OIL_PER_100G },
+      id,
+    );
+    const oilItem = { ...oil, share: getMealShare(foods), isCookingOil: true };
+    return { ...review, items: [...foods, oilItem] };
   };

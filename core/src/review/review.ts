@@ -1,63 +1,115 @@
+import type { HouseholdMeasure } from '../catalogue/measures';
 import type { ScanFood, ScanItem, ScanReply } from '../contract/scan';
 import type { Portion } from '../diary/portion';
 import { scaleNutrients } from '../nutrition';
 import { DOUBTFUL_BELOW } from '../recognition/limits';
+import { isDrinkKind } from '../recognition/mealItem';
+import { limitFlags } from './flags';
 
 export type NutrientSource = ScanFood['values'] | 'user';
 
-/** The identity and nutrient density of an item, without its amount. */
-export type ReviewFood = Omit<Portion, 'grams'> & { nutrientSource: NutrientSource };
+/** The identity and composition of an item. No field depends on its amount. */
+export interface ReviewFood extends Omit<Portion, 'grams'> {
+  nutrientSource: NutrientSource;
+  /** The measure in which the scan counted the food. */
+  unit?: HouseholdMeasure;
+  /** Grams of bone, peel or shell per edible gram. */
+  inedibleRatio?: number;
+  /** Grams of cooking fat per gram, which `per100g` includes. */
+  addedFatRatio?: number;
+}
 
 export interface ReviewItem extends ReviewFood {
   id: string;
+  /** The edible weight as served, before a weighed total is applied. */
   grams: number;
-  /** The user set `grams`, so neither a weighed total nor a fix changes it. */
-  isAmountEdited: boolean;
-  /** The user set the food, its name or its nutrients, so a fix does not change them. */
+  /** `fix` is the model's estimate after a fix such as "less rice". A weighing scales only `scan`. */
+  amountSource: 'scan' | 'fix' | 'user';
+  /** The fraction eaten, in [0, 1]. */
+  share: number;
+  point?: ScanItem['point'];
+  isDrink: boolean;
+  /** The user set the food, its name or its nutrients in the editor. */
   isFoodEdited: boolean;
-  /** Soft delete: supports undo, and prevents a fix from adding the item again. */
+  /** Soft delete, which supports undo. */
   isRemoved: boolean;
-  isLowConfidence: boolean;
+  isFlagged: boolean;
   isCookingOil: boolean;
   alternatives: ReviewFood[];
-  /** The food that the scan first reported. Undefined for an item that the user added. */
+  /** The food that the scan first reported. Undefined for an item that was added later. */
   recognizedFood?: ReviewFood;
 }
 
-/** The editable state of a recognized meal. */
+export interface Weighing {
+  totalG: number;
+  /** The items on the plate when its weight was entered. */
+  plateIds: string[];
+  /** Whether an added or removed item was on the scale, by item id, as the user answered. */
+  answers: Record<string, boolean>;
+}
+
+export type ItemSnapshot = Pick<ReviewItem, 'name' | 'grams' | 'share' | 'unweighed'> & {
+  /** The calories eaten. */
+  kcal: number;
+};
+
+/** What a fix did to one item. An addition has no `before`, and a removal has no `after`. */
+export interface FixChange {
+  id: string;
+  before?: ItemSnapshot;
+  after?: ItemSnapshot;
+}
+
+export interface AppliedFix {
+  changes: FixChange[];
+  /** The earlier state of the changed items. */
+  previousItems: ReviewItem[];
+  previousName?: string;
+}
+
+/** The editable state of a recognized meal. It survives a round trip through JSON. */
 export interface Review {
   items: ReviewItem[];
   suggestedName?: string;
   customName?: string;
-  weighedTotalG?: number;
-  /** The fraction eaten, in (0, 1]. */
-  share: number;
-  isShareEdited: boolean;
+  /** The reading of a kitchen scale in the photo. It has no effect until the user accepts it. */
+  scaleG?: number;
+  weighing?: Weighing;
+  lastFix?: AppliedFix;
 }
 
-const convertScanFood = ({ values, ...food }: ScanFood): ReviewFood => ({
-  ...food,
-  nutrientSource: values,
-});
-
-export function createItemFromScan(scanItem: ScanItem, id: string): ReviewItem {
-  const { name, grams, kind = 'dish', values = 'estimate', catalogueId } = scanItem;
-  const per100g = scanItem.per100g ?? scaleNutrients(scanItem, 100 / grams);
-  const food = convertScanFood({ name, kind, per100g, values, catalogueId });
-  const isCookingOil = scanItem.cookingOil ?? false;
+/** Converts `scanItem` itself, or one of its alternatives, which has the same size and shape. */
+export function createFoodFromScan(scanItem: ScanItem, alternative?: ScanFood): ReviewFood {
+  const { grams, count, unit, inedibleG = 0, addedFatG = 0 } = scanItem;
+  const source = alternative ?? scanItem;
+  const { name, kind = 'dish', values = 'estimate', catalogueId } = source;
+  const per100g = source.per100g ?? scaleNutrients(scanItem, 100 / grams);
   return {
-    ...food,
-    id,
-    grams,
-    isAmountEdited: scanItem.stated ?? false,
-    isFoodEdited: false,
-    isRemoved: false,
-    isLowConfidence: !isCookingOil && scanItem.confidence < DOUBTFUL_BELOW,
-    isCookingOil,
-    alternatives: (scanItem.alternatives ?? []).map(convertScanFood),
-    recognizedFood: food,
+    name,
+    kind,
+    per100g,
+    catalogueId,
+    nutrientSource: scanItem.nutrientsStated && !alternative ? 'user' : values,
+    unit: count && unit ? { measure: unit, grams: grams / count } : undefined,
+    inedibleRatio: inedibleG / grams,
+    addedFatRatio: Math.min(addedFatG / grams, per100g.fatG / 100),
   };
 }
+
+export const createItemFromScan = (scanItem: ScanItem, id: string): ReviewItem => ({
+  ...createFoodFromScan(scanItem),
+  id,
+  grams: scanItem.grams,
+  amountSource: scanItem.stated ? 'user' : 'scan',
+  share: scanItem.share ?? 1,
+  point: scanItem.point,
+  isDrink: scanItem.drink ?? false,
+  isFoodEdited: false,
+  isRemoved: false,
+  isFlagged: scanItem.confidence < DOUBTFUL_BELOW,
+  isCookingOil: false,
+  alternatives: (scanItem.alternatives ?? []).map((food) => createFoodFromScan(scanItem, food)),
+});
 
 export const createFoodFromPortion = ({ grams, ...food }: Portion): ReviewFood => ({
   ...food,
@@ -68,20 +120,23 @@ export const createItemFromPortion = (portion: Portion, id: string): ReviewItem 
   ...createFoodFromPortion(portion),
   id,
   grams: portion.grams,
-  isAmountEdited: true,
+  amountSource: 'user',
+  share: 1,
+  isDrink: isDrinkKind(portion.kind),
   isFoodEdited: true,
   isRemoved: false,
-  isLowConfidence: false,
+  isFlagged: false,
   isCookingOil: false,
   alternatives: [],
 });
 
-export const createReview = (reply: ScanReply, generateId: () => string): Review => ({
-  items: reply.items.map((item) => createItemFromScan(item, generateId())),
-  suggestedName: reply.mealName,
-  share: reply.share ?? 1,
-  isShareEdited: false,
-});
+export function createReview(reply: ScanReply, generateId: () => string): Review {
+  const items = reply.items.map((scanItem) => ({
+    ...createItemFromScan(scanItem, generateId()),
+    recognizedFood: createFoodFromScan(scanItem),
+  }));
+  return { items: limitFlags(items), suggestedName: reply.mealName, scaleG: reply.scaleG };
+}
 
 export const getActiveItems = ({ items }: Review) => items.filter((item) => !item.isRemoved);
 

@@ -1,62 +1,59 @@
 import { totalIn } from '../diary/portion';
-import { roundTo, type Range } from '../numbers';
-import { GRAMS_RANGE } from '../nutrition';
-import { likelyRange } from '../recognition/likelyRange';
+import type { Range } from '../numbers';
+import { computeLikelyRange } from '../recognition/likelyRange';
 import { getMealName } from './mealName';
-import { getActiveItems, type Review, type ReviewItem } from './review';
-import { distributeWeight, sumGrams } from './weighing';
+import { sumOilGrams } from './oil';
+import { getActiveItems, type Review } from './review';
+import { applyShare, getMealShare } from './shares';
+import { distributeWeight, findScaleQuestionItem, sumGrams } from './weighing';
 
 const RANGE_STEP_KCAL = 10;
 
 export type ReviewSummary = ReturnType<typeof summarizeReview>;
 
-/** Splits `item` into eaten and leftover grams. Neither part may be under the minimum entry weight. */
-function applyShare(item: ReviewItem, share: number) {
-  const grams = Math.max(GRAMS_RANGE.min, roundTo(item.grams * share, 1));
-  const leftoverG = roundTo(item.grams - grams, 1);
-  return leftoverG < GRAMS_RANGE.min ? { ...item, leftoverG: 0 } : { ...item, grams, leftoverG };
-}
-
 function computeKcalRange(totalKcal: number, weighedKcal: number): Range {
-  const weighed = likelyRange(weighedKcal, 'weighed');
-  const estimated = likelyRange(totalKcal - weighedKcal, 'photo');
+  const weighed = computeLikelyRange(weighedKcal, 'weighed');
+  const estimated = computeLikelyRange(totalKcal - weighedKcal, 'photo');
+  const roundToStep = (kcal: number) => Math.round(kcal / RANGE_STEP_KCAL) * RANGE_STEP_KCAL;
   return {
-    min: Math.floor((weighed.min + estimated.min) / RANGE_STEP_KCAL) * RANGE_STEP_KCAL,
-    max: Math.ceil((weighed.max + estimated.max) / RANGE_STEP_KCAL) * RANGE_STEP_KCAL,
+    min: Math.min(totalKcal, roundToStep(weighed.min + estimated.min)),
+    max: Math.max(totalKcal, roundToStep(weighed.max + estimated.max)),
   };
 }
 
 /** Derives the values to display and save. `review` keeps unscaled grams, so rounding never accumulates. */
 export function summarizeReview(review: Review) {
-  const { weighedTotalG, share } = review;
-  const activeItems = getActiveItems(review);
-  const distribution = weighedTotalG ? distributeWeight(activeItems, weighedTotalG) : undefined;
+  const distribution = distributeWeight(review);
   const weighedGrams = distribution?.ok ? distribution.gramsById : new Map<string, number>();
-  const servedItems = activeItems.map((item) => ({
+  const servedItems = getActiveItems(review).map((item) => ({
     ...item,
     grams: weighedGrams.get(item.id) ?? item.grams,
-    isWeighed: weighedGrams.has(item.id),
+    /** Its amount comes from the scale or from the user. */
+    isWeighed: weighedGrams.has(item.id) || item.amountSource === 'user',
   }));
-  const foodItems = servedItems.filter((item) => !item.isCookingOil);
-  const isOilOnlyMeal = review.items.every((item) => item.isCookingOil);
+  const itemsToSave = servedItems.filter((item) => item.share > 0);
   // A single item is saved as an entry without a meal, so it takes the name typed for the meal.
-  const entryName = servedItems.length === 1 ? review.customName : undefined;
-  const eatenItems = servedItems.map((item) =>
-    applyShare({ ...item, name: entryName ?? item.name }, share),
+  const entryName = itemsToSave.length === 1 ? review.customName : undefined;
+  const eatenItems = itemsToSave.map((item) =>
+    applyShare({ ...item, name: entryName ?? item.name }),
   );
   const totals = totalIn(eatenItems);
-  const weighedKcal = totalIn(eatenItems.filter((item) => weighedGrams.has(item.id))).kcal;
+  const weighedKcal = totalIn(eatenItems.filter((item) => item.isWeighed)).kcal;
 
   return {
     name: getMealName(review),
     servedItems,
     servedG: sumGrams(servedItems),
-    foodItems,
-    canSave: (isOilOnlyMeal ? servedItems : foodItems).length > 0,
+    foodItems: servedItems.filter((item) => !item.isCookingOil),
     oilItem: servedItems.find((item) => item.isCookingOil),
+    oilG: sumOilGrams(servedItems),
     distribution,
+    scaleQuestionItem: findScaleQuestionItem(review),
+    share: getMealShare(servedItems),
     eatenItems,
+    canSave: eatenItems.some((item) => !item.isCookingOil),
     totals,
     kcalRange: computeKcalRange(totals.kcal, weighedKcal),
+    isMostlyWeighed: weighedKcal > totals.kcal / 2,
   };
 }

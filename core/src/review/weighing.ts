@@ -1,62 +1,107 @@
-import type { FoodKind } from '../foodKinds';
 import { isWithin, roundTo, sum } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
-import type { ReviewItem } from './review';
+import type { ReviewEdit } from './edits';
+import { getActiveItems, type Review, type ReviewItem, type Weighing } from './review';
 
-const DRINK_KINDS: FoodKind[] = ['drink', 'coffee', 'alcohol'];
-/** When every food's amount is edited, the oil may grow to this multiple of its estimate. */
-const MAX_OIL_FACTOR = 2;
+/** Inedible weights are fractional, so fixed amounts may miss a total by this much. */
+const TOTAL_TOLERANCE_G = 0.5;
 
 export type WeightDistribution =
   | { ok: true; gramsById: Map<string, number> }
-  /** The total is unreachable given the edited amounts, which sum to `editedG`. */
-  | { ok: false; editedG: number };
+  /** The total is unreachable given the fixed amounts, which weigh `fixedG`. */
+  | { ok: false; fixedG: number };
+
+/** The weight of the cooking oil item is part of the foods' grams. */
+const hasOwnWeight = (item: ReviewItem) => !item.unweighed && !item.isCookingOil;
+const getGrossFactor = ({ inedibleRatio = 0 }: ReviewItem) => 1 + inedibleRatio;
+const sumGrossGrams = (items: ReviewItem[]) =>
+  sum(items.map((item) => item.grams * getGrossFactor(item)));
 
 export const sumGrams = (items: ReviewItem[]) =>
-  roundTo(sum(items.map((item) => (item.unweighed ? 0 : item.grams))), 1);
+  roundTo(sum(items.filter(hasOwnWeight).map((item) => item.grams)), 1);
 
-/** The items that a weighed total covers. Drinks are excluded unless the meal is only drinks. */
-function getWeighableItems(items: ReviewItem[]) {
-  const itemsWithWeight = items.filter((item) => !item.unweighed);
-  const solidItems = itemsWithWeight.filter((item) => !DRINK_KINDS.includes(item.kind));
-  return solidItems.some((item) => !item.isCookingOil) ? solidItems : itemsWithWeight;
+/** The recognized solid foods. Failing that, the added ones, and failing that, the drinks. */
+function listPlateItems(review: Review) {
+  const items = getActiveItems(review).filter(hasOwnWeight);
+  const solidItems = items.filter((item) => !item.isDrink);
+  const recognizedItems = solidItems.filter((item) => item.recognizedFood);
+  return [recognizedItems, solidItems].find((list) => list.length > 0) ?? items;
+}
+
+/** A weight supersedes the amounts that the model estimated in a fix. */
+const releaseEstimate = (item: ReviewItem): ReviewItem =>
+  item.amountSource === 'fix' ? { ...item, amountSource: 'scan' } : item;
+
+/** Sets the weight of the plate's food. Changing an earlier total keeps the items that it covers. */
+export const setWeighedTotal =
+  (totalG: number): ReviewEdit =>
+  (review) => {
+    const plateIds = listPlateItems(review).map(({ id }) => id);
+    const weighing = { plateIds, answers: {}, ...review.weighing, totalG };
+    return { ...review, items: review.items.map(releaseEstimate), weighing };
+  };
+
+export const clearWeighedTotal: ReviewEdit = (review) => ({ ...review, weighing: undefined });
+
+function isOnScale({ id, isRemoved }: ReviewItem, { plateIds, answers }: Weighing) {
+  // The answer about a removal lapses when the item is restored.
+  if (plateIds.includes(id)) return !isRemoved || (answers[id] ?? true);
+  return answers[id] ?? false;
 }
 
 /**
- * Estimated cooking oil scales with the whole meal. Otherwise it would absorb the difference
- * between the edited foods and `totalG`, at 9 kcal a gram.
+ * Returns an item that was added to or removed from a weighed plate, if the user has not yet said
+ * whether it was on the scale. Until they do, the other items keep their amounts.
  */
-function scaleCookingOil(items: ReviewItem[], totalG: number): ReviewItem[] {
-  const oil = items.find((item) => item.isCookingOil && !item.isAmountEdited);
-  const foods = items.filter((item) => item !== oil);
-  if (!oil || foods.length === 0) return [];
-  const grams = foods.every((item) => item.isAmountEdited)
-    ? Math.min(roundTo(totalG - sumGrams(foods), 1), oil.grams * MAX_OIL_FACTOR)
-    : Math.round((oil.grams * totalG) / sumGrams(items));
-  return [{ ...oil, grams: Math.max(GRAMS_RANGE.min, grams) }];
+export function findScaleQuestionItem({ items, weighing }: Review) {
+  if (!weighing) return undefined;
+  const { plateIds, answers } = weighing;
+  return items.find(
+    (item) =>
+      hasOwnWeight(item) &&
+      !item.isDrink &&
+      answers[item.id] === undefined &&
+      item.isRemoved === plateIds.includes(item.id),
+  );
 }
 
-/** Scales the items whose amount is unedited, so that the weighable items sum to `totalG`. */
-export function distributeWeight(items: ReviewItem[], totalG: number): WeightDistribution {
-  const weighableItems = getWeighableItems(items);
-  const editedItems = weighableItems.filter((item) => item.isAmountEdited);
-  const fixedItems = [...editedItems, ...scaleCookingOil(weighableItems, totalG)];
-  const gramsById = new Map(fixedItems.map((item) => [item.id, item.grams]));
-  const scalableItems = weighableItems
-    .filter((item) => !gramsById.has(item.id))
-    .sort((first, second) => first.grams - second.grams);
-  const editedG = sumGrams(editedItems);
+export const answerScaleQuestion =
+  (id: string, wasOnScale: boolean): ReviewEdit =>
+  (review) => {
+    const { weighing } = review;
+    if (!weighing) return review;
+    const answers = { ...weighing.answers, [id]: wasOnScale };
+    return { ...review, weighing: { ...weighing, answers } };
+  };
 
-  let remainingG = roundTo(totalG - sumGrams(fixedItems), 1);
-  const scaleFactor = remainingG / sumGrams(scalableItems);
+/**
+ * Scales the estimated items that were on the scale, so that all of those on it weigh the total,
+ * inedible parts included. Returns their edible grams, or undefined for a meal that is not weighed.
+ */
+export function distributeWeight({ items, weighing }: Review): WeightDistribution | undefined {
+  if (!weighing) return undefined;
+  const weighedItems = items.filter((item) => hasOwnWeight(item) && isOnScale(item, weighing));
+  const fixedItems = weighedItems.filter((item) => item.amountSource !== 'scan');
+  const scalableItems = weighedItems
+    .filter((item) => item.amountSource === 'scan')
+    .sort((first, second) => first.grams - second.grams);
+  const gramsById = new Map(fixedItems.map((item) => [item.id, item.grams]));
+  const fixedG = sumGrossGrams(fixedItems);
+
+  let remainingG = weighing.totalG - fixedG;
+  const scaleFactor = remainingG / sumGrossGrams(scalableItems);
   for (const item of scalableItems) {
-    const scaledG = Math.max(GRAMS_RANGE.min, Math.round(item.grams * scaleFactor));
     // The heaviest item is last and absorbs the rounding error.
-    const grams = item === scalableItems.at(-1) ? remainingG : scaledG;
+    const grams =
+      item === scalableItems.at(-1)
+        ? roundTo(remainingG / getGrossFactor(item), 1)
+        : Math.max(GRAMS_RANGE.min, Math.round(item.grams * scaleFactor));
     gramsById.set(item.id, grams);
-    remainingG = roundTo(remainingG - grams, 1);
+    remainingG -= grams * getGrossFactor(item);
   }
 
   const areAmountsValid = [...gramsById.values()].every((grams) => isWithin(grams, GRAMS_RANGE));
-  return remainingG === 0 && areAmountsValid ? { ok: true, gramsById } : { ok: false, editedG };
+  return Math.abs(remainingG) <= TOTAL_TOLERANCE_G && areAmountsValid
+    ? { ok: true, gramsById }
+    : { ok: false, fixedG: roundTo(fixedG, 1) };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ModelError, type Ask, type ModelRequest } from '@mesura/backend/ai/model';
@@ -6,16 +7,16 @@ import { HttpError } from '@mesura/backend/http/HttpError';
 import { preparePhoto } from '@mesura/backend/scan/preparePhoto';
 import { buildMealRequest } from '@mesura/backend/scan/prompt';
 import { parseMeal } from '@mesura/backend/scan/recognizeMeal';
-import { KCAL_PER_GRAM } from '@mesura/core/nutrition';
-import { likelyRange } from '@mesura/core/recognition/likelyRange';
 import { modelReply } from '@mesura/core/recognition/modelReply';
+import { createReview, type Review } from '@mesura/core/review/review';
+import { summarizeReview } from '@mesura/core/review/summary';
+import { setWeighedTotal } from '@mesura/core/review/weighing';
 import { z } from 'zod';
 import type { Recording } from '../recording';
 import { mealTotals, type LabelledMeal, type MealTotals } from './labels';
-import { scaleTotals, sumTotals, type Prediction } from './metrics';
+import { scaleTotals, sumTotals, type MealEstimate, type Prediction } from './metrics';
 
 const SCAN_INPUT = { language: 'en' } as const;
-const GRAM_OF_OIL = { grams: 1, kcal: KCAL_PER_GRAM.fatG, proteinG: 0, carbsG: 0, fatG: 1 };
 
 const buildPlainRequest = (photo: Buffer): ModelRequest => ({
   system: '',
@@ -38,35 +39,41 @@ const PROMPTS = [
 interface Method {
   name: string;
   prompt: (typeof PROMPTS)[number]['name'];
-  estimateTotals(replyText: string, meal: LabelledMeal): MealTotals;
-  rangeBasis?: Parameters<typeof likelyRange>[1];
+  estimateMeal(replyText: string, meal: LabelledMeal): MealEstimate;
 }
 
-const runPipeline = (replyText: string) => sumTotals(parseMeal(replyText, SCAN_INPUT).items);
+const createScanReview = (replyText: string) =>
+  createReview(parseMeal(replyText, SCAN_INPUT), randomUUID);
+
+function readReview(review: Review): MealEstimate {
+  const { totals, servedG, kcalRange, foodItems } = summarizeReview(review);
+  const isFlagged = foodItems.some((item) => item.isFlagged);
+  return { estimate: { ...totals, grams: servedG }, kcalRange, isFlagged };
+}
 
 const METHODS: Method[] = [
-  { name: 'Pipeline', prompt: 'scan', estimateTotals: runPipeline, rangeBasis: 'photo' },
+  {
+    name: 'Pipeline',
+    prompt: 'scan',
+    estimateMeal: (replyText) => readReview(createScanReview(replyText)),
+  },
   {
     name: 'Pipeline, weighed',
     prompt: 'scan',
-    estimateTotals(replyText, meal) {
-      const totals = runPipeline(replyText);
-      return scaleTotals(totals, meal.grams / totals.grams);
-    },
-    rangeBasis: 'weighed',
+    estimateMeal: (replyText, meal) =>
+      readReview(setWeighedTotal(meal.grams)(createScanReview(replyText))),
   },
   {
     name: 'Scan prompt, unprocessed',
     prompt: 'scan',
-    estimateTotals(replyText) {
-      const { items, cookingOilG = 0 } = readJsonReply(replyText, modelReply);
-      return sumTotals([...items, scaleTotals(GRAM_OF_OIL, cookingOilG)]);
-    },
+    estimateMeal: (replyText) => ({
+      estimate: sumTotals(readJsonReply(replyText, modelReply).items),
+    }),
   },
   {
     name: 'Baseline: one-line prompt',
     prompt: 'plain',
-    estimateTotals: (replyText) => readJsonReply(replyText, mealTotals),
+    estimateMeal: (replyText) => ({ estimate: readJsonReply(replyText, mealTotals) }),
   },
 ];
 
@@ -77,11 +84,9 @@ function predictMeal(
   meal: LabelledMeal,
   meanTotals: MealTotals,
 ): Prediction {
-  const prediction = { method: method.name, meal, latencyMs };
+  const prediction = { method: method.name, meal, latencyMs, replyLength: text.length };
   try {
-    const estimate = method.estimateTotals(text, meal);
-    const kcalRange = method.rangeBasis && likelyRange(estimate.kcal, method.rangeBasis);
-    return { ...prediction, estimate, kcalRange };
+    return { ...prediction, ...method.estimateMeal(text, meal) };
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
     return { ...prediction, estimate: meanTotals, hasFailed: true };

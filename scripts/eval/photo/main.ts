@@ -10,7 +10,7 @@ import {
 import { evaluateCatalogue, formatCatalogueReport } from './evaluateCatalogue';
 import { evaluatePhotos } from './evaluatePhotos';
 import { readLabels } from './labels';
-import { formatPredictions, PHOTO_COLUMNS } from './report';
+import { formatPredictions, PHOTO_COLUMNS, REVIEW_COLUMNS } from './report';
 
 const USAGE = `Usage: npm run eval:photo -- <directory or label file> [--catalogue] [--limit <count>] ${RECORDING_USAGE}`;
 
@@ -46,4 +46,6 @@ runCommand(async () => {
   const recording = openRecordingFromArguments(recordingArguments);
   const predictions = await evaluatePhotos(meals, path.dirname(labelsPath), recording);
   console.log(formatPredictions(predictions, PHOTO_COLUMNS));
+  const reviewPredictions = predictions.filter(({ method }) => method.startsWith('Pipeline'));
+  console.log(`\n${formatPredictions(reviewPredictions, REVIEW_COLUMNS)}`);
 });

@@ -2,14 +2,20 @@ import { isWithin, sum, type Range } from '@mesura/core/numbers';
 import { scaleNutrients, totalOf } from '@mesura/core/nutrition';
 import type { LabelledMeal, MealTotals } from './labels';
 
+export interface MealEstimate {
+  estimate: MealTotals;
+  kcalRange?: Range;
+  /** The review asks the user to check at least one item. */
+  isFlagged?: boolean;
+}
+
 /** One method's estimate of one meal. */
-export interface Prediction {
+export interface Prediction extends MealEstimate {
   method: string;
   meal: LabelledMeal;
-  estimate: MealTotals;
   hasFailed?: boolean;
-  kcalRange?: Range;
   latencyMs?: number;
+  replyLength?: number;
 }
 
 export const sumTotals = (parts: MealTotals[]): MealTotals => ({

@@ -1,6 +1,7 @@
 import { quantile } from '@mesura/core/numbers';
 import { formatPercent, formatTable } from '../table';
 import { computeBias, computeError, computeRangeCoverage, type Prediction } from './metrics';
+import { computeHeldOutCoverage, fitRatioRange } from './rangeFit';
 
 type Columns = Record<string, (predictions: Prediction[]) => string>;
 
@@ -15,6 +16,16 @@ function formatLatency(predictions: Prediction[], fraction: number) {
   return latenciesMs.length > 0 ? `${(quantile(latenciesMs, fraction) / 1000).toFixed(1)} s` : '–';
 }
 
+function formatMedianLength(predictions: Prediction[]) {
+  const lengths = predictions.flatMap(({ replyLength }) => replyLength ?? []);
+  return lengths.length > 0 ? String(quantile(lengths, 0.5)) : '–';
+}
+
+function formatRatioRange(predictions: Prediction[]) {
+  const { min, max } = fitRatioRange(predictions);
+  return `${min.toFixed(2)}–${max.toFixed(2)}`;
+}
+
 export const ERROR_COLUMNS: Columns = {
   kcal: (predictions) => formatPercent(computeError(predictions, 'kcal')),
   Bias: (predictions) => formatPercent(computeBias(predictions)),
@@ -26,10 +37,18 @@ export const ERROR_COLUMNS: Columns = {
 export const PHOTO_COLUMNS: Columns = {
   ...ERROR_COLUMNS,
   Mass: (predictions) => formatPercent(computeError(predictions, 'grams')),
-  'In range': (predictions) => formatPercent(computeRangeCoverage(predictions)),
   Failures: (predictions) => String(predictions.filter(({ hasFailed }) => hasFailed).length),
+  Length: formatMedianLength,
   p50: (predictions) => formatLatency(predictions, 0.5),
   p95: (predictions) => formatLatency(predictions, 0.95),
+};
+
+/** For the methods that produce a review. */
+export const REVIEW_COLUMNS: Columns = {
+  'In range': (predictions) => formatPercent(computeRangeCoverage(predictions)),
+  'Fitted range': formatRatioRange,
+  'In fitted range, held out': (predictions) => formatPercent(computeHeldOutCoverage(predictions)),
+  Flagged: (predictions) => String(predictions.filter(({ isFlagged }) => isFlagged).length),
 };
 
 function formatGroupTable(title: string, predictions: Prediction[], columns: Columns) {

@@ -1,7 +1,8 @@
-import { setGrams, setMealName, setShare, swapFood } from '@mesura/core/review/edits';
+import { setGrams, setMealName, swapFood } from '@mesura/core/review/edits';
+import { setMealShare } from '@mesura/core/review/shares';
 import { summarizeReview } from '@mesura/core/review/summary';
 import {
-  BOWL_ITEMS,
+  PLATE_ITEMS,
   buildReview,
   CHICKEN_ID,
   RICE_ID,
@@ -11,51 +12,51 @@ import { openTestRuntime } from '../../../../tests/support/runtime';
 
 const LUNCH = { date: '2027-01-07', slot: 'lunch' } as const;
 
-const saveBowl = (runtime, ...edits) =>
-  runtime.scan.saveMeal(summarizeReview(buildReview(BOWL_ITEMS, ...edits)), LUNCH, 'photo');
+const savePlate = (runtime, ...edits) =>
+  runtime.scan.saveMeal(summarizeReview(buildReview(PLATE_ITEMS, ...edits)), LUNCH, 'photo');
 
 test('saveMeal stores one entry per item under a single meal id', async () => {
   const { runtime } = await openTestRuntime();
-  const { entries } = await saveBowl(runtime);
+  const { entries } = await savePlate(runtime);
   expect(await runtime.diary.meal(entries[0].mealId)).toMatchObject({
     name: 'Chicken and rice',
     source: 'photo',
-    entries: [{ kcal: 330 }, { kcal: 195 }, { kcal: 120 }, { kcal: 44 }],
+    entries: [{ kcal: 248 }, { kcal: 260 }, { kcal: 35 }],
   });
 });
 
 test('saveMeal stores a single item under the meal name that the user typed', async () => {
   const { runtime } = await openTestRuntime();
-  const review = buildReview(BOWL_ITEMS.slice(0, 1), setMealName('Lunch at work'));
+  const review = buildReview(PLATE_ITEMS.slice(0, 1), setMealName('Lunch at work'));
   await runtime.scan.saveMeal(summarizeReview(review), LUNCH, 'photo');
   expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Lunch at work' }]);
 });
 
 test('saveMeal stores the uneaten share as leftovers', async () => {
   const { runtime } = await openTestRuntime();
-  await saveBowl(runtime, setShare(0.25));
+  await savePlate(runtime, setMealShare(0.25));
   const [chicken] = await runtime.diary.entriesOn(LUNCH.date);
-  expect(chicken).toMatchObject({ grams: 50, leftoverG: 150 });
+  expect(chicken).toMatchObject({ grams: 37.5, leftoverG: 112.5 });
 });
 
 test('saveMeal rolls back entries and corrections when one item is invalid', async () => {
   const { runtime } = await openTestRuntime();
-  await expect(saveBowl(runtime, setGrams(RICE_ID, 9000))).rejects.toThrow(RangeError);
+  await expect(savePlate(runtime, setGrams(RICE_ID, 9000))).rejects.toThrow(RangeError);
   expect(await runtime.diary.entriesOn(LUNCH.date)).toEqual([]);
   expect((await runtime.scan.loadCorrections(['name:rice'])).gramsByKey.size).toBe(0);
 });
 
 test('the latest corrected amount persists across a restart', async () => {
   const { runtime, restart } = await openTestRuntime();
-  await saveBowl(runtime, setGrams(RICE_ID, 200));
-  await saveBowl(runtime, setGrams(RICE_ID, 180));
+  await savePlate(runtime, setGrams(RICE_ID, 200));
+  await savePlate(runtime, setGrams(RICE_ID, 180));
   const { gramsByKey } = await (await restart()).scan.loadCorrections(['name:rice']);
   expect(gramsByKey.get('name:rice')).toBe(180);
 });
 
 test('a swapped food is stored under the key of the recognized food', async () => {
   const { runtime } = await openTestRuntime();
-  await saveBowl(runtime, swapFood(CHICKEN_ID, TOFU));
+  await savePlate(runtime, swapFood(CHICKEN_ID, TOFU));
   const { foodsByKey } = await runtime.scan.loadCorrections(['name:chicken']);
   expect(foodsByKey.get('name:chicken')).toMatchObject(TOFU);
 });

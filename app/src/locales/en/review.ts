@@ -14,11 +14,12 @@ export const review = {
     likely: 'likely {{range}}',
     title: 'How sure is this?',
     meaning:
-      'About half of meals like this have between {{min}} and {{max}}\u00a0kcal. The rest fall outside that range.',
+      'About 8 in 10 meals like this have between {{min}} and {{max}}\u00a0kcal. The rest fall outside that range.',
     estimated:
       'Portion size is the main source of error. Weigh your food and turn on “I\u00a0weighed\u00a0it” to narrow the range.',
-    weighed: 'The range is narrower because you weighed the food.',
-    source: 'Based on AI photo estimates of 402 weighed plates from the Nutrition5k study.',
+    weighed: 'The range is narrower because you gave the amounts.',
+    source:
+      'Based on AI photo estimates of 100 weighed cafeteria plates from the Nutrition5k study.',
   },
   remaining: {
     ringLabel: 'Calorie target used after this meal',
@@ -31,7 +32,7 @@ export const review = {
   item: {
     source: { catalogue: 'USDA', estimate: 'AI estimate', user: 'Your values' },
     check: 'Check this',
-    checkPrompt: 'Are the food and amount right?',
+    checkPrompt: 'Is this the right food?',
     alternativesPrompt: 'Could it be one of these?',
     other: 'Other',
     confirm: 'Looks right',
@@ -49,22 +50,29 @@ export const review = {
   },
   oil: {
     title: 'Cooking oil',
+    included: 'Counted above',
     levels: { none: 'None', light: 'Light', regular: 'Regular', heavy: 'Heavy' },
     spoons: { light: 'about 1 tsp', regular: 'about 1 tbsp', heavy: 'about 2 tbsp' },
   },
   weight: {
     toggle: 'I weighed it',
     label: 'Total weight',
-    hint: 'All the food served, without the plate or drinks. Amounts you set yourself stay as they are.',
+    hint: 'All the food served, with any bones or peel, but not the plate or drinks. Amounts you set yourself stay as they are.',
     conflict:
       "This total doesn't fit the {{amount}} you set yourself. Change the total or those amounts.",
     tooLow: "That's too little for this many items.",
+    question: {
+      title: 'Was “{{name}}” on the scale?',
+      added: { yes: 'Yes, I weighed it', no: "No, it's extra" },
+      removed: { yes: 'Yes, I left it', no: "No, it wasn't" },
+    },
   },
   share: {
     title: 'How much did you eat?',
     hint: 'Any leftovers will appear in Quick add.',
     leftovers: 'The other {{kcal}} will appear in Quick add.',
     eaten: '{{percent}} eaten',
+    notEaten: 'Not eaten',
     all: 'All',
   },
   fix: {
@@ -78,6 +86,12 @@ export const review = {
     free_other: '{{count}} more fixes are included in this scan.',
     charged: "This fix uses one of today's scans.",
     applied: 'Meal updated',
+    dismiss: 'OK',
+    added: 'Added',
+    removed: 'Removed',
+    unchanged: 'That changed nothing. Try naming the food and what is different.',
+    unchangedFree:
+      "That changed nothing, so it didn't use a fix. Try naming the food and what is different.",
     failed: "Couldn't apply that, so your meal is unchanged. Please try again.",
   },
 };

@@ -16,12 +16,12 @@ export const review: typeof english = {
     likely: 'probable {{range}}',
     title: '¿Es fiable esta cifra?',
     meaning:
-      'Cerca de la mitad de las comidas como esta tienen entre {{min}} y {{max}}\u00a0kcal. El resto queda por encima o por debajo.',
+      'Unas 8 de cada 10 comidas como esta tienen entre {{min}} y {{max}}\u00a0kcal. El resto queda por encima o por debajo.',
     estimated:
       'El tamaño de la porción es la mayor fuente de error. Pesa la comida y activa «Lo pesé» para reducir el margen.',
-    weighed: 'El margen es menor porque pesaste la comida.',
+    weighed: 'El margen es menor porque indicaste las cantidades.',
     source:
-      'Se basa en estimaciones de IA con fotos de 402 platos pesados del estudio Nutrition5k.',
+      'Se basa en estimaciones de IA con fotos de 100 platos de comedor pesados del estudio Nutrition5k.',
   },
   remaining: {
     ringLabel: 'Objetivo de calorías consumido tras esta comida',
@@ -34,7 +34,7 @@ export const review: typeof english = {
   item: {
     source: { catalogue: 'USDA', estimate: 'Estimado por IA', user: 'Tus valores' },
     check: 'Revísalo',
-    checkPrompt: '¿Son correctos el alimento y la cantidad?',
+    checkPrompt: '¿Es este el alimento?',
     alternativesPrompt: '¿Podría ser uno de estos?',
     other: 'Otro',
     confirm: 'Está bien',
@@ -52,22 +52,29 @@ export const review: typeof english = {
   },
   oil: {
     title: 'Aceite de cocina',
+    included: 'Ya incluido',
     levels: { none: 'Nada', light: 'Poco', regular: 'Normal', heavy: 'Mucho' },
     spoons: { light: '1 cucharadita', regular: '1 cucharada', heavy: '2 cucharadas' },
   },
   weight: {
     toggle: 'Lo pesé',
     label: 'Peso total',
-    hint: 'Toda la comida servida, sin el plato ni las bebidas. Las cantidades que fijaste no cambian.',
+    hint: 'Toda la comida servida, con huesos o cáscaras, pero sin el plato ni las bebidas. Las cantidades que fijaste no cambian.',
     conflict:
       'Este total no cuadra con los {{amount}} que fijaste. Cambia el total o esas cantidades.',
     tooLow: 'Es muy poco para tantos alimentos.',
+    question: {
+      title: '¿El peso incluía «{{name}}»?',
+      added: { yes: 'Sí, lo pesé', no: 'No, va aparte' },
+      removed: { yes: 'Sí, lo dejé', no: 'No, no estaba' },
+    },
   },
   share: {
     title: '¿Cuánto comiste?',
     hint: 'Las sobras aparecerán en «Añadir rápido».',
     leftovers: 'Las otras {{kcal}} irán a «Añadir rápido».',
     eaten: 'comiste el {{percent}}',
+    notEaten: 'Sin comer',
     all: 'Todo',
   },
   fix: {
@@ -81,6 +88,12 @@ export const review: typeof english = {
     free_other: 'Este escaneo incluye {{count}} correcciones más.',
     charged: 'Esta corrección usa uno de los escaneos de hoy.',
     applied: 'Comida actualizada',
+    dismiss: 'Aceptar',
+    added: 'Se añadió',
+    removed: 'Se quitó',
+    unchanged: 'No cambió nada. Prueba a nombrar el alimento y qué es distinto.',
+    unchangedFree:
+      'No cambió nada, así que no gastaste una corrección. Prueba a nombrar el alimento y qué es distinto.',
     failed: 'No se pudo aplicar, así que tu comida sigue igual. Inténtalo de nuevo.',
   },
 };

@@ -1,6 +1,12 @@
 import type { ScanItem } from '../../contract/scan';
+import type { Portion } from '../../diary/portion';
+import type { FoodKind } from '../../foodKinds';
+import { buildFixReply } from '../../recognition/buildFixReply';
+import { modelFixReply } from '../../recognition/modelReply';
 import type { ReviewEdit } from '../edits';
+import { applyFix, buildFixRequest } from '../fix';
 import { createReview, type ReviewFood } from '../review';
+import { summarizeReview, type ReviewSummary } from '../summary';
 
 export const buildScanItem = (
   name: string,
@@ -18,17 +24,33 @@ export const buildScanItem = (
   ...overrides,
 });
 
-export const buildOilItem = (grams: number) =>
-  buildScanItem('Cooking oil', grams, 884, { cookingOil: true });
+export const buildPortion = (
+  name: string,
+  grams: number,
+  kcalPer100g: number,
+  kind: FoodKind = 'dish',
+): Portion => ({
+  name,
+  kind,
+  grams,
+  per100g: { kcal: kcalPer100g, proteinG: 0, carbsG: 0, fatG: 0 },
+});
 
-/** 330 + 195 + 120 + 44 = 689 kcal in 385 g. */
-export const BOWL_ITEMS = [
-  buildScanItem('Chicken', 200, 165),
-  buildScanItem('Rice', 150, 130),
-  buildScanItem('Cheese', 30, 400),
-  buildOilItem(5),
+/** 248 + 260 + 35 = 543 kcal in 450 g. */
+export const PLATE_ITEMS = [
+  buildScanItem('Chicken', 150, 165),
+  buildScanItem('Rice', 200, 130),
+  buildScanItem('Broccoli', 100, 35),
 ];
-export const [CHICKEN_ID, RICE_ID, CHEESE_ID] = ['0', '1', '2'];
+export const [CHICKEN_ID, RICE_ID, BROCCOLI_ID] = ['0', '1', '2'];
+
+/** `PLATE_ITEMS` with 20 g of oil on the chicken: 543 + 177 = 720 kcal in 470 g. */
+export const OILED_PLATE_ITEMS = [
+  buildScanItem('Chicken', 170, 250, { fatG: 25, addedFatG: 20 }),
+  ...PLATE_ITEMS.slice(1),
+];
+
+export const NEW_OIL = { id: 'oil', name: 'Cooking oil' };
 
 export const TOFU: ReviewFood = {
   name: 'Tofu',
@@ -43,3 +65,20 @@ export function buildReview(items: ScanItem[], ...edits: ReviewEdit[]) {
   const initial = createReview({ items, mealName: 'Chicken and rice' }, () => String(nextIndex++));
   return edits.reduce((review, edit) => edit(review), initial);
 }
+
+export const summarizePlate = (...edits: ReviewEdit[]) =>
+  summarizeReview(buildReview(PLATE_ITEMS, ...edits));
+
+export const getServedGrams = ({ servedItems }: ReviewSummary) =>
+  Object.fromEntries(servedItems.map(({ name, grams }) => [name, grams]));
+
+let addedItemCount = 0;
+
+/** Runs a fix from the request to the review, with `modelReply` as the model's raw reply. */
+export const applyModelFix =
+  (modelReply: object): ReviewEdit =>
+  (review) => {
+    const request = buildFixRequest(review, 'words');
+    const reply = buildFixReply(modelFixReply.parse(modelReply), request, 'en');
+    return applyFix(reply, () => `added-${addedItemCount++}`)(review);
+  };

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { computeDistance, renderThumbnail } from '../thumbnails';
-import { plateIds, type PlateId } from './plates';
+import { plateIds, type PlateId, type SampleItem } from './plates';
 
 /** A 9:16 frame, and the offset that puts a 900 px drawing's plate inside the viewfinder. */
 const FRAME_SIZE = { width: 900, height: 1600 };
@@ -26,6 +26,18 @@ export function renderCameraFrame(id: PlateId) {
     .composite(layers.map((input) => ({ input, ...DRAWING_OFFSET })))
     .jpeg({ quality: 90 })
     .toBuffer();
+}
+
+/** Converts the items' points from the square drawing to `photo`, which may be a camera frame. */
+export async function mapPointsToPhoto(items: SampleItem[], photo: Buffer): Promise<SampleItem[]> {
+  const { width, height } = await sharp(photo).metadata();
+  if (height <= width) return items;
+  const mapY = (y: number) =>
+    Math.round((DRAWING_OFFSET.top * 1000 + y * FRAME_SIZE.width) / FRAME_SIZE.height);
+  return items.map(({ point, ...item }) => ({
+    ...item,
+    point: point && [point[0], mapY(point[1])],
+  }));
 }
 
 /** Returns the id of the drawing that `photo` shows, as a file or as a camera frame. */

@@ -20,6 +20,7 @@ export function FixSheet({ fix }: { fix: MealFix }) {
 
   function getErrorMessage() {
     if (!failure) return undefined;
+    if (failure.kind === 'unchanged') return t(isPro ? 'fix.unchanged' : 'fix.unchangedFree');
     const isModelFailure = failure.kind === 'rejected' || failure.kind === 'unavailable';
     return isModelFailure ? t('fix.failed') : formatFailure(failure);
   }

@@ -1,7 +1,7 @@
-import { nutrientsIn } from '@mesura/core/diary/portion';
 import type { Suggestions } from '@mesura/core/review/corrections';
 import { removeItem, setGrams, swapFood, type ReviewEdit } from '@mesura/core/review/edits';
 import { createFoodFromPortion, type ReviewItem } from '@mesura/core/review/review';
+import { getEatenNutrients } from '@mesura/core/review/shares';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/Tag';
@@ -10,6 +10,7 @@ import { usePickFoods } from '@/features/foods/usePickFoods';
 import { makeStyles } from '@/styles/theme';
 import { ItemSheet } from './ItemSheet';
 import { LowConfidencePrompt } from './LowConfidencePrompt';
+import { ShareTag } from './ShareTag';
 import { SuggestionChips } from './SuggestionChips';
 import { SwipeToRemove } from './SwipeToRemove';
 
@@ -24,7 +25,7 @@ export function ItemCard({ item, suggestions, onEdit }: ItemCardProps) {
   const styles = useStyles();
   const pickFoods = usePickFoods();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { id, isLowConfidence, nutrientSource } = item;
+  const { id, isFlagged, nutrientSource } = item;
 
   async function swapFromSearch() {
     const [portion] = await pickFoods({ single: true });
@@ -35,22 +36,23 @@ export function ItemCard({ item, suggestions, onEdit }: ItemCardProps) {
     <SwipeToRemove onRemove={() => onEdit(removeItem(id))}>
       <PortionCard
         portion={item}
-        nutrients={nutrientsIn(item)}
+        nutrients={getEatenNutrients(item)}
         badge={
-          <Tag
-            label={t(`item.source.${nutrientSource}`)}
-            tone={nutrientSource === 'catalogue' ? 'green' : 'neutral'}
-          />
+          <>
+            <Tag
+              label={t(`item.source.${nutrientSource}`)}
+              tone={nutrientSource === 'catalogue' ? 'green' : 'neutral'}
+            />
+            <ShareTag share={item.share} />
+          </>
         }
         editHint={t('item.editHint')}
         onEdit={() => setSheetOpen(true)}
         onGramsChange={(grams) => onEdit(setGrams(id, grams))}
-        style={isLowConfidence && styles.flaggedCard}
+        style={isFlagged && styles.flaggedCard}
       >
         {suggestions && <SuggestionChips item={item} suggestions={suggestions} onEdit={onEdit} />}
-        {isLowConfidence && (
-          <LowConfidencePrompt item={item} onEdit={onEdit} onSearch={swapFromSearch} />
-        )}
+        {isFlagged && <LowConfidencePrompt item={item} onEdit={onEdit} onSearch={swapFromSearch} />}
       </PortionCard>
       {isSheetOpen && (
         <ItemSheet

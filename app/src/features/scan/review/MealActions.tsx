@@ -1,4 +1,5 @@
-import { addItems, setWeighedTotal } from '@mesura/core/review/edits';
+import { addItems } from '@mesura/core/review/edits';
+import { clearWeighedTotal } from '@mesura/core/review/weighing';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
@@ -26,12 +27,12 @@ export function MealActions({ editor }: { editor: ReviewEditor }) {
   const { newId } = useRuntime();
   const pickFoods = usePickFoods();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { weighedTotalG } = editor.review;
+  const weighedTotalG = editor.review.weighing?.totalG;
   const { distribution } = editor.summary;
   const isWeighed = weighedTotalG !== undefined;
 
   function toggleWeighed() {
-    if (isWeighed) editor.applyEdit(setWeighedTotal(undefined));
+    if (isWeighed) editor.applyEdit(clearWeighedTotal);
     else setSheetOpen(true);
   }
 
@@ -75,7 +76,7 @@ export function MealActions({ editor }: { editor: ReviewEditor }) {
         </ListGroup>
       )}
       {distribution?.ok === false && (
-        <Banner message={t('weight.conflict', { amount: format.grams(distribution.editedG) })} />
+        <Banner message={t('weight.conflict', { amount: format.grams(distribution.fixedG) })} />
       )}
       {isSheetOpen && <WeightSheet editor={editor} onClose={() => setSheetOpen(false)} />}
     </>

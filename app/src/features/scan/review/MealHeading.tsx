@@ -27,13 +27,13 @@ export function MealHeading({ editor, onShowItem }: MealHeadingProps) {
   const today = useToday();
   const isNarrowWindow = useIsNarrowWindow();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { review, summary, placement } = editor;
-  const flaggedItems = summary.foodItems.filter((item) => item.isLowConfidence);
+  const { summary, placement } = editor;
+  const flaggedItems = summary.foodItems.filter((item) => item.isFlagged);
   const [firstFlaggedItem] = flaggedItems;
   const details = [
     t('addFood:itemCount', { count: summary.foodItems.length }),
     format.grams(summary.servedG, 0),
-    review.share < 1 && t('share.eaten', { percent: format.percent(review.share) }),
+    summary.share < 1 && t('share.eaten', { percent: format.percent(summary.share) }),
     placement.date !== today && format.relativeDay(placement.date),
   ];
   useAnnouncement(summary.name);

@@ -1,10 +1,11 @@
 import type { ScanReply } from '@mesura/core/contract/scan';
 import type { Placement } from '@mesura/core/diary/entry';
 import { getSuggestions } from '@mesura/core/review/corrections';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import type { MealRequest } from '../recognizer';
+import { FixChangesCard } from './FixChangesCard';
 import { ItemCard } from './ItemCard';
 import { MealActions } from './MealActions';
 import { MealHeading } from './MealHeading';
@@ -31,7 +32,12 @@ export function MealReview({ request, reply, initialPlacement, onRestart }: Meal
   const corrections = useCorrections(review.items);
   const confirmDiscard = useConfirmDiscard('meal');
   const layoutRef = useRef<ReviewLayoutHandle>(null);
+  const fixChangesRef = useRef<View>(null);
   const itemViews = useRef(new Map<string, View | null>());
+
+  useEffect(() => {
+    if (fixChangesRef.current) layoutRef.current?.scrollToView(fixChangesRef.current);
+  }, [review.lastFix]);
 
   async function restart() {
     if (await confirmDiscard()) onRestart();
@@ -51,6 +57,11 @@ export function MealReview({ request, reply, initialPlacement, onRestart }: Meal
       footer={<ReviewFooter editor={editor} request={request} />}
     >
       <MealHeading editor={editor} onShowItem={scrollToItem} />
+      {review.lastFix && (
+        <View ref={fixChangesRef}>
+          <FixChangesCard changes={review.lastFix.changes} onEdit={applyEdit} />
+        </View>
+      )}
       <TotalsCard summary={summary} />
       <RemainingCard date={placement.date} mealTotals={summary.totals} />
       {review.items
@@ -68,7 +79,7 @@ export function MealReview({ request, reply, initialPlacement, onRestart }: Meal
             </View>
           );
         })}
-      <OilCard oilItem={summary.oilItem} onEdit={applyEdit} />
+      <OilCard summary={summary} onEdit={applyEdit} />
       <MealActions editor={editor} />
       <ShareCard editor={editor} />
     </ReviewLayout>

@@ -1,7 +1,7 @@
-import { nutrientsIn } from '@mesura/core/diary/portion';
 import type { ReviewEdit } from '@mesura/core/review/edits';
 import { getOilLevel, OIL_GRAMS, oilLevels, setOilLevel } from '@mesura/core/review/oil';
-import type { ReviewItem } from '@mesura/core/review/review';
+import { getEatenNutrients } from '@mesura/core/review/shares';
+import type { ReviewSummary } from '@mesura/core/review/summary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -14,31 +14,37 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 interface OilCardProps {
-  oilItem?: ReviewItem;
+  summary: ReviewSummary;
   onEdit: (edit: ReviewEdit) => void;
 }
 
-export function OilCard({ oilItem, onEdit }: OilCardProps) {
+export function OilCard({ summary: { oilG, oilItem }, onEdit }: OilCardProps) {
   const { t } = useTranslation('review');
   const format = useFormat();
   const { newId } = useRuntime();
   const name = t('oil.title');
-  const grams = oilItem?.grams ?? 0;
-  const level = getOilLevel(grams);
-  const spoonText = level !== 'none' && grams === OIL_GRAMS[level] && t(`oil.spoons.${level}`);
+  const level = getOilLevel(oilG);
+  const isInsideFoods = oilG > 0 && !oilItem;
+  const spoonText = level !== 'none' && oilG === OIL_GRAMS[level] && t(`oil.spoons.${level}`);
 
   return (
     <Card padding={14} gap={space.sm}>
       <View style={layout.spread}>
         <View style={[layout.fill, layout.wrap]}>
           <Text weight="semibold">{name}</Text>
-          {oilItem && (
+          {oilG > 0 && (
             <Text variant="caption" color="secondary">
-              {[spoonText, format.grams(grams)].filter(Boolean).join(', ')}
+              {[spoonText, format.grams(oilG)].filter(Boolean).join(', ')}
             </Text>
           )}
         </View>
-        <KcalText kcal={oilItem ? nutrientsIn(oilItem).kcal : 0} variant="body" />
+        {isInsideFoods ? (
+          <Text variant="caption" color="secondary">
+            {t('oil.included')}
+          </Text>
+        ) : (
+          <KcalText kcal={oilItem ? getEatenNutrients(oilItem).kcal : 0} variant="body" />
+        )}
       </View>
       <Segmented
         label={name}

@@ -20,9 +20,8 @@ export function RangeButton({ summary }: { summary: ReviewSummary }) {
   const format = useFormat();
   const { tones } = useTheme();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { kcalRange, totals } = summary;
-  const isWeighed = summary.distribution?.ok;
-  const tone = isWeighed ? 'green' : 'neutral';
+  const { kcalRange, totals, isMostlyWeighed } = summary;
+  const tone = isMostlyWeighed ? 'green' : 'neutral';
   const bounds = { min: format.number(kcalRange.min), max: format.number(kcalRange.max) };
 
   return (
@@ -44,7 +43,7 @@ export function RangeButton({ summary }: { summary: ReviewSummary }) {
       <Sheet visible={isSheetOpen} title={t('range.title')} onClose={() => setSheetOpen(false)}>
         <RangeChart kcal={totals.kcal} range={kcalRange} />
         <Text>{t('range.meaning', bounds)}</Text>
-        <Text>{t(isWeighed ? 'range.weighed' : 'range.estimated')}</Text>
+        <Text>{t(isMostlyWeighed ? 'range.weighed' : 'range.estimated')}</Text>
         <Text variant="secondary" color="secondary">
           {t('range.source')}
         </Text>

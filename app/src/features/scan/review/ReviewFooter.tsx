@@ -7,6 +7,7 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import type { MealRequest } from '../recognizer';
 import { FixSheet } from './FixSheet';
+import { ScaleQuestion } from './ScaleQuestion';
 import { useMealFix } from './useMealFix';
 import type { ReviewEditor } from './useMealReview';
 
@@ -18,6 +19,9 @@ export function ReviewFooter({ editor, request }: { editor: ReviewEditor; reques
 
   return (
     <>
+      {summary.scaleQuestionItem && (
+        <ScaleQuestion item={summary.scaleQuestionItem} onEdit={editor.applyEdit} />
+      )}
       <Button
         label={`${t(`saveTo.${placement.slot}`)} · ${format.kcal(summary.totals.kcal)}`}
         disabled={!summary.canSave}

@@ -1,5 +1,5 @@
 import { totalIn } from '@mesura/core/diary/portion';
-import { setShare, SHARE_RANGE } from '@mesura/core/review/edits';
+import { MEAL_SHARE_RANGE, setMealShare } from '@mesura/core/review/shares';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -10,14 +10,14 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import type { ReviewEditor } from './useMealReview';
 
-/** Starts at 0 so that the marks are evenly spaced; `setShare` clamps to `SHARE_RANGE`. */
+/** Starts at 0 so that the marks are evenly spaced; `setMealShare` clamps the value. */
 const TRACK_RANGE = { min: 0, max: 1 };
 const MARKED_SHARES = [0, 0.25, 0.5, 0.75];
 
-export function ShareCard({ editor: { review, summary, applyEdit } }: { editor: ReviewEditor }) {
+export function ShareCard({ editor: { summary, applyEdit } }: { editor: ReviewEditor }) {
   const { t } = useTranslation('review');
   const format = useFormat();
-  const percent = format.percent(review.share);
+  const percent = format.percent(summary.share);
   const leftoverKcal = totalIn(summary.servedItems).kcal - summary.totals.kcal;
 
   return (
@@ -31,18 +31,18 @@ export function ShareCard({ editor: { review, summary, applyEdit } }: { editor: 
         </Text>
       </View>
       <Text variant="caption" color="secondary">
-        {review.share < 1
+        {summary.share < 1
           ? t('share.leftovers', { kcal: format.kcal(leftoverKcal) })
           : t('share.hint')}
       </Text>
       <Slider
         label={t('share.title')}
-        value={review.share}
+        value={summary.share}
         valueText={percent}
         range={TRACK_RANGE}
-        step={SHARE_RANGE.min}
+        step={MEAL_SHARE_RANGE.min}
         marks={[...MARKED_SHARES.map(format.percent), t('share.all')]}
-        onChange={(share) => applyEdit(setShare(share))}
+        onChange={(share) => applyEdit(setMealShare(share))}
       />
     </Card>
   );

@@ -1,7 +1,5 @@
 import { GRAMS_RANGE } from '@mesura/core/nutrition';
-import { setWeighedTotal } from '@mesura/core/review/edits';
-import { getActiveItems } from '@mesura/core/review/review';
-import { distributeWeight } from '@mesura/core/review/weighing';
+import { distributeWeight, setWeighedTotal } from '@mesura/core/review/weighing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -15,16 +13,14 @@ export function WeightSheet({ editor, onClose }: { editor: ReviewEditor; onClose
   const { t } = useTranslation(['review', 'common']);
   const format = useFormat();
   const { review } = editor;
-  const input = useNumberInput(review.weighedTotalG ?? null, { unit: 'g', range: GRAMS_RANGE });
+  const input = useNumberInput(review.weighing?.totalG ?? null, { unit: 'g', range: GRAMS_RANGE });
   const [hasSubmitted, setSubmitted] = useState(false);
 
   function getConflictMessage(totalG: number) {
-    const distribution = distributeWeight(getActiveItems(review), totalG);
-    if (distribution.ok) return undefined;
-    const { editedG } = distribution;
-    return editedG > 0
-      ? t('weight.conflict', { amount: format.grams(editedG) })
-      : t('weight.tooLow');
+    const distribution = distributeWeight(setWeighedTotal(totalG)(review));
+    if (!distribution || distribution.ok) return undefined;
+    const { fixedG } = distribution;
+    return fixedG > 0 ? t('weight.conflict', { amount: format.grams(fixedG) }) : t('weight.tooLow');
   }
   const conflictMessage = input.value === null ? undefined : getConflictMessage(input.value);
 

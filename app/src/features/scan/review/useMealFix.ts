@@ -1,8 +1,9 @@
+import type { ScanFix } from '@mesura/core/contract/scan';
+import { hasChanges } from '@mesura/core/recognition/buildFixReply';
 import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiFailure } from '@/api/failure';
-import { showToast } from '@/components/Toast';
 import { usePaywall } from '@/features/subscription/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
@@ -18,15 +19,15 @@ export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEd
   const openPaywall = usePaywall();
   const [isOpen, setOpen] = useState(false);
   const [words, setWords] = useState('');
-  const [failure, setFailure] = useState<ApiFailure>();
+  const [failure, setFailure] = useState<ApiFailure | { kind: 'unchanged' }>();
   const [appliedCount, setAppliedCount] = useState(0);
   const abortController = useRef<AbortController>(undefined);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  async function requestFix() {
+  async function requestFix(fix: ScanFix) {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    const fixRequest = { ...request, fix: buildFixRequest(review, words.trim()) };
+    const fixRequest = { ...request, fix };
     const result = await scan.recognizeMeal(fixRequest, signal);
     const paywallReason = !result.ok && getPaywallReason(result.failure);
     const hasUpgraded = paywallReason && (await openPaywall(paywallReason));
@@ -35,16 +36,17 @@ export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEd
 
   const submit = useAction(async () => {
     setFailure(undefined);
-    const result = await requestFix();
+    const fix = buildFixRequest(review, words.trim());
+    const result = await requestFix(fix);
     if (!result.ok) {
       if (result.failure.kind !== 'cancelled') setFailure(result.failure);
       return;
     }
-    applyEdit(applyFix(words, result.value, newId));
+    if (!hasChanges(result.value, fix)) return setFailure({ kind: 'unchanged' });
+    applyEdit(applyFix(result.value, newId));
     setAppliedCount(appliedCount + 1);
     setWords('');
     setOpen(false);
-    showToast(t('fix.applied'));
   }, t('fix.failed'));
 
   function close() {
