@@ -38,9 +38,15 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
     await pastWelcome.set(false);
   }
 
+  /** Undefined for a guest. */
+  const getAccountId = () => store.getState().credentials?.account?.id;
+
   return {
     store,
     pastWelcome,
+    getAccountId,
+    /** Takes an earlier `getAccountId()`. A guest remains the same user after signing in. */
+    isCurrentUser: (accountId?: string) => !accountId || accountId === getAccountId(),
     async save(credentials: Credentials) {
       await hasSavedCredentials.set(true);
       await storage.write(STORAGE_KEY, JSON.stringify(credentials));

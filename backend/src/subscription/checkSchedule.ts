@@ -12,7 +12,6 @@ export function computeNextCheck(purchase: Purchase, now: Date): Date | null {
   const nowMs = now.getTime();
   const entitlement = deriveEntitlement(purchase, nowMs);
   if (!entitlement) return null;
-  if (entitlement.status === 'pending') return new Date(nowMs + HOUR_MS);
   if (grantsPro(entitlement, nowMs)) {
     const isRenewalOverdue = entitlement.until <= nowMs;
     if (isRenewalOverdue) return new Date(nowMs + RETRY_DELAY_MS);
@@ -21,5 +20,6 @@ export function computeNextCheck(purchase: Purchase, now: Date): Date | null {
 
   const canRecover =
     entitlement.status === 'paused' || nowMs - entitlement.until < RECOVERY_WINDOW_MS;
-  return canRecover ? new Date(nowMs + DAY_MS) : null;
+  if (!canRecover) return null;
+  return new Date(nowMs + (entitlement.status === 'pending' ? HOUR_MS : DAY_MS));
 }

@@ -59,20 +59,30 @@ const buildOffer = (id: string, pricingPhaseList: PricingPhaseAndroid[]): Subscr
   pricingPhasesAndroid: { pricingPhaseList },
 });
 
-export function buildPlayProduct(trialPeriod?: string): ProductSubscriptionAndroid {
+export const buildFreePhase = (billingPeriod: string): PricingPhaseAndroid => ({
+  ...recurringPhase,
+  billingCycleCount: 1,
+  billingPeriod,
+  formattedPrice: 'Free',
+  priceAmountMicros: '0',
+  recurrenceMode: 2,
+});
+
+export const discountedPhase: PricingPhaseAndroid = {
+  ...buildFreePhase('P1M'),
+  billingCycleCount: 3,
+  formattedPrice: '0,99 €',
+  priceAmountMicros: '990000',
+};
+
+export function buildPlayProduct(
+  ...introductoryPhases: PricingPhaseAndroid[]
+): ProductSubscriptionAndroid {
   const subscriptionOffers = [buildOffer('base', [recurringPhase])];
-  if (trialPeriod) {
-    const freePhase = {
-      ...recurringPhase,
-      billingCycleCount: 1,
-      billingPeriod: trialPeriod,
-      formattedPrice: 'Free',
-      priceAmountMicros: '0',
-      recurrenceMode: 2,
-    };
-    subscriptionOffers.unshift(buildOffer('trial', [freePhase, recurringPhase]));
+  if (introductoryPhases.length > 0) {
+    subscriptionOffers.unshift(buildOffer('introductory', [...introductoryPhases, recurringPhase]));
   }
-  const displayPrice = trialPeriod ? 'Free' : recurringPhase.formattedPrice;
+  const displayPrice = (introductoryPhases[0] ?? recurringPhase).formattedPrice;
   return { ...product, platform: 'android', nameAndroid: 'Pro', displayPrice, subscriptionOffers };
 }
 

@@ -1,7 +1,13 @@
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
 import { createStoreBilling } from '.';
-import { appStoreProduct, buildPlayProduct, buildPurchase } from './billing.fixtures';
+import {
+  appStoreProduct,
+  buildFreePhase,
+  buildPlayProduct,
+  buildPurchase,
+  discountedPhase,
+} from './billing.fixtures';
 import { EVENT_TIMEOUT_MS } from './purchaseFlow';
 
 // An automock keeps the real exports, so calling a function that expo-iap lacks fails.
@@ -34,7 +40,8 @@ beforeEach(() => {
   emitError = mockEventSource(store.purchaseErrorListener);
   store.initConnection.mockResolvedValue(true);
   store.getAvailablePurchases.mockResolvedValue([]);
-  store.fetchProducts.mockResolvedValue([buildPlayProduct('P1W')]);
+  store.fetchProducts.mockResolvedValue([buildPlayProduct(buildFreePhase('P1W'))]);
+  store.restorePurchases.mockResolvedValue();
   store.requestPurchase.mockResolvedValue([buildPurchase('yearly')]);
 });
 
@@ -61,9 +68,44 @@ describe('getPlans', () => {
     ['P1M', { count: 1, unit: 'month' }],
     [undefined, undefined],
   ])('the Google Play trial period %s gives %j', async (period, expectedTrial) => {
-    store.fetchProducts.mockResolvedValue([buildPlayProduct(period)]);
+    store.fetchProducts.mockResolvedValue([
+      period ? buildPlayProduct(buildFreePhase(period)) : buildPlayProduct(),
+    ]);
     const [plan] = await createBilling('android').getPlans();
     expect(plan.trial).toEqual(expectedTrial);
+  });
+
+  const INTRODUCTORY_PRICE = {
+    displayPrice: '0,99 €',
+    period: { count: 1, unit: 'month' },
+    periodCount: 3,
+  };
+
+  test.each([
+    [true, INTRODUCTORY_PRICE],
+    [false, undefined],
+  ])('App Store eligibility %s gives introductoryPrice %j', async (isEligible, expected) => {
+    const offer = {
+      type: 'introductory',
+      paymentMode: 'pay-as-you-go',
+      displayPrice: '0,99 €',
+      period: { unit: 'month', value: 1 },
+      periodCount: 3,
+    };
+    store.fetchProducts.mockResolvedValue([{ ...appStoreProduct, subscriptionOffers: [offer] }]);
+    store.isEligibleForIntroOfferIOS.mockResolvedValue(isEligible);
+    const [plan] = await createBilling('ios').getPlans();
+    expect([plan.trial, plan.introductoryPrice]).toEqual([undefined, expected]);
+  });
+
+  test.each([
+    ['a discount', [discountedPhase], INTRODUCTORY_PRICE],
+    ['a trial and a discount', [buildFreePhase('P1W'), discountedPhase], INTRODUCTORY_PRICE],
+    ['two discounts', [discountedPhase, discountedPhase], undefined],
+  ])('reads the introductoryPrice of a Google Play offer with %s', async (_, phases, expected) => {
+    store.fetchProducts.mockResolvedValue([buildPlayProduct(...phases)]);
+    const [plan] = await createBilling('android').getPlans();
+    expect(plan.introductoryPrice).toEqual(expected);
   });
 
   test('a failed connection is retried on the next call', async () => {
@@ -111,29 +153,83 @@ describe('purchase', () => {
     expect(await outcome).toEqual({ kind: 'cancelled' });
   });
 
-  test('a pending Google Play payment yields no receipt', async () => {
+  test('a pending Google Play payment yields a token and is never acknowledged', async () => {
     store.requestPurchase.mockResolvedValue([
       buildPurchase('yearly', { purchaseState: 'pending' }),
     ]);
-    expect(await createBilling('android').purchase('yearly')).toEqual({ kind: 'pending' });
+    const outcome = await createBilling('android').purchase('yearly');
+    await outcome.receipt.finish();
+    expect(outcome).toMatchObject({
+      kind: 'pending',
+      receipt: { token: 'yearly-token', isPending: true },
+    });
+    expect(store.finishTransaction).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['ios', { apple: { appAccountToken: 'order-1' } }],
+    ['android', { google: { obfuscatedAccountId: 'order-1' } }],
+  ])('on %s, orderId is sent as %j', async (platform, expectedRequest) => {
+    await createBilling(platform).purchase('yearly', 'order-1');
+    expect(store.requestPurchase.mock.lastCall[0].request).toMatchObject(expectedRequest);
   });
 
   test('a new Google Play subscriber gets the trial offer', async () => {
     await createBilling('android').purchase('yearly');
     expect(store.requestPurchase.mock.lastCall[0].request.google).toEqual({
       skus: ['app.mesura.pro.yearly'],
-      subscriptionOffers: [{ sku: 'app.mesura.pro.yearly', offerToken: 'trial-offer' }],
+      subscriptionOffers: [{ sku: 'app.mesura.pro.yearly', offerToken: 'introductory-offer' }],
     });
   });
 
-  test('buying yearly replaces a monthly Google Play subscription', async () => {
-    store.getAvailablePurchases.mockResolvedValue([buildPurchase('monthly')]);
-    await createBilling('android').purchase('yearly');
+  test.each([
+    ['monthly', 'yearly'],
+    ['yearly', 'monthly'],
+  ])('a Google Play change from %s to %s is immediate and uncharged', async (oldPlan, newPlan) => {
+    store.fetchProducts.mockResolvedValue([
+      { ...buildPlayProduct(buildFreePhase('P1W')), id: `app.mesura.pro.${newPlan}` },
+    ]);
+    store.getAvailablePurchases.mockResolvedValue([buildPurchase(oldPlan)]);
+    await createBilling('android').purchase(newPlan);
     expect(store.requestPurchase.mock.lastCall[0].request.google).toMatchObject({
-      purchaseToken: 'monthly-token',
+      purchaseToken: `${oldPlan}-token`,
       subscriptionOffers: [{ offerToken: 'base-offer' }],
-      subscriptionProductReplacementParams: { oldProductId: 'app.mesura.pro.monthly' },
+      subscriptionProductReplacementParams: {
+        oldProductId: `app.mesura.pro.${oldPlan}`,
+        replacementMode: 'without-proration',
+      },
     });
+  });
+});
+
+describe('restore on iOS', () => {
+  const buildTransaction = (purchaseToken, transactionDate) =>
+    buildPurchase('monthly', {
+      id: purchaseToken,
+      purchaseToken,
+      transactionDate,
+      originalTransactionIdentifierIOS: 'original',
+    });
+
+  test('returns the latest transaction of a subscription in billing grace', async () => {
+    // OpenIAP omits transactions past their expiry date unless the option is false.
+    store.getAvailablePurchases.mockImplementation(async (options) =>
+      options?.onlyIncludeActiveItemsIOS === false
+        ? [buildTransaction('latest', 2), buildTransaction('first', 1)]
+        : [],
+    );
+    expect(getTokens(await createBilling('ios').restore())).toEqual(['latest']);
+  });
+
+  test.each(['user-cancelled', 'sync-error'])('reads the purchases after %s', async (code) => {
+    store.restorePurchases.mockRejectedValue({ code });
+    store.getAvailablePurchases.mockResolvedValue([buildTransaction('latest', 1)]);
+    expect(getTokens(await createBilling('ios').restore())).toEqual(['latest']);
+  });
+
+  test('rejects if the sync fails and the phone has no purchase', async () => {
+    store.restorePurchases.mockRejectedValue({ code: 'network-error' });
+    await expect(createBilling('ios').restore()).rejects.toEqual({ code: 'network-error' });
   });
 });
 

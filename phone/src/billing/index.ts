@@ -6,7 +6,6 @@ import {
   hasActiveSubscriptions,
   initConnection,
   purchaseUpdatedListener,
-  restorePurchases,
 } from 'expo-iap';
 import { Platform } from 'react-native';
 import { logError } from '@/errors/logError';
@@ -15,6 +14,7 @@ import { openOnce } from '@/runtime/openOnce';
 import { fetchStoreProducts } from './products';
 import { runPurchaseFlow } from './purchaseFlow';
 import { createReceipt, createReceipts } from './receipts';
+import { listRestorableReceipts } from './restore';
 
 async function listUnfinishedPurchases() {
   if (Platform.OS === 'ios') return getPendingTransactionsIOS();
@@ -39,11 +39,11 @@ export function createStoreBilling(): Billing {
       return (await fetchStoreProducts()).map(({ plan }) => plan);
     },
 
-    async purchase(planId) {
+    async purchase(planId, orderId) {
       try {
         await connectToStore();
         productIdInFlight = getProductId(planId);
-        return await runPurchaseFlow(planId);
+        return await runPurchaseFlow(planId, orderId);
       } catch (error) {
         logError('billing.purchase', error);
         return { kind: 'storeUnreachable' };
@@ -54,8 +54,7 @@ export function createStoreBilling(): Billing {
 
     async restore() {
       await connectToStore();
-      await restorePurchases();
-      return createReceipts(await getAvailablePurchases());
+      return listRestorableReceipts();
     },
 
     async isPro() {

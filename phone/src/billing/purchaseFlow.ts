@@ -34,8 +34,8 @@ const mapError = ({ code = ErrorCode.Unknown }: { code?: ErrorCode }): PurchaseO
 
 function mapPurchase(purchase: Purchase): PurchaseOutcome {
   const receipt = createReceipt(purchase);
-  if (receipt) return { kind: 'paid', receipt };
-  return { kind: purchase.purchaseState === 'pending' ? 'pending' : 'failed' };
+  if (purchase.purchaseState === 'pending') return { kind: 'pending', receipt };
+  return receipt ? { kind: 'paid', receipt } : { kind: 'failed' };
 }
 
 /** Google Play sells a second subscription unless the request names the one to replace. */
@@ -47,7 +47,7 @@ async function buildPlayRequest(planId: PlanId): Promise<RequestSubscriptionAndr
 
   const current = purchases.find(({ productId }) => productId !== sku && findPlanId(productId));
   if (!current) {
-    const offerToken = offerTokens.trial ?? offerTokens.base;
+    const offerToken = offerTokens.introductory ?? offerTokens.base;
     return { skus: [sku], subscriptionOffers: [{ sku, offerToken }] };
   }
   return {
@@ -56,17 +56,20 @@ async function buildPlayRequest(planId: PlanId): Promise<RequestSubscriptionAndr
     purchaseToken: current.purchaseToken,
     subscriptionProductReplacementParams: {
       oldProductId: current.productId,
-      // Both modes preserve the time that was already paid for.
-      replacementMode: planId === 'yearly' ? 'charge-full-price' : 'deferred',
+      // Charges nothing until the paid period ends, so a change can be undone for free. Never use
+      // `deferred`: Play reports it under the old product id, and expo-iap 5.8.1 does not resolve.
+      replacementMode: 'without-proration',
     },
   };
 }
 
 /** expo-iap reports an outcome through an event, its promise or both. The first report wins. */
-export async function runPurchaseFlow(planId: PlanId): Promise<PurchaseOutcome> {
+export async function runPurchaseFlow(planId: PlanId, orderId?: string): Promise<PurchaseOutcome> {
   const sku = getProductId(planId);
   const request =
-    Platform.OS === 'ios' ? { apple: { sku } } : { google: await buildPlayRequest(planId) };
+    Platform.OS === 'ios'
+      ? { apple: { sku, appAccountToken: orderId } }
+      : { google: { ...(await buildPlayRequest(planId)), obfuscatedAccountId: orderId } };
 
   return new Promise((resolve) => {
     const listeners = [

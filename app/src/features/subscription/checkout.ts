@@ -1,138 +1,171 @@
-import { DAY_MS, type Instant } from '@mesura/core/days';
+import { createOrder } from '@mesura/core/contract/subscription';
 import type { PlanId } from '@mesura/core/subscription/plans';
 import { createStore } from 'zustand';
 import { logError } from '@/errors/logError';
 import type { Receipt } from '@/ports/billing';
 import type { Foundation } from '@/runtime/foundation';
 import type { EntitlementCache } from './entitlementCache';
-import { createReceiptOutbox } from './receiptOutbox';
+import { createOpenOrder, type OrderState } from './openOrder';
+import { createReceiptOutbox, type OutboxState, type Upload } from './receiptOutbox';
 
-/** No store reports a declined pending payment, so an open order expires after this time. */
-const ORDER_TTL_MS = 3 * DAY_MS;
-
-export type CheckoutError =
-  'failed' | 'rejected' | 'nothingToRestore' | 'storeUnreachable' | 'offline';
+/** The results that leave the plan unchanged. Each has a notice. */
+const CHECKOUT_ERRORS = [
+  'cancelled',
+  'failed',
+  'rejected',
+  'nothingToRestore',
+  'needsTakeOver',
+  'storeUnreachable',
+  'serverUnreachable',
+  'offline',
+] as const;
+type CheckoutError = (typeof CHECKOUT_ERRORS)[number];
 
 export type CheckoutResult =
-  CheckoutError | 'subscribed' | 'restored' | 'cancelled' | 'pending' | 'unverified';
+  CheckoutError | 'subscribed' | 'restored' | 'pending' | 'unverified' | 'ignored';
 
-export interface CheckoutState {
+export const findCheckoutError = (result?: CheckoutResult) =>
+  CHECKOUT_ERRORS.find((error) => error === result);
+
+export interface CheckoutState extends OutboxState, OrderState {
   operation: 'buying' | 'restoring' | null;
-  /** A receipt from this phone's purchase or restore is awaiting server verification. */
-  confirming: boolean;
-  /** The store is waiting for a parent's approval or a slow payment. */
-  pending: boolean;
-}
-
-interface Order {
-  placedAt: Instant;
-  pending: boolean;
 }
 
 /** The purchase and restore workflows, from the store's sheet to a verified entitlement. */
 export function createCheckout(base: Foundation, cache: EntitlementCache) {
-  const { clock, events, network, services, settings } = base;
+  const { api, events, network, services } = base;
   const { billing } = services;
   const outbox = createReceiptOutbox(base, cache);
-  // Persisted, so a payment that completes after a restart is still attributed to this phone.
-  // Without an open order a receipt is a renewal, which must not take Pro from a newer phone.
-  const savedOrder = settings.define<Order | null>('openOrder', null);
+  const order = createOpenOrder(base);
   const store = createStore<CheckoutState>(() => ({
     operation: null,
-    confirming: false,
-    pending: false,
+    verifying: null,
+    pendingFor: null,
   }));
+  let restoreUploads: Upload[] = [];
 
-  function getOpenOrder() {
-    const order = savedOrder.get();
-    return order && clock.now() - order.placedAt < ORDER_TTL_MS ? order : null;
-  }
-
-  const publishOrder = () => store.setState({ pending: getOpenOrder()?.pending ?? false });
-
-  async function saveOrder(order: Order | null) {
-    // A storage failure must not block the purchase; Restore recovers it.
-    await savedOrder.set(order).catch((error) => logError('subscription.saveOrder', error));
-    publishOrder();
-  }
-
-  outbox.store.subscribe(({ confirming }, previous) => {
-    store.setState({ confirming });
-    if (previous.confirming && !confirming) void saveOrder(null);
+  order.store.subscribe((state) => store.setState(state));
+  outbox.store.subscribe((state, previous) => {
+    store.setState(state);
+    if (previous.verifying === 'payment' && state.verifying !== 'payment') void order.close();
   });
+
+  function getRestoreResult(): CheckoutResult {
+    const statuses = restoreUploads.map(({ status }) => status);
+    if (statuses.includes('unverified')) return 'unverified';
+    if (cache.store.getState().isPro) return 'restored';
+    if (statuses.includes('needsTakeOver')) return 'needsTakeOver';
+    return statuses.includes('rejected') ? 'rejected' : 'nothingToRestore';
+  }
+
+  async function uploadRestored(receipts: Receipt[], reason: 'restore' | 'transfer') {
+    restoreUploads = await outbox.uploadReceipts(async () => receipts, reason);
+    // The account may hold Pro from the other store.
+    if (receipts.length === 0) await cache.refresh();
+    return getRestoreResult();
+  }
 
   async function restorePurchases(): Promise<CheckoutResult> {
     const receipts = await billing
       .restore()
       .catch((error) => logError('subscription.restore', error));
-    if (!receipts) return 'storeUnreachable';
-    const statuses = await outbox.uploadReceipts(async () => receipts, { takeOver: true });
-    if (statuses.includes('unverified')) return 'unverified';
-    // The account may hold Pro from the other store.
-    if (receipts.length === 0) await cache.refresh();
-    if (cache.store.getState().isPro) return 'restored';
-    return statuses.includes('rejected') ? 'rejected' : 'nothingToRestore';
+    return receipts ? uploadRestored(receipts, 'restore') : 'storeUnreachable';
+  }
+
+  function transferPurchases() {
+    const uploads = restoreUploads.filter(({ status }) => status === 'needsTakeOver');
+    return uploadRestored(
+      uploads.map(({ receipt }) => receipt),
+      'transfer',
+    );
   }
 
   async function verifyPayment(receipt: Receipt): Promise<CheckoutResult> {
-    const [status] = await outbox.uploadReceipts(async () => [receipt], { takeOver: true });
-    if (status !== 'verified') return status ?? 'unverified';
+    const [upload] = await outbox.uploadReceipts(async () => [receipt], 'payment');
+    // The App Store answers a purchase of the current plan with its existing transaction.
+    if (upload?.status === 'needsTakeOver') return uploadRestored([receipt], 'restore');
+    if (upload?.status !== 'verified') return upload?.status ?? 'unverified';
     // A store can return an old, expired transaction instead of a new one.
     return cache.store.getState().isPro ? 'subscribed' : 'failed';
   }
 
   async function buyPlan(planId: PlanId): Promise<CheckoutResult> {
-    const previousOrder = getOpenOrder();
-    await saveOrder(previousOrder ?? { placedAt: clock.now(), pending: false });
-    const outcome = await billing.purchase(planId);
-    if (outcome.kind === 'paid') return verifyPayment(outcome.receipt);
+    order.publishState();
+    if (store.getState().pendingFor) return 'pending';
+    const reply = await api.call(createOrder, {});
+    if (!reply.ok) return 'serverUnreachable';
 
-    const isPending = outcome.kind === 'pending';
-    await saveOrder(isPending ? { placedAt: clock.now(), pending: true } : previousOrder);
+    await order.open();
+    const outcome = await billing.purchase(planId, reply.value.orderId);
+    if (outcome.kind === 'paid') return verifyPayment(outcome.receipt);
+    if (outcome.kind === 'pending') {
+      const { receipt } = outcome;
+      await order.markPending({ isListedByStore: receipt !== undefined });
+      // With the token, the server can acknowledge the payment while the app is closed.
+      if (receipt) await uploadInBackground(async () => [receipt]);
+      return 'pending';
+    }
+    await order.close();
     return outcome.kind === 'alreadyOwned' ? restorePurchases() : outcome.kind;
   }
 
-  /** A call during another operation, such as a double tap, resolves to `cancelled`. */
+  /** A call during another operation, such as a double tap, resolves to `ignored`. */
   async function runOperation(
     operation: CheckoutState['operation'],
     callback: () => Promise<CheckoutResult>,
   ): Promise<CheckoutResult> {
-    if (store.getState().operation) return 'cancelled';
+    if (store.getState().operation) return 'ignored';
     if (!network.isOnline()) return 'offline';
     store.setState({ operation });
     return callback().finally(() => store.setState({ operation: null }));
   }
 
-  function uploadInBackground(getReceipts: () => Promise<Receipt[]>) {
-    // If the store is unreachable, receipts that are already queued are still retried.
-    void outbox.uploadReceipts(getReceipts, { takeOver: !!getOpenOrder() }).catch((error) => {
-      logError('subscription.uploadReceipts', error);
-      return outbox.flushQueue();
-    });
+  async function uploadInBackground(getReceipts: () => Promise<Receipt[]>) {
+    const reason = order.isByCurrentUser() ? 'payment' : 'background';
+    try {
+      const uploads = await outbox.uploadReceipts(getReceipts, reason);
+      const hasCleared = uploads.some(({ receipt }) => !receipt.isPending);
+      if (hasCleared && store.getState().pendingFor === 'otherAccount') await order.close();
+    } catch (error) {
+      logError('subscription.listReceipts', error);
+      // Receipts that are already queued do not need the store.
+      await outbox.flushQueue();
+    }
   }
 
-  function uploadUnfinished() {
+  async function listUnfinished() {
+    const receipts = await billing.unfinished();
+    await order.syncWithStore(receipts);
+    return receipts;
+  }
+
+  async function uploadUnfinished() {
     // Closing the store's sheet emits `foreground`; `buyPlan` uploads that receipt itself.
-    if (!store.getState().operation) uploadInBackground(() => billing.unfinished());
+    if (!store.getState().operation) await uploadInBackground(listUnfinished);
   }
 
   function start() {
     const cleanups = [
       outbox.start(),
-      billing.onReceipt((receipt) => uploadInBackground(async () => [receipt])),
-      events.on(['foreground', 'online'], uploadUnfinished),
-      events.on(['timeChanged'], publishOrder),
+      billing.onReceipt((receipt) => void uploadInBackground(async () => [receipt])),
+      events.on(['foreground', 'online'], () => void uploadUnfinished()),
+      events.on(['foreground', 'timeChanged', 'accountChanged'], order.publishState),
     ];
-    uploadUnfinished();
+    void uploadUnfinished();
     return () => cleanups.forEach((cleanup) => cleanup());
   }
 
   return {
     store,
-    load: publishOrder,
+    load: order.publishState,
     start,
+    uploadUnfinished,
     buyPlan: (planId: PlanId) => runOperation('buying', () => buyPlan(planId)),
     restore: () => runOperation('restoring', restorePurchases),
+    /** After `needsTakeOver`: moves the purchase from the other account to this one. */
+    transferPurchases: () => runOperation('restoring', transferPurchases),
+    /** After a restore ended as `unverified`: resolves to the result of its retries. */
+    waitForRestore: () => outbox.waitForVerification().then(getRestoreResult),
     retryVerification: outbox.flushQueue,
   };
 }

@@ -1,29 +1,37 @@
 import { getSubscription } from '@mesura/core/contract/subscription';
-import { DAY_MS } from '@mesura/core/days';
-import { grantsPro, type Entitlement } from '@mesura/core/subscription/entitlement';
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { getAccessEnd, grantsPro, type Entitlement } from '@mesura/core/subscription/entitlement';
 import { createStore } from 'zustand';
 import { logError } from '@/errors/logError';
 import type { Foundation } from '@/runtime/foundation';
 
 export interface SubscriptionState {
   isPro: boolean;
+  /** Pro continues past `entitlement.until`, because the renewal could not be verified yet. */
+  isRenewalOverdue: boolean;
   /** As the server last reported it; `null` for someone who has never subscribed. */
   entitlement: Entitlement | null;
 }
 
 export type EntitlementCache = ReturnType<typeof createEntitlementCache>;
 
-/** The server's last word on Pro, good offline until the expiry that it verified. */
+/** Caches the server's entitlement, which is valid offline until `getAccessEnd`. */
 export function createEntitlementCache({ api, clock, session, settings }: Foundation) {
   const saved = settings.define<Entitlement | null>('entitlement', null);
-  const store = createStore<SubscriptionState>(() => ({ isPro: false, entitlement: null }));
+  const store = createStore<SubscriptionState>(() => ({
+    isPro: false,
+    isRenewalOverdue: false,
+    entitlement: null,
+  }));
   const hasToken = () => session.store.getState().credentials !== null;
   let questionsAsked = 0;
   let lastAnswered = 0;
 
   function publish() {
     const entitlement = hasToken() ? saved.get() : null;
-    store.setState({ entitlement, isPro: grantsPro(entitlement, clock.now()) });
+    const isPro = grantsPro(entitlement, clock.now());
+    const isRenewalOverdue = isPro && entitlement !== null && entitlement.until <= clock.now();
+    store.setState({ entitlement, isPro, isRenewalOverdue });
   }
 
   /** A slow answer to an earlier question never overwrites a later one. */
@@ -48,10 +56,13 @@ export function createEntitlementCache({ api, clock, session, settings }: Founda
   function start() {
     let expiry: ReturnType<typeof setTimeout> | undefined;
     // Asking before giving up keeps Pro unbroken across a renewal.
-    function watchExpiry({ isPro, entitlement }: SubscriptionState) {
+    function watchExpiry({ isPro, isRenewalOverdue, entitlement }: SubscriptionState) {
       clearTimeout(expiry);
       if (!isPro || !entitlement) return;
-      expiry = setTimeout(() => void refresh(), Math.min(entitlement.until - clock.now(), DAY_MS));
+      const delayMs = isRenewalOverdue
+        ? Math.min(getAccessEnd(entitlement) - clock.now(), HOUR_MS)
+        : Math.min(entitlement.until - clock.now(), DAY_MS);
+      expiry = setTimeout(() => void refresh(), delayMs);
     }
     const stops = [
       () => clearTimeout(expiry),

@@ -74,6 +74,8 @@ export function createSubscription(deps: Foundation & { profile: ProfileFeature 
       await usage.load();
     },
     start,
-    runInBackground: cache.refresh,
+    async runInBackground() {
+      await Promise.all([cache.refresh(), checkout.uploadUnfinished()]);
+    },
   };
 }

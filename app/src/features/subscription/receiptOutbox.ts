@@ -10,13 +10,20 @@ import type { EntitlementCache } from './entitlementCache';
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
-type UploadStatus = 'verified' | 'rejected' | 'unverified';
+/** Why a receipt is uploaded. `background` is a renewal, or a payment that is pending or another's. */
+export type UploadReason = 'payment' | 'restore' | 'transfer' | 'background';
 
-interface Upload {
+export interface Upload {
   receipt: Receipt;
-  /** The user bought or restored on this phone, so the purchase moves to its account. */
-  takeOver: boolean;
-  status: UploadStatus;
+  reason: UploadReason;
+  /** The signed-in account that gave `reason`. Undefined for a guest. */
+  accountId?: string;
+  status: 'verified' | 'needsTakeOver' | 'rejected' | 'unverified';
+}
+
+export interface OutboxState {
+  /** What the user is waiting to have verified. */
+  verifying: 'payment' | 'restore' | null;
 }
 
 /**
@@ -28,18 +35,25 @@ export function createReceiptOutbox(
   cache: EntitlementCache,
 ) {
   const queue = new Map<string, Upload>();
-  /** `confirming` is true while the queue holds an upload that the user initiated. */
-  const store = createStore(() => ({ confirming: false }));
+  const store = createStore<OutboxState>(() => ({ verifying: null }));
   const runSerially = pLimit(1);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let isStarted = false;
 
-  const publishState = () =>
-    store.setState({ confirming: [...queue.values()].some(({ takeOver }) => takeOver) });
+  function publishState() {
+    const upload = [...queue.values()].find(({ reason }) => reason !== 'background');
+    if (!upload) store.setState({ verifying: null });
+    else store.setState({ verifying: upload.reason === 'payment' ? 'payment' : 'restore' });
+  }
 
-  async function sendUpload({ receipt, takeOver }: Upload): Promise<UploadStatus> {
-    const request = { store: services.billing.store, token: receipt.token, takeOver };
+  async function sendUpload({ receipt, reason }: Upload): Promise<Upload['status']> {
+    const request = {
+      store: services.billing.store,
+      token: receipt.token,
+      restore: reason !== 'background',
+      takeOver: reason === 'transfer',
+    };
     const { credentials } = session.store.getState();
     const result = await api.call(verifyReceipt, request);
     // A rejected receipt stays unfinished, so the store refunds or redelivers it.
@@ -48,7 +62,7 @@ export function createReceiptOutbox(
     const hasSessionChanged = credentials && credentials !== session.store.getState().credentials;
     await (hasSessionChanged ? cache.refresh() : cache.save(result.value.entitlement));
     await receipt.finish().catch((error) => logError('subscription.finishReceipt', error));
-    return 'verified';
+    return result.value.needsTakeOver ? 'needsTakeOver' : 'verified';
   }
 
   function scheduleRetry() {
@@ -61,6 +75,8 @@ export function createReceiptOutbox(
   async function sendQueuedUploads() {
     clearTimeout(retryTimer);
     for (const [token, upload] of queue) {
+      // A retry must not claim the purchase for whoever signed in meanwhile.
+      if (!session.isCurrentUser(upload.accountId)) upload.reason = 'background';
       upload.status = await sendUpload(upload);
       if (upload.status !== 'unverified') queue.delete(token);
     }
@@ -70,9 +86,18 @@ export function createReceiptOutbox(
 
   const flushQueue = () => runSerially(sendQueuedUploads);
 
-  function enqueueReceipt(receipt: Receipt, takeOver: boolean) {
-    const upload = queue.get(receipt.token) ?? { receipt, takeOver, status: 'unverified' };
-    upload.takeOver ||= takeOver;
+  function enqueueReceipt(receipt: Receipt, reason: UploadReason) {
+    const upload = queue.get(receipt.token) ?? {
+      receipt,
+      reason: 'background',
+      status: 'unverified',
+    };
+    // A pending payment keeps its token when it clears.
+    upload.receipt = receipt;
+    if (reason !== 'background' && !receipt.isPending) {
+      upload.reason = reason;
+      upload.accountId = session.getAccountId();
+    }
     queue.set(receipt.token, upload);
     return upload;
   }
@@ -81,13 +106,25 @@ export function createReceiptOutbox(
    * Resolves after one attempt. `getReceipts` runs serially with the uploads, so it never returns a
    * receipt that an upload in flight is about to finish.
    */
-  function uploadReceipts(getReceipts: () => Promise<Receipt[]>, options: { takeOver: boolean }) {
+  function uploadReceipts(getReceipts: () => Promise<Receipt[]>, reason: UploadReason) {
     return runSerially(async () => {
       const receipts = await getReceipts();
-      const uploads = receipts.map((receipt) => enqueueReceipt(receipt, options.takeOver));
+      const uploads = receipts.map((receipt) => enqueueReceipt(receipt, reason));
       publishState();
       await sendQueuedUploads();
-      return uploads.map(({ status }) => status);
+      return uploads;
+    });
+  }
+
+  /** Resolves once no upload that the user initiated is left to retry. */
+  function waitForVerification() {
+    return new Promise<void>((resolve) => {
+      if (!store.getState().verifying) return resolve();
+      const unsubscribe = store.subscribe(({ verifying }) => {
+        if (verifying) return;
+        unsubscribe();
+        resolve();
+      });
     });
   }
 
@@ -99,5 +136,5 @@ export function createReceiptOutbox(
     };
   }
 
-  return { store, uploadReceipts, flushQueue, start };
+  return { store, uploadReceipts, flushQueue, waitForVerification, start };
 }

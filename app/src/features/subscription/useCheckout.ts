@@ -2,18 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
-import type { CheckoutError, CheckoutResult } from './checkout';
-
-const CHECKOUT_ERRORS: CheckoutError[] = [
-  'failed',
-  'rejected',
-  'nothingToRestore',
-  'storeUnreachable',
-  'offline',
-];
-
-export const findCheckoutError = (result?: CheckoutResult) =>
-  CHECKOUT_ERRORS.find((error) => error === result);
 
 export const useCheckoutState = () => useScreenStore(useRuntime().subscription.checkout.store);
 

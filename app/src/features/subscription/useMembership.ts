@@ -1,12 +1,25 @@
-import { dayOf } from '@mesura/core/days';
-import { isProStatus, type Status } from '@mesura/core/subscription/entitlement';
+import { dayOf, type Instant } from '@mesura/core/days';
+import {
+  getAccessEnd,
+  isProStatus,
+  type Entitlement,
+  type Status,
+} from '@mesura/core/subscription/entitlement';
 import { useTranslation } from 'react-i18next';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useTimeZone } from '@/runtime/context';
-import { useEntitlement, useIsPro } from './hooks';
+import type { SubscriptionState } from './entitlementCache';
 
-/** A cached Pro status that has passed its expiry without a server response is not shown as Pro. */
-function resolveDisplayStatus(status: Status, isPro: boolean): Status | 'unconfirmed' {
+type DisplayStatus = Status | 'transferred' | 'renewalOverdue' | 'unconfirmed';
+
+/** `unconfirmed` is a cached Pro status whose access ended without a server response. */
+function resolveDisplayStatus(
+  { status, transferred }: Entitlement,
+  { isPro, isRenewalOverdue }: SubscriptionState,
+): DisplayStatus {
+  if (transferred) return 'transferred';
+  if (isRenewalOverdue) return 'renewalOverdue';
   if (isPro || !isProStatus(status)) return status;
   return status === 'cancelled' ? 'expired' : 'unconfirmed';
 }
@@ -14,23 +27,25 @@ function resolveDisplayStatus(status: Status, isPro: boolean): Status | 'unconfi
 /** The entitlement, prepared for display. Null for a user who has never subscribed. */
 export function useMembership() {
   const { t } = useTranslation('subscription');
-  const { billing } = useRuntime().services;
+  const { services, subscription } = useRuntime();
   const format = useFormat();
   const timeZone = useTimeZone();
-  const entitlement = useEntitlement();
-  const isPro = useIsPro();
+  const state = useScreenStore(subscription.store);
+  const { entitlement } = state;
   if (!entitlement) return null;
 
-  const status = resolveDisplayStatus(entitlement.status, isPro);
-  const date = format.day(dayOf(entitlement.until, timeZone), 'long');
+  const status = resolveDisplayStatus(entitlement, state);
+  const formatDate = (instant: Instant) => format.day(dayOf(instant, timeZone), 'long');
+  const date = formatDate(entitlement.until);
   return {
     ...entitlement,
     status,
     date,
+    accessEndDate: formatDate(getAccessEnd(entitlement)),
     statusText: t(`statuses.${status}`, { date }),
     hasPaymentProblem: status === 'grace' || status === 'on_hold',
     /** False if it was bought in the other platform's store. */
-    isManageable: entitlement.store === billing.store,
+    isManageable: entitlement.store === services.billing.store,
   };
 }
 

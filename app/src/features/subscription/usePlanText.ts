@@ -1,4 +1,4 @@
-import type { Plan } from '@mesura/core/subscription/pricing';
+import type { Duration, IntroductoryPrice, Plan } from '@mesura/core/subscription/pricing';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/runtime/context';
 
@@ -7,18 +7,35 @@ export function usePlanText() {
   const { t } = useTranslation('subscription');
   const store = t(`stores.${useRuntime().services.billing.store}`);
 
-  return function describePlan({ id, displayPrice, trial }: Plan) {
+  const formatDuration = ({ count, unit }: Duration) => t(`durations.${unit}`, { count });
+
+  function describeIntroductoryPrice({
+    displayPrice: price,
+    period,
+    periodCount,
+  }: IntroductoryPrice) {
+    const duration = formatDuration({ ...period, count: period.count * periodCount });
+    return t('plans.introductoryPrice', { price, duration, count: periodCount });
+  }
+
+  return function describePlan({ id, displayPrice, trial, introductoryPrice }: Plan) {
     const rate = t(`plans.${id}.rate`, { price: displayPrice });
-    if (!trial) {
-      const terms = t('plans.renewalTerms', { rate, store });
-      return { rate, terms, buttonLabel: t('plans.subscribe', { rate }) };
-    }
-    const duration = t(`durations.${trial.unit}`, { count: trial.count });
+    const duration = trial && formatDuration(trial);
+    const trialLabel = duration && t('plans.trial', { duration });
+    const introductoryLabel = introductoryPrice && describeIntroductoryPrice(introductoryPrice);
+    const offerLabel = [trialLabel, introductoryLabel]
+      .filter(Boolean)
+      .join(t('plans.offerSeparator'));
     return {
       rate,
-      terms: t('plans.trialTerms', { duration, rate, store }),
-      buttonLabel: t('plans.startTrial', { duration }),
-      trialLabel: t('plans.trial', { duration }),
+      /** The trial and the introductory price. Empty if the plan has neither. */
+      offerLabel,
+      terms: offerLabel
+        ? t('plans.offerTerms', { offer: offerLabel, rate, store })
+        : t('plans.renewalTerms', { rate, store }),
+      buttonLabel: duration
+        ? t('plans.startTrial', { duration })
+        : t('plans.subscribe', { rate: introductoryPrice?.displayPrice ?? rate }),
     };
   };
 }

@@ -72,6 +72,9 @@ export const subscription = {
     current: 'Current plan',
     next: 'Next plan',
     trial: '{{duration}} free',
+    introductoryPrice_one: '{{price}} for {{duration}}',
+    introductoryPrice_other: '{{count}} payments of {{price}} over {{duration}}',
+    offerSeparator: ', then ',
     startTrial: 'Try {{duration}} free',
     yearly: {
       name: 'Yearly',
@@ -88,8 +91,8 @@ export const subscription = {
     subscribe: 'Subscribe for {{rate}}',
     renewalTerms:
       'Renews automatically at {{rate}} unless you cancel in {{store}} at least 24 hours before.',
-    trialTerms:
-      'Free for {{duration}}, then {{rate}}. Renews automatically unless you cancel in {{store}} at least 24 hours before.',
+    offerTerms:
+      '{{offer}}, then {{rate}}. Renews automatically unless you cancel in {{store}} at least 24 hours before.',
   },
   durations: {
     day_one: '{{count}} day',
@@ -122,9 +125,17 @@ export const subscription = {
       title: "Can't reach the store",
       message: "Check your connection and that you're signed in to {{store}}.",
     },
+    serverUnreachable: {
+      title: "Can't reach Mesura",
+      message: 'Nothing was charged. Try again in a few minutes.',
+    },
+    cancelled: {
+      title: 'Purchase cancelled',
+      message: 'Nothing was charged.',
+    },
     failed: {
       title: "The purchase didn't go through",
-      message: 'Nothing has changed. Check your payment method and try again.',
+      message: 'Nothing was charged. Check your payment method and try again.',
     },
     rejected: {
       title: "We couldn't verify that purchase",
@@ -136,7 +147,22 @@ export const subscription = {
     },
     pending: {
       title: 'Waiting for approval',
-      message: 'Pro starts by itself once {{store}} approves the payment.',
+      message:
+        'Nothing has been charged yet. Pro starts by itself once {{store}} approves the payment.',
+    },
+    pendingForOtherAccount: {
+      title: 'Another payment is waiting',
+      message:
+        'Another account on this phone ordered Pro, and gets it once {{store}} approves the payment. Nothing has been charged yet.',
+    },
+    needsTakeOver: {
+      title: 'Pro stays with the other account',
+      message: 'Sign in to that account to use Pro on this phone. Nothing was charged.',
+    },
+    checkingRestore: {
+      title: 'Checking your subscription',
+      message:
+        "This is taking longer than usual. We'll keep trying, and restoring never costs anything.",
     },
     unverified: {
       title: 'Payment received',
@@ -155,10 +181,26 @@ export const subscription = {
       message: 'Your last payment failed. Update it in {{store}} and Pro comes back.',
     },
     paused: { title: 'Pro is paused', message: 'You can resume it in {{store}} at any time.' },
+    transferred: {
+      title: 'Pro moved to another account',
+      message:
+        'It was moved on {{date}}, from a phone that uses the same store account. Restore purchases to bring it back.',
+    },
+    renewalOverdue: {
+      title: "We're confirming your renewal",
+      message: 'You keep Pro until {{date}} while Mesura checks with {{store}}.',
+    },
     unconfirmed: {
       title: "We haven't confirmed your renewal yet",
       message: 'If it renewed, Pro comes back as soon as Mesura can connect.',
     },
+  },
+  transfer: {
+    title: 'Move Pro to this account?',
+    message:
+      "This subscription is used by another Mesura account. That account will lose Pro, and we'll let it know.",
+    confirm: 'Move Pro here',
+    cancel: 'Leave it there',
   },
   welcome: {
     title: 'Welcome to Pro',
@@ -175,6 +217,8 @@ export const subscription = {
     paused: 'Paused since {{date}}',
     expired: 'Ended on {{date}}',
     refunded: 'Refunded',
+    transferred: 'Pro moved to another account',
+    renewalOverdue: 'Confirming your renewal',
     unconfirmed: 'Renewal was due on {{date}}',
   },
   membership: {

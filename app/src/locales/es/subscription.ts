@@ -74,6 +74,9 @@ export const subscription: typeof english = {
     current: 'Plan actual',
     next: 'Próximo plan',
     trial: '{{duration}} gratis',
+    introductoryPrice_one: '{{price}} por {{duration}}',
+    introductoryPrice_other: '{{count}} pagos de {{price}} en {{duration}}',
+    offerSeparator: ', luego ',
     startTrial: 'Probar {{duration}} gratis',
     yearly: {
       name: 'Anual',
@@ -90,8 +93,8 @@ export const subscription: typeof english = {
     subscribe: 'Suscribirme: {{rate}}',
     renewalTerms:
       'Se renueva automáticamente por {{rate}} si no cancelas en {{store}} al menos 24 horas antes.',
-    trialTerms:
-      '{{duration}} gratis, luego {{rate}}. Renovación automática si no cancelas en {{store}} al menos 24 horas antes.',
+    offerTerms:
+      '{{offer}}, luego {{rate}}. Renovación automática si no cancelas en {{store}} al menos 24 horas antes.',
   },
   durations: {
     day_one: '{{count}} día',
@@ -124,9 +127,17 @@ export const subscription: typeof english = {
       title: 'La tienda no responde',
       message: 'Comprueba tu conexión y que iniciaste sesión en {{store}}.',
     },
+    serverUnreachable: {
+      title: 'Mesura no responde',
+      message: 'No se te cobró nada. Inténtalo de nuevo en unos minutos.',
+    },
+    cancelled: {
+      title: 'Compra cancelada',
+      message: 'No se te cobró nada.',
+    },
     failed: {
       title: 'La compra no se completó',
-      message: 'No ha cambiado nada. Revisa tu forma de pago e inténtalo de nuevo.',
+      message: 'No se te cobró nada. Revisa tu forma de pago e inténtalo de nuevo.',
     },
     rejected: {
       title: 'No pudimos verificar esa compra',
@@ -138,7 +149,22 @@ export const subscription: typeof english = {
     },
     pending: {
       title: 'Pendiente de aprobación',
-      message: 'Pro se activará automáticamente cuando {{store}} apruebe el pago.',
+      message:
+        'Aún no se te ha cobrado nada. Pro se activará automáticamente cuando {{store}} apruebe el pago.',
+    },
+    pendingForOtherAccount: {
+      title: 'Hay otro pago pendiente',
+      message:
+        'Otra cuenta pidió Pro en este teléfono y lo recibirá cuando {{store}} apruebe el pago. Aún no se ha cobrado nada.',
+    },
+    needsTakeOver: {
+      title: 'Pro sigue en la otra cuenta',
+      message: 'Inicia sesión con esa cuenta para usar Pro en este teléfono. No se te cobró nada.',
+    },
+    checkingRestore: {
+      title: 'Comprobando tu suscripción',
+      message:
+        'Está tardando más de lo normal. Seguiremos intentándolo; restaurar nunca tiene coste.',
     },
     unverified: {
       title: 'Pago recibido',
@@ -158,10 +184,26 @@ export const subscription: typeof english = {
       message: 'Tu último pago falló. Actualízalo en {{store}} y recuperarás Pro.',
     },
     paused: { title: 'Pro está en pausa', message: 'Reanúdalo en {{store}} cuando quieras.' },
+    transferred: {
+      title: 'Pro pasó a otra cuenta',
+      message:
+        'Se cambió el {{date}} desde un teléfono con la misma cuenta de la tienda. Restaura tus compras para recuperarlo.',
+    },
+    renewalOverdue: {
+      title: 'Estamos confirmando tu renovación',
+      message: 'Conservas Pro hasta el {{date}} mientras Mesura lo comprueba con {{store}}.',
+    },
     unconfirmed: {
       title: 'Aún no hemos confirmado tu renovación',
       message: 'Si se renovó, recuperarás Pro en cuanto Mesura pueda conectarse.',
     },
+  },
+  transfer: {
+    title: '¿Pasar Pro a esta cuenta?',
+    message:
+      'Otra cuenta de Mesura usa esta suscripción. Esa cuenta perderá Pro y se lo avisaremos.',
+    confirm: 'Pasar Pro aquí',
+    cancel: 'Dejarlo donde está',
   },
   welcome: {
     title: 'Ya eres Pro',
@@ -178,6 +220,8 @@ export const subscription: typeof english = {
     paused: 'En pausa desde el {{date}}',
     expired: 'Terminó el {{date}}',
     refunded: 'Reembolsado',
+    transferred: 'Pro pasó a otra cuenta',
+    renewalOverdue: 'Confirmando tu renovación',
     unconfirmed: 'Debía renovarse el {{date}}',
   },
   membership: {

@@ -22,7 +22,7 @@ const fetchVerification = () => devApi<{ available: boolean }>('/store/verificat
 export function StoreSection() {
   const { subscription } = useRuntime();
   const { isPro, entitlement } = useStore(subscription.store);
-  const { reachable, offersTrial, pendingPlan } = useStore(storeOnPhone);
+  const { reachable, offersTrial, offersIntroductoryPrice, pendingOrder } = useStore(storeOnPhone);
   const verification = useQuery({
     queryKey: ['remote', 'verification'],
     queryFn: fetchVerification,
@@ -41,10 +41,10 @@ export function StoreSection() {
         {entitlement && ` (${entitlement.plan}, ${entitlement.status})`}
       </Note>
       <Actions>
-        {!isPro && (
+        {(!isPro || pendingOrder) && (
           <Action
-            label={pendingPlan ? 'Approve the payment' : 'Buy outside the app'}
-            onPress={() => payOutsideApp(pendingPlan ?? 'yearly')}
+            label={pendingOrder ? 'Approve the payment' : 'Buy outside the app'}
+            onPress={() => payOutsideApp(pendingOrder ?? { plan: 'yearly' })}
           />
         )}
         {entitlement &&
@@ -62,6 +62,13 @@ export function StoreSection() {
           label="Offer a trial"
           selected={offersTrial}
           onPress={() => storeOnPhone.setState({ offersTrial: !offersTrial })}
+        />
+        <Action
+          label="Offer an introductory price"
+          selected={offersIntroductoryPrice}
+          onPress={() =>
+            storeOnPhone.setState({ offersIntroductoryPrice: !offersIntroductoryPrice })
+          }
         />
         <Action
           label="Store unreachable"

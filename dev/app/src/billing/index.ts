@@ -1,9 +1,9 @@
 import type { PlanId } from '@mesura/core/subscription/plans';
-import type { Plan } from '@mesura/core/subscription/pricing';
+import type { IntroductoryPrice, Plan } from '@mesura/core/subscription/pricing';
 import { getLocales } from 'expo-localization';
 import type { Billing, PurchaseOutcome, Receipt } from '@/ports/billing';
 import { askInSheet } from './sheet';
-import { readStoreAccount, storeOnPhone, tellStore } from './storeAccount';
+import { readStoreAccount, storeOnPhone, tellStore, type StoreOrder } from './storeAccount';
 
 const listeners = new Set<(receipt: Receipt) => void>();
 
@@ -17,33 +17,51 @@ const receiptOf = (token: string): Receipt => ({
   finish: async () => void storeOnPhone.setState({ unfinishedToken: null }),
 });
 
-async function charge(plan: PlanId) {
-  const { token } = await tellStore('buy', { plan, trial: storeOnPhone.getState().offersTrial });
+async function chargeOrder(order: StoreOrder) {
+  const { token } = await tellStore('buy', {
+    ...order,
+    trial: storeOnPhone.getState().offersTrial,
+  });
   if (!token) throw new Error('The local store sold nothing.');
-  storeOnPhone.setState({ unfinishedToken: token, pendingPlan: null });
+  storeOnPhone.setState({ unfinishedToken: token, pendingOrder: null });
   return receiptOf(token);
 }
 
-export async function payOutsideApp(plan: PlanId) {
-  const receipt = await charge(plan);
+export async function payOutsideApp(order: StoreOrder) {
+  const receipt = await chargeOrder(order);
   listeners.forEach((listener) => listener(receipt));
 }
 
 async function getPlans(): Promise<Plan[]> {
   const { entitlement } = await reachStore();
   const inSpain = getLocales()[0].regionCode === 'ES';
-  const plan = (id: PlanId, price: number): Plan => ({
+  const { offersTrial, offersIntroductoryPrice } = storeOnPhone.getState();
+  const formatPrice = (price: number) =>
+    inSpain ? `${String(price).replace('.', ',')}\u00a0€` : `$${price}`;
+  const introductoryPrices: Record<PlanId, IntroductoryPrice> = {
+    yearly: {
+      displayPrice: formatPrice(24.99),
+      period: { count: 1, unit: 'year' },
+      periodCount: 1,
+    },
+    monthly: {
+      displayPrice: formatPrice(2.99),
+      period: { count: 1, unit: 'month' },
+      periodCount: 3,
+    },
+  };
+  const buildPlan = (id: PlanId, price: number): Plan => ({
     id,
     price,
     currency: inSpain ? 'EUR' : 'USD',
-    displayPrice: inSpain ? `${String(price).replace('.', ',')}\u00a0€` : `$${price}`,
-    trial:
-      storeOnPhone.getState().offersTrial && !entitlement ? { count: 7, unit: 'day' } : undefined,
+    displayPrice: formatPrice(price),
+    trial: offersTrial && !entitlement ? { count: 7, unit: 'day' } : undefined,
+    introductoryPrice: offersIntroductoryPrice && !entitlement ? introductoryPrices[id] : undefined,
   });
-  return [plan('yearly', 39.99), plan('monthly', 6.99)];
+  return [buildPlan('yearly', 39.99), buildPlan('monthly', 6.99)];
 }
 
-async function purchase(plan: PlanId): Promise<PurchaseOutcome> {
+async function purchase(plan: PlanId, orderId?: string): Promise<PurchaseOutcome> {
   const { token, entitlement } = await reachStore();
   if (token && (entitlement?.nextPlan ?? entitlement?.plan) === plan)
     return { kind: 'alreadyOwned' };
@@ -58,10 +76,10 @@ async function purchase(plan: PlanId): Promise<PurchaseOutcome> {
   if (choice === 'Cancel') return { kind: 'cancelled' };
   if (choice === 'Decline the card') return { kind: 'failed' };
   if (choice === 'Wait for approval') {
-    storeOnPhone.setState({ pendingPlan: plan });
+    storeOnPhone.setState({ pendingOrder: { plan, orderId } });
     return { kind: 'pending' };
   }
-  const receipt = await charge(plan);
+  const receipt = await chargeOrder({ plan, orderId });
   // As if the app were killed here: only its next launch finds the receipt.
   if (choice === 'Pay, and never tell the app') return new Promise(() => undefined);
   return { kind: 'paid', receipt };
@@ -81,7 +99,7 @@ async function manage() {
 export const createLocalBilling = (): Billing => ({
   store: 'app_store',
   getPlans,
-  purchase: (plan) => purchase(plan).catch(() => ({ kind: 'storeUnreachable' })),
+  purchase: (plan, orderId) => purchase(plan, orderId).catch(() => ({ kind: 'storeUnreachable' })),
   async restore() {
     const { token } = await reachStore();
     return token ? [receiptOf(token)] : [];

@@ -12,9 +12,14 @@ export interface StoreAccount {
   entitlement: Entitlement | null;
 }
 
+export interface StoreOrder {
+  plan: PlanId;
+  orderId?: string;
+}
+
 export const readStoreAccount = () => devApi<StoreAccount>('/store');
 
-export const tellStore = (event: string, order?: { plan: PlanId; trial: boolean }) =>
+export const tellStore = (event: string, order?: StoreOrder & { trial: boolean }) =>
   devApi<StoreAccount>('/store', { event, ...order });
 
 /** What the store's own app would keep on the phone. */
@@ -23,8 +28,9 @@ export const storeOnPhone = createStore(
     () => ({
       reachable: true,
       offersTrial: false,
+      offersIntroductoryPrice: false,
       unfinishedToken: null as string | null,
-      pendingPlan: null as PlanId | null,
+      pendingOrder: null as StoreOrder | null,
     }),
     { name: 'mesura.dev.store', storage: createJSONStorage(() => AsyncStorage) },
   ),

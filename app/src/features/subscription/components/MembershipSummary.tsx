@@ -63,7 +63,9 @@ export function MembershipSummary({ onManage }: { onManage?: () => void }) {
             </Text>
           </View>
           <Text variant="caption" color={isPro ? 'onForest' : 'white'}>
-            {isPro ? membership?.statusText : t('membership.resets', { resetTime })}
+            {isPro || membership?.transferred
+              ? membership?.statusText
+              : t('membership.resets', { resetTime })}
           </Text>
         </View>
         {isPro && onManage && <PillButton label={t('actions.manage')} onPress={onManage} />}

@@ -34,7 +34,7 @@ export function PlanCard(props: PlanCardProps) {
   const styles = useStyles();
   const describePlan = usePlanText();
   const isNextPlan = useEntitlement()?.nextPlan === plan.id;
-  const { trialLabel } = describePlan(plan);
+  const { offerLabel } = describePlan(plan);
   const equivalentCost = plan.id === 'yearly' ? computeMonthlyCost(plan) : computeYearlyCost(plan);
   const amount = formatAmount(plan, equivalentCost);
 
@@ -57,9 +57,9 @@ export function PlanCard(props: PlanCardProps) {
           {t(`plans.${plan.id}.equivalent`, { amount })}
         </Text>
       )}
-      {!!trialLabel && (
+      {!!offerLabel && (
         <Text variant="caption" weight="semibold" color="green">
-          {trialLabel}
+          {offerLabel}
         </Text>
       )}
       <View style={styles.tagAnchor}>

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -23,10 +25,15 @@ type Appearances = Record<string, { icon: LucideIcon; tone: Tone }>;
 const CHECKOUT_NOTICES = {
   offline: { icon: WifiOff, tone: 'warning' },
   storeUnreachable: { icon: Store, tone: 'warning' },
+  serverUnreachable: { icon: WifiOff, tone: 'warning' },
+  cancelled: { icon: Info, tone: 'protein' },
   failed: { icon: CreditCard, tone: 'danger' },
   rejected: { icon: TriangleAlert, tone: 'danger' },
   nothingToRestore: { icon: SearchX, tone: 'warning' },
   pending: { icon: Hourglass, tone: 'warning' },
+  pendingForOtherAccount: { icon: Hourglass, tone: 'warning' },
+  needsTakeOver: { icon: Info, tone: 'protein' },
+  checkingRestore: { icon: Hourglass, tone: 'protein' },
   unverified: { icon: Hourglass, tone: 'green' },
   restorable: { icon: BadgeCheck, tone: 'green' },
 } satisfies Appearances;
@@ -36,6 +43,8 @@ const STATUS_NOTICES = {
   grace: { icon: CreditCard, tone: 'warning' },
   on_hold: { icon: CreditCard, tone: 'danger' },
   paused: { icon: CirclePause, tone: 'protein' },
+  transferred: { icon: ArrowLeftRight, tone: 'warning' },
+  renewalOverdue: { icon: Hourglass, tone: 'protein' },
   unconfirmed: { icon: Hourglass, tone: 'warning' },
 } satisfies Appearances;
 
@@ -50,7 +59,7 @@ function useNotice(name: NoticeName) {
   const { billing } = useRuntime().services;
   const membership = useMembership();
   const { store } = membership && hasStatusNotice(name) ? membership : billing;
-  const values = { store: t(`stores.${store}`), date: membership?.date ?? '' };
+  const values = { store: t(`stores.${store}`), date: membership?.accessEndDate ?? '' };
   return {
     ...NOTICES[name],
     title: t(`notices.${name}.title`),

@@ -1,17 +1,16 @@
 import type { PlanId } from '@mesura/core/subscription/plans';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import type { CheckoutError } from '@/features/subscription/checkout';
+import { findCheckoutError } from '@/features/subscription/checkout';
 import { PlanPicker } from '@/features/subscription/components/PlanPicker';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
-import { findCheckoutError, useCheckoutState, usePlans } from '@/features/subscription/useCheckout';
+import { useCheckoutState, usePlans } from '@/features/subscription/useCheckout';
+import { useCheckoutActions } from '@/features/subscription/useCheckoutActions';
 import { usePlanText } from '@/features/subscription/usePlanText';
-import { useRuntime } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 
 interface ChangePlanProps {
@@ -21,22 +20,22 @@ interface ChangePlanProps {
 
 function ChangePlanForm({ currentId, onClose }: ChangePlanProps) {
   const { t } = useTranslation(['subscription', 'common']);
-  const { checkout } = useRuntime().subscription;
+  const { buyPlan, error } = useCheckoutActions();
   const { operation } = useCheckoutState();
   const { plans: storePlans, error: plansError, reload } = usePlans();
   const describePlan = usePlanText();
-  const [error, setError] = useState<CheckoutError>();
-  // A plan change never starts a trial.
-  const plans = storePlans?.map((plan) => ({ ...plan, trial: undefined }));
+  // A plan change never gets an introductory offer.
+  const plans = storePlans?.map((plan) => ({
+    ...plan,
+    trial: undefined,
+    introductoryPrice: undefined,
+  }));
   const newPlan = plans?.find(({ id }) => id !== currentId);
 
   async function changePlan(planId: PlanId) {
-    setError(undefined);
-    const result = await checkout.buyPlan(planId);
-    const resultError = findCheckoutError(result);
-    setError(resultError);
+    const result = await buyPlan(planId);
     if (result === 'subscribed') showToast(t('changePlan.done'));
-    if (!resultError && result !== 'cancelled') onClose();
+    if (!findCheckoutError(result)) onClose();
   }
 
   if (plansError)

@@ -8,16 +8,11 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
 import { showToast } from '@/components/Toast';
-import type { CheckoutError } from '@/features/subscription/checkout';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { useIsPro } from '@/features/subscription/hooks';
-import {
-  findCheckoutError,
-  useCheckoutState,
-  useManageInStore,
-} from '@/features/subscription/useCheckout';
+import { useCheckoutState, useManageInStore } from '@/features/subscription/useCheckout';
+import { useCheckoutActions } from '@/features/subscription/useCheckoutActions';
 import { useMembership, type Membership } from '@/features/subscription/useMembership';
-import { useRuntime } from '@/runtime/context';
 import { ChangePlanSheet } from './ChangePlanSheet';
 
 const NON_RENEWING_STATUSES: Membership['status'][] = [
@@ -29,19 +24,16 @@ const NON_RENEWING_STATUSES: Membership['status'][] = [
 
 export function PlanActions() {
   const { t } = useTranslation('subscription');
-  const { checkout } = useRuntime().subscription;
+  const actions = useCheckoutActions();
   const isRestoring = useCheckoutState().operation === 'restoring';
   const isPro = useIsPro();
   const membership = useMembership();
   const manageInStore = useManageInStore();
   const [isChangingPlan, setIsChangingPlan] = useState(false);
-  const [restoreError, setRestoreError] = useState<CheckoutError>();
   const store = membership ? t(`stores.${membership.store}`) : '';
 
   async function restorePurchases() {
-    setRestoreError(undefined);
-    const result = await checkout.restore();
-    setRestoreError(findCheckoutError(result));
+    const result = await actions.restorePurchases();
     if (result === 'restored') showToast(t('details.restored'));
   }
 
@@ -78,7 +70,7 @@ export function PlanActions() {
           onPress={restorePurchases}
         />
       </ListGroup>
-      {restoreError && <NoticeBanner name={restoreError} />}
+      {actions.error && <NoticeBanner name={actions.error} />}
       {membership && (
         <ChangePlanSheet
           visible={isChangingPlan}

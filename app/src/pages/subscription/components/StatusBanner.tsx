@@ -3,17 +3,17 @@ import {
   hasStatusNotice,
   NoticeBanner,
 } from '@/features/subscription/components/SubscriptionNotice';
-import { useCheckoutState, useManageInStore } from '@/features/subscription/useCheckout';
+import { useManageInStore } from '@/features/subscription/useCheckout';
+import { useWaitingNotice } from '@/features/subscription/useCheckoutActions';
 import { useMembership } from '@/features/subscription/useMembership';
 
 export function StatusBanner() {
   const { t } = useTranslation('subscription');
-  const { operation, confirming, pending } = useCheckoutState();
+  const waitingNotice = useWaitingNotice();
   const membership = useMembership();
   const manageInStore = useManageInStore();
 
-  if (confirming && !operation) return <NoticeBanner name="unverified" />;
-  if (pending) return <NoticeBanner name="pending" />;
+  if (waitingNotice) return <NoticeBanner name={waitingNotice} />;
   if (!membership || !hasStatusNotice(membership.status)) return null;
 
   const canUpdatePayment = membership.hasPaymentProblem && membership.isManageable;
