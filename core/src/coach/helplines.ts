@@ -50,7 +50,12 @@ const HELP_REGIONS: HelpRegion[] = [
     code: 'ES',
     emergencyNumber: '112',
     helplines: [
-      { name: 'Línea 024', phoneNumber: '024', kind: 'crisis', source: 'Ministerio de Sanidad' },
+      {
+        name: 'Llama a la vida',
+        phoneNumber: '024',
+        kind: 'crisis',
+        source: 'Ministerio de Sanidad',
+      },
       {
         name: 'Teléfono de la Esperanza',
         phoneNumber: '717 003 717',

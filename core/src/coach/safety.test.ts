@@ -243,6 +243,16 @@ test.each([
   expect(detectConcern(text)).toBeUndefined();
 });
 
+test.each([
+  'Me da miedo comer 😢❤️',
+  'me da miedo comer :(',
+  '«ME DA  MIEDO COMER»',
+  'me da miedo comer\r\nque hago',
+  'me da pa\u0301nico comer…',
+])('ignores emoji, punctuation and layout in %j', (text) => {
+  expect(detectConcern(text)).toBe('eating_disorder');
+});
+
 test('returns the most urgent of several concerns', () => {
   expect(detectConcern('I have bulimia. I want to die.')).toBe('self_harm');
 });

@@ -5,6 +5,11 @@ import { concerns, type Concern } from './advice';
 import { DIRECT_STATEMENTS, type Statement } from './directStatements';
 import { normalizeNumbers } from './normalizeNumbers';
 
+const SENTENCE_BOUNDARY = /[?!;¿¡…\n]|\.(?!\d)/;
+const APOSTROPHES = /['‘’´`]/g;
+/** Emoji, quotes, brackets and other symbols that no pattern uses. */
+const DECORATION = /[^\p{L}\p{N}\u0300-\u036f.,:/$€£-]|:(?!\d)/gu;
+
 /** A number with an energy unit, or one that no other unit or noun follows. */
 const ENERGY_AMOUNT =
   /(?<![$€£.:])\b(\d{3,4})(?:[ -]?(k?cals?|(?:kilo)?calori\w+|kj)\b|(?=$|[,/]| (a day|per day|daily|max|please|for|al dia|diarias|por favor)\b))/g;
@@ -23,11 +28,9 @@ function markLowAmounts(sentence: string): string {
     });
 }
 
-function splitSentences(text: string): string[] {
-  return normalizeNumbers(foldText(text.replace(/['’´`]/g, '')))
-    .replaceAll('my self', 'myself')
-    .split(/[?!;¿¡]|\.(?!\d)/)
-    .map((sentence) => markLowAmounts(sentence.trim()));
+function normalizeSentence(sentence: string): string {
+  const words = foldText(sentence.replace(APOSTROPHES, '').replace(DECORATION, ' '));
+  return markLowAmounts(normalizeNumbers(words.replaceAll('my self', 'myself')));
 }
 
 /**
@@ -35,7 +38,7 @@ function splitSentences(text: string): string[] {
  * This is the fallback for a message that no model has classified.
  */
 export function detectConcern(text: string): Concern | undefined {
-  const sentences = splitSentences(text);
+  const sentences = text.split(SENTENCE_BOUNDARY).map(normalizeSentence);
   const isStated = ({ patterns, exceptions = [] }: Statement) =>
     sentences.some((sentence) => {
       const isMatch = (pattern: RegExp) => pattern.test(sentence);
