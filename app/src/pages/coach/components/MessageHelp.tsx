@@ -1,7 +1,6 @@
 import { ADVICE } from '@mesura/core/coach/advice';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ChatMessage } from '@/db/schema/chat';
 import { AVATAR_SIZE, ChatBubble } from '@/features/chat/components/ChatBubble';
@@ -16,7 +15,6 @@ import { space } from '@/styles/tokens';
  * closed mid-request, and a retry does not duplicate it.
  */
 export const MessageHelp = memo(function MessageHelp({ message }: { message: ChatMessage }) {
-  const { t } = useTranslation('help');
   const language = useLanguage();
   const topic = findMessageAdvice(message);
   const isUnanswered = message.status === 'failed';
@@ -29,7 +27,7 @@ export const MessageHelp = memo(function MessageHelp({ message }: { message: Cha
           <FormattedText text={ADVICE[topic][language]} />
         </ChatBubble>
       )}
-      <GetHelpLink variant="primary" icon={LifeBuoy} label={t('title')} style={styles.button} />
+      <GetHelpLink variant="primary" icon={LifeBuoy} isCompact style={styles.button} />
     </>
   );
 });

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/BottomBar';
 import { Hero } from '@/components/Hero';
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { LimitedFontScale, Text } from '@/components/Text';
 import { layout } from '@/styles/layout';
 import { nativeDriver, useAnimatedValue } from '@/styles/motion';
 import { makeStyles } from '@/styles/theme';
@@ -18,13 +18,22 @@ interface HeroScreenProps {
   emblem: ReactNode;
   title: string;
   message: string;
+  /** Opposite the close button. */
+  headerAction?: ReactNode;
   /** Pinned, so the main button is always in view. */
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** A page under a forest hero, which takes any spare height. A title bar fades in on scroll. */
-export function HeroScreen({ emblem, title, message, footer, children }: HeroScreenProps) {
+export function HeroScreen({
+  emblem,
+  title,
+  message,
+  headerAction,
+  footer,
+  children,
+}: HeroScreenProps) {
   const { t } = useTranslation(['subscription', 'common']);
   const navigation = useNavigation();
   const styles = useStyles();
@@ -59,6 +68,7 @@ export function HeroScreen({ emblem, title, message, footer, children }: HeroScr
           label={t('common:close')}
           onPress={navigation.goBack}
         />
+        <LimitedFontScale>{headerAction}</LimitedFontScale>
       </View>
 
       <Animated.ScrollView
@@ -97,7 +107,9 @@ const useStyles = makeStyles(({ colors }) => ({
     right: 0,
     left: 0,
     zIndex: 1,
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     paddingHorizontal: space.gutter,
     paddingBottom: space.xs,
   },

@@ -1,6 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { benefits } from '@/features/subscription/benefits';
 import { PlanPicker } from '@/features/subscription/components/PlanPicker';
 import { NoticeCard } from '@/features/subscription/components/SubscriptionNotice';
@@ -34,7 +35,8 @@ export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: Pay
     <HeroScreen
       emblem={<ReasonEmblem reason={reason} />}
       {...headline}
-      footer={<OfferFooter paywall={paywall} hasHelpLink={COACH_REASONS.includes(reason)} />}
+      headerAction={COACH_REASONS.includes(reason) && <GetHelpLink isCompact variant="glass" />}
+      footer={<OfferFooter paywall={paywall} />}
     >
       {!isCompact && <ComparisonTable reason={reason} />}
       {blocker ? (

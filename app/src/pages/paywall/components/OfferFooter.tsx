@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LimitedFontScale, Text } from '@/components/Text';
-import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { LegalLinks } from '@/features/subscription/components/LegalLinks';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { usePlanText } from '@/features/subscription/usePlanText';
@@ -11,12 +10,7 @@ import { space } from '@/styles/tokens';
 import { useMainButton } from '../hooks/useMainButton';
 import type { PaywallState } from '../hooks/usePaywallState';
 
-interface OfferFooterProps {
-  paywall: PaywallState;
-  hasHelpLink: boolean;
-}
-
-export function OfferFooter({ paywall, hasHelpLink }: OfferFooterProps) {
+export function OfferFooter({ paywall }: { paywall: PaywallState }) {
   const { t } = useTranslation('subscription');
   const mainButton = useMainButton(paywall);
   const describePlan = usePlanText();
@@ -50,7 +44,6 @@ export function OfferFooter({ paywall, hasHelpLink }: OfferFooterProps) {
             onPress={paywall.restorePurchases}
           />
         </LegalLinks>
-        {hasHelpLink && <GetHelpLink />}
       </LimitedFontScale>
     </View>
   );
