@@ -18,6 +18,40 @@ const RAW_TEXT_CHILDREN = [
   'JSXExpressionContainer[expression.type=/Literal$/]',
 ];
 
+const PRODUCT_SYNTAX_RULES = [
+  {
+    selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+    message: 'Product code is the same in every build; dev/ hands stand-ins in.',
+  },
+  {
+    selector: `${NON_TEXT_ELEMENT} > :matches(${RAW_TEXT_CHILDREN.join(', ')})`,
+    message: 'React Native rejects a string outside <Text>, although a browser renders it.',
+  },
+];
+
+// `no-unused-vars` then requires the handler to use the parameter.
+const IGNORES_ERROR = ':not(:function[params.0.type="Identifier"][params.0.name=/^[^_]/])';
+const DISCARDED_ERROR_MESSAGE = 'Rethrow the error, or record it with logError(source, error).';
+const ERROR_REPORTING_RULES = [
+  { selector: 'CatchClause:not([param])', message: DISCARDED_ERROR_MESSAGE },
+  {
+    selector: `CallExpression[callee.property.name="catch"] > .arguments${IGNORES_ERROR}`,
+    message: DISCARDED_ERROR_MESSAGE,
+  },
+  {
+    selector: `CallExpression[callee.property.name="then"] > .arguments:nth-child(2)${IGNORES_ERROR}`,
+    message: DISCARDED_ERROR_MESSAGE,
+  },
+  {
+    selector: 'CallExpression[callee.name="logError"][arguments.0.type!="Literal"]',
+    message: '`source` must be a string literal, so that no user data reaches the error log.',
+  },
+  {
+    selector: 'MemberExpression[object.name="console"]',
+    message: "Use logError: console output reaches the system log and can quote the user's data.",
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/build', '**/.expo', 'test-results'] },
   expo,
@@ -100,18 +134,13 @@ module.exports = defineConfig([
   {
     files: ['app/**', 'phone/**', 'core/**', 'backend/**'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
-          message: 'Product code is the same in every build; dev/ hands stand-ins in.',
-        },
-        {
-          selector: `${NON_TEXT_ELEMENT} > :matches(${RAW_TEXT_CHILDREN.join(', ')})`,
-          message: 'React Native rejects a string outside <Text>, although a browser renders it.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...PRODUCT_SYNTAX_RULES],
     },
+  },
+  {
+    files: ['app/**', 'phone/**'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-syntax': ['error', ...PRODUCT_SYNTAX_RULES, ...ERROR_REPORTING_RULES] },
   },
   {
     // These rules guard Metro's inlining of settings, which code run by Node never meets.

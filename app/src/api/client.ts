@@ -27,6 +27,7 @@ interface ClientOptions {
 }
 
 function logEndpointError({ method, path }: Endpoint, error: unknown) {
+  // eslint-disable-next-line no-restricted-syntax -- `method` and `path` are contract constants.
   return logError(`${method} ${path}`, error);
 }
 

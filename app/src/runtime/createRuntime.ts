@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { logError } from '@/errors/logError';
 import { createAccount } from '@/features/account';
 import { createAiNotifications } from '@/features/aiNotifications';
 import { createBackup } from '@/features/backup';
@@ -94,7 +95,9 @@ export async function createRuntime(services: Services) {
       const outcomes = await Promise.allSettled(
         parts.map(async (part) => part.runInBackground?.()),
       );
-      return outcomes.every(({ status }) => status === 'fulfilled');
+      const failures = outcomes.filter((outcome) => outcome.status === 'rejected');
+      for (const { reason } of failures) logError('background.run', reason);
+      return failures.length === 0;
     },
   };
 }
