@@ -4,6 +4,8 @@ const LINKED_DATA_TYPES = [
   'UserID',
   'PurchaseHistory',
   'CustomerSupport',
+  'CrashData',
+  'OtherDiagnosticData',
   'ProductInteraction',
 ];
 /** Forwarded without an identifier to the model provider, which may retain it. */

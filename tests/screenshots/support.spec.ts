@@ -45,6 +45,35 @@ test('support chat', async ({ app, page, backend, context, language, t, captureS
   await captureScreen('support-offline');
 });
 
+test('error log', async ({ app, page, backend, language, t, captureScreen }) => {
+  const [question] = CONVERSATIONS[language];
+  await app.open();
+  await page.evaluate(() => {
+    const { db, services } = mesuraDev.runtime;
+    return db
+      .write((sql) => sql.run('INSERT INTO food_entries DEFAULT VALUES'))
+      .catch((error) => services.errorLog.record('diary.edit', error));
+  });
+  await app.tap(t('settings:title'));
+  await app.tap(t('support:title'));
+  await page.getByRole('textbox', { name: t('support:placeholder') }).fill(question);
+  await app.tap(t('support:errorLog.attach'));
+  await captureScreen('support-error-log');
+  const previewedLog = await page.getByText('diary.edit').textContent();
+  await app.tap(t('support:errorLog.confirm'));
+  await captureScreen('support-error-log-attached');
+  await app.tap(t('chat:send'));
+  await expect(app.text(t('chat:status.sent'))).toBeVisible();
+  await captureScreen('support-error-log-sent');
+  await app.tap(t('support:errorLog.view'));
+  await expect(page.getByText('diary.edit')).toHaveText(previewedLog);
+
+  await signInToInbox(page, backend);
+  await page.getByRole('link', { name: question }).tap();
+  await expect(page.locator('pre')).toHaveText(previewedLog);
+  await captureScreen('inbox-error-log');
+});
+
 test('team inbox', async ({ page, backend, language, captureScreen }) => {
   const [question, answer, followUp] = CONVERSATIONS[language];
   const headers = { 'accept-language': language };

@@ -19,7 +19,13 @@ export async function serveSupport(context: Context) {
     for (const rule of MESSAGE_RATE_RULES) await rateLimits.take(rule, accountId);
     const { message, isNew, previousThread } = await storeUserMessage(
       db,
-      { accountId, language, id: input.id ?? randomUUID(), text: input.text },
+      {
+        accountId,
+        language,
+        id: input.id ?? randomUUID(),
+        text: input.text,
+        errorLog: input.errorLog,
+      },
       now(),
     );
     if (isNew) {

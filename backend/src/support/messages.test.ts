@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ERROR_LOG_MAX_LENGTH } from '@mesura/core/contract/support';
 import { HOUR_MS, MINUTE_MS } from '@mesura/core/days';
 import { createEmail, setUpBackend, waitUntil } from '../testing/fixtures';
 import { MESSAGE_PAGE_SIZE } from './messages';
@@ -123,4 +124,16 @@ describe('with a team', () => {
     await getTeamBackend().mailbox.close();
     expect((await sendMessage(await getTeamBackend().guest(), 'Hello')).statusCode).toBe(200);
   });
+});
+
+test.each([
+  [ERROR_LOG_MAX_LENGTH, 200],
+  [ERROR_LOG_MAX_LENGTH + 1, 400],
+])('an error log of %d characters returns status %d', async (length, expectedStatus) => {
+  const guest = await getBackend().guest();
+  const response = await guest.post('/support/messages', {
+    text: 'Hi',
+    errorLog: 'a'.repeat(length),
+  });
+  expect(response.statusCode).toBe(expectedStatus);
 });

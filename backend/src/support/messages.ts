@@ -8,7 +8,7 @@ import { publishThreadChange } from './threadChanges';
 
 export const MESSAGE_PAGE_SIZE = 100;
 
-type NewMessage = Pick<SupportMessage, 'id' | 'text'>;
+type NewMessage = Pick<SupportMessage, 'id' | 'text'> & { errorLog?: string };
 
 export const messageColumns = {
   id: supportMessages.id,
@@ -24,7 +24,7 @@ const getNextCursor = (thread: SupportThread, now: Date) =>
 async function appendMessage(
   sql: Transaction,
   thread: SupportThread,
-  fields: Omit<SupportMessage, 'createdAt'>,
+  fields: NewMessage & Pick<SupportMessage, 'role'>,
   now: Date,
 ) {
   const [duplicate] = await sql

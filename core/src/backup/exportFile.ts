@@ -12,8 +12,8 @@ import { activityLevels, goals, KCAL_TARGET_RANGE, sexes } from '../targets';
 import { HEIGHT_CM_RANGE, unitSystems, WEIGHT_KG_RANGE } from '../units';
 
 export const EXPORT_FORMAT = 'mesura-export';
-/** A change to `exportFile` needs a new version, and a migration in `parseExportFile`. */
-export const EXPORT_VERSION = 1;
+/** A change to `exportFile` needs a new version. A new field needs a default for older files. */
+export const EXPORT_VERSION = 2;
 
 const createBoundedNumber = ({ min, max }: Range) => z.number().min(min).max(max);
 
@@ -149,6 +149,7 @@ export const exportRecords = z.object({
       text: z.string(),
       createdAt: timestamp,
       status: z.enum(['sending', 'sent', 'failed']),
+      errorLog: z.string().nullable().default(null),
     }),
   ),
   reminders: z
@@ -172,7 +173,7 @@ export type SectionName = keyof ExportRecords;
 
 export const exportFile = z.object({
   format: z.literal(EXPORT_FORMAT),
-  version: z.literal(EXPORT_VERSION),
+  version: z.int().min(1).max(EXPORT_VERSION),
   exportedAt: timestamp,
   appearance: z.enum(['system', 'light', 'dark']),
   profile,

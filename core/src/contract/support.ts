@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 
 export const SUPPORT_TEXT_MAX_LENGTH = 4000;
+export const ERROR_LOG_MAX_LENGTH = 16_000;
 
 /** A server-sent event stream. An event has no content: it tells the client to fetch the thread. */
 export const SUPPORT_EVENTS_PATH = '/support/events';
@@ -30,6 +31,12 @@ export const sendSupportMessage = defineEndpoint({
   input: z.object({
     id: z.uuid().optional().describe('A repeated id returns the stored message and adds nothing.'),
     text: supportText,
+    errorLog: z
+      .string()
+      .min(1)
+      .max(ERROR_LOG_MAX_LENGTH)
+      .optional()
+      .describe("The app's error log. It is shown in the team's inbox, and never returned."),
   }),
   reply: supportMessage,
 });

@@ -2,7 +2,7 @@ import type { LegalDocument } from './document';
 
 const en: LegalDocument = {
   title: 'Privacy Policy',
-  updated: 'Updated 8 January 2027',
+  updated: 'Updated 9 January 2027',
   summary:
     'Your diary stays on your phone. Photos are not kept after a scan. Mesura has no ads or trackers, and we never sell your data.',
   sections: [
@@ -26,7 +26,7 @@ const en: LegalDocument = {
       id: 'server',
       heading: 'What our server keeps',
       paragraphs: [
-        'To provide the service you ask for: a random account number; your email address or Apple identifier if you sign in; your subscription’s plan, dates and store reference; and your support messages. These are kept until you delete your account. We never see your payment details.',
+        'To provide the service you ask for: a random account number; your email address or Apple identifier if you sign in; your subscription’s plan, dates and store reference; and your support messages, with the error log if you choose to attach it. The log holds technical details, never your diary. All of this is kept until you delete your account. We never see your payment details.',
         'To apply daily limits and prevent abuse: your time zone, and short-lived records of when you used an AI feature, with scrambled fingerprints of requests and network addresses. Error logs hold no messages, photos or health data.',
       ],
     },
@@ -64,7 +64,7 @@ const en: LegalDocument = {
 
 const es: LegalDocument = {
   title: 'Política de privacidad',
-  updated: 'Actualizada el 8 de enero de 2027',
+  updated: 'Actualizada el 9 de enero de 2027',
   summary:
     'Tu diario se queda en tu teléfono. Las fotos no se guardan tras el escaneo. Mesura no tiene anuncios ni rastreadores, y nunca vendemos tus datos.',
   sections: [
@@ -88,7 +88,7 @@ const es: LegalDocument = {
       id: 'server',
       heading: 'Qué guarda nuestro servidor',
       paragraphs: [
-        'Para darte el servicio que pides: un número de cuenta aleatorio; tu correo o identificador de Apple si inicias sesión; el plan, las fechas y la referencia de tu suscripción; y tus mensajes del chat de ayuda. Se conservan hasta que elimines tu cuenta. Nunca vemos tus datos de pago.',
+        'Para darte el servicio que pides: un número de cuenta aleatorio; tu correo o identificador de Apple si inicias sesión; el plan, las fechas y la referencia de tu suscripción; y tus mensajes del chat de ayuda, con el informe de errores si decides adjuntarlo. El informe contiene datos técnicos, nunca tu diario. Todo ello se conserva hasta que elimines tu cuenta. Nunca vemos tus datos de pago.',
         'Para aplicar los límites diarios y evitar abusos: tu zona horaria y registros temporales de cuándo usaste una función de IA, con huellas codificadas de las solicitudes y de las direcciones de red. Los registros de errores no contienen mensajes, fotos ni datos de salud.',
       ],
     },

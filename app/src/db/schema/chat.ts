@@ -11,6 +11,8 @@ export const chatMessages = sqliteTable(
     status: text({ enum: ['sending', 'sent', 'failed'] }).notNull(),
     /** The JSON body of an undelivered request. Only a retry with an identical body is free. */
     requestBody: text(),
+    /** The error log that the user attached to a support message. */
+    errorLog: text(),
   },
   (table) => [index('chat_messages_by_thread').on(table.thread, table.createdAt)],
 );

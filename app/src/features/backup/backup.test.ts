@@ -205,7 +205,7 @@ describe('validation', () => {
     ['a CSV', () => 'Date,kg\n2027-01-07,80', { kind: 'notAnExport' }],
     ['other JSON', () => '{"version":1}', { kind: 'notAnExport' }],
     ['a truncated export', () => exportText.slice(0, -20), { kind: 'malformedJson' }],
-    ['a later version', () => editExport((file) => (file.version = 2)), { kind: 'newerVersion' }],
+    ['a later version', () => editExport((file) => (file.version += 1)), { kind: 'newerVersion' }],
     [
       'negative grams',
       () => editExport((file) => (file.foodEntries[1].grams = -5)),

@@ -80,7 +80,14 @@ export function createChatThread(
   }
 
   const appendReply = (sql: Sql, text: string) =>
-    appendMessage(sql, { id: newId(), role: 'assistant', text, status: 'sent', requestBody: null });
+    appendMessage(sql, {
+      id: newId(),
+      role: 'assistant',
+      text,
+      status: 'sent',
+      requestBody: null,
+      errorLog: null,
+    });
 
   async function saveResult(sql: Sql, id: string, result: DeliveryResult): Promise<DeliveryResult> {
     const hasId = eq(chatMessages.id, id);
@@ -103,11 +110,12 @@ export function createChatThread(
     id = newId(),
     text,
     requestBody = null,
-  }: Pick<ChatMessage, 'text'> & Partial<Pick<ChatMessage, 'id' | 'requestBody'>>) {
+    errorLog = null,
+  }: Pick<ChatMessage, 'text'> & Partial<Pick<ChatMessage, 'id' | 'requestBody' | 'errorLog'>>) {
     inFlightIds.add(id);
     try {
       const message = await writeAndRefresh((sql) =>
-        appendMessage(sql, { id, role: 'user', text, status: 'sending', requestBody }),
+        appendMessage(sql, { id, role: 'user', text, status: 'sending', requestBody, errorLog }),
       );
       const result = await deliverMessage(message);
       return await db.write((sql) => saveResult(sql, id, result));

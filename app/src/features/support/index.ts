@@ -15,8 +15,12 @@ export function createSupport(
 ) {
   const { api, events, i18n, network, reminders, session } = deps;
   const { apiUrl, push } = deps.services;
-  const thread = createChatThread(deps, 'support', async ({ id, text }) => {
-    const result = await api.call(sendSupportMessage, { id, text });
+  const thread = createChatThread(deps, 'support', async ({ id, text, errorLog }) => {
+    const result = await api.call(sendSupportMessage, {
+      id,
+      text,
+      errorLog: errorLog ?? undefined,
+    });
     return result.ok ? { ok: true, value: null } : result;
   });
   const sync = createSupportSync(deps, thread);
@@ -75,7 +79,7 @@ export function createSupport(
     stream = { token, close };
   }
 
-  async function sendMessage(message: Pick<ChatMessage, 'text'> & { id?: string }) {
+  async function sendMessage(message: Pick<ChatMessage, 'text' | 'errorLog'> & { id?: string }) {
     await sync.updateOwner();
     // Set before the request: the server may store the message even if the response is lost.
     await sync.updateState({ hasThread: true });
@@ -86,7 +90,8 @@ export function createSupport(
     thread,
     syncState: sync.state,
     /** Stores the message and sends it. After a failure it stays in the thread, marked failed. */
-    send: (text: string) => sendMessage({ text: text.trim() }),
+    send: (text: string, errorLog: string | null = null) =>
+      sendMessage({ text: text.trim(), errorLog }),
     retryMessage: (message: ChatMessage) => sendMessage(message),
 
     /** While the thread is visible, replies are marked read and raise no notification. */

@@ -59,6 +59,31 @@ describe('sending', () => {
     expect(sentIds).toEqual([message.id, message.id]);
   });
 
+  test('the error log is not sent unless it is attached', async () => {
+    const { api, runtime, support } = await setUpSupport();
+    runtime.services.errorLog.record('test', new Error('Failed'));
+    await support.send('Question');
+    expect(Object.keys(api.requests.at(-1).body)).toEqual(['id', 'text']);
+  });
+
+  test('a retry sends the error log as it was attached', async () => {
+    const { api, support } = await setUpSupport();
+    delete api.routes['POST /support/messages'];
+    await support.send('Question', 'Attached log');
+    const [message] = await support.thread.readNewestMessages(1);
+    await support.retryMessage(message);
+    expect(api.requests.at(-1).body.errorLog).toBe('Attached log');
+  });
+
+  test('a sent message keeps its error log after a fetch', async () => {
+    const { support } = await setUpSupport();
+    await support.send('Question', 'Attached log');
+    await support.runInBackground();
+    expect(await support.thread.readNewestMessages(2)).toMatchObject([
+      { errorLog: 'Attached log' },
+    ]);
+  });
+
   test('a message whose response was lost is marked sent by the next fetch', async () => {
     const { api, support, storeOnServer } = await setUpSupport();
     api.routes['POST /support/messages'] = ({ body }) => {

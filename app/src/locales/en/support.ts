@@ -11,6 +11,16 @@ export const support = {
     message:
       'Ask a question, report a problem or suggest a feature. We see what you write here, never your diary.',
   },
+  errorLog: {
+    title: 'Error log',
+    explanation:
+      "It lists the app's version and any recent errors, exactly as shown below. It holds nothing from your diary and nothing you typed.",
+    attach: 'Attach error log',
+    attached: 'Error log attached',
+    confirm: 'Attach to my message',
+    remove: 'Remove from my message',
+    view: 'View the attached error log',
+  },
   notification: {
     title: 'The Mesura team replied',
     body: 'Open the support chat to read it.',

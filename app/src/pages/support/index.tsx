@@ -9,13 +9,16 @@ import { Screen } from '@/components/Screen';
 import { MessageInput } from '@/features/chat/components/MessageInput';
 import { MessageList } from '@/features/chat/components/MessageList';
 import { useOnline, useRuntime } from '@/runtime/context';
+import { AttachErrorLogChip } from './components/AttachErrorLogChip';
 import { ReplyNotice } from './components/ReplyNotice';
+import { ViewErrorLogButton } from './components/ViewErrorLogButton';
 import { useSupportChat } from './hooks/useSupportChat';
 
 export function SupportPage() {
   const { t } = useTranslation(['support', 'common']);
   const { thread } = useRuntime().support;
-  const { draft, setDraft, sendDraft, retryMessage } = useSupportChat();
+  const { draft, setDraft, attachedLog, setAttachedLog, sendDraft, retryMessage } =
+    useSupportChat();
   const isOnline = useOnline();
 
   const header = (
@@ -25,13 +28,16 @@ export function SupportPage() {
     </>
   );
   const input = (
-    <MessageInput
-      placeholder={t('placeholder')}
-      value={draft}
-      maxLength={SUPPORT_TEXT_MAX_LENGTH}
-      onChangeText={setDraft}
-      onSend={sendDraft}
-    />
+    <>
+      <AttachErrorLogChip attachedLog={attachedLog} onChange={setAttachedLog} />
+      <MessageInput
+        placeholder={t('placeholder')}
+        value={draft}
+        maxLength={SUPPORT_TEXT_MAX_LENGTH}
+        onChangeText={setDraft}
+        onSend={sendDraft}
+      />
+    </>
   );
 
   return (
@@ -49,6 +55,9 @@ export function SupportPage() {
           <EmptyState icon={MessagesSquare} title={t('empty.title')} message={t('empty.message')} />
         }
         footer={<ReplyNotice />}
+        renderAction={({ errorLog }) =>
+          errorLog ? <ViewErrorLogButton errorLog={errorLog} /> : null
+        }
         onRetry={retryMessage}
       />
     </Screen>

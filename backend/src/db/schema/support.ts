@@ -41,6 +41,8 @@ export const supportMessages = pgTable(
     cursor: bigint({ mode: 'number' }).notNull(),
     role: text({ enum: ['user', 'team'] }).notNull(),
     text: text().notNull(),
+    /** The app's error log, if the user attached it. */
+    errorLog: text(),
     createdAt: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [

@@ -182,3 +182,9 @@ describe('without SUPPORT_TEAM_EMAILS', () => {
     expect((await getClosedBackend().as().get('/inbox')).statusCode).toBe(503);
   });
 });
+
+test('an attached error log is shown as escaped text', async () => {
+  const { guest, member, threadPath } = await openThread();
+  await guest.post('/support/messages', { text: 'It crashed', errorLog: 'at <anonymous> (1:20)' });
+  expect(await member.getPage(threadPath)).toContain('at &lt;anonymous&gt; (1:20)');
+});

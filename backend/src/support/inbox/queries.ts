@@ -56,7 +56,7 @@ export async function findConversation(db: Database, threadId: string) {
   const [thread] = await selectThreads(db).where(eq(supportThreads.id, threadId));
   if (!thread) return undefined;
   const messages = await db
-    .select(messageColumns)
+    .select({ ...messageColumns, errorLog: supportMessages.errorLog })
     .from(supportMessages)
     .where(eq(supportMessages.threadId, threadId))
     .orderBy(supportMessages.createdAt);

@@ -14,6 +14,7 @@ export function useSupportChat() {
   const { support } = useRuntime();
   const getFailureMessage = useFailureMessage();
   const [draft, setDraft] = useState('');
+  const [attachedLog, setAttachedLog] = useState<string | null>(null);
   useLeaveGuard(draft.trim() !== '');
 
   useFocusEffect(
@@ -31,12 +32,14 @@ export function useSupportChat() {
 
   async function sendDraft() {
     setDraft('');
+    setAttachedLog(null);
     try {
-      reportFailure(await support.send(draft));
+      reportFailure(await support.send(draft, attachedLog));
     } catch (error) {
       logError('support.send', error);
       // The message could not be stored, so the input is its only copy.
       setDraft((typedSince) => draft + typedSince);
+      setAttachedLog(attachedLog);
       showToast(t('saveFailed'));
     }
   }
@@ -45,5 +48,5 @@ export function useSupportChat() {
     reportFailure(await support.retryMessage(message));
   }
 
-  return { draft, setDraft, sendDraft, retryMessage };
+  return { draft, setDraft, attachedLog, setAttachedLog, sendDraft, retryMessage };
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { SupportMessage } from '@mesura/core/contract/support';
 import { html } from '../../../http/html';
 import { getThreadPath, INBOX_PATH } from '../paths';
 import type { Conversation } from '../queries';
@@ -19,9 +18,19 @@ export interface RejectedReply {
   error: string;
 }
 
-const renderMessage = ({ role, text, createdAt }: SupportMessage, now: Date) =>
+const renderErrorLog = (errorLog: string) =>
+  html`<figure>
+    <figcaption>Attached error log</figcaption>
+    <pre tabindex="0">${errorLog}</pre>
+  </figure>`;
+
+const renderMessage = (
+  { role, text, errorLog, createdAt }: Conversation['messages'][number],
+  now: Date,
+) =>
   html`<li class="message ${role}">
     <p dir="auto">${text}</p>
+    ${errorLog ? renderErrorLog(errorLog) : ''}
     <small>${role === 'team' ? 'Team' : 'User'} · ${renderTime(createdAt, now)}</small>
   </li>`;
 

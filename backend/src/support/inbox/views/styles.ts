@@ -66,6 +66,9 @@ body:has(.dialog) { display: grid; place-items: center; padding: 16px; }
 .messages ol { display: grid; gap: 12px; padding: 16px; }
 .message { display: grid; gap: 4px; justify-items: start; max-width: 80%; }
 .message p { padding: 10px 14px; border-radius: 20px 20px 20px 6px; background: var(--inset); white-space: pre-wrap; }
+.message figure { margin: 0; padding: 10px 14px; border-radius: 14px; background: var(--inset); font-size: 12px; }
+.message figcaption { margin-bottom: 4px; font-weight: 600; }
+.message pre { margin: 0; max-height: 240px; overflow-y: auto; white-space: pre-wrap; overflow-wrap: anywhere; }
 .message small { font-size: 12px; }
 .message.team { justify-self: end; justify-items: end; }
 .message.team p { border-radius: 20px 20px 6px; background: var(--primary); color: var(--on-primary); }
