@@ -149,6 +149,7 @@ export function createChatThread(
           text,
           status: 'failed',
           requestBody: null,
+          errorLog: null,
         }),
       ),
     /** Stores messages fetched from the server. A known id is marked `sent`, not duplicated. */
