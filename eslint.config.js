@@ -52,6 +52,26 @@ const ERROR_REPORTING_RULES = [
   },
 ];
 
+const RESTRICTED_APP_IMPORTS = [
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>: the whole set is 1.9 MB.',
+  },
+  { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
+  {
+    name: 'react-native',
+    importNames: ['TextInput'],
+    allowTypeImports: true,
+    message: 'Use components/TextInput: in a Sheet, this one resets typed text.',
+  },
+  {
+    name: 'react-native',
+    importNames: ['KeyboardAvoidingView'],
+    message: 'Use Screen, Sheet or react-native-keyboard-controller.',
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/build', '**/.expo', 'test-results'] },
   expo,
@@ -94,28 +114,24 @@ module.exports = defineConfig([
   {
     files: ['app/**', 'phone/**', 'dev/app/**'],
     rules: {
+      'no-restricted-imports': ['error', ...RESTRICTED_APP_IMPORTS],
+    },
+  },
+  {
+    files: ['app/src/pages/**', 'app/src/features/**'],
+    rules: {
       'no-restricted-imports': [
         'error',
+        ...RESTRICTED_APP_IMPORTS,
         {
-          paths: [
-            {
-              name: 'lucide-react-native',
-              allowTypeImports: true,
-              message: 'Import lucide-react-native/icons/<name>: the whole set is 1.9 MB.',
-            },
-            { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
-            {
-              name: 'react-native',
-              importNames: ['TextInput'],
-              allowTypeImports: true,
-              message: 'Use components/TextInput: in a Sheet, this one resets typed text.',
-            },
-            {
-              name: 'react-native',
-              importNames: ['KeyboardAvoidingView'],
-              message: 'Use Screen, Sheet or react-native-keyboard-controller.',
-            },
-          ],
+          name: 'zustand',
+          importNames: ['useStore'],
+          message: 'Use useScreenStore, which pauses on a hidden tab.',
+        },
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useQuery'],
+          message: 'Use useScreenQuery, which pauses on a hidden tab.',
         },
       ],
     },

@@ -98,7 +98,7 @@ test('an unfocused tab reloads only its selected range', async ({ app, page }) =
   await page.getByRole('radio', { name: '7 days' }).tap();
   await page.getByRole('tab', { name: 'Today' }).tap();
   const listReloadedRanges = () =>
-    page.evaluate(() => {
+    page.evaluate(async () => {
       const { events, weight } = mesuraDev.runtime;
       const { loadProgress } = weight;
       const ranges = [];
@@ -107,6 +107,8 @@ test('an unfocused tab reloads only its selected range', async ({ app, page }) =
         return loadProgress(range);
       };
       events.emit('weightChanged');
+      // Invalidated queries refetch in a microtask.
+      await new Promise((resolve) => setTimeout(resolve));
       weight.loadProgress = loadProgress;
       return ranges;
     });
