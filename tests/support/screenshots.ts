@@ -38,11 +38,17 @@ async function findSeriousViolations(page: Page) {
     );
 }
 
+const EXTERNAL_LOG_PREFIXES = [
+  // Chromium logs every failed request, and the tests of failure states cause those on purpose.
+  'Failed to load resource',
+  // react-native-circular-progress-indicator calls this deprecated function.
+  '[Reanimated] `createAnimatedPropAdapter`',
+];
+
 function collectConsoleProblems(page: Page) {
   const consoleProblems: string[] = [];
   page.on('console', (message) => {
-    // Chromium logs every failed request, and the tests of failure states cause those on purpose.
-    const isFromApp = !message.text().startsWith('Failed to load resource');
+    const isFromApp = !EXTERNAL_LOG_PREFIXES.some((prefix) => message.text().startsWith(prefix));
     const isProblem = ['error', 'warning'].includes(message.type());
     if (isProblem && isFromApp) consoleProblems.push(message.text().slice(0, 300));
   });

@@ -1,19 +1,19 @@
 import { Animated, Easing, View } from 'react-native';
 import { layout } from '@/styles/layout';
-import { durations, useTransition } from '@/styles/motion';
+import { useTransition } from '@/styles/motion';
 import { useTheme } from '@/styles/theme';
 
 interface ArcTipProps {
   share: number;
   stroke: number;
-  moving: boolean;
+  durationMs: number;
 }
 
 /** The white dot that rides the end of the arc, at the arc's own even pace. */
-export function ArcTip({ share, stroke, moving }: ArcTipProps) {
+export function ArcTip({ share, stroke, durationMs }: ArcTipProps) {
   const { colors } = useTheme();
   const rotate = useTransition(share, {
-    duration: moving ? durations.value : 0,
+    duration: durationMs,
     easing: Easing.linear,
   }).interpolate({ inputRange: [0, 1], outputRange: ['0deg', '360deg'] });
   const dot = stroke * 0.45;

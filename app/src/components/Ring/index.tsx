@@ -1,17 +1,13 @@
 import { clamp, roundTo } from '@mesura/core/numbers';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/styles/layout';
-import { useReducedMotion } from '@/styles/motion';
+import { durations, useReducedMotion } from '@/styles/motion';
 import type { ColorName } from '@/styles/palette';
 import { useTheme, type Tone } from '@/styles/theme';
 import { LimitedFontScale } from '../Text';
+import { Arc } from './Arc';
 import { ArcTip } from './ArcTip';
-import { MovingArc } from './MovingArc';
-import { StillArc } from './StillArc';
-
-/** The moving arc brings Reanimated with it, so an identical still one is drawn until then. */
-const SETTLE_MS = 600;
 
 interface RingProps {
   /** From 0 to 1; more draws a full ring. */
@@ -37,13 +33,7 @@ export function Ring({
   children,
 }: RingProps) {
   const { colors, tones } = useTheme();
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const moving = !useReducedMotion() && settled;
-  const Arc = moving ? MovingArc : StillArc;
+  const durationMs = useReducedMotion() ? 0 : durations.value;
   const share = roundTo(clamp(progress || 0, { min: 0, max: 1 }), 3);
 
   return (
@@ -64,8 +54,9 @@ export function Ring({
           stroke={stroke}
           color={tones[tone].fill}
           trackColor={trackColor ? colors[trackColor] : tones[tone].tint}
+          durationMs={durationMs}
         />
-        {stroke >= 10 && <ArcTip share={share} stroke={stroke} moving={moving} />}
+        {stroke >= 10 && <ArcTip share={share} stroke={stroke} durationMs={durationMs} />}
       </View>
       <LimitedFontScale>{children}</LimitedFontScale>
     </View>

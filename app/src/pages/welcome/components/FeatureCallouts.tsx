@@ -3,7 +3,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { StillArc } from '@/components/Ring/StillArc';
+import { Arc } from '@/components/Ring/Arc';
 import { Text } from '@/components/Text';
 import { FoodIcon } from '@/features/foods/components/FoodIcon';
 import { MacroLine } from '@/features/foods/components/MacroLine';
@@ -21,12 +21,13 @@ export function FeatureCallouts() {
   return (
     <>
       <View style={[styles.callout, { top: '3%', left: 0 }]}>
-        <StillArc
+        <Arc
           share={0.48}
           size={42}
           stroke={6}
           color={colors.mint}
           trackColor={colors.greenTint}
+          durationMs={0}
         />
         <View>
           <Text variant="heading">{format.number(1149)}</Text>

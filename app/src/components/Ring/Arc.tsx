@@ -1,18 +1,26 @@
 import { memo, useState } from 'react';
+import { LogBox } from 'react-native';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
-import { durations } from '@/styles/motion';
-import type { ArcProps } from './StillArc';
 
-// CircularProgressBase calls the deprecated createAnimatedPropAdapter, which warns on every render.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+// CircularProgressBase calls this deprecated Reanimated function on every render.
+LogBox.ignoreLogs(['`createAnimatedPropAdapter` is no longer necessary']);
 
-export const MovingArc = memo(function MovingArc({
+interface ArcProps {
+  share: number;
+  size: number;
+  stroke: number;
+  color: string;
+  trackColor: string;
+  durationMs: number;
+}
+
+export const Arc = memo(function Arc({
   share,
   size,
   stroke,
   color,
   trackColor,
+  durationMs,
 }: ArcProps) {
   const [initialShare] = useState(share);
   const radius = size / 2;
@@ -24,7 +32,7 @@ export const MovingArc = memo(function MovingArc({
       initialValue={initialShare}
       maxValue={1}
       radius={radius}
-      duration={durations.value}
+      duration={durationMs}
       strokeLinecap={share > 0 ? 'round' : 'butt'}
       activeStrokeColor={color}
       activeStrokeWidth={strokeWidth}
