@@ -1,11 +1,11 @@
 import { weightRule } from '@mesura/core/units';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { createWrapper } from '../../../tests/support/createWrapper';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { dragPan, renderWithProfiler } from '../../../tests/support/gestures';
 import { RulerField } from './RulerField';
 
 async function renderWeightField(defaultValue) {
   const onChange = jest.fn();
-  render(
+  const onCommit = await renderWithProfiler(
     <RulerField
       label="Weight"
       defaultValue={defaultValue}
@@ -13,10 +13,11 @@ async function renderWeightField(defaultValue) {
       decimals={1}
       onChange={onChange}
     />,
-    { wrapper: await createWrapper() },
   );
-  return { onChange, textInput: screen.getByDisplayValue(/\d/) };
+  return { onChange, onCommit, textInput: screen.getByDisplayValue(/\d/) };
 }
+
+afterEach(() => jest.useRealTimers());
 
 test.each([
   ['increment', 85, 85.1],
@@ -54,4 +55,28 @@ test('shows the range error after blur', async () => {
   fireEvent.changeText(textInput, '9');
   fireEvent(textInput, 'blur');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter between 25 and 350 kg.');
+});
+
+test.each([
+  ['a drag of ten ticks', 85, 0, 86],
+  ['a fling', 85, -1000, 89],
+  ['a fling past the maximum', 348, -1000, 350],
+])('%s reports its end value once, on release', async (_, defaultValue, velocityX, expected) => {
+  const { onChange } = await renderWeightField(defaultValue);
+  await dragPan('ruler', { fromX: 300, toX: 200, velocityX });
+  expect(onChange.mock.calls).toEqual([[expected]]);
+});
+
+test('a drag starts from a typed value', async () => {
+  const { onChange, textInput } = await renderWeightField(85);
+  fireEvent.changeText(textInput, '60');
+  await dragPan('ruler', { fromX: 300, toX: 200 });
+  expect(onChange).toHaveBeenLastCalledWith(61);
+});
+
+test('a drag commits only at its start and its release', async () => {
+  const { onCommit } = await renderWeightField(85);
+  onCommit.mockClear();
+  await dragPan('ruler', { fromX: 320, toX: 20, frameCount: 30 });
+  expect(onCommit).toHaveBeenCalledTimes(2);
 });

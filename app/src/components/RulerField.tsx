@@ -43,6 +43,13 @@ export function RulerField({
   const [text, setText] = useState(formatValue(rulerValue));
   const [isEditing, setIsEditing] = useState(false);
 
+  // Intl formatters cannot be passed to the UI thread.
+  const decimalMark = format.fixed(0, 1).charAt(1);
+  const formatIndex = (index: number) => {
+    'worklet';
+    return (index / 10 ** decimals).toFixed(decimals).replace('.', decimalMark);
+  };
+
   function getError(inputText: string) {
     const parsed = parseNumber(inputText, rule);
     return parsed.ok ? (validate?.(parsed.value) ?? null) : formatProblem(parsed.problem, rule);
@@ -67,15 +74,19 @@ export function RulerField({
       error={error}
       onChange={(value) => changeText(formatValue(value), 'ruler')}
     >
-      <RulerInput
-        label={label}
-        text={text}
-        unit={rule.unit}
-        invalid={error !== null}
-        inputMode={rule.integer ? 'numeric' : 'decimal'}
-        onChangeText={(nextText) => changeText(nextText, 'keyboard')}
-        onBlur={() => setIsEditing(false)}
-      />
+      {(movingIndex) => (
+        <RulerInput
+          movingIndex={movingIndex}
+          formatIndex={formatIndex}
+          label={label}
+          text={text}
+          unit={rule.unit}
+          invalid={error !== null}
+          inputMode={rule.integer ? 'numeric' : 'decimal'}
+          onChangeText={(nextText) => changeText(nextText, 'keyboard')}
+          onBlur={() => setIsEditing(false)}
+        />
+      )}
     </RulerFieldLayout>
   );
 }

@@ -13,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const LIMITED_FONT_SCALE = 1.3;
 
 const FontScaleLimit = createContext(MAX_FONT_SCALE);

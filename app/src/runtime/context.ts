@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useScreenStore } from '@/hooks/screenVisibility';
+import { useIsScreenVisible, useScreenStore } from '@/hooks/screenVisibility';
 import type { Runtime } from './createRuntime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
@@ -15,18 +15,26 @@ export const useTimeZone = () =>
   useScreenStore(useRuntime().calendar.store, (state) => state.timeZone);
 export const useOnline = () => useScreenStore(useRuntime().network.store, (state) => state.online);
 
-/** The time, read again at that interval and whenever the clock jumps. */
+/** The time, refreshed every `intervalMs` and when the clock jumps. It pauses on a hidden tab. */
 export function useNow(intervalMs: number) {
   const { clock, events } = useRuntime();
+  const isVisible = useIsScreenVisible();
   const [now, setNow] = useState(() => clock.now());
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    setNow(clock.now());
+  }
+
   useEffect(() => {
-    const tick = () => setNow(clock.now());
-    const timer = setInterval(tick, intervalMs);
-    const stopListening = events.on(['timeChanged'], tick);
+    if (!isVisible) return;
+    const refreshNow = () => setNow(clock.now());
+    const timer = setInterval(refreshNow, intervalMs);
+    const unsubscribe = events.on(['timeChanged'], refreshNow);
     return () => {
       clearInterval(timer);
-      stopListening();
+      unsubscribe();
     };
-  }, [clock, events, intervalMs]);
+  }, [clock, events, intervalMs, isVisible]);
   return now;
 }

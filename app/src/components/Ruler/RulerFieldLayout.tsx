@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { space } from '@/styles/tokens';
 import { FieldError } from '../FieldError';
 import { Stepper } from '../Stepper';
@@ -7,20 +8,21 @@ import { Ruler, type RulerProps } from '.';
 
 interface RulerFieldLayoutProps extends RulerProps {
   error: string | null;
-  /** One or more RulerInputs. */
-  children: ReactNode;
+  /** Returns one or more RulerInputs. */
+  children: (movingIndex: SharedValue<number | null>) => ReactNode;
 }
 
 export function RulerFieldLayout({ error, children, ...rulerProps }: RulerFieldLayoutProps) {
   const { label, value, step, range, onChange } = rulerProps;
+  const movingIndex = useSharedValue<number | null>(null);
   return (
     <View style={styles.field}>
       <Stepper label={label} value={value} step={step} range={range} onChange={onChange}>
-        <View style={styles.inputs}>{children}</View>
+        <View style={styles.inputs}>{children(movingIndex)}</View>
       </Stepper>
       <FieldError message={error} align="center" />
       <View style={styles.ruler}>
-        <Ruler {...rulerProps} />
+        <Ruler {...rulerProps} movingIndex={movingIndex} />
       </View>
     </View>
   );

@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useAnimatedReaction, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useInputFocus } from '@/hooks/useInputFocus';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
+import { AnimatedText } from '../AnimatedText';
 import { getInlineStyle, Text } from '../Text';
 import { TextInput } from '../TextInput';
 
@@ -16,12 +20,24 @@ interface RulerInputProps {
   unit?: string;
   invalid: boolean;
   inputMode: 'numeric' | 'decimal';
+  movingIndex: SharedValue<number | null>;
+  /** A worklet that formats a tick index while the ruler moves. */
+  formatIndex: (index: number) => string;
   onChangeText: (text: string) => void;
   onBlur: () => void;
 }
 
 /** The large editable number above a Ruler. */
-export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }: RulerInputProps) {
+export function RulerInput({
+  label,
+  text,
+  unit,
+  invalid,
+  movingIndex,
+  formatIndex,
+  onBlur,
+  ...inputProps
+}: RulerInputProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -29,12 +45,26 @@ export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }
   const variant = useWindowDimensions().width < COMPACT_WINDOW_WIDTH ? 'hero' : 'ruler';
   // iOS misaligns a single-line TextInput that has a `lineHeight`.
   const font = getInlineStyle(variant);
+
+  const liveText = useDerivedValue(() => {
+    const index = movingIndex.get();
+    return index === null ? text : formatIndex(index);
+  });
+  // A moving ruler renders only when the text's length changes, to resize the box.
+  const [movingText, setMovingText] = useState<string | null>(null);
+  useAnimatedReaction(
+    () => (movingIndex.get() === null ? null : liveText.get()),
+    (current, previous) => {
+      if (current?.length !== previous?.length) scheduleOnRN(setMovingText, current);
+    },
+  );
+
   return (
     <View style={styles.row}>
       <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
         {/* This transparent copy sizes the box to the text. */}
         <Text aria-hidden variant={variant} tabular numberOfLines={1} style={styles.sizer}>
-          {text || '0'}
+          {movingText ?? (text || '0')}
         </Text>
         <TextInput
           {...inputProps}
@@ -49,8 +79,16 @@ export function RulerInput({ label, text, unit, invalid, onBlur, ...inputProps }
           allowFontScaling={false}
           selectionColor={colors.mint}
           keyboardAppearance={scheme}
-          style={[layout.cover, styles.input, font]}
+          style={[layout.cover, styles.input, font, movingText !== null && styles.hidden]}
         />
+        {movingText !== null && (
+          <AnimatedText
+            text={liveText}
+            defaultValue={movingText}
+            allowFontScaling={false}
+            style={[styles.input, font]}
+          />
+        )}
       </View>
       {!!unit && (
         <Text
@@ -73,6 +111,7 @@ const useStyles = makeStyles(({ colors }) => ({
   box: { flexShrink: 1, minWidth: size.touch, borderBottomWidth: 2, borderColor: 'transparent' },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
+  hidden: { opacity: 0 },
   sizer: { opacity: 0, padding: space.xs },
   input: {
     width: '100%',

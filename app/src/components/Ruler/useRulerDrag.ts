@@ -1,53 +1,94 @@
-import { clamp, type Range } from '@mesura/core/numbers';
-import { useEffect, useRef, useState } from 'react';
-import { Animated } from 'react-native';
-import { useDrag } from '@/hooks/useDrag';
-import { useLatest } from '@/hooks/useLatest';
-import { durations, easeOut, useAnimatedValue, useReducedMotion } from '@/styles/motion';
-import { TICK_SPACING } from './RulerScale';
+import type { Range } from '@mesura/core/numbers';
+import { useEffect } from 'react';
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { durations, tick, useReducedMotion } from '@/styles/motion';
+import { createHorizontalPan } from '../createHorizontalPan';
 
-/** In points per millisecond. A slower release stops at the nearest tick. */
-const MIN_FLING_VELOCITY = 0.4;
+export const TICK_SPACING = 10;
+export const MAX_FLING_DISTANCE = 1500;
+/** In points per second. A slower release stops at the nearest tick. */
+const MIN_FLING_VELOCITY = 400;
 /** A fling travels as far as its release velocity would in this time. */
-const FLING_PROJECTION_MS = 300;
+const FLING_PROJECTION_SECONDS = 0.3;
 
-/** Converts drags and flings to tick indexes. `position` is fractional while the ruler moves. */
-export function useRulerDrag(index: number, indexRange: Range, onChange: (index: number) => void) {
+interface RulerDragOptions {
+  index: number;
+  indexRange: Range;
+  /** Set to the nearest tick index while the ruler moves, and to `null` at rest. */
+  movingIndex: SharedValue<number | null>;
+  /** Receives the index at which the ruler will stop, so a save during a fling stores it. */
+  onRelease: (index: number) => void;
+}
+
+/** Runs drags and flings on the UI thread. `position` is the fractional index under the needle. */
+export function useRulerDrag({ index, indexRange, movingIndex, onRelease }: RulerDragOptions) {
+  const { min, max } = indexRange;
   const isMotionReduced = useReducedMotion();
-  const animatedPosition = useAnimatedValue(index);
-  const [dragPosition, setDragPosition] = useState<number | null>(null);
-  const startIndex = useRef(index);
-  const getLatestProps = useLatest({ index, onChange });
+  const position = useSharedValue(index);
+  const restingIndex = useSharedValue(index);
+  const isMoving = useSharedValue(false);
+  const touchStart = useSharedValue({ x: 0, position: index });
 
+  // Follows a value that was typed or stepped.
   useEffect(() => {
-    const listenerId = animatedPosition.addListener(({ value }) => {
-      const latest = getLatestProps();
-      setDragPosition(value);
-      if (Math.round(value) !== latest.index) latest.onChange(Math.round(value));
+    if (restingIndex.get() === index) return;
+    restingIndex.set(index);
+    position.set(index);
+    isMoving.set(false);
+  }, [index, isMoving, position, restingIndex]);
+
+  useAnimatedReaction(
+    () => (isMoving.get() ? Math.round(position.get()) : null),
+    (nearestIndex, previousIndex) => {
+      if (nearestIndex === previousIndex) return;
+      movingIndex.set(nearestIndex);
+      if (nearestIndex !== null) scheduleOnRN(tick);
+    },
+  );
+
+  const pan = createHorizontalPan()
+    .withTestId('ruler')
+    .onBegin(({ absoluteX }) => {
+      'worklet';
+      cancelAnimation(position);
+      touchStart.set({ x: absoluteX, position: position.get() });
+    })
+    .onUpdate(({ absoluteX }) => {
+      'worklet';
+      // `translationX` omits the distance travelled before the pan activated.
+      const start = touchStart.get();
+      position.set(clamp(start.position - (absoluteX - start.x) / TICK_SPACING, min, max));
+      isMoving.set(true);
+    })
+    .onFinalize(({ velocityX }, isReleased) => {
+      'worklet';
+      if (!isMoving.get()) return;
+      const isFling = isReleased && !isMotionReduced && Math.abs(velocityX) >= MIN_FLING_VELOCITY;
+      const flingDistance = isFling
+        ? clamp(velocityX * FLING_PROJECTION_SECONDS, -MAX_FLING_DISTANCE, MAX_FLING_DISTANCE)
+        : 0;
+      const endIndex = Math.round(clamp(position.get() - flingDistance / TICK_SPACING, min, max));
+      const timing = {
+        duration: isFling ? durations.value : durations.press,
+        easing: Easing.out(Easing.cubic),
+      };
+      restingIndex.set(endIndex);
+      scheduleOnRN(onRelease, endIndex);
+      position.set(
+        withTiming(endIndex, timing, (isFinished) => {
+          if (isFinished) isMoving.set(false);
+        }),
+      );
     });
-    return () => animatedPosition.removeListener(listenerId);
-  }, [animatedPosition, getLatestProps]);
 
-  const computePosition = (dx: number) => clamp(startIndex.current - dx / TICK_SPACING, indexRange);
-  const endDrag = () => setDragPosition(null);
-
-  const panHandlers = useDrag({
-    onStart() {
-      animatedPosition.stopAnimation();
-      startIndex.current = index;
-    },
-    onMove: ({ dx }) => animatedPosition.setValue(computePosition(dx)),
-    onEnd({ dx, vx }) {
-      if (isMotionReduced || Math.abs(vx) < MIN_FLING_VELOCITY) return endDrag();
-      Animated.timing(animatedPosition, {
-        toValue: Math.round(computePosition(dx + vx * FLING_PROJECTION_MS)),
-        duration: durations.value,
-        easing: easeOut,
-        useNativeDriver: false,
-      }).start(endDrag);
-    },
-    onCancel: endDrag,
-  });
-
-  return { position: dragPosition ?? index, panHandlers };
+  return { pan, position };
 }

@@ -67,18 +67,27 @@ export function ImperialHeightField({ defaultValue, showError, onChange }: Measu
       error={error}
       onChange={selectInches}
     >
-      {PARTS.map(({ name, unit }) => (
-        <RulerInput
-          key={name}
-          label={t(`height.${name}`)}
-          text={texts[name]}
-          unit={unit}
-          invalid={error !== null}
-          inputMode="numeric"
-          onChangeText={(text) => changeTexts({ ...texts, [name]: text })}
-          onBlur={() => setIsEditing(false)}
-        />
-      ))}
+      {(movingIndex) =>
+        PARTS.map(({ name, unit }) => (
+          <RulerInput
+            key={name}
+            label={t(`height.${name}`)}
+            text={texts[name]}
+            unit={unit}
+            invalid={error !== null}
+            inputMode="numeric"
+            movingIndex={movingIndex}
+            formatIndex={(inches) => {
+              'worklet';
+              return String(
+                name === 'feet' ? Math.floor(inches / INCHES_PER_FOOT) : inches % INCHES_PER_FOOT,
+              );
+            }}
+            onChangeText={(text) => changeTexts({ ...texts, [name]: text })}
+            onBlur={() => setIsEditing(false)}
+          />
+        ))
+      }
     </RulerFieldLayout>
   );
 }

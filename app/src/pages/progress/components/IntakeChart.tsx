@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { OVER_TARGET_TONE, useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
+import { ChartMarker } from './ChartMarker';
 import { buildPillsProps, formatCoordinates } from './svgPaths';
 
 const HEIGHT = 84;
@@ -48,6 +49,8 @@ export function IntakeChart({ progress }: { progress: Progress }) {
   });
   const maxKcal = Math.max(...bars.flatMap(({ kcal, targetKcal }) => [kcal, targetKcal]));
   const scaleKcal = (kcal: number) => HEIGHT - (kcal / maxKcal) * (HEIGHT - TOP_PADDING);
+  const computeBarWidth = (plotWidth: number) =>
+    Math.min(MAX_BAR_WIDTH, (plotWidth / bucketCount) * BAR_FILL_RATIO);
 
   function formatBar({ kcal, targetKcal, bucketIndex }: Bar) {
     const date = addDays(period.from, bucketIndex * bucketDays);
@@ -60,15 +63,14 @@ export function IntakeChart({ progress }: { progress: Progress }) {
       : t('chartValue', { date: format.relativeDay(date), value });
   }
 
-  function renderPlot({ plotWidth, selectedIndex }: ChartLayout) {
+  function renderPlot({ plotWidth, hasSelection }: ChartLayout) {
     const first = bars[0];
     const last = bars.at(-1);
     if (!first || !last) return null;
-    const barWidth = Math.min(MAX_BAR_WIDTH, (plotWidth / bucketCount) * BAR_FILL_RATIO);
+    const barWidth = computeBarWidth(plotWidth);
     const targetPoints = [{ ...first, offset: 0 }, ...bars, { ...last, offset: 1 }]
       .map(({ offset, targetKcal }) => formatCoordinates(offset * plotWidth, scaleKcal(targetKcal)))
       .join(' ');
-    const selected = selectedIndex === null ? undefined : bars[selectedIndex];
     const buildPill = ({ offset, kcal }: Bar) => ({
       x: offset * plotWidth,
       top: scaleKcal(kcal),
@@ -83,10 +85,9 @@ export function IntakeChart({ progress }: { progress: Progress }) {
             key={color}
             {...buildBarsProps(bars.filter((bar) => bar.color === color))}
             stroke={color}
-            opacity={selected ? 0.4 : 1}
+            opacity={hasSelection ? 0.4 : 1}
           />
         ))}
-        {selected && <Path {...buildBarsProps([selected])} stroke={selected.color} />}
         <Polyline
           points={targetPoints}
           fill="none"
@@ -107,6 +108,23 @@ export function IntakeChart({ progress }: { progress: Progress }) {
     );
   }
 
+  function renderSelectedBar({ plotWidth, activeIndex }: ChartLayout) {
+    const width = computeBarWidth(plotWidth);
+    const itemStyles = bars.map(({ offset, kcal, color }) => ({
+      left: offset * plotWidth - width / 2,
+      top: scaleKcal(kcal),
+      height: Math.max(width, HEIGHT - scaleKcal(kcal)),
+      backgroundColor: color,
+    }));
+    return (
+      <ChartMarker
+        activeIndex={activeIndex}
+        itemStyles={itemStyles}
+        style={{ width, borderRadius: width / 2 }}
+      />
+    );
+  }
+
   return (
     <ChartFrame
       label={t('intake.chart')}
@@ -117,6 +135,7 @@ export function IntakeChart({ progress }: { progress: Progress }) {
       axisWidth={AXIS_WIDTH}
       axisColor="secondary"
       renderPlot={renderPlot}
+      renderMarkers={renderSelectedBar}
     />
   );
 }

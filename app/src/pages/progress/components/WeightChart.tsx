@@ -20,6 +20,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
+import { ChartMarker } from './ChartMarker';
 import { buildPillsProps, formatCoordinates } from './svgPaths';
 
 const HEIGHT = 112;
@@ -47,20 +48,20 @@ export function WeightChart({ period, points }: { period: Period; points: readon
     weightY: scaleValue(weightIn(format.units, point.kg)),
     trendY: scaleValue(weightIn(format.units, point.trendKg)),
   }));
+  const markerCircles = [
+    { radius: 9, color: colors.glassLine },
+    { radius: 4.5, color: colors.white },
+  ];
   const formatPoint = ({ date, kg, isAverage }: TrendPoint) =>
     isAverage
       ? t('chartAverage', { date: format.day(date, 'short'), value: format.weight(kg) })
       : t('chartValue', { date: format.relativeDay(date), value: format.weight(kg) });
 
-  function renderPlot({ plotWidth, selectedIndex }: ChartLayout) {
+  function renderPlot({ plotWidth, hasSelection }: ChartLayout) {
     const dots = items.map((item) => ({ ...item, x: item.offset * plotWidth }));
     const first = dots[0];
     const last = dots.at(-1);
     if (!first || !last) return null;
-    const selected = selectedIndex === null ? undefined : dots[selectedIndex];
-    const marker = selected
-      ? { cx: selected.x, cy: selected.weightY }
-      : { cx: last.x, cy: last.trendY };
     const trendPoints = dots.map(({ x, trendY }) => formatCoordinates(x, trendY)).join(' ');
     const dotsProps = buildPillsProps(
       dots.map(({ x, weightY }) => ({ x, top: weightY - DOT_RADIUS, height: 2 * DOT_RADIUS })),
@@ -103,12 +104,39 @@ export function WeightChart({ period, points }: { period: Period; points: readon
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        {selected && <Line x1={selected.x} x2={selected.x} y2={HEIGHT} stroke={colors.glassLine} />}
-        <Circle {...marker} r={9} fill={colors.glassLine} />
-        <Circle {...marker} r={4.5} fill={colors.white} />
+        {!hasSelection &&
+          markerCircles.map(({ radius, color }) => (
+            <Circle key={radius} cx={last.x} cy={last.trendY} r={radius} fill={color} />
+          ))}
       </>
     );
   }
+
+  const renderMarkers = ({ plotWidth, activeIndex }: ChartLayout) => (
+    <>
+      <ChartMarker
+        activeIndex={activeIndex}
+        itemStyles={items.map(({ offset }) => ({ left: offset * plotWidth - 0.5 }))}
+        style={{ width: 1, height: HEIGHT, backgroundColor: colors.glassLine }}
+      />
+      {markerCircles.map(({ radius, color }) => (
+        <ChartMarker
+          key={radius}
+          activeIndex={activeIndex}
+          itemStyles={items.map(({ offset, weightY }) => ({
+            left: offset * plotWidth - radius,
+            top: weightY - radius,
+          }))}
+          style={{
+            width: 2 * radius,
+            height: 2 * radius,
+            borderRadius: radius,
+            backgroundColor: color,
+          }}
+        />
+      ))}
+    </>
+  );
 
   return (
     <ChartFrame
@@ -120,6 +148,7 @@ export function WeightChart({ period, points }: { period: Period; points: readon
       axisWidth={AXIS_WIDTH}
       axisColor="onForest"
       renderPlot={renderPlot}
+      renderMarkers={renderMarkers}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { useDrag } from '@/hooks/useDrag';
+import { useState } from 'react';
+import { useScrubGesture } from '@/hooks/useScrubGesture';
 
 /**
  * Selects the item nearest to a touch. `positions` are the items' x coordinates, in points.
@@ -12,24 +12,10 @@ export function useChartSelection(positions: readonly number[], resetKey: string
     setPreviousResetKey(resetKey);
     setSelectedIndex(null);
   }
-  const startX = useRef(0);
-
-  function selectNearest(x: number) {
-    const distances = positions.map((position) => Math.abs(position - x));
-    setSelectedIndex(distances.indexOf(Math.min(...distances)));
-  }
-
-  const panHandlers = useDrag(
-    {
-      onStart(x) {
-        startX.current = x;
-        selectNearest(x);
-      },
-      onMove: ({ dx }) => selectNearest(startX.current + dx),
-      onCancel: () => setSelectedIndex(null),
-    },
-    { allowsScrolling: true },
-  );
-
-  return { selectedIndex, setSelectedIndex, panHandlers };
+  const scrub = useScrubGesture({
+    positions,
+    selectedIndex: selectedIndex ?? positions.length - 1,
+    onSelect: setSelectedIndex,
+  });
+  return { ...scrub, selectedIndex, setSelectedIndex };
 }

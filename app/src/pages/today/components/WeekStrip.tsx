@@ -1,6 +1,8 @@
 import { addDays, daysFrom, getWeekStart } from '@mesura/core/days';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useShownDay } from '@/features/diary/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/styles/tokens';
@@ -16,32 +18,29 @@ export function WeekStrip() {
   const selectDay = useSelectDay();
   const weekStart = getWeekStart(shownDay, useFormat().region.firstWeekday);
   const statuses = useDayStatuses(weekStart, addDays(weekStart, 6));
-  const { panHandlers, translateX } = useHorizontalSwipe((direction) =>
+  const { pan, offsetStyle } = useHorizontalSwipe((direction) =>
     selectDay(addDays(shownDay, 7 * direction)),
   );
 
   return (
-    <Animated.View
-      role="radiogroup"
-      aria-label={t('week')}
-      {...panHandlers}
-      style={[styles.strip, { transform: [{ translateX }] }]}
-    >
-      {daysFrom(weekStart, 7).map((day) => (
-        <DayCell
-          key={day}
-          day={day}
-          status={statuses[day]}
-          isSelected={day === shownDay}
-          showWeekday
-          onSelect={selectDay}
-        />
-      ))}
-    </Animated.View>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View role="radiogroup" aria-label={t('week')} style={[styles.strip, offsetStyle]}>
+        {daysFrom(weekStart, 7).map((day) => (
+          <DayCell
+            key={day}
+            day={day}
+            status={statuses[day]}
+            isSelected={day === shownDay}
+            showWeekday
+            onSelect={selectDay}
+          />
+        ))}
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   // Extends into the gutter, so that each day is 44 pt wide on a 320 pt screen.
-  strip: { flexDirection: 'row', marginHorizontal: 6 - space.gutter, userSelect: 'none' },
+  strip: { flexDirection: 'row', marginHorizontal: 6 - space.gutter },
 });
