@@ -1,6 +1,6 @@
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
 import { grantConsent } from '../support/coach';
-import { becomePro } from '../support/pro';
+import { becomePro, pressStoreControl } from '../support/pro';
 import {
   getReviewItem,
   getSaveButton,
@@ -63,6 +63,21 @@ test('scan refused at the free limit', async ({ app, page, captureScreen, t }) =
   await app.tap(t('close'));
   await expect(app.text(t('scan:failure.upgrade.scans.title'))).toBeVisible();
   await captureScreen('scan-free-limit');
+
+  await becomePro(page);
+  await expect(app.text(t('scan:failure.unblocked.proTitle'))).toBeVisible();
+  await captureScreen('scan-pro-arrived');
+  await app.tap(t('retry'));
+  await expect(getSaveButton(page)).toBeVisible();
+});
+
+test("scan refused by the server's AI budget", async ({ app, page, captureScreen, t }) => {
+  await app.open();
+  await grantConsent(page);
+  await pressStoreControl(app, 'Spend the AI budget');
+  await scanWithCamera(page);
+  await expect(app.text(t('scan:failure.budgetSpent'))).toBeVisible();
+  await captureScreen('scan-budget-spent');
 });
 
 test('scan review', async ({ app, page, captureScreen, t }) => {

@@ -1,3 +1,4 @@
+import { signInWithoutUi } from '../support/account';
 import { becomePro, pressStoreControl, storeEvent } from '../support/pro';
 import { openScanPage, spendFreeScans } from '../support/scan';
 import { expect, test } from '../support/screenshots';
@@ -38,6 +39,15 @@ test('paywall', async ({ app, page, context, t, captureScreen }) => {
   await captureScreen('paywall-buying');
   await app.tap('Decline the card');
   await captureNotice('failed');
+  await app.tap(SUBSCRIBE_BUTTON);
+  await app.tap('Cancel');
+  await captureNotice('cancelled');
+
+  await pressStoreControl(app, 'Offer an introductory price');
+  await reopenPaywall();
+  await expect(app.button(/24[.,]99/)).toBeVisible();
+  await captureScreen('paywall-introductory-price');
+  await pressStoreControl(app, 'Offer an introductory price');
 
   await reopenPaywall();
   await context.setOffline(true);
@@ -109,4 +119,32 @@ test('subscription', async ({ app, page, t, captureScreen }) => {
   await storeEvent(page, 'resume');
   await app.tap(t('back'));
   await captureScreen('subscription-settings-pro');
+});
+
+test('purchase transfer', async ({ app, backend, page, t, captureScreen }) => {
+  const owner = await backend.signIn('owner@mesura.test');
+  const { token } = (await owner.post('/dev/store', { event: 'buy' })).json();
+  const claimForOwner = () =>
+    owner.post('/subscription/receipts', { store: 'app_store', token, takeOver: true });
+  await claimForOwner();
+  await app.open();
+  await signInWithoutUi(page, backend, 'other@mesura.test');
+  await pressStoreControl(app, 'Verification down');
+  await app.tap(t('settings:title'));
+  await app.tap(t('subscription:actions.getPro'));
+  await app.tap(t('subscription:actions.restorePurchases'));
+  await expect(app.text(t('subscription:notices.checkingRestore.title'))).toBeVisible();
+  await captureScreen('paywall-checking-restore');
+
+  await owner.post('/dev/store/verification', { available: true });
+  await page.evaluate(() => mesuraDev.runtime.subscription.checkout.retryVerification());
+  await expect(app.text(t('subscription:transfer.title'))).toBeVisible();
+  await captureScreen('paywall-transfer-question');
+  await app.tap(t('subscription:transfer.confirm'));
+  await app.tap(t('continue'));
+
+  await claimForOwner();
+  await app.tap(new RegExp(`^${t('subscription:title')}`));
+  await expect(app.text(t('subscription:notices.transferred.title')).first()).toBeVisible();
+  await captureScreen('subscription-transferred');
 });

@@ -1,3 +1,5 @@
+import type { Instant } from '@mesura/core/days';
+import type { Meter } from '@mesura/core/limits';
 import { createStore } from 'zustand';
 import type { Settings } from '@/db/settings';
 import type { SecureStorage } from '@/ports/secureStorage';
@@ -10,10 +12,14 @@ export interface Credentials {
   account?: { id: string; email: string | null };
 }
 
+/** The free allowance that this phone used under a token that it no longer has. */
+type CarriedUsage = Record<Meter, number> & { resetsAt: Instant };
+
 export type Session = Awaited<ReturnType<typeof openSession>>;
 
 export async function openSession(storage: SecureStorage, settings: Settings) {
   const pastWelcome = settings.define('pastWelcome', false);
+  const carriedUsage = settings.define<CarriedUsage | null>('carriedUsage', null);
   const hasSavedCredentials = settings.define('hasSavedCredentials', false);
 
   async function readCredentials() {
@@ -44,6 +50,11 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
   return {
     store,
     pastWelcome,
+    setCarriedUsage: carriedUsage.set,
+    getCarriedUsage(now: Instant) {
+      const usage = carriedUsage.get();
+      return usage && now < usage.resetsAt ? usage : undefined;
+    },
     getAccountId,
     /** Takes an earlier `getAccountId()`. A guest remains the same user after signing in. */
     isCurrentUser: (accountId?: string) => !accountId || accountId === getAccountId(),

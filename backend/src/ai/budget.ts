@@ -5,6 +5,7 @@ import { HttpError } from '../http/HttpError';
 
 /** The fraction of the daily budget from which each tier is refused. Pro is only counted. */
 const SHARES = { guest: 0.6, free: 0.8, pro: Infinity };
+export const BUDGET_RULE_NAME = 'ai_budget';
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
 export class BudgetSpentError extends HttpError {
@@ -22,7 +23,7 @@ export async function spendBudget(
   const nowMs = now().getTime();
   const windowMs = DAY_MS - (nowMs % DAY_MS);
   const limit = Math.min(Math.ceil(settings.model.dailyCalls * SHARES[tier]), MAX_POSTGRES_INTEGER);
-  const rule = { name: 'ai_budget', limit, windowMs };
+  const rule = { name: BUDGET_RULE_NAME, limit, windowMs };
   const retryAfterSeconds = Math.ceil(await rateLimits.takeOrGetRetryDelay(rule, 'server'));
   if (retryAfterSeconds > 0) {
     throw new BudgetSpentError({ budgetResetsAt: nowMs + windowMs, retryAfterSeconds });

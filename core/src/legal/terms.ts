@@ -3,7 +3,7 @@ import type { LegalDocument } from './document';
 
 const en: LegalDocument = {
   title: 'Terms of Use',
-  updated: 'Updated 8 January 2027',
+  updated: 'Updated 9 January 2027',
   summary:
     'Mesura helps adults track food, fasting and weight. It is not medical advice. Pro renews until you cancel it in your app store.',
   sections: [
@@ -36,7 +36,7 @@ const en: LegalDocument = {
       heading: 'Payment and renewal',
       paragraphs: [
         'Pro is billed monthly or yearly by your app store, at the price shown before you confirm. It renews automatically unless you cancel at least 24 hours before the period ends. A free trial becomes a paid subscription in the same way. The store tells you before any price rise.',
-        'A subscription serves one Mesura account at a time. Use Restore purchases to move it to a new phone.',
+        'A subscription serves one Mesura account at a time, and any of your phones that restore it without signing in. They share one fair-use limit. Use Restore purchases on a new phone, or to move it to another account.',
       ],
     },
     {
@@ -74,7 +74,7 @@ const en: LegalDocument = {
 
 const es: LegalDocument = {
   title: 'Términos de uso',
-  updated: 'Actualizados el 8 de enero de 2027',
+  updated: 'Actualizados el 9 de enero de 2027',
   summary:
     'Mesura ayuda a personas adultas a registrar comidas, ayunos y peso. No es consejo médico. Pro se renueva hasta que lo canceles en tu tienda de apps.',
   sections: [
@@ -107,7 +107,7 @@ const es: LegalDocument = {
       heading: 'Pago y renovación',
       paragraphs: [
         'Tu tienda de apps cobra Pro cada mes o cada año, al precio que ves antes de confirmar. Se renueva automáticamente si no cancelas al menos 24 horas antes de que acabe el periodo. Una prueba gratis pasa a ser de pago del mismo modo. La tienda te avisa antes de cualquier subida de precio.',
-        'Una suscripción sirve para una sola cuenta de Mesura a la vez. Usa Restaurar compras para pasarla a otro teléfono.',
+        'Una suscripción sirve para una sola cuenta de Mesura a la vez, y para los teléfonos tuyos que la restauren sin iniciar sesión. Todos comparten un mismo límite de uso razonable. Usa Restaurar compras en un teléfono nuevo o para pasarla a otra cuenta.',
       ],
     },
     {

@@ -6,6 +6,7 @@ import { createSmtpMail } from '@mesura/backend/adapters/smtp';
 import { openDatabase } from '@mesura/backend/db/database';
 import { buildServer } from '@mesura/backend/server';
 import { readSettings, type Env } from '@mesura/backend/settings';
+import { addBudgetRoutes } from './budgetRoutes';
 import { createDevClock } from './clock';
 import { startFakeApple } from './fakeApple';
 import { addLabelRoutes } from './labels/routes';
@@ -80,6 +81,7 @@ export async function startDevBackend({
   addReplayRoutes(app, replay?.photos ?? []);
   addLabelRoutes(app);
   apple.addRoutes(app);
+  addBudgetRoutes(app, { db, now: clock.now, settings });
   addPanelRoutes(app, { db, clock, store });
   app.get('/dev/model', async () => ({ scripted }));
   app.get('/dev/mailbox', async () => mailbox.letters);

@@ -10,9 +10,12 @@ import { failed, type ApiResult } from '@/api/failure';
 import { logError } from '@/errors/logError';
 import type { Backup } from '@/features/backup';
 import type { ProfileFeature } from '@/features/profile';
+import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 
 const SUCCESS: ApiResult<null> = { ok: true, value: null };
+/** Delete data works offline, so it waits only briefly for the server. */
+const REVOCATION_TIMEOUT_MS = 3_000;
 
 /** True if the phone's diary was last used with an account other than the signed-in one. */
 export const hasDiaryConflict = (diaryOwnerId?: string | null, accountId?: string) =>
@@ -25,7 +28,8 @@ export function createAccount({
   profile,
   services,
   session,
-}: Foundation & { backup: Backup; profile: ProfileFeature }) {
+  subscription,
+}: Foundation & { backup: Backup; profile: ProfileFeature; subscription: SubscriptionFeature }) {
   const getCredentials = () => session.store.getState().credentials;
 
   async function recordDiaryOwner() {
@@ -64,7 +68,7 @@ export function createAccount({
     return SUCCESS;
   }
 
-  async function deleteLocalData() {
+  async function wipePhone() {
     await backup.wipe();
     await services.push.clear();
   }
@@ -99,7 +103,7 @@ export function createAccount({
     /** Resolves a diary conflict by deleting all local data except the new session. */
     async eraseDiary() {
       const credentials = getCredentials();
-      await deleteLocalData();
+      await wipePhone();
       if (credentials) await session.save(credentials);
       await activateAccount();
     },
@@ -117,11 +121,18 @@ export function createAccount({
       // A guest without a token has no record on the server.
       const result = getCredentials() ? await api.call(deleteAccount, {}) : SUCCESS;
       if (!result.ok) return result;
-      await deleteLocalData();
+      await subscription.preserveFreeUsage(() => wipePhone().then(session.end));
       return SUCCESS;
     },
 
-    deleteLocalData,
+    /** Wipes the phone. A guest keeps their token; an account's is exchanged for a device token. */
+    async deleteLocalData() {
+      const result = session.getAccountId()
+        ? await api.call(authSignOut, {}, { timeoutMs: REVOCATION_TIMEOUT_MS })
+        : undefined;
+      await subscription.preserveFreeUsage(wipePhone);
+      if (result?.ok && result.value.token) await session.save({ token: result.value.token });
+    },
 
     // Onboarding or an import can create the profile after sign-in.
     start: () =>

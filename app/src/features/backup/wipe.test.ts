@@ -6,7 +6,7 @@ const WIPED_STATE = { hasProfile: false, token: undefined, hasAiConsent: false }
 
 async function openUsedRuntime() {
   const { runtime, restart } = await openTestRuntime();
-  await runtime.session.save({ token: 'guest-token' });
+  await runtime.session.save({ token: 'account-token', account: { id: 'ana', email: null } });
   await runtime.consent.setting.set(true);
   return { runtime, restart };
 }

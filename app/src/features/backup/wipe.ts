@@ -5,12 +5,13 @@ export function createWipe(deps: Foundation & { reload: () => Promise<void> }) {
   // The stores share no transaction. `settings.clear()` resets this, so it runs last.
   const isWipeInProgress = settings.define('isWipeInProgress', false);
 
-  /** Deletes the database contents, the token, the error log and the settings. */
+  /** Deletes the database contents, an account's token, the error log and the settings. */
   async function wipe() {
     try {
       await isWipeInProgress.set(true);
       await db.clear();
-      await session.end();
+      // A guest's token is the only key to their allowance, purchase and support thread.
+      if (session.getAccountId()) await session.end();
       services.errorLog.clear();
       await settings.clear();
     } catch (error) {

@@ -68,6 +68,12 @@ export function createSubscription(deps: Foundation & { profile: ProfileFeature 
     refreshAllowance: usage.refresh,
     /** Asks the server about Pro and the allowance. It never rejects. */
     refresh,
+    /** Runs `wipe`, which may discard the token, without resetting today's free allowance. */
+    async preserveFreeUsage(wipe: () => Promise<void>) {
+      const freeUsage = isPro() ? undefined : usage.store.getState();
+      await wipe();
+      if (freeUsage) await usage.carryUsage(freeUsage);
+    },
     async load() {
       cache.load();
       checkout.load();

@@ -1,6 +1,6 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
 import { DAY_MS, type Instant } from '@mesura/core/days';
-import type { Meter } from '@mesura/core/limits';
+import { FREE_DAILY, type Meter } from '@mesura/core/limits';
 import { createStore } from 'zustand';
 import { usage, type Usage } from '@/db/schema/usage';
 import { logError } from '@/errors/logError';
@@ -20,6 +20,8 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
   let lastAnswered = 0;
 
   function publish() {
+    const carried = hasToken() ? undefined : session.getCarriedUsage(clock.now());
+    if (carried) return store.setState(carried);
     const current = counted && hasToken() && clock.now() < counted.resetsAt ? counted : undefined;
     store.setState({
       scans: current?.photoScans ?? 0,
@@ -69,5 +71,16 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
     };
   }
 
-  return { store, load, refresh, start };
+  /** Makes the next device token start with this usage. */
+  async function carryUsage({ scans, coach, resetsAt }: UsageState) {
+    if (resetsAt === null || scans + coach === 0) return;
+    await session.setCarriedUsage({
+      scans: Math.min(scans, FREE_DAILY.scans),
+      coach: Math.min(coach, FREE_DAILY.coach),
+      resetsAt,
+    });
+    publish();
+  }
+
+  return { store, carryUsage, load, refresh, start };
 }

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiFailure } from '@/api/failure';
-import { useResetTime } from './useResetTime';
+import { useResetTime, useResetTimeFormat } from './useResetTime';
 
 function failureMessage(t: TFunction, failure: ApiFailure, resetTime: string): string {
-  if (failure.kind !== 'limit') return t(`failures.${failure.kind}`);
+  if (failure.kind !== 'limit') return t(`failures.${failure.kind}`, { resetTime });
   if (failure.reason !== 'rate' || !failure.retryAfterSeconds)
     return t(`failures.${failure.reason}`, { resetTime });
   const minutes = Math.ceil(failure.retryAfterSeconds / 60);
@@ -17,8 +17,14 @@ function failureMessage(t: TFunction, failure: ApiFailure, resetTime: string): s
 export function useFailureMessage() {
   const { t } = useTranslation();
   const resetTime = useResetTime();
+  const formatResetTime = useResetTimeFormat();
   return useCallback(
-    (failure: ApiFailure) => failureMessage(t, failure, resetTime),
-    [t, resetTime],
+    (failure: ApiFailure) =>
+      failureMessage(
+        t,
+        failure,
+        failure.kind === 'budgetSpent' ? formatResetTime(failure.resetsAt) : resetTime,
+      ),
+    [formatResetTime, resetTime, t],
   );
 }

@@ -70,7 +70,7 @@ export function createSupportSync({ api, session, settings }: Foundation, thread
     if (!credentials || !session.pastWelcome.get()) return 0;
     const fetched = await fetchAllPages(state.get().cursor ?? 0);
     // The response is stale if a sign-in, a sign-out or a wipe happened during the request.
-    if (!fetched || getCredentials() !== credentials) return 0;
+    if (!fetched || getCredentials() !== credentials || !session.pastWelcome.get()) return 0;
 
     const { messages, cursor } = fetched;
     if (messages.length > 0) await thread.mergeMessages(messages);

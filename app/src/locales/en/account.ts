@@ -80,7 +80,7 @@ export const account = {
     account: {
       title: 'Delete everything',
       description:
-        'Deletes your account and support chat from our server, then erases your diary, settings and reminders from this phone.',
+        'Deletes your account and support chat from our server, then erases your diary, settings and reminders from this phone. If you used free scans or coach messages today, a scrambled code of your email or Apple ID keeps that count until the day ends.',
       guestDescription:
         'Deletes your guest record and support chat from our server, then erases your diary, settings and reminders from this phone. To delete an email or Apple account, sign in to it first.',
       label: 'Delete account',

@@ -79,6 +79,7 @@ export const common = {
     invalidReply: "Mesura couldn't read the answer. Please try again.",
     rejected: "Mesura couldn't accept that. Check it and try again.",
     unavailable: "This isn't available right now. Please try again later.",
+    budgetSpent: "Mesura's free AI is at capacity today. It's back {{resetTime}}.",
     free_limit: "You've used today's free allowance. It resets {{resetTime}}.",
     fair_use: "You've reached today's fair-use limit. It resets {{resetTime}}.",
     rate: 'Too many requests. Wait a moment and try again.',

@@ -49,6 +49,12 @@ export const scan = {
     unreadablePhoto: "That file couldn't be opened as a photo.",
     offline: 'Recognising a meal needs a connection. Search and manual logging still work.',
     rateLimited: 'Time for a short break',
+    budgetSpent: 'Free scans are paused',
+    unblocked: {
+      title: 'You can scan again',
+      proTitle: 'Pro is active',
+      message: 'Try again to pick up where you left off.',
+    },
     noScanUsed: 'No scan used · {{left}} of {{limit}} left today',
     upgrade: {
       scans: {

@@ -82,7 +82,7 @@ export const account: typeof english = {
     account: {
       title: 'Eliminar todo',
       description:
-        'Elimina tu cuenta y tu chat de ayuda de nuestro servidor, y borra tu diario, ajustes y recordatorios de este teléfono.',
+        'Elimina tu cuenta y tu chat de ayuda de nuestro servidor, y borra tu diario, ajustes y recordatorios de este teléfono. Si hoy usaste escaneos o mensajes gratis, una huella codificada de tu correo o ID de Apple guarda ese recuento hasta que termine el día.',
       guestDescription:
         'Elimina tu registro de invitado y tu chat de ayuda de nuestro servidor, y borra tu diario, ajustes y recordatorios de este teléfono. Para eliminar una cuenta de correo o de Apple, inicia sesión en ella primero.',
       label: 'Eliminar cuenta',

@@ -81,6 +81,7 @@ export const common: typeof english = {
     invalidReply: 'Mesura no pudo leer la respuesta. Inténtalo de nuevo.',
     rejected: 'Mesura no pudo aceptarlo. Revísalo e inténtalo de nuevo.',
     unavailable: 'No está disponible ahora. Inténtalo más tarde.',
+    budgetSpent: 'La IA gratuita de Mesura llegó a su tope de hoy. Vuelve {{resetTime}}.',
     free_limit: 'Ya usaste tu cupo gratis de hoy. Se renueva {{resetTime}}.',
     fair_use: 'Llegaste al límite de uso razonable de hoy. Se renueva {{resetTime}}.',
     rate: 'Demasiadas solicitudes. Espera un momento e inténtalo de nuevo.',

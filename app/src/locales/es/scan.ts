@@ -52,6 +52,12 @@ export const scan: typeof english = {
     unreadablePhoto: 'No se pudo abrir ese archivo como foto.',
     offline: 'La IA necesita internet. Puedes buscar la comida o añadirla a mano.',
     rateLimited: 'Hagamos una breve pausa',
+    budgetSpent: 'Los escaneos gratis están en pausa',
+    unblocked: {
+      title: 'Ya puedes volver a escanear',
+      proTitle: 'Pro ya está activo',
+      message: 'Reintenta para seguir donde lo dejaste.',
+    },
     noScanUsed: 'No cuenta como escaneo · {{left}} de {{limit}} para hoy',
     upgrade: {
       scans: {

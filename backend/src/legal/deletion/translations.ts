@@ -27,7 +27,8 @@ const en = {
         id: 'kept',
         heading: 'What we keep',
         paragraphs: [
-          'Only the store’s record of a purchase, no longer linked to you. We keep it with no time limit, so that restores and refunds still work.',
+          'The store’s record of a purchase, no longer linked to you. We keep it with no time limit, so that restores and refunds still work.',
+          'If you used free scans or coach messages today, we keep how many until the day ends, under a keyed hash (a scrambled code) of your email address or Apple identifier.',
         ],
       },
       {
@@ -107,7 +108,8 @@ const es: typeof en = {
         id: 'kept',
         heading: 'Qué conservamos',
         paragraphs: [
-          'Solo el registro de compra de la tienda, ya sin vínculo contigo. Lo conservamos sin límite de tiempo para que las restauraciones y los reembolsos sigan funcionando.',
+          'El registro de compra de la tienda, ya sin vínculo contigo. Lo conservamos sin límite de tiempo para que las restauraciones y los reembolsos sigan funcionando.',
+          'Si hoy usaste escaneos o mensajes gratis, guardamos cuántos hasta que termine el día, con un hash con clave (una huella codificada) de tu correo o identificador de Apple.',
         ],
       },
       {

@@ -83,6 +83,16 @@ export function StoreSection() {
           />
         )}
       </Actions>
+      <Actions>
+        <Action
+          label="Spend the AI budget"
+          onPress={() => devApi('/ai-budget', { isSpent: true })}
+        />
+        <Action
+          label="Refill the AI budget"
+          onPress={() => devApi('/ai-budget', { isSpent: false })}
+        />
+      </Actions>
     </Section>
   );
 }

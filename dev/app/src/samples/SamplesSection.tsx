@@ -12,7 +12,10 @@ export function SamplesSection() {
         <Action label="Skip onboarding" onPress={() => skipOnboarding(runtime)} />
         <Action label="Sample month" onPress={() => loadSampleHistory(runtime, 30)} />
         <Action label="Ten years" onPress={() => loadSampleHistory(runtime, 3650)} />
-        <Action label="Fresh install" onPress={() => runtime.backup.wipe()} />
+        <Action
+          label="Fresh install"
+          onPress={() => runtime.session.end().then(runtime.backup.wipe)}
+        />
       </Actions>
     </Section>
   );

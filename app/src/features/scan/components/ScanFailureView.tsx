@@ -16,7 +16,7 @@ import { EmptyViewfinder } from '@/features/camera/components/EmptyViewfinder';
 import { NoticeCard, type NoticeCardProps } from '@/features/camera/components/NoticeCard';
 import { BlurredPhoto, TemporaryPhoto } from '@/features/camera/components/TemporaryPhoto';
 import { Viewfinder } from '@/features/camera/components/Viewfinder';
-import { useAllowance } from '@/features/subscription/hooks';
+import { useAllowance, useIsPro } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useResetTime } from '@/features/subscription/useResetTime';
 import { getPaywallReason, type MealSource } from '../recognizer';
@@ -35,7 +35,7 @@ interface ScanFailureViewProps {
 
 /** The server charges only successes. After any other failure, a charge cannot be ruled out. */
 const isUncharged = ({ kind }: ScanFailure) =>
-  kind === 'rejected' || kind === 'unavailable' || kind === 'unreadablePhoto';
+  ['rejected', 'unavailable', 'budgetSpent', 'unreadablePhoto'].includes(kind);
 
 function useFailureNotice({
   flow,
@@ -48,6 +48,8 @@ function useFailureNotice({
   const { t } = useTranslation(['scan', 'common']);
   const formatFailure = useFailureMessage();
   const resetTime = useResetTime();
+  const isPro = useIsPro();
+  const { scans } = useAllowance();
   const sourceKind = source?.kind ?? 'photo';
   const retryAction = { label: t('common:retry'), icon: RefreshCw, onPress: flow.retry };
   const restartAction = {
@@ -73,6 +75,16 @@ function useFailureNotice({
   });
 
   const paywallReason = getPaywallReason(failure);
+  // Pro or a new day can begin while the failure is on screen.
+  const isUnblocked = isPro || (paywallReason === 'scans' && scans.left > 0);
+  if (paywallReason && isUnblocked) {
+    return {
+      ...retryNotice,
+      icon: CircleCheck,
+      title: t(isPro ? 'failure.unblocked.proTitle' : 'failure.unblocked.title'),
+      message: t('failure.unblocked.message'),
+    };
+  }
   if (paywallReason) {
     return {
       icon: Sparkles,
@@ -96,6 +108,14 @@ function useFailureNotice({
         icon: Clock,
         title: t('failure.rateLimited'),
         message: formatFailure(failure),
+      };
+    case 'budgetSpent':
+      return {
+        icon: Clock,
+        title: t('failure.budgetSpent'),
+        message: formatFailure(failure),
+        primaryAction: manualAction,
+        secondaryActions: [retryAction, ...otherActions],
       };
     case 'unreadablePhoto':
       return { ...unrecognizedNotice, message: t('failure.unreadablePhoto') };
