@@ -3,8 +3,6 @@ import { grantConsent, logLunch, spendFreeMessages } from '../support/coach';
 import { expect, test } from '../support/journey';
 import { becomePro, buyOnPaywall } from '../support/pro';
 
-const HELP_LINK = 'Feeling unwell or unsafe? Get help';
-
 const getInput = (page) => page.getByRole('textbox', { name: 'Ask your coach' });
 
 async function sendMessage({ app, page }, text) {
@@ -180,13 +178,13 @@ test.describe('with consent', () => {
   }) => {
     await spendFreeMessages(page);
     await sendMessage({ app, page }, 'I gave all my things away');
-    await app.tap(HELP_LINK);
+    await app.tap('Get help');
     await expect(app.button(/988/)).toBeVisible();
 
     await app.tap('Back');
     await app.tap('Close');
     await expect(getInput(page)).toBeVisible();
-    await expect(app.button(HELP_LINK)).toBeVisible();
+    await expect(app.button('Feeling unwell or unsafe? Get help')).toBeVisible();
   });
 
   test('reports a reply to the team', async ({ app, page }) => {

@@ -7,8 +7,8 @@ import { normalizeNumbers } from './normalizeNumbers';
 
 const SENTENCE_BOUNDARY = /[?!;¿¡…\n]|\.(?!\d)/;
 const APOSTROPHES = /['‘’´`]/g;
-/** Emoji, quotes, brackets and other symbols that no pattern uses. */
-const DECORATION = /[^\p{L}\p{N}\u0300-\u036f.,:/$€£-]|:(?!\d)/gu;
+/** A run of spaces, emoji, quotes and other symbols that no pattern uses. */
+const WORD_SEPARATOR = /([^a-z\d.,:/$€£-]|:(?!\d))+/g;
 
 /** A number with an energy unit, or one that no other unit or noun follows. */
 const ENERGY_AMOUNT =
@@ -29,7 +29,7 @@ function markLowAmounts(sentence: string): string {
 }
 
 function normalizeSentence(sentence: string): string {
-  const words = foldText(sentence.replace(APOSTROPHES, '').replace(DECORATION, ' '));
+  const words = foldText(sentence.replace(APOSTROPHES, '')).replace(WORD_SEPARATOR, ' ').trim();
   return markLowAmounts(normalizeNumbers(words.replaceAll('my self', 'myself')));
 }
 

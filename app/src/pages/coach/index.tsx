@@ -37,7 +37,7 @@ export function CoachPage() {
   );
   const isShortWindow = useIsShortWindow();
   const hasBanner = !isOnline || chat.errorMessage !== null;
-  const hasSpaceForSummary = !isKeyboardOpen && !(isShortWindow && hasBanner);
+  const hasSpaceForSummary = !isKeyboardOpen && !(isShortWindow && (hasBanner || isShowingAdvice));
 
   const header = (
     <>

@@ -6,6 +6,7 @@ import { benefits } from '@/features/subscription/benefits';
 import { PlanPicker } from '@/features/subscription/components/PlanPicker';
 import { NoticeCard } from '@/features/subscription/components/SubscriptionNotice';
 import type { PaywallReason } from '@/navigation/params';
+import { makeStyles } from '@/styles/theme';
 import { isMeter, useHeadline } from '../hooks/useHeadline';
 import type { PaywallState } from '../hooks/usePaywallState';
 import { ComparisonTable } from './ComparisonTable';
@@ -23,6 +24,7 @@ function ReasonEmblem({ reason }: { reason: PaywallReason }) {
 }
 
 export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: PaywallState }) {
+  const styles = useStyles();
   const headline = useHeadline(reason);
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -35,7 +37,11 @@ export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: Pay
     <HeroScreen
       emblem={<ReasonEmblem reason={reason} />}
       {...headline}
-      headerAction={COACH_REASONS.includes(reason) && <GetHelpLink isCompact variant="glass" />}
+      headerAction={
+        COACH_REASONS.includes(reason) && (
+          <GetHelpLink isCompact variant="glass" style={styles.helpLink} />
+        )
+      }
       footer={<OfferFooter paywall={paywall} />}
     >
       {!isCompact && <ComparisonTable reason={reason} />}
@@ -48,3 +54,7 @@ export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: Pay
     </HeroScreen>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  helpLink: { backgroundColor: colors.forestDeep },
+}));
