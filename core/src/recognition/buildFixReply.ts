@@ -1,6 +1,6 @@
 import type { FixItem, ItemChange, ScanFix, ScanFood, ScanReply } from '../contract/scan';
 import type { Language } from '../language';
-import { macros, scaleNutrients } from '../nutrition';
+import { macros, scaleNutrients, type Nutrients } from '../nutrition';
 import { foldText } from '../text';
 import { formatMeal } from './buildScanReply';
 import { createCatalogueScanFood, findCandidates } from './catalogueStep';
@@ -58,35 +58,36 @@ function keepItem(current: FixItem, language: Language): MealItem {
   return { ...details, food: resolveCurrentFood(current, language), confidence: 1, changed: [] };
 }
 
-/** True if `item` is `current` in another amount, with the same name and nutrient density. */
-function isSameFood(item: ModelItem, current: FixItem) {
-  if (!current.per100g || foldText(item.name) !== foldText(current.name)) return false;
+/** True if `item` has the nutrient density `per100g`, apart from rounding. */
+function hasDensity(item: ModelItem, per100g: Nutrients) {
   const { grams, kcal, ratio } = ROUNDING_TOLERANCE;
   const isNear = (value: number, expected: number, tolerance: number) =>
     Math.abs(value - expected) <= Math.max(tolerance, ratio * expected);
-  const expected = scaleNutrients(current.per100g, item.grams / 100);
+  const expected = scaleNutrients(per100g, item.grams / 100);
   const hasSameKcal = item.nutrientsStated
     ? Math.round(item.kcal) === Math.round(expected.kcal)
     : isNear(item.kcal, expected.kcal, kcal);
-  return (
-    hasSameKcal &&
-    macros.every((macro) => isNear(item[macro], expected[macro], grams)) &&
-    Boolean(item.inedibleG) === Boolean(current.inedibleG)
-  );
+  return hasSameKcal && macros.every((macro) => isNear(item[macro], expected[macro], grams));
 }
 
+const hasSameIdentity = (item: ModelItem, current: FixItem) =>
+  foldText(item.name) === foldText(current.name) &&
+  Boolean(item.inedibleG) === Boolean(current.inedibleG);
+
 function changeItem(current: FixItem, item: ModelItem, language: Language): MealItem {
+  const { id, per100g } = current;
   const resolved = resolveItem(item, language);
   const gramsTolerance = item.amountStated ? 0 : ROUNDING_TOLERANCE.grams;
   const hasNewAmount = Math.abs(item.grams - current.grams) > gramsTolerance;
-  const hasNewFood = !isSameFood(item, current);
+  // Values that the model only copied may be the user's own, so the catalogue must not replace them.
+  const keepsDensity = per100g && hasDensity(item, per100g);
   const changed: ItemChange[] = [];
-  if (hasNewFood) changed.push('food');
+  if (!keepsDensity || !hasSameIdentity(item, current)) changed.push('food');
   if (hasNewAmount) changed.push('amount');
   return {
     ...resolved,
-    id: current.id,
-    food: hasNewFood ? resolved.food : resolveCurrentFood(current, language),
+    id,
+    food: keepsDensity ? { ...resolved.food, per100g, values: 'estimate' } : resolved.food,
     grams: hasNewAmount ? item.grams : current.grams,
     changed,
   };

@@ -58,6 +58,14 @@ test('applies stated calories exactly', () => {
   expect(summarizeReview(review).totals.kcal).toBe(190);
 });
 
+test('keeps stated nutrients when a later fix renames the food', () => {
+  const rice = createItem('Microwave pouch', 200, [280, 5, 60, 1]);
+  const fix = changeItem(1, { ...rice, name: 'White rice' });
+  expect(buildReview([{ ...rice, nutrientsStated: true }], fix).items).toMatchObject([
+    { name: 'White rice', per100g: { kcal: 140 }, nutrientSource: 'user' },
+  ]);
+});
+
 test('changes an amount that the user had edited', () => {
   expect(getServedGrams(summarizePlate(setGrams(RICE_ID, 210), halveRice)).Rice).toBe(100);
 });

@@ -50,7 +50,9 @@ function applyItemChanges(item: ReviewItem, scanItem: ScanItem | undefined): Rev
 
   const replyItem = createItemFromScan(scanItem, item.id);
   const { grams, share, unit, isDrink, isFlagged, alternatives } = replyItem;
-  const food = { ...pickFoodFields(replyItem), isDrink, isFlagged, alternatives };
+  const keepsNutrients = replyItem.per100g.kcal === item.per100g.kcal && !scanItem.nutrientsStated;
+  const { nutrientSource } = keepsNutrients ? item : replyItem;
+  const food = { ...pickFoodFields(replyItem), nutrientSource, isDrink, isFlagged, alternatives };
   return {
     ...item,
     ...(changed.includes('food') && { ...food, isFoodEdited: false }),

@@ -99,6 +99,11 @@ describe('shares', () => {
     expect(summarizeReview(buildReview([wine], setMealShare(0.5))).totals.kcal).toBe(43);
   });
 
+  test('leftovers count only the items that are saved', () => {
+    const edits = [setItemShare(RICE_ID, 0.5), setItemShare(BROCCOLI_ID, 0)];
+    expect(summarizePlate(...edits).leftoverKcal).toBe(130);
+  });
+
   test('an item that was not eaten is not saved', () => {
     const { eatenItems } = summarizePlate(setItemShare(RICE_ID, 0));
     expect(eatenItems.map(({ name }) => name)).toEqual(['Chicken', 'Broccoli']);
@@ -147,6 +152,14 @@ describe('item edits', () => {
   test('changed nutrients set the nutrient source to user', () => {
     const edit = setItemDetails(CHICKEN_ID, { ...chicken, per100g: TOFU.per100g });
     expect(buildReview(PLATE_ITEMS, edit).items[0].nutrientSource).toBe('user');
+  });
+
+  test.each([
+    [130, 'catalogue'],
+    [150, 'user'],
+  ])('catalogue rice added at %d kcal per 100 g has the nutrient source %s', (kcal, expected) => {
+    const rice = { ...buildPortion('Rice', 100, kcal), catalogueId: '20045' };
+    expect(buildReview([], addItems([rice], randomUUID)).items[0].nutrientSource).toBe(expected);
   });
 
   test('a swap keeps the grams', () => {

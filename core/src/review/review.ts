@@ -1,3 +1,4 @@
+import { findCatalogueFood } from '../catalogue/catalogue';
 import type { HouseholdMeasure } from '../catalogue/measures';
 import type { ScanFood, ScanItem, ScanReply } from '../contract/scan';
 import type { Portion } from '../diary/portion';
@@ -111,10 +112,11 @@ export const createItemFromScan = (scanItem: ScanItem, id: string): ReviewItem =
   alternatives: (scanItem.alternatives ?? []).map((food) => createFoodFromScan(scanItem, food)),
 });
 
-export const createFoodFromPortion = ({ grams, ...food }: Portion): ReviewFood => ({
-  ...food,
-  nutrientSource: food.catalogueId ? 'catalogue' : 'user',
-});
+export function createFoodFromPortion({ grams, ...food }: Portion): ReviewFood {
+  // A recent food can be linked to the catalogue and still have values of its own.
+  const catalogueKcal = food.catalogueId && findCatalogueFood(food.catalogueId)?.per100g.kcal;
+  return { ...food, nutrientSource: catalogueKcal === food.per100g.kcal ? 'catalogue' : 'user' };
+}
 
 export const createItemFromPortion = (portion: Portion, id: string): ReviewItem => ({
   ...createFoodFromPortion(portion),

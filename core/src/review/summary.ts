@@ -53,6 +53,8 @@ export function summarizeReview(review: Review) {
     eatenItems,
     canSave: eatenItems.some((item) => !item.isCookingOil),
     totals,
+    /** What Quick add will offer. An item that was not eaten has no entry to hold leftovers. */
+    leftoverKcal: totalIn(itemsToSave).kcal - totals.kcal,
     kcalRange: computeKcalRange(totals.kcal, weighedKcal),
     isMostlyWeighed: weighedKcal > totals.kcal / 2,
   };

@@ -9,6 +9,7 @@ import { evaluateCatalogue } from './evaluateCatalogue';
 import { evaluatePhotos } from './evaluatePhotos';
 import { readLabels } from './labels';
 import { computeBias, computeError, computeRangeCoverage, sumTotals } from './metrics';
+import { computeHeldOutCoverage, fitRatioRange } from './rangeFit';
 import { ERROR_COLUMNS, formatPredictions } from './report';
 
 const createTotals = (grams, kcal) => ({ grams, kcal, proteinG: 1, carbsG: 1, fatG: 1 });
@@ -69,6 +70,22 @@ describe('metrics', () => {
 
   test('computes range coverage', () => {
     expect(computeRangeCoverage(predictions)).toBe(0.5);
+  });
+});
+
+describe('range fit', () => {
+  // True ÷ estimated calories is 1, 2, …, 20.
+  const predictions = Array.from({ length: 20 }, (_, index) => ({
+    meal: { kcal: index + 1 },
+    estimate: { kcal: 1 },
+  }));
+
+  test('spans the 10th to the 90th percentile', () => {
+    expect(fitRatioRange(predictions)).toEqual({ min: 2, max: 18 });
+  });
+
+  test('scores each fold with a range that was fitted without it', () => {
+    expect(computeHeldOutCoverage(predictions)).toBe(0.6);
   });
 });
 

@@ -68,8 +68,9 @@ export function PlatesSection() {
         {data.scripted ? (
           <>
             <Note>
-              The model is scripted. Try the note “180 g rice, half is mine”, or on the bowl the fix
-              “that’s turkey, and there’s no cheese”. Its mode applies to every AI request:
+              The model is scripted. Try the note “180 g rice, half is mine”, or on the bowl the
+              fixes “that’s turkey, and there’s no cheese”, “I left the corn” and, once it is
+              weighed, “plus a banana”. Its mode applies to every AI request:
             </Note>
             <Actions>
               {data.modes.map((mode) => (
