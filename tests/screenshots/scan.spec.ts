@@ -115,7 +115,7 @@ test('scan review', async ({ app, page, captureScreen, t }) => {
 
   await app.tap(t('review:fix.title'));
   await captureScreen('review-fix');
-  await page.getByRole('textbox').fill('OK');
+  await page.getByRole('textbox').fill('Mmm');
   await app.tap(t('review:fix.submit'));
   await expect(app.text(t('review:fix.unchangedFree'))).toBeVisible();
   await captureScreen('review-fix-unchanged');

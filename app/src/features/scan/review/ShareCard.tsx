@@ -1,4 +1,3 @@
-import { totalIn } from '@mesura/core/diary/portion';
 import { MEAL_SHARE_RANGE, setMealShare } from '@mesura/core/review/shares';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -11,14 +10,14 @@ const MARKED_SHARES = [0, 0.25, 0.5, 0.75];
 export function ShareCard({ editor: { summary, applyEdit } }: { editor: ReviewEditor }) {
   const { t } = useTranslation('review');
   const format = useFormat();
-  const leftoverKcal = totalIn(summary.servedItems).kcal - summary.totals.kcal;
+  const { leftoverKcal } = summary;
 
   return (
     <Card padding={14}>
       <Slider
         label={t('share.title')}
         caption={
-          summary.share < 1
+          leftoverKcal > 0
             ? t('share.leftovers', { kcal: format.kcal(leftoverKcal) })
             : t('share.hint')
         }
