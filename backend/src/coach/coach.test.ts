@@ -139,6 +139,7 @@ describe('medical safety', () => {
 
   test.each([
     ['has no text', '{"concern":"self_harm"}'],
+    ['precedes an unrelated object', '{"concern":"self_harm"} {"done":true}'],
     ['is spelled differently', '```json\n{"concern":"Self-harm","text":""}\n```'],
   ])('returns the advice for a concern that %s', async (_, modelReply) => {
     expect((await postWithModelReply(modelReply)).json().text).toBe(ADVICE.self_harm.en);
@@ -146,8 +147,8 @@ describe('medical safety', () => {
 
   test.each([
     ['plain text', 'Great plan!'],
-    ['missing its concern', '{"text":"Great plan!"}'],
-    ['has an unknown concern', '{"concern":"diet","text":"Great plan!"}'],
+    ['no concern', '{"text":"Great plan!"}'],
+    ['an unknown concern', '{"concern":"diet","text":"Great plan!"}'],
   ])('uses the direct statements for an unclassified reply: %s', async (_, modelReply) => {
     const response = await postWithModelReply(modelReply, UNSAFE_QUESTION);
     expect(response.json().text).toBe(`${ADVICE.low_intake.en}\n\nGreat plan!`);

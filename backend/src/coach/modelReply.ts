@@ -10,15 +10,17 @@ const requestedReply = z.object({ concern: classification, text: z.string() });
 export const COACH_REPLY_SCHEMA = { name: 'coach_reply', json: z.toJSONSchema(requestedReply) };
 
 /** Not every provider enforces the schema, and one invalid field must not discard the others. */
-const modelReply = z.object({
-  concern: z
-    .string()
-    .transform((label) => label.trim().toLowerCase().replace(/[ -]/g, '_'))
-    .pipe(classification)
-    .optional()
-    .catch(undefined),
-  text: z.string().trim().catch(''),
-});
+const modelReply = z
+  .object({
+    concern: z
+      .string()
+      .transform((label) => label.trim().toLowerCase().replace(/[ -]/g, '_'))
+      .pipe(classification)
+      .optional()
+      .catch(undefined),
+    text: z.string().trim().catch(''),
+  })
+  .refine(({ concern = 'none', text }) => concern !== 'none' || text !== '');
 export type ModelReply = z.output<typeof modelReply>;
 
 const JSON_OBJECT_START = /\{\s*["']?\w+["']?\s*:/;
@@ -28,6 +30,5 @@ export function parseModelReply(rawReply: string): ModelReply {
   if (!JSON_OBJECT_START.test(rawReply)) return { text: readTextReply(rawReply) };
 
   const { concern, text } = readJsonReply(rawReply, modelReply);
-  const isAdviceOnly = text === '' && concern !== undefined && concern !== 'none';
-  return { concern, text: isAdviceOnly ? text : readTextReply(text) };
+  return { concern, text: text && readTextReply(text) };
 }

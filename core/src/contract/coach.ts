@@ -63,7 +63,9 @@ export const coachMessage = defineEndpoint({
       .describe('Earlier messages, oldest first.'),
     recentDays: recentDays.optional().describe('The 14 days before today. Ignored without Pro.'),
   }),
-  reply: z.object({ text: z.string() }),
+  reply: z.object({
+    text: z.string().describe('Starts with fixed safety advice if the message needs it.'),
+  }),
 });
 export type CoachMessageInput = z.input<typeof coachMessage.input>;
 

@@ -67,7 +67,7 @@ export function useCoachChat() {
     setDraft('');
     try {
       const result = await coach.sendMessage(text);
-      if (!result.ok && requiresUpgrade(result.failure)) restoreDraft();
+      if (!result.ok && requiresUpgrade(result.failure) && canOfferPro(text)) restoreDraft();
       return result;
     } catch (error) {
       restoreDraft();
