@@ -31,8 +31,11 @@ export function FastingTile() {
         caption: t(latest ? 'tile.ready' : 'tile.firstFast'),
       };
     }
-    if (phase.kind === 'eating')
-      return { value: format.time(phase.until), caption: t('tile.nextFast') };
+    if (phase.kind === 'eating') {
+      // "PM" fits the tile only in the smaller size of a unit.
+      const [value = '', unit] = format.time(phase.until).split('\u00a0');
+      return { value, unit, caption: t('tile.nextFast') };
+    }
     return {
       value: format.timer(now - phase.from, false),
       caption: t('tile.ofHours', { hours: plan.targetHours }),
