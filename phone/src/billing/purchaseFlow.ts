@@ -9,6 +9,7 @@ import {
   type RequestSubscriptionAndroidProps,
 } from 'expo-iap';
 import { Platform } from 'react-native';
+import { logError } from '@/errors/logError';
 import type { PurchaseOutcome } from '@/ports/billing';
 import { fetchStoreProducts } from './products';
 import { createReceipt } from './receipts';
@@ -29,8 +30,10 @@ const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorCode, PurchaseOutcome>> = {
   [ErrorCode.ServiceTimeout]: { kind: 'storeUnreachable' },
 };
 
-const mapError = ({ code = ErrorCode.Unknown }: { code?: ErrorCode }): PurchaseOutcome =>
-  OUTCOMES_BY_ERROR_CODE[code] ?? { kind: 'failed' };
+function handlePurchaseError(error: { code?: ErrorCode }): PurchaseOutcome {
+  if (error.code !== ErrorCode.UserCancelled) logError('billing.purchase', error);
+  return OUTCOMES_BY_ERROR_CODE[error.code ?? ErrorCode.Unknown] ?? { kind: 'failed' };
+}
 
 function mapPurchase(purchase: Purchase): PurchaseOutcome {
   const receipt = createReceipt(purchase);
@@ -73,7 +76,7 @@ export async function runPurchaseFlow(planId: PlanId, orderId?: string): Promise
 
   return new Promise((resolve) => {
     const listeners = [
-      purchaseErrorListener((error) => settleFlow(mapError(error))),
+      purchaseErrorListener((error) => settleFlow(handlePurchaseError(error))),
       purchaseUpdatedListener((purchase) => {
         if (purchase.productId === sku) settleFlow(mapPurchase(purchase));
       }),
@@ -90,7 +93,7 @@ export async function runPurchaseFlow(planId: PlanId, orderId?: string): Promise
         // On Android a failure resolves with no purchase and emits its code separately.
         else setTimeout(() => settleFlow({ kind: 'cancelled' }), EVENT_TIMEOUT_MS);
       },
-      (error: { code?: ErrorCode }) => settleFlow(mapError(error)),
+      (error: { code?: ErrorCode }) => settleFlow(handlePurchaseError(error)),
     );
   });
 }

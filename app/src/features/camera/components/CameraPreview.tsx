@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type CameraViewProps } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, View } from 'react-native';
+import { logError } from '@/errors/logError';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import type { Camera } from '../useCamera';
@@ -35,7 +36,10 @@ export function CameraPreview({ camera, isCloseUp, ...barcodeProps }: CameraPrev
         onCameraReady={() =>
           setPreviewStatus((status) => (status === 'pending' ? 'ready' : status))
         }
-        onMountError={() => setPreviewStatus('unavailable')}
+        onMountError={(error) => {
+          logError('camera.mount', error);
+          setPreviewStatus('unavailable');
+        }}
         {...barcodeProps}
         style={layout.fill}
       />
