@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/styles/layout';
+import { radius, space } from '@/styles/tokens';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -9,6 +10,20 @@ interface ListGroupProps {
   /** Without the card, for rows inside a sheet or another card. */
   plain?: boolean;
   children: ReactNode;
+}
+
+function GroupTitle({ title }: { title: string }) {
+  return (
+    <Text
+      role="heading"
+      variant="secondary"
+      weight="semibold"
+      color="secondary"
+      style={styles.title}
+    >
+      {title}
+    </Text>
+  );
 }
 
 /** Each row draws the line above itself and the first line is clipped, so a row may render nothing. */
@@ -20,17 +35,7 @@ export function ListGroup({ title, plain, children }: ListGroupProps) {
   );
   return (
     <View style={layout.stack}>
-      {!!title && (
-        <Text
-          role="heading"
-          variant="secondary"
-          weight="semibold"
-          color="secondary"
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
+      {!!title && <GroupTitle title={title} />}
       {plain ? (
         rows
       ) : (
@@ -42,9 +47,38 @@ export function ListGroup({ title, plain, children }: ListGroupProps) {
   );
 }
 
+interface ListGroupSliceProps {
+  title: string;
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a ListGroup, for a virtualised list. */
+export function ListGroupSlice({ title, isFirst, isLast, children }: ListGroupSliceProps) {
+  return (
+    <View style={[layout.stack, styles.slice, isLast && styles.lastSlice]}>
+      {isFirst && <GroupTitle title={title} />}
+      <Card
+        padding={0}
+        style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}
+      >
+        {isFirst ? <ListGroup plain>{children}</ListGroup> : children}
+      </Card>
+    </View>
+  );
+}
+
+/** Moves a card's corners and shadow outside its slice, so that adjacent slices show no seam. */
+const SLICE_OVERFLOW = 2 * radius.card;
+
 const styles = StyleSheet.create({
   title: { marginTop: 4, marginHorizontal: 2 },
   card: { paddingHorizontal: 14 },
+  slice: { marginHorizontal: -space.gutter, paddingHorizontal: space.gutter, overflow: 'hidden' },
+  lastSlice: { paddingBottom: space.sm },
+  openTop: { marginTop: -SLICE_OVERFLOW, paddingTop: SLICE_OVERFLOW },
+  openBottom: { marginBottom: -SLICE_OVERFLOW, paddingBottom: SLICE_OVERFLOW },
   clip: { overflow: 'hidden' },
   rows: { marginTop: -1 },
 });

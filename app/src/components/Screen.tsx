@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   View,
   type ScrollView,
@@ -24,16 +24,21 @@ import { LimitedFontScale } from './Text';
 /** The space kept below the caret, for the rest of its field and an error message. */
 const CARET_MARGIN = 48;
 
+export interface ScreenListProps extends ScrollViewProps {
+  renderScrollComponent: (props: ScrollViewProps) => ReactElement<ScrollViewProps>;
+}
+
 interface ScreenProps {
   /** Pinned above the content. */
   header?: ReactNode;
   /** Pinned below the content and above the keyboard, in a BottomBar. */
   footer?: ReactNode;
   plainFooter?: boolean;
-  /** False for content that scrolls itself, such as a FlatList. */
+  /** False for content that fills the page and scrolls itself, such as a chat. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  onScroll?: (offsetY: number) => void;
+  /** Renders a virtualised list in place of `children`. Spread `listProps` on it. */
+  renderList?: (listProps: ScreenListProps) => ReactNode;
   gap?: number;
   gutter?: number;
   contentStyle?: StyleProp<ViewStyle>;
@@ -47,7 +52,7 @@ export function Screen({
   plainFooter,
   scroll = true,
   scrollRef,
-  onScroll,
+  renderList,
   gap = space.sm,
   gutter = space.gutter,
   contentStyle,
@@ -70,19 +75,27 @@ export function Screen({
     contentStyle,
   ];
 
-  function handleScroll(offsetY: number) {
-    setIsScrolled(offsetY > space.xs);
-    onScroll?.(offsetY);
-  }
-
   const scrollProps = {
     tabIndex: 0,
-    onScroll: ({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y),
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > space.xs),
     keyboardShouldPersistTaps: 'handled',
     style: layout.fill,
     contentContainerStyle: content,
   } satisfies ScrollViewProps;
   const bottomOffset = (footer ? footerHeight : 0) + CARET_MARGIN;
+  const renderScrollComponent = (props: ScrollViewProps) => (
+    <KeyboardAwareScrollView
+      ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={bottomOffset}
+      {...props}
+    />
+  );
+
+  function renderContent() {
+    if (!scroll) return <View style={[layout.fill, content]}>{children}</View>;
+    if (renderList) return renderList({ ...scrollProps, renderScrollComponent });
+    return renderScrollComponent({ ...scrollProps, children });
+  }
 
   // Content that scrolls here stays behind the keyboard, and scrolls to the focused input. Other
   // content is resized.
@@ -98,17 +111,7 @@ export function Screen({
             <LimitedFontScale>{header}</LimitedFontScale>
           </View>
         )}
-        {scroll ? (
-          <KeyboardAwareScrollView
-            ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
-            bottomOffset={bottomOffset}
-            {...scrollProps}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={[layout.fill, content]}>{children}</View>
-        )}
+        {renderContent()}
         {footer && (
           <KeyboardStickyView
             enabled={scroll}

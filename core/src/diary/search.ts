@@ -69,17 +69,6 @@ function excludeFoods(portions: Portion[], excluded: Portion[]): Portion[] {
 }
 
 /** Keeps the first `maxCount` portions of `groups`, and drops the groups that are left empty. */
-function truncateGroups(groups: SearchGroup[], maxCount: number): SearchGroup[] {
-  const truncatedGroups: SearchGroup[] = [];
-  let remainingCount = maxCount;
-  for (const group of groups) {
-    const portions = group.portions.slice(0, remainingCount);
-    remainingCount -= portions.length;
-    if (portions.length > 0) truncatedGroups.push({ ...group, portions });
-  }
-  return truncatedGroups;
-}
-
 /** Returns a search over recent foods, own foods and the catalogue that lists each food once. */
 export function createFoodSearch(history: FoodHistory, language: Language) {
   const filters = {
@@ -103,6 +92,6 @@ export function createFoodSearch(history: FoodHistory, language: Language) {
     ];
   }
 
-  return (query: string, scope: SearchScope, maxCount = Infinity) =>
-    truncateGroups(findGroups(query.trim(), scope), maxCount);
+  return (query: string, scope: SearchScope) =>
+    findGroups(query.trim(), scope).filter(({ portions }) => portions.length > 0);
 }

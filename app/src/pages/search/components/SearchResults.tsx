@@ -1,36 +1,48 @@
 import type { Portion } from '@mesura/core/diary/portion';
-import { createFoodSearch, type SearchScope } from '@mesura/core/diary/search';
+import { createFoodSearch, type SearchGroup, type SearchScope } from '@mesura/core/diary/search';
 import { capitalise } from '@mesura/core/text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ListGroup } from '@/components/ListGroup';
+import { ListGroupSlice } from '@/components/ListGroup';
 import { LoadError } from '@/components/LoadError';
+import type { ScreenListProps } from '@/components/Screen';
 import { useFoodHistory } from '@/features/diary/hooks';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNavigator } from '@/navigation/useNavigator';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
 import { FoodResult } from './FoodResult';
+import { ScopeChips } from './ScopeChips';
+
+/** In viewport heights. */
+const SCROLLING_WINDOW_SIZE = 3;
+
+const buildRows = ({ source, portions }: SearchGroup) =>
+  portions.map((portion, index) => ({
+    // With these keys, a keystroke updates the rows instead of mounting new ones.
+    key: `${source === 'common' ? 'catalogue' : source}/${index}`,
+    source,
+    portion,
+    isFirst: index === 0,
+    isLast: index === portions.length - 1,
+  }));
+type ResultRow = ReturnType<typeof buildRows>[number];
 
 interface SearchResultsProps {
   query: string;
-  scope: SearchScope;
-  maxRowCount: number;
   selection: Selection;
+  listProps: ScreenListProps;
   onPickSingle?: (portion: Portion) => void;
 }
 
-export const SearchResults = memo(function SearchResults({
-  query,
-  scope,
-  maxRowCount,
-  selection,
-  onPickSingle,
-}: SearchResultsProps) {
+export function SearchResults({ query, selection, listProps, onPickSingle }: SearchResultsProps) {
   const { t } = useTranslation('search');
   const language = useLanguage();
   const navigation = useNavigator();
@@ -39,46 +51,71 @@ export const SearchResults = memo(function SearchResults({
     () => history && createFoodSearch(history, language),
     [history, language],
   );
-  const groups = useMemo(
-    () => searchFoods?.(query, scope, maxRowCount),
-    [maxRowCount, query, scope, searchFoods],
+  const [scope, setScope] = useState<SearchScope>('all');
+  const rows = useMemo(
+    () => searchFoods?.(query, scope).flatMap(buildRows),
+    [query, scope, searchFoods],
   );
-  const emptyReason = query ? 'noMatch' : 'noFoods';
+  const listRef = useRef<FlatList<ResultRow>>(null);
+  const [scrolledQuery, setScrolledQuery] = useState<string>();
 
-  if (isError) return <LoadError onRetry={refetch} />;
-  if (!groups) return null;
-  return (
-    <>
-      {/* With these keys, a keystroke updates the rows instead of mounting new ones. */}
-      {groups.map(({ source, portions }) => (
-        <ListGroup key={source === 'common' ? 'catalogue' : source} title={t(`groups.${source}`)}>
-          {portions.map((portion, index) => (
-            <FoodResult
-              key={index}
-              portion={portion}
-              selection={selection}
-              isEditable={scope === 'own'}
-              onPickSingle={onPickSingle}
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderFooter() {
+    if (isError) return <LoadError onRetry={refetch} />;
+    if (!rows) return null;
+    const emptyReason = query ? 'noMatch' : 'noFoods';
+    return (
+      <View style={layout.stack}>
+        {rows.length === 0 && (
+          <Card>
+            <EmptyState
+              icon={SearchX}
+              tone="carbs"
+              title={t(`${emptyReason}.title`, { query })}
+              message={t(`${emptyReason}.message`)}
             />
-          ))}
-        </ListGroup>
-      ))}
-      {groups.length === 0 && (
-        <Card>
-          <EmptyState
-            icon={SearchX}
-            tone="carbs"
-            title={t(`${emptyReason}.title`, { query })}
-            message={t(`${emptyReason}.message`)}
+          </Card>
+        )}
+        <Button
+          label={t('createFood')}
+          icon={PenLine}
+          variant="text"
+          onPress={() => navigation.navigate('OwnFood', { name: capitalise(query) })}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      {...listProps}
+      ref={listRef}
+      data={rows}
+      renderItem={({ item: { source, portion, isFirst, isLast } }) => (
+        <ListGroupSlice title={t(`groups.${source}`)} isFirst={isFirst} isLast={isLast}>
+          <FoodResult
+            portion={portion}
+            selection={selection}
+            isEditable={scope === 'own'}
+            onPickSingle={onPickSingle}
           />
-        </Card>
+        </ListGroupSlice>
       )}
-      <Button
-        label={t('createFood')}
-        icon={PenLine}
-        variant="text"
-        onPress={() => navigation.navigate('OwnFood', { name: capitalise(query) })}
-      />
-    </>
+      ListHeaderComponent={<ScopeChips scope={scope} onChange={setScope} />}
+      ListHeaderComponentStyle={{ paddingBottom: space.sm }}
+      ListFooterComponent={renderFooter()}
+      // A keystroke renders only the visible rows.
+      windowSize={scrolledQuery === query ? SCROLLING_WINDOW_SIZE : 1}
+      onScroll={(event) => {
+        listProps.onScroll?.(event);
+        if (event.nativeEvent.contentOffset.y > 0) setScrolledQuery(query);
+      }}
+      onScrollBeginDrag={Keyboard.dismiss}
+      // Android blurs an amount input when it detaches the input's row.
+      removeClippedSubviews={false}
+    />
   );
-});
+}
