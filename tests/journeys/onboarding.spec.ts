@@ -70,6 +70,18 @@ test('a target edited in onboarding persists across a restart', async ({ app, pa
   await expect(getCalorieRing(page)).toHaveAttribute('aria-valuetext', '0 of 2,000 kcal');
 });
 
+test('a restart resumes at the same step, above the earlier answers', async ({ app, page }) => {
+  await advanceToStep({ app, page }, 'activity');
+  await app.text('6 of 8').waitFor();
+  // A read is queued behind the draft's pending writes.
+  await page.evaluate(() => mesuraDev.runtime.db.read(async () => undefined));
+  await app.restart();
+  await expect(app.text('6 of 8')).toBeVisible();
+  await app.tap('Back');
+
+  await expect(getField(page, 'Weight')).toHaveValue('85.0');
+});
+
 test('imperial answers are stored in metric units without rounding', async ({ app, page }) => {
   await advanceToStep({ app, page }, 'targets', {
     preferences: () => selectOption(page, 'Imperial'),

@@ -6,13 +6,14 @@ import { OnboardingPage } from '@/pages/onboarding';
 import { WelcomePage } from '@/pages/welcome';
 import { useRuntime } from '@/runtime/context';
 import { PageFrame } from './PageFrame';
+import type { RouteParams } from './params';
 import { getDefaultPresentation, screens, type ScreenEntry } from './screens';
 import { Tabs } from './Tabs';
 
-const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator() {
-  const { profile, session } = useRuntime();
+  const { onboarding, profile, session } = useRuntime();
   const pastWelcome = useSetting(session.pastWelcome);
   const onboarded = useStore(profile.store, (state) => state.profile !== null);
   const stage = !pastWelcome ? 'welcome' : onboarded ? 'diary' : 'onboarding';
@@ -28,7 +29,15 @@ export function RootNavigator() {
       screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
     >
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomePage} />}
-      {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingPage} />}
+      {stage === 'onboarding' && (
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingPage}
+          initialParams={{ stepName: onboarding.store.getState().stepName }}
+          getId={({ params }) => params.stepName}
+          options={{ animation: 'slide_from_right' }}
+        />
+      )}
       {stage === 'diary' && <Stack.Screen name="Tabs" component={Tabs} />}
       <Stack.Group navigationKey={stage}>
         {Object.entries<ScreenEntry<never>>(screens)
@@ -36,7 +45,7 @@ export function RootNavigator() {
           .map(([name, { page, options }]) => (
             <Stack.Screen
               key={name}
-              name={name}
+              name={name as keyof RouteParams}
               getComponent={page as () => ComponentType}
               options={options}
             />

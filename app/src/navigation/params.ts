@@ -7,6 +7,7 @@ import type { Slot } from '@mesura/core/nutrition';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { WeightEntry } from '@/db/schema/habits';
+import type { StepName } from '@/db/schema/onboarding';
 import type { FastDraft } from '@/features/fasting';
 
 /** Where in the diary a scanned meal will go. */
@@ -39,7 +40,7 @@ export type TabParams = {
 
 export type RouteParams = {
   Welcome: undefined;
-  Onboarding: undefined;
+  Onboarding: { stepName: StepName };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   AddFood: { slot?: Slot } | undefined;

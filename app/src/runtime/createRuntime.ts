@@ -10,6 +10,7 @@ import { createDiary } from '@/features/diary';
 import { createFasting } from '@/features/fasting';
 import { createFoods } from '@/features/foods';
 import { createHealth } from '@/features/health';
+import { createOnboarding } from '@/features/onboarding';
 import { createPantry } from '@/features/pantry';
 import { createProfile } from '@/features/profile';
 import { createReminders } from '@/features/reminders';
@@ -45,6 +46,7 @@ function createFeatures(base: Foundation, reload: () => Promise<void>) {
     reminders,
     coach,
     backup,
+    onboarding: createOnboarding(shared),
     health: createHealth(shared),
     scan: createScan(shared),
     barcodes: createBarcodes(shared),
@@ -67,6 +69,7 @@ export async function createRuntime(services: Services) {
 
   async function load() {
     await Promise.all(parts.map(async (part) => part.load?.()));
+    await features.onboarding.restoreDraft();
   }
   await load();
   await features.backup.finishInterruptedWipe();

@@ -42,6 +42,7 @@ describe('export', () => {
       'day_totals',
       'health_samples',
       'health_weight_imports',
+      'onboarding_drafts',
       'usage',
     ]);
   });

@@ -5,6 +5,7 @@ import type { Sql } from '@/db/database';
 import { insertMissingRows } from '@/db/insertMissingRows';
 import { dietaryRestrictions } from '@/db/schema/coach';
 import { fastSessions } from '@/db/schema/habits';
+import { onboardingDrafts } from '@/db/schema/onboarding';
 import { profiles } from '@/db/schema/profile';
 import { rebuildDerived } from '../diary/totals';
 import { recordCurrentTargets } from '../profile';
@@ -46,6 +47,7 @@ async function combineRestrictions(sql: Sql, importedRows: ExportRecords['dietar
 export async function mergeExportFile(sql: Sql, file: ExportFile, today: Day) {
   const [deviceProfile] = await sql.delete(profiles).returning();
   await sql.insert(profiles).values({ ...deviceProfile, ...file.profile });
+  await sql.delete(onboardingDrafts);
 
   const records: ExportRecords = {
     ...file,

@@ -4,6 +4,7 @@ import { gte } from 'drizzle-orm';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Sql } from '@/db/database';
+import { onboardingDrafts } from '@/db/schema/onboarding';
 import { profiles, targetPeriods, type Profile, type TargetPeriod } from '@/db/schema/profile';
 import type { Foundation } from '@/runtime/foundation';
 import { computeTargets, toTargetColumns, type PersonalDetails } from './personalDetails';
@@ -88,6 +89,7 @@ export function createProfile({ calendar, clock, db, events, i18n, newId }: Foun
     load: async () => publish(await db.read(readState)),
     create: (values: NewProfile) =>
       change(async (sql) => {
+        await sql.delete(onboardingDrafts);
         await sql.delete(profiles);
         await sql.insert(profiles).values({ ...values, id: newId(), createdAt: clock.now() });
       }),

@@ -1,7 +1,5 @@
-import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
-import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Screen } from '@/components/Screen';
+import type { PageProps } from '@/navigation/params';
 import { space } from '@/styles/tokens';
 import { ActivityStep } from './components/ActivityStep';
 import { DemographicsStep } from './components/DemographicsStep';
@@ -27,15 +25,10 @@ const STEP_COMPONENTS = {
   permissions: PermissionsStep,
 };
 
-export function OnboardingPage() {
-  const onboarding = useOnboarding();
+export function OnboardingPage(pageProps: PageProps<'Onboarding'>) {
+  const onboarding = useOnboarding(pageProps);
   const { stepName, stepIndex } = onboarding;
   const Step = STEP_COMPONENTS[stepName];
-  const scrollRef = useRef<ScrollView>(null);
-  useDoubleTapGuard(stepName);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [stepName]);
 
   return (
     <Screen
@@ -43,9 +36,8 @@ export function OnboardingPage() {
       footer={<StepButtons onboarding={onboarding} />}
       plainFooter
       gutter={space.xl}
-      scrollRef={scrollRef}
     >
-      <StepLayout key={stepName} stepName={stepName}>
+      <StepLayout stepName={stepName}>
         <Step onboarding={onboarding} />
       </StepLayout>
     </Screen>

@@ -10,8 +10,8 @@ import type { StepProps } from '../hooks/useOnboarding';
 import { Hint } from './Hint';
 import { OptionGroup } from './OptionGroup';
 
-export function PreferencesStep({ onboarding: { answers, setUnits } }: StepProps) {
-  const { t, i18n } = useTranslation(['settings', 'onboarding']);
+export function PreferencesStep({ onboarding: { answers, setLanguage, setUnits } }: StepProps) {
+  const { t } = useTranslation(['settings', 'onboarding']);
   const currentLanguage = useLanguage();
   return (
     <>
@@ -22,7 +22,7 @@ export function PreferencesStep({ onboarding: { answers, setUnits } }: StepProps
             title={t(`language.${language}`)}
             icon={Languages}
             selected={language === currentLanguage}
-            onPress={() => i18n.changeLanguage(language)}
+            onPress={() => setLanguage(language)}
           />
         ))}
       </OptionGroup>

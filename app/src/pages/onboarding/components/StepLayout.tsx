@@ -1,22 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
+import type { StepName } from '@/db/schema/onboarding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
-import { durations, useTransition } from '@/styles/motion';
 import { space } from '@/styles/tokens';
-import type { StepName } from '../hooks/useOnboarding';
 
 export function StepLayout({ stepName, children }: { stepName: StepName; children: ReactNode }) {
   const { t } = useTranslation('onboarding');
   const isNarrowWindow = useIsNarrowWindow();
   const title = t(`${stepName}.title`);
-  const opacity = useTransition(1, { from: 0, duration: durations.sheet });
-  const translateX = opacity.interpolate({ inputRange: [0, 1], outputRange: [space.xl, 0] });
-  useAnnouncement(title);
+  useAnnouncement(useIsFocused() ? title : null);
   return (
-    <Animated.View style={[styles.step, { opacity, transform: [{ translateX }] }]}>
+    <View style={styles.step}>
       <View style={styles.heading}>
         <Text role="heading" variant={isNarrowWindow ? 'title' : 'display'}>
           {title}
@@ -24,7 +22,7 @@ export function StepLayout({ stepName, children }: { stepName: StepName; childre
         <Text color="secondary">{t(`${stepName}.subtitle`)}</Text>
       </View>
       {children}
-    </Animated.View>
+    </View>
   );
 }
 

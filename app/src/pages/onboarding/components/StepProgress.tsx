@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
+import { STEP_NAMES } from '@/db/schema/onboarding';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { space } from '@/styles/tokens';
-import { STEP_NAMES } from '../hooks/useOnboarding';
 
 export function StepProgress({ stepIndex }: { stepIndex: number }) {
   const { t } = useTranslation('onboarding');

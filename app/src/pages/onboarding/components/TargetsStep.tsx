@@ -2,13 +2,13 @@ import { targetsFor } from '@mesura/core/targets';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { requireDetails } from '@/features/onboarding/answers';
 import { TargetBreakdown } from '@/features/profile/components/TargetBreakdown';
 import { TargetsCard } from '@/features/profile/components/TargetsCard';
 import { UnderweightWarning } from '@/features/profile/components/UnderweightWarning';
 import { toPerson } from '@/features/profile/personalDetails';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/runtime/context';
-import { requireDetails } from '../hooks/useAnswers';
 import type { StepProps } from '../hooks/useOnboarding';
 
 export function TargetsStep({ onboarding: { answers, updateAnswers } }: StepProps) {

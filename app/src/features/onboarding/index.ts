@@ -1,0 +1,73 @@
+import type { Language } from '@mesura/core/language';
+import { createStore } from 'zustand';
+import { onboardingDrafts, STEP_NAMES, type Answers, type StepName } from '@/db/schema/onboarding';
+import { logError } from '@/errors/logError';
+import type { ProfileFeature } from '@/features/profile';
+import { computeTargets, toTargetColumns } from '@/features/profile/personalDetails';
+import type { WeightFeature } from '@/features/weight';
+import type { Foundation } from '@/runtime/foundation';
+import { createDefaultAnswers, requireDetails } from './answers';
+
+interface OnboardingState {
+  stepName: StepName;
+  answers: Answers;
+}
+
+export function createOnboarding(
+  deps: Foundation & { profile: ProfileFeature; weight: WeightFeature },
+) {
+  const { calendar, db, i18n, language, profile, weight } = deps;
+  const createInitialState = (): OnboardingState => ({
+    stepName: STEP_NAMES[0],
+    answers: createDefaultAnswers(calendar.today()),
+  });
+  const store = createStore(createInitialState);
+
+  /** A failed write is only logged: the answers stay in memory, and `submitAnswers` reports its own. */
+  async function saveDraft(changes: Partial<OnboardingState> = {}) {
+    store.setState(changes);
+    const draft = { ...store.getState(), language: language() };
+    try {
+      await db.write(async (sql) => {
+        await sql.delete(onboardingDrafts);
+        await sql.insert(onboardingDrafts).values(draft);
+      });
+    } catch (error) {
+      logError('onboarding.saveDraft', error);
+    }
+  }
+
+  return {
+    store,
+    /** Runs after the profile has loaded, so that a launch with a profile makes no query. */
+    async restoreDraft() {
+      if (profile.current()) return;
+      const [draft] = await db.read((sql) => sql.select().from(onboardingDrafts));
+      if (draft) await i18n.changeLanguage(draft.language);
+      const { stepName, answers } = draft ?? createInitialState();
+      store.setState({ stepName, answers });
+    },
+    setStep: (stepName: StepName) => saveDraft({ stepName }),
+    updateAnswers: (changes: Partial<Answers>) =>
+      saveDraft({ answers: { ...store.getState().answers, ...changes } }),
+    async setLanguage(selectedLanguage: Language) {
+      await i18n.changeLanguage(selectedLanguage);
+      await saveDraft();
+    },
+    async submitAnswers() {
+      const { answers } = store.getState();
+      const details = requireDetails(answers);
+      const targets = answers.customTargets ?? computeTargets(details, calendar.today());
+      // Creating the profile unmounts Onboarding, so it is the last write.
+      await weight.record({ kg: details.weightKg });
+      await profile.create({
+        ...details,
+        ...toTargetColumns(targets),
+        targetsEdited: answers.customTargets !== null,
+        units: answers.units,
+        language: language(),
+        healthSync: answers.healthSync,
+      });
+    },
+  };
+}
