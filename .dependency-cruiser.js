@@ -37,12 +37,7 @@ module.exports = {
     rule('base-layers-know-no-component', `^app/src/(${BASE_LAYERS})/`, {
       path: '^app/src/(components|hooks)/',
     }),
-    {
-      name: 'no-cycles',
-      severity: 'error',
-      from: {},
-      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
-    },
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

@@ -1,12 +1,19 @@
 import { AI_UNAVAILABLE } from '@mesura/core/contract/problem';
 import { DAY_MS } from '@mesura/core/days';
-import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
+import type { RateLimits } from '../rateLimits';
+import type { Settings } from '../settings';
 
 /** The fraction of the daily budget from which each tier is refused. Pro is only counted. */
 const SHARES = { guest: 0.6, free: 0.8, pro: Infinity };
 export const BUDGET_RULE_NAME = 'ai_budget';
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
+
+export interface BudgetContext {
+  rateLimits: RateLimits;
+  settings: Settings;
+  now: () => Date;
+}
 
 export class BudgetSpentError extends HttpError {
   constructor(details: { budgetResetsAt: number; retryAfterSeconds: number }) {
@@ -17,7 +24,7 @@ export class BudgetSpentError extends HttpError {
 
 /** Counts one model call against the whole server's budget for the UTC day. */
 export async function spendBudget(
-  { rateLimits, settings, now }: Pick<Context, 'rateLimits' | 'settings' | 'now'>,
+  { rateLimits, settings, now }: BudgetContext,
   tier: keyof typeof SHARES,
 ) {
   const nowMs = now().getTime();

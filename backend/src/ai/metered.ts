@@ -2,13 +2,13 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { PRO_REQUIRED } from '@mesura/core/contract/problem';
 import pLimit from 'p-limit';
 import { reserve, settleCall, type CallOutcome } from '../allowance/ledger';
-import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
 import type { Visit } from '../http/serve';
 import { findProPurchaseKey } from '../subscription/loadEntitlement';
-import { BudgetSpentError, spendBudget } from './budget';
+import type { SubscriptionContext } from '../subscription/reconcile';
+import { BudgetSpentError, spendBudget, type BudgetContext } from './budget';
 import { aiFeatures, type AiFeature } from './features';
-import type { Ask } from './model';
+import type { Ask, Model } from './model';
 
 /** How long a reservation outlives its call's deadline, for the charge to be written. */
 const SETTLING_MS = 5000;
@@ -32,7 +32,9 @@ function keysOf({ caller, input, file }: AiVisit, feature: AiFeature) {
   return { photoKey, requestKey: input.requestId ? keyed(body) : randomUUID() };
 }
 
-export function createMetered(context: Omit<Context, 'metered'>): Metered {
+export function createMetered(
+  context: BudgetContext & SubscriptionContext & { model: Model },
+): Metered {
   const { db, model, now, settings } = context;
   // A burst of AI calls gets a quarter of the pool, so other routes never queue behind it.
   const limitQueries = pLimit(Math.max(1, Math.floor(settings.databasePoolSize / 4)));

@@ -1,11 +1,13 @@
 import { storeNames, type StoreName } from '@mesura/core/subscription/plans';
 import type { Purchase } from '@mesura/core/subscription/purchase';
+import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
-import type { Context } from '../context';
-import { runTransaction } from '../db/database';
+import { runTransaction, type Database } from '../db/database';
 import { notConfigured } from '../http/HttpError';
+import type { Mail } from '../mail/Mail';
 import { composeTransferEmail } from '../mail/transferEmail';
 import { RETRY_DELAY_MS } from './checkSchedule';
+import type { SubscriptionDeps } from './deps';
 import type { Claim } from './ownership';
 import { listDuePurchases, rescheduleCheck, saveRefund } from './queries';
 import { saveReport } from './saveReport';
@@ -14,7 +16,13 @@ import type { StoreReport } from './storeVerifier';
 const BATCH_SIZE = 5_000;
 const CONCURRENT_CHECKS = 4;
 
-export type SubscriptionContext = Pick<Context, 'app' | 'db' | 'mail' | 'now' | 'subscription'>;
+export interface SubscriptionContext {
+  app: FastifyInstance;
+  db: Database;
+  mail: Mail;
+  now: () => Date;
+  subscription: SubscriptionDeps;
+}
 
 export function requireVerifier({ subscription }: SubscriptionContext, store: StoreName) {
   const verifier = subscription.verifiers[store];

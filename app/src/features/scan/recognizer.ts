@@ -2,7 +2,7 @@ import { scanDescribe, scanPhoto, type ScanFix, type ScanReply } from '@mesura/c
 import type { ApiResult } from '@/api/failure';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
-import type { DescriptionSource, PhotoSource, ScanFailure, ScanRequest } from './session';
+import type { DescriptionSource, PhotoSource, ScanRequest } from './session';
 
 export type MealSource = PhotoSource | DescriptionSource;
 export type MealRequest = ScanRequest<DescriptionSource> & { fix?: ScanFix };
@@ -11,12 +11,6 @@ export type RecognizeMeal = (
   request: MealRequest,
   signal: AbortSignal,
 ) => Promise<ApiResult<ScanReply>>;
-
-/** Returns the Paywall reason if Pro would resolve `failure`, otherwise undefined. */
-export function getPaywallReason(failure: ScanFailure) {
-  if (failure.kind === 'proRequired') return 'earlyAccess';
-  return failure.kind === 'limit' && failure.reason === 'free_limit' ? 'scans' : undefined;
-}
 
 export function createRecognizer(
   deps: Foundation & { subscription: SubscriptionFeature },

@@ -17,9 +17,10 @@ import { NoticeCard, type NoticeCardProps } from '@/features/camera/components/N
 import { BlurredPhoto, TemporaryPhoto } from '@/features/camera/components/TemporaryPhoto';
 import { Viewfinder } from '@/features/camera/components/Viewfinder';
 import { useAllowance, useIsPro } from '@/features/subscription/hooks';
+import { getPaywallReason, PAYWALL_REASONS } from '@/features/subscription/paywallReasons';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useResetTime } from '@/features/subscription/useResetTime';
-import { getPaywallReason, type MealSource } from '../recognizer';
+import type { MealSource } from '../recognizer';
 import type { ScanFailure } from '../session';
 import type { ScanFlow } from '../useScanFlow';
 import { DescriptionQuote } from './DescriptionQuote';
@@ -74,7 +75,7 @@ function useFailureNotice({
     secondaryActions: [retryAction, restartAction, ...otherActions],
   });
 
-  const paywallReason = getPaywallReason(failure);
+  const paywallReason = getPaywallReason(PAYWALL_REASONS.scan, failure);
   // Pro or a new day can begin while the failure is on screen.
   const isUnblocked = isPro || (paywallReason === 'scans' && scans.left > 0);
   if (paywallReason && isUnblocked) {

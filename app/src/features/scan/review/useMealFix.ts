@@ -4,10 +4,10 @@ import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiFailure } from '@/api/failure';
-import { usePaywall } from '@/features/subscription/hooks';
+import { usePaywallRetry } from '@/features/subscription/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
-import { getPaywallReason, type MealRequest } from '../recognizer';
+import type { MealRequest } from '../recognizer';
 import type { ReviewEditor } from './useMealReview';
 
 export type MealFix = ReturnType<typeof useMealFix>;
@@ -16,7 +16,7 @@ export type MealFix = ReturnType<typeof useMealFix>;
 export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEditor) {
   const { t } = useTranslation('review');
   const { newId, scan } = useRuntime();
-  const openPaywall = usePaywall();
+  const { sendWithPaywall } = usePaywallRetry('scan');
   const [isOpen, setOpen] = useState(false);
   const [words, setWords] = useState('');
   const [failure, setFailure] = useState<ApiFailure | { kind: 'unchanged' }>();
@@ -28,10 +28,7 @@ export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEd
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     const fixRequest = { ...request, fix };
-    const result = await scan.recognizeMeal(fixRequest, signal);
-    const paywallReason = !result.ok && getPaywallReason(result.failure);
-    const hasUpgraded = paywallReason && (await openPaywall(paywallReason));
-    return hasUpgraded ? scan.recognizeMeal(fixRequest, signal) : result;
+    return sendWithPaywall(() => scan.recognizeMeal(fixRequest, signal));
   }
 
   const submit = useAction(async () => {
