@@ -23,7 +23,7 @@ export async function renderWithProfiler(element) {
  * Drags a pan gesture with one `act` per frame. `fireGestureHandler` sends a whole gesture at
  * once, so React would batch any per-frame updates into one commit.
  */
-export async function dragPan(testId, { fromX, toX, frameCount = 10, velocityX = 0 }) {
+export async function dragPan(testId, { fromX, toX, frameCount = 10, velocityX = 0, holdMs = 0 }) {
   const emitEvent = (callbackName, x) =>
     act(async () => {
       getByGestureTestId(testId).handlers[callbackName]?.({ x, absoluteX: x, velocityX }, true);
@@ -35,6 +35,7 @@ export async function dragPan(testId, { fromX, toX, frameCount = 10, velocityX =
   for (let frame = 1; frame <= frameCount; frame++) {
     await emitEvent('onUpdate', fromX + ((toX - fromX) * frame) / frameCount);
   }
+  await act(() => jest.advanceTimersByTimeAsync(holdMs));
   await emitEvent('onEnd', toX);
   await emitEvent('onFinalize', toX);
 }

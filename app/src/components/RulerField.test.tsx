@@ -67,6 +67,12 @@ test.each([
   expect(onChange.mock.calls).toEqual([[expected]]);
 });
 
+test('a release after a pause does not fling', async () => {
+  const { onChange } = await renderWeightField(85);
+  await dragPan('ruler', { fromX: 300, toX: 200, velocityX: -1000, holdMs: 300 });
+  expect(onChange.mock.calls).toEqual([[86]]);
+});
+
 test('a drag starts from a typed value', async () => {
   const { onChange, textInput } = await renderWeightField(85);
   fireEvent.changeText(textInput, '60');

@@ -17,6 +17,8 @@ export const TICK_SPACING = 10;
 export const MAX_FLING_DISTANCE = 1500;
 /** In points per second. A slower release stops at the nearest tick. */
 const MIN_FLING_VELOCITY = 400;
+/** A resting finger sends no events, so after a pause `velocityX` can be stale. */
+const MAX_PAUSE_BEFORE_FLING_MS = 100;
 /** A fling travels as far as its release velocity would in this time. */
 const FLING_PROJECTION_SECONDS = 0.3;
 
@@ -29,6 +31,11 @@ interface RulerDragOptions {
   onRelease: (index: number) => void;
 }
 
+function readTimestamp() {
+  'worklet';
+  return Date.now();
+}
+
 /** Runs drags and flings on the UI thread. `position` is the fractional index under the needle. */
 export function useRulerDrag({ index, indexRange, movingIndex, onRelease }: RulerDragOptions) {
   const { min, max } = indexRange;
@@ -36,6 +43,7 @@ export function useRulerDrag({ index, indexRange, movingIndex, onRelease }: Rule
   const position = useSharedValue(index);
   const restingIndex = useSharedValue(index);
   const isMoving = useSharedValue(false);
+  const lastMoveAt = useSharedValue(0);
   const touchStart = useSharedValue({ x: 0, position: index });
 
   // Follows a value that was typed or stepped.
@@ -68,11 +76,14 @@ export function useRulerDrag({ index, indexRange, movingIndex, onRelease }: Rule
       const start = touchStart.get();
       position.set(clamp(start.position - (absoluteX - start.x) / TICK_SPACING, min, max));
       isMoving.set(true);
+      lastMoveAt.set(readTimestamp());
     })
     .onFinalize(({ velocityX }, isReleased) => {
       'worklet';
       if (!isMoving.get()) return;
-      const isFling = isReleased && !isMotionReduced && Math.abs(velocityX) >= MIN_FLING_VELOCITY;
+      const hasPaused = readTimestamp() - lastMoveAt.get() > MAX_PAUSE_BEFORE_FLING_MS;
+      const isFling =
+        isReleased && !hasPaused && !isMotionReduced && Math.abs(velocityX) >= MIN_FLING_VELOCITY;
       const flingDistance = isFling
         ? clamp(velocityX * FLING_PROJECTION_SECONDS, -MAX_FLING_DISTANCE, MAX_FLING_DISTANCE)
         : 0;
