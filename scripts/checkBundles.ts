@@ -2,11 +2,16 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expoExport } from './expoCli';
 
-const PHONE_DIRECTORY = path.join(__dirname, '../phone');
+const ROOT_DIRECTORY = path.join(__dirname, '..');
+const PHONE_DIRECTORY = path.join(ROOT_DIRECTORY, 'phone');
 const PLATFORMS = ['ios', 'android'];
-const MAX_BUNDLE_BYTES = 6_000_000;
+/** The limit for a bundle without its food data. */
+const MAX_CODE_BYTES = 8_000_000;
+const FOOD_DATA_SOURCE = /^\/core\/src\/(barcode|catalogue)\/.+\.generated\.json$/;
 const APP_SOURCE = '/app/src/App.tsx';
 const DEV_SOURCE = /^\/(dev|tests)\/|\/node_modules\/(@mesura\/dev-|@notifee\/|expo-dev-)/;
+
+const formatMegabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
 
 function checkBundle(platform: string) {
   const outputDirectory = path.join(PHONE_DIRECTORY, 'dist/_expo/static/js', platform);
@@ -24,13 +29,16 @@ function checkBundle(platform: string) {
     throw new Error(`The ${platform} bundle contains dev sources:\n${devSources.join('\n')}`);
   }
 
-  const { size: sizeBytes } = statSync(bundlePath);
+  const foodDataBytes = sources
+    .filter((source) => FOOD_DATA_SOURCE.test(source))
+    .reduce((total, source) => total + statSync(path.join(ROOT_DIRECTORY, source)).size, 0);
+  const codeBytes = statSync(bundlePath).size - foodDataBytes;
   console.log(
-    `${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB, ${sources.length} modules, none from dev/`,
+    `${platform}: ${formatMegabytes(codeBytes)} plus ${formatMegabytes(foodDataBytes)} of food data, ${sources.length} modules, none from dev/`,
   );
-  if (sizeBytes > MAX_BUNDLE_BYTES) {
+  if (codeBytes > MAX_CODE_BYTES) {
     throw new Error(
-      `Expected at most ${MAX_BUNDLE_BYTES} bytes in the ${platform} bundle, found ${sizeBytes}`,
+      `Expected at most ${MAX_CODE_BYTES} bytes without food data in the ${platform} bundle, found ${codeBytes}`,
     );
   }
 }

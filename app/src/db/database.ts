@@ -44,20 +44,16 @@ async function deleteAllRows(connection: SQLiteDatabase) {
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-export async function openConnection() {
+export async function openDatabase(): Promise<Database> {
   const connection = await openDatabaseAsync(FILE_NAME);
   // secure_delete overwrites deleted health records instead of leaving them in free pages.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   await migrate(connection);
   await connection.execAsync('PRAGMA foreign_keys = ON');
-  return connection;
-}
 
-/** Queries wait for `connectionPromise`, and reject if it does. */
-export function createDatabase(connectionPromise: Promise<SQLiteDatabase>): Database {
   const sql = drizzle(
     async (query, params, method) => {
-      const rows = await readRows(await connectionPromise, query, params);
+      const rows = await readRows(connection, query, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
     // Drizzle reads `casing` only from the third argument.
@@ -67,24 +63,15 @@ export function createDatabase(connectionPromise: Promise<SQLiteDatabase>): Data
   const queue = createReadWriteQueue();
 
   return {
-    read: (work) =>
-      queue.enqueueRead(async () => {
-        try {
-          return await work(sql);
-        } finally {
-          // Throws a connection error as it is, which Drizzle would wrap in its own.
-          await connectionPromise;
-        }
-      }),
+    read: (work) => queue.enqueueRead(async () => work(sql)),
     write: <Result>(work: (sql: Sql) => PromiseLike<Result>) =>
       queue.enqueueWrite(async () => {
-        const connection = await connectionPromise;
         let result!: Result;
         await connection.withTransactionAsync(async () => {
           result = await work(sql);
         });
         return result;
       }),
-    clear: () => queue.enqueueWrite(async () => deleteAllRows(await connectionPromise)),
+    clear: () => queue.enqueueWrite(() => deleteAllRows(connection)),
   };
 }

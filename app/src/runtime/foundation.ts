@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createApiClient } from '@/api/client';
 import { createNetwork } from '@/api/network';
 import { openSession } from '@/api/session';
-import { createDatabase, openConnection } from '@/db/database';
+import { openDatabase } from '@/db/database';
 import { openSettings } from '@/db/settings';
 import { setErrorLog } from '@/errors/logError';
 import { createTranslator } from '@/locales/createTranslator';
@@ -29,25 +29,12 @@ export interface Lifecycle {
   runInBackground?(): Promise<void>;
 }
 
-/** Does not wait for the database, so the features are created while it opens on another thread. */
-async function openStorage(secureStorage: Services['secureStorage']) {
-  const connectionPromise = openConnection();
-  const connectionSettled = Promise.allSettled([connectionPromise]);
-  try {
-    const settings = await openSettings();
-    const session = await openSession(secureStorage, settings);
-    return { db: createDatabase(connectionPromise), settings, session };
-  } catch (error) {
-    // Otherwise a retry could migrate the database while this attempt still does.
-    await connectionSettled;
-    throw error;
-  }
-}
-
 export async function openFoundation(services: Services) {
   const { apiUrl, clock, errorLog, secureStorage, system } = services;
   setErrorLog(errorLog);
-  const { db, settings, session } = await openStorage(secureStorage);
+  const db = await openDatabase();
+  const settings = await openSettings();
+  const session = await openSession(secureStorage, settings);
   const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
   const language = () => preferredLanguage([i18n.language]);
   const events = createEvents();

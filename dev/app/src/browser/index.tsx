@@ -16,8 +16,6 @@ const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const panelHost = document.documentElement.appendChild(document.createElement('div'));
 panelHost.id = 'dev-panel';
 
-void openRuntime().catch(() => undefined);
-
 export function Root() {
   const framed = useWindowDimensions().width >= FRAMED_FROM_WIDTH;
   return (
