@@ -18,7 +18,7 @@ export function SubscriptionPage() {
     <Screen header={<PageHeader title={t('title')} />} gap={space.md}>
       <MembershipSummary />
       <StatusBanner />
-      {membership && <PlanDetails membership={membership} />}
+      {membership && !membership.transferred && <PlanDetails membership={membership} />}
       {/* The key clears a stale restore error when the status changes. */}
       <PlanActions key={membership?.status} />
       <BenefitList title={t('details.included')} />
