@@ -1,6 +1,7 @@
 import { authDevice } from '@mesura/core/contract/auth';
 import { getConfig } from '@mesura/core/contract/config';
 import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
+import type { Instant } from '@mesura/core/days';
 import type { z } from 'zod';
 import { logError } from '@/errors/logError';
 import { encodeRequest } from './encodeRequest';
@@ -24,6 +25,7 @@ interface ClientOptions {
   session: Session;
   language: () => string;
   timeZone: () => string;
+  now: () => Instant;
 }
 
 function logEndpointError({ method, path }: Endpoint, error: unknown) {
@@ -31,13 +33,20 @@ function logEndpointError({ method, path }: Endpoint, error: unknown) {
   return logError(`${method} ${path}`, error);
 }
 
-export function createApiClient({ apiUrl, network, session, language, timeZone }: ClientOptions) {
+export function createApiClient({
+  apiUrl,
+  network,
+  session,
+  language,
+  timeZone,
+  now,
+}: ClientOptions) {
   const currentToken = () => session.store.getState().credentials?.token;
   let minting: Promise<ApiResult<unknown>> | undefined;
 
   // Calls that start together share one new guest, or each would get its own allowance.
   function mintDeviceToken() {
-    minting ??= call(authDevice, {})
+    minting ??= call(authDevice, { usedToday: session.getCarriedUsage(now()) })
       .then(async (result) => {
         if (result.ok && !currentToken()) await session.save({ token: result.value.token });
         return result;

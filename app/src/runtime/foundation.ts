@@ -53,7 +53,14 @@ export async function openFoundation(services: Services) {
     network,
     calendar,
     regionStore: createRegionStore(system, events),
-    api: createApiClient({ apiUrl, network, session, language, timeZone: () => clock.timeZone() }),
+    api: createApiClient({
+      apiUrl,
+      network,
+      session,
+      language,
+      timeZone: () => clock.timeZone(),
+      now: () => clock.now(),
+    }),
     newId: (): string => randomUUID(),
   };
 }

@@ -1,4 +1,5 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { createLocalPush } from '@mesura/dev-app/src/push/localPush';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import { waitFor } from '@testing-library/react-native';
@@ -188,5 +189,67 @@ describe('account deletion', () => {
     api.routes['DELETE /account'] = handler;
     const result = await account.deleteAccount();
     expect([result.ok, getState().hasDiary]).toEqual([false, true]);
+  });
+});
+
+describe('Delete data', () => {
+  test("keeps a guest's token", async () => {
+    const { account, runtime, getState } = await setUpAccount();
+    await runtime.session.save({ token: 'guest-token' });
+    await account.deleteLocalData();
+    expect(getState()).toMatchObject({ token: 'guest-token', hasDiary: false, isAtWelcome: true });
+  });
+
+  test("exchanges an account's token for a device token", async () => {
+    const { account, signIn, getState } = await setUpAccount();
+    await signIn(ANA);
+    await account.deleteLocalData();
+    expect(getState()).toMatchObject({ token: 'new-guest-token', isAtWelcome: true });
+  });
+});
+
+describe("today's free usage", () => {
+  async function setUpUsage(isSignedIn) {
+    const fixture = await setUpAccount();
+    const { api, runtime, signIn } = fixture;
+    await (isSignedIn ? signIn(ANA) : runtime.session.save({ token: 'guest-token' }));
+    const resetsAt = runtime.clock.now() + HOUR_MS;
+    api.routes['GET /allowance'] = () => ({
+      scans: { used: 3, limit: 3 },
+      coach: { used: 1, limit: 5 },
+      resetsAt,
+    });
+    delete api.routes['POST /auth/sign-out'];
+    await runtime.subscription.refreshAllowance();
+    return fixture;
+  }
+
+  async function readReportedUsage({ api, runtime }) {
+    await runtime.api.call(getAllowance, {});
+    return api.requests.find(({ route }) => route === 'POST /auth/device').body.usedToday;
+  }
+
+  test.each([
+    ['deleteAccount', false],
+    ['deleteAccount', true],
+    ['deleteLocalData', true],
+  ])('reaches the next device token after %s, signed in: %s', async (method, isSignedIn) => {
+    const fixture = await setUpUsage(isSignedIn);
+    await fixture.account[method]();
+    expect(await readReportedUsage(fixture)).toMatchObject({ scans: 3, coach: 1 });
+  });
+
+  test('survives a second deletion', async () => {
+    const { account, runtime } = await setUpUsage(false);
+    await account.deleteAccount();
+    await account.deleteLocalData();
+    expect(runtime.subscription.allowance('scans').left).toBe(0);
+  });
+
+  test('is not reported the next day', async () => {
+    const fixture = await setUpUsage(false);
+    await fixture.account.deleteAccount();
+    fixture.runtime.clock.advance(DAY_MS);
+    expect(await readReportedUsage(fixture)).toBeUndefined();
   });
 });
