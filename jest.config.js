@@ -1,7 +1,44 @@
 const { availableParallelism } = require('node:os');
 const expoPreset = require('jest-expo/jest-preset');
 
-const babel = expoPreset.transform['\\.[jt]sx?$'];
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+const reactNativeOptions = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/support/nativeModules.ts',
+  ],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|react-freeze|@react-native|expo|@expo|@react-navigation|@gorhom|@kingstinct|lucide-react-native|standard-navigation))',
+    ...expoPreset.transformIgnorePatterns.slice(1),
+  ],
+};
+
+/** Runs the whole app as `platform`. A file named `*.test.<platform>.ts` runs only there. */
+function createNativeProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const [, babelOptions] = require(`${preset}/jest-preset`).transform[SOURCE_PATTERN];
+  const configFile = require.resolve('./tests/native/support/babel.config');
+  const babel = ['babel-jest', { ...babelOptions, configFile }];
+  return {
+    ...reactNativeOptions,
+    displayName: platform,
+    preset,
+    roots: ['<rootDir>/tests/native'],
+    resolver: '<rootDir>/tests/native/support/resolver.js',
+    testEnvironment: '<rootDir>/tests/native/support/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
+    transform: { [SOURCE_PATTERN]: babel, '\\.mjs$': babel },
+    // Timers follow real time, but a test can set the date and no timer outlives its test file.
+    fakeTimers: {
+      enableGlobally: true,
+      advanceTimers: true,
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
+  };
+}
 
 module.exports = {
   testTimeout: 60_000,
@@ -14,25 +51,19 @@ module.exports = {
         (dir) => `<rootDir>/${dir}`,
       ),
       testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/native/'],
       transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: ['/node_modules/(?!jose/)'],
     },
     {
+      ...reactNativeOptions,
       displayName: 'app',
       preset: 'jest-expo',
       roots: ['app', 'phone', 'dev/app'].map((dir) => `<rootDir>/${dir}`),
       testMatch: ['**/*.test.ts?(x)'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '<rootDir>/tests/support/nativeModules.ts',
-      ],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
-      transform: { '\\.mjs$': babel },
-      transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@kingstinct|lucide-react-native|standard-navigation))',
-        ...expoPreset.transformIgnorePatterns.slice(1),
-      ],
+      transform: { '\\.mjs$': expoPreset.transform[SOURCE_PATTERN] },
     },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

@@ -4,6 +4,9 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 // connection, so that opening it again on the same phone is a restart.
 const databases = new Map();
 let phone = '';
+let statementCount = 0;
+
+export const getStatementCount = () => statementCount;
 
 export function switchPhone(id: string) {
   phone = id;
@@ -13,6 +16,7 @@ export function switchPhone(id: string) {
 function wrapStatement(statement) {
   return {
     async executeForRawResultAsync(params) {
+      statementCount += 1;
       statement.bind(params);
       let hasRow = statement.step();
       return {
