@@ -56,6 +56,6 @@ test('adds the added fat to the catalogue values', () => {
 
 test('does not add fat that the catalogue values already include', () => {
   const per100g = { kcal: 190, proteinG: 13, carbsG: 1, fatG: 15 };
-  const food = resolveFood({ name: 'Fried egg', per100g, addedFatRatio: 0.05 }, 'en');
+  const food = resolveFood({ name: 'Fried egg', per100g, addedFatRatio: 0.01 }, 'en');
   expect(food.per100g.kcal).toBe(196);
 });

@@ -47,17 +47,23 @@ function isSameFood(catalogue: Nutrients, estimate: Nutrients) {
   return differencesKcal.every((difference) => Math.abs(difference) <= toleranceKcal);
 }
 
-const isCloseAgreement = (catalogue: Nutrients, estimate: Nutrients) =>
-  Math.abs(catalogue.kcal - estimate.kcal) <= MAX_KCAL_CHANGE_RATIO * estimate.kcal;
+const computeKcalDistance = (first: Nutrients, second: Nutrients) =>
+  Math.abs(first.kcal - second.kcal);
 
-/** Lists `food` with the added fat and as it is, since values such as a fried egg's include it. */
-function listFatVariants(food: CatalogueFood, addedFatRatio = 0): CatalogueFood[] {
-  if (addedFatRatio === 0) return [food];
+const isCloseAgreement = (catalogue: Nutrients, estimate: Nutrients) =>
+  computeKcalDistance(catalogue, estimate) <= MAX_KCAL_CHANGE_RATIO * estimate.kcal;
+
+/** Mixes the added fat into `food`, unless its values fit better without it, as a fried egg's do. */
+function allowForAddedFat(food: CatalogueFood, estimate: FoodEstimate): CatalogueFood {
+  const { addedFatRatio = 0 } = estimate;
   const per100g = totalOf([
     scaleNutrients(food.per100g, 1 - addedFatRatio),
     scaleNutrients(OIL_PER_100G, addedFatRatio),
   ]);
-  return [{ ...food, per100g }, food];
+  const isCloser =
+    computeKcalDistance(per100g, estimate.per100g) <
+    computeKcalDistance(food.per100g, estimate.per100g);
+  return isCloser ? { ...food, per100g } : food;
 }
 
 export const createCatalogueScanFood = (name: string, food: CatalogueFood): ScanFood => ({
@@ -76,7 +82,7 @@ export function resolveFood(estimate: FoodEstimate, language: Language): ScanFoo
   const { name, per100g } = estimate;
   const candidates = findCandidates(estimate, language);
   const matches = candidates
-    .flatMap((food) => listFatVariants(food, estimate.addedFatRatio))
+    .map((food) => allowForAddedFat(food, estimate))
     .filter((food) => isSameFood(food.per100g, per100g));
   const closeMatch = matches.find((food) => isCloseAgreement(food.per100g, per100g));
   if (closeMatch && !estimate.nutrientsStated) return createCatalogueScanFood(name, closeMatch);
