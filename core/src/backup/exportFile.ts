@@ -56,6 +56,7 @@ const foodEntry = z.object({
   catalogueId: id.nullable(),
   foodId: id.nullable(),
   loggedAt: timestamp,
+  eatenAt: timestamp.nullable().default(null),
   mealId: id.nullable(),
   mealName: name.nullable(),
   position: z.int().min(0),

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../days';
+import type { ClockTime, Day, Instant } from '../days';
 import { isWithin } from '../numbers';
 import { GRAMS_RANGE, type EntrySource, type LoggedNutrients, type Slot } from '../nutrition';
 import {
@@ -11,6 +11,8 @@ import {
 
 /** Where in the diary something goes. */
 export type Placement = { date: Day; slot: Slot };
+/** `time` is when the food was eaten, on `date`. */
+export type TimedPlacement = Placement & { time: ClockTime };
 
 type PortionColumns = Required<Omit<Portion, 'per100g'>> & Per100gColumns & LoggedNutrients;
 
@@ -18,6 +20,8 @@ export interface FoodEntry extends Placement, PortionColumns {
   id: string;
   source: EntrySource;
   loggedAt: Instant;
+  /** Null if no time was given. Read it with `findEatenAt`. */
+  eatenAt: Instant | null;
   syncedToHealth: boolean;
   /** Shared by the items of a mixed meal, as is its name. */
   mealId: string | null;

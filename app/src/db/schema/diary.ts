@@ -37,6 +37,7 @@ export const foodEntries = sqliteTable(
     catalogueId: text(),
     foodId: text(),
     loggedAt: integer().notNull(),
+    eatenAt: integer(),
     syncedToHealth: integer({ mode: 'boolean' }).notNull().default(false),
     mealId: text(),
     mealName: text(),

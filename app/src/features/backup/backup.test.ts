@@ -43,6 +43,7 @@ describe('export', () => {
       'health_samples',
       'health_weight_imports',
       'onboarding_drafts',
+      'scan_drafts',
       'usage',
     ]);
   });

@@ -1,4 +1,5 @@
-import { wallClock } from '@mesura/core/days';
+import { instantOf, minutesOf, wallClock, type ClockTime } from '@mesura/core/days';
+import { getEntryPlacement, type EntryTimes } from '@mesura/core/diary/eatenAt';
 import {
   portionColumns,
   portionOfEntry,
@@ -20,7 +21,9 @@ import { createShownDay } from './shownDay';
 
 export type DiaryFeature = ReturnType<typeof createDiary>;
 
-export interface Logging extends Placement {
+type Destination = Placement & { time?: ClockTime };
+
+export interface Logging extends Destination {
   source: EntrySource;
   /** `leftoverG` is what was served but not eaten; Quick add offers it. */
   items: (Portion & { leftoverG?: number })[];
@@ -38,22 +41,21 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
   const shown = createShownDay(deps);
   const commit = createCommit(deps, shown);
 
-  function buildEntries({
+  const buildPlacementColumns = ({ date, slot, time }: Destination) => ({
     date,
     slot,
-    source,
-    items,
-    mealName,
-    leftoversOf,
-  }: Logging): FoodEntry[] {
+    eatenAt: time ? instantOf(date, minutesOf(time), clock.timeZone()) : null,
+  });
+
+  function buildEntries(logging: Logging): FoodEntry[] {
+    const { source, items, mealName, leftoversOf } = logging;
     const meal = mealName && items.length > 1 && { mealId: newId(), mealName };
     const loggedAt = clock.now();
     return items.map((item, position) => ({
       ...portionColumns(item),
       ...(meal || { mealId: null, mealName: null }),
+      ...buildPlacementColumns(logging),
       id: newId(),
-      date,
-      slot,
       source,
       loggedAt,
       position,
@@ -89,6 +91,8 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     show: shown.showDay,
     showToday: shown.showToday,
     slotNow: () => slotAt(wallClock(clock.now(), clock.timeZone()).minutes, language()),
+    getEntryPlacement: (entry: EntryTimes) =>
+      getEntryPlacement(entry, clock.timeZone(), language()),
     log,
 
     /** Like `log`, but updates the store before the write and reverts it if the write fails. */
@@ -117,19 +121,22 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
         async by(_, sql) {
           const last = (await readEntries(sql, eq(foodEntries.mealId, mealId))).at(-1);
           if (!last) throw new Error(`No entries found for mealId ${mealId}`);
-          const { date, slot, mealName, loggedAt } = last;
+          const { date, slot, mealName, loggedAt, eatenAt } = last;
           return buildEntries({ date, slot, items, source: 'manual' }).map((entry) => {
             const position = last.position + 1 + entry.position;
-            return { ...entry, mealId, mealName, loggedAt, position };
+            return { ...entry, mealId, mealName, loggedAt, eatenAt, position };
           });
         },
       }),
 
-    edit: async (entryId: string, portion: Portion, place?: Placement) =>
-      update(entryId, { ...portionColumns(portion), ...place }),
+    edit: async (entryId: string, portion: Portion, destination?: Destination) =>
+      update(entryId, {
+        ...portionColumns(portion),
+        ...(destination && buildPlacementColumns(destination)),
+      }),
     renameMeal: (mealId: string, mealName: string) => update(mealId, { mealName }),
     /** These two take the id of an entry or of a whole meal. */
-    move: (id: string, { date, slot }: Placement) => update(id, { date, slot }),
+    move: (id: string, destination: Destination) => update(id, buildPlacementColumns(destination)),
     remove: (id: string) => commit({ replace: entryOrMeal(id), by: () => [] }),
   };
 }

@@ -1,4 +1,5 @@
-import { addDays, dayOf, MIN_INSTANT, type Instant } from '@mesura/core/days';
+import { addDays, MIN_INSTANT, type Instant } from '@mesura/core/days';
+import { findEatenAt } from '@mesura/core/diary/eatenAt';
 import {
   FORGOTTEN_AFTER_MS,
   goalAt,
@@ -78,15 +79,13 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
     return put(sql, draft);
   }
 
-  /** An entry logged for another date is ignored: its `loggedAt` is not when it was eaten. */
+  /** Ignores entries whose time is unknown or in the future. */
   async function findLastMealTime(): Promise<Instant | null> {
     const entries = await diary.entriesBetween(addDays(calendar.today(), -1), calendar.today());
     const mealTimes = entries
-      .filter(
-        ({ kcal, date, loggedAt }) =>
-          kcal > MAX_FASTING_KCAL && dayOf(loggedAt, clock.timeZone()) === date,
-      )
-      .map(({ loggedAt }) => loggedAt);
+      .filter(({ kcal }) => kcal > MAX_FASTING_KCAL)
+      .flatMap((entry) => findEatenAt(entry, clock.timeZone()) ?? [])
+      .filter((eatenAt) => eatenAt <= clock.now());
     return mealTimes.length > 0 ? Math.max(...mealTimes) : null;
   }
 

@@ -1,4 +1,5 @@
 import { dayOf, instantOf, minutesOf, type Day, type Instant } from '@mesura/core/days';
+import { findEatenAt } from '@mesura/core/diary/eatenAt';
 import { DEFAULT_TIMES, type Habit } from '@mesura/core/reminders/reminder';
 import type { Sql } from '@/db/database';
 import { logError } from '@/errors/logError';
@@ -24,20 +25,17 @@ export async function exportSamples(deps: Foundation, isEnabled: () => boolean):
   const { calendar, clock, db, language } = deps;
   const { healthStore } = deps.services;
 
-  /** An entry logged for another day is timestamped at the habit's default time on that day. */
-  function getSampleTime({ date, loggedAt }: { date: Day; loggedAt: Instant }, habit: Habit) {
-    const timeZone = clock.timeZone();
+  /** Without a `knownTime`, the sample gets the habit's default time on `date`. */
+  function getSampleTime(date: Day, habit: Habit, knownTime: Instant | null) {
     const defaultMinutes = minutesOf(DEFAULT_TIMES[language()][habit]);
-    const at =
-      dayOf(loggedAt, timeZone) === date ? loggedAt : instantOf(date, defaultMinutes, timeZone);
-    return Math.min(at, clock.now());
+    return Math.min(knownTime ?? instantOf(date, defaultMinutes, clock.timeZone()), clock.now());
   }
 
   async function takeNutritionBatch(sql: Sql) {
     const samples: NutritionSample[] = [];
     for (const entry of await readUnsyncedFoodEntries(sql, calendar.today())) {
       const { id, name, slot, kcal, proteinG, carbsG, fatG } = entry;
-      const at = getSampleTime(entry, slot);
+      const at = getSampleTime(entry.date, slot, findEatenAt(entry, clock.timeZone()));
       const registered = await registerSample(sql, { id, kind: 'nutrition', at }, clock.now());
       samples.push({ ...registered, name, slot, kcal, proteinG, carbsG, fatG });
     }
@@ -47,8 +45,9 @@ export async function exportSamples(deps: Foundation, isEnabled: () => boolean):
   async function takeWeightBatch(sql: Sql) {
     const samples: WeightSample[] = [];
     for (const entry of await readUnsyncedWeightEntries(sql, calendar.today())) {
-      const { id, kg } = entry;
-      const at = getSampleTime(entry, 'weigh_in');
+      const { id, kg, date, loggedAt } = entry;
+      const wasLoggedThatDay = dayOf(loggedAt, clock.timeZone()) === date;
+      const at = getSampleTime(date, 'weigh_in', wasLoggedThatDay ? loggedAt : null);
       const registered = await registerSample(sql, { id, kind: 'weight', at }, clock.now());
       samples.push({ ...registered, kg });
     }

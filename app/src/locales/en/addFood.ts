@@ -49,7 +49,7 @@ export const addFood = {
     grams: 'grams',
     onePortion: '1 portion',
   },
-  placement: { slot: 'Meal', date: 'Date' },
+  placement: { slot: 'Meal', date: 'Date', time: 'Eaten at' },
   nutrients: {
     mismatch:
       'These macros add up to {{macroKcal}}, not {{kcal}}. You can still save: alcohol and fibre can explain the gap.',

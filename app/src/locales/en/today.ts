@@ -16,7 +16,6 @@ export const today = {
     left: 'Under target',
     overTarget: 'Over target',
   },
-  scannedAt: 'scanned {{time}}',
   empty: {
     title: 'Nothing logged yet',
     firstMessage: 'One photo is enough to get started.',

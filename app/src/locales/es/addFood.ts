@@ -51,7 +51,7 @@ export const addFood: typeof english = {
     grams: 'gramos',
     onePortion: '1 porción',
   },
-  placement: { slot: 'Comida', date: 'Fecha' },
+  placement: { slot: 'Comida', date: 'Fecha', time: 'Hora' },
   nutrients: {
     mismatch:
       'Estos macros suman {{macroKcal}}, no {{kcal}}. Puedes guardar igualmente: el alcohol y la fibra pueden explicar la diferencia.',

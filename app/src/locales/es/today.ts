@@ -18,7 +18,6 @@ export const today: typeof english = {
     left: 'Por debajo',
     overTarget: 'Por encima',
   },
-  scannedAt: 'escaneado {{time}}',
   empty: {
     title: 'Aún no hay registros',
     firstMessage: 'Basta una foto para empezar.',

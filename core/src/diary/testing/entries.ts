@@ -17,6 +17,7 @@ export function buildEntry(
     slot: 'lunch',
     source: 'manual',
     loggedAt: Date.parse(`${loggedAt}Z`),
+    eatenAt: null,
     syncedToHealth: false,
     mealId: null,
     mealName: null,

@@ -1,22 +1,33 @@
+import type { ClockTime } from '@mesura/core/days';
+import { fitTimeToSlot } from '@mesura/core/diary/eatenAt';
 import type { Placement } from '@mesura/core/diary/entry';
-import { slots } from '@mesura/core/nutrition';
+import { slots, type Slot } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { DayField } from '@/components/DayField';
+import { TimeField } from '@/components/TimeField';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
+import { useLanguage } from '@/hooks/useLanguage';
 import { layout } from '@/styles/layout';
 import { slotIcons } from '../slotIcons';
 
-interface PlacementFieldsProps {
-  value: Placement;
-  onChange: (placement: Placement) => void;
+interface PlacementFieldsProps<Value> {
+  value: Value;
+  onChange: (placement: Value) => void;
 }
 
-/** Inline slot and date inputs, for a card or a sheet. */
-export function PlacementFields({ value, onChange }: PlacementFieldsProps) {
+/** Inline slot and date inputs for a card or a sheet, and a time input if `value` has a time. */
+export function PlacementFields<Value extends Placement & { time?: ClockTime }>({
+  value,
+  onChange,
+}: PlacementFieldsProps<Value>) {
   const { t } = useTranslation(['common', 'addFood']);
   const isLargeText = useIsLargeText();
+  const language = useLanguage();
+  const selectSlot = (slot: Slot) =>
+    onChange({ ...value, slot, time: value.time && fitTimeToSlot(value.time, slot, language) });
+
   return (
     <View style={layout.stack}>
       <View role="radiogroup" aria-label={t('addFood:placement.slot')} style={layout.wrap}>
@@ -27,7 +38,7 @@ export function PlacementFields({ value, onChange }: PlacementFieldsProps) {
             icon={slotIcons[slot]}
             tone="neutral"
             selected={slot === value.slot}
-            onPress={() => onChange({ date: value.date, slot })}
+            onPress={() => selectSlot(slot)}
             style={isLargeText ? layout.fullRow : styles.chip}
           />
         ))}
@@ -35,8 +46,15 @@ export function PlacementFields({ value, onChange }: PlacementFieldsProps) {
       <DayField
         label={t('addFood:placement.date')}
         value={value.date}
-        onChange={(date) => onChange({ date, slot: value.slot })}
+        onChange={(date) => onChange({ ...value, date })}
       />
+      {!!value.time && (
+        <TimeField
+          label={t('addFood:placement.time')}
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+        />
+      )}
     </View>
   );
 }

@@ -43,7 +43,8 @@ export function EntryEditor({ entry, ownFood }: { entry: FoodEntry; ownFood: Foo
     Keyboard.dismiss();
     if (!form.portion) return form.nutrients.showErrors();
     if (!form.isDirty) return closeEditor();
-    const { undo } = await diary.edit(entry.id, form.portion, form.placement);
+    const destination = form.isPlacementChanged ? form.placement : undefined;
+    const { undo } = await diary.edit(entry.id, form.portion, destination);
     const message = form.isMoved
       ? t('moved', { placement: formatPlacement(form.placement) })
       : t('entry.saved');

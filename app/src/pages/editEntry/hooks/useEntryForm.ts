@@ -1,18 +1,20 @@
 import type { AmountDraft } from '@mesura/core/diary/amounts';
-import { portionOfEntry, type FoodEntry, type Placement } from '@mesura/core/diary/entry';
+import { portionOfEntry, type FoodEntry, type TimedPlacement } from '@mesura/core/diary/entry';
 import { nutrientsIn, per100gOf } from '@mesura/core/diary/portion';
 import { applyPortionNutrients } from '@mesura/core/diary/typedNutrients';
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
+import { useRuntime } from '@/runtime/context';
 
 /** Editor state for `entry`. The nutrient inputs hold the portion's values and scale with its amount. */
 export function useEntryForm(entry: FoodEntry) {
   const [name, setName] = useState(entry.name);
   const [amount, setAmount] = useState<AmountDraft>({ grams: entry.grams });
   const [per100g, setPer100g] = useState(() => per100gOf(entry));
-  const [selectedPlacement, setPlacement] = useState<Placement>();
-  const placement = selectedPlacement ?? { date: entry.date, slot: entry.slot };
+  const [selectedPlacement, setPlacement] = useState<TimedPlacement>();
+  const savedPlacement = useRuntime().diary.getEntryPlacement(entry);
+  const placement = selectedPlacement ?? savedPlacement;
 
   const scaledPortion = {
     ...portionOfEntry(entry),
@@ -32,13 +34,15 @@ export function useEntryForm(entry: FoodEntry) {
 
   const isValid = !!portion.name && !!nutrients.value && !amount.problem;
   const isFoodChanged = portion.name !== entry.name || !shallow(portion.per100g, per100gOf(entry));
+  const isPlacementChanged = !shallow(placement, savedPlacement);
   const isMoved = placement.date !== entry.date || placement.slot !== entry.slot;
 
   return {
     /** Null while any field is invalid. */
     portion: isValid ? portion : null,
-    isDirty: !isValid || isFoodChanged || isMoved || amount.grams !== entry.grams,
+    isDirty: !isValid || isFoodChanged || isPlacementChanged || amount.grams !== entry.grams,
     isFoodChanged,
+    isPlacementChanged,
     isMoved,
     name,
     setName,

@@ -77,7 +77,7 @@ export function MealActions({ meal }: { meal: DiaryRow }) {
       {openSheet === 'move' && (
         <PlacementSheet
           label={t('meal.moveMeal')}
-          initial={{ date: meal.date, slot: meal.slot }}
+          initial={diary.getEntryPlacement(meal.entries[0])}
           onSubmit={moveMeal}
           onClose={() => setOpenSheet(null)}
         />

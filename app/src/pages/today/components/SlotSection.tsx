@@ -1,4 +1,4 @@
-import { dayOf } from '@mesura/core/days';
+import { findEatenAt } from '@mesura/core/diary/eatenAt';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import { sum } from '@mesura/core/numbers';
 import type { Slot } from '@mesura/core/nutrition';
@@ -25,16 +25,13 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
   const navigation = useNavigator();
   const timeZone = useTimeZone();
   const isLargeText = useIsLargeText();
-  const { id, name, entries, isMeal, loggedAt, total } = row;
+  const { id, name, entries, isMeal, total } = row;
+  const eatenAt = findEatenAt(entries[0], timeZone);
 
   const details: string[] = [];
   if (isMeal) details.push(t('addFood:itemCount', { count: entries.length }));
   else if (!entries[0].unweighed) details.push(format.grams(entries[0].grams));
-  // `loggedAt` is not a meal time when the entry was logged on another day.
-  if (dayOf(loggedAt, timeZone) === row.date) {
-    const time = format.time(loggedAt);
-    details.push(row.source === 'photo' ? t('scannedAt', { time }) : time);
-  }
+  if (eatenAt !== null) details.push(format.time(eatenAt));
 
   const kcalText = showKcal && (
     <Text variant="secondary" color="secondary">
