@@ -21,7 +21,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   icon?: LucideIcon;
   /** Colours the icon; `danger` colours the title too. */
   tone?: Tone;
-  /** In place of the icon: an IconTile or a FoodIcon. */
+  /** In place of the icon: an IconTile or a FoodPicture. */
   leading?: ReactNode;
   /** Beside the title, such as a Pro tag. */
   badge?: ReactNode;

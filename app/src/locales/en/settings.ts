@@ -28,6 +28,7 @@ export const settings = {
       'Mesura gives estimates and general guidance, not medical advice. Ask a doctor or dietitian before you change how you eat if you are pregnant or have a health condition.',
     formulas: 'Formulas',
     foodData: 'Food data',
+    artwork: 'Artwork',
     legal: 'Legal',
     sources: {
       resting: {
@@ -52,6 +53,10 @@ export const settings = {
         title: 'Packaged products',
         credit:
           'Product labels and Open Food Facts (openfoodfacts.org), available under the Open Database License (ODbL).',
+      },
+      fluentEmoji: {
+        title: 'Food pictures',
+        credit: 'Fluent Emoji, © Microsoft Corporation, under the MIT License.',
       },
     },
   },

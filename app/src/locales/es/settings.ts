@@ -30,6 +30,7 @@ export const settings: typeof english = {
       'Mesura ofrece estimaciones y orientación general, no consejo médico. Si estás embarazada o tienes algún problema de salud, consulta a un profesional antes de cambiar tu alimentación.',
     formulas: 'Fórmulas',
     foodData: 'Datos de alimentos',
+    artwork: 'Ilustraciones',
     legal: 'Información legal',
     sources: {
       resting: {
@@ -55,6 +56,10 @@ export const settings: typeof english = {
         title: 'Productos envasados',
         credit:
           'Etiquetas de productos y Open Food Facts (openfoodfacts.org), disponible bajo la licencia Open Database License (ODbL).',
+      },
+      fluentEmoji: {
+        title: 'Imágenes de alimentos',
+        credit: 'Fluent Emoji, © Microsoft Corporation, con licencia MIT.',
       },
     },
   },

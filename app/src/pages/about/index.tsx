@@ -17,6 +17,7 @@ import { space } from '@/styles/tokens';
 const SOURCE_GROUPS = [
   { name: 'formulas', sources: ['resting', 'energy', 'bmi'] },
   { name: 'foodData', sources: ['usda', 'openFoodFacts'] },
+  { name: 'artwork', sources: ['fluentEmoji'] },
 ] as const;
 
 export function AboutPage() {

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { AddButton } from '@/features/foods/components/AddButton';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { useAmountText } from '@/features/foods/useAmountText';
 import { useFormat } from '@/hooks/useFormat';
@@ -26,7 +26,7 @@ export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
   const format = useFormat();
   const { formatPortion } = useAmountText();
   const { loggedCount, logSuggestion, undoLastChange } = useQuickAdd(suggestion, placement);
-  const { name, kind, items, leftoversOf } = suggestion;
+  const { name, items, leftoversOf } = suggestion;
   const { kcal } = totalIn(items);
   const isLogged = loggedCount > 0;
   const isDisabled = isLogged && !!leftoversOf;
@@ -68,7 +68,7 @@ export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
       accessibilityHint={`${subtitle}, ${format.kcal(kcal)}`}
       title={name}
       subtitle={subtitle}
-      leading={<FoodIcon kind={kind} />}
+      leading={<FoodPicture food={suggestion} />}
       value={!isLogged && <KcalText kcal={kcal} />}
       action={buttons}
       disabled={isDisabled}

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOnline } from '@/runtime/context';
@@ -73,7 +73,7 @@ export function DescriptionForm({ text, onChange, onSubmit }: DescriptionFormPro
           {EXAMPLE_KINDS.map((kind) => (
             <ListRow
               key={kind}
-              leading={<FoodIcon kind={kind} />}
+              leading={<FoodPicture food={{ name: t(`describe.examples.${kind}`), kind }} />}
               title={t(`describe.examples.${kind}`)}
               chevron={false}
               onPress={() => onChange(t(`describe.examples.${kind}`))}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
@@ -24,7 +24,7 @@ export function MealSummary({ meal }: { meal: DiaryRow }) {
   return (
     <Card gap={space.md}>
       <View style={[layout.row, styles.titleRow]}>
-        <FoodIcon kind={meal.kind} size={48} />
+        <FoodPicture food={meal} size={48} />
         <View style={layout.fill}>
           <Text role="heading" variant="heading">
             {meal.name}

@@ -15,7 +15,7 @@ import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
@@ -30,8 +30,8 @@ interface IdeaCardProps {
   onLog: () => Promise<void>;
 }
 
-/** A generic dish takes the icon of its highest-energy ingredient, as its diary row will. */
-function getIconKind({ kind, ingredients }: MealIdea) {
+/** A generic dish takes the kind of its highest-energy ingredient, as its diary row will. */
+function getPictureKind({ kind, ingredients }: MealIdea) {
   if (kind !== 'dish') return kind;
   return [...ingredients].sort((a, b) => nutrientsIn(b).kcal - nutrientsIn(a).kcal)[0]?.kind;
 }
@@ -55,7 +55,7 @@ export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
         style={[layout.row, { gap: space.md, minHeight: size.touch }]}
         onPress={() => setIsRecipeOpen(true)}
       >
-        <FoodIcon kind={getIconKind(idea)} />
+        <FoodPicture food={{ name: idea.name, kind: getPictureKind(idea) }} />
         <View style={layout.fill}>
           <Text weight="semibold">{idea.name}</Text>
           <Text variant="secondary" color="secondary" numberOfLines={2}>

@@ -1,13 +1,13 @@
 import { searchCatalogue } from '@mesura/core/catalogue/catalogue';
+import { chooseFoodPicture } from '@mesura/core/pictures/chooseFoodPicture';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { PantryItem } from '@/db/schema/coach';
-import { foodLooks } from '@/features/foods/components/FoodIcon';
 import { useLanguage } from '@/hooks/useLanguage';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -20,15 +20,16 @@ function PantryCell({ item, onPress }: { item: PantryItem; onPress: () => void }
   const styles = useStyles();
   const language = useLanguage();
   const { width, fontScale } = useWindowDimensions();
-  const kind = useMemo(
-    () => searchCatalogue(item.name, language, 1)[0]?.kind ?? 'packaged',
+  const picture = useMemo(
+    () =>
+      chooseFoodPicture(item.name, searchCatalogue(item.name, language, 1)[0]?.kind ?? 'packaged'),
     [item.name, language],
   );
   const cellWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '47%' : '100%';
 
   return (
     <Touchable style={[layout.row, styles.cell, { width: cellWidth }]} onPress={onPress}>
-      <Icon icon={foodLooks[kind].icon} size={18} color="green" />
+      <Picture name={picture} size={22} />
       <View style={[layout.wrap, layout.fill, styles.spaced]}>
         <Text numberOfLines={2} style={layout.shrink}>
           {item.name}

@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
@@ -26,7 +26,7 @@ export function Recipe({ idea }: { idea: MealIdea }) {
         {idea.ingredients.map((ingredient, index) => (
           <ListRow
             key={index}
-            leading={<FoodIcon kind={ingredient.kind} size={36} />}
+            leading={<FoodPicture food={ingredient} size={36} />}
             title={ingredient.name}
             subtitle={format.kcal(nutrientsIn(ingredient).kcal)}
             badge={

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { AddMark } from '@/features/foods/components/AddMark';
 import { AmountInput } from '@/features/foods/components/AmountInput';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { useAmountText } from '@/features/foods/useAmountText';
 import { useFormat } from '@/hooks/useFormat';
@@ -36,7 +36,7 @@ export const FoodResult = memo(function FoodResult({
   const format = useFormat();
   const navigation = useNavigator();
   const { formatPortion } = useAmountText();
-  const { name, kind, foodId, per100g, unweighed } = portion;
+  const { name, foodId, per100g, unweighed } = portion;
   const key = getFoodKey(portion);
   const selected = selection.items.find((item) => item.key === key);
   const { kcal } = nutrientsIn(selected?.portion ?? portion);
@@ -66,7 +66,7 @@ export const FoodResult = memo(function FoodResult({
         aria-checked={onPickSingle ? undefined : !!selected}
         title={name}
         subtitle={joinUnits(formatSubtitle())}
-        leading={<FoodIcon kind={kind} />}
+        leading={<FoodPicture food={portion} />}
         value={!isEditable && <KcalText kcal={kcal} />}
         trailing={<AddMark isChecked={!!selected} />}
         action={

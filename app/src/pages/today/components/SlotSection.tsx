@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { slotIcons } from '@/features/diary/slotIcons';
 import { AddButton } from '@/features/foods/components/AddButton';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
@@ -45,7 +45,7 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
       onPress={() => navigation.navigate(isMeal ? 'Meal' : 'EditEntry', { id })}
       style={styles.entry}
     >
-      <FoodIcon kind={row.kind} />
+      <FoodPicture food={row} />
       <View style={styles.entryText}>
         <Text numberOfLines={2}>{name}</Text>
         {details.length > 0 && (

@@ -3,9 +3,9 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { PictureTile } from '@/components/Picture';
 import { Arc } from '@/components/Ring/Arc';
 import { Text } from '@/components/Text';
-import { FoodIcon } from '@/features/foods/components/FoodIcon';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, useTheme } from '@/styles/theme';
@@ -49,7 +49,7 @@ export function FeatureCallouts() {
         </Text>
       </View>
       <View style={[styles.callout, { bottom: '5%', left: 0 }]}>
-        <FoodIcon kind="fish" />
+        <PictureTile name="fish" />
         <View>
           <Text variant="secondary" weight="semibold">
             {t('welcome.mealName')} · {format.kcal(ILLUSTRATED_MEAL.kcal)}
