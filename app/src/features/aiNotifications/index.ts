@@ -85,7 +85,7 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
           onChange();
       }),
       // The listener is called for a change to any setting.
-      consent.setting.subscribe(() => {
+      consent.subscribe(() => {
         if (consent.isGranted() === hadConsent) return;
         hadConsent = consent.isGranted();
         onChange();

@@ -1,4 +1,4 @@
-import { useSetting } from '@/db/settings';
+import { useHasAiConsent } from '@/features/consent/hooks';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { useRemindersState } from '@/features/reminders/hooks';
 import { useIsPro, usePaywall } from '@/features/subscription/hooks';
@@ -7,11 +7,11 @@ import { useRuntime } from '@/runtime/context';
 
 /** Props for the feature's switch. Enabling asks for Pro, consent and permission, in that order. */
 export function useAiNotificationsToggle(onEnabled?: () => void) {
-  const { aiNotifications, consent, reminders } = useRuntime();
+  const { aiNotifications, reminders } = useRuntime();
   const openPaywall = usePaywall();
   const requireConsent = useRequireAiConsent();
   const isPro = useIsPro();
-  const hasConsent = useSetting(consent.setting);
+  const hasConsent = useHasAiConsent();
   const isEnabled = useRemindersState().reminders.some(
     ({ kind, enabled }) => kind === 'ai' && enabled,
   );

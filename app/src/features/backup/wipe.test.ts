@@ -7,14 +7,14 @@ const WIPED_STATE = { hasProfile: false, token: undefined, hasAiConsent: false }
 async function openUsedRuntime() {
   const { runtime, restart } = await openTestRuntime();
   await runtime.session.save({ token: 'account-token', account: { id: 'ana', email: null } });
-  await runtime.consent.setting.set(true);
+  await runtime.consent.grant();
   return { runtime, restart };
 }
 
 const getState = ({ consent, profile, session }) => ({
   hasProfile: profile.current() !== null,
   token: session.store.getState().credentials?.token,
-  hasAiConsent: consent.setting.get(),
+  hasAiConsent: consent.isGranted(),
 });
 
 /** Simulates a kill: the next call of the method never returns. Resolves once it is called. */

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
-import { useSetting } from '@/db/settings';
+import { useHasAiConsent } from '@/features/consent/hooks';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
@@ -9,7 +9,7 @@ import { useRuntime } from '@/runtime/context';
 export function AiConsentRow() {
   const { t } = useTranslation('scan');
   const { consent } = useRuntime();
-  const isGranted = useSetting(consent.setting);
+  const isGranted = useHasAiConsent();
   const requireAiConsent = useRequireAiConsent();
   const setGranted = useAction((value: boolean) => (value ? requireAiConsent() : consent.revoke()));
   return (
