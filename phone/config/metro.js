@@ -2,13 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
+  // Expo's defaults, plus inline requires: a background task then evaluates no screen's modules.
   config.transformer.getTransformOptions = async () => ({
-    transform: {
-      // Expo's import transform defines a getter per export, which adds 0.3 MB over Babel's.
-      experimentalImportSupport: false,
-      // A module runs when it is first used, so launch pays only for the first screen.
-      inlineRequires: true,
-    },
+    transform: { experimentalImportSupport: true, inlineRequires: true },
   });
   return config;
 };
