@@ -2,16 +2,24 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expoExport } from './expoCli';
 
-const ROOT_DIRECTORY = path.join(__dirname, '..');
-const PHONE_DIRECTORY = path.join(ROOT_DIRECTORY, 'phone');
+const PHONE_DIRECTORY = path.join(__dirname, '../phone');
+const FOOD_DATA_DIRECTORIES = ['barcode', 'catalogue'].map((name) =>
+  path.join(__dirname, '../core/src', name),
+);
 const PLATFORMS = ['ios', 'android'];
 /** The limit for a bundle without its food data. */
 const MAX_CODE_BYTES = 8_000_000;
-const FOOD_DATA_SOURCE = /^\/core\/src\/(barcode|catalogue)\/.+\.generated\.json$/;
 const APP_SOURCE = '/app/src/App.tsx';
 const DEV_SOURCE = /^\/(dev|tests)\/|\/node_modules\/(@mesura\/dev-|@notifee\/|expo-dev-)/;
 
 const formatMegabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
+
+const sumFoodDataBytes = () =>
+  FOOD_DATA_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory).map((name) => path.join(directory, name)),
+  )
+    .filter((filePath) => filePath.endsWith('.generated.json'))
+    .reduce((total, filePath) => total + statSync(filePath).size, 0);
 
 function checkBundle(platform: string) {
   const outputDirectory = path.join(PHONE_DIRECTORY, 'dist/_expo/static/js', platform);
@@ -29,9 +37,7 @@ function checkBundle(platform: string) {
     throw new Error(`The ${platform} bundle contains dev sources:\n${devSources.join('\n')}`);
   }
 
-  const foodDataBytes = sources
-    .filter((source) => FOOD_DATA_SOURCE.test(source))
-    .reduce((total, source) => total + statSync(path.join(ROOT_DIRECTORY, source)).size, 0);
+  const foodDataBytes = sumFoodDataBytes();
   const codeBytes = statSync(bundlePath).size - foodDataBytes;
   console.log(
     `${platform}: ${formatMegabytes(codeBytes)} plus ${formatMegabytes(foodDataBytes)} of food data, ${sources.length} modules, none from dev/`,

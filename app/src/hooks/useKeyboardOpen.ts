@@ -1,24 +1,14 @@
-import { useEffect, useState } from 'react';
-import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { createStore } from 'zustand';
+import { useScreenStore } from './screenVisibility';
 
-/**
- * The height at which the keyboard's current animation ends, or 0 if it is closed or closing.
- * The library's `useKeyboardState` reports a closing keyboard only after its animation.
- */
-export function useKeyboardHeight() {
-  const [height, setHeight] = useState(() =>
-    KeyboardController.isVisible() ? KeyboardController.state().height : 0,
-  );
-  useEffect(() => {
-    const subscriptions = [
-      KeyboardEvents.addListener('keyboardWillShow', (event) => setHeight(event.height)),
-      KeyboardEvents.addListener('keyboardWillHide', () => setHeight(0)),
-      // A component that mounts while the keyboard closes has missed `keyboardWillHide`.
-      KeyboardEvents.addListener('keyboardDidHide', () => setHeight(0)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return height;
-}
+// The library's `useKeyboardState` reports a closing keyboard only after its animation.
+const keyboardHeight = createStore(() => 0);
+KeyboardEvents.addListener('keyboardWillShow', ({ height }) => keyboardHeight.setState(height));
+KeyboardEvents.addListener('keyboardWillHide', () => keyboardHeight.setState(0));
+// Android can hide the keyboard without an animation, and then sends only this event.
+KeyboardEvents.addListener('keyboardDidHide', () => keyboardHeight.setState(0));
 
-export const useKeyboardOpen = () => useKeyboardHeight() > 0;
+/** The height at which the keyboard's current animation ends, or 0 if it is closed or closing. */
+export const useKeyboardHeight = () => useScreenStore(keyboardHeight);
+export const useKeyboardOpen = () => useScreenStore(keyboardHeight, (height) => height > 0);

@@ -1,7 +1,10 @@
-import { act, render } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, Keyboard, Platform } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { createWrapper } from '../../../../tests/support/createWrapper';
 import { Sheet } from '.';
+
+const keyboardListeners = Object.fromEntries(KeyboardEvents.addListener.mock.calls);
 
 async function renderSheet() {
   const onClose = jest.fn();
@@ -31,4 +34,13 @@ test('calls onClose on the Android back button', async () => {
   const [, handleBackPress] = addEventListener.mock.lastCall;
   act(() => void handleBackPress());
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('fits between the status bar and an open keyboard', async () => {
+  await renderSheet();
+  act(() => keyboardListeners.keyboardWillShow({ height: 336 }));
+  // The top inset is 47, with margins of 24 above the card and 12 below it.
+  expect(screen.getByLabelText('Units')).toHaveStyle({
+    maxHeight: Dimensions.get('window').height - 47 - 24 - 336 - 12,
+  });
 });
