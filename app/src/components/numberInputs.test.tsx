@@ -1,11 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { createWrapper } from '../../../tests/support/createWrapper';
 import { NumberField } from './NumberField';
 import { RulerInput } from './Ruler/RulerInput';
 
+const RestingRulerInput = (props) => <RulerInput {...props} movingIndex={useSharedValue(null)} />;
+
 describe.each([
   ['NumberField', NumberField],
-  ['RulerInput', RulerInput],
+  ['RulerInput', RestingRulerInput],
 ])('%s', (_name, Input) => {
   async function renderInput(language = 'en') {
     const wrapper = await createWrapper({ language });

@@ -17,7 +17,12 @@ function NameSheet({ Input }) {
   const [name, setName] = useState('ric');
   return (
     <Sheet title="Rename" onClose={jest.fn()}>
-      <Input label="Name" value={name} onChangeText={(text) => setName(text.replace(/\d/, ''))} />
+      <Input
+        label="Name"
+        aria-label="Name"
+        value={name}
+        onChangeText={(text) => setName(text.replace(/\d/, ''))}
+      />
     </Sheet>
   );
 }
@@ -29,7 +34,7 @@ async function recordNativeWrites(element, typedText) {
     .spyOn(Commands, 'setTextAndSelection')
     .mockImplementation((_view, _eventCount, text) => writtenTexts.push(text));
   render(element, { wrapper: await createWrapper() });
-  const nativeInput = screen.getByDisplayValue('ric');
+  const nativeInput = screen.getByLabelText('Name');
   await act(async () =>
     nativeInput.props.onChange({ nativeEvent: { text: typedText, eventCount: 1 } }),
   );
