@@ -1,4 +1,4 @@
-import { roundTo, sum } from '../numbers';
+import { sum } from '../numbers';
 import { OIL_PER_100G } from '../recognition/cookingOil';
 import type { ReviewEdit } from './edits';
 import { createItemFromPortion, type ReviewFood, type ReviewItem } from './review';
@@ -23,9 +23,8 @@ export const getAddedFatRatio = ({ nutrientSource, addedFatRatio = 0 }: ReviewFo
 
 /** The cooking oil in `items`, whether inside the foods or as an item of its own. */
 export const sumOilGrams = (items: ReviewItem[]) =>
-  roundTo(
+  Math.round(
     sum(items.map((item) => item.grams * (item.isCookingOil ? 1 : getAddedFatRatio(item)))),
-    1,
   );
 
 function removeAddedFat<Food extends ReviewFood>(food: Food): Food {
