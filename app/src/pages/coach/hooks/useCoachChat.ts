@@ -8,6 +8,7 @@ import { requiresUpgrade } from '@/features/coach';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall, usePaywallRetry } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
+import { useFailureState } from '@/features/subscription/useFailureState';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 
@@ -20,10 +21,13 @@ export function useCoachChat() {
   const getFailureMessage = useFailureMessage();
   const [draft, setDraft] = useState('');
   const [submittedText, setSubmittedText] = useState<string | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useFailureState<string>();
 
   // The tab stays mounted for days, and a limit or an outage describes only the day it occurred.
-  useEffect(() => calendar.store.subscribe(() => setErrorMessage(null)), [calendar]);
+  useEffect(
+    () => calendar.store.subscribe(() => setErrorMessage(null)),
+    [calendar, setErrorMessage],
+  );
 
   /** A message that needs safety advice never opens the Paywall. */
   const canOfferPro = (text: string) => !detectConcern(text);

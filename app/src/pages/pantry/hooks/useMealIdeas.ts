@@ -7,6 +7,7 @@ import { useCoachSummary } from '@/features/coach/hooks';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywall, usePaywallRetry } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
+import { useFailureState } from '@/features/subscription/useFailureState';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime, useToday } from '@/runtime/context';
@@ -24,7 +25,7 @@ export function useMealIdeas() {
     state.batch?.date === today ? state.batch : null,
   );
   const [isLoading, setIsLoading] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useFailureState<string>();
 
   function describeFailure(failure: ApiFailure) {
     const isAllExcluded = failure.kind === 'rejected' && failure.code === 'empty_pantry';
