@@ -4,6 +4,7 @@ export const unitSystems = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof unitSystems)[number];
 
 export const KG_PER_LB = 0.45359237;
+export const GRAMS_PER_OUNCE = (KG_PER_LB * 1000) / 16;
 export const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
 export const KJ_PER_KCAL = 4.184;
@@ -24,6 +25,11 @@ export function computeDisplayedChangeKg(units: UnitSystem, fromKg: number, toKg
   const roundWeight = (kg: number) => roundTo(weightIn(units, kg), 1);
   return kgFrom(units, roundWeight(toKg) - roundWeight(fromKg));
 }
+
+export const FOOD_WEIGHT_UNITS = {
+  metric: { symbol: 'g', grams: 1 },
+  imperial: { symbol: 'oz', grams: GRAMS_PER_OUNCE },
+} as const;
 
 /** A stored height in centimetres or inches. */
 export const heightIn = (units: UnitSystem, cm: number) =>

@@ -19,6 +19,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   trailingIcon?: LucideIcon;
   /** Draws the whole 44-point target. */
   large?: boolean;
+  /** Reduces the padding, for chips that stretch to share one row. */
+  dense?: boolean;
 }
 
 export function Chip({
@@ -29,6 +31,7 @@ export function Chip({
   icon,
   trailingIcon,
   large,
+  dense,
   style,
   ...props
 }: ChipProps) {
@@ -44,7 +47,14 @@ export function Chip({
       {...props}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, large && styles.large, selected ? styles.selected : ground]}>
+      <View
+        style={[
+          styles.pill,
+          large && styles.large,
+          dense && styles.dense,
+          selected ? styles.selected : ground,
+        ]}
+      >
         {icon && <Icon icon={icon} size={16} color={color} tone={shownTone} />}
         <Text
           variant={large ? 'body' : 'secondary'}
@@ -80,6 +90,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: radius.sheet,
   },
   large: { minHeight: size.touch, paddingHorizontal: 10 },
+  dense: { paddingHorizontal: 8 },
   card: { backgroundColor: colors.card, boxShadow: shadows.card },
   selected: { backgroundColor: colors.primary },
 }));

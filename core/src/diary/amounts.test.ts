@@ -35,6 +35,7 @@ test.each([
   [{ grams: 4995 }, 1, 5000],
   [{ grams: 158, unit: cup }, 1, 237],
   [{ grams: 79, unit: cup }, -1, 79],
+  [{ grams: 60, unit: tablespoon }, 1, 70],
 ])('stepping %j in direction %d gives %d g', (draft, direction, expectedGrams) => {
   const steppedGrams = draft.grams + direction * getStepRule(draft).step;
   expect(applySteppedGrams(draft, steppedGrams).grams).toBe(expectedGrams);

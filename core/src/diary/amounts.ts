@@ -13,6 +13,7 @@ const COUNT_PRECISIONS = [
 ];
 const FRACTION_GLYPHS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 const FINE_STEP_BELOW_GRAMS = 50;
+const HALF_STEP_BELOW_COUNT = 4;
 
 export interface HouseholdAmount {
   unit: HouseholdMeasure;
@@ -49,10 +50,11 @@ export function findHouseholdAmount(
 export const formatCount = (count: number) =>
   `${Math.floor(count) || ''}${FRACTION_GLYPHS[count % 1] ?? ''}`;
 
-/** Stepper settings in grams: half of `unit` if there is one, otherwise 5 or 10 g. */
+/** Stepper settings in grams: half or all of `unit` if there is one, otherwise 5 or 10 g. */
 export function getStepRule({ grams, unit }: AmountDraft): { step: number; range: Range } {
   if (!unit) return { step: grams < FINE_STEP_BELOW_GRAMS ? 5 : 10, range: GRAMS_RANGE };
-  const step = unit.grams / 2;
+  const count = roundTo(grams / unit.grams, 1);
+  const step = count < HALF_STEP_BELOW_COUNT ? unit.grams / 2 : unit.grams;
   return { step, range: { min: clamp(step, GRAMS_RANGE), max: GRAMS_RANGE.max } };
 }
 

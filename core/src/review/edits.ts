@@ -1,6 +1,6 @@
 import { UNWEIGHED_GRAMS, type Portion } from '../diary/portion';
 import { macros } from '../nutrition';
-import { isDrinkKind } from '../recognition/mealItem';
+import { buildNameKey, isDrinkKind } from '../recognition/mealItem';
 import { createItemFromPortion, type Review, type ReviewFood, type ReviewItem } from './review';
 
 /** A pure update of a review. */
@@ -52,9 +52,13 @@ export const setItemDetails = (id: string, { name, per100g }: Pick<Portion, 'nam
     const hasNewNutrients = (['kcal', ...macros] as const).some(
       (nutrient) => per100g[nutrient] !== item.per100g[nutrient],
     );
+    // The catalogue's values are only an estimate of a food with another name.
+    const isOtherFood = buildNameKey(name) !== buildNameKey(item.name);
+    const nutrientSource = item.nutrientSource === 'user' ? 'user' : 'estimate';
     return {
       name,
-      ...(hasNewNutrients && { per100g, nutrientSource: 'user' }),
+      ...(isOtherFood && { nutrientSource, catalogueId: undefined }),
+      ...(hasNewNutrients && { per100g, nutrientSource: 'user', barcode: undefined }),
       isFoodEdited: item.isFoodEdited || hasNewNutrients || name !== item.name,
       isFlagged: false,
     };

@@ -28,6 +28,8 @@ export interface ReviewItem extends ReviewFood {
   amountSource: 'scan' | 'fix' | 'user';
   /** The fraction eaten, in [0, 1]. */
   share: number;
+  /** The user asked for the uneaten part to be offered in Quick add. */
+  keepsLeftovers?: boolean;
   point?: ScanItem['point'];
   isDrink: boolean;
   /** The user set the food, its name or its nutrients in the editor. */
@@ -42,7 +44,10 @@ export interface ReviewItem extends ReviewFood {
 }
 
 export interface Weighing {
+  /** The food alone. */
   totalG: number;
+  /** The plate's weight, if the scale's reading included it. */
+  tareG?: number;
   /** The items on the plate when its weight was entered. */
   plateIds: string[];
   /** Whether an added or removed item was on the scale, by item id, as the user answered. */

@@ -24,15 +24,26 @@ export const getMealShare = (items: ReviewItem[]) =>
 export const setItemShare = (id: string, share: number) =>
   updateItem(id, () => ({ share: clamp(share, ITEM_SHARE_RANGE) }));
 
-export const setMealShare =
-  (share: number): ReviewEdit =>
+const updateSharedItems =
+  (changes: Partial<ReviewItem>): ReviewEdit =>
   (review) => {
     const sharedItems = listSharedItems(review.items);
     const items = review.items.map((item) =>
-      sharedItems.includes(item) ? { ...item, share: clamp(share, MEAL_SHARE_RANGE) } : item,
+      sharedItems.includes(item) ? { ...item, ...changes } : item,
     );
     return { ...review, items };
   };
+
+export const setMealShare = (share: number) =>
+  updateSharedItems({ share: clamp(share, MEAL_SHARE_RANGE) });
+
+export const setItemLeftovers = (id: string, keepsLeftovers: boolean) =>
+  updateItem(id, () => ({ keepsLeftovers }));
+
+export const setMealLeftovers = (keepsLeftovers: boolean) => updateSharedItems({ keepsLeftovers });
+
+export const hasMealLeftovers = (items: ReviewItem[]) =>
+  listSharedItems(items).some((item) => item.keepsLeftovers);
 
 /** Splits `item` into eaten and leftover grams. Each is 0 or at least the minimum entry weight. */
 export function applyShare<Item extends ReviewItem>(item: Item): Item & { leftoverG: number } {

@@ -13,7 +13,12 @@ import {
   RICE_ID,
   summarizePlate,
 } from './testing/fixtures';
-import { answerScaleQuestion, clearWeighedTotal, setWeighedTotal } from './weighing';
+import {
+  answerScaleQuestion,
+  clearWeighedTotal,
+  setScaleReading,
+  setWeighedTotal,
+} from './weighing';
 
 const weighPlate = setWeighedTotal(450);
 const addBanana = addItems([buildPortion('Banana', 118, 89)], () => 'banana');
@@ -94,4 +99,8 @@ describe('the scale question', () => {
   test('restoring that food puts it back on the scale', () => {
     expect(summarizePlate(...denyBroccoli, restoreItem(BROCCOLI_ID)).totals.kcal).toBe(543);
   });
+});
+
+test("the plate's weight is subtracted from a scale's reading", () => {
+  expect(summarizePlate(setScaleReading(820, 320)).servedG).toBe(500);
 });

@@ -34,12 +34,18 @@ const releaseEstimate = (item: ReviewItem): ReviewItem =>
 
 /** Sets the weight of the plate's food. Changing an earlier total keeps the items that it covers. */
 export const setWeighedTotal =
-  (totalG: number): ReviewEdit =>
+  (totalG: number, tareG?: number): ReviewEdit =>
   (review) => {
     const plateIds = listPlateItems(review).map(({ id }) => id);
-    const weighing = { plateIds, answers: {}, ...review.weighing, totalG };
+    const weighing = { plateIds, answers: {}, ...review.weighing, totalG, tareG };
     return { ...review, items: review.items.map(releaseEstimate), weighing };
   };
+
+/** Sets the total from a scale's reading, which includes a plate of `tareG` if that is given. */
+export const setScaleReading = (readingG: number, tareG?: number) =>
+  setWeighedTotal(roundTo(readingG - (tareG ?? 0), 1), tareG);
+
+export const dismissScaleReading: ReviewEdit = (review) => ({ ...review, scaleG: undefined });
 
 export const clearWeighedTotal: ReviewEdit = (review) => ({ ...review, weighing: undefined });
 

@@ -36,6 +36,8 @@ export interface SheetProps {
   trailing?: ReactNode;
   /** Pinned below the content. */
   footer?: ReactNode;
+  /** Decoration drawn over the scrim, behind the card. */
+  backdrop?: ReactNode;
   children?: ReactNode;
 }
 
@@ -59,6 +61,7 @@ export function SheetCard({
   hideHeader,
   trailing,
   footer,
+  backdrop,
   children,
 }: SheetProps) {
   const styles = useStyles();
@@ -79,6 +82,7 @@ export function SheetCard({
       style={[layout.fill, !visible && layout.untouchable]}
     >
       <Animated.View style={[layout.cover, styles.scrim, { opacity: scrimOpacity }]}>
+        {backdrop}
         <Pressable
           aria-hidden
           accessible={false}

@@ -18,7 +18,7 @@ export const today = {
   },
   empty: {
     title: 'Nothing logged yet',
-    firstMessage: 'One photo is enough to get started.',
+    firstMessage: 'One photo is enough. Hold the big + button to open the camera at any time.',
     firstAction: 'Scan your first meal',
     message: 'Scan a photo, or pick a meal below to add food.',
     action: 'Scan a meal',

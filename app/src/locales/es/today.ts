@@ -20,7 +20,7 @@ export const today: typeof english = {
   },
   empty: {
     title: 'Aún no hay registros',
-    firstMessage: 'Basta una foto para empezar.',
+    firstMessage: 'Basta una foto. Mantén pulsado el botón + grande para abrir la cámara.',
     firstAction: 'Escanea tu primera comida',
     message: 'Escanea una foto o elige abajo dónde añadir alimentos.',
     action: 'Escanear una comida',

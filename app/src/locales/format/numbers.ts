@@ -1,7 +1,13 @@
 import type { Language } from '@mesura/core/language';
 import { roundTo } from '@mesura/core/numbers';
 import type { Region } from '@mesura/core/region';
-import { feetAndInches, weightIn, weightUnit, type UnitSystem } from '@mesura/core/units';
+import {
+  feetAndInches,
+  FOOD_WEIGHT_UNITS,
+  weightIn,
+  weightUnit,
+  type UnitSystem,
+} from '@mesura/core/units';
 
 // Building a formatter costs far more than using one.
 const formatters: Record<string, Intl.NumberFormat> = {};
@@ -55,6 +61,12 @@ export function createNumberFormats({ language, region, units }: NumberFormatOpt
     percent: (share: number) => `${number(share * 100)}${language === 'es' ? '\u00a0' : ''}%`,
     kcal: (kcal: number) => `${number(kcal)} kcal`,
     grams: (grams: number, maxDecimals = 1) => `${number(grams, maxDecimals)} g`,
+    /** In grams or ounces, by the user's units. */
+    foodWeight(grams: number) {
+      const unit = FOOD_WEIGHT_UNITS[units];
+      const value = grams / unit.grams;
+      return `${number(value, value < 0.1 ? 2 : 1)} ${unit.symbol}`;
+    },
     weightUnit: weightUnit(units),
     weightValue,
     weight: (kg: number) => `${weightValue(kg)} ${weightUnit(units)}`,

@@ -3,16 +3,35 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useStartScan } from '@/features/scan/useStartScan';
+import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
+import { tick } from '@/styles/motion';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { ADD_BUTTON_SIZE } from './geometry';
 
+/** A tap opens Add Food. A long press, or its screen reader action, opens the camera. */
 export function AddFoodButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'addFood']);
   const { colors } = useTheme();
   const styles = useStyles();
+  const { diary } = useRuntime();
+  const startScan = useStartScan();
+
+  function openCamera() {
+    tick();
+    void startScan({ date: diary.store.getState().day, slot: diary.slotNow() });
+  }
+
   return (
-    <Touchable aria-label={t('tabs.addFood')} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={t('tabs.addFood')}
+      accessibilityActions={[{ name: 'scanPhoto', label: t('addFood:options.scan') }]}
+      onAccessibilityAction={openCamera}
+      onLongPress={openCamera}
+      onPress={onPress}
+      style={styles.button}
+    >
       <LinearGradient
         colors={[colors.mint, colors.membership]}
         start={{ x: 0.2, y: 0 }}

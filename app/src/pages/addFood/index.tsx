@@ -4,6 +4,7 @@ import { Banner } from '@/components/Banner';
 import { Sheet } from '@/components/Sheet';
 import { SlotPicker } from '@/features/diary/components/SlotPicker';
 import { useShownDay } from '@/features/diary/hooks';
+import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
 import { useFormat } from '@/hooks/useFormat';
 import type { PageProps } from '@/navigation/params';
 import { useRuntime, useToday } from '@/runtime/context';
@@ -19,6 +20,7 @@ export function AddFoodPage({ navigation, route }: PageProps<'AddFood'>) {
   const isToday = date === useToday();
   const [slot, setSlot] = useState(() => route.params?.slot ?? diary.slotNow());
   const placement = { date, slot };
+  const nutrients = useNutrientInputs();
 
   return (
     <Sheet
@@ -27,8 +29,8 @@ export function AddFoodPage({ navigation, route }: PageProps<'AddFood'>) {
       onClose={navigation.goBack}
     >
       {!isToday && <Banner tone="green" message={t('forDay', { day: format.day(date, 'long') })} />}
-      <LoggingOptions placement={placement} />
-      <QuickCalories placement={placement} />
+      <LoggingOptions placement={placement} keepsSheet={nutrients.isDirty} />
+      <QuickCalories placement={placement} nutrients={nutrients} />
       <QuickAdd placement={placement} />
     </Sheet>
   );

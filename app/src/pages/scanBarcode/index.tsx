@@ -1,39 +1,54 @@
+import type { Portion } from '@mesura/core/diary/portion';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/IconButton';
+import { SlotPicker } from '@/features/diary/components/SlotPicker';
+import { useLogFeedback } from '@/features/diary/hooks';
+import { useFallbackActions } from '@/features/scan/useFallbackActions';
+import { useStartScan } from '@/features/scan/useStartScan';
+import { useFormat } from '@/hooks/useFormat';
 import type { PageProps } from '@/navigation/params';
-import { BarcodeCamera } from './components/BarcodeCamera';
-import { BarcodeInputSheet } from './components/BarcodeInputSheet';
-import { ProductSheet } from './components/ProductSheet';
-import { useBarcodeLookup } from './hooks/useBarcodeLookup';
-import { useScanFilter } from './hooks/useScanFilter';
+import { useRuntime, useToday } from '@/runtime/context';
+import { BarcodeScanner } from './components/BarcodeScanner';
 
-export function ScanBarcodePage({ route: { params: placement } }: PageProps<'ScanBarcode'>) {
-  const { match, openSheet, setOpenSheet, lookUpBarcode, editMatch } = useBarcodeLookup(placement);
-  const { handleScan, startCooldown } = useScanFilter(lookUpBarcode, openSheet !== null);
+/** Logs the scanned product. */
+export function ScanBarcodePage({ navigation, route }: PageProps<'ScanBarcode'>) {
+  const { date } = route.params;
+  const { t } = useTranslation('addFood');
+  const format = useFormat();
+  const { diary } = useRuntime();
+  const { returnToToday } = useLogFeedback();
+  const startPhotoScan = useStartScan({ replace: true });
+  const isToday = date === useToday();
+  const [slot, setSlot] = useState(route.params.slot);
+  const { searchAction } = useFallbackActions({ date, slot });
+
+  async function logPortion(portion: Portion) {
+    await returnToToday(await diary.log({ date, slot, source: 'barcode', items: [portion] }));
+  }
 
   return (
-    <>
-      <BarcodeCamera
-        placement={placement}
-        onScan={handleScan}
-        onTypeCode={() => setOpenSheet('input')}
-      />
-      <BarcodeInputSheet
-        visible={openSheet === 'input'}
-        onSubmit={lookUpBarcode}
-        onClose={() => setOpenSheet(null)}
-      />
-      {match && (
-        <ProductSheet
-          key={match.barcode}
-          visible={openSheet === 'product'}
-          match={match}
-          placement={placement}
-          onEdit={() => editMatch(match)}
-          onClose={() => {
-            startCooldown(match.barcode);
-            setOpenSheet(null);
-          }}
+    <BarcodeScanner
+      headerAction={
+        <IconButton
+          icon={Camera}
+          label={t('options.scan')}
+          variant="glass"
+          onPress={() => startPhotoScan({ date, slot })}
         />
-      )}
-    </>
+      }
+      fallbackActions={[searchAction]}
+      destination={{
+        banner: !isToday && (
+          <Banner tone="green" message={t('forDay', { day: format.day(date, 'long') })} />
+        ),
+        picker: <SlotPicker value={slot} onChange={setSlot} tone="green" />,
+        submitLabel: t(`addTo.${slot}`),
+        onSubmit: logPortion,
+      }}
+      onUnknownBarcode={(barcode) => navigation.replace('ManualEntry', { date, slot, barcode })}
+    />
   );
 }

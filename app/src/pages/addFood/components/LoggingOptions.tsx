@@ -14,12 +14,23 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { OptionTile } from './OptionTile';
 
-export function LoggingOptions({ placement }: { placement: Placement }) {
+interface LoggingOptionsProps {
+  placement: Placement;
+  /** Keeps the sheet in the stack, so that Back returns to what was typed in it. */
+  keepsSheet: boolean;
+}
+
+export function LoggingOptions({ placement, keepsSheet }: LoggingOptionsProps) {
   const { t } = useTranslation(['addFood', 'barcode']);
   const navigation = useNavigator();
-  const startScan = useStartScan({ replace: true });
+  const startScan = useStartScan({ replace: !keepsSheet });
   const { left, limit } = useAllowance().scans;
   const hasEarlyAccess = useEarlyAccess();
+
+  function openPage(name: 'ScanBarcode' | 'Search' | 'ManualEntry') {
+    if (keepsSheet) navigation.navigate(name, placement);
+    else navigation.replace(name, placement);
+  }
 
   return (
     <View style={layout.stack}>
@@ -36,7 +47,7 @@ export function LoggingOptions({ placement }: { placement: Placement }) {
           tone="danger"
           title={t('barcode:option.title')}
           hint={t('barcode:option.hint')}
-          onPress={() => navigation.replace('ScanBarcode', placement)}
+          onPress={() => openPage('ScanBarcode')}
         />
       </View>
       <View style={styles.row}>
@@ -45,14 +56,14 @@ export function LoggingOptions({ placement }: { placement: Placement }) {
           tone="carbs"
           title={t('options.search')}
           hint={t('options.searchHint')}
-          onPress={() => navigation.replace('Search', placement)}
+          onPress={() => openPage('Search')}
         />
         <OptionTile
           icon={PenLine}
           tone="protein"
           title={t('options.manual')}
           hint={t('options.manualHint')}
-          onPress={() => navigation.replace('ManualEntry', placement)}
+          onPress={() => openPage('ManualEntry')}
         />
       </View>
       {hasEarlyAccess && (

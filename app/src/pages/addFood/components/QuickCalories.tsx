@@ -1,6 +1,7 @@
 import type { Placement } from '@mesura/core/diary/entry';
 import type { Portion } from '@mesura/core/diary/portion';
 import { computePortionValues } from '@mesura/core/diary/typedNutrients';
+import { useIsFocused } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,19 +9,24 @@ import { Button } from '@/components/Button';
 import { NumberField } from '@/components/NumberField';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { MacroFields } from '@/features/foods/components/NutrientFields';
-import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
+import type { NutrientInputs } from '@/features/foods/useNutrientInputs';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 
+interface QuickCaloriesProps {
+  placement: Placement;
+  nutrients: NutrientInputs;
+}
+
 /** Logs calories without a food. The optional macro fields appear once the user starts typing. */
-export function QuickCalories({ placement }: { placement: Placement }) {
+export function QuickCalories({ placement, nutrients }: QuickCaloriesProps) {
   const { t } = useTranslation(['addFood', 'common']);
   const { diary } = useRuntime();
   const { returnToToday } = useLogFeedback();
-  const nutrients = useNutrientInputs();
-  const allowLeaving = useLeaveGuard(nutrients.isDirty);
+  // Logging from a page above this sheet supersedes the typed calories.
+  const allowLeaving = useLeaveGuard(useIsFocused() && nutrients.isDirty);
 
   const save = useAction(async () => {
     if (!nutrients.value) return nutrients.showErrors();

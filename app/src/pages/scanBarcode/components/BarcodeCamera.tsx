@@ -1,11 +1,10 @@
-import type { Placement } from '@mesura/core/diary/entry';
 import type { BarcodeSettings } from 'expo-camera';
 import Barcode from 'lucide-react-native/icons/barcode';
-import CameraIcon from 'lucide-react-native/icons/camera';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
+import type { ButtonProps } from '@/components/Button';
 import { LabelledButton, TorchButton } from '@/features/camera/components/CameraControls';
 import { CameraHeader, CameraTitle } from '@/features/camera/components/CameraHeader';
 import { CameraHint } from '@/features/camera/components/CameraHint';
@@ -16,37 +15,34 @@ import { EmptyViewfinder } from '@/features/camera/components/EmptyViewfinder';
 import { ScanLine } from '@/features/camera/components/ScanLine';
 import { Viewfinder } from '@/features/camera/components/Viewfinder';
 import { useCamera } from '@/features/camera/useCamera';
-import { useFallbackActions } from '@/features/scan/useFallbackActions';
-import { useStartScan } from '@/features/scan/useStartScan';
 import { space } from '@/styles/tokens';
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 const VIEWFINDER_ASPECT_RATIO = 1.5;
 
-interface BarcodeCameraProps {
-  placement: Placement;
+export interface CameraActions {
+  headerAction?: ReactNode;
+  /** Offered when the camera cannot be used. */
+  fallbackActions?: ButtonProps[];
+}
+
+interface BarcodeCameraProps extends CameraActions {
   onScan: (scannedText: string) => void;
   onTypeCode: () => void;
 }
 
-export function BarcodeCamera({ placement, onScan, onTypeCode }: BarcodeCameraProps) {
-  const { t } = useTranslation(['barcode', 'addFood']);
+export function BarcodeCamera({
+  headerAction,
+  fallbackActions = [],
+  onScan,
+  onTypeCode,
+}: BarcodeCameraProps) {
+  const { t } = useTranslation('barcode');
   const camera = useCamera();
-  const startPhotoScan = useStartScan({ replace: true });
-  const { searchAction } = useFallbackActions(placement);
   const typeCodeAction = { label: t('input.open'), icon: KeyboardIcon, onPress: onTypeCode };
 
   const header = (
-    <CameraHeader
-      action={
-        <IconButton
-          icon={CameraIcon}
-          label={t('addFood:options.scan')}
-          variant="glass"
-          onPress={() => startPhotoScan(placement)}
-        />
-      }
-    >
+    <CameraHeader action={headerAction}>
       <CameraTitle title={t('camera.title')} subtitle={t('camera.subtitle')} />
     </CameraHeader>
   );
@@ -55,7 +51,7 @@ export function BarcodeCamera({ placement, onScan, onTypeCode }: BarcodeCameraPr
     return (
       <CameraLayout header={header}>
         <EmptyViewfinder icon={Barcode} aspectRatio={VIEWFINDER_ASPECT_RATIO} />
-        <CameraNotice status={camera.status} alternatives={[typeCodeAction, searchAction]} />
+        <CameraNotice status={camera.status} alternatives={[typeCodeAction, ...fallbackActions]} />
       </CameraLayout>
     );
   }

@@ -1,49 +1,43 @@
 import type { AmountDraft } from '@mesura/core/diary/amounts';
-import type { Placement } from '@mesura/core/diary/entry';
+import type { Portion } from '@mesura/core/diary/portion';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { BarcodeMatch } from '@/features/barcode';
-import { SlotPicker } from '@/features/diary/components/SlotPicker';
-import { useLogFeedback } from '@/features/diary/hooks';
 import { AmountInput } from '@/features/foods/components/AmountInput';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
-import { useFormat } from '@/hooks/useFormat';
-import { useRuntime, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { NutritionTable } from './NutritionTable';
+
+/** Where the product goes, and the controls that show or change that. */
+export interface ProductDestination {
+  banner?: ReactNode;
+  picker?: ReactNode;
+  submitLabel: string;
+  onSubmit: (portion: Portion) => unknown;
+}
 
 interface ProductSheetProps {
   visible: boolean;
   match: BarcodeMatch;
-  placement: Placement;
+  destination: ProductDestination;
   onEdit: () => unknown;
   onClose: () => void;
 }
 
-export function ProductSheet({ visible, match, placement, onEdit, onClose }: ProductSheetProps) {
+export function ProductSheet({ visible, match, destination, onEdit, onClose }: ProductSheetProps) {
   const { barcode, product, serving } = match;
-  const { date } = placement;
-  const { t } = useTranslation(['barcode', 'addFood']);
-  const format = useFormat();
-  const { diary } = useRuntime();
-  const { returnToToday } = useLogFeedback();
-  const isToday = date === useToday();
+  const { t } = useTranslation('barcode');
   const isLargeText = useIsLargeText();
-  const [slot, setSlot] = useState(placement.slot);
   const [editedAmount, setEditedAmount] = useState<AmountDraft>();
   const amount = editedAmount && !serving.unweighed ? editedAmount : { grams: serving.grams };
   const portion = { ...serving, grams: amount.grams };
-
-  const save = useAction(async () => {
-    await returnToToday(await diary.log({ date, slot, source: 'barcode', items: [portion] }));
-  });
+  const save = useAction(() => destination.onSubmit(portion));
 
   return (
     <Sheet
@@ -52,16 +46,14 @@ export function ProductSheet({ visible, match, placement, onEdit, onClose }: Pro
       onClose={onClose}
       footer={
         <Button
-          label={t(`addFood:addTo.${slot}`)}
+          label={destination.submitLabel}
           disabled={!!amount.problem}
           busy={save.busy}
           onPress={save.run}
         />
       }
     >
-      {!isToday && (
-        <Banner tone="green" message={t('addFood:forDay', { day: format.day(date, 'long') })} />
-      )}
+      {destination.banner}
       <View style={layout.wrap}>
         <View style={isLargeText ? layout.fullRow : layout.fill}>
           {!!product?.brand && <Text weight="medium">{product.brand}</Text>}
@@ -69,7 +61,7 @@ export function ProductSheet({ visible, match, placement, onEdit, onClose }: Pro
             {barcode}
           </Text>
         </View>
-        <SlotPicker value={slot} onChange={setSlot} tone="green" />
+        {destination.picker}
       </View>
       {!serving.unweighed && (
         <AmountInput food={serving} value={amount} onChange={setEditedAmount} />

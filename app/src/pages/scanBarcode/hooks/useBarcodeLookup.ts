@@ -1,4 +1,3 @@
-import type { Placement } from '@mesura/core/diary/entry';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BarcodeMatch } from '@/features/barcode';
@@ -6,8 +5,8 @@ import { useAction } from '@/hooks/useAction';
 import { useNavigator, useVisit } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 
-/** The page's state. A match opens the product sheet, and a miss opens the manual form. */
-export function useBarcodeLookup(placement: Placement) {
+/** The scanner's state. A match opens the product sheet. */
+export function useBarcodeLookup(onUnknownBarcode?: (barcode: string) => void) {
   const { t } = useTranslation();
   const { barcodes } = useRuntime();
   const navigation = useNavigator();
@@ -25,7 +24,10 @@ export function useBarcodeLookup(placement: Placement) {
   const lookUp = useAction(async (barcode: string) => {
     if (await loadMatch(barcode)) return;
     // The camera can report the barcode again while the page is closing.
-    if (navigation.isFocused()) navigation.replace('ManualEntry', { ...placement, barcode });
+    if (!navigation.isFocused()) return;
+    if (onUnknownBarcode) return onUnknownBarcode(barcode);
+    await visit('OwnFood', { barcode });
+    await loadMatch(barcode);
   }, t('loadFailed'));
 
   const edit = useAction(async ({ barcode, serving: { foodId } }: BarcodeMatch) => {

@@ -1,0 +1,39 @@
+import { portionColumns } from '../diary/entry';
+import { setOilLevel } from './oil';
+import { createReviewFromMeal } from './savedMeal';
+import { setMealLeftovers, setMealShare } from './shares';
+import { summarizeReview } from './summary';
+import { NEW_OIL, summarizePlate } from './testing/fixtures';
+import { setWeighedTotal } from './weighing';
+
+const buildEntries = ({ eatenItems }) =>
+  eatenItems.map((item) => ({ ...portionColumns(item), id: item.id, leftoverG: item.leftoverG }));
+
+const reopenMeal = (summary, edit = (review) => review) =>
+  summarizeReview(
+    edit(createReviewFromMeal({ name: summary.name, entries: buildEntries(summary) })),
+  );
+
+const HALF_EATEN_PLATE = summarizePlate(setMealShare(0.5), setMealLeftovers(true));
+
+test('an unedited meal saves the same entries again', () => {
+  const summary = summarizePlate(setWeighedTotal(333), setMealShare(0.35), setMealLeftovers(true));
+  expect(buildEntries(reopenMeal(summary))).toEqual(buildEntries(summary));
+});
+
+test('a meal with leftovers reopens with its served grams and its share', () => {
+  expect(reopenMeal(HALF_EATEN_PLATE)).toMatchObject({ servedG: 450, share: 0.5 });
+});
+
+test('eating all of a reopened meal leaves no leftovers', () => {
+  expect(reopenMeal(HALF_EATEN_PLATE, setMealShare(1)).leftoverKcal).toBe(0);
+});
+
+test('an oil level replaces the saved cooking oil', () => {
+  const summary = summarizePlate(setOilLevel('heavy', NEW_OIL));
+  expect(reopenMeal(summary, setOilLevel('light', NEW_OIL)).totals.kcal).toBe(543 + 44);
+});
+
+test('a weighed total rescales a reopened meal', () => {
+  expect(reopenMeal(summarizePlate(), setWeighedTotal(900)).servedG).toBe(900);
+});

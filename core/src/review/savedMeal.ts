@@ -1,0 +1,38 @@
+import { portionOfEntry, type FoodEntry } from '../diary/entry';
+import type { DiaryRow } from '../diary/rows';
+import { clamp, roundTo } from '../numbers';
+import { GRAMS_RANGE } from '../nutrition';
+import { COOKING_OIL_NAMES } from '../recognition/cookingOil';
+import { createItemFromPortion, type Review, type ReviewItem } from './review';
+
+function restoreServedAmount({ grams, leftoverG }: FoodEntry): Partial<ReviewItem> {
+  if (!leftoverG) return {};
+  const servedG = clamp(roundTo(grams + leftoverG, 2), GRAMS_RANGE);
+  return { grams: servedG, share: grams / servedG, keepsLeftovers: true };
+}
+
+function createItemFromEntry(entry: FoodEntry): ReviewItem {
+  const item = createItemFromPortion(portionOfEntry(entry), entry.id);
+  // An entry does not store the origin of its values or its amount, so both count as estimates.
+  const hasKnownSource = item.nutrientSource === 'catalogue' || !!entry.foodId;
+  return {
+    ...item,
+    ...restoreServedAmount(entry),
+    nutrientSource: hasKnownSource ? item.nutrientSource : 'estimate',
+    amountSource: 'scan',
+  };
+}
+
+/** Reopens a saved meal. Each item has the id of its entry. */
+export function createReviewFromMeal({
+  name,
+  entries,
+}: Pick<DiaryRow, 'name' | 'entries'>): Review {
+  const oilNames = Object.values(COOKING_OIL_NAMES);
+  const oilEntry = entries.slice(1).findLast((entry) => oilNames.includes(entry.name));
+  const items = entries.map((entry) => ({
+    ...createItemFromEntry(entry),
+    isCookingOil: entry === oilEntry,
+  }));
+  return { items, suggestedName: name };
+}
