@@ -10,8 +10,9 @@ const reactNativeOptions = {
     '<rootDir>/tests/support/nativeModules.ts',
   ],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+  // Only JavaScript is skipped, so any package's images and TypeScript sources are transformed.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|react-freeze|@react-native|expo|@expo|@react-navigation|@gorhom|@kingstinct|lucide-react-native|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@kingstinct|lucide-react-native|standard-navigation)).*\\.[cm]?js$',
     ...expoPreset.transformIgnorePatterns.slice(1),
   ],
 };

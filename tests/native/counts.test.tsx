@@ -172,6 +172,7 @@ describe('after launch', () => {
     const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
     const count = await countCalls(formatToParts, () => tap(suggestion));
 
+    await find('button', /^Undo adding/);
     recordCount('Date formats per diary write', count, 19);
   });
 });

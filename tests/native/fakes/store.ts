@@ -40,7 +40,11 @@ async function chargeAppStore({ appStore }, { request: { apple } }) {
   const signedTransactionInfo = await appStore.signPayload(transaction);
   const signedRenewalInfo = await appStore.signPayload({ ...signedFields, autoRenewStatus: 1 });
   appStore.setStatus(transaction, { signedTransactionInfo, signedRenewalInfo });
-  return { store: 'apple', purchaseToken: signedTransactionInfo };
+  return {
+    store: 'apple',
+    transactionId: transaction.transactionId,
+    purchaseToken: signedTransactionInfo,
+  };
 }
 
 function chargeGooglePlay({ googlePlay }, { skus: [productId], obfuscatedAccountId }) {

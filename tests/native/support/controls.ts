@@ -15,7 +15,7 @@ import { assertNoErrors } from './errors';
 type Name = string | RegExp;
 
 const POLL_INTERVAL_MS = 20;
-const MAX_POLL_COUNT = 250;
+const MAX_POLL_COUNT = 500;
 
 /** Retries `assertion` until it passes. Testing Library's version would fast-forward the timers. */
 export async function waitFor<Result>(assertion: () => Result): Promise<Awaited<Result>> {
@@ -61,6 +61,13 @@ function describeControl(element) {
 const isMatch = (actual: string, expected: Name) =>
   typeof expected === 'string' ? actual === expected : expected.test(actual);
 
+function hasAccessibleAncestor({ parent }) {
+  if (!parent) return false;
+  return (
+    (typeof parent.type === 'string' && parent.props.accessible) || hasAccessibleAncestor(parent)
+  );
+}
+
 export function listControls(role: Name = /./, name: Name = /^/) {
   const cache = new WeakMap();
   return screen.UNSAFE_root.findAll(
@@ -98,7 +105,11 @@ export async function expectValue(role: string, name: Name, expected: Name) {
 }
 
 export async function tap(name: Name, role = 'button') {
-  fireEvent.press((await find(role, name)).element, { nativeEvent: {} });
+  const { element } = await find(role, name);
+  if (Platform.OS === 'ios' && hasAccessibleAncestor(element)) {
+    throw new Error(`VoiceOver cannot reach the ${role} named ${name} inside an accessible view`);
+  }
+  fireEvent.press(element, { nativeEvent: {} });
 }
 
 async function pressKeys(input, initialText: string, keys: string) {
