@@ -13,8 +13,10 @@ async function patchAppDelegate(contents) {
   return modResults.contents;
 }
 
-test('excludes the database directory from backups at launch', async () => {
-  expect(await patchAppDelegate(TEMPLATE)).toContain('isExcludedFromBackup = true');
+test('excludes the database and the scan photos from backups at launch', async () => {
+  expect(await patchAppDelegate(TEMPLATE)).toMatch(
+    /"SQLite", "ScanPhotos"[^}]+isExcludedFromBackup = true/,
+  );
 });
 
 test('is idempotent', async () => {

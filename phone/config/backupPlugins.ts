@@ -7,15 +7,17 @@ import {
 import { withAndroidFile } from './withAndroidFile';
 
 const LAUNCH_LINE = '    let delegate = ReactNativeDelegate()';
-const EXCLUDE_DATABASE = `    var databaseDirectory = URL.documentsDirectory.appending(path: "SQLite")
-    var backupValues = URLResourceValues()
-    backupValues.isExcludedFromBackup = true
-    try? FileManager.default.createDirectory(at: databaseDirectory, withIntermediateDirectories: true)
-    try? databaseDirectory.setResourceValues(backupValues)
+const EXCLUDE_DIRECTORIES = `    for directoryName in ["SQLite", "ScanPhotos"] {
+      var directory = URL.documentsDirectory.appending(path: directoryName)
+      var backupValues = URLResourceValues()
+      backupValues.isExcludedFromBackup = true
+      try? FileManager.default.createDirectory(at: directory, withIntermediateDirectories: true)
+      try? directory.setResourceValues(backupValues)
+    }
 
 `;
 
-/** iCloud would back up expo-sqlite's Documents/SQLite, and no Expo module can exclude it. */
+/** iCloud would back up the database and the scan photos, and no Expo module can exclude them. */
 export const withDatabaseOutOfICloud: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
     const { contents } = mod.modResults;
@@ -23,8 +25,8 @@ export const withDatabaseOutOfICloud: ConfigPlugin = (config) =>
       throw new Error(`Expected AppDelegate.swift to contain "${LAUNCH_LINE.trim()}"`);
     }
     mod.modResults.contents = contents
-      .replace(EXCLUDE_DATABASE, '')
-      .replace(LAUNCH_LINE, EXCLUDE_DATABASE + LAUNCH_LINE);
+      .replace(EXCLUDE_DIRECTORIES, '')
+      .replace(LAUNCH_LINE, EXCLUDE_DIRECTORIES + LAUNCH_LINE);
     return mod;
   });
 

@@ -3,6 +3,7 @@ import { createPhoneAppleSignIn } from './appleSignIn';
 import { phoneClock } from './clock';
 import { phoneFiles } from './files';
 import { createPhoneHealthStore } from './health';
+import { phonePhotoStore } from './photoStore';
 import { phonePickers } from './pickers';
 import { phoneSecureStorage } from './secureStorage';
 import { createPhoneSystem } from './system';
@@ -16,6 +17,7 @@ export const createDeviceServices = (): Omit<
   clock: phoneClock,
   files: phoneFiles,
   healthStore: createPhoneHealthStore(),
+  photoStore: phonePhotoStore,
   pickers: phonePickers,
   secureStorage: phoneSecureStorage,
   system: createPhoneSystem(),

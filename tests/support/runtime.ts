@@ -31,6 +31,15 @@ export const createMemoryStorage = (text: string | null = null) => ({
   write: (newText: string) => void (text = newText),
 });
 
+function createMemoryPhotoStore() {
+  const urisById = new Map();
+  return {
+    save: async (id, sourceUri) => urisById.set(id, sourceUri).get(id),
+    list: async () => new Map(urisById),
+    remove: async (id) => void urisById.delete(id),
+  };
+}
+
 /** A port that the test does not care about: listeners never fire and calls resolve to nothing. */
 const idlePort = () =>
   new Proxy(
@@ -60,6 +69,7 @@ export async function openTestRuntime({
     errorLog: createErrorLog(createMemoryStorage(), clock),
     files: idlePort(),
     healthStore: idlePort(),
+    photoStore: createMemoryPhotoStore(),
     pickers: { DayPicker: () => null, TimePicker: () => null },
     push: idlePort(),
     secureStorage: {

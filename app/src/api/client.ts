@@ -1,20 +1,23 @@
 import { authDevice } from '@mesura/core/contract/auth';
 import { getConfig } from '@mesura/core/contract/config';
-import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
+import { EVENT_STREAM_TYPE, TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
 import type { Instant } from '@mesura/core/days';
 import type { z } from 'zod';
 import { logError } from '@/errors/logError';
 import { encodeRequest } from './encodeRequest';
 import { failed, failureOf, type ApiResult } from './failure';
 import type { Network } from './network';
+import { readEventStream } from './readEventStream';
 import type { Session } from './session';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 /** Added to the server's model timeout, which starts only after the upload. */
 const UPLOAD_TIMEOUT_MS = 15_000;
 
-export interface CallOptions {
-  file?: Blob;
+export interface CallOptions<Item = unknown> {
+  files?: Blob[];
+  /** Requests an event stream, and receives each of its items before the reply. */
+  onItem?: (item: Item) => void;
   signal?: AbortSignal;
   timeoutMs?: number;
 }
@@ -31,6 +34,14 @@ interface ClientOptions {
 function logEndpointError({ method, path }: Endpoint, error: unknown) {
   // eslint-disable-next-line no-restricted-syntax -- `method` and `path` are contract constants.
   return logError(`${method} ${path}`, error);
+}
+
+async function readResponse(endpoint: Endpoint, response: Response, { onItem }: CallOptions) {
+  if (response.headers.get('content-type')?.startsWith(EVENT_STREAM_TYPE) && response.body) {
+    return readEventStream(response.body, (data) => onItem?.(endpoint.streamItem?.parse(data)));
+  }
+  const json: unknown = await response.json().catch((error) => logEndpointError(endpoint, error));
+  return { status: response.status, json };
 }
 
 export function createApiClient({
@@ -55,33 +66,35 @@ export function createApiClient({
     return minting;
   }
 
-  async function exchange(endpoint: Endpoint, input: object, { file, signal }: CallOptions) {
+  async function exchange(endpoint: Endpoint, input: object, options: CallOptions) {
+    const { files, onItem, signal } = options;
     if (endpoint.auth === 'required' && !currentToken()) {
       const minted = await mintDeviceToken();
       if (!minted.ok) return minted;
     }
     const token = endpoint.auth === 'none' ? undefined : currentToken();
-    const { path, headers, body } = encodeRequest(endpoint, input, file);
+    const { path, headers, body } = encodeRequest(endpoint, input, files);
     const response = await fetch(apiUrl + path, {
       method: endpoint.method,
       headers: {
         ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
+        ...(onItem && { accept: EVENT_STREAM_TYPE }),
         'accept-language': language(),
         [TIME_ZONE_HEADER]: timeZone(),
       },
       body,
       signal,
     });
-    const json: unknown = await response.json().catch((error) => logEndpointError(endpoint, error));
+    const { status, json } = await readResponse(endpoint, response, options);
 
-    if (response.ok) {
+    if (status < 300) {
       const reply = endpoint.reply.safeParse(json);
       if (reply.success) return { ok: true, value: reply.data };
       logEndpointError(endpoint, reply.error);
       return failed({ kind: 'invalidReply' });
     }
-    const failure = failureOf(response.status, json);
+    const failure = failureOf(status, json);
     if (failure.kind === 'unavailable')
       logEndpointError(endpoint, { code: failure.code ?? `http_${failure.status}` });
     if (failure.kind === 'unauthorized' && token) await session.handleRejectedToken(token);
@@ -92,7 +105,11 @@ export function createApiClient({
   async function call<Target extends Endpoint>(
     endpoint: Target,
     input: z.input<Target['input']> & object,
-    { file, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {},
+    {
+      signal,
+      timeoutMs = DEFAULT_TIMEOUT_MS,
+      ...options
+    }: CallOptions<z.output<Target['streamItem']>> = {},
   ): Promise<ApiResult<z.output<Target['reply']>>> {
     if (signal?.aborted) return failed({ kind: 'cancelled' });
     if (!network.isOnline()) return failed({ kind: 'offline' });
@@ -107,7 +124,7 @@ export function createApiClient({
       const timer = setTimeout(() => giveUp('timeout'), timeoutMs);
       signal?.addEventListener('abort', cancel);
 
-      void exchange(endpoint, input, { file, signal: request.signal })
+      void exchange(endpoint, input, { ...(options as CallOptions), signal: request.signal })
         .catch((error) => {
           if (!request.signal.aborted) logEndpointError(endpoint, error);
           return failed({ kind: network.isOnline() ? 'unreachable' : 'offline' });

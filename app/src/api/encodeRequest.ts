@@ -6,7 +6,11 @@ interface EncodedRequest {
   body?: string | FormData;
 }
 
-export function encodeRequest(endpoint: Endpoint, input: object, file?: Blob): EncodedRequest {
+export function encodeRequest(
+  endpoint: Endpoint,
+  input: object,
+  files: Blob[] = [],
+): EncodedRequest {
   const { method, path } = endpoint;
   if (method === 'POST' && !endpoint.file) {
     return { path, headers: { 'content-type': 'application/json' }, body: JSON.stringify(input) };
@@ -24,6 +28,6 @@ export function encodeRequest(endpoint: Endpoint, input: object, file?: Blob): E
 
   const body = new FormData();
   for (const [name, value] of fields) body.append(name, value);
-  if (file) body.append(endpoint.file.field, file, `${endpoint.file.field}.jpg`);
+  for (const file of files) body.append(endpoint.file.field, file, `${endpoint.file.field}.jpg`);
   return { path, body };
 }

@@ -1,5 +1,5 @@
 import type { LabelReply } from '@mesura/core/contract/label';
-import type { Day } from '@mesura/core/days';
+import type { ClockTime, Day } from '@mesura/core/days';
 import type { Placement } from '@mesura/core/diary/entry';
 import type { Portion } from '@mesura/core/diary/portion';
 import type { LegalDocumentName } from '@mesura/core/legal/document';
@@ -10,8 +10,8 @@ import type { WeightEntry } from '@/db/schema/habits';
 import type { StepName } from '@/db/schema/onboarding';
 import type { FastDraft } from '@/features/fasting';
 
-/** Where in the diary a scanned meal will go. */
-export type ScanTarget = { date: Day; slot: Slot };
+/** Where in the diary a scanned meal will go. A retake also passes its time and its note or description. */
+export type ScanTarget = { date: Day; slot: Slot; time?: ClockTime; text?: string };
 
 export type PaywallReason =
   | 'scans'
@@ -52,8 +52,11 @@ export type RouteParams = {
   /** Without an `id`, a new Food. With a `barcode`, it starts from that bundled product. */
   OwnFood: { id?: string; name?: string; barcode?: string };
 
-  ScanPhoto: ScanTarget;
+  /** With `draftId`, the camera continues that draft's photos. */
+  ScanPhoto: ScanTarget & { draftId?: string };
   DescribeMeal: ScanTarget;
+  ScanDraft: { id: string };
+  AddScanPhoto: { id: string };
 
   ScanBarcode: Placement;
   ScanLabel: ResultRequest;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AboutPage } from '@/pages/about';
 import { AccountPage } from '@/pages/account';
 import { AddFoodPage } from '@/pages/addFood';
+import { AddScanPhotoPage } from '@/pages/addScanPhoto';
 import { AddWeightPage } from '@/pages/addWeight';
 import { AiNotificationsPage } from '@/pages/aiNotifications';
 import { BackupPage } from '@/pages/backup';
@@ -24,6 +25,7 @@ import { PaywallPage } from '@/pages/paywall';
 import { QuietHoursPage } from '@/pages/quietHours';
 import { RemindersPage } from '@/pages/reminders';
 import { ScanBarcodePage } from '@/pages/scanBarcode';
+import { ScanDraftPage } from '@/pages/scanDraft';
 import { ScanLabelPage } from '@/pages/scanLabel';
 import { ScanPhotoPage } from '@/pages/scanPhoto';
 import { PickFoodPage, SearchPage } from '@/pages/search';
@@ -63,6 +65,8 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
 
   ScanPhoto: { page: () => ScanPhotoPage, options: { animation: 'fade' } },
   DescribeMeal: { page: () => DescribeMealPage, options: { animation: 'fade' } },
+  ScanDraft: { page: () => ScanDraftPage, options: { animation: 'fade' } },
+  AddScanPhoto: { page: () => AddScanPhotoPage, options: { animation: 'fade' } },
 
   ScanBarcode: { page: () => ScanBarcodePage, options: { animation: 'fade' } },
   ScanLabel: { page: () => ScanLabelPage, options: { animation: 'fade' } },

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { ErrorLog } from './errorLog';
 import type { Files } from './files';
 import type { HealthStore } from './healthStore';
+import type { PhotoStore } from './photoStore';
 import type { Pickers } from './pickers';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
@@ -18,6 +19,7 @@ export interface Services {
   errorLog: ErrorLog;
   files: Files;
   healthStore: HealthStore;
+  photoStore: PhotoStore;
   pickers: Pickers;
   push: Push;
   secureStorage: SecureStorage;

@@ -66,6 +66,15 @@ const scanReply = z.object({
 });
 export type ScanReply = z.infer<typeof scanReply>;
 
+const streamedItem = z.object({
+  index: z
+    .int()
+    .nonnegative()
+    .describe('The position in `items`. A repeated index replaces that item.'),
+  item: scanItem,
+});
+export type StreamedItem = z.infer<typeof streamedItem>;
+
 const reviewedName = z.string().min(1).max(200);
 const fixItem = z.object({
   id: clientId,
@@ -105,6 +114,7 @@ export const scanPhoto = defineEndpoint({
     requestId: clientId.optional(),
   }),
   reply: scanReply,
+  streamItem: streamedItem,
 });
 
 export const scanDescribe = defineEndpoint({
@@ -118,4 +128,5 @@ export const scanDescribe = defineEndpoint({
     requestId: clientId.optional(),
   }),
   reply: scanReply,
+  streamItem: streamedItem,
 });

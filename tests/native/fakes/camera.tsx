@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Component } from 'react';
 import { View } from 'react-native';
 
@@ -15,8 +15,11 @@ beforeEach(() => {
   photoFiles = [];
 });
 
-export const listRemainingPhotos = () =>
-  photoFiles.filter((file) => file.exists).map((file) => file.uri);
+export function listRemainingPhotos() {
+  const photoStore = new Directory(Paths.document, 'ScanPhotos');
+  const storedFiles = photoStore.exists ? photoStore.list() : [];
+  return [...photoFiles, ...storedFiles].filter((file) => file.exists).map((file) => file.uri);
+}
 
 function writePhoto(directoryName: string, bytes: Uint8Array) {
   const file = new File(Paths.cache, directoryName, `${randomUUID()}.jpg`);

@@ -20,8 +20,12 @@ export function createBarcodes({ api, foods, newId, services, subscription }: Ba
   const { files } = services;
 
   async function readLabel({ uri, requestId }: ScanRequest, signal: AbortSignal) {
-    const file = await files.read(uri);
-    const result = await api.callWithModelTimeout(scanLabel, { requestId }, { signal, file });
+    const photo = await files.read(uri);
+    const result = await api.callWithModelTimeout(
+      scanLabel,
+      { requestId },
+      { signal, files: [photo] },
+    );
     void subscription.refreshAllowance();
     return result;
   }

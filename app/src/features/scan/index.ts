@@ -1,49 +1,58 @@
-import type { ScanReply } from '@mesura/core/contract/scan';
-import type { Placement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
-import type { ReviewSummary } from '@mesura/core/review/summary';
+import { summarizeReview } from '@mesura/core/review/summary';
 import { logError } from '@/errors/logError';
+import type { ConsentFeature } from '@/features/consent';
 import type { DiaryFeature } from '@/features/diary';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 import { readCorrections, writeCorrections } from './corrections';
-import { createRecognizer, type MealSource } from './recognizer';
-import { createScanSession, type DescriptionSource } from './session';
+import { createDrafts } from './drafts';
+import { deleteDraftRow } from './drafts/repository';
 
-type ScanDeps = Foundation & { diary: DiaryFeature; subscription: SubscriptionFeature };
+type ScanDeps = Foundation & {
+  consent: ConsentFeature;
+  diary: DiaryFeature;
+  subscription: SubscriptionFeature;
+};
 
 export function createScan(deps: ScanDeps) {
-  const { db, diary, events, newId } = deps;
+  const { db, diary, events } = deps;
   const { files } = deps.services;
-  const recognizeMeal = createRecognizer(deps);
+  const { loadDrafts, resumeDrafts, startResuming, ...drafts } = createDrafts(deps);
   // A failure is retried at the next launch.
   const clearTemporaryFiles = () =>
     void files.clearTemporaryFiles().catch((error) => logError('scan.clearTemporaryFiles', error));
 
   return {
-    recognizeMeal,
-    createSession: () =>
-      createScanSession<ScanReply, DescriptionSource>({
-        files,
-        sendRequest: recognizeMeal,
-        generateId: newId,
-      }),
+    drafts,
     loadCorrections: (foodKeys: string[]) => db.read((sql) => readCorrections(sql, foodKeys)),
 
-    /** Writes the meal's entries and its corrections in one transaction. */
-    saveMeal: (summary: ReviewSummary, placement: Placement, sourceKind: MealSource['kind']) =>
-      diary.log({
+    /** Replaces the draft with its entries and corrections in one transaction, then deletes its photos. */
+    async saveDraft(id: string) {
+      const { kind, placement, review } = drafts.requireDraft(id);
+      const summary = summarizeReview(review);
+      const change = await diary.log({
         ...placement,
-        source: sourceKind === 'photo' ? 'photo' : 'manual',
+        source: kind === 'photo' ? 'photo' : 'manual',
         items: summary.eatenItems,
         mealName: summary.name,
-        alongside: (sql) => writeCorrections(sql, extractCorrections(summary)),
-      }),
+        async alongside(sql) {
+          await writeCorrections(sql, extractCorrections(summary));
+          await deleteDraftRow(sql, id);
+        },
+      });
+      await drafts.discard(id);
+      return change;
+    },
 
-    /** Deletes the files that a crash left behind, and again after a wipe or an import. */
+    load: loadDrafts,
+    runInBackground: resumeDrafts,
+
+    /** Also deletes the temporary files that a crash left behind, and again after a wipe or an import. */
     start() {
       clearTemporaryFiles();
-      return events.on(['reloaded'], clearTemporaryFiles);
+      const stops = [startResuming(), events.on(['reloaded'], clearTemporaryFiles)];
+      return () => stops.forEach((stop) => stop());
     },
   };
 }

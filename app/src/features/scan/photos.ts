@@ -6,15 +6,36 @@ import type { Files } from '@/ports/files';
 
 const JPEG_QUALITY = 0.85;
 
-/** Opens the system photo picker. Resolves to the URI of a temporary copy, or null on cancel. */
-export async function pickGalleryPhoto() {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-  return assets?.[0]?.uri ?? null;
+/** A temporary file from the camera or the gallery. */
+export interface CapturedPhoto {
+  uri: string;
+  /** A gallery photo's EXIF DateTimeOriginal. */
+  exifDateTime?: string;
+}
+
+export class UnreadablePhotoError extends Error {}
+
+/** Opens the system photo picker. Older Android pickers ignore `maxCount`. */
+export async function pickGalleryPhotos(maxCount: number): Promise<CapturedPhoto[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    exif: true,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+  return (assets ?? []).map(({ uri, exif }) => ({
+    uri,
+    exifDateTime: exif?.DateTimeOriginal as string | undefined,
+  }));
 }
 
 /** Never rejects: `clearTemporaryFiles` deletes any remaining file at the next launch. */
 export const deletePhoto = (files: Files, uri: string) =>
   files.discard(uri).catch((error) => logError('scan.deletePhoto', error));
+
+export const deletePhotos = (files: Files, photos: CapturedPhoto[]) =>
+  Promise.all(photos.map(({ uri }) => deletePhoto(files, uri)));
 
 async function convertToJpeg(sourceUri: string) {
   const context = ImageManipulator.manipulate(sourceUri);
@@ -30,6 +51,8 @@ async function convertToJpeg(sourceUri: string) {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     image.release();
     return uri;
+  } catch (cause) {
+    throw new UnreadablePhotoError('Cannot convert sourceUri to a JPEG', { cause });
   } finally {
     context.release();
   }
@@ -38,7 +61,7 @@ async function convertToJpeg(sourceUri: string) {
 /**
  * Re-encodes `sourceUri`, in any format that the phone decodes (including HEIC), as a JPEG of at
  * most `PHOTO_SIDE_PX` per side without metadata, and returns its URI. Always deletes `sourceUri`;
- * the caller must delete the result. Rejects if the file is not an image.
+ * the caller must delete the result. Rejects with `UnreadablePhotoError` if it is not an image.
  */
 export const preparePhoto = (files: Files, sourceUri: string) =>
   convertToJpeg(sourceUri).finally(() => deletePhoto(files, sourceUri));

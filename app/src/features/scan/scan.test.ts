@@ -1,6 +1,5 @@
 import { setGrams, setMealName, swapFood } from '@mesura/core/review/edits';
 import { setMealShare } from '@mesura/core/review/shares';
-import { summarizeReview } from '@mesura/core/review/summary';
 import {
   PLATE_ITEMS,
   buildReview,
@@ -8,14 +7,16 @@ import {
   RICE_ID,
   TOFU,
 } from '@mesura/core/review/testing/fixtures';
+import { createReadyDraft } from '../../../../tests/support/drafts';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
 const LUNCH = { date: '2027-01-07', slot: 'lunch' } as const;
 
-const savePlate = (runtime, ...edits) =>
-  runtime.scan.saveMeal(summarizeReview(buildReview(PLATE_ITEMS, ...edits)), LUNCH, 'photo');
+const saveReview = async (runtime, review) =>
+  runtime.scan.saveDraft(await createReadyDraft(runtime, { review }));
+const savePlate = (runtime, ...edits) => saveReview(runtime, buildReview(PLATE_ITEMS, ...edits));
 
-test('saveMeal stores one entry per item under a single meal id', async () => {
+test('saveDraft stores one entry per item under a single meal id', async () => {
   const { runtime } = await openTestRuntime();
   const { entries } = await savePlate(runtime);
   expect(await runtime.diary.meal(entries[0].mealId)).toMatchObject({
@@ -25,21 +26,21 @@ test('saveMeal stores one entry per item under a single meal id', async () => {
   });
 });
 
-test('saveMeal stores a single item under the meal name that the user typed', async () => {
+test('saveDraft stores a single item under the meal name that the user typed', async () => {
   const { runtime } = await openTestRuntime();
   const review = buildReview(PLATE_ITEMS.slice(0, 1), setMealName('Lunch at work'));
-  await runtime.scan.saveMeal(summarizeReview(review), LUNCH, 'photo');
+  await saveReview(runtime, review);
   expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Lunch at work' }]);
 });
 
-test('saveMeal stores the uneaten share as leftovers', async () => {
+test('saveDraft stores the uneaten share as leftovers', async () => {
   const { runtime } = await openTestRuntime();
   await savePlate(runtime, setMealShare(0.25));
   const [chicken] = await runtime.diary.entriesOn(LUNCH.date);
   expect(chicken).toMatchObject({ grams: 37.5, leftoverG: 112.5 });
 });
 
-test('saveMeal rolls back entries and corrections when one item is invalid', async () => {
+test('saveDraft rolls back entries and corrections when one item is invalid', async () => {
   const { runtime } = await openTestRuntime();
   await expect(savePlate(runtime, setGrams(RICE_ID, 9000))).rejects.toThrow(RangeError);
   expect(await runtime.diary.entriesOn(LUNCH.date)).toEqual([]);

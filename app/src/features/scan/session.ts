@@ -1,49 +1,34 @@
 import { createStore } from 'zustand';
-import type { ApiFailure, ApiResult } from '@/api/failure';
+import type { ApiResult } from '@/api/failure';
+import type { ScanFailure } from '@/db/schema/scan';
 import { logError } from '@/errors/logError';
 import type { Files } from '@/ports/files';
 import { deletePhoto, preparePhoto } from './photos';
 
-export type PhotoSource = { kind: 'photo'; uri: string; note?: string };
-export type DescriptionSource = { kind: 'description'; text: string };
-
-/**
- * `Description` is `never` for a scan that accepts only photos. `requestId` is constant across
- * retries, so that the server charges the allowance once.
- */
-export type ScanRequest<Description = never> = (PhotoSource | Description) & { requestId: string };
-
-export type ScanFailure = ApiFailure | { kind: 'unreadablePhoto' };
+/** `requestId` is constant across retries, so that the server charges the allowance once. */
+export type ScanRequest = { uri: string; requestId: string };
 
 /** `request` is undefined while the photo is being prepared, and if that fails. */
-export type ScanState<Reply, Request> =
+type ScanState<Reply> =
   | { stage: 'input' }
-  | { stage: 'recognizing'; request?: Request }
-  | { stage: 'failed'; request?: Request; failure: ScanFailure }
-  | { stage: 'review'; request: Request; reply: Reply };
+  | { stage: 'recognizing'; request?: ScanRequest }
+  | { stage: 'failed'; request?: ScanRequest; failure: ScanFailure }
+  | { stage: 'review'; request: ScanRequest; reply: Reply };
 
-export type ScanSession<Reply, Description extends DescriptionSource> = ReturnType<
-  typeof createScanSession<Reply, Description>
->;
-
-interface SessionDeps<Reply, Request> {
+interface SessionDeps<Reply> {
   files: Files;
-  sendRequest: (request: Request, signal: AbortSignal) => Promise<ApiResult<Reply>>;
+  sendRequest: (request: ScanRequest, signal: AbortSignal) => Promise<ApiResult<Reply>>;
   generateId: () => string;
 }
 
-/** The state machine of one scan page. It owns the temporary photo until `reset` is called. */
-export function createScanSession<Reply, Description extends DescriptionSource = never>({
-  files,
-  sendRequest,
-  generateId,
-}: SessionDeps<Reply, ScanRequest<Description>>) {
-  type State = ScanState<Reply, ScanRequest<Description>>;
+/** A scan that lasts only as long as its page. It owns the temporary photo until `reset` is called. */
+export function createScanSession<Reply>({ files, sendRequest, generateId }: SessionDeps<Reply>) {
+  type State = ScanState<Reply>;
   const store = createStore<State>(() => ({ stage: 'input' }));
   const setState = (state: State) => store.setState(state, true);
   let abortController = new AbortController();
 
-  async function recognize(request: ScanRequest<Description>) {
+  async function recognize(request: ScanRequest) {
     const { signal } = abortController;
     setState({ stage: 'recognizing', request });
     // API failures are returned as values, so a rejection means that the file read failed.
@@ -64,7 +49,7 @@ export function createScanSession<Reply, Description extends DescriptionSource =
     store,
 
     /** Takes ownership of the temporary file at `sourceUri`. */
-    async scanPhoto(sourceUri: string, note?: string) {
+    async scanPhoto(sourceUri: string) {
       const { signal } = abortController;
       setState({ stage: 'recognizing' });
       const uri = await preparePhoto(files, sourceUri).catch((error) =>
@@ -73,14 +58,11 @@ export function createScanSession<Reply, Description extends DescriptionSource =
       if (signal.aborted) {
         if (uri) await deletePhoto(files, uri);
       } else if (uri) {
-        await recognize({ kind: 'photo', uri, note, requestId: generateId() });
+        await recognize({ uri, requestId: generateId() });
       } else {
         setState({ stage: 'failed', failure: { kind: 'unreadablePhoto' } });
       }
     },
-
-    scanDescription: (description: Description) =>
-      recognize({ ...description, requestId: generateId() }),
 
     async retry() {
       const state = store.getState();
@@ -93,7 +75,7 @@ export function createScanSession<Reply, Description extends DescriptionSource =
       abortController.abort();
       abortController = new AbortController();
       setState({ stage: 'input' });
-      if (state.stage !== 'input' && state.request?.kind === 'photo') {
+      if (state.stage !== 'input' && state.request) {
         void deletePhoto(files, state.request.uri);
       }
     },

@@ -5,19 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useNavigator } from '@/navigation/useNavigator';
 
 /** Button props for the ways to log that need neither the camera nor the network. */
-export function useFallbackActions(placement: Placement) {
+export function useFallbackActions(
+  { date, slot }: Placement,
+  method: 'replace' | 'push' = 'replace',
+) {
   const { t } = useTranslation('scan');
   const navigation = useNavigator();
   return {
     manualAction: {
       label: t('actions.addManually'),
       icon: PencilLine,
-      onPress: () => navigation.replace('ManualEntry', placement),
+      onPress: () => navigation[method]('ManualEntry', { date, slot }),
     },
     searchAction: {
       label: t('actions.search'),
       icon: Search,
-      onPress: () => navigation.replace('Search', placement),
+      onPress: () => navigation[method]('Search', { date, slot }),
     },
   };
 }

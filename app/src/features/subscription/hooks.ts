@@ -1,6 +1,5 @@
 import { isProStatus } from '@mesura/core/subscription/entitlement';
 import { useCallback } from 'react';
-import type { ApiResult } from '@/api/failure';
 import { useSetting } from '@/db/settings';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import type { PaywallReason } from '@/navigation/params';
@@ -64,7 +63,9 @@ export function usePaywallRetry(feature: keyof typeof PAYWALL_REASONS) {
     return reason && (await openPaywall(reason)) ? retry() : undefined;
   }
 
-  async function sendWithPaywall<Value>(sendRequest: () => Promise<ApiResult<Value>>) {
+  async function sendWithPaywall<
+    Result extends { ok: true } | { ok: false; failure: { kind: string } },
+  >(sendRequest: () => Promise<Result>) {
     const result = await sendRequest();
     if (result.ok) return result;
     return (await retryAfterPaywall(result.failure, sendRequest)) ?? result;

@@ -6,7 +6,7 @@ export const scan: typeof english = {
     shutter: 'Tomar foto',
     gallery: 'Galería',
     torch: 'Linterna',
-    privacy: 'Las fotos nunca se guardan',
+    privacy: 'Las fotos se borran al guardar o descartar',
     captureFailed: 'No se pudo obtener la foto. Inténtalo de nuevo.',
     denied: {
       title: 'Sin acceso a la cámara',
@@ -17,6 +17,49 @@ export const scan: typeof english = {
       message:
         'Puede que otra app la esté usando o que esté desactivada en los ajustes del teléfono.',
     },
+  },
+  photos: {
+    several: 'Varias fotos',
+    hint: 'Otro plato, otro ángulo o una etiqueta',
+    submit_one: 'Escanear {{count}} foto',
+    submit_other: 'Escanear {{count}} fotos',
+    remove: 'Quitar la foto {{number}}',
+    limit: 'Un escaneo admite hasta {{max}} fotos.',
+    addTitle: 'Añadir una foto',
+    usesFix: 'Usa una corrección incluida',
+    usesScan: 'Usa uno de tus escaneos',
+    nothingNew: 'Esa foto no muestra nada nuevo.',
+  },
+  draft: {
+    title: {
+      collecting: 'Aún sin escanear',
+      scanning: 'Analizando tu comida',
+      waiting: 'Esperando conexión',
+      failed: 'El escaneo no terminó',
+      expired: 'Este escaneo caducó',
+      incomplete: 'Escaneo incompleto',
+      ready: 'Tu escaneo está listo',
+    },
+    foodCount_one: '{{count}} alimento',
+    foodCount_other: '{{count}} alimentos',
+    photoCount_one: '{{count}} foto',
+    photoCount_other: '{{count}} fotos',
+    expires: 'Caduca: {{time}}',
+    photoDeleted: 'Su foto se borró',
+    review: 'Revisar',
+    open: 'Abrir',
+    savedForLater: 'Tu comida te espera en Hoy y se escaneará cuando vuelva la conexión.',
+  },
+  incomplete: {
+    title: 'Pueden faltar alimentos',
+    addedPhotoTitle: 'La foto añadida aún no se escaneó',
+    waiting: 'El escaneo seguirá cuando vuelva la conexión.',
+    retry: 'El escaneo se interrumpió.',
+    retryFree: 'El escaneo se interrumpió. Reintentarlo hoy no gasta otro.',
+    retryCharged: 'El escaneo se interrumpió. Reintentarlo gasta otro escaneo.',
+    confirmTitle: '¿Escanear de nuevo?',
+    confirmMessage: 'El nuevo resultado reemplaza los cambios que hiciste.',
+    confirm: 'Escanear de nuevo',
   },
   note: {
     add: 'Añadir una nota',
@@ -29,6 +72,7 @@ export const scan: typeof english = {
     label: '¿Qué comiste?',
     hint: 'Añade las cantidades si las sabes. Podrás revisarlo todo antes de guardar.',
     submit: 'Calcular comida',
+    submitLater: 'Guardar y calcular después',
     quote: '«{{text}}»',
     examplesTitle: 'Prueba con un ejemplo',
     examples: {
@@ -47,6 +91,18 @@ export const scan: typeof english = {
     hint: {
       photo: 'Con buena luz y el plato entero a la vista suele salir mejor.',
       description: 'Prueba a indicar cada alimento y su cantidad aproximada.',
+    },
+    noFood: {
+      photo: 'No vimos comida ni bebida en esta foto.',
+      description: 'No encontramos comida ni bebida en esta descripción.',
+    },
+    unusable: {
+      photo: 'La IA no dio una respuesta completa. Puedes reintentarlo con la misma foto.',
+      description: 'La IA no dio una respuesta completa. Puedes reintentarlo con el mismo texto.',
+    },
+    expired: {
+      title: 'Este escaneo caducó',
+      message: 'Las fotos se borran a las 48 horas, así que la IA ya no puede ver esta comida.',
     },
     unavailable: 'La IA no está disponible ahora. Puedes reintentarlo en un momento.',
     unreadablePhoto: 'No se pudo abrir ese archivo como foto.',
@@ -75,6 +131,9 @@ export const scan: typeof english = {
     addManually: 'Añadir a mano',
     search: 'Buscar',
     upgrade: 'Hazte Pro',
+    takeNow: 'Foto ahora, escaneo después',
+    scanLater: 'Más tarde',
+    discard: 'Descartar escaneo',
     restart: { photo: 'Repetir foto', description: 'Editar texto' },
   },
   consent: {
@@ -96,7 +155,7 @@ export const scan: typeof english = {
     },
     storage: {
       title: 'Mesura no lo guarda',
-      text: 'Tu diario se queda en este teléfono. Puedes desactivar la IA en Ajustes.',
+      text: 'Tu diario se queda en este teléfono, y una foto sin guardar caduca a las 48 horas. Puedes desactivar la IA en Ajustes.',
     },
     setting: {
       title: 'Compartir con la IA',

@@ -25,7 +25,7 @@ export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
           hint={t('label.hint')}
           isCloseUp
           manualAction={manualAction}
-          onPhoto={flow.submitPhoto}
+          onPhotos={([photo]) => flow.submitPhoto(photo.uri)}
         />
       );
     case 'failed':
@@ -33,7 +33,7 @@ export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
         <ScanFailureView
           flow={flow}
           failure={state.failure}
-          source={state.request}
+          source={{ kind: 'photo', uri: state.request?.uri }}
           manualAction={manualAction}
           messages={{
             unrecognized: t('label.failed'),
@@ -49,7 +49,7 @@ export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
           photoUri={state.request?.uri}
           title={t('label.progressTitle')}
           message={t('label.progressMessage')}
-          onCancel={flow.reset}
+          onCancel={flow.retake}
         />
       );
   }

@@ -11,6 +11,7 @@ import { exposeDevHandle } from './devHandle';
 import { browserErrorLog } from './errorLog';
 import { browserFiles } from './files';
 import { loadFonts } from './loadFonts';
+import { browserPhotoStore } from './photoStore';
 import { browserPickers } from './pickers';
 import { installSampleCamera } from './sampleCamera';
 import { browserSecureStorage, browserSystem } from './system';
@@ -33,6 +34,7 @@ export const openRuntime = openOnce(async () => {
     errorLog: browserErrorLog,
     files: browserFiles,
     healthStore: createLocalHealthStore(),
+    photoStore: browserPhotoStore,
     pickers: browserPickers,
     push: createBrowserPush(),
     secureStorage: browserSecureStorage,

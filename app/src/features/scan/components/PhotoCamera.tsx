@@ -16,7 +16,7 @@ import { Viewfinder } from '@/features/camera/components/Viewfinder';
 import { useCamera } from '@/features/camera/useCamera';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
-import { usePhotoCapture } from '../usePhotoCapture';
+import { usePhotoCapture, type PhotosHandler } from '../usePhotoCapture';
 
 interface PhotoCameraProps {
   header: ReactNode;
@@ -24,8 +24,11 @@ interface PhotoCameraProps {
   isCloseUp?: boolean;
   /** Offered beside the gallery when the camera is denied or unavailable. */
   manualAction: ButtonProps;
-  /** Takes ownership of the temporary file. */
-  onPhoto: (uri: string) => unknown;
+  /** How many more photos the scan accepts. */
+  maxPhotoCount?: number;
+  onPhotos: PhotosHandler;
+  /** The photos taken so far. Rendered whether or not the camera is available. */
+  tray?: ReactNode;
   /** Rendered under the viewfinder while the camera is available. */
   children?: ReactNode;
 }
@@ -36,18 +39,21 @@ export function PhotoCamera({
   hint,
   isCloseUp,
   manualAction,
-  onPhoto,
+  maxPhotoCount = 1,
+  onPhotos,
+  tray,
   children,
 }: PhotoCameraProps) {
   const { t } = useTranslation('scan');
   const camera = useCamera();
-  const { takePhoto, pickPhoto } = usePhotoCapture(camera, onPhoto);
+  const { takePhoto, pickPhoto } = usePhotoCapture(camera, maxPhotoCount, onPhotos);
 
   if (camera.status === 'denied' || camera.status === 'unavailable') {
     const galleryAction = { label: t('camera.gallery'), icon: ImageIcon, onPress: pickPhoto };
     return (
       <CameraLayout header={header}>
         <EmptyViewfinder />
+        {tray}
         <CameraNotice status={camera.status} alternatives={[galleryAction, manualAction]} />
       </CameraLayout>
     );
@@ -62,6 +68,7 @@ export function PhotoCamera({
         <CameraHint text={hint} />
       </View>
       <Viewfinder />
+      {tray}
       {children}
       <CameraControls camera={camera} onShutter={takePhoto} onGallery={pickPhoto} />
       <View style={layout.row}>

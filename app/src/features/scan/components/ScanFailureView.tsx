@@ -7,9 +7,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/Button';
 import { Tag } from '@/components/Tag';
+import type { ScanFailure } from '@/db/schema/scan';
 import { CameraHeader } from '@/features/camera/components/CameraHeader';
 import { CameraLayout } from '@/features/camera/components/CameraLayout';
 import { EmptyViewfinder } from '@/features/camera/components/EmptyViewfinder';
@@ -20,18 +22,18 @@ import { useAllowance, useIsPro } from '@/features/subscription/hooks';
 import { getPaywallReason, PAYWALL_REASONS } from '@/features/subscription/paywallReasons';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useResetTime } from '@/features/subscription/useResetTime';
-import type { MealSource } from '../recognizer';
-import type { ScanFailure } from '../session';
-import type { ScanFlow } from '../useScanFlow';
 import { DescriptionQuote } from './DescriptionQuote';
 
+type ScanSource = { kind: 'photo'; uri?: string } | { kind: 'description'; text: string };
+
 interface ScanFailureViewProps {
-  flow: Pick<ScanFlow, 'retry' | 'reset' | 'offerUpgrade'>;
+  flow: Record<'retry' | 'retake' | 'offerUpgrade', () => unknown>;
   failure: ScanFailure;
-  source?: MealSource;
+  source: ScanSource;
   messages: Record<'unrecognized' | 'hint' | 'offline', string>;
   manualAction: ButtonProps;
   otherActions?: ButtonProps[];
+  headerAction?: ReactNode;
 }
 
 /** The server charges only successes. After any other failure, a charge cannot be ruled out. */
@@ -51,12 +53,11 @@ function useFailureNotice({
   const resetTime = useResetTime();
   const isPro = useIsPro();
   const { scans } = useAllowance();
-  const sourceKind = source?.kind ?? 'photo';
   const retryAction = { label: t('common:retry'), icon: RefreshCw, onPress: flow.retry };
   const restartAction = {
-    label: t(`actions.restart.${sourceKind}`),
-    icon: sourceKind === 'photo' ? Camera : Pencil,
-    onPress: flow.reset,
+    label: t(`actions.restart.${source.kind}`),
+    icon: source.kind === 'photo' ? Camera : Pencil,
+    onPress: flow.retake,
   };
   const retryNotice = {
     primaryAction: retryAction,
@@ -120,10 +121,18 @@ function useFailureNotice({
       };
     case 'unreadablePhoto':
       return { ...unrecognizedNotice, message: t('failure.unreadablePhoto') };
+    case 'expiredPhoto':
+      return {
+        ...unrecognizedNotice,
+        icon: Clock,
+        title: t('failure.expired.title'),
+        message: t('failure.expired.message'),
+      };
     case 'rejected':
       return unrecognizedNotice;
     case 'unavailable':
-      if (failure.code === AI_UNUSABLE) return unrecognizedNotice;
+      if (failure.code === AI_UNUSABLE)
+        return buildTransientNotice(t(`failure.unusable.${source.kind}`));
       return buildTransientNotice(
         failure.code === AI_TIMEOUT ? formatFailure({ kind: 'timeout' }) : t('failure.unavailable'),
       );
@@ -132,15 +141,18 @@ function useFailureNotice({
   }
 }
 
-function SourcePreview({ source }: { source?: MealSource }) {
-  if (!source) return <EmptyViewfinder />;
-  return (
-    <Viewfinder isFilled={source.kind === 'description'}>
-      {source.kind === 'photo' ? (
-        <TemporaryPhoto uri={source.uri} />
-      ) : (
+function SourcePreview({ source }: { source: ScanSource }) {
+  if (source.kind === 'description') {
+    return (
+      <Viewfinder isFilled>
         <DescriptionQuote text={source.text} />
-      )}
+      </Viewfinder>
+    );
+  }
+  if (!source.uri) return <EmptyViewfinder />;
+  return (
+    <Viewfinder>
+      <TemporaryPhoto uri={source.uri} />
     </Viewfinder>
   );
 }
@@ -149,10 +161,13 @@ export function ScanFailureView(props: ScanFailureViewProps) {
   const { t } = useTranslation('scan');
   const { scans } = useAllowance();
   const notice = useFailureNotice(props);
-  const photo = props.source?.kind === 'photo' ? props.source : undefined;
+  const photoUri = props.source.kind === 'photo' && props.source.uri;
 
   return (
-    <CameraLayout background={photo && <BlurredPhoto uri={photo.uri} />} header={<CameraHeader />}>
+    <CameraLayout
+      background={!!photoUri && <BlurredPhoto uri={photoUri} />}
+      header={<CameraHeader action={props.headerAction} />}
+    >
       <SourcePreview source={props.source} />
       <NoticeCard {...notice}>
         {scans.limit !== null && isUncharged(props.failure) && (

@@ -10,7 +10,7 @@ import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import type { MealFix } from './useMealFix';
 
 export function FixSheet({ fix }: { fix: MealFix }) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'scan']);
   const formatFailure = useFailureMessage();
   const isPro = useIsPro();
   const { failure, submit } = fix;
@@ -21,6 +21,8 @@ export function FixSheet({ fix }: { fix: MealFix }) {
   function getErrorMessage() {
     if (!failure) return undefined;
     if (failure.kind === 'unchanged') return t(isPro ? 'fix.unchanged' : 'fix.unchangedFree');
+    if (failure.kind === 'expiredPhoto') return t('scan:failure.expired.message');
+    if (failure.kind === 'unreadablePhoto') return t('scan:failure.unreadablePhoto');
     const isModelFailure = failure.kind === 'rejected' || failure.kind === 'unavailable';
     return isModelFailure ? t('fix.failed') : formatFailure(failure);
   }

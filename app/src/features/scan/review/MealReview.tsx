@@ -1,10 +1,9 @@
-import type { ScanReply } from '@mesura/core/contract/scan';
-import type { Placement } from '@mesura/core/diary/entry';
 import { getSuggestions } from '@mesura/core/review/corrections';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
-import type { MealRequest } from '../recognizer';
+import { IncompleteBanner } from '../components/IncompleteBanner';
+import type { ScanDraft } from '../drafts/draft';
+import { useDraftActions } from '../drafts/hooks';
 import { FixChangesCard } from './FixChangesCard';
 import { ItemCard } from './ItemCard';
 import { MealActions } from './MealActions';
@@ -19,18 +18,11 @@ import { TotalsCard } from './TotalsCard';
 import { useCorrections } from './useCorrections';
 import { useMealReview } from './useMealReview';
 
-interface MealReviewProps {
-  request: MealRequest;
-  reply: ScanReply;
-  initialPlacement: Placement;
-  onRestart: () => void;
-}
-
-export function MealReview({ request, reply, initialPlacement, onRestart }: MealReviewProps) {
-  const editor = useMealReview(request, reply, initialPlacement);
+export function MealReview({ draft }: { draft: ScanDraft }) {
+  const editor = useMealReview(draft);
   const { review, summary, applyEdit, placement } = editor;
   const corrections = useCorrections(review.items);
-  const confirmDiscard = useConfirmDiscard('meal');
+  const { retake } = useDraftActions(draft);
   const layoutRef = useRef<ReviewLayoutHandle>(null);
   const fixChangesRef = useRef<View>(null);
   const itemViews = useRef(new Map<string, View | null>());
@@ -38,10 +30,6 @@ export function MealReview({ request, reply, initialPlacement, onRestart }: Meal
   useEffect(() => {
     if (fixChangesRef.current) layoutRef.current?.scrollToView(fixChangesRef.current);
   }, [review.lastFix]);
-
-  async function restart() {
-    if (await confirmDiscard()) onRestart();
-  }
 
   function scrollToItem(id: string) {
     const view = itemViews.current.get(id);
@@ -51,12 +39,13 @@ export function MealReview({ request, reply, initialPlacement, onRestart }: Meal
   return (
     <ReviewLayout
       ref={layoutRef}
-      source={request}
+      source={draft}
       summary={summary}
-      onRestart={restart}
-      footer={<ReviewFooter editor={editor} request={request} />}
+      onRestart={retake}
+      footer={<ReviewFooter editor={editor} draft={draft} />}
     >
       <MealHeading editor={editor} onShowItem={scrollToItem} />
+      <IncompleteBanner draft={draft} />
       {review.lastFix && (
         <View ref={fixChangesRef}>
           <FixChangesCard changes={review.lastFix.changes} onEdit={applyEdit} />

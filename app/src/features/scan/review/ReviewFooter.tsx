@@ -5,16 +5,16 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
-import type { MealRequest } from '../recognizer';
+import type { ScanDraft } from '../drafts/draft';
 import { FixSheet } from './FixSheet';
 import { ScaleQuestion } from './ScaleQuestion';
 import { useMealFix } from './useMealFix';
 import type { ReviewEditor } from './useMealReview';
 
-export function ReviewFooter({ editor, request }: { editor: ReviewEditor; request: MealRequest }) {
+export function ReviewFooter({ editor, draft }: { editor: ReviewEditor; draft: ScanDraft }) {
   const { t } = useTranslation('review');
   const format = useFormat();
-  const fix = useMealFix(request, editor);
+  const fix = useMealFix(draft);
   const { placement, save, summary } = editor;
 
   return (

@@ -16,7 +16,7 @@ import { nativeDriver, useAnimatedValue, useReducedMotion } from '@/styles/motio
 import { makeStyles, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { DescriptionQuote } from '../components/DescriptionQuote';
-import type { MealSource } from '../recognizer';
+import type { ScanDraft } from '../drafts/draft';
 import { formatKcalRange } from './formatKcalRange';
 
 const HEADER_HEIGHT = 56;
@@ -30,7 +30,7 @@ export interface ReviewLayoutHandle {
 
 interface ReviewLayoutProps {
   ref: Ref<ReviewLayoutHandle>;
-  source: MealSource;
+  source: ScanDraft;
   summary: ReviewSummary;
   onRestart: () => unknown;
   footer: ReactNode;
@@ -53,6 +53,7 @@ export function ReviewLayout({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const sheetRef = useRef<View>(null);
+  const [photoUri] = source.photoUris;
   const scrollY = useAnimatedValue(0);
 
   const revealHeight = clamp(
@@ -84,16 +85,16 @@ export function ReviewLayout({
   return (
     <View style={styles.page}>
       <View style={[styles.background, { height: photoHeight }]}>
-        {source.kind === 'photo' && (
+        {!!photoUri && (
           <>
-            <TemporaryPhoto uri={source.uri} />
+            <TemporaryPhoto uri={photoUri} />
             <LinearGradient
               colors={[colors.scrim, 'transparent']}
               locations={[0, 0.35]}
               style={layout.cover}
             />
             <Animated.View style={[layout.cover, compactStyle]}>
-              <BlurredPhoto uri={source.uri} />
+              <BlurredPhoto uri={photoUri} />
             </Animated.View>
           </>
         )}

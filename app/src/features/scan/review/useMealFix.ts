@@ -1,47 +1,38 @@
-import type { ScanFix } from '@mesura/core/contract/scan';
-import { hasChanges } from '@mesura/core/recognition/buildFixReply';
-import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiFailure } from '@/api/failure';
+import type { ScanFailure } from '@/db/schema/scan';
 import { usePaywallRetry } from '@/features/subscription/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
-import type { MealRequest } from '../recognizer';
-import type { ReviewEditor } from './useMealReview';
+import type { ScanDraft } from '../drafts/draft';
 
 export type MealFix = ReturnType<typeof useMealFix>;
 
 /** The state of the fix sheet. Closing it aborts the request and keeps the typed words. */
-export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEditor) {
+export function useMealFix(draft: ScanDraft) {
   const { t } = useTranslation('review');
-  const { newId, scan } = useRuntime();
+  const { drafts } = useRuntime().scan;
   const { sendWithPaywall } = usePaywallRetry('scan');
   const [isOpen, setOpen] = useState(false);
   const [words, setWords] = useState('');
-  const [failure, setFailure] = useState<ApiFailure | { kind: 'unchanged' }>();
-  const [appliedCount, setAppliedCount] = useState(0);
+  const [failure, setFailure] = useState<ScanFailure | { kind: 'unchanged' }>();
   const abortController = useRef<AbortController>(undefined);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  async function requestFix(fix: ScanFix) {
+  async function requestFix() {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    const fixRequest = { ...request, fix };
-    return sendWithPaywall(() => scan.recognizeMeal(fixRequest, signal));
+    return sendWithPaywall(() => drafts.fix(draft.id, words.trim(), signal));
   }
 
   const submit = useAction(async () => {
     setFailure(undefined);
-    const fix = buildFixRequest(review, words.trim());
-    const result = await requestFix(fix);
+    const result = await requestFix();
     if (!result.ok) {
       if (result.failure.kind !== 'cancelled') setFailure(result.failure);
       return;
     }
-    if (!hasChanges(result.value, fix)) return setFailure({ kind: 'unchanged' });
-    applyEdit(applyFix(result.value, newId));
-    setAppliedCount(appliedCount + 1);
+    if (!result.value.isChanged) return setFailure({ kind: 'unchanged' });
     setWords('');
     setOpen(false);
   }, t('fix.failed'));
@@ -59,7 +50,7 @@ export function useMealFix(request: MealRequest, { review, applyEdit }: ReviewEd
     words,
     setWords,
     failure,
-    appliedCount,
+    appliedCount: draft.fixCount,
     submit,
   };
 }

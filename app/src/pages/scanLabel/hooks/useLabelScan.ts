@@ -1,7 +1,9 @@
 import { LABEL_ERROR_CODES } from '@mesura/core/contract/label';
-import { useEffect } from 'react';
-import type { ScanFailure } from '@/features/scan/session';
-import { useScanFlow } from '@/features/scan/useScanFlow';
+import { useEffect, useState } from 'react';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
+import type { ScanFailure } from '@/db/schema/scan';
+import { usePaywallRetry } from '@/features/subscription/hooks';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import type { PageProps } from '@/navigation/params';
 import { returnResult } from '@/navigation/routeResults';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -18,8 +20,12 @@ export function getLabelErrorCode(failure: ScanFailure) {
 export function useLabelScan(route: PageProps<'ScanLabel'>['route']) {
   const { createLabelSession } = useRuntime().barcodes;
   const navigation = useNavigator();
-  const flow = useScanFlow(createLabelSession);
-  const label = flow.state.stage === 'review' ? flow.state.reply : null;
+  const { retryAfterPaywall } = usePaywallRetry('scan');
+  const [session] = useState(createLabelSession);
+  const state = useScreenStore(session.store);
+  const label = state.stage === 'review' ? state.reply : null;
+  useDoubleTapGuard(state.stage);
+  useEffect(() => session.reset, [session]);
 
   useEffect(() => {
     if (!label) return;
@@ -27,5 +33,16 @@ export function useLabelScan(route: PageProps<'ScanLabel'>['route']) {
     navigation.pop();
   }, [label, navigation, route]);
 
-  return flow;
+  async function offerUpgrade() {
+    const latestState = session.store.getState();
+    if (latestState.stage === 'failed') await retryAfterPaywall(latestState.failure, session.retry);
+  }
+
+  return {
+    state,
+    submitPhoto: (sourceUri: string) => session.scanPhoto(sourceUri).then(offerUpgrade),
+    retry: () => session.retry().then(offerUpgrade),
+    retake: session.reset,
+    offerUpgrade,
+  };
 }

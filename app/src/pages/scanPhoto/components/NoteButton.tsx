@@ -4,31 +4,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
-import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { layout } from '@/styles/layout';
-import { makeStyles } from '@/styles/theme';
-import { radius, size, space } from '@/styles/tokens';
+import { CameraOption } from './CameraOption';
 
 export function NoteButton({ note, onChange }: { note: string; onChange: (note: string) => void }) {
   const { t } = useTranslation(['scan', 'common']);
-  const styles = useStyles();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const closeSheet = () => setSheetOpen(false);
-  const trimmedNote = note.trim();
-  useLeaveGuard(trimmedNote !== '');
 
   return (
     <>
-      <Touchable onPress={() => setSheetOpen(true)} style={[layout.row, styles.button]}>
-        <Icon icon={PencilLine} size={18} color="white" />
-        <Text weight="semibold" color="white" numberOfLines={1} style={layout.shrink}>
-          {trimmedNote || t('note.add')}
-        </Text>
-      </Touchable>
+      <CameraOption
+        icon={PencilLine}
+        label={note.trim() || t('note.add')}
+        onPress={() => setSheetOpen(true)}
+      />
       <Sheet
         visible={isSheetOpen}
         title={t('note.add')}
@@ -49,14 +39,3 @@ export function NoteButton({ note, onChange }: { note: string; onChange: (note: 
     </>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  button: {
-    maxWidth: '90%',
-    minHeight: size.touch,
-    marginBottom: space.sm,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.photoScrim,
-  },
-}));

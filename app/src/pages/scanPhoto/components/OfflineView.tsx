@@ -1,4 +1,5 @@
 import type { Placement } from '@mesura/core/diary/entry';
+import Camera from 'lucide-react-native/icons/camera';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { CameraLayout } from '@/features/camera/components/CameraLayout';
@@ -7,7 +8,7 @@ import { NoticeCard } from '@/features/camera/components/NoticeCard';
 import { useFallbackActions } from '@/features/scan/useFallbackActions';
 import { MealScanHeader } from './MealScanHeader';
 
-export function OfflineView({ placement }: { placement: Placement }) {
+export function OfflineView({ placement, onDefer }: { placement: Placement; onDefer: () => void }) {
   const { t } = useTranslation(['scan', 'common']);
   const { manualAction, searchAction } = useFallbackActions(placement);
   return (
@@ -17,8 +18,8 @@ export function OfflineView({ placement }: { placement: Placement }) {
         icon={WifiOff}
         title={t('common:failures.offline')}
         message={t('failure.offline')}
-        primaryAction={manualAction}
-        secondaryActions={[searchAction]}
+        primaryAction={{ label: t('actions.takeNow'), icon: Camera, onPress: onDefer }}
+        secondaryActions={[manualAction, searchAction]}
       />
     </CameraLayout>
   );

@@ -1,7 +1,7 @@
 import { findEatenAt } from '@mesura/core/diary/eatenAt';
+import type { Placement } from '@mesura/core/diary/entry';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import { sum } from '@mesura/core/numbers';
-import type { Slot } from '@mesura/core/nutrition';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +18,7 @@ import { useNavigator } from '@/navigation/useNavigator';
 import { useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
+import { SlotDrafts } from './Drafts';
 
 function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
   const { t } = useTranslation(['today', 'addFood']);
@@ -63,7 +64,7 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
   );
 }
 
-export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
+export function SlotSection({ date, slot, rows }: Placement & { rows: DiaryRow[] }) {
   const { t } = useTranslation(['common', 'addFood']);
   const navigation = useNavigator();
   return (
@@ -87,6 +88,7 @@ export function SlotSection({ slot, rows }: { slot: Slot; rows: DiaryRow[] }) {
       {rows.map((row) => (
         <EntryRow key={row.id} row={row} showKcal={rows.length > 1} />
       ))}
+      <SlotDrafts date={date} slot={slot} />
     </View>
   );
 }

@@ -1,0 +1,34 @@
+import { HOUR_MS } from '@mesura/core/days';
+import { FREE_RETRIES } from '@mesura/core/limits';
+import type { scanDrafts, ScanFailure } from '@/db/schema/scan';
+
+const PHOTO_LIFETIME_MS = 48 * HOUR_MS;
+const CONNECTION_FAILURES: ScanFailure['kind'][] = ['offline', 'unreachable', 'timeout'];
+
+export type StoredDraft = typeof scanDrafts.$inferSelect;
+
+export interface ScanDraft extends StoredDraft {
+  /** In the order of `photoIds`, which an item's `point.photo` indexes. */
+  photoUris: string[];
+}
+
+export const getPhotoExpiry = ({ createdAt }: StoredDraft) => createdAt + PHOTO_LIFETIME_MS;
+
+export const hasFoods = ({ review }: StoredDraft) => review.items.length > 0;
+
+/** The state of `draft` once its request has ended, with or without a `failure`. */
+export const getSettledState = (draft: StoredDraft, failure: ScanFailure | null) =>
+  ({ status: hasFoods(draft) ? 'ready' : 'failed', failure }) as const;
+
+/** An added photo is scanned as a fix, which keeps the edits. */
+export const wouldRetryLoseEdits = (draft: StoredDraft) =>
+  draft.isEdited && draft.addedPhotoCount === 0;
+
+export const isRetryFree = ({ deliveryCount }: StoredDraft) => deliveryCount <= FREE_RETRIES;
+
+/** An automatic retry never loses an edit or exceeds the free retries. */
+export const isWaitingToResume = (draft: StoredDraft) =>
+  draft.failure !== null &&
+  CONNECTION_FAILURES.includes(draft.failure.kind) &&
+  isRetryFree(draft) &&
+  !wouldRetryLoseEdits(draft);

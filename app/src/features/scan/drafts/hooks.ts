@@ -1,0 +1,92 @@
+import { MAX_SCAN_PHOTOS } from '@mesura/core/recognition/limits';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/shallow';
+import { showToast } from '@/components/Toast';
+import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
+import { useScreenStore } from '@/hooks/screenVisibility';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
+import { useNavigator } from '@/navigation/useNavigator';
+import { useRuntime } from '@/runtime/context';
+import { hasFoods, wouldRetryLoseEdits, type ScanDraft } from './draft';
+
+export const useDraft = (id: string | undefined) =>
+  useScreenStore(useRuntime().scan.drafts.store, ({ drafts }) =>
+    drafts.find((draft) => draft.id === id),
+  );
+
+/** Selects ids, so that the caller does not render again for each streamed food. */
+export const useDraftIds = (isIncluded: (draft: ScanDraft) => boolean) =>
+  useScreenStore(
+    useRuntime().scan.drafts.store,
+    useShallow(({ drafts }) => drafts.filter(isIncluded).map(({ id }) => id)),
+  );
+
+/** Returns a function that starts a draft's scan and replaces the current page with its progress. */
+export function useSubmitDraft() {
+  const { t } = useTranslation('scan');
+  const { network, scan } = useRuntime();
+  const navigation = useNavigator();
+
+  return function submitDraft(id: string) {
+    void scan.drafts.runScan(id);
+    // The page can close while the photos are being stored.
+    if (!navigation.isFocused()) return;
+    if (network.isOnline()) return navigation.replace('ScanDraft', { id });
+    showToast(t('draft.savedForLater'));
+    navigation.popTo('Tabs', { screen: 'Today' });
+  };
+}
+
+export function useDraftActions(draft: ScanDraft) {
+  const { t } = useTranslation(['scan', 'common']);
+  const { drafts } = useRuntime().scan;
+  const navigation = useNavigator();
+  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard('meal');
+  const requireAiConsent = useRequireAiConsent();
+
+  const confirmRescan = () =>
+    confirm({
+      title: t('incomplete.confirmTitle'),
+      message: t('incomplete.confirmMessage'),
+      confirmLabel: t('incomplete.confirm'),
+      cancelLabel: t('common:discard.cancel'),
+    });
+
+  async function retry() {
+    if (wouldRetryLoseEdits(draft) && !(await confirmRescan())) return;
+    if (await requireAiConsent()) await drafts.runScan(draft.id);
+  }
+
+  const retake = useAction(async () => {
+    if (hasFoods(draft) && !(await confirmDiscard())) return;
+    await drafts.discard(draft.id);
+    navigation.replace(draft.kind === 'photo' ? 'ScanPhoto' : 'DescribeMeal', {
+      ...draft.placement,
+      text: draft.text,
+    });
+  });
+
+  const discard = useAction(async () => {
+    if (!(await confirmDiscard())) return;
+    await drafts.discard(draft.id);
+    navigation.popTo('Tabs', { screen: 'Today' });
+  });
+
+  return { retry, retake: retake.run, discard: discard.run };
+}
+
+/** `start` opens the camera for another photo of the draft's meal. */
+export function useAddPhoto({ id, photoUris, status }: ScanDraft) {
+  const { t } = useTranslation('scan');
+  const navigation = useNavigator();
+  return {
+    isAvailable: status === 'ready' && photoUris.length > 0,
+    start() {
+      if (photoUris.length < MAX_SCAN_PHOTOS) navigation.navigate('AddScanPhoto', { id });
+      else showToast(t('photos.limit', { max: MAX_SCAN_PHOTOS }));
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import type { ScanItem, ScanReply, StreamedItem } from '@mesura/core/contract/scan';
+import { ADDED_PHOTOS_WORDS } from '@mesura/core/recognition/addedPhotos';
+import { hasChanges } from '@mesura/core/recognition/buildFixReply';
+import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
+import { createReview } from '@mesura/core/review/review';
+import { getSettledState, type ScanDraft } from './draft';
+import type { DraftRepository } from './repository';
+import { requestMeal, type RequestDeps, type ScanResult } from './requestMeal';
+
+export type DraftRunner = ReturnType<typeof createDraftRunner>;
+
+/** Ids come from the index, so that a food keeps its id from its `item` event to the reply. */
+function createIndexedReview(reply: ScanReply) {
+  let index = 0;
+  return createReview(reply, () => `scanned-${index++}`);
+}
+
+/** Sends a draft's requests and stores their results. A scan outlives the page that started it. */
+export function createDraftRunner(deps: RequestDeps, { findDraft, updateDraft }: DraftRepository) {
+  const controllersById = new Map<string, AbortController>();
+
+  async function streamMeal(draft: ScanDraft, signal: AbortSignal) {
+    const items: ScanItem[] = [];
+    const deliveryCount = draft.deliveryCount + 1;
+    const buildReviewState = (reply: ScanReply) => ({
+      review: createIndexedReview(reply),
+      isEdited: false,
+    });
+
+    function storeItem({ index, item }: StreamedItem) {
+      items[index] = item;
+      // The foods of an earlier attempt stay until this one has delivered more.
+      const isAhead = items.length > draft.review.items.length;
+      void updateDraft(draft.id, {
+        deliveryCount,
+        isIncomplete: true,
+        ...(isAhead && buildReviewState({ items })),
+      });
+    }
+
+    const result = await requestMeal(deps, draft, { signal, onItem: storeItem });
+    if (!result.ok) return { failure: result.failure };
+    return { ...buildReviewState(result.value), isIncomplete: false, failure: null };
+  }
+
+  /** On success, `value` holds the draft's changes, or null if the words changed nothing. */
+  async function requestFix(
+    draft: ScanDraft,
+    words: string,
+    signal: AbortSignal,
+  ): Promise<ScanResult<Partial<ScanDraft> | null>> {
+    const fix = buildFixRequest(draft.review, words);
+    const result = await requestMeal(deps, draft, { signal, fix });
+    if (!result.ok) return result;
+    if (!hasChanges(result.value, fix)) return { ok: true, value: null };
+    const review = applyFix(result.value, deps.newId)(draft.review);
+    return { ok: true, value: { review, isEdited: true, fixCount: draft.fixCount + 1 } };
+  }
+
+  async function scanAddedPhotos(draft: ScanDraft, signal: AbortSignal) {
+    const result = await requestFix(draft, ADDED_PHOTOS_WORDS, signal);
+    if (!result.ok) return { failure: result.failure };
+    return { ...result.value, addedPhotoCount: 0, isIncomplete: false, failure: null };
+  }
+
+  return {
+    /** Does nothing if the draft's scan is already running. Never rejects. */
+    async runScan(id: string) {
+      const draft = findDraft(id);
+      if (!draft || controllersById.has(id)) return;
+      const controller = new AbortController();
+      controllersById.set(id, controller);
+      await updateDraft(id, { status: 'scanning', failure: null });
+
+      const sendScan = draft.addedPhotoCount > 0 ? scanAddedPhotos : streamMeal;
+      const changes = await sendScan(draft, controller.signal);
+      controllersById.delete(id);
+      const scanned = { ...draft, ...findDraft(id), ...changes };
+      await updateDraft(id, { ...changes, ...getSettledState(scanned, changes.failure) });
+    },
+
+    async fixMeal(
+      draft: ScanDraft,
+      words: string,
+      signal: AbortSignal,
+    ): Promise<ScanResult<{ isChanged: boolean }>> {
+      const result = await requestFix(draft, words, signal);
+      if (!result.ok) return result;
+      if (result.value) await updateDraft(draft.id, result.value);
+      return { ok: true, value: { isChanged: result.value !== null } };
+    },
+
+    abortRemovedScans() {
+      for (const [id, controller] of controllersById) if (!findDraft(id)) controller.abort();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
+import { useDraft } from '@/features/scan/drafts/hooks';
+import { MealReview } from '@/features/scan/review/MealReview';
+import { ScanProgress } from '@/features/scan/review/ScanProgress';
+import type { PageProps } from '@/navigation/params';
+import { DraftFailure } from './components/DraftFailure';
+import { useUpgradeOffer } from './hooks/useUpgradeOffer';
+
+/** An unsaved scan. Leaving the page neither stops nor discards it. */
+export function ScanDraftPage({ navigation, route }: PageProps<'ScanDraft'>) {
+  const storedDraft = useDraft(route.params.id);
+  // A saved or discarded draft stays on screen during the closing transition.
+  const [draft, setDraft] = useState(storedDraft);
+  if (storedDraft && storedDraft !== draft) setDraft(storedDraft);
+  const isRemoved = !storedDraft;
+  const offerUpgrade = useUpgradeOffer(route.params.id);
+  useDoubleTapGuard(draft?.status);
+
+  // Logging the meal by hand, on a page above this one, removes the draft.
+  useEffect(
+    () => (isRemoved ? navigation.addListener('focus', () => navigation.goBack()) : undefined),
+    [isRemoved, navigation],
+  );
+
+  if (!draft) return null;
+  if (draft.status === 'ready') return <MealReview draft={draft} />;
+  if (draft.failure)
+    return <DraftFailure draft={draft} failure={draft.failure} onUpgrade={offerUpgrade} />;
+  return <ScanProgress draft={draft} />;
+}
