@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScanFailure } from '@/db/schema/scan';
 import { usePaywallRetry } from '@/features/subscription/hooks';
+import { useFailureState } from '@/features/subscription/useFailureState';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 import type { ScanDraft } from '../drafts/draft';
@@ -15,7 +16,7 @@ export function useMealFix(draft: ScanDraft) {
   const { sendWithPaywall } = usePaywallRetry('scan');
   const [isOpen, setOpen] = useState(false);
   const [words, setWords] = useState('');
-  const [failure, setFailure] = useState<ScanFailure | { kind: 'unchanged' }>();
+  const [failure, setFailure] = useFailureState<ScanFailure | { kind: 'unchanged' }>();
   const abortController = useRef<AbortController>(undefined);
   useEffect(() => () => abortController.current?.abort(), []);
 
@@ -26,7 +27,7 @@ export function useMealFix(draft: ScanDraft) {
   }
 
   const submit = useAction(async () => {
-    setFailure(undefined);
+    setFailure(null);
     const result = await requestFix();
     if (!result.ok) {
       if (result.failure.kind !== 'cancelled') setFailure(result.failure);
@@ -39,7 +40,7 @@ export function useMealFix(draft: ScanDraft) {
 
   function close() {
     abortController.current?.abort();
-    setFailure(undefined);
+    setFailure(null);
     setOpen(false);
   }
 
