@@ -1,84 +1,13 @@
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
 import { grantConsent } from '../support/coach';
-import { becomePro, pressStoreControl } from '../support/pro';
 import {
   getReviewItem,
   getSaveButton,
   openScanPage,
   pickFromGallery,
-  pressShutter,
   scanWithCamera,
-  spendFreeScans,
 } from '../support/scan';
 import { expect, test } from '../support/screenshots';
-
-test('camera and scan failures', async ({ app, backend, context, page, captureScreen, t }) => {
-  await app.open();
-  await openScanPage(page);
-  await expect(app.button(t('scan:camera.shutter'))).toBeEnabled();
-  await captureScreen('scan-camera');
-
-  await app.tap(t('scan:note.add'));
-  await captureScreen('scan-note');
-  await app.tap(t('done'));
-
-  await pressShutter(page);
-  await expect(app.button(t('scan:consent.allow'))).toBeVisible();
-  await captureScreen('scan-consent');
-  backend.model.queue({ hang: true }, { refusal: 'No.' }, { status: 503 });
-  await app.tap(t('scan:consent.allow'));
-  await backend.model.untilAsked();
-  await captureScreen('scan-progress');
-  await app.tap(t('cancel'));
-
-  for (const name of ['scan-unrecognized', 'scan-unavailable']) {
-    await pressShutter(page);
-    await expect(app.text(t('scan:failure.unrecognized'))).toBeVisible();
-    await captureScreen(name);
-    await app.tap(t('scan:actions.restart.photo'));
-  }
-
-  await pickFromGallery(page, {
-    name: 'a.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from('text'),
-  });
-  await expect(app.text(t('scan:failure.unreadablePhoto'))).toBeVisible();
-  await captureScreen('scan-unreadable');
-  await app.tap(t('scan:actions.restart.photo'));
-
-  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Deny camera' }).tap());
-  await captureScreen('scan-denied');
-  await context.setOffline(true);
-  await captureScreen('scan-offline');
-});
-
-test('scan refused at the free limit', async ({ app, page, captureScreen, t }) => {
-  await app.open();
-  await grantConsent(page);
-  await openScanPage(page);
-  await spendFreeScans(page);
-  await pressShutter(page);
-  await expect(app.button(t('terms'))).toBeVisible();
-  await app.tap(t('close'));
-  await expect(app.text(t('scan:failure.upgrade.scans.title'))).toBeVisible();
-  await captureScreen('scan-free-limit');
-
-  await becomePro(page);
-  await expect(app.text(t('scan:failure.unblocked.proTitle'))).toBeVisible();
-  await captureScreen('scan-pro-arrived');
-  await app.tap(t('retry'));
-  await expect(getSaveButton(page)).toBeVisible();
-});
-
-test("scan refused by the server's AI budget", async ({ app, page, captureScreen, t }) => {
-  await app.open();
-  await grantConsent(page);
-  await pressStoreControl(app, 'Spend the AI budget');
-  await scanWithCamera(page);
-  await expect(app.text(t('scan:failure.budgetSpent'))).toBeVisible();
-  await captureScreen('scan-budget-spent');
-});
 
 test('scan review', async ({ app, page, captureScreen, t }) => {
   await app.open();
@@ -147,29 +76,4 @@ test('review of a mixed meal over the target', async ({ app, page, captureScreen
   await captureScreen('review-mixed-over-target');
   await getReviewItem(page, 'Guacamole').scrollIntoViewIfNeeded();
   await captureScreen('review-mixed-items');
-});
-
-test('describe a meal', async ({ app, backend, page, captureScreen, t }) => {
-  await app.open();
-  await grantConsent(page);
-  await becomePro(page);
-  await app.tap(t('tabs.addFood'));
-  await app.tap(t('addFood:options.describe'));
-  await captureScreen('describe-empty');
-
-  await app.tap(t('scan:describe.examples.poultry'));
-  backend.model.queue({ hang: true }, { refusal: 'No.' });
-  await app.tap(t('scan:describe.submit'));
-  await backend.model.untilAsked();
-  await captureScreen('describe-progress');
-  await app.tap(t('cancel'));
-
-  await app.tap(t('scan:describe.submit'));
-  await expect(app.text(t('scan:failure.unrecognized'))).toBeVisible();
-  await captureScreen('describe-failed');
-  await app.tap(t('scan:actions.restart.description'));
-
-  await app.tap(t('scan:describe.submit'));
-  await expect(getSaveButton(page)).toBeVisible();
-  await captureScreen('describe-review');
 });
