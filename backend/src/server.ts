@@ -9,6 +9,7 @@ import { serveAllowance } from './allowance';
 import { serveAuth } from './auth';
 import { createCodeHasher } from './auth/codeHasher';
 import { createIdentifierHasher } from './auth/identifierHasher';
+import { serveCheckIn } from './checkIn';
 import { serveCoach } from './coach';
 import type { Context, ServerDeps } from './context';
 import { schedulePurge } from './db/purge';
@@ -35,6 +36,7 @@ const features = [
   serveAuth,
   serveAllowance,
   serveCoach,
+  serveCheckIn,
   serveIdeas,
   serveLabel,
   serveLegal,

@@ -47,3 +47,28 @@ export function editTarget(targets: Nutrients, name: TargetName, value: number):
   if (name === 'carbsG') return { ...edited, kcal: kcalFromMacros(edited) };
   return rebalanceCarbs(edited);
 }
+
+export interface TargetEdits {
+  /** The user set the calories, so no target is recomputed. */
+  targetsEdited: boolean;
+  /** The user set protein or fat, and the calories still follow the goal. */
+  macrosEdited: boolean;
+}
+
+export const NO_TARGET_EDITS: TargetEdits = { targetsEdited: false, macrosEdited: false };
+
+/** Returns `edits` after the user has changed the targets from `previous` to `edited`. */
+export const recordTargetEdit = (
+  edits: TargetEdits,
+  previous: Nutrients,
+  edited: Nutrients,
+): TargetEdits => ({
+  targetsEdited: edits.targetsEdited || edited.kcal !== previous.kcal,
+  macrosEdited: edits.macrosEdited || edited.kcal === previous.kcal,
+});
+
+/** Returns `computed`, except for the parts of `current` that the user has edited. */
+export function applyTargetEdits(computed: Nutrients, current: Nutrients, edits: TargetEdits) {
+  if (edits.targetsEdited) return current;
+  return edits.macrosEdited ? editTarget(current, 'kcal', computed.kcal) : computed;
+}

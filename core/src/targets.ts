@@ -24,6 +24,8 @@ export interface Person {
   heightCm: number;
   weightKg: number;
   activity: ActivityLevel;
+  /** The measured expenditure minus the formula's, from the last accepted check-in. */
+  expenditureOffsetKcal?: number;
 }
 
 /** Mifflin, St Jeor et al., American Journal of Clinical Nutrition 51(2), 1990. */
@@ -32,6 +34,9 @@ export const restingKcal = ({ sex, ageYears, heightCm, weightKg }: Person) =>
 
 export const maintenanceKcal = (person: Person) =>
   restingKcal(person) * ACTIVITY_FACTOR[person.activity];
+
+const computeExpenditureKcal = (person: Person) =>
+  maintenanceKcal(person) + (person.expenditureOffsetKcal ?? 0);
 
 export function targetsForKcal(wantedKcal: number, weightKg: number): Nutrients {
   const kcal = Math.round(clamp(wantedKcal, KCAL_TARGET_RANGE));
@@ -47,18 +52,20 @@ export function targetsForKcal(wantedKcal: number, weightKg: number): Nutrients 
 }
 
 export const targetsFor = (person: Person): Nutrients =>
-  targetsForKcal(maintenanceKcal(person) * GOAL_FACTOR[person.goal], person.weightKg);
+  targetsForKcal(computeExpenditureKcal(person) * GOAL_FACTOR[person.goal], person.weightKg);
 
 /** The steps from resting energy to the kcal target, rounded so that they add up exactly. */
 export function computeTargetBreakdown(person: Person) {
   const resting = Math.round(restingKcal(person));
   const maintenance = Math.round(maintenanceKcal(person));
-  const unclampedTarget = Math.round(maintenanceKcal(person) * GOAL_FACTOR[person.goal]);
+  const expenditure = Math.round(computeExpenditureKcal(person));
+  const unclampedTarget = Math.round(computeExpenditureKcal(person) * GOAL_FACTOR[person.goal]);
   return {
     restingKcal: resting,
     activityKcal: maintenance - resting,
-    maintenanceKcal: maintenance,
-    goalKcal: unclampedTarget - maintenance,
+    offsetKcal: expenditure - maintenance,
+    maintenanceKcal: expenditure,
+    goalKcal: unclampedTarget - expenditure,
     clampKcal: targetsFor(person).kcal - unclampedTarget,
   };
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { AiFeature } from '@mesura/backend/ai/features';
 import { ModelError, type Ask } from '@mesura/backend/ai/model';
 import { readTextReply } from '@mesura/backend/ai/readReply';
+import { generateFocus } from '@mesura/backend/checkIn/index';
 import { parseModelReply } from '@mesura/backend/coach/modelReply';
 import { buildMessageRequest, buildReviewRequest } from '@mesura/backend/coach/prompts';
 import { generateIdeas } from '@mesura/backend/ideas/index';
@@ -11,6 +12,7 @@ import { buildLabelRequest } from '@mesura/backend/label/prompt';
 import { parseNotifications } from '@mesura/backend/notifications/index';
 import { buildNotificationsRequest } from '@mesura/backend/notifications/prompt';
 import { recognizeMeal } from '@mesura/backend/scan/recognizeMeal';
+import { checkInFocus } from '@mesura/core/contract/checkIn';
 import { coachMessage, coachReview } from '@mesura/core/contract/coach';
 import { mealIdeas } from '@mesura/core/contract/ideas';
 import { generateNotifications } from '@mesura/core/contract/notifications';
@@ -49,6 +51,17 @@ export const featureChecks: Record<AiFeature, (ask: Ask) => Promise<unknown>> = 
     const day = { date: '2027-01-06', targetKcal: target.kcal, eaten, fastedHours: 16, weight: 80 };
     const input = coachReview.input.parse({ summary, recentDays: [day] });
     return readTextReply(await ask(buildReviewRequest(input, language)));
+  },
+
+  checkIn(ask) {
+    const meals = [
+      { slot: 'breakfast', kcal: 450, proteinG: 14 },
+      { slot: 'lunch', kcal: 850, proteinG: 56 },
+      { slot: 'dinner', kcal: 840, proteinG: 60 },
+    ];
+    const averages = { fullDayCount: 6, eaten: { kcal: 2140, proteinG: 130 }, target, meals };
+    const input = { goal: 'fat_loss', averages, fastDayCount: 5, weightChange: -0.4 };
+    return generateFocus(ask, checkInFocus.input.parse(input), language);
   },
 
   ideas(ask) {

@@ -40,6 +40,18 @@ const AI_INPUTS = {
     turns: [{ role: 'user', text: 'Hello' }],
   },
   'POST /coach/review': COACH_CONTEXT,
+  'POST /coach/check-in': {
+    goal: 'fat_loss',
+    averages: {
+      fullDayCount: 6,
+      eaten: { kcal: 2140, proteinG: 141 },
+      target: { kcal: 2226, proteinG: 153 },
+      meals: [{ slot: 'breakfast', kcal: 900, proteinG: 14 }],
+    },
+    fastDayCount: 5,
+    weightChange: -0.4,
+    restrictions: { diet: 'vegetarian', allergens: ['peanut'], avoidedFoods: ['kiwi'] },
+  },
   'POST /ideas': {
     pantry: [{ name: 'Eggs', quantity: '6' }, 'Rice', 'Broccoli'],
     remaining: SUMMARY.remaining,

@@ -4,6 +4,7 @@ import { createAccount } from '@/features/account';
 import { createAiNotifications } from '@/features/aiNotifications';
 import { createBackup } from '@/features/backup';
 import { createBarcodes } from '@/features/barcode';
+import { createCheckIn } from '@/features/checkIn';
 import { createCoach } from '@/features/coach';
 import { createConsent } from '@/features/consent';
 import { createDiary } from '@/features/diary';
@@ -47,6 +48,7 @@ function createFeatures(base: Foundation, reload: () => Promise<void>) {
     coach,
     backup,
     onboarding: createOnboarding(shared),
+    checkIn: createCheckIn(shared),
     health: createHealth(shared),
     scan: createScan(shared),
     barcodes: createBarcodes(shared),

@@ -17,6 +17,7 @@ type AppEvents = {
   pantryChanged: undefined;
   weightChanged: undefined;
   fastChanged: undefined;
+  checkInChanged: undefined;
   /** Sign-in or sign-out. */
   accountChanged: undefined;
   /** An import or a wipe rewrote the database, and every feature has loaded it again. */

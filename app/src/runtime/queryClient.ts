@@ -4,15 +4,23 @@ import type { EventName, Events } from './events';
 
 /** The queries that each event invalidates, by the first element of their key. */
 const INVALIDATED_QUERIES = {
-  diaryChanged: ['diary', 'corrections', 'progress', 'backdatedFastStart', 'coachSummary'],
+  diaryChanged: [
+    'diary',
+    'corrections',
+    'progress',
+    'backdatedFastStart',
+    'coachSummary',
+    'checkIn',
+  ],
   // A diary write leaves foodHistory alone, so a list keeps its order while the user logs from it.
   ownFoodsChanged: ['ownFood', 'foodHistory'],
-  weightChanged: ['weights', 'progress', 'coachSummary'],
-  fastChanged: ['fasts', 'fastingStreak', 'backdatedFastStart', 'coachSummary'],
-  profileChanged: ['progress', 'coachSummary'],
-  restrictionsChanged: ['restrictions', 'coachSummary'],
+  weightChanged: ['weights', 'progress', 'coachSummary', 'checkIn'],
+  fastChanged: ['fasts', 'fastingStreak', 'backdatedFastStart', 'coachSummary', 'checkIn'],
+  profileChanged: ['progress', 'coachSummary', 'checkIn'],
+  restrictionsChanged: ['restrictions', 'coachSummary', 'checkIn'],
+  checkInChanged: ['checkIn', 'storedCheckIns'],
   pantryChanged: ['pantry'],
-  timeChanged: ['progress', 'fastingStreak', 'backdatedFastStart', 'coachSummary'],
+  timeChanged: ['progress', 'fastingStreak', 'backdatedFastStart', 'coachSummary', 'checkIn'],
   online: ['storePlans'],
 } as const satisfies Partial<Record<EventName, string[]>>;
 

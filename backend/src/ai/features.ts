@@ -20,6 +20,7 @@ const features = {
   describe: { needsPro: true, perHour: 60 },
   coach: { meter: 'coach', perHour: 240, timeoutMs: COACH_TIMEOUT_MS },
   review: { needsPro: true, perHour: 10 },
+  checkIn: { needsPro: true, perHour: 20 },
   ideas: { needsPro: true, perHour: 30 },
   notifications: { needsPro: true, perHour: 30 },
 } satisfies Record<string, FeatureRules>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkInReport } from '../checkIn/report';
 import { isTimeZone, MAX_INSTANT, MIN_INSTANT } from '../days';
 import { allergens, AVOIDED_FOOD_MAX_LENGTH, diets } from '../diet/restrictions';
 import { fastStates, stateOf, type FastTimes } from '../fasting/fast';
@@ -30,6 +31,7 @@ const timestamp = z.number().min(0).max(MAX_INSTANT).overwrite(convertToMillisec
 const clockTime = z.iso.time({ precision: -1 });
 const amount = z.number().min(0).max(10_000_000);
 const kcalTarget = createBoundedNumber(KCAL_TARGET_RANGE);
+const weightKg = createBoundedNumber(WEIGHT_KG_RANGE);
 const macroTargets = { proteinG: amount, carbsG: amount, fatG: amount };
 
 const foodValues = {
@@ -96,13 +98,18 @@ const profile = z.object({
   sex: z.enum(sexes),
   birthYear: z.int().min(1900).max(2200),
   heightCm: createBoundedNumber(HEIGHT_CM_RANGE),
-  weightKg: createBoundedNumber(WEIGHT_KG_RANGE),
+  weightKg,
+  declinedWeightKg: weightKg.nullable().default(null),
+  goalWeightKg: weightKg.nullable().default(null),
+  goalStartKg: weightKg.nullable().default(null),
+  expenditureOffsetKcal: z.number().default(0),
   activity: z.literal(activityLevels),
   units: z.enum(unitSystems),
   language: z.enum(languages),
   kcalTarget,
   ...macroTargets,
   targetsEdited: z.boolean(),
+  macrosEdited: z.boolean().default(false),
   createdAt: timestamp,
 });
 
@@ -124,9 +131,19 @@ export const exportRecords = z.object({
     z.object({
       id,
       date: day,
-      kg: createBoundedNumber(WEIGHT_KG_RANGE),
+      kg: weightKg,
       source: z.enum(['manual', 'health']),
       loggedAt: timestamp,
+    }),
+  ),
+  unconfirmedReadings: z.array(z.object({ id, date: day, kg: weightKg, loggedAt: timestamp })),
+  checkIns: z.array(
+    z.object({
+      id: day,
+      report: checkInReport,
+      decision: z.enum(['accepted', 'declined']).nullable(),
+      focusText: z.string().nullable(),
+      focusKey: z.string().nullable(),
     }),
   ),
   fastSessions: z.array(fastSession).refine(hasNoOverlap),
@@ -179,5 +196,8 @@ export const exportFile = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   profile,
   ...exportRecords.shape,
+  // Version 1 files lack these sections.
+  unconfirmedReadings: exportRecords.shape.unconfirmedReadings.default([]),
+  checkIns: exportRecords.shape.checkIns.default([]),
 });
 export type ExportFile = z.infer<typeof exportFile>;

@@ -1,23 +1,24 @@
-import { sum } from '../numbers';
+import { computeMean } from '../numbers';
+import { isFullyLogged } from '../progress/intake';
 import type { DaySummary } from './summary';
 
 const DAYS_PER_WEEK = 7;
 
 export type WeeklyStats = ReturnType<typeof computeWeekStats>;
 
-const computeMean = (values: number[]) =>
-  values.length > 0 ? Math.round(sum(values) / values.length) : null;
+const computeRoundedMean = (values: number[]) =>
+  values.length > 0 ? Math.round(computeMean(values)) : null;
 
-/** Averages cover logged days only: a day without entries is unknown, not 0 kcal. */
+/** Averages cover fully logged days only: a day without entries is unknown, not 0 kcal. */
 function computeWeekStats(days: DaySummary[]) {
-  const loggedDays = days.flatMap(({ eaten, targetKcal }) =>
-    eaten ? [{ ...eaten, targetKcal }] : [],
-  );
+  const loggedDays = days
+    .flatMap(({ eaten, targetKcal }) => (eaten ? [{ ...eaten, targetKcal }] : []))
+    .filter(isFullyLogged);
   return {
     loggedDayCount: loggedDays.length,
-    averageKcal: computeMean(loggedDays.map(({ kcal }) => kcal)),
-    averageTargetKcal: computeMean(loggedDays.map(({ targetKcal }) => targetKcal)),
-    averageProteinG: computeMean(loggedDays.map(({ proteinG }) => proteinG)),
+    averageKcal: computeRoundedMean(loggedDays.map(({ kcal }) => kcal)),
+    averageTargetKcal: computeRoundedMean(loggedDays.map(({ targetKcal }) => targetKcal)),
+    averageProteinG: computeRoundedMean(loggedDays.map(({ proteinG }) => proteinG)),
     fastCount: days.filter(({ fastedHours }) => fastedHours !== null).length,
   };
 }

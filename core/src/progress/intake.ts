@@ -10,6 +10,13 @@ export interface IntakeSum {
 
 /** Food logs are imprecise, so an intake up to this fraction below the target is on target. */
 const TARGET_TOLERANCE = 0.03;
+const MIN_FULL_DAY_RATIO = 0.5;
+
+/** A day with fewer calories is part-logged, and every average and estimate excludes it. */
+export const computeMinFullDayKcal = (targetKcal: number) => targetKcal * MIN_FULL_DAY_RATIO;
+
+export const isFullyLogged = (day: { kcal: number; targetKcal: number }) =>
+  day.kcal >= computeMinFullDayKcal(day.targetKcal);
 
 export const addIntakeSums = (sums: readonly IntakeSum[]): IntakeSum => ({
   dayCount: sum(sums.map(({ dayCount }) => dayCount)),

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { daysFrom } from '../days';
-import { trendOver, smoothWeighIns } from './trend';
+import { summarizeTrend, smoothWeighIns } from './trend';
 
 const createWeighIns = (dayCount, getKg) =>
   daysFrom('2027-01-01', dayCount).map((date, index) => ({ date, kg: getKg(index) }));
-const computeTrend = (weighIns) => trendOver(smoothWeighIns(weighIns));
+const computeTrend = (weighIns) => summarizeTrend(smoothWeighIns(weighIns));
 const SUBSET_SIZE = { minLength: 1, maxLength: 60 };
 
 test('the trend of no weigh-ins is null', () => {
@@ -35,6 +35,22 @@ test('a 2 kg outlier moves the trend by less than 0.6 kg', () => {
   expect(computeTrend(createWeighIns(30, (index) => (index === 29 ? 82 : 80))).kg).toBeLessThan(
     80.6,
   );
+});
+
+test('a mistyped last weigh-in does not move the trend', () => {
+  const weighIns = createWeighIns(30, (index) => (index === 29 ? 58 : 85));
+  expect(computeTrend(weighIns).kg).toBeCloseTo(85);
+});
+
+test('seven rising weigh-ins after weeks of loss give the change within those seven', () => {
+  const weighIns = createWeighIns(42, (index) =>
+    index < 35 ? 85 - index / 10 : 81.5 + (index - 35) / 10,
+  );
+  expect(summarizeTrend(smoothWeighIns(weighIns).slice(-7)).changeKg).toBeCloseTo(0.6);
+});
+
+test('weigh-ins that all disagree give a finite trend', () => {
+  expect(computeTrend(createWeighIns(3, (index) => 60 + index * 20))).toMatchObject({ kg: 100 });
 });
 
 test('a constant weight gives a constant trend for any subset of days', () => {

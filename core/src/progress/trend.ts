@@ -1,10 +1,6 @@
 import { daysBetween, type Day } from '../days';
 import { sum } from '../numbers';
-
-export interface WeighIn {
-  date: Day;
-  kg: number;
-}
+import { addEpochDay, excludeOutliers, WEIGHT_STD_DEV_KG, type WeighIn } from './weighIns';
 
 export interface TrendPoint extends WeighIn {
   trendKg: number;
@@ -27,7 +23,7 @@ const MIN_DAYS_FOR_RATE = 5;
 const SLOPE_DAMPING = 25;
 
 /** Weighted least squares. `damping` flattens a slope that rests on few, close points. */
-export function fitLine(points: readonly { x: number; y: number; weight: number }[], damping = 0) {
+function fitLine(points: readonly { x: number; y: number; weight: number }[], damping = 0) {
   const total = sum(points.map(({ weight }) => weight));
   const meanX = sum(points.map(({ x, weight }) => x * weight)) / total;
   const meanY = sum(points.map(({ y, weight }) => y * weight)) / total;
@@ -35,6 +31,25 @@ export function fitLine(points: readonly { x: number; y: number; weight: number 
   const covariance = sum(points.map(({ x, y, weight }) => weight * (x - meanX) * (y - meanY)));
   const slope = covariance / (sumSquaresX + damping);
   return { slope, intercept: meanY - slope * meanX, sumSquaresX };
+}
+
+export function countSpanDays(weighIns: readonly WeighIn[]) {
+  const [first, last] = [weighIns[0], weighIns.at(-1)];
+  return first && last ? daysBetween(first.date, last.date) : 0;
+}
+
+/** The least-squares line through `weighIns`, or `null` if there are fewer than two. */
+export function fitWeighIns(weighIns: readonly WeighIn[]) {
+  const [first] = weighIns;
+  if (!first || weighIns.length < 2) return null;
+  const { slope, intercept, sumSquaresX } = fitLine(
+    weighIns.map(({ date, kg }) => ({ x: daysBetween(first.date, date), y: kg, weight: 1 })),
+  );
+  return {
+    kgPerDay: slope,
+    kgPerDayStdError: WEIGHT_STD_DEV_KG / Math.sqrt(sumSquaresX),
+    predictKg: (date: Day) => intercept + slope * daysBetween(first.date, date),
+  };
 }
 
 /**
@@ -45,31 +60,41 @@ export function smoothWeighIns(
   weighIns: readonly WeighIn[],
   bandwidthDays = TREND_REACH_DAYS,
 ): TrendPoint[] {
-  const samples = weighIns.map(({ date, kg }) => ({
-    date,
-    kg,
-    epochDay: daysBetween('1970-01-01', date),
-  }));
-  return samples.map(({ date, kg, epochDay }) => {
-    const neighbours = samples
+  const inliers = excludeOutliers(weighIns);
+  return weighIns.map(addEpochDay).map(({ date, kg, epochDay }) => {
+    const neighbours = inliers
       .filter((other) => Math.abs(other.epochDay - epochDay) < bandwidthDays)
       .map((other) => ({
         x: other.epochDay - epochDay,
         y: other.kg,
         weight: (1 - Math.abs((other.epochDay - epochDay) / bandwidthDays) ** 3) ** 3,
       }));
-    return { date, kg, trendKg: fitLine(neighbours, SLOPE_DAMPING).intercept };
+    const trendKg = neighbours.length > 0 ? fitLine(neighbours, SLOPE_DAMPING).intercept : kg;
+    return { date, kg, trendKg };
   });
 }
 
-export function trendOver(oldestFirst: readonly TrendPoint[]): Trend | null {
-  const [first, last] = [oldestFirst[0], oldestFirst.at(-1)];
-  if (!first || !last) return null;
-  const days = daysBetween(first.date, last.date);
+/**
+ * Over less than TREND_REACH_DAYS, the smoothed values mostly reflect weigh-ins outside the range.
+ * Such a range gets the straight line through its own weigh-ins instead.
+ */
+export function fitTrendToRange(points: readonly TrendPoint[]): readonly TrendPoint[] {
+  if (countSpanDays(points) >= TREND_REACH_DAYS) return points;
+  const line = fitWeighIns(excludeOutliers(points));
+  return line ? points.map((point) => ({ ...point, trendKg: line.predictKg(point.date) })) : points;
+}
+
+/** The latest trend weight, and the change within `points`, which are sorted by ascending date. */
+export function summarizeTrend(points: readonly TrendPoint[]): Trend | null {
+  const latest = points.at(-1);
+  const rangeTrend = fitTrendToRange(points);
+  const [first, last] = [rangeTrend[0], rangeTrend.at(-1)];
+  if (!latest || !first || !last) return null;
+  const spanDays = countSpanDays(points);
   const changeKg = last.trendKg - first.trendKg;
   return {
-    kg: last.trendKg,
-    changeKg: days > 0 ? changeKg : null,
-    kgPerWeek: days >= MIN_DAYS_FOR_RATE ? (changeKg / days) * 7 : null,
+    kg: latest.trendKg,
+    changeKg: spanDays > 0 ? changeKg : null,
+    kgPerWeek: spanDays >= MIN_DAYS_FOR_RATE ? (changeKg / spanDays) * 7 : null,
   };
 }

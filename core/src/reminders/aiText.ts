@@ -24,7 +24,7 @@ const parseFigure = (figure: string) => Number(figure.replace(',', '.'));
 export const reformatFigures = (text: string, formatNumber: (value: number) => string) =>
   removeThousandsSeparators(text).replace(FIGURE, (figure) => formatNumber(parseFigure(figure)));
 
-function extractFigures(text: string): number[] {
+export function extractFigures(text: string): number[] {
   const figures = removeThousandsSeparators(text).match(FIGURE) ?? [];
   return figures.map(parseFigure);
 }

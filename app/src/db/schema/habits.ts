@@ -40,3 +40,12 @@ export const weightEntries = sqliteTable('weight_entries', {
   loggedAt: integer().notNull(),
 });
 export type WeightEntry = typeof weightEntries.$inferSelect;
+
+/** Health store readings that may be another person's. Nothing uses one until it is confirmed. */
+export const unconfirmedReadings = sqliteTable('unconfirmed_readings', {
+  id: text().primaryKey(),
+  date: text().notNull(),
+  kg: real().notNull(),
+  loggedAt: integer().notNull().unique(),
+});
+export type UnconfirmedReading = typeof unconfirmedReadings.$inferSelect;

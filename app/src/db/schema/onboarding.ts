@@ -1,5 +1,6 @@
 import { languages } from '@mesura/core/language';
 import type { Nutrients } from '@mesura/core/nutrition';
+import type { TargetEdits } from '@mesura/core/targetEditing';
 import type { ActivityLevel, Goal, Sex } from '@mesura/core/targets';
 import type { UnitSystem } from '@mesura/core/units';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -26,6 +27,8 @@ export interface Answers {
   activity: ActivityLevel | null;
   /** `null` while the computed targets apply. */
   customTargets: Nutrients | null;
+  targetEdits: TargetEdits;
+  goalWeightKg: number | null;
   healthSync: boolean;
   remindersEnabled: boolean;
 }

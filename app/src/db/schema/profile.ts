@@ -13,6 +13,12 @@ export const profiles = sqliteTable('profiles', {
   heightCm: real().notNull(),
   /** The weight that the targets were worked out from; weigh-ins have their own table. */
   weightKg: real().notNull(),
+  /** The weigh-in at which the user last declined recomputed targets. */
+  declinedWeightKg: real(),
+  /** Read both through core's `getWeightGoal`. */
+  goalWeightKg: real(),
+  goalStartKg: real(),
+  expenditureOffsetKcal: real().notNull().default(0),
   activity: integer().$type<ActivityLevel>().notNull(),
   units: text({ enum: unitSystems }).notNull(),
   language: text({ enum: languages }).notNull(),
@@ -21,6 +27,7 @@ export const profiles = sqliteTable('profiles', {
   carbsG: integer().notNull(),
   fatG: integer().notNull(),
   targetsEdited: integer({ mode: 'boolean' }).notNull().default(false),
+  macrosEdited: integer({ mode: 'boolean' }).notNull().default(false),
   healthSync: integer({ mode: 'boolean' }).notNull().default(false),
   isPro: integer({ mode: 'boolean' }).notNull().default(false),
   createdAt: integer().notNull(),

@@ -1,9 +1,10 @@
 import type { SectionName } from '@mesura/core/backup/exportFile';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chatMessages } from '@/db/schema/chat';
+import { checkIns } from '@/db/schema/checkIns';
 import { dietaryRestrictions, pantryItems } from '@/db/schema/coach';
 import { foodEntries, foods } from '@/db/schema/diary';
-import { fastingPlans, fastSessions, weightEntries } from '@/db/schema/habits';
+import { fastingPlans, fastSessions, unconfirmedReadings, weightEntries } from '@/db/schema/habits';
 import { targetPeriods } from '@/db/schema/profile';
 import { quietHours, reminders } from '@/db/schema/reminders';
 import { usualAmounts, usualFoods } from '@/db/schema/scan';
@@ -15,6 +16,8 @@ export const exportedTables = {
   usualAmounts,
   usualFoods,
   weightEntries,
+  unconfirmedReadings,
+  checkIns,
   fastSessions,
   fastingPlans,
   pantryItems,

@@ -1,9 +1,8 @@
 import { DAY_MS, dayOf, type Instant } from '@mesura/core/days';
 import { isWithin } from '@mesura/core/numbers';
 import { WEIGHT_KG_RANGE } from '@mesura/core/units';
-import { eq, gte, max } from 'drizzle-orm';
+import { gte, max } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
-import { weightEntries } from '@/db/schema/habits';
 import { healthWeightImports } from '@/db/schema/health';
 import type { WeightFeature } from '@/features/weight';
 import type { Foundation } from '@/runtime/foundation';
@@ -33,13 +32,8 @@ export async function importWeights(
     .sort((a, b) => a.at - b.at);
 
   for (const { at, kg, date = dayOf(at, clock.timeZone()) } of newReadings) {
-    const [existing] = await db.read((sql) =>
-      sql.select().from(weightEntries).where(eq(weightEntries.date, date)),
-    );
     if (!isEnabled()) return;
-    if (!existing || existing.loggedAt < at) {
-      await weight.record({ date, kg, source: 'health', loggedAt: at });
-    }
+    await weight.importReading({ date, kg, loggedAt: at });
     await db.write((sql) => sql.insert(healthWeightImports).values({ at }).onConflictDoNothing());
   }
 }

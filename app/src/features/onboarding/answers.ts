@@ -1,7 +1,9 @@
 import { yearOf, type Day } from '@mesura/core/days';
+import { computeGoalProgress, getWeightGoal } from '@mesura/core/progress/weightGoal';
+import { applyTargetEdits, NO_TARGET_EDITS } from '@mesura/core/targetEditing';
 import { getLocales } from 'expo-localization';
 import type { Answers } from '@/db/schema/onboarding';
-import type { PersonalDetails } from '@/features/profile/personalDetails';
+import { computeTargets, type PersonalDetails } from '@/features/profile/personalDetails';
 
 const DEFAULT_AGE_YEARS = 30;
 
@@ -19,6 +21,21 @@ export function requireDetails({
   return { goal, sex, birthYear, heightCm, weightKg, activity };
 }
 
+export function resolveTargets(answers: Answers, today: Day) {
+  const { customTargets, targetEdits } = answers;
+  const computedTargets = computeTargets(requireDetails(answers), today);
+  return customTargets
+    ? applyTargetEdits(computedTargets, customTargets, targetEdits)
+    : computedTargets;
+}
+
+/** `null` also if a later change of the goal or the weight has left the goal weight behind. */
+export function resolveWeightGoal(answers: Answers) {
+  const { goalWeightKg, weightKg } = answers;
+  const goal = getWeightGoal({ ...requireDetails(answers), goalWeightKg, goalStartKg: weightKg });
+  return goal && !computeGoalProgress(goal, weightKg).isReached ? goal : null;
+}
+
 export const createDefaultAnswers = (today: Day): Answers => ({
   units: getLocales()[0]?.measurementSystem === 'us' ? 'imperial' : 'metric',
   goal: null,
@@ -28,6 +45,8 @@ export const createDefaultAnswers = (today: Day): Answers => ({
   weightKg: 70,
   activity: null,
   customTargets: null,
+  targetEdits: NO_TARGET_EDITS,
+  goalWeightKg: null,
   healthSync: false,
   remindersEnabled: false,
 });

@@ -1,12 +1,14 @@
 import type { Language } from '@mesura/core/language';
+import type { Nutrients } from '@mesura/core/nutrition';
+import { recordTargetEdit } from '@mesura/core/targetEditing';
 import { createStore } from 'zustand';
 import { onboardingDrafts, STEP_NAMES, type Answers, type StepName } from '@/db/schema/onboarding';
 import { logError } from '@/errors/logError';
 import type { ProfileFeature } from '@/features/profile';
-import { computeTargets, toTargetColumns } from '@/features/profile/personalDetails';
+import { toTargetColumns } from '@/features/profile/personalDetails';
 import type { WeightFeature } from '@/features/weight';
 import type { Foundation } from '@/runtime/foundation';
-import { createDefaultAnswers, requireDetails } from './answers';
+import { createDefaultAnswers, requireDetails, resolveTargets, resolveWeightGoal } from './answers';
 
 interface OnboardingState {
   stepName: StepName;
@@ -50,6 +52,12 @@ export function createOnboarding(
     setStep: (stepName: StepName) => saveDraft({ stepName }),
     updateAnswers: (changes: Partial<Answers>) =>
       saveDraft({ answers: { ...store.getState().answers, ...changes } }),
+    editTargets(customTargets: Nutrients) {
+      const { answers } = store.getState();
+      const previousTargets = resolveTargets(answers, calendar.today());
+      const targetEdits = recordTargetEdit(answers.targetEdits, previousTargets, customTargets);
+      return saveDraft({ answers: { ...answers, customTargets, targetEdits } });
+    },
     async setLanguage(selectedLanguage: Language) {
       await i18n.changeLanguage(selectedLanguage);
       await saveDraft();
@@ -57,13 +65,16 @@ export function createOnboarding(
     async submitAnswers() {
       const { answers } = store.getState();
       const details = requireDetails(answers);
-      const targets = answers.customTargets ?? computeTargets(details, calendar.today());
+      const targets = resolveTargets(answers, calendar.today());
+      const weightGoal = resolveWeightGoal(answers);
       // Creating the profile unmounts Onboarding, so it is the last write.
       await weight.record({ kg: details.weightKg });
       await profile.create({
         ...details,
         ...toTargetColumns(targets),
-        targetsEdited: answers.customTargets !== null,
+        ...answers.targetEdits,
+        goalWeightKg: weightGoal?.kg,
+        goalStartKg: weightGoal?.startKg,
         units: answers.units,
         language: language(),
         healthSync: answers.healthSync,

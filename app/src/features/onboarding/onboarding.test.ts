@@ -45,3 +45,37 @@ test('a wipe resets the step and the answers', async () => {
     answers: { goal: null, weightKg: 70 },
   });
 });
+
+describe('the submitted profile', () => {
+  const PROTEIN_EDIT = { kcal: 2226, proteinG: 180, carbsG: 237, fatG: 62 };
+
+  async function submitAfter(changeAnswers) {
+    const { onboarding, profile } = (await openDraft()).runtime;
+    await onboarding.updateAnswers({ birthYear: 1990, heightCm: 180, weightKg: 85 });
+    await changeAnswers(onboarding);
+    await onboarding.submitAnswers();
+    return profile.current();
+  }
+
+  test.each([
+    ["the new goal's calories after an edit of protein", PROTEIN_EDIT, 3060],
+    ['the edited calories after a change of goal', { ...PROTEIN_EDIT, kcal: 2000 }, 2000],
+  ])('has %s', async (_, targets, kcalTarget) => {
+    const profile = await submitAfter(async (onboarding) => {
+      await onboarding.editTargets(targets);
+      await onboarding.updateAnswers({ goal: 'muscle_gain' });
+    });
+    expect(profile).toMatchObject({ kcalTarget, proteinG: 180 });
+  });
+
+  test.each([
+    ['fat_loss', 78],
+    ['muscle_gain', null],
+    ['habits', null],
+  ])('for %s from 85 to 78 kg has the goal weight %s', async (goal, expected) => {
+    const profile = await submitAfter(({ updateAnswers }) =>
+      updateAnswers({ goal, goalWeightKg: 78 }),
+    );
+    expect(profile.goalWeightKg).toBe(expected);
+  });
+});

@@ -35,7 +35,7 @@ test('updateDetails preserves edited targets', async () => {
 test('updateDetails recomputes the targets after an offer was declined', async () => {
   const { profile } = (await openTestRuntime()).runtime;
   await profile.keepTargets(80);
-  await profile.updateDetails({ goal: 'muscle_gain' });
+  await profile.updateDetails({ goal: 'muscle_gain', weightKg: 80 });
   expect(profile.current().kcalTarget).toBe(2975);
 });
 
@@ -63,4 +63,41 @@ test('the stored weight is unchanged after switching units ten times', async () 
     await profile.update({ units: switchCount % 2 === 0 ? 'metric' : 'imperial' });
   }
   expect(profile.current().weightKg).toBe(weightKg);
+});
+
+test('after only protein was edited, a new goal changes the calories and keeps the protein', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.setCustomTargets({ kcal: 2226, proteinG: 180, carbsG: 237, fatG: 62 }, 85);
+  await profile.updateDetails({ goal: 'habits' });
+  expect(profile.current()).toMatchObject({ kcalTarget: 2782, proteinG: 180 });
+});
+
+test('a mistyped weigh-in leaves the profile unchanged after it is declined and corrected', async () => {
+  const { profile, weight } = (await openTestRuntime()).runtime;
+  const expected = profile.current();
+  const entry = await weight.record({ kg: kgFrom('imperial', 197.6) });
+  await profile.keepTargets(entry.kg);
+  await weight.record({ ...entry, kg: kgFrom('imperial', 179.6) });
+  expect(profile.current()).toEqual(expected);
+});
+
+test('a new activity level discards the measured expenditure', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.applyExpenditure(2400, 85);
+  await profile.updateDetails({ activity: 1 });
+  expect(profile.current().kcalTarget).toBe(1723);
+});
+
+test('a new goal clears the goal weight', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.setGoalWeight(78, 85);
+  await profile.updateDetails({ goal: 'muscle_gain' });
+  expect(profile.current().goalWeightKg).toBeNull();
+});
+
+test('maintainWeight replaces an edited deficit with maintenance', async () => {
+  const { profile } = (await openTestRuntime()).runtime;
+  await profile.setCustomTargets(CUSTOM_TARGETS, 85);
+  await profile.maintainWeight(80);
+  expect(profile.current()).toMatchObject({ goal: 'habits', kcalTarget: 2705 });
 });

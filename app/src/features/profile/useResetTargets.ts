@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
-import { targetsOf } from '.';
-import { toTargetColumns } from './personalDetails';
+import { getTargetSnapshot } from '.';
 import { useProfile } from './useProfile';
 
 /** An undoable action that replaces the targets with those computed for `weightKg`. */
@@ -12,11 +11,7 @@ export function useResetTargets(weightKg: number) {
   const { profile } = useRuntime();
   const currentProfile = useProfile();
   return useAction(async () => {
-    const previousValues = {
-      ...toTargetColumns(targetsOf(currentProfile)),
-      weightKg: currentProfile.weightKg,
-      targetsEdited: currentProfile.targetsEdited,
-    };
+    const previousValues = getTargetSnapshot(currentProfile);
     await profile.resetTargets(weightKg);
     showToast({ message: t('goals.updated'), undo: () => profile.update(previousValues) });
   });

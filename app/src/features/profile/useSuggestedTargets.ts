@@ -14,6 +14,8 @@ export function useSuggestedTargets() {
   const weightKg = useCurrentWeightKg();
   const targets = computeTargets({ ...profile, weightKg }, useToday());
   const isDifferent = !shallow(targets, targetsOf(profile));
-  const hasWeightChanged = roundTo(Math.abs(weightKg - profile.weightKg), 2) >= OFFER_THRESHOLD_KG;
+  const hasWeightChanged = [profile.weightKg, profile.declinedWeightKg].every(
+    (kg) => kg === null || roundTo(Math.abs(weightKg - kg), 2) >= OFFER_THRESHOLD_KG,
+  );
   return { targets, weightKg, isDifferent, shouldOffer: isDifferent && hasWeightChanged };
 }

@@ -21,7 +21,18 @@ export function useWeightEntry(date: Day) {
   });
 }
 
-export function useEnergyRecords() {
+export function useUnconfirmedReadings() {
   const { weight } = useRuntime();
-  return useScreenQuery({ queryKey: ['progress', 'energy'], queryFn: weight.loadEnergyRecords });
+  return useScreenQuery({
+    queryKey: ['weights', 'unconfirmed'],
+    queryFn: weight.loadUnconfirmedReadings,
+  });
+}
+
+export function useRecentWeighIns() {
+  const { weight } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['progress', 'recentWeighIns'],
+    queryFn: weight.loadRecentWeighIns,
+  });
 }

@@ -1,18 +1,18 @@
 import { isDay, type Day } from '@mesura/core/days';
 import { isWithin } from '@mesura/core/numbers';
-import { EXPENDITURE_WINDOW_DAYS, type EnergyRecords } from '@mesura/core/progress/expenditure';
 import { lastDays, type ProgressRange } from '@mesura/core/progress/period';
-import { trendOver } from '@mesura/core/progress/trend';
+import { summarizeTrend } from '@mesura/core/progress/trend';
+import { ESTIMATE_WINDOW_DAYS } from '@mesura/core/progress/weighIns';
 import { WEIGHT_KG_RANGE } from '@mesura/core/units';
 import { eq, or } from 'drizzle-orm';
 import { createStore } from 'zustand';
 import type { Sql } from '@/db/database';
 import { weightEntries, type WeightEntry } from '@/db/schema/habits';
-import { readTotals } from '@/features/diary/totals';
 import type { ProfileFeature } from '@/features/profile';
 import type { Foundation } from '@/runtime/foundation';
 import { readProgress } from './progress';
 import { readDailyTrend, readEntryByDate, readNewest, readWeighIns } from './queries';
+import { createScaleReadings } from './scaleReadings';
 
 export type WeightFeature = ReturnType<typeof createWeight>;
 export type WeightDraft = Pick<WeightEntry, 'kg'> & Partial<WeightEntry>;
@@ -46,9 +46,21 @@ export function createWeight({
     });
     store.setState(state);
     events.emit('weightChanged');
+    await clearStaleDeclinedWeight();
+  }
+
+  /** The profile must not keep the value of a weigh-in that was corrected or deleted. */
+  async function clearStaleDeclinedWeight() {
+    const declinedKg = profile.current()?.declinedWeightKg;
+    if (!declinedKg) return;
+    const entryCount = await db.read((sql) =>
+      sql.$count(weightEntries, eq(weightEntries.kg, declinedKg)),
+    );
+    if (entryCount === 0) await profile.update({ declinedWeightKg: null });
   }
 
   return {
+    ...createScaleReadings({ db, newId }, change),
     store,
     load: async () => store.setState(await db.read(readState)),
 
@@ -82,17 +94,12 @@ export function createWeight({
       db.read((sql) =>
         readProgress(sql, range, calendar.today(), profile.store.getState().periods),
       ),
-    loadEnergyRecords(): Promise<EnergyRecords> {
-      const period = lastDays(EXPENDITURE_WINDOW_DAYS, calendar.today());
-      return db.read(async (sql) => ({
-        weighIns: await readWeighIns(sql, period),
-        intakes: await readTotals(sql, period.from, period.to),
-      }));
-    },
+    loadRecentWeighIns: () =>
+      db.read((sql) => readWeighIns(sql, lastDays(ESTIMATE_WINDOW_DAYS, calendar.today()))),
     /** Over the last 30 days; `null` with no weigh-in in them. */
     async trend() {
       const period = lastDays(RECENT_TREND_DAYS, calendar.today());
-      return trendOver(await db.read((sql) => readDailyTrend(sql, period)));
+      return summarizeTrend(await db.read((sql) => readDailyTrend(sql, period)));
     },
   };
 }

@@ -1,6 +1,11 @@
 import { addDays, daysBetween, type Day } from '@mesura/core/days';
 import { scaleNutrients, totalOf } from '@mesura/core/nutrition';
-import { addIntakeSums, computeAverageIntake, type IntakeSum } from '@mesura/core/progress/intake';
+import {
+  addIntakeSums,
+  computeAverageIntake,
+  computeMinFullDayKcal,
+  type IntakeSum,
+} from '@mesura/core/progress/intake';
 import {
   bucketDaysOf,
   listBucketStarts,
@@ -11,11 +16,12 @@ import {
 } from '@mesura/core/progress/period';
 import {
   TREND_REACH_DAYS,
-  trendOver,
+  fitTrendToRange,
+  summarizeTrend,
   smoothWeighIns,
   type TrendPoint,
 } from '@mesura/core/progress/trend';
-import { count, sql as raw, type Column } from 'drizzle-orm';
+import { and, count, gte, sql as raw, type Column } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { dayTotals } from '@/db/schema/diary';
 import { weightEntries } from '@/db/schema/habits';
@@ -68,7 +74,7 @@ async function readBucketedTrend(
   ];
 }
 
-const readSegmentIntakes = (sql: Sql, segments: Period[]) =>
+const readSegmentIntakes = (sql: Sql, segments: (Period & { minKcal: number })[]) =>
   sql
     .select({
       from: raw<Day>`segment.value ->> 'from'`,
@@ -82,7 +88,7 @@ const readSegmentIntakes = (sql: Sql, segments: Period[]) =>
     })
     .from(buildSegmentTable(segments))
     .crossJoin(dayTotals)
-    .where(isInSegment(dayTotals.date))
+    .where(and(isInSegment(dayTotals.date), gte(dayTotals.kcal, raw`segment.value ->> 'minKcal'`)))
     .groupBy(segmentIndex)
     .orderBy(segmentIndex);
 
@@ -92,16 +98,22 @@ async function readIntakeBuckets(
   period: Period,
   filter: Period,
   targets: TargetPeriod[],
+  computeMinKcal: (targetKcal: number) => number = () => 0,
 ) {
+  const getTargets = (day: Day) => targetsOn(targets, day) ?? totalOf([]);
   // A segment lies within one bucket and has the same targets on all its days.
   const startDays = [...listBucketStarts(period), ...targets.map(({ since }) => since)];
-  const segmentIntakes = await readSegmentIntakes(sql, splitPeriod(filter, startDays));
+  const segments = splitPeriod(filter, startDays).map((segment) => ({
+    ...segment,
+    minKcal: computeMinKcal(getTargets(segment.from).kcal),
+  }));
+  const segmentIntakes = await readSegmentIntakes(sql, segments);
 
   const bucketDays = bucketDaysOf(period);
   const sumsByBucket = new Map<number, IntakeSum[]>();
   for (const { from, dayCount, eaten } of segmentIntakes) {
     const bucketIndex = Math.floor(daysBetween(period.from, from) / bucketDays);
-    const target = scaleNutrients(targetsOn(targets, from) ?? totalOf([]), dayCount);
+    const target = scaleNutrients(getTargets(from), dayCount);
     const earlierSums = sumsByBucket.get(bucketIndex) ?? [];
     sumsByBucket.set(bucketIndex, [...earlierSums, { dayCount, eaten, target }]);
   }
@@ -127,17 +139,26 @@ export async function readProgress(
       ? await readBucketedTrend(sql, period, firstWeighIn, lastWeighIn)
       : await readDailyTrend(sql, period);
   const pastPeriod = { from: period.from, to: addDays(today, -1) };
-  const pastIntake = await readIntakeBuckets(sql, period, pastPeriod, targets);
-  const [todayIntake] = isDaily
-    ? await readIntakeBuckets(sql, period, { from: today, to: today }, targets)
+  const pastIntake = await readIntakeBuckets(
+    sql,
+    period,
+    pastPeriod,
+    targets,
+    computeMinFullDayKcal,
+  );
+  const loggedDays = isDaily
+    ? await readIntakeBuckets(sql, period, { from: period.from, to: today }, targets)
     : [];
+  const fullDayIndexes = new Set(pastIntake.map(({ bucketIndex }) => bucketIndex));
 
   return {
     period,
-    weightPoints,
-    trend: trendOver(weightPoints),
+    weightPoints: fitTrendToRange(weightPoints),
+    trend: summarizeTrend(weightPoints),
+    /** The fully logged days before today. */
     pastIntake,
-    todayIntake,
+    /** Today and the part-logged days. Empty if a bucket has several days. */
+    incompleteIntake: loggedDays.filter(({ bucketIndex }) => !fullDayIndexes.has(bucketIndex)),
     averageIntake: computeAverageIntake(pastIntake),
   };
 }

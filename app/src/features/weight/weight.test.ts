@@ -84,6 +84,20 @@ describe('loadProgress', () => {
     });
   });
 
+  test('excludes a part-logged day from the average', async () => {
+    const { weight, logKcal } = await createFixture();
+    await logKcal('2027-01-04', 1830);
+    await logKcal('2027-01-05', 380);
+    await logKcal('2027-01-06', 2380);
+    expect((await weight.loadProgress('7d')).averageIntake.eaten.kcal).toBe(2105);
+  });
+
+  test('has no average to compare with the target for days of 400 kcal', async () => {
+    const { weight, logKcal } = await createFixture();
+    for (const date of daysFrom('2027-01-04', 3)) await logKcal(date, 400);
+    expect((await weight.loadProgress('7d')).averageIntake).toBeNull();
+  });
+
   test('compares each day with the target that applied on it', async () => {
     const { weight, profile, clock, logKcal } = await createFixture();
     for (const date of daysFrom('2027-01-06', 3)) await logKcal(date, 2100);

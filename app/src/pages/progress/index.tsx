@@ -8,7 +8,6 @@ import { TargetOffer } from '@/features/profile/components/TargetOffer';
 import { IntakeCard } from './components/IntakeCard';
 import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';
-import { SuggestionCard } from './components/SuggestionCard';
 import { TrendCard } from './components/TrendCard';
 import { useProgress } from './hooks/useProgress';
 
@@ -32,7 +31,6 @@ export function ProgressPage() {
           <TargetOffer />
           <IntakeCard progress={progress} />
           <RecentWeights />
-          <SuggestionCard />
         </>
       ) : (
         <LoadStatus query={query} />

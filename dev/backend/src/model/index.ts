@@ -8,6 +8,7 @@ import {
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { checkInScripts } from './checkInScripts';
 import { coachScripts } from './coachScripts';
 import { ideaScripts } from './ideaScripts';
 import { labelScripts } from './labelScripts';
@@ -48,6 +49,7 @@ export async function runScripts(request: ScriptedRequest) {
   for (const script of [
     ...labelScripts,
     ...notificationScripts,
+    ...checkInScripts,
     ...coachScripts,
     ...ideaScripts,
     ...mealScripts,

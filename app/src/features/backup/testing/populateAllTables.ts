@@ -7,7 +7,16 @@ export const PINEAPPLE = { name: 'Piña, "light"', kind: 'fruit', grams: 150, pe
 export const TODAY_LUNCH = { date: '2027-01-07', slot: 'lunch' };
 
 /** Writes at least one row to every exported table. */
-export async function populateAllTables({ clock, coach, db, diary, fasting, pantry, weight }) {
+export async function populateAllTables({
+  checkIn,
+  clock,
+  coach,
+  db,
+  diary,
+  fasting,
+  pantry,
+  weight,
+}) {
   await diary.logOwnFood({ ...PINEAPPLE, barcode: '0042563008123' }, TODAY_LUNCH);
   const mealItems = [PINEAPPLE, { ...PINEAPPLE, name: 'Melón' }];
   await diary.log({
@@ -18,6 +27,8 @@ export async function populateAllTables({ clock, coach, db, diary, fasting, pant
     items: mealItems,
   });
   await weight.record({ kg: 84.3 });
+  await weight.importReading({ date: '2027-01-07', kg: 58, loggedAt: clock.now() + 1 });
+  await checkIn.declineTarget(await checkIn.loadCurrent());
   await fasting.choosePlan({ schedule: '18_6', targetHours: 18 });
   await fasting.begin(clock.now() - 45 * HOUR_MS);
   await fasting.end(clock.now() - 26 * HOUR_MS);

@@ -1,8 +1,9 @@
+import { NO_TARGET_EDITS } from '@mesura/core/targetEditing';
 import { targetsFor } from '@mesura/core/targets';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { requireDetails } from '@/features/onboarding/answers';
+import { requireDetails, resolveTargets } from '@/features/onboarding/answers';
 import { TargetBreakdown } from '@/features/profile/components/TargetBreakdown';
 import { TargetsCard } from '@/features/profile/components/TargetsCard';
 import { UnderweightWarning } from '@/features/profile/components/UnderweightWarning';
@@ -11,28 +12,28 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/runtime/context';
 import type { StepProps } from '../hooks/useOnboarding';
 
-export function TargetsStep({ onboarding: { answers, updateAnswers } }: StepProps) {
+const UNEDITED_TARGETS = { customTargets: null, targetEdits: NO_TARGET_EDITS };
+
+export function TargetsStep({ onboarding: { answers, editTargets, updateAnswers } }: StepProps) {
   const { t } = useTranslation('settings');
   const format = useFormat();
-  const person = toPerson(requireDetails(answers), useToday());
+  const today = useToday();
+  const person = toPerson(requireDetails(answers), today);
   const computedTargets = targetsFor(person);
-  const targets = answers.customTargets ?? computedTargets;
+  const targets = resolveTargets(answers, today);
   return (
     <>
       <UnderweightWarning
         person={person}
-        onChangeGoal={(goal) => updateAnswers({ goal, customTargets: null })}
+        onChangeGoal={(goal) => updateAnswers({ goal, ...UNEDITED_TARGETS })}
       />
-      <TargetsCard
-        targets={targets}
-        onChange={(customTargets) => updateAnswers({ customTargets })}
-      />
+      <TargetsCard targets={targets} onChange={editTargets} />
       {answers.customTargets && (
         <Button
           label={t('goals.reset', { kcal: format.kcal(computedTargets.kcal) })}
           icon={RotateCcw}
           variant="text"
-          onPress={() => updateAnswers({ customTargets: null })}
+          onPress={() => updateAnswers(UNEDITED_TARGETS)}
         />
       )}
       <TargetBreakdown person={person} units={answers.units} currentKcal={targets.kcal} />

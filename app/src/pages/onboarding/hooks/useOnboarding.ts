@@ -16,7 +16,7 @@ const REQUIRED_CHOICES: Partial<Record<StepName, keyof Answers>> = {
 };
 
 export function useOnboarding(pageProps: PageProps<'Onboarding'>) {
-  const { store, updateAnswers, setLanguage, submitAnswers } = useRuntime().onboarding;
+  const { store, updateAnswers, editTargets, setLanguage, submitAnswers } = useRuntime().onboarding;
   const answers = useScreenStore(store, (state) => state.answers);
   const { stepName, stepIndex, openStep, goBack } = useStepNavigation(pageProps);
   const [isMeasurementValid, setIsMeasurementValid] = useState(true);
@@ -54,6 +54,7 @@ export function useOnboarding(pageProps: PageProps<'Onboarding'>) {
     isChoiceMissing,
     isSaving: finishOnboarding.busy,
     updateAnswers,
+    editTargets,
     setMeasurement,
     setUnits,
     setLanguage,

@@ -4,13 +4,13 @@ import { isOverTarget } from '@mesura/core/progress/intake';
 import { bucketDaysOf, lengthOf } from '@mesura/core/progress/period';
 import { useTranslation } from 'react-i18next';
 import { Path, Polyline, Text as SvgText } from 'react-native-svg';
+import { buildPillsProps, formatCoordinates } from '@/components/svgPaths';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
 import { OVER_TARGET_TONE, useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
 import { ChartMarker } from './ChartMarker';
-import { buildPillsProps, formatCoordinates } from './svgPaths';
 
 const HEIGHT = 84;
 const AXIS_WIDTH = 48;
@@ -31,14 +31,17 @@ export function IntakeChart({ progress }: { progress: Progress }) {
   const { t } = useTranslation('progress');
   const { colors, tones } = useTheme();
   const format = useFormat();
-  const { period, pastIntake, todayIntake } = progress;
+  const { period, pastIntake, incompleteIntake } = progress;
   const bucketDays = bucketDaysOf(period);
   const bucketCount = Math.ceil(lengthOf(period) / bucketDays);
 
-  const bars = (todayIntake ? [...pastIntake, todayIntake] : pastIntake).map((bucket): Bar => {
+  const buckets = [...pastIntake, ...incompleteIntake].sort(
+    (first, second) => first.bucketIndex - second.bucketIndex,
+  );
+  const bars = buckets.map((bucket): Bar => {
     const eaten = scaleNutrients(bucket.eaten, 1 / bucket.dayCount);
     const target = scaleNutrients(bucket.target, 1 / bucket.dayCount);
-    const baseColor = bucket === todayIntake ? colors.loggedDay : colors.mint;
+    const baseColor = incompleteIntake.includes(bucket) ? colors.switchOff : colors.mint;
     return {
       kcal: eaten.kcal,
       targetKcal: target.kcal,

@@ -16,12 +16,12 @@ import {
   Stop,
   Text as SvgText,
 } from 'react-native-svg';
+import { buildPillsProps, formatCoordinates } from '@/components/svgPaths';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/styles/theme';
 import { fonts, typography } from '@/styles/tokens';
 import { ChartFrame, type ChartLayout } from './ChartFrame';
 import { ChartMarker } from './ChartMarker';
-import { buildPillsProps, formatCoordinates } from './svgPaths';
 
 const HEIGHT = 112;
 const AXIS_WIDTH = 42;
