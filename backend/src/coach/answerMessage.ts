@@ -1,9 +1,13 @@
 import { ADVICE } from '@mesura/core/coach/advice';
 import { detectConcern } from '@mesura/core/coach/safety';
+import type { CoachMessageInput, CoachReply } from '@mesura/core/contract/coach';
+import { findConflicts } from '@mesura/core/diet/restrictionCheck';
 import type { Language } from '@mesura/core/language';
 import { ModelError } from '../ai/model';
 import { HttpError } from '../http/HttpError';
+import { validateCard } from './card';
 import type { ModelReply } from './modelReply';
+import { parseRestrictions } from './parseRestrictions';
 
 function findFallbackTopic(message: string, error: unknown) {
   if (!(error instanceof HttpError)) return undefined;
@@ -12,22 +16,28 @@ function findFallbackTopic(message: string, error: unknown) {
 }
 
 /**
- * Returns the model's reply to `message`, after the fixed advice for its concern. If `requestReply`
+ * Returns the model's reply to `text`, after the fixed advice for its concern. If `requestReply`
  * fails or exceeds a limit, a message that needs advice gets the advice alone.
  */
 export async function answerMessage(
-  message: string,
+  { text, summary, canShowCard }: CoachMessageInput,
   language: Language,
   requestReply: () => Promise<ModelReply>,
-): Promise<{ text: string }> {
+): Promise<CoachReply> {
   try {
     const reply = await requestReply();
-    const concern = reply.concern ?? detectConcern(message) ?? 'none';
-    if (concern === 'none') return { text: reply.text };
-    return { text: `${ADVICE[concern][language]}\n\n${reply.text}`.trim() };
+    const restrictions = parseRestrictions(summary);
+    const conflicts = findConflicts(reply.text, restrictions, language);
+    const concern = reply.concern ?? detectConcern(text) ?? 'none';
+    if (concern === 'none') {
+      const card =
+        canShowCard && reply.card ? validateCard(reply.card, restrictions, language) : undefined;
+      return { text: reply.text, card, conflicts };
+    }
+    return { text: `${ADVICE[concern][language]}\n\n${reply.text}`.trim(), concern, conflicts };
   } catch (error) {
-    const topic = findFallbackTopic(message, error);
+    const topic = findFallbackTopic(text, error);
     if (!topic) throw error;
-    return { text: ADVICE[topic][language] };
+    return { text: ADVICE[topic][language], concern: topic };
   }
 }

@@ -71,15 +71,22 @@ describe('POST /coach/messages', () => {
     ]);
   });
 
-  test('omits recentDays for a free user', async () => {
-    await postAsGuest({ ...QUESTION, recentDays: RECENT_DAYS });
-    expect(getLastQuestion()).not.toHaveProperty('recentDays');
+  const PRO_CONTEXT = {
+    recentDays: RECENT_DAYS,
+    expenditureKcal: 2600,
+    frequentFoods: [{ name: 'Oats', count: 9 }],
+    notes: ['I train on Friday'],
+  };
+
+  test('omits the Pro fields for a free user', async () => {
+    await postAsGuest({ ...QUESTION, ...PRO_CONTEXT });
+    expect(Object.keys(getLastQuestion())).toEqual(['summary', 'message']);
   });
 
-  test('forwards recentDays for a subscriber', async () => {
+  test('forwards the Pro fields with weekly averages for a subscriber', async () => {
     const subscriber = await createProUser(getBackend());
-    await subscriber.post('/coach/messages', { ...QUESTION, recentDays: RECENT_DAYS });
-    expect(getLastQuestion().recentDays).toEqual(RECENT_DAYS);
+    await subscriber.post('/coach/messages', { ...QUESTION, ...PRO_CONTEXT });
+    expect(getLastQuestion()).toMatchObject({ ...PRO_CONTEXT, lastWeek: { averageKcal: 1900 } });
   });
 
   test('rejects the sixth free message', async () => {
@@ -129,7 +136,7 @@ describe('medical safety', () => {
 
   test.each(concerns)('prepends the advice when the model reports %s', async (concern) => {
     const response = await postWithModelReply(JSON.stringify({ concern, text: 'I hear you.' }));
-    expect(response.json()).toEqual({ text: `${ADVICE[concern].en}\n\nI hear you.` });
+    expect(response.json()).toEqual({ text: `${ADVICE[concern].en}\n\nI hear you.`, concern });
   });
 
   test("the model's classification overrides the direct statements", async () => {

@@ -9,11 +9,10 @@ export function serveCoach({ serve, metered }: Context) {
   serve(coachMessage, async (call) => {
     const { input } = call;
     const language = input.language ?? call.language;
-    return answerMessage(input.text, language, () =>
-      metered(call, 'coach', async (ask, { isPro }) => {
-        const recentDays = isPro ? input.recentDays : undefined;
-        return parseModelReply(await ask(buildMessageRequest({ ...input, recentDays }, language)));
-      }),
+    return answerMessage(input, language, () =>
+      metered(call, 'coach', async (ask, plan) =>
+        parseModelReply(await ask(buildMessageRequest(input, language, plan))),
+      ),
     );
   });
 

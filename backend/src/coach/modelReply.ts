@@ -1,11 +1,12 @@
 import { concerns } from '@mesura/core/coach/advice';
 import { z } from 'zod';
 import { readJsonReply, readTextReply } from '../ai/readReply';
+import { modelCard, requestedCard } from './card';
 
 const classification = z.enum([...concerns, 'none']);
 
 /** `concern` is first, so that the model classifies before it writes. */
-const requestedReply = z.object({ concern: classification, text: z.string() });
+const requestedReply = z.object({ concern: classification, text: z.string(), card: requestedCard });
 
 export const COACH_REPLY_SCHEMA = { name: 'coach_reply', json: z.toJSONSchema(requestedReply) };
 
@@ -19,6 +20,7 @@ const modelReply = z
       .optional()
       .catch(undefined),
     text: z.string().trim().catch(''),
+    card: modelCard.optional().catch(undefined),
   })
   .refine(({ concern = 'none', text }) => concern !== 'none' || text !== '');
 export type ModelReply = z.output<typeof modelReply>;
@@ -29,6 +31,6 @@ const JSON_OBJECT_START = /\{\s*["']?\w+["']?\s*:/;
 export function parseModelReply(rawReply: string): ModelReply {
   if (!JSON_OBJECT_START.test(rawReply)) return { text: readTextReply(rawReply) };
 
-  const { concern, text } = readJsonReply(rawReply, modelReply);
-  return { concern, text: text && readTextReply(text) };
+  const { text, ...fields } = readJsonReply(rawReply, modelReply);
+  return { ...fields, text: text && readTextReply(text) };
 }

@@ -9,7 +9,12 @@ const REQUEST = {
 const RICE = { name: 'Rice', grams: 100, kcal: 130, proteinG: 3, carbsG: 28, fatG: 0 };
 
 const createModelReply = (...names) =>
-  JSON.stringify({ ideas: names.map((name) => ({ name, ingredients: [RICE], method: 'Boil.' })) });
+  JSON.stringify({
+    ideas: names.map((name) => ({ name, ingredients: [{ ...RICE, name }], method: 'Boil.' })),
+  });
+
+const getQuestion = (index) => JSON.parse(getBackend().model.requests[index].turns[0].text);
+const listIdeaNames = (response) => response.json().ideas.map(({ name }) => name);
 
 async function requestIdeas(overrides = {}, headers?) {
   const subscriber = await createProUser(getBackend());
@@ -35,22 +40,52 @@ test("writes ideas in the user's language", async () => {
 
 test('hides excluded pantry items from the model', async () => {
   await requestIdeas({ restrictions: { ...NO_RESTRICTIONS, diet: 'vegan' } });
-  expect(JSON.parse(getBackend().model.requests[0].turns[0].text).pantry).toEqual(['Rice']);
+  expect(getQuestion(0).pantry).toEqual(['Rice']);
 });
 
-test('asks again when a rejected idea leaves fewer than three', async () => {
-  getBackend().model.queue(
-    createModelReply('One', 'Two', 'Peanut rice'),
-    createModelReply('Three'),
-  );
-  const response = await requestIdeas({
-    restrictions: { ...NO_RESTRICTIONS, allergens: ['peanut'] },
+test('sends dairy substitutes to the model despite a milk allergy', async () => {
+  const pantry = ['Dairy-free yogurt', 'Cashew milk'];
+  await requestIdeas({ pantry, restrictions: { ...NO_RESTRICTIONS, allergens: ['milk'] } });
+  expect(getQuestion(0).pantry).toEqual(pantry);
+});
+
+test('sends the model a positive budget for an exceeded macro', async () => {
+  await requestIdeas({ remaining: { ...REQUEST.remaining, fatG: -12 } });
+  expect(getQuestion(0).budget.fatG).toBe(5);
+});
+
+describe('when two of four ideas are rejected', () => {
+  const PEANUT_ALLERGY = { restrictions: { ...NO_RESTRICTIONS, allergens: ['peanut'] } };
+
+  function requestWithRetryReply(retryReply) {
+    getBackend().model.always(retryReply);
+    getBackend().model.queue(createModelReply('One', 'Two', 'Peanut rice', 'Satay'));
+    return requestIdeas(PEANUT_ALLERGY);
+  }
+
+  test('a retry completes the three', async () => {
+    const response = await requestWithRetryReply(createModelReply('Three'));
+    expect(listIdeaNames(response)).toEqual(['One', 'Two', 'Three']);
   });
-  expect(response.json().ideas.map(({ name }) => name)).toEqual(['One', 'Two', 'Three']);
+
+  test('the retry states the reasons', async () => {
+    await requestWithRetryReply(createModelReply('Three'));
+    expect(getQuestion(1).rejected).toEqual([
+      { name: 'Peanut rice', reason: 'The restrictions exclude: Peanut rice.' },
+      { name: 'Satay', reason: 'The restrictions exclude: Satay.' },
+    ]);
+  });
+
+  test.each([
+    ['adds none', createModelReply('Satay')],
+    ['fails', { status: 500 }],
+  ])('the other two are returned if the retry %s', async (_, retryReply) => {
+    expect(listIdeaNames(await requestWithRetryReply(retryReply))).toEqual(['One', 'Two']);
+  });
 });
 
-test('fails when two attempts yield fewer than three ideas', async () => {
-  getBackend().model.always(createModelReply('One', 'Two'));
+test('fails when two attempts yield no idea', async () => {
+  getBackend().model.always(createModelReply());
   expect((await requestIdeas()).statusCode).toBe(502);
 });
 

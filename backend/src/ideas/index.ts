@@ -1,7 +1,7 @@
 import { mealIdeas, type MealIdeasInput } from '@mesura/core/contract/ideas';
 import { createRestrictionCheck } from '@mesura/core/diet/restrictionCheck';
 import { IDEA_COUNT, MIN_REMAINING_KCAL } from '@mesura/core/ideas/limits';
-import { selectIdeas } from '@mesura/core/ideas/selectIdeas';
+import { selectIdeas, type IdeaSelection } from '@mesura/core/ideas/selectIdeas';
 import type { Language } from '@mesura/core/language';
 import { z } from 'zod';
 import { ModelError, type Ask } from '../ai/model';
@@ -10,7 +10,6 @@ import type { Context } from '../context';
 import { HttpError } from '../http/HttpError';
 import { buildIdeasRequest } from './prompt';
 
-const MAX_ATTEMPT_COUNT = 2;
 const candidateList = z.object({ ideas: z.array(z.unknown()).max(20) });
 
 function removeRestrictedItems({ pantry, restrictions }: MealIdeasInput, language: Language) {
@@ -37,14 +36,22 @@ export async function generateIdeas(ask: Ask, input: MealIdeasInput, language: L
     );
   }
 
-  const request = buildIdeasRequest({ ...input, pantry }, language);
-  const candidates: unknown[] = [];
-  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
-    candidates.push(...readJsonReply(await ask(request), candidateList).ideas);
-    const ideas = selectIdeas(candidates, input, language);
-    if (ideas.length === IDEA_COUNT) return { ideas };
+  async function requestCandidates(previous?: IdeaSelection) {
+    const request = buildIdeasRequest({ ...input, pantry }, language, previous);
+    return readJsonReply(await ask(request), candidateList).ideas;
   }
-  throw new ModelError('unusable');
+
+  const candidates = await requestCandidates();
+  const selection = selectIdeas(candidates, input, language);
+  if (selection.ideas.length === IDEA_COUNT) return { ideas: selection.ideas };
+
+  const retryCandidates = await requestCandidates(selection).catch((error: unknown) => {
+    if (error instanceof HttpError && selection.ideas.length > 0) return [];
+    throw error;
+  });
+  const { ideas } = selectIdeas([...candidates, ...retryCandidates], input, language);
+  if (ideas.length === 0) throw new ModelError('unusable');
+  return { ideas };
 }
 
 export function serveIdeas({ serve, metered }: Context) {

@@ -1,13 +1,10 @@
-import { mealIdeas } from '@mesura/core/contract/ideas';
 import { generatedNotification, generateNotifications } from '@mesura/core/contract/notifications';
 import { createRestrictionCheck } from '@mesura/core/diet/restrictionCheck';
-import { NO_RESTRICTIONS } from '@mesura/core/diet/restrictions';
 import { ModelError } from '../ai/model';
 import { readJsonReply } from '../ai/readReply';
+import { parseRestrictions } from '../coach/parseRestrictions';
 import type { Context } from '../context';
 import { buildNotificationsRequest, modelReply } from './prompt';
-
-const summaryRestrictions = mealIdeas.input.pick({ restrictions: true });
 
 /** Returns at most one valid notification per delivery. */
 export function parseNotifications(replyText: string, deliveryCount: number) {
@@ -22,8 +19,7 @@ export function serveNotifications({ serve, metered }: Context) {
   serve(generateNotifications, (call) =>
     metered(call, 'notifications', async (ask) => {
       const { input, language } = call;
-      const restrictions = summaryRestrictions.safeParse(input.summary).data?.restrictions;
-      const namesExcludedFood = createRestrictionCheck(restrictions ?? NO_RESTRICTIONS);
+      const namesExcludedFood = createRestrictionCheck(parseRestrictions(input.summary));
       const replyText = await ask(buildNotificationsRequest(input, language));
       const notifications = parseNotifications(replyText, input.deliveries.length).filter(
         ({ title, body }) => !namesExcludedFood(`${title}. ${body}`, language),

@@ -3,7 +3,7 @@ import type { DietaryRestrictions } from '../diet/restrictions';
 import type { Nutrients, Slot } from '../nutrition';
 import type { Goal } from '../targets';
 
-/** The only diary data that reaches the AI. Values are rounded and weights use the user's unit. */
+/** The day's figures, as the AI receives them. Values are rounded and weights use the user's unit. */
 export type CoachSummary = {
   localTime: { date: Day; time: ClockTime };
   goal: Goal;
@@ -32,7 +32,7 @@ export type DaySummary = {
 };
 
 /** Omits the time of day and the elapsed hours, which change without any logging. */
-export const omitClockFields = (summary: CoachSummary) => ({
+export const omitClockFields = <Summary extends CoachSummary>(summary: Summary) => ({
   ...summary,
   localTime: summary.localTime.date,
   fasting: { ...summary.fasting, elapsedHours: undefined },

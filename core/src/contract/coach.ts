@@ -1,13 +1,21 @@
 import { z } from 'zod';
+import { adviceTopics } from '../coach/advice';
 import {
+  COACH_NOTE_MAX_LENGTH,
+  MAX_FREQUENT_FOODS,
+  MAX_NOTE_COUNT,
   MAX_TURN_COUNT,
   MESSAGE_MAX_LENGTH,
   RECENT_DAY_COUNT,
   SUMMARY_MAX_LENGTH,
 } from '../coach/limits';
+import { NAME_MAX_LENGTH } from '../diary/portion';
+import { FAST_HOURS_RANGE } from '../fasting/plan';
 import { languages } from '../language';
+import { slots } from '../nutrition';
 import { unitSystems } from '../units';
 import { requestId } from './allowance';
+import { dietaryRestrictions, ingredient } from './diet';
 import { defineEndpoint } from './endpoint';
 
 export const signedNutrients = z.object({
@@ -17,13 +25,13 @@ export const signedNutrients = z.object({
   fatG: z.number(),
 });
 
-/** The server forwards it to the model unread, so the app can add fields without a deployment. */
+/** The server reads only `restrictions`, so the app can add fields without a deployment. */
 export const coachSummary = z
   .union([z.record(z.string(), z.unknown()), z.string()])
   .refine((summary) => JSON.stringify(summary).length <= SUMMARY_MAX_LENGTH, {
     error: `Expected summary to be at most ${SUMMARY_MAX_LENGTH} characters as JSON`,
   })
-  .describe("Today's totals, the goal, the fasting state and the weight trend.");
+  .describe("Today's log, the goal, the fasting state and the weight trend. See docs/coach.md.");
 
 const recentDays = z
   .array(
@@ -36,6 +44,63 @@ const recentDays = z
     }),
   )
   .max(RECENT_DAY_COUNT);
+
+const proContext = z.object({
+  recentDays: recentDays.describe('The 14 days before today. Ignored without Pro.'),
+  expenditureKcal: z.number().nullable().describe('Estimated daily. Ignored without Pro.'),
+  frequentFoods: z
+    .array(z.object({ name: z.string().max(NAME_MAX_LENGTH), count: z.int() }))
+    .max(MAX_FREQUENT_FOODS)
+    .describe('The most logged foods of those days. Ignored without Pro.'),
+  notes: z
+    .array(z.string().max(COACH_NOTE_MAX_LENGTH))
+    .max(MAX_NOTE_COUNT)
+    .describe("The user's notes for the coach. Ignored without Pro."),
+});
+export type ProContext = z.infer<typeof proContext>;
+
+export const cardScreens = [
+  'scan',
+  'search',
+  'fasting',
+  'weight',
+  'progress',
+  'pantry',
+  'goals',
+  'diet',
+  'reminders',
+  'settings',
+  'support',
+] as const;
+export type CardScreen = (typeof cardScreens)[number];
+
+export const coachCard = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('meal'),
+    name: z.string().min(1),
+    slot: z.enum(slots).optional(),
+    ingredients: z.array(ingredient).min(1),
+  }),
+  z.object({
+    type: z.literal('fast'),
+    hours: z.int().min(FAST_HOURS_RANGE.min).max(FAST_HOURS_RANGE.max),
+  }),
+  z.object({ type: z.literal('screen'), screen: z.enum(cardScreens) }),
+]);
+export type CoachCard = z.infer<typeof coachCard>;
+export type MealCard = Extract<CoachCard, { type: 'meal' }>;
+
+const coachReply = z.object({
+  text: z.string().describe('Starts with fixed safety advice if the message needs it.'),
+  concern: z.enum(adviceTopics).optional().describe('The topic of that advice.'),
+  card: coachCard
+    .optional()
+    .describe('A meal to log, a fast to start or a screen to open. Never with a concern.'),
+  conflicts: dietaryRestrictions
+    .optional()
+    .describe("The summary's restrictions that exclude a food named in the text."),
+});
+export type CoachReply = z.infer<typeof coachReply>;
 
 const coachContext = z.object({
   summary: coachSummary,
@@ -61,11 +126,10 @@ export const coachMessage = defineEndpoint({
       .max(MAX_TURN_COUNT)
       .default([])
       .describe('Earlier messages, oldest first.'),
-    recentDays: recentDays.optional().describe('The 14 days before today. Ignored without Pro.'),
+    canShowCard: z.boolean().optional().describe('Without it, the reply has no card.'),
+    ...proContext.partial().shape,
   }),
-  reply: z.object({
-    text: z.string().describe('Starts with fixed safety advice if the message needs it.'),
-  }),
+  reply: coachReply,
 });
 export type CoachMessageInput = z.input<typeof coachMessage.input>;
 

@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  allergens,
-  AVOIDED_FOOD_MAX_LENGTH,
-  diets,
-  MAX_AVOIDED_FOODS,
-  NO_RESTRICTIONS,
-} from '../diet/restrictions';
+import { NO_RESTRICTIONS } from '../diet/restrictions';
 import { foodKinds } from '../foodKinds';
 import {
   IDEA_COUNT,
@@ -16,8 +10,8 @@ import {
 import { slots } from '../nutrition';
 import { requestId } from './allowance';
 import { signedNutrients } from './coach';
+import { dietaryRestrictions, ingredient } from './diet';
 import { defineEndpoint } from './endpoint';
-import { scanFood } from './scan';
 
 const pantryName = z.string().trim().min(1).max(PANTRY_NAME_MAX_LENGTH);
 const pantryItem = z.object({
@@ -25,11 +19,11 @@ const pantryItem = z.object({
   quantity: z.string().max(PANTRY_QUANTITY_MAX_LENGTH).nullish(),
 });
 
-const mealIdea = signedNutrients.extend({
+export const mealIdea = signedNutrients.extend({
   name: z.string(),
   kind: z.enum(foodKinds),
   grams: z.number(),
-  ingredients: z.array(scanFood.extend({ grams: z.number() })).min(1),
+  ingredients: z.array(ingredient).min(1),
   method: z.array(z.string()).min(1).describe('The steps, in order.'),
 });
 export type MealIdea = z.infer<typeof mealIdea>;
@@ -43,16 +37,15 @@ export const mealIdeas = defineEndpoint({
     pantry: z.array(z.union([pantryItem, pantryName])).max(MAX_PANTRY_ITEMS),
     remaining: signedNutrients,
     slot: z.enum(slots).optional(),
-    restrictions: z
-      .object({
-        diet: z.enum(diets),
-        allergens: z.array(z.enum(allergens)).max(allergens.length),
-        // An import merges lists, so a stored list can exceed the form's limit.
-        avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)).max(MAX_AVOIDED_FOODS * 5),
-      })
-      .default(NO_RESTRICTIONS),
+    restrictions: dietaryRestrictions.default(NO_RESTRICTIONS),
     requestId,
   }),
-  reply: z.object({ ideas: z.array(mealIdea).length(IDEA_COUNT) }),
+  reply: z.object({
+    ideas: z
+      .array(mealIdea)
+      .min(1)
+      .max(IDEA_COUNT)
+      .describe('Fewer than three if the others failed validation twice.'),
+  }),
 });
 export type MealIdeasInput = z.output<typeof mealIdeas.input>;

@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import type { Allergen, Diet } from './restrictions';
+import type { Allergen, Diet, DietClass } from './restrictions';
 
 export type FoodGroup = Allergen | 'pork' | 'meat' | 'honey';
 
@@ -10,6 +10,59 @@ export const GROUPS_EXCLUDED_BY_DIET: Record<Diet, FoodGroup[]> = {
   vegetarian: ['pork', 'meat', 'fish', 'shellfish'],
   vegan: ['pork', 'meat', 'fish', 'shellfish', 'milk', 'egg', 'honey'],
 };
+
+export const CLASSES_EXCLUDED_BY_DIET: Record<Diet, DietClass[]> = {
+  unrestricted: [],
+  no_pork: ['pork'],
+  pescatarian: ['pork', 'meat'],
+  vegetarian: ['pork', 'meat', 'seafood'],
+  vegan: ['pork', 'meat', 'seafood', 'animal_product'],
+};
+
+const VEGAN_LABELS = 'vegan, plant based, vegano, vegana';
+const VEGETARIAN_LABELS = `${VEGAN_LABELS}, vegetarian, vegetariano, vegetariana`;
+const MEAT_FREE_LABELS = `${VEGETARIAN_LABELS}, meatless, meat free, sin carne`;
+
+/** Labels that take any food out of a group. "Lactose-free" is not one: such food contains milk. */
+export const FREE_FROM_LABELS: Record<FoodGroup, string> = {
+  gluten: 'gluten free, gf, sin gluten, libre de gluten, sin tacc',
+  milk: `${VEGAN_LABELS}, dairy free, non dairy, nondairy, milk free, sin lacteos, libre de lacteos`,
+  egg: `${VEGAN_LABELS}, egg free, eggless, sin huevo`,
+  peanut: 'peanut free, sin cacahuete, sin cacahuate, sin mani',
+  tree_nut: 'nut free, sin frutos secos',
+  soy: 'soy free, sin soja, sin soya',
+  fish: `${VEGETARIAN_LABELS}, fish free, sin pescado`,
+  shellfish: `${VEGETARIAN_LABELS}, shellfish free, sin marisco`,
+  sesame: 'sesame free, sin sesamo, sin ajonjoli',
+  mustard: 'mustard free, sin mostaza',
+  celery: 'celery free, sin apio',
+  pork: `${MEAT_FREE_LABELS}, pork free, sin cerdo, halal`,
+  meat: MEAT_FREE_LABELS,
+  honey: VEGAN_LABELS,
+};
+
+/** Returns every pairing of a word in `firstWords` with one in `secondWords`. */
+const combineWords = (firstWords: string, secondWords: string) =>
+  firstWords
+    .split(',')
+    .flatMap((first) => secondWords.split(',').map((second) => `${first} ${second}`))
+    .join(',');
+
+const GLUTEN_SUBSTITUTES = [
+  combineWords('rice, corn, almond, coconut, chickpea, lentil, cassava', 'flour, pasta, noodle'),
+  combineWords('harina, pasta, fideo', 'arroz, maiz, almendra, coco, garbanzo, lenteja, yuca'),
+].join(',');
+
+const DAIRY_SUBSTITUTES = [
+  combineWords(
+    'almond, cashew, coconut, hemp, macadamia, nut, oat, pea, peanut, plant, rice, seed, soy, soya, sunflower',
+    'milk, yogurt, yoghurt, cream, cheese, butter',
+  ),
+  combineWords(
+    'leche, yogur, yogurt, crema, nata, queso, mantequilla',
+    'almendra, anacardo, arroz, avena, cacahuate, cacahuete, caju, coco, mani, marañon, soja, soya, vegetal',
+  ),
+].join(',');
 
 /** Comma-separated phrases. `en` and `es` list foods that usually contain the group. */
 interface GroupKeywords extends Record<Language, string> {
@@ -32,15 +85,13 @@ export const GROUP_KEYWORDS: Record<FoodGroup, GroupKeywords> = {
       'gluten, wheat, trigo, celiac, coeliac, celiac disease, coeliac disease, celiaco, celiaca, celiaquia',
     en: 'wheat, wholewheat, flour, bread, breaded, breadcrumb, flatbread, panko, toast, baguette, sourdough, bagel, bun, pita, naan, wrap, tortilla, burrito, quesadilla, sandwich, pizza, pasta, spaghetti, macaroni, penne, fusilli, tagliatelle, linguine, fettuccine, ravioli, orzo, lasagna, lasagne, gnocchi, noodle, ramen, udon, couscous, bulgur, semolina, farro, barley, rye, spelt, malt, oat, oatmeal, porridge, granola, muesli, cereal, seitan, cracker, crouton, biscuit, cookie, cake, pancake, waffle, muffin, pastry, croissant, dough, dumpling, beer, soy sauce, teriyaki, rigatoni, farfalle, tortellini, ciabatta, focaccia, brioche, roti, chapati, dinner roll, soba, freekeh, bran, pretzel, tempura, battered, pie, filo, phyllo, crepe, hoisin, gravy',
     es: 'trigo, harina, pan, panecillo, empanado, empanizado, rebozado, tostada, bolillo, bocadillo, sandwich, pita, wrap, burrito, pizza, pasta, espagueti, macarron, tallarin, lasaña, ñoqui, fideo, cuscus, bulgur, semola, cebada, centeno, espelta, malta, avena, granola, muesli, cereal, seitan, galleta, picatoste, bizcocho, hojaldre, empanada, croqueta, cerveza, salsa de soja, salsa de soya, tortilla integral, telera, biscote, milanesa, codito, canelon, tortita, crepa, magdalena, cruton, empanizada, rebozada',
-    exceptions:
-      'gluten free bread, gluten free pasta, gluten free oats, gluten free flour, rice noodle, rice cake, rice flour, corn flour, almond flour, chickpea flour, corn tortilla, lettuce wrap, zucchini noodle, spaghetti squash, pan sin gluten, pasta sin gluten, avena sin gluten, fideos de arroz, harina de arroz, harina de maiz, harina de almendra, harina de garbanzo, pasta de tomate, tortita de arroz, tortita de maiz, tortilla de maiz, tostada de maiz',
+    exceptions: `${GLUTEN_SUBSTITUTES}, rice cake, corn tortilla, lettuce wrap, zucchini noodle, spaghetti squash, pasta de tomate, tortita de arroz, tortita de maiz, tortilla de maiz, tostada de maiz`,
   },
   milk: {
     groupNames: 'milk, dairy, lactose, leche, lacteos, lactosa',
     en: 'milk, buttermilk, milkshake, cheese, cheesy, butter, ghee, cream, creme, yogurt, yoghurt, kefir, skyr, quark, whey, casein, protein powder, custard, feta, mozzarella, parmesan, cheddar, ricotta, mascarpone, brie, gouda, halloumi, paneer, tzatziki, pesto, bechamel, alfredo, ranch, latte, chocolate, gruyere, emmental, provolone, pecorino, burrata, camembert, gorgonzola, cottage, philadelphia, labneh, raita, creamer, buttered, cappuccino, gelato, cheesecake, cheeseburger, pizza, caesar',
     es: 'leche, queso, quesadilla, requeson, mantequilla, manteca, nata, crema agria, crema acida, yogur, yogurt, kefir, skyr, cuajada, suero, natillas, flan, helado, feta, mozzarella, parmesano, cheddar, manchego, panela, ricota, ricotta, pesto, bechamel, chocolate, lacteo, crema, cotija, quesillo, quesito, jocoque, cajeta, cesar',
-    exceptions:
-      'coconut milk, almond milk, oat milk, soy milk, rice milk, coconut cream, soy yogurt, coconut yogurt, peanut butter, almond butter, nut butter, cashew butter, seed butter, sunflower butter, butter bean, butter lettuce, vegan cheese, leche de coco, leche de almendra, leche de avena, leche de soja, leche de soya, leche de arroz, yogur de soja, mantequilla de cacahuete, mantequilla de mani, queso vegano, crema de cacahuete, crema de cacahuate, crema de mani, crema de almendra, crema de coco, yogur de coco',
+    exceptions: `${DAIRY_SUBSTITUTES}, butter bean, butter lettuce`,
   },
   egg: {
     groupNames: 'egg, huevo',

@@ -1,8 +1,8 @@
 import { listNames } from '../catalogue/food';
 import { everydayFoods } from '../catalogue/foodTables';
 import { languages } from '../language';
-import { createRestrictionCheck } from './restrictionCheck';
-import { NO_RESTRICTIONS, parseFoodList } from './restrictions';
+import { createIngredientCheck, createRestrictionCheck, findConflicts } from './restrictionCheck';
+import { allergens, NO_RESTRICTIONS, parseFoodList } from './restrictions';
 
 const checkText = (restrictions, text, language) =>
   createRestrictionCheck({ ...NO_RESTRICTIONS, ...restrictions })(text, language);
@@ -33,6 +33,15 @@ test.each([
   [{ avoidedFoods: ['Mushroom'] }, 'Sliced mushrooms', 'en'],
   [{ avoidedFoods: ['durazno'] }, 'Melocotón', 'es'],
   [{ avoidedFoods: ['lactosa'] }, 'Queso fresco', 'es'],
+  [{ avoidedFoods: ['kiwi (severe)'] }, 'Kiwi', 'en'],
+  [{ avoidedFoods: ['kiwi makes me itch'] }, 'Kiwi', 'en'],
+  [{ avoidedFoods: ['lupin - anaphylaxis'] }, 'Lupin flour', 'en'],
+  [{ avoidedFoods: ['frutos secos (grave)'] }, 'Almendras', 'es'],
+  [{ allergens: ['milk'] }, 'Lactose-free milk', 'en'],
+  [{ allergens: ['milk'] }, 'Gluten-free pizza', 'en'],
+  [{ allergens: ['milk'] }, 'Dairy-free yogurt or cheese', 'en'],
+  [{ allergens: ['gluten'] }, 'Bread (not gluten-free)', 'en'],
+  [{ allergens: ['tree_nut'] }, 'Cashew milk', 'en'],
 ])('%j excludes %j', (restrictions, text, language) => {
   expect(checkText(restrictions, text, language)).toBe(true);
 });
@@ -49,8 +58,55 @@ test.each([
   [{ diet: 'vegan' }, 'Vegan sausage', 'en'],
   [{ diet: 'pescatarian' }, 'Salmon', 'en'],
   [{ avoidedFoods: ['!!'] }, 'Rice', 'en'],
+  [{ avoidedFoods: ['tomato (raw)'] }, 'Raw spinach', 'en'],
+  [{ allergens: ['milk'] }, 'Dairy-free yogurt', 'en'],
+  [{ allergens: ['milk'] }, 'Yogurt, dairy free', 'en'],
+  [{ allergens: ['milk'] }, 'Cashew milk', 'en'],
+  [{ allergens: ['milk'] }, 'Leche de anacardos', 'es'],
+  [{ allergens: ['gluten'] }, 'Galletas sin gluten', 'es'],
 ])('%j allows %j', (restrictions, text, language) => {
   expect(checkText(restrictions, text, language)).toBe(false);
+});
+
+describe('declared ingredients', () => {
+  const checkIngredient = (restrictions, declaration) =>
+    createIngredientCheck(
+      { ...NO_RESTRICTIONS, ...restrictions },
+      'en',
+    )({ name: 'House sauce', allergens: [], ...declaration });
+
+  test.each(allergens)('a declared %s is excluded', (allergen) => {
+    expect(checkIngredient({ allergens: [allergen] }, { allergens: [allergen] })).toBe(true);
+  });
+
+  test.each([
+    [{ allergens: ['egg'] }, { allergens: ['eggs'] }],
+    [{ allergens: ['milk'] }, { allergens: ['dairy'] }],
+    [{ allergens: ['milk'] }, { name: 'Vegan cheese', allergens: ['milk'] }],
+    [{ avoidedFoods: ['eggs (severe)'] }, { allergens: ['egg'] }],
+    [{ diet: 'vegan' }, { dietClass: 'animal_product' }],
+    [{ diet: 'vegetarian' }, { dietClass: 'fish' }],
+    [{ diet: 'no_pork' }, { dietClass: 'pork' }],
+  ])('%j excludes %j', (restrictions, declaration) => {
+    expect(checkIngredient(restrictions, declaration)).toBe(true);
+  });
+
+  test.each([
+    [{ allergens: ['peanut'] }, { allergens: ['tree_nut'] }],
+    [{ allergens: ['shellfish'] }, { allergens: ['fish'], dietClass: 'seafood' }],
+    [{ diet: 'no_pork' }, { dietClass: 'meat' }],
+    [{ diet: 'vegetarian' }, { dietClass: 'animal_product' }],
+  ])('%j allows %j', (restrictions, declaration) => {
+    expect(checkIngredient(restrictions, declaration)).toBe(false);
+  });
+});
+
+test('findConflicts returns only the restrictions that the text violates', () => {
+  const restrictions = { diet: 'vegan', allergens: ['peanut', 'milk'], avoidedFoods: ['kiwi'] };
+  expect(findConflicts('Try **peanut butter**.', restrictions, 'en')).toEqual({
+    ...NO_RESTRICTIONS,
+    allergens: ['peanut'],
+  });
 });
 
 describe('food families', () => {

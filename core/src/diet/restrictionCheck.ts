@@ -1,116 +1,123 @@
 import { findFoodsByName } from '../catalogue/nameLookup';
-import { termsOf } from '../catalogue/words';
-import { languages, type Language } from '../language';
-import { FOOD_FAMILIES } from './foodFamilies';
+import type { Language } from '../language';
+import { buildFoodKeywords, extractFoodNames } from './avoidedFoods';
+import { CLASSES_EXCLUDED_BY_DIET, GROUPS_EXCLUDED_BY_DIET } from './foodGroups';
 import {
-  FALSE_COGNATES,
-  GROUP_KEYWORDS,
-  GROUPS_EXCLUDED_BY_DIET,
-  type FoodGroup,
-} from './foodGroups';
-import type { DietaryRestrictions } from './restrictions';
+  containsKeyword,
+  findGroupsByName,
+  getGroupKeywords,
+  isSubstitute,
+  normalizePhrase,
+  normalizePhrases,
+  type Keywords,
+} from './keywords';
+import { dietClasses, NO_RESTRICTIONS, type DietaryRestrictions } from './restrictions';
 
 /** Its pepper is black pepper, not the vegetable. */
 const SEASONING = /\bsalt(,| and| &)+ pepper\b/gi;
+const CLAUSE_SEPARATOR = /[,;.:!?&+\n]| (?:and|or|with|in|on|plus|y|o|con|en|sobre) /i;
 
-/** Stems each word and pads the result with spaces, so that `includes` matches whole words. */
-const normalizePhrase = (phrase: string) => ` ${termsOf(phrase).join(' ')} `;
-
-const normalizePhrases = (phrases: string[]) =>
-  phrases.map(normalizePhrase).filter((phrase) => phrase.trim() !== '');
-
-const parseKeywords = (commaSeparated = '') => normalizePhrases(commaSeparated.split(','));
-
-export function listExcludedGroups({
-  diet,
-  allergens,
-  avoidedFoods,
-}: DietaryRestrictions): FoodGroup[] {
-  const avoidedPhrases = normalizePhrases(avoidedFoods);
-  const typedGroups = (Object.keys(GROUP_KEYWORDS) as FoodGroup[]).filter((group) =>
-    parseKeywords(GROUP_KEYWORDS[group].groupNames).some((name) => avoidedPhrases.includes(name)),
-  );
-  return [...GROUPS_EXCLUDED_BY_DIET[diet], ...allergens, ...typedGroups];
+/** What a model states about an ingredient. Labels are text, because it may ignore the enums. */
+interface DeclaredIngredient {
+  name: string;
+  generic?: string;
+  allergens: string[];
+  dietClass?: string;
 }
 
-function parseGroupKeywords(group: FoodGroup) {
-  const { en, es, exceptions } = GROUP_KEYWORDS[group];
-  const listKeywords = (language: Language) => {
-    const falseCognates = parseKeywords(FALSE_COGNATES[language]);
-    return parseKeywords(`${en},${es}`).filter((keyword) => !falseCognates.includes(keyword));
-  };
-  return { en: listKeywords('en'), es: listKeywords('es'), exceptions: parseKeywords(exceptions) };
-}
-
-type ParsedKeywords = ReturnType<typeof parseGroupKeywords>;
-
-const keywordCache: Partial<Record<FoodGroup, ParsedKeywords>> = {};
-const getGroupKeywords = (group: FoodGroup) => (keywordCache[group] ??= parseGroupKeywords(group));
-
-function mentionsGroup(normalizedText: string, keywords: ParsedKeywords, language: Language) {
-  let remainingText = normalizedText;
-  for (const exception of keywords.exceptions)
-    remainingText = remainingText.replaceAll(exception, ' ');
-  return keywords[language].some((keyword) => remainingText.includes(keyword));
-}
-
-/** "durazno" also yields "melocotón" and "peach". */
-function listSynonyms(foodName: string): string[] {
-  const foods = languages.flatMap((language) => findFoodsByName(foodName, language).slice(0, 1));
-  return [
-    foodName,
-    ...foods.flatMap(({ name, synonyms }) => [name.en, name.es, ...synonyms.en, ...synonyms.es]),
+function resolveRestrictions({ diet, allergens, avoidedFoods }: DietaryRestrictions) {
+  const avoidedNames = avoidedFoods.flatMap(extractFoodNames);
+  const groups = [
+    ...GROUPS_EXCLUDED_BY_DIET[diet],
+    ...allergens,
+    ...avoidedNames.flatMap(findGroupsByName),
   ];
-}
-
-const parsedFamilies = FOOD_FAMILIES.map(({ groupNames, members, exceptions }) => ({
-  groupNames: parseKeywords(groupNames),
-  members: parseKeywords(members),
-  exceptions: parseKeywords(exceptions),
-}));
-
-/** The synonyms of `foodName` and the members of each family that it names. */
-function parseAvoidedFood(foodName: string): ParsedKeywords {
-  const names = normalizePhrases(listSynonyms(foodName));
-  const families = parsedFamilies.filter(({ groupNames }) =>
-    groupNames.includes(normalizePhrase(foodName)),
-  );
-  const keywords = [...names, ...families.flatMap(({ members }) => members)];
   return {
-    en: keywords,
-    es: keywords,
-    exceptions: families.flatMap(({ exceptions }) => exceptions),
+    groups,
+    groupKeywords: groups.map(getGroupKeywords),
+    foodKeywords: avoidedNames.map(buildFoodKeywords),
   };
 }
 
-/** The English name and USDA category of a catalogue food: "dorada" yields "Sea bream" and "Fish". */
-function listCataloguePhrases(foodName: string, language: Language): string[] {
-  const [food] = findFoodsByName(foodName, language);
-  return food ? normalizePhrases([food.name.en, food.description.split(',')[0] ?? '']) : [];
+/** Clauses are checked separately, or "almonds, milk" would match the exception "almond milk". */
+function isMentioned(text: string, keywords: Keywords, language: Language) {
+  const clauses = normalizePhrases(
+    text.replace(SEASONING, 'salt, black pepper').split(CLAUSE_SEPARATOR),
+  );
+  return clauses.some((clause, index) => {
+    const hasTrailingLabel = keywords.freeFromLabels.includes(clauses[index + 1] ?? '');
+    return !hasTrailingLabel && containsKeyword(clause, keywords, language);
+  });
 }
+
+/** Checks the English name and USDA category: "dorada" yields "Sea bream" and "Fish". */
+function isInCatalogueGroup(foodName: string, keywords: Keywords, language: Language) {
+  const [food] = findFoodsByName(foodName, language);
+  if (!food || isSubstitute(normalizePhrase(foodName), keywords)) return false;
+  const [name = '', category = ''] = [food.name.en, ...food.description.split(',')].map(
+    normalizePhrase,
+  );
+  return (
+    !isSubstitute(name, keywords) &&
+    [name, category].some((phrase) => containsKeyword(phrase, keywords, 'en'))
+  );
+}
+
+const matchesKeywords = (
+  text: string,
+  { groupKeywords, foodKeywords }: Record<'groupKeywords' | 'foodKeywords', Keywords[]>,
+  language: Language,
+) =>
+  [...groupKeywords, ...foodKeywords].some((keywords) => isMentioned(text, keywords, language)) ||
+  groupKeywords.some((keywords) => isInCatalogueGroup(text, keywords, language));
 
 /** Returns a predicate that is true for text that names a food excluded by `restrictions`. */
 export function createRestrictionCheck(restrictions: DietaryRestrictions) {
-  const excludedGroups = listExcludedGroups(restrictions).map(getGroupKeywords);
-  const excludedKeywords = [...excludedGroups, ...restrictions.avoidedFoods.map(parseAvoidedFood)];
+  const excluded = resolveRestrictions(restrictions);
+  return (text: string, language: Language) => matchesKeywords(text, excluded, language);
+}
 
-  function isExcludedInCatalogue(foodName: string, language: Language) {
-    const normalizedName = normalizePhrase(foodName);
-    const phrases = listCataloguePhrases(foodName, language);
-    return excludedGroups
-      .filter(({ exceptions }) => !exceptions.some((phrase) => normalizedName.includes(phrase)))
-      .some((group) => phrases.some((phrase) => mentionsGroup(phrase, group, 'en')));
+/** Returns a predicate that is true if an ingredient's declared labels or its names are excluded. */
+export function createIngredientCheck(restrictions: DietaryRestrictions, language: Language) {
+  const excluded = resolveRestrictions(restrictions);
+
+  const isExcludedLabel = (label: string) =>
+    findGroupsByName(label).some((group) => excluded.groups.includes(group)) ||
+    matchesKeywords(label, excluded, language);
+
+  function isExcludedClass(label = '') {
+    const dietClass = dietClasses.find((candidate) => candidate === label);
+    if (!dietClass) return isExcludedLabel(label);
+    return [...CLASSES_EXCLUDED_BY_DIET[restrictions.diet], ...excluded.groups].includes(dietClass);
   }
 
-  return (text: string, language: Language) => {
-    // Clauses are checked separately, or "almonds, milk" would match the exception "almond milk".
-    const clauses = text
-      .replace(SEASONING, 'salt, black pepper')
-      .split(/[,;.]| (?:and|with|in|y|con|en) /i);
-    return (
-      normalizePhrases(clauses).some((clause) =>
-        excludedKeywords.some((keywords) => mentionsGroup(clause, keywords, language)),
-      ) || isExcludedInCatalogue(text, language)
+  /** The generic name of "gluten-free pasta" may be just "pasta, cooked". */
+  function hasExcludedGeneric({ name, generic = '' }: DeclaredIngredient) {
+    const groupKeywords = excluded.groupKeywords.filter(
+      (keywords) => !isSubstitute(normalizePhrase(name), keywords),
     );
+    return matchesKeywords(generic, { ...excluded, groupKeywords }, 'en');
+  }
+
+  return (ingredient: DeclaredIngredient) =>
+    ingredient.allergens.some(isExcludedLabel) ||
+    isExcludedClass(ingredient.dietClass) ||
+    matchesKeywords(ingredient.name, excluded, language) ||
+    hasExcludedGeneric(ingredient);
+}
+
+/** Returns the subset of `restrictions` that excludes a food in `text`, or undefined if none does. */
+export function findConflicts(
+  text: string,
+  { diet, allergens, avoidedFoods }: DietaryRestrictions,
+  language: Language,
+): DietaryRestrictions | undefined {
+  const isExcludedBy = (subset: Partial<DietaryRestrictions>) =>
+    createRestrictionCheck({ ...NO_RESTRICTIONS, ...subset })(text, language);
+  if (!isExcludedBy({ diet, allergens, avoidedFoods })) return undefined;
+  return {
+    diet: isExcludedBy({ diet }) ? diet : 'unrestricted',
+    allergens: allergens.filter((allergen) => isExcludedBy({ allergens: [allergen] })),
+    avoidedFoods: avoidedFoods.filter((food) => isExcludedBy({ avoidedFoods: [food] })),
   };
 }

@@ -16,6 +16,10 @@ export const allergens = [
 ] as const;
 export type Allergen = (typeof allergens)[number];
 
+/** `animal_product` is dairy, egg or honey. */
+export const dietClasses = ['plant', 'animal_product', 'seafood', 'meat', 'pork'] as const;
+export type DietClass = (typeof dietClasses)[number];
+
 export interface DietaryRestrictions {
   diet: Diet;
   allergens: Allergen[];

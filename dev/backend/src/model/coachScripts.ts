@@ -3,6 +3,7 @@ import type { CoachSummary } from '@mesura/core/coach/summary';
 import type { WeeklyStats } from '@mesura/core/coach/weeklyStats';
 import type { Language } from '@mesura/core/language';
 import { foldText } from '@mesura/core/text';
+import { findCardReply } from './coachCards';
 import { findTopicAdvice } from './coachTopics';
 import { readPromptLanguage, type Script, type ScriptedRequest } from './script';
 
@@ -94,6 +95,8 @@ const answerCoachQuestion: Script = (request) => {
   return JSON.stringify({
     concern: concern ?? 'none',
     text: formatParagraphs(paragraphs, language),
+    card: null,
+    ...(!concern && findCardReply(message, language)),
   });
 };
 

@@ -44,6 +44,9 @@ function createIngredient(pantryName: string, language: Language) {
   return {
     name: pantryName,
     generic: food?.name.en ?? pantryName,
+    // The script declares nothing, so the keyword check decides.
+    allergens: [],
+    dietClass: 'plant' as const,
     grams,
     ...portionOf(per100g, grams),
   };
@@ -68,7 +71,7 @@ const suggestIdeas: Script = (request) => {
       text.replace('{foods}', () => foodList),
     );
     const ingredients = names.map((pantryName) => createIngredient(pantryName, language));
-    return { name, kind: template.kind, ingredients, method, allergens: [] };
+    return { name, kind: template.kind, ingredients, method };
   });
   return JSON.stringify({ ideas });
 };
