@@ -11,6 +11,7 @@ import { expoCli, expoEnv } from '../../scripts/expoCli';
 import { lanAddress, requireFreePort, untilAnswering } from './addresses';
 
 const ENV_FILE = path.join(__dirname, '../../.env');
+const MODEL_TOKENS_PER_SECOND = 60;
 
 const loadReplayArgument = (argument: string) =>
   loadReplay(resolveArgumentPath(argument)).catch(({ message }: Error) => {
@@ -38,6 +39,7 @@ async function main() {
     host: forPhone ? '0.0.0.0' : publicHost,
     port: apiPort,
     replay,
+    tokensPerSecond: MODEL_TOKENS_PER_SECOND,
     onLogWarning: console.error,
   });
 

@@ -37,16 +37,36 @@ Generated from \`core/src/contract\` by \`npm run docs:api\`. A field marked \`?
 | 502, 504 | The model gave no usable answer, or timed out. No allowance is used. |
 | 503 | A dependency is unavailable or the feature is not configured. |
 
-${renderFieldTable('Error body', problem, 'output')}`;
+${renderFieldTable('Error body', problem, 'output')}
 
-function renderEndpoint({ method, path: routePath, summary, auth, file, input, reply }: Endpoint) {
+## Event streams
+
+A route that lists an item event answers \`accept: text/event-stream\` with server-sent events, whose data is JSON. A failure before the first event is an ordinary error response.
+
+| Event | Data |
+| --- | --- |
+| \`item\` | One validated item, as soon as the model has completed it. A fix sends none. |
+| \`reply\` | The whole response, which replaces the items. It ends the stream. |
+| \`error\` | The error body, and its \`status\`. It ends the stream, and the items sent remain valid. |
+
+The first item uses the allowance, even if the stream then breaks. Two repeats of the same request with the same \`requestId\` are free.`;
+
+function describeUpload({ field, maxBytes, maxCount }: NonNullable<Endpoint['file']>) {
+  const repeatNote = maxCount
+    ? ` The field may appear ${maxCount} times; more is a 400 with the code \`too_many_files\`.`
+    : '';
+  return `The body is multipart, with the file in \`${field}\` (up to ${maxBytes / 1024 ** 2} MB).${repeatNote} An object field is sent as JSON text.`;
+}
+
+function renderEndpoint(endpoint: Endpoint) {
+  const { method, path: routePath, summary, auth, file, input, reply, streamItem } = endpoint;
   return [
     `## ${method} ${routePath}`,
     `${summary} ${AUTH_NOTES[auth]}`,
-    file &&
-      `The body is multipart, with the file in \`${file.field}\` (up to ${file.maxBytes / 1024 ** 2} MB). An object field is sent as JSON text.`,
+    file && describeUpload(file),
     renderFieldTable(method === 'POST' ? 'Request body' : 'Query', input, 'input'),
     renderFieldTable('Response', reply, 'output'),
+    streamItem && renderFieldTable('Item event', streamItem, 'output'),
   ].filter(Boolean);
 }
 

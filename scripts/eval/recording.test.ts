@@ -52,7 +52,7 @@ describe('offline', () => {
 
   test('writes the photo unchanged', async () => {
     const photo = Buffer.from([0xff, 0xd8, 0xff]);
-    const [request] = await exportRequests([buildRequest('First', { photo })]);
+    const [request] = await exportRequests([buildRequest('First', { photos: [photo] })]);
     expect(readFileSync(path.join(directory, request.photo))).toEqual(photo);
   });
 

@@ -22,8 +22,8 @@ interface RecordingOptions {
 
 export type Recording = ReturnType<typeof openRecording>;
 
-const computeRequestId = ({ system, schema, turns, photo }: ModelRequest) =>
-  hashContent(JSON.stringify([system, schema, turns, photo && hashContent(photo)]));
+const computeRequestId = ({ system, schema, turns, photos = [] }: ModelRequest) =>
+  hashContent(JSON.stringify([system, schema, turns, photos.map(hashContent).join() || null]));
 
 async function fetchLiveReply(ask: Ask, id: string, request: ModelRequest): Promise<RecordedReply> {
   const startedAt = performance.now();

@@ -76,7 +76,9 @@ export function appendRequest(directory: string, id: string, request: ModelReque
     return relativePath;
   }
 
-  const { system, schema, photo, turns } = request;
+  const { system, schema, photos = [], turns } = request;
+  if (photos.length > 1) throw new Error(`Expected at most 1 photo, received ${photos.length}`);
+  const [photo] = photos;
   const schemaJson = schema && JSON.stringify(removeUnsupportedKeywords(schema.json));
   appendJsonLine(path.join(directory, REQUESTS_FILE), {
     id,

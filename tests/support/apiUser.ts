@@ -1,5 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
+type FormFields = Record<string, string | Buffer | Buffer[]>;
+
 let usersSoFar = 0;
 
 /** Calls a backend as one phone would, from an address of its own so that no rate limit is shared. */
@@ -22,7 +24,7 @@ export function createApiUser(app: FastifyInstance, token?: string) {
     post: (url: string, body: unknown = {}, headers = {}) =>
       sendRequest('POST', url, body, headers),
     delete: (url: string) => sendRequest('DELETE', url),
-    async upload(url: string, fields: Record<string, string | Buffer>, headers = {}) {
+    async upload(url: string, fields: FormFields, headers = {}) {
       const encoded = new Response(formOf(fields));
       const type = { 'content-type': encoded.headers.get('content-type') };
       return sendRequest('POST', url, Buffer.from(await encoded.arrayBuffer()), {
@@ -33,12 +35,14 @@ export function createApiUser(app: FastifyInstance, token?: string) {
   };
 }
 
-/** Buffers become files. */
-export function formOf(fields: Record<string, string | Buffer>) {
+/** Buffers become files, and an array repeats its field. */
+export function formOf(fields: FormFields) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (typeof value === 'string') form.append(name, value);
-    else form.append(name, new Blob([value], { type: 'image/jpeg' }), `${name}.jpg`);
+    else
+      for (const file of [value].flat())
+        form.append(name, new Blob([file], { type: 'image/jpeg' }), `${name}.jpg`);
   }
   return form;
 }

@@ -35,22 +35,31 @@ describe('request', () => {
 
   test('sends the photo unchanged', async () => {
     const photo = Buffer.from([0xff, 0xd8, 0xff]);
-    await callModel({ request: { ...REQUEST, photo } });
-    expect(server.requests[0]!.photo).toEqual(photo);
+    await callModel({ request: { ...REQUEST, photos: [photo] } });
+    expect(server.requests[0]!.photos).toEqual([photo]);
   });
 
   test('a text that quotes the JSON of a photo URL does not receive the photo', async () => {
     const system = '¿Qué es {"url":"data:image/jpeg;base64,"}?';
     const photo = Buffer.from([0xff, 0xd8, 0xff]);
-    await callModel({ request: { ...REQUEST, system, photo } });
-    expect(server.requests[0]).toMatchObject({ system, photo });
+    await callModel({ request: { ...REQUEST, system, photos: [photo] } });
+    expect(server.requests[0]).toMatchObject({ system, photos: [photo] });
   });
 
-  test.each([3, 4, 5])('sends the Content-Length of a body with a %i-byte photo', async (size) => {
-    await callModel({ request: { ...REQUEST, system: '¿Qué es?', photo: Buffer.alloc(size) } });
-    const { headers, body } = server.requests[0]!;
-    expect(Number(headers['content-length'])).toBe(Buffer.byteLength(JSON.stringify(body)));
-  });
+  test.each([3, 4, 5])(
+    'sends the Content-Length of a body with two %i-byte photos',
+    async (size) => {
+      await callModel({
+        request: {
+          ...REQUEST,
+          system: '¿Qué es?',
+          photos: [Buffer.alloc(size), Buffer.alloc(size)],
+        },
+      });
+      const { headers, body } = server.requests[0]!;
+      expect(Number(headers['content-length'])).toBe(Buffer.byteLength(JSON.stringify(body)));
+    },
+  );
 
   test('sends only the configured token cap field, including reasoning tokens', async () => {
     await callModel({ env: { AI_TOKEN_CAP_FIELD: 'max_tokens', AI_REASONING_TOKENS: '50' } });
@@ -143,8 +152,8 @@ describe('retry', () => {
   test('sends the photo again', async () => {
     const photo = Buffer.from([0xff, 0xd8, 0xff]);
     server.queue({ status: 503, retryAfter: '0' });
-    await callModel({ request: { ...REQUEST, photo } });
-    expect(server.requests[1]!.photo).toEqual(photo);
+    await callModel({ request: { ...REQUEST, photos: [photo] } });
+    expect(server.requests[1]!.photos).toEqual([photo]);
   });
 
   test.each([
@@ -179,7 +188,7 @@ test('a provider that resets the connection during a photo is unavailable', asyn
   await once(provider.listen(0, '127.0.0.1'), 'listening');
   const env = { AI_BASE_URL: `http://127.0.0.1:${provider.address().port}` };
 
-  const reply = callModel({ env, request: { ...REQUEST, photo: Buffer.alloc(5_000_000) } });
+  const reply = callModel({ env, request: { ...REQUEST, photos: [Buffer.alloc(5_000_000)] } });
 
   await expect(reply.finally(() => provider.close())).rejects.toMatchObject({
     kind: 'unavailable',

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { sum } from '@mesura/core/numbers';
 import type OpenAI from 'openai';
 import type { ModelRequest } from '../ai/model';
 import { removeUnsupportedKeywords } from '../ai/portableSchema';
@@ -11,14 +12,14 @@ const PHOTO_URL_JSON = `"url":"${PHOTO_URL_PREFIX}`;
 function buildMessages({
   system,
   turns,
-  photo,
+  photos = [],
 }: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
   const conversation = turns.map(({ role, text }, index): OpenAI.ChatCompletionMessageParam => {
-    if (!photo || index < turns.length - 1) return { role, content: text };
+    if (photos.length === 0 || index < turns.length - 1) return { role, content: text };
     return {
       role: 'user',
       content: [
-        { type: 'image_url', image_url: { url: PHOTO_URL_PREFIX } },
+        ...photos.map(() => ({ type: 'image_url', image_url: { url: PHOTO_URL_PREFIX } }) as const),
         { type: 'text', text },
       ],
     };
@@ -34,29 +35,33 @@ function buildResponseFormat(mode: ModelSettings['schemaMode'], schema: ModelReq
 }
 
 /**
- * Yields `json` with the base64 of `photo` in its URL. That bypasses `JSON.stringify`, which is slow
+ * Yields `json` with the base64 of each photo in its URL. That bypasses `JSON.stringify`, which is slow
  * on a long string, and lets the base64 be collected while the model is still answering.
  */
-function* streamWithPhoto(json: string, photo: Buffer) {
-  const offset = json.indexOf(PHOTO_URL_JSON) + PHOTO_URL_JSON.length;
-  yield json.slice(0, offset);
-  yield photo.toString('base64');
-  yield json.slice(offset);
+function* streamWithPhotos(json: string, photos: Buffer[]) {
+  let start = 0;
+  for (const photo of photos) {
+    const end = json.indexOf(PHOTO_URL_JSON, start) + PHOTO_URL_JSON.length;
+    yield json.slice(start, end);
+    yield photo.toString('base64');
+    start = end;
+  }
+  yield json.slice(start);
 }
 
-export function encodeBody(settings: ModelSettings, request: ModelRequest) {
-  const parameters: OpenAI.ChatCompletionCreateParamsNonStreaming = {
+export function encodeBody(settings: ModelSettings, request: ModelRequest, isStreamed: boolean) {
+  const parameters: OpenAI.ChatCompletionCreateParams = {
     model: settings.name,
     messages: buildMessages(request),
     response_format: buildResponseFormat(settings.schemaMode, request.schema),
     reasoning_effort: settings.reasoningEffort,
     [settings.tokenCapField]: request.maxTokens + settings.reasoningTokens,
   };
-  const json = JSON.stringify(parameters);
-  const { photo } = request;
-  const base64Length = 4 * Math.ceil((photo?.length ?? 0) / 3);
+  const json = JSON.stringify({ ...parameters, stream: isStreamed || undefined });
+  const { photos = [] } = request;
+  const base64Length = sum(photos.map(({ length }) => 4 * Math.ceil(length / 3)));
   return {
-    content: photo ? Readable.from(streamWithPhoto(json, photo)) : json,
+    content: photos.length > 0 ? Readable.from(streamWithPhotos(json, photos)) : json,
     byteLength: Buffer.byteLength(json) + base64Length,
   };
 }

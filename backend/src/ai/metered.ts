@@ -13,22 +13,29 @@ import type { Ask, Model } from './model';
 /** How long a reservation outlives its call's deadline, for the charge to be written. */
 const SETTLING_MS = 5000;
 
-type AiVisit = Visit & { input: object & { requestId?: string }; file?: Buffer };
+type AiVisit = Visit & { input: object & { requestId?: string }; files?: Buffer[] };
+
+interface Admission {
+  isPro: boolean;
+  /** Uses the allowance at once, even if the work then fails. For a partial result that was sent. */
+  charge: () => void;
+}
 
 /** Runs a route's work with the model. Only a chargeable result uses the allowance. */
 export type Metered = <Result>(
   call: AiVisit,
   feature: AiFeature,
-  work: (ask: Ask, plan: { isPro: boolean }) => Promise<Result>,
+  work: (ask: Ask, admission: Admission) => Promise<Result>,
   isChargeable?: (result: Result) => boolean,
 ) => Promise<Result>;
 
 /** Keyed with the caller's token, which is never stored, so the database cannot confirm a guess. */
-function keysOf({ caller, input, file }: AiVisit, feature: AiFeature) {
+function keysOf({ caller, input, files = [] }: AiVisit, feature: AiFeature) {
   const keyed = (data: string | Buffer) =>
     createHmac('sha256', caller.token).update(data).digest('base64url');
-  const photoKey = file ? keyed(file) : null;
-  const body = JSON.stringify([feature, input, photoKey]);
+  // The first photo identifies the scan, so a fix that adds a photo is still included in it.
+  const [photoKey = null, ...otherPhotoKeys] = files.map(keyed);
+  const body = JSON.stringify([feature, input, photoKey, ...otherPhotoKeys]);
   return { photoKey, requestKey: input.requestId ? keyed(body) : randomUUID() };
 }
 
@@ -63,16 +70,24 @@ export function createMetered(
     const signal = AbortSignal.any([call.signal, deadline.signal]);
     let reservation: string | undefined;
     let outcome: CallOutcome = 'failed';
+    let settlement: Promise<void> | undefined;
+
+    // If this fails the reservation lapses uncharged, and the user still gets the answer.
+    const settleOnce = (id: string, finalOutcome: CallOutcome) =>
+      (settlement ??= limitQueries(() => settleCall(db, id, finalOutcome)).catch((err: unknown) =>
+        call.request.log.error({ err }, 'call not settled'),
+      ));
 
     try {
       const { id, pro } = await admitCall(call, feature, timeoutMs);
       reservation = id;
       const tier = pro ? 'pro' : call.caller.isGuest ? 'guest' : 'free';
-      const ask: Ask = async (request) => {
+      const ask: Ask = async (request, onText) => {
         await limitQueries(() => spendBudget(context, tier));
-        return model.complete(request, signal);
+        return model.complete(request, signal, onText);
       };
-      const result = await work(ask, { isPro: pro });
+      const charge = () => void settleOnce(id, call.signal.aborted ? 'failed' : 'succeeded');
+      const result = await work(ask, { isPro: pro, charge });
       if (!call.signal.aborted && isChargeable(result)) outcome = 'succeeded';
       return result;
     } catch (error) {
@@ -80,13 +95,7 @@ export function createMetered(
       throw error;
     } finally {
       clearTimeout(timer);
-      const id = reservation;
-      if (id) {
-        // If this fails the reservation lapses uncharged, and the user still gets the answer.
-        await limitQueries(() => settleCall(db, id, outcome)).catch((err: unknown) =>
-          call.request.log.error({ err }, 'call not settled'),
-        );
-      }
+      if (reservation) await settleOnce(reservation, outcome);
     }
   };
 }

@@ -5,23 +5,27 @@ export interface ModelRequest {
   /** Describe a JSON reply's shape here too: some servers never show the model the schema. */
   system: string;
   turns: { role: 'user' | 'assistant'; text: string }[];
-  /** A JPEG, shown with the last turn. */
-  photo?: Buffer;
+  /** JPEGs, shown with the last turn. */
+  photos?: Buffer[];
   /** A strict JSON Schema: every field required, and no others allowed. */
   schema?: { name: string; json: Record<string, unknown> };
   maxTokens: number;
 }
 
+/** Receives each piece of the reply as the model writes it, inline reasoning included. */
+export type TextListener = (delta: string) => void;
+
 export interface Model {
   /**
    * The whole text of the reply, without reasoning. Rejects with a `ModelError`. An abort is a
    * cancellation if `signal.reason` is a `ClientDisconnectedError`, and otherwise a timeout.
+   * `onText` is never called if the provider cannot stream.
    */
-  complete(request: ModelRequest, signal: AbortSignal): Promise<string>;
+  complete(request: ModelRequest, signal: AbortSignal, onText?: TextListener): Promise<string>;
 }
 
 /** The model, with the call's deadline already applied. */
-export type Ask = (request: ModelRequest) => Promise<string>;
+export type Ask = (request: ModelRequest, onText?: TextListener) => Promise<string>;
 
 // A provider's own 401 or 429 is never passed on: the app would sign out or open the Paywall.
 const failures = {

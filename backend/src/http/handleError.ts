@@ -15,17 +15,22 @@ function convertToHttpError(error: FastifyError | HttpError): HttpError {
   return new HttpError(500, 'internal', 'Something went wrong on our side.');
 }
 
-export function handleError(
-  error: FastifyError | HttpError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-) {
+/** Logs `error`, and returns the status and body that describe it to the client. */
+export function reportError(error: FastifyError | HttpError, reply: FastifyReply) {
   const { status, code, message, details } = convertToHttpError(error);
   // Adds the code to the line that `logResponse` writes.
   reply.log = reply.log.child({ errorCode: code });
   if (status >= 500) reply.log.error({ err: error }, 'request failed');
-  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-  return reply
-    .status(status)
-    .send({ code, message, traceId: request.id, ...details } satisfies Problem);
+  const problem: Problem = { code, message, traceId: reply.request.id, ...details };
+  return { status, problem };
+}
+
+export function handleError(
+  error: FastifyError | HttpError,
+  _request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const { status, problem } = reportError(error, reply);
+  if (problem.retryAfterSeconds) reply.header('retry-after', problem.retryAfterSeconds);
+  return reply.status(status).send(problem);
 }

@@ -1,4 +1,4 @@
-import { TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
+import { EVENT_STREAM_TYPE, TIME_ZONE_HEADER, type Endpoint } from '@mesura/core/contract/endpoint';
 import { HOUR_MS, isTimeZone } from '@mesura/core/days';
 import { preferredLanguage, type Language } from '@mesura/core/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -9,6 +9,7 @@ import type { RateLimits } from '../rateLimits';
 import { ClientDisconnectedError } from './ClientDisconnectedError';
 import { HttpError } from './HttpError';
 import { storable } from './storable';
+import { streamResponse } from './streamResponse';
 import { createUploadReader, type Shrink } from './upload';
 
 // A photo is decoded before the allowance is asked, and that work needs a bound of its own.
@@ -30,13 +31,15 @@ type CallerOf<Target extends Endpoint> = Target['auth'] extends 'required'
 
 export type Call<Target extends Endpoint> = Visit<CallerOf<Target>> & {
   input: z.output<Target['input']>;
-  file: Target extends { file: object } ? Buffer : undefined;
+  files: Target extends { file: object } ? [Buffer, ...Buffer[]] : undefined;
+  /** Defined if the endpoint has a `streamItem` and the client accepts an event stream. */
+  sendItem?: (item: z.input<Target['streamItem']>) => void;
 };
 
 export type Serve = <Target extends Endpoint>(
   endpoint: Target,
   handle: (call: Call<Target>) => Promise<z.input<Target['reply']>>,
-  /** `shrink` turns the upload into the `file` that is handled, so the original can be freed. */
+  /** `shrink` turns each upload into the file that is handled, so the original can be freed. */
   options?: { shrink?: Shrink },
 ) => void;
 
@@ -70,7 +73,7 @@ export function createServe(app: FastifyInstance, db: Database, rateLimits: Rate
         const caller = endpoint.file
           ? await admitUpload(() => authorizeUpload(endpoint, request))
           : await identify[endpoint.auth](db, request);
-        const { fields, file } = endpoint.file
+        const { fields, files } = endpoint.file
           ? await readUpload(request, endpoint.file, shrink)
           : { fields: endpoint.method === 'POST' ? request.body : request.query };
         const parsed = endpoint.input.safeParse(storable(fields ?? {}));
@@ -85,9 +88,17 @@ export function createServe(app: FastifyInstance, db: Database, rateLimits: Rate
           signal,
           request,
           input: parsed.data,
-          file,
+          files,
         };
-        return endpoint.reply.parse(await handle(call as Parameters<typeof handle>[0]));
+        const produceReply = async (sendItem?: (item: unknown) => void) =>
+          endpoint.reply.parse(await handle({ ...call, sendItem } as Parameters<typeof handle>[0]));
+
+        const { streamItem } = endpoint;
+        if (!streamItem || !request.headers.accept?.includes(EVENT_STREAM_TYPE))
+          return produceReply();
+        return streamResponse(reply, (sendItem) =>
+          produceReply((item) => sendItem(streamItem.parse(item))),
+        );
       },
     });
 }

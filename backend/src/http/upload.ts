@@ -5,14 +5,14 @@ import pLimit from 'p-limit';
 import { HttpError } from './HttpError';
 
 const MEGABYTE = 1024 * 1024;
-const FIELD_LIMITS = { fields: 16, fieldSize: 32 * 1024, parts: 17 };
+const FIELD_LIMITS = { fields: 16, fieldSize: 32 * 1024 };
 const ROOM_FOR_FIELDS = FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
 /** Keeps a burst of uploads from filling the pool's queue and the event loop. */
 const MAX_CONCURRENT_ADMISSIONS = 2;
 /** Bounds decoder memory, and leaves two of libuv's four threads to the other routes. */
 export const MAX_CONCURRENT_SHRINKS = 2;
 const MAX_CONCURRENT_LARGE_UPLOADS = 6;
-/** Above the usual size of the app's 1024 px JPEGs, and below that of a full-size photo. */
+/** Per file. Above the usual size of the app's 1024 px JPEGs, and far below a full-size photo's. */
 const MAX_UNQUEUED_BYTES = MEGABYTE / 2;
 
 type FileRule = NonNullable<Endpoint['file']>;
@@ -22,6 +22,13 @@ const malformed = (message: string) => new HttpError(400, 'invalid_request', mes
 const tooLarge = ({ maxBytes }: FileRule) =>
   new HttpError(413, 'too_large', `The file is over ${Math.ceil(maxBytes / MEGABYTE)} MB.`);
 
+const createTooManyFilesError = ({ field, maxCount = 1 }: FileRule) =>
+  new HttpError(
+    400,
+    'too_many_files',
+    `Too many files in the "${field}" field. Send at most ${maxCount}.`,
+  );
+
 /** `part.toBuffer()` would keep the original in memory until the response is sent. */
 async function readFilePart({ file }: MultipartFile, rule: FileRule) {
   const chunks = await file.toArray();
@@ -29,27 +36,37 @@ async function readFilePart({ file }: MultipartFile, rule: FileRule) {
   return Buffer.concat(chunks);
 }
 
-async function readParts(request: FastifyRequest, rule: FileRule) {
+/** Shrinks each file before reading the next, so that one original is in memory at a time. */
+async function readParts(request: FastifyRequest, rule: FileRule, shrink: Shrink) {
+  const { field, maxBytes, maxCount = 1 } = rule;
   const fields: Record<string, unknown> = {};
-  let file: Buffer | undefined;
+  const files: Buffer[] = [];
   try {
-    const limits = { ...FIELD_LIMITS, files: 1, fileSize: rule.maxBytes };
+    // One file over `maxCount` passes the parser, so that it gets its own error.
+    const fileLimit = maxCount + 1;
+    const limits = {
+      ...FIELD_LIMITS,
+      files: fileLimit,
+      parts: FIELD_LIMITS.fields + fileLimit,
+      fileSize: maxBytes,
+    };
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') {
         if (part.valueTruncated) throw new HttpError(413, 'too_large', 'A field is too long.');
         fields[part.fieldname] = part.value;
-      } else if (part.fieldname === rule.field) file = await readFilePart(part, rule);
-      else part.file.resume();
+      } else if (part.fieldname !== field) part.file.resume();
+      else if (files.length < maxCount) files.push(await shrink(await readFilePart(part, rule)));
+      else throw createTooManyFilesError(rule);
     }
   } catch (error) {
     if (error instanceof HttpError) throw error;
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw tooLarge(rule);
-    }
-    throw malformed(`Send multipart form data with one file, in the "${rule.field}" field.`);
+    const { FilesLimitError, RequestFileTooLargeError } = request.server.multipartErrors;
+    if (error instanceof RequestFileTooLargeError) throw tooLarge(rule);
+    if (error instanceof FilesLimitError) throw createTooManyFilesError(rule);
+    throw malformed(`Send multipart form data with a file in the "${field}" field.`);
   }
-  if (!file) throw malformed(`Send a file in the "${rule.field}" field.`);
-  return { fields, file };
+  if (files.length === 0) throw malformed(`Send a file in the "${field}" field.`);
+  return { fields, files };
 }
 
 /** Reads uploads into memory, at the rate at which they can be shrunk. */
@@ -69,15 +86,17 @@ export function createUploadReader() {
 
   function readUpload(request: FastifyRequest, rule: FileRule, shrink?: Shrink) {
     const declaredBytes = Number(request.headers['content-length']);
-    if (declaredBytes > rule.maxBytes + ROOM_FOR_FIELDS) throw tooLarge(rule);
+    const { maxBytes, maxCount = 1 } = rule;
+    if (declaredBytes > maxCount * maxBytes + ROOM_FOR_FIELDS) throw tooLarge(rule);
 
     async function readAndShrink() {
       if (request.raw.destroyed) throw malformed('The upload was abandoned.');
-      const { fields, file } = await readParts(request, rule);
-      return { fields, file: shrink ? await limitShrinks(shrink, file) : file };
+      return readParts(request, rule, async (file) => (shrink ? limitShrinks(shrink, file) : file));
     }
     // The app's own photos are small, and never wait behind someone's slow upload.
-    return declaredBytes <= MAX_UNQUEUED_BYTES ? readAndShrink() : limitLargeUploads(readAndShrink);
+    return declaredBytes <= maxCount * MAX_UNQUEUED_BYTES
+      ? readAndShrink()
+      : limitLargeUploads(readAndShrink);
   }
 
   return { admitUpload, readUpload };

@@ -8,7 +8,9 @@ export function serveLabel({ serve, metered }: Context) {
   serve(
     scanLabel,
     (call) =>
-      metered(call, 'label', async (ask) => parseLabel(await ask(buildLabelRequest(call.file)))),
+      metered(call, 'label', async (ask) =>
+        parseLabel(await ask(buildLabelRequest(call.files[0]))),
+      ),
     { shrink: preparePhoto },
   );
 }

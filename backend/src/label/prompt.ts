@@ -41,7 +41,7 @@ Reply with one JSON object and nothing else:
 export const buildLabelRequest = (photo: Buffer): ModelRequest => ({
   system: SYSTEM_PROMPT,
   turns: [{ role: 'user', text: 'Transcribe this nutrition label.' }],
-  photo,
+  photos: [photo],
   schema: LABEL_SCHEMA,
   maxTokens: LABEL_MAX_TOKENS,
 });

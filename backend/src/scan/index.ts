@@ -1,31 +1,48 @@
 import { prepareNameLookup } from '@mesura/core/catalogue/nameLookup';
 import { scanDescribe, scanPhoto } from '@mesura/core/contract/scan';
 import { hasChanges } from '@mesura/core/recognition/buildFixReply';
+import type { MealInput } from '@mesura/core/recognition/buildScanReply';
+import type { AiFeature } from '../ai/features';
 import type { Context } from '../context';
+import type { Call } from '../http/serve';
 import { preparePhoto } from './preparePhoto';
 import { recognizeMeal } from './recognizeMeal';
+import { streamMeal } from './streamMeal';
+
+type ScanCall = Call<typeof scanPhoto> | Call<typeof scanDescribe>;
 
 export function serveScan({ serve, metered }: Context) {
   prepareNameLookup();
+
+  function answerScan(call: ScanCall, feature: AiFeature, input: MealInput) {
+    const { files: photos = [], sendItem } = call;
+    const { fix } = input;
+    return metered(
+      call,
+      feature,
+      (ask, { charge }) => {
+        // A fix is a list of edits, which apply only as a whole.
+        if (!sendItem || fix) return recognizeMeal(ask, input, ...photos);
+        return streamMeal(ask, input, photos, (streamedItem) => {
+          sendItem(streamedItem);
+          charge();
+        });
+      },
+      (meal) => !fix || hasChanges(meal, fix),
+    );
+  }
 
   serve(
     scanPhoto,
     (call) => {
       const { note, fix } = call.input;
-      return metered(
-        call,
-        fix ? 'fix' : 'scan',
-        (ask) => recognizeMeal(ask, { language: call.language, note, fix }, call.file),
-        (meal) => !fix || hasChanges(meal, fix),
-      );
+      return answerScan(call, fix ? 'fix' : 'scan', { language: call.language, note, fix });
     },
     { shrink: preparePhoto },
   );
 
   serve(scanDescribe, (call) => {
     const { text, fix } = call.input;
-    return metered(call, 'describe', (ask) =>
-      recognizeMeal(ask, { language: call.language, description: text, fix }),
-    );
+    return answerScan(call, 'describe', { language: call.language, description: text, fix });
   });
 }

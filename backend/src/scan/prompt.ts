@@ -71,9 +71,9 @@ const serializeQuestion = (question: MealQuestion) =>
     .replace(/\[(?=\/?[A-Z_]+\])/g, '\\u005b');
 
 /** Builds the model request for a scan, a described meal or a correction of either. */
-export const buildMealRequest = (input: MealInput, photo?: Buffer): ModelRequest => ({
+export const buildMealRequest = (input: MealInput, ...photos: Buffer[]): ModelRequest => ({
   ...(input.fix ? FIX_PROMPT : SCAN_PROMPT),
   turns: [{ role: 'user', text: serializeQuestion(buildQuestion(input)) }],
-  photo,
+  photos,
   maxTokens: MEAL_MAX_TOKENS,
 });

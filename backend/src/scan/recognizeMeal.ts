@@ -25,6 +25,6 @@ export function parseMeal(replyText: string, input: MealInput): ScanReply {
   return meal;
 }
 
-/** The recognition pipeline: one model call, then validation. `photo` comes from `preparePhoto`. */
-export const recognizeMeal = async (ask: Ask, input: MealInput, photo?: Buffer) =>
-  parseMeal(await ask(buildMealRequest(input, photo)), input);
+/** The recognition pipeline: one model call, then validation. `photos` come from `preparePhoto`. */
+export const recognizeMeal = async (ask: Ask, input: MealInput, ...photos: Buffer[]) =>
+  parseMeal(await ask(buildMealRequest(input, ...photos)), input);

@@ -57,7 +57,7 @@ describe('POST /scan/photo', () => {
 
   test('sends the prepared photo to the model', async () => {
     await postScan({ photo: await createImage(2048, 1024).png().toBuffer() });
-    const metadata = await sharp(backend.model.requests[0].photo).metadata();
+    const metadata = await sharp(backend.model.requests[0].photos[0]).metadata();
     expect(metadata).toMatchObject({ format: 'jpeg', width: 1024 });
   });
 

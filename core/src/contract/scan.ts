@@ -5,6 +5,7 @@ import { GRAMS_RANGE } from '../nutrition';
 import {
   DESCRIPTION_MAX_LENGTH,
   FIX_MAX_LENGTH,
+  MAX_SCAN_PHOTOS,
   NOTE_MAX_LENGTH,
   PHOTO_MAX_BYTES,
 } from '../recognition/limits';
@@ -105,9 +106,9 @@ function fromJson(field: ScanFix | string): unknown {
 export const scanPhoto = defineEndpoint({
   method: 'POST',
   path: '/scan/photo',
-  summary: 'Splits the meal in a photo into items with their amounts. The photo is not kept.',
+  summary: 'Splits the meal in one or more photos into items with their amounts. No photo is kept.',
   auth: 'required',
-  file: { field: 'photo', maxBytes: PHOTO_MAX_BYTES },
+  file: { field: 'photo', maxBytes: PHOTO_MAX_BYTES, maxCount: MAX_SCAN_PHOTOS },
   input: z.object({
     note: z.string().trim().max(NOTE_MAX_LENGTH).optional(),
     fix: z.preprocess(fromJson, scanFix).optional(),

@@ -66,16 +66,22 @@ export function formatMeal(
 const removeUnsupportedClaims = (item: ModelItem, { note, description }: MealInput): ModelItem =>
   note || description ? item : { ...item, amountStated: false, share: 1 };
 
+/** Returns undefined for a trace amount. Throws `ImplausibleReplyError` for values that cannot be repaired. */
+export const resolveScannedItem = (item: ModelItem, input: MealInput) =>
+  isTraceAmount(item)
+    ? undefined
+    : resolveItem(removeUnsupportedClaims(item, input), input.language);
+
+/** True if the model estimated 0 kcal for every item. */
+export const isBlankMeal = (items: MealItem[]) => items.length > 0 && items.every(isBlankEstimate);
+
 /**
  * Turns the parsed reply to a scan into the API response. `items` is empty when there is no food.
  * Throws `ImplausibleReplyError` for values that cannot be repaired.
  */
 export function buildScanReply(reply: ModelReply, input: MealInput): ScanReply {
-  const items = reply.items
-    .filter((item) => !isTraceAmount(item))
-    .map((item) => resolveItem(removeUnsupportedClaims(item, input), input.language));
-  if (items.length > 0 && items.every(isBlankEstimate)) {
+  const items = reply.items.flatMap((item) => resolveScannedItem(item, input) ?? []);
+  if (isBlankMeal(items))
     throw new ImplausibleReplyError('Expected kcal above 0 for at least one item');
-  }
   return formatMeal(mergeDuplicates(items), reply);
 }

@@ -11,7 +11,12 @@ function mergeFoods(first: MealItem, second: MealItem): ScanFood {
   return { ...first.food, per100g, values };
 }
 
+/** The prompt asks for each food once, so a repeat in another photo is a second view of it. */
+const isSecondView = ({ point: first }: MealItem, { point: second }: MealItem) =>
+  first && second && first.photo !== second.photo;
+
 function mergeItems(first: MealItem, second: MealItem): MealItem {
+  if (isSecondView(first, second)) return first;
   const sumField = (field: 'count' | 'inedibleG' | 'addedFatG') =>
     (first[field] ?? 0) + (second[field] ?? 0) || undefined;
   const hasSameUnit = first.unit === second.unit;

@@ -30,6 +30,8 @@ export interface DevBackendOptions {
   port?: number;
   /** Recorded replies, which the scripted model prefers to its scripts. */
   replay?: Replay;
+  /** The pace of the scripted model's streams. By default they are sent at once. */
+  tokensPerSecond?: number;
   /** Receives log lines at level warn or above. */
   onLogWarning?: (line: string) => void;
 }
@@ -41,10 +43,11 @@ export async function startDevBackend({
   host = '127.0.0.1',
   port = 0,
   replay,
+  tokensPerSecond,
   onLogWarning,
 }: DevBackendOptions) {
   const [model, mailbox, apple] = await Promise.all([
-    startScriptedModel(replay?.findReply),
+    startScriptedModel(replay?.findReply, tokensPerSecond),
     startMailbox(),
     startFakeApple(),
   ]);

@@ -26,7 +26,7 @@ const buildPlainRequest = (photo: Buffer): ModelRequest => ({
       text: 'Estimate the totals of this meal as a JSON object with the numbers grams, kcal, proteinG, carbsG and fatG.',
     },
   ],
-  photo,
+  photos: [photo],
   schema: { name: 'totals', json: z.toJSONSchema(mealTotals) },
   maxTokens: 1000,
 });

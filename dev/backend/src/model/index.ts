@@ -15,6 +15,7 @@ import { labelScripts } from './labelScripts';
 import { mealScripts } from './mealScripts';
 import { notificationScripts } from './notificationScripts';
 import type { Script, ScriptedRequest } from './script';
+import { streamCompletion, type StreamOptions } from './streamCompletion';
 import { completionOf, readChatRequest } from './wire';
 
 const TRICKLE_MS = 50;
@@ -22,8 +23,12 @@ const TRICKLE_MS = 50;
 const DEFAULT_RETRY_AFTER = '3600';
 
 /** How to answer one request. With no `text` or `refusal`, the scripts write the answer. */
-export interface QueuedReply {
+export interface QueuedReply extends StreamOptions {
   text?: string;
+  /** Truncates the text to this many characters. */
+  maxLength?: number;
+  /** Answers a request for a stream with plain JSON. */
+  ignoresStream?: boolean;
   cutOff?: boolean;
   refusal?: string;
   /** An HTTP error, as a provider gives for a bad key or too many requests. */
@@ -64,11 +69,17 @@ export async function runScripts(request: ScriptedRequest) {
  * A Chat Completions server on loopback. It answers as a test tells it to, otherwise with
  * `findRecordedReply`, otherwise from the scripts.
  */
-export async function startScriptedModel(findRecordedReply?: Script) {
+export async function startScriptedModel(findRecordedReply?: Script, tokensPerSecond?: number) {
   const queued: QueuedReply[] = [];
   const requests: Received[] = [];
   const arrivals = new EventEmitter();
   let usual: QueuedReply | ReplyRule = {};
+
+  async function resolveText(request: ScriptedRequest, { text, refusal, maxLength }: QueuedReply) {
+    if (refusal) return text;
+    const fullText = text ?? (await findRecordedReply?.(request)) ?? (await runScripts(request));
+    return fullText?.slice(0, maxLength);
+  }
 
   async function answer(incoming: IncomingMessage, response: ServerResponse) {
     const body = await json(incoming);
@@ -79,6 +90,14 @@ export async function startScriptedModel(findRecordedReply?: Script) {
 
     if (reply.hang) return;
     await Promise.all([reply.until, sleep(reply.delayMs ?? 0, undefined, { ref: false })]);
+    const isCompletion = !reply.status && !reply.trickle && reply.rawBody === undefined;
+    if (isCompletion && (body as { stream?: boolean }).stream && !reply.ignoresStream) {
+      return streamCompletion(response, {
+        tokensPerSecond,
+        ...reply,
+        text: await resolveText(request, reply),
+      });
+    }
     const { retryAfter = DEFAULT_RETRY_AFTER } = reply;
     if (reply.status && retryAfter !== null) response.setHeader('retry-after', retryAfter);
     response.writeHead(reply.status ?? 200, { 'content-type': 'application/json' });
@@ -88,12 +107,7 @@ export async function startScriptedModel(findRecordedReply?: Script) {
     }
     if (reply.rawBody !== undefined) response.end(reply.rawBody);
     else if (reply.status) response.end(JSON.stringify({ error: { message: 'Scripted error' } }));
-    else if (reply.refusal) response.end(completionOf(reply));
-    else {
-      const text =
-        reply.text ?? (await findRecordedReply?.(request)) ?? (await runScripts(request));
-      response.end(completionOf({ ...reply, text }));
-    }
+    else response.end(completionOf({ ...reply, text: await resolveText(request, reply) }));
   }
 
   const server = createServer((incoming, response) => {

@@ -1,5 +1,6 @@
 import type { Language } from '@mesura/core/language';
 import { portionOf, totalOf } from '@mesura/core/nutrition';
+import { ADDED_PHOTOS_WORDS } from '@mesura/core/recognition/addedPhotos';
 import { OIL_PER_100G } from '@mesura/core/recognition/cookingOil';
 import {
   EDITS_SCHEMA_NAME,
@@ -28,6 +29,7 @@ interface ScriptedItem extends SampleItem {
   grams?: number;
   statedGrams?: number;
   share?: number;
+  photoNumber?: number;
 }
 
 function buildAnswerItem(item: ScriptedItem, language: Language): AnswerItem {
@@ -42,7 +44,7 @@ function buildAnswerItem(item: ScriptedItem, language: Language): AnswerItem {
     name: food.name[language],
     generic: food.name.en,
     kind: food.kind,
-    point: point ? [...point, 1] : null,
+    point: point ? [...point, item.photoNumber ?? 1] : null,
     count: count?.[0] ?? null,
     unit: count?.[1] ?? null,
     grams,
@@ -56,23 +58,33 @@ function buildAnswerItem(item: ScriptedItem, language: Language): AnswerItem {
   };
 }
 
-async function resolvePlate(photo: Buffer | undefined, description: string): Promise<SamplePlate> {
-  if (!photo) {
-    return {
-      name: { en: '', es: '' },
-      items: findSampleFoods(description).map((food) => ({ food })),
-    };
+const NO_NAME = { en: '', es: '' };
+
+const describePlate = (description: string): SamplePlate => ({
+  name: NO_NAME,
+  items: findSampleFoods(description).map((food) => ({ food })),
+});
+
+/** Lists each food once, in the first photo that shows it. The first plate names the meal. */
+async function combinePlates(photos: Buffer[]) {
+  const items: ScriptedItem[] = [];
+  let name: SamplePlate['name'] | undefined;
+  for (const [index, photo] of photos.entries()) {
+    const plate = samplePlates[(await identifyPlate(photo)) ?? FALLBACK_PLATE_ID];
+    const newItems = plate.items.filter(({ food }) => items.every((item) => item.food !== food));
+    const placedItems = await mapPointsToPhoto(newItems, photo);
+    items.push(...placedItems.map((item) => ({ ...item, photoNumber: index + 1 })));
+    name ??= plate.name;
   }
-  const plate = samplePlates[(await identifyPlate(photo)) ?? FALLBACK_PLATE_ID];
-  return { ...plate, items: await mapPointsToPhoto(plate.items, photo) };
+  return { name: name ?? NO_NAME, items };
 }
 
 async function buildMealAnswer(
   text: string,
   language: Language,
-  photo?: Buffer,
+  photos: Buffer[],
 ): Promise<MealAnswer> {
-  const plate = await resolvePlate(photo, text);
+  const plate = photos.length > 0 ? await combinePlates(photos) : describePlate(text);
   const mentions = readMentions(text);
   const items = plate.items.map((item) => {
     const statedGrams = mentions.find(({ food }) => food === item.food)?.statedGrams;
@@ -108,15 +120,31 @@ function buildEditsAnswer(
   return edits;
 }
 
-const answerMealRequest: Script = async ({ schemaName = '', turns: [turn], photo }) => {
+async function buildAddedPhotosAnswer(
+  { items, removed }: NonNullable<MealQuestion['correction']>,
+  language: Language,
+  photos: Buffer[],
+): Promise<EditsAnswer> {
+  const knownNames = [...items.map(({ name }) => name), ...removed];
+  const add = (await combinePlates(photos)).items
+    .filter(
+      ({ food, photoNumber }) => photoNumber !== 1 && !knownNames.includes(food.name[language]),
+    )
+    .map((item) => buildAnswerItem(item, language));
+  return { change: [], add, remove: [], setShare: [], mealName: null };
+}
+
+const answerMealRequest: Script = async ({ schemaName = '', turns: [turn], photos = [] }) => {
   if (![MEAL_SCHEMA_NAME, EDITS_SCHEMA_NAME].includes(schemaName) || !turn) return undefined;
   const question = JSON.parse(turn.text) as MealQuestion;
   const { correction, description, note } = question;
   const language = question.language === 'Spanish' ? 'es' : 'en';
+  if (correction?.words === ADDED_PHOTOS_WORDS)
+    return JSON.stringify(await buildAddedPhotosAnswer(correction, language, photos));
   return JSON.stringify(
     correction
       ? buildEditsAnswer(correction, language)
-      : await buildMealAnswer(description ?? note ?? '', language, photo),
+      : await buildMealAnswer(description ?? note ?? '', language, photos),
   );
 };
 

@@ -6,7 +6,7 @@ export interface ScriptedRequest {
   schemaName?: string;
   system: string;
   turns: { role: 'user' | 'assistant'; text: string }[];
-  photo?: Buffer;
+  photos?: Buffer[];
 }
 
 /** The text of the reply, or `undefined` for a request that belongs to another script. */

@@ -26,8 +26,8 @@ export function readChatRequest(body: unknown): ScriptedRequest {
     const text = content.map((each) => each.text ?? '').join('');
     if (role === 'system') request.system = text;
     else request.turns.push({ role, text });
-    const base64 = content.find((each) => each.image_url)?.image_url?.url.split(',')[1];
-    if (base64) request.photo = Buffer.from(base64, 'base64');
+    const images = content.flatMap((each) => each.image_url?.url.split(',')[1] ?? []);
+    if (images.length > 0) request.photos = images.map((base64) => Buffer.from(base64, 'base64'));
   }
   return request;
 }

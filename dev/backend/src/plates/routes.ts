@@ -14,6 +14,8 @@ const MODEL_MODES: Record<string, QueuedReply> = {
   Normal: {},
   Slow: { delayMs: 8000 },
   'Cut off': { cutOff: true, text: '{"items":[{"name":"Ri' },
+  'Stops midway': { maxLength: 600, streamEnd: 'disconnect' },
+  'Cannot stream': { ignoresStream: true, delayMs: 3000 },
   Refuses: { refusal: "I can't help with that." },
   'Provider down': { status: 503 },
   'Never answers': { hang: true },
@@ -40,7 +42,8 @@ export function addPlateRoutes(app: FastifyInstance, model: ScriptedModel, repla
 
   app.get('/dev/plates/last-scan', async () => {
     const lastRequest = model.requests.at(-1);
-    const photo = lastRequest?.schemaName === MEAL_SCHEMA_NAME ? lastRequest.photo : undefined;
+    const photo =
+      lastRequest?.schemaName === MEAL_SCHEMA_NAME ? lastRequest.photos?.[0] : undefined;
     if (!photo) return { isUnknownPhoto: false };
     const match = (await replay?.identifyPhoto(photo)) ?? (await identifyPlate(photo));
     return { isUnknownPhoto: !match };

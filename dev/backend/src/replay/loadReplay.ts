@@ -40,8 +40,9 @@ export async function loadReplay(replayPath: string) {
 
   /** Prefers the identical request, then the same turns, then any scan of the same photo. */
   async function findReply(request: ScriptedRequest) {
-    const photo = request.photo && (await identifyPhoto(request.photo));
-    if (request.photo && !photo) return undefined;
+    const [upload, ...otherUploads] = request.photos ?? [];
+    const photo = upload && (await identifyPhoto(upload));
+    if ((upload && !photo) || otherUploads.length > 0) return undefined;
 
     const turnsJson = JSON.stringify(request.turns);
     const photoMatches = exchanges.filter(({ photoPath }) => photoPath === photo?.path);
