@@ -52,12 +52,12 @@ test.describe('after onboarding', () => {
     expect(await readEntries(page)).toEqual([]);
   });
 
-  test("a double tap on an item's Delete keeps the rest of its meal", async ({ app, page }) => {
+  test("a double tap on an item's Done does not save and close its meal", async ({ app, page }) => {
     await seedDiary(page, { mealName: 'Salmon plate', items: [salmon, rice, broccoli] });
     await openDiaryRow(page, 'Salmon plate');
-    await app.tap(/^Broccoli .*kcal$/);
-    await doubleTap(app.button('Delete'), app.button('Add an item'));
-    expect(await readEntries(page)).toHaveLength(2);
+    await app.tap(/^Broccoli, .*kcal$/);
+    await doubleTap(app.button('Done'), app.button('Repeat'));
+    await expect(app.button('Repeat')).toBeVisible();
   });
 
   test('a double tap on Repeat does not submit the sheet that it opens', async ({ app, page }) => {

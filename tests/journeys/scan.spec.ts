@@ -61,7 +61,7 @@ test.describe('with AI consent', () => {
     await page.getByRole('textbox').fill("180 g rice, half is my partner's");
     await app.tap('Done');
     await pressShutter(page);
-    await expect(app.button('White rice: 180 g')).toBeVisible();
+    await expect(getReviewItem(page, 'White rice')).toContainText('180 g');
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '50%');
   });
 
@@ -152,7 +152,7 @@ test.describe('with AI consent', () => {
     await page.getByRole('textbox', { name: 'What did you eat?' }).fill('chicken with 180 g rice');
     await app.tap('Estimate meal');
     await expect(getReviewItem(page, 'Chicken breast')).toBeVisible();
-    await expect(app.button('White rice: 180 g')).toBeVisible();
+    await expect(getReviewItem(page, 'White rice')).toContainText('180 g');
   });
 
   test('the dev notice flags a scripted reply to an unknown photo', async ({ app, page }) => {

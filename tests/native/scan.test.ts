@@ -11,7 +11,7 @@ beforeEach(async () => {
 // The scripted model identifies the plate by its pixels, so this fails if the upload alters them.
 test('a camera photo is uploaded and becomes one meal in Today', async () => {
   await takeFirstPhoto();
-  await tap(/^Save to lunch/);
+  await tap(/^Save · /);
 
   await find('button', /^Salmon, rice and broccoli.* kcal$/);
   await expectEatenKcal(650);
@@ -23,13 +23,13 @@ test('the note is uploaded with the photo', async () => {
   await tap('Done');
   await takeFirstPhoto();
 
-  await find('button', 'White rice: 180 g');
+  await find('button', /^White rice, .*180 g/);
 });
 
 test('no copy of the photo remains after the meal is saved', async () => {
   await takeFirstPhoto();
   expect(listRemainingPhotos()).toHaveLength(1);
-  await tap(/^Save to lunch/);
+  await tap(/^Save · /);
 
   await waitFor(() => expect(listRemainingPhotos()).toEqual([]));
 });

@@ -55,20 +55,12 @@ test('Manual entry and the editors', async ({ app, page, captureScreen, t }) => 
   await captureScreen('entry-editor');
   await app.tap(t('back'));
   await openDiaryRow(page, 'Salm');
-  await app.tap(/160 g$/);
-  await captureScreen('meal-amount');
-  await app.tap(t('done'));
-  await app.tap(t('today:meal.move'));
-  await captureScreen('meal-move');
-  await app.tap(t('close'));
-  await app.tap(t('today:meal.rename'));
-  await captureScreen('meal-rename');
-  await app.tap(t('close'));
   await app.tap(t('today:meal.repeat'));
   await captureScreen('meal-repeat');
   await app.tap(t('close'));
   await captureScreen('meal');
-  await app.tap(t('today:meal.addItem'));
+  await app.tap(t('review:add.action'));
+  await app.tap(t('review:add.search'));
   await captureScreen('meal-pick-food');
 });
 

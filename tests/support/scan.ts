@@ -34,10 +34,19 @@ export async function scanWithCamera(page: Page) {
   await pressShutter(page);
 }
 
-export const getSaveButton = (page: Page) => getButton(page, /^(Save to|Guardar) .* kcal$/);
+export const getSaveButton = (page: Page) => getButton(page, /^(Save|Guardar) (·|to|para) /);
 
-export const getReviewItem = (page: Page, name: string | RegExp) =>
-  page.getByRole('group', { name, exact: true });
+/** A food's row. `name` is a regular expression's source. */
+export const getReviewItem = (page: Page, name: string) =>
+  getButton(page, new RegExp(`^(${name}), .*kcal`));
+
+/** Opens a food's sheet, types its weight in grams and closes the sheet. */
+export async function typeItemGrams({ app, page }, name: string, grams: string) {
+  await getReviewItem(page, name).tap();
+  await page.getByRole('radio', { name: 'g', exact: true }).tap();
+  await page.getByRole('textbox', { name: `Amount of ${name}` }).fill(grams);
+  await app.tap('Done');
+}
 
 /** Gives the app a guest token whose free scans are used up, without updating its cached usage. */
 export async function spendFreeScans(page: Page) {

@@ -15,6 +15,7 @@ const LABEL_COLORS = {
   text: 'green',
   danger: 'danger',
   glass: 'white',
+  overlay: 'white',
 } as const;
 const LABEL_VARIANTS = { large: 'heading', medium: 'body', small: 'secondary' } as const;
 
@@ -83,4 +84,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   text: { paddingHorizontal: space.sm },
   danger: { backgroundColor: colors.dangerTint },
   glass: { backgroundColor: colors.glassLight, borderWidth: 1, borderColor: colors.glassLine },
+  overlay: { backgroundColor: colors.photoScrim },
 }));

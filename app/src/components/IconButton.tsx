@@ -9,7 +9,9 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const ICON_COLORS = {
   card: 'text',
+  raised: 'text',
   tint: 'green',
+  danger: 'danger',
   primary: 'onPrimary',
   plain: 'secondary',
   glass: 'white',
@@ -51,7 +53,9 @@ const useStyles = makeStyles(({ colors, scheme, shadows }) => ({
     backgroundColor: scheme === 'dark' ? colors.inset : colors.card,
     boxShadow: shadows.card,
   },
+  raised: { backgroundColor: colors.raised },
   tint: { backgroundColor: colors.greenTint },
+  danger: { backgroundColor: colors.dangerTint },
   primary: { backgroundColor: colors.primary },
   plain: {},
   glass: { backgroundColor: colors.glass, borderWidth: 1, borderColor: colors.glassLight },

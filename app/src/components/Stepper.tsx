@@ -3,12 +3,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { tick } from '@/styles/motion';
 import { size } from '@/styles/tokens';
 import { IconButton } from './IconButton';
-import { LimitedFontScale, Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from './Text';
 
 interface StepperProps {
   /** What is being changed: the buttons are "Decrease <label>" and "Increase <label>". */
@@ -19,12 +18,9 @@ interface StepperProps {
   onChange: (value: number) => void;
   /** The value as it is shown, such as "140 g". */
   text?: string;
-  caption?: string;
-  /** Reserves room for a long `caption`, so that the buttons do not move when it appears. */
-  minValueWidth?: number;
-  /** Makes the value a button, to type it. */
-  onPressValue?: () => void;
-  /** In place of the text and its caption. */
+  buttonVariant?: 'tint' | 'raised';
+  style?: StyleProp<ViewStyle>;
+  /** In place of the text. */
   children?: ReactNode;
 }
 
@@ -35,18 +31,16 @@ export function Stepper({
   range,
   onChange,
   text,
-  caption,
-  minValueWidth = 60,
-  onPressValue,
+  buttonVariant = 'tint',
+  style,
   children,
 }: StepperProps) {
   const { t } = useTranslation();
-  const valueStyle = [styles.value, { minWidth: minValueWidth }];
   const stepButton = (direction: 1 | -1) => (
     <IconButton
       icon={direction > 0 ? Plus : Minus}
       label={t(direction > 0 ? 'increase' : 'decrease', { label })}
-      variant="tint"
+      variant={buttonVariant}
       size={children ? size.touch : size.chip}
       disabled={direction > 0 ? value >= range.max : value <= range.min}
       onPress={() => {
@@ -55,34 +49,17 @@ export function Stepper({
       }}
     />
   );
-  const reading = (
-    <>
-      <Text weight="semibold" align="center">
-        {text}
-      </Text>
-      {!!caption && (
-        <LimitedFontScale>
-          <Text variant="caption" color="secondary" align="center">
-            {caption}
-          </Text>
-        </LimitedFontScale>
-      )}
-    </>
-  );
 
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, style]}>
       {stepButton(-1)}
-      {children ??
-        (onPressValue ? (
-          <Touchable aria-label={`${label}: ${text}`} onPress={onPressValue} style={valueStyle}>
-            {reading}
-          </Touchable>
-        ) : (
-          <View aria-live="polite" style={valueStyle}>
-            {reading}
-          </View>
-        ))}
+      {children ?? (
+        <View aria-live="polite" style={styles.value}>
+          <Text weight="semibold" align="center">
+            {text}
+          </Text>
+        </View>
+      )}
       {stepButton(1)}
     </View>
   );
@@ -90,5 +67,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
+  value: { minWidth: 60, maxWidth: 110, minHeight: size.touch, justifyContent: 'center' },
 });

@@ -26,6 +26,7 @@ export type PaywallReason =
 /** What each page that is opened with `useRequestResult` returns. */
 export type RouteResults = {
   PickFood: Portion[];
+  PickBarcode: Portion;
   ScanLabel: LabelReply;
 };
 
@@ -59,6 +60,7 @@ export type RouteParams = {
   AddScanPhoto: { id: string };
 
   ScanBarcode: Placement;
+  PickBarcode: ResultRequest;
   ScanLabel: ResultRequest;
 
   /** With `entry`, the sheet edits that entry. */

@@ -24,7 +24,7 @@ import { PantryPage } from '@/pages/pantry';
 import { PaywallPage } from '@/pages/paywall';
 import { QuietHoursPage } from '@/pages/quietHours';
 import { RemindersPage } from '@/pages/reminders';
-import { ScanBarcodePage } from '@/pages/scanBarcode';
+import { PickBarcodePage, ScanBarcodePage } from '@/pages/scanBarcode';
 import { ScanDraftPage } from '@/pages/scanDraft';
 import { ScanLabelPage } from '@/pages/scanLabel';
 import { ScanPhotoPage } from '@/pages/scanPhoto';
@@ -69,6 +69,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
   AddScanPhoto: { page: () => AddScanPhotoPage, options: { animation: 'fade' } },
 
   ScanBarcode: { page: () => ScanBarcodePage, options: { animation: 'fade' } },
+  PickBarcode: { page: () => PickBarcodePage, options: { animation: 'fade' } },
   ScanLabel: { page: () => ScanLabelPage, options: { animation: 'fade' } },
 
   AddWeight: { page: () => AddWeightPage, options: overlay },

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { areOverlapping, getCentre } from './geometry';
-import { layOutPins, MAX_LABELLED_PINS } from './layOutPins';
+import { layOutPins, MAX_LABELLED_PINS, PIN_SIZE } from './layOutPins';
 
 const BOUNDS = { x: 8, y: 50, width: 374, height: 230 };
 const BUTTONS = [16, 330].map((x) => ({ x, y: 50, width: 44, height: 44 }));
@@ -53,10 +53,10 @@ test('a meal of many foods shows numbers only', () =>
     expect(pins.filter(({ hasLabel }) => hasLabel)).toEqual([]);
   }));
 
-test('distant foods get labels centred on their anchors', () => {
+test('distant foods get labels, with their numbers on their anchors', () => {
   const requests = [buildRequest(100, 140), buildRequest(280, 140), buildRequest(190, 230)];
   const labelledPins = layOutPins(requests, AREA).filter(({ hasLabel }) => hasLabel);
-  expect(labelledPins.map(({ rect }) => getCentre(rect))).toEqual(
+  expect(labelledPins.map(({ rect }) => getCentre({ ...rect, width: PIN_SIZE }))).toEqual(
     requests.map(({ anchor }) => anchor),
   );
 });

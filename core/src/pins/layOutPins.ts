@@ -35,10 +35,10 @@ const NUMBER_OFFSETS = searchDistances
   .flatMap((x) => searchDistances.map((y) => ({ x, y })))
   .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
 
-/** A label may slide only as far as it still touches the centre of its number. */
+/** The first offset keeps the number in position. With the others, the label still touches it. */
 function listLabelOffsets(width: number): Point[] {
   const maxShift = (width - PIN_SIZE) / 2;
-  return [0, 0.5, -0.5, 1, -1].flatMap((fraction) =>
+  return [1, 0.5, 0, -0.5, -1].flatMap((fraction) =>
     [0, -PIN_SIZE / 2, PIN_SIZE / 2].map((y) => ({ x: fraction * maxShift, y })),
   );
 }

@@ -2,6 +2,9 @@ import { getFoodKeys, type NamedFood } from './foodKeys';
 import type { ReviewFood, ReviewItem } from './review';
 import type { ReviewSummary } from './summary';
 
+/** The key under which the weight of the user's plate is stored among the usual amounts. */
+export const TARE_KEY = 'tare:plate';
+
 /** The user's corrections, indexed by `getFoodKeys`. */
 export interface Corrections {
   gramsByKey: Map<string, number>;
@@ -20,8 +23,9 @@ const findByFood = <Value>(valuesByKey: Map<string, Value>, food: NamedFood) =>
     .find((value) => value !== undefined);
 
 /** Collects edited or weighed amounts and replaced foods. Accepted estimates are not corrections. */
-export function extractCorrections({ foodItems }: ReviewSummary): Corrections {
+export function extractCorrections({ foodItems, tareG }: ReviewSummary): Corrections {
   const corrections: Corrections = { gramsByKey: new Map(), foodsByKey: new Map() };
+  if (tareG) corrections.gramsByKey.set(TARE_KEY, tareG);
   for (const item of foodItems.filter(({ unweighed }) => !unweighed)) {
     if (item.isWeighed) {
       for (const key of getFoodKeys(item)) corrections.gramsByKey.set(key, item.grams);
@@ -33,6 +37,8 @@ export function extractCorrections({ foodItems }: ReviewSummary): Corrections {
   }
   return corrections;
 }
+
+export const getUsualTareG = ({ gramsByKey }: Corrections) => gramsByKey.get(TARE_KEY);
 
 /** Returns the earlier corrections that differ from `item`, except where the user has edited it. */
 export function getSuggestions(item: ReviewItem, corrections: Corrections): Suggestions {

@@ -7,7 +7,7 @@ import { addItems, removeItem, restoreItem, setGrams, swapFood } from './edits';
 import { buildFixRequest, dismissFix, undoFix } from './fix';
 import { OIL_GRAMS, oilLevels, setOilLevel } from './oil';
 import { getActiveItems } from './review';
-import { getEatenNutrients, setItemShare, setMealShare } from './shares';
+import { getEatenNutrients, setItemLeftovers, setItemShare, setMealShare } from './shares';
 import { summarizeReview } from './summary';
 import {
   applyModelFix,
@@ -171,7 +171,11 @@ test('a weighed total never changes an amount that the user gave', () =>
 
 test('eaten and leftover grams sum to the served grams', () =>
   assertProperty(anyReview, (review) => {
-    const { servedItems, eatenItems } = summarizeReview(review);
+    const keptReview = review.items.reduce(
+      (state, { id }) => setItemLeftovers(id, true)(state),
+      review,
+    );
+    const { servedItems, eatenItems } = summarizeReview(keptReview);
     for (const { id, grams, leftoverG } of eatenItems) {
       expect(grams + leftoverG).toBeCloseTo(servedItems.find((item) => item.id === id).grams);
     }

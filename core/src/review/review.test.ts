@@ -11,7 +11,7 @@ import {
   swapFood,
 } from './edits';
 import { setOilLevel } from './oil';
-import { setItemShare, setMealShare } from './shares';
+import { setItemShare, setMealLeftovers, setMealShare } from './shares';
 import { summarizeReview } from './summary';
 import {
   BROCCOLI_ID,
@@ -99,8 +99,16 @@ describe('shares', () => {
     expect(summarizeReview(buildReview([wine], setMealShare(0.5))).totals.kcal).toBe(43);
   });
 
+  test('an uneaten share is not kept unless the user asks', () => {
+    expect(summarizePlate(setMealShare(0.5)).leftoverKcal).toBe(0);
+  });
+
   test('leftovers count only the items that are saved', () => {
-    const edits = [setItemShare(RICE_ID, 0.5), setItemShare(BROCCOLI_ID, 0)];
+    const edits = [
+      setItemShare(RICE_ID, 0.5),
+      setItemShare(BROCCOLI_ID, 0),
+      setMealLeftovers(true),
+    ];
     expect(summarizePlate(...edits).leftoverKcal).toBe(130);
   });
 

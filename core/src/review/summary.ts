@@ -34,9 +34,11 @@ export function summarizeReview(review: Review) {
   const itemsToSave = servedItems.filter((item) => item.share > 0);
   // A single item is saved as an entry without a meal, so it takes the name typed for the meal.
   const entryName = itemsToSave.length === 1 ? review.customName : undefined;
-  const eatenItems = itemsToSave.map((item) =>
-    applyShare({ ...item, name: entryName ?? item.name }),
-  );
+  const eatenItems = itemsToSave.map(applyShare).map((item) => ({
+    ...item,
+    name: entryName ?? item.name,
+    leftoverG: item.keepsLeftovers ? item.leftoverG : 0,
+  }));
   const totals = totalIn(eatenItems);
   const weighedKcal = totalIn(eatenItems.filter((item) => item.isWeighed)).kcal;
 
@@ -48,13 +50,14 @@ export function summarizeReview(review: Review) {
     oilItem: servedItems.find((item) => item.isCookingOil),
     oilG: sumOilGrams(servedItems),
     distribution,
+    tareG: review.weighing?.tareG,
     scaleQuestionItem: findScaleQuestionItem(review),
     share: getMealShare(servedItems),
     eatenItems,
     canSave: eatenItems.some((item) => !item.isCookingOil),
     totals,
     /** What Quick add will offer. An item that was not eaten has no entry to hold leftovers. */
-    leftoverKcal: totalIn(itemsToSave).kcal - totals.kcal,
+    leftoverKcal: totalIn(eatenItems.map((item) => ({ ...item, grams: item.leftoverG }))).kcal,
     kcalRange: computeKcalRange(totals.kcal, weighedKcal),
     isMostlyWeighed: weighedKcal > totals.kcal / 2,
   };

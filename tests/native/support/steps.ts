@@ -37,5 +37,5 @@ export async function startFirstFast() {
 export async function takeFirstPhoto() {
   await tap('Take photo');
   await tap('Allow');
-  await find('button', /^Save to lunch/);
+  await find('button', /^Save · /);
 }

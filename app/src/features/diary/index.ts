@@ -6,6 +6,7 @@ import {
   type FoodEntry,
   type Placement,
 } from '@mesura/core/diary/entry';
+import { recomputeLeftoverG } from '@mesura/core/diary/leftovers';
 import { slotAt } from '@mesura/core/diary/mealTimes';
 import type { Portion } from '@mesura/core/diary/portion';
 import type { DiaryRow } from '@mesura/core/diary/rows';
@@ -16,7 +17,7 @@ import { foodEntries } from '@/db/schema/diary';
 import type { FoodsFeature } from '@/features/foods';
 import type { Foundation } from '@/runtime/foundation';
 import { createCommit } from './commit';
-import { createQueries, readEntries } from './queries';
+import { createQueries } from './queries';
 import { createShownDay } from './shownDay';
 
 export type DiaryFeature = ReturnType<typeof createDiary>;
@@ -32,6 +33,13 @@ export interface Logging extends Destination {
   leftoversOf?: string;
   /** More writes that succeed or fail together with the entries. */
   alongside?: (sql: Sql) => PromiseLike<unknown>;
+}
+
+interface MealRewrite extends Pick<Logging, 'alongside'> {
+  mealName: string;
+  items: (Logging['items'][number] & { id: string })[];
+  /** If undefined, the meal keeps its day, slot and time. */
+  destination?: Destination;
 }
 
 const entryOrMeal = (id: string) => or(eq(foodEntries.id, id), eq(foodEntries.mealId, id));
@@ -116,25 +124,37 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     repeat: ({ entries, name }: DiaryRow, place: Placement) =>
       log({ ...place, source: 'recent', mealName: name, items: entries.map(portionOfEntry) }),
 
-    addToMeal: (mealId: string, items: Portion[]) =>
+    /** Replaces a meal's entries with `items`. An item keeps the entry that has its id. */
+    rewriteMeal: (mealId: string, { mealName, items, destination, alongside }: MealRewrite) =>
       commit({
-        async by(_, sql) {
-          const last = (await readEntries(sql, eq(foodEntries.mealId, mealId))).at(-1);
-          if (!last) throw new Error(`No entries found for mealId ${mealId}`);
-          const { date, slot, mealName, loggedAt, eatenAt } = last;
-          return buildEntries({ date, slot, items, source: 'manual' }).map((entry) => {
-            const position = last.position + 1 + entry.position;
-            return { ...entry, mealId, mealName, loggedAt, eatenAt, position };
-          });
+        replace: eq(foodEntries.mealId, mealId),
+        async by(entries, sql) {
+          const [firstEntry] = entries;
+          if (!firstEntry) throw new Error(`No entries found for mealId ${mealId}`);
+          await alongside?.(sql);
+          return items.map((item, position) => ({
+            ...(entries.find(({ id }) => id === item.id) ?? firstEntry),
+            ...portionColumns(item),
+            ...(destination && buildPlacementColumns(destination)),
+            id: item.id,
+            mealName,
+            position,
+            leftoverG: item.leftoverG || null,
+          }));
         },
       }),
 
-    edit: async (entryId: string, portion: Portion, destination?: Destination) =>
-      update(entryId, {
-        ...portionColumns(portion),
-        ...(destination && buildPlacementColumns(destination)),
+    edit: (entryId: string, portion: Portion, destination?: Destination) =>
+      commit({
+        replace: eq(foodEntries.id, entryId),
+        by: (entries) =>
+          entries.map((entry) => ({
+            ...entry,
+            ...portionColumns(portion),
+            ...(destination && buildPlacementColumns(destination)),
+            leftoverG: recomputeLeftoverG(entry, portion.grams),
+          })),
       }),
-    renameMeal: (mealId: string, mealName: string) => update(mealId, { mealName }),
     /** These two take the id of an entry or of a whole meal. */
     move: (id: string, destination: Destination) => update(id, buildPlacementColumns(destination)),
     remove: (id: string) => commit({ replace: entryOrMeal(id), by: () => [] }),

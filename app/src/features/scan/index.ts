@@ -1,4 +1,6 @@
+import type { TimedPlacement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
+import type { Review } from '@mesura/core/review/review';
 import { summarizeReview } from '@mesura/core/review/summary';
 import { logError } from '@/errors/logError';
 import type { ConsentFeature } from '@/features/consent';
@@ -43,6 +45,17 @@ export function createScan(deps: ScanDeps) {
       });
       await drafts.discard(id);
       return change;
+    },
+
+    /** Writes the `review` of a reopened meal over its entries, together with its corrections. */
+    saveMealEdits(mealId: string, review: Review, destination?: TimedPlacement) {
+      const summary = summarizeReview(review);
+      return diary.rewriteMeal(mealId, {
+        items: summary.eatenItems,
+        mealName: summary.name,
+        destination,
+        alongside: (sql) => writeCorrections(sql, extractCorrections(summary)),
+      });
     },
 
     load: loadDrafts,

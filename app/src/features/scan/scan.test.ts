@@ -1,12 +1,16 @@
-import { setGrams, setMealName, swapFood } from '@mesura/core/review/edits';
-import { setMealShare } from '@mesura/core/review/shares';
+import { getUsualTareG, TARE_KEY } from '@mesura/core/review/corrections';
+import { addItems, removeItem, setGrams, setMealName, swapFood } from '@mesura/core/review/edits';
+import { createReviewFromMeal } from '@mesura/core/review/savedMeal';
+import { setMealLeftovers, setMealShare } from '@mesura/core/review/shares';
 import {
   PLATE_ITEMS,
+  buildPortion,
   buildReview,
   CHICKEN_ID,
   RICE_ID,
   TOFU,
 } from '@mesura/core/review/testing/fixtures';
+import { setScaleReading } from '@mesura/core/review/weighing';
 import { createReadyDraft } from '../../../../tests/support/drafts';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
@@ -33,9 +37,9 @@ test('saveDraft stores a single item under the meal name that the user typed', a
   expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Lunch at work' }]);
 });
 
-test('saveDraft stores the uneaten share as leftovers', async () => {
+test('saveDraft stores the leftovers that the user keeps', async () => {
   const { runtime } = await openTestRuntime();
-  await savePlate(runtime, setMealShare(0.25));
+  await savePlate(runtime, setMealShare(0.25), setMealLeftovers(true));
   const [chicken] = await runtime.diary.entriesOn(LUNCH.date);
   expect(chicken).toMatchObject({ grams: 37.5, leftoverG: 112.5 });
 });
@@ -67,4 +71,62 @@ test('start deletes the temporary files of a previous process', async () => {
   const { runtime } = await openTestRuntime({ services: { files } });
   runtime.scan.start();
   expect(files.clearTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
+test("saveDraft remembers the plate's weight", async () => {
+  const { runtime } = await openTestRuntime();
+  await savePlate(runtime, setScaleReading(820, 320));
+  expect(getUsualTareG(await runtime.scan.loadCorrections([TARE_KEY]))).toBe(320);
+});
+
+describe('saveMealEdits', () => {
+  /** Saves half of the plate with its leftovers, reopens it, and saves `edit`. */
+  async function editSavedPlate(edit, destination) {
+    const { runtime } = await openTestRuntime();
+    const { entries } = await savePlate(runtime, setMealShare(0.5), setMealLeftovers(true));
+    const readMeal = () => runtime.diary.meal(entries[0].mealId);
+    const original = await readMeal();
+    const review = edit(createReviewFromMeal(original));
+    const { undo } = await runtime.scan.saveMealEdits(original.id, review, destination);
+    return { original, edited: await readMeal(), readMeal, undo };
+  }
+  const addBanana = addItems([buildPortion('Banana', 118, 89)], () => 'banana');
+
+  test('appends added items', async () => {
+    const { edited } = await editSavedPlate(addBanana);
+    expect(edited.entries.map(({ name }) => name)).toEqual([
+      'Chicken',
+      'Rice',
+      'Broccoli',
+      'Banana',
+    ]);
+  });
+
+  test('deletes removed items', async () => {
+    const { edited } = await editSavedPlate((review) => removeItem(review.items[1].id)(review));
+    expect(edited.entries.map(({ name }) => name)).toEqual(['Chicken', 'Broccoli']);
+  });
+
+  test('renames the meal and changes nothing else', async () => {
+    const { original, edited } = await editSavedPlate(setMealName('Supper'));
+    expect(edited.entries).toEqual(
+      original.entries.map((entry) => ({ ...entry, mealName: 'Supper' })),
+    );
+  });
+
+  test('moves every item', async () => {
+    const { edited } = await editSavedPlate(addBanana, { ...LUNCH, slot: 'dinner', time: '20:00' });
+    expect(edited.entries.map(({ slot }) => slot)).toEqual(Array(4).fill('dinner'));
+  });
+
+  test('clears the leftovers of a meal that was finished', async () => {
+    const { edited } = await editSavedPlate(setMealShare(1));
+    expect(edited.entries.map(({ leftoverG }) => leftoverG)).toEqual([null, null, null]);
+  });
+
+  test('can be undone', async () => {
+    const { original, readMeal, undo } = await editSavedPlate(addBanana);
+    await undo();
+    expect(await readMeal()).toEqual(original);
+  });
 });

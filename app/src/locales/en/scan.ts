@@ -80,7 +80,6 @@ export const scan = {
   },
   progress: {
     title: { photo: 'Reading your plate', description: 'Working out your meal' },
-    message: 'Finding each food and its portion.\nYou can adjust everything next.',
     photoDiscarded: 'This photo is discarded after the scan.',
   },
   failure: {

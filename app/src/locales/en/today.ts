@@ -35,10 +35,6 @@ export const today = {
   },
   meal: {
     title: 'Meal',
-    rename: 'Rename meal',
-    addItem: 'Add an item',
-    move: 'Move',
-    moveMeal: 'Move meal',
     repeat: 'Repeat',
     repeatMeal: 'Repeat meal',
   },

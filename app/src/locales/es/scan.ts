@@ -83,7 +83,6 @@ export const scan: typeof english = {
   },
   progress: {
     title: { photo: 'Analizando tu plato', description: 'Calculando tu comida' },
-    message: 'Buscamos cada alimento y su porción.\nDespués podrás ajustarlo todo.',
     photoDiscarded: 'La foto se elimina tras el escaneo.',
   },
   failure: {

@@ -37,10 +37,6 @@ export const today: typeof english = {
   },
   meal: {
     title: 'Comida',
-    rename: 'Cambiar nombre',
-    addItem: 'Añadir un alimento',
-    move: 'Mover',
-    moveMeal: 'Mover comida',
     repeat: 'Repetir',
     repeatMeal: 'Repetir comida',
   },

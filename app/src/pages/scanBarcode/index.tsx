@@ -10,6 +10,7 @@ import { useFallbackActions } from '@/features/scan/useFallbackActions';
 import { useStartScan } from '@/features/scan/useStartScan';
 import { useFormat } from '@/hooks/useFormat';
 import type { PageProps } from '@/navigation/params';
+import { returnResult } from '@/navigation/routeResults';
 import { useRuntime, useToday } from '@/runtime/context';
 import { BarcodeScanner } from './components/BarcodeScanner';
 
@@ -51,4 +52,16 @@ export function ScanBarcodePage({ navigation, route }: PageProps<'ScanBarcode'>)
       onUnknownBarcode={(barcode) => navigation.replace('ManualEntry', { date, slot, barcode })}
     />
   );
+}
+
+/** Returns the scanned product to the calling page without logging it. */
+export function PickBarcodePage({ navigation, route }: PageProps<'PickBarcode'>) {
+  const { t } = useTranslation();
+
+  function returnPortion(portion: Portion) {
+    returnResult(route, portion);
+    navigation.goBack();
+  }
+
+  return <BarcodeScanner destination={{ submitLabel: t('add'), onSubmit: returnPortion }} />;
 }

@@ -1,5 +1,4 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -21,12 +20,10 @@ interface ScanningViewProps {
   title: string;
   message: string;
   onCancel: () => void;
-  /** Shown under the scan line when there is no photo. */
-  children?: ReactNode;
 }
 
 /** The cancellable progress page of an AI request. */
-export function ScanningView({ photoUri, title, message, onCancel, children }: ScanningViewProps) {
+export function ScanningView({ photoUri, title, message, onCancel }: ScanningViewProps) {
   const { t } = useTranslation(['scan', 'common']);
   useAnnouncement(title);
   useBackButton(true, onCancel);
@@ -37,7 +34,7 @@ export function ScanningView({ photoUri, title, message, onCancel, children }: S
       header={<CameraHeader />}
     >
       <Viewfinder isFilled={!photoUri}>
-        {photoUri ? <TemporaryPhoto uri={photoUri} /> : children}
+        {!!photoUri && <TemporaryPhoto uri={photoUri} />}
         <ScanLine />
       </Viewfinder>
       <View style={[layout.centre, layout.stack]}>
@@ -49,7 +46,7 @@ export function ScanningView({ photoUri, title, message, onCancel, children }: S
           {message}
         </Text>
       </View>
-      {!children && <CameraHint icon={ShieldCheck} text={t('progress.photoDiscarded')} />}
+      <CameraHint icon={ShieldCheck} text={t('progress.photoDiscarded')} />
       <Button label={t('common:cancel')} variant="glass" onPress={onCancel} style={styles.cancel} />
     </CameraLayout>
   );

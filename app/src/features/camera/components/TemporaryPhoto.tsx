@@ -1,21 +1,17 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 
 const BACKGROUND_BLUR_RADIUS = 40;
 
+type TemporaryPhotoProps = { uri: string } & Pick<ImageProps, 'blurRadius' | 'onLoad'>;
+
 /** Fills its parent. Caching is disabled so that no copy outlives the temporary file. */
-export function TemporaryPhoto({ uri, blurRadius }: { uri: string; blurRadius?: number }) {
+export function TemporaryPhoto({ uri, ...imageProps }: TemporaryPhotoProps) {
   return (
     <View aria-hidden style={layout.cover}>
-      <Image
-        source={{ uri }}
-        alt=""
-        cachePolicy="none"
-        blurRadius={blurRadius}
-        style={layout.fill}
-      />
+      <Image source={{ uri }} alt="" cachePolicy="none" {...imageProps} style={layout.fill} />
     </View>
   );
 }

@@ -69,13 +69,15 @@ export function useDraftActions(draft: ScanDraft) {
     });
   });
 
+  const leave = () => navigation.popTo('Tabs', { screen: 'Today' });
+
   const discard = useAction(async () => {
     if (!(await confirmDiscard())) return;
     await drafts.discard(draft.id);
-    navigation.popTo('Tabs', { screen: 'Today' });
+    leave();
   });
 
-  return { retry, retake: retake.run, discard: discard.run };
+  return { retry, leave, retake: retake.run, discard: discard.run };
 }
 
 /** `start` opens the camera for another photo of the draft's meal. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
-import { useShareText } from './ShareTag';
+import { useItemText } from './useItemText';
 
 /** Gives "a → b", or one value if the two are equal or the other is missing. */
 const formatTransition = (...values: (string | undefined)[]) =>
@@ -13,10 +13,10 @@ const formatTransition = (...values: (string | undefined)[]) =>
 export function FixChangeRow({ change: { before, after } }: { change: FixChange }) {
   const { t } = useTranslation('review');
   const format = useFormat();
-  const formatShare = useShareText();
+  const { formatShare } = useItemText();
   const kcalChange = (after?.kcal ?? 0) - (before?.kcal ?? 0);
   const amounts = [before, after].map((item) =>
-    item && !item.unweighed ? format.grams(item.grams) : undefined,
+    item && !item.unweighed ? format.foodWeight(item.grams) : undefined,
   );
   const details = [
     !before && t('fix.added'),

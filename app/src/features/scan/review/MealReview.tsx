@@ -1,76 +1,60 @@
-import { getSuggestions } from '@mesura/core/review/corrections';
-import { useEffect, useRef } from 'react';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { layout } from '@/styles/layout';
 import { IncompleteBanner } from '../components/IncompleteBanner';
 import type { ScanDraft } from '../drafts/draft';
-import { useDraftActions } from '../drafts/hooks';
-import { FixChangesCard } from './FixChangesCard';
-import { ItemCard } from './ItemCard';
-import { MealActions } from './MealActions';
-import { MealHeading } from './MealHeading';
-import { OilCard } from './OilCard';
+import { useAddPhoto, useDraftActions } from '../drafts/hooks';
+import { FixSheet } from './FixSheet';
+import { MealEditor } from './MealEditor';
 import { RemainingCard } from './RemainingCard';
-import { RemovedItemRow } from './RemovedItemRow';
-import { ReviewFooter } from './ReviewFooter';
-import { ReviewLayout, type ReviewLayoutHandle } from './ReviewLayout';
-import { ShareCard } from './ShareCard';
-import { TotalsCard } from './TotalsCard';
-import { useCorrections } from './useCorrections';
+import { useMealFix } from './useMealFix';
 import { useMealReview } from './useMealReview';
 
+/** The editor of a scanned meal, with the actions that need its draft. */
 export function MealReview({ draft }: { draft: ScanDraft }) {
+  const { t } = useTranslation(['review', 'scan']);
   const editor = useMealReview(draft);
-  const { review, summary, applyEdit, placement } = editor;
-  const corrections = useCorrections(review.items);
-  const { retake } = useDraftActions(draft);
-  const layoutRef = useRef<ReviewLayoutHandle>(null);
-  const fixChangesRef = useRef<View>(null);
-  const itemViews = useRef(new Map<string, View | null>());
-
-  useEffect(() => {
-    if (fixChangesRef.current) layoutRef.current?.scrollToView(fixChangesRef.current);
-  }, [review.lastFix]);
-
-  function scrollToItem(id: string) {
-    const view = itemViews.current.get(id);
-    if (view) layoutRef.current?.scrollToView(view);
-  }
+  const fix = useMealFix(draft);
+  const addPhoto = useAddPhoto(draft);
+  const { discard, leave, retake } = useDraftActions(draft);
 
   return (
-    <ReviewLayout
-      ref={layoutRef}
-      source={draft}
-      summary={summary}
-      onRestart={retake}
-      footer={<ReviewFooter editor={editor} draft={draft} />}
+    <MealEditor
+      editor={editor}
+      photoUris={draft.photoUris}
+      description={draft.kind === 'description' ? draft.text : undefined}
+      headerAction={
+        addPhoto.isAvailable && (
+          <IconButton
+            icon={ImagePlus}
+            label={t('scan:photos.addTitle')}
+            variant="glass"
+            onPress={addPhoto.start}
+          />
+        )
+      }
+      banner={<IncompleteBanner draft={draft} />}
+      secondaryAction={{ label: t('fix.title'), icon: Sparkles, onPress: fix.open }}
+      onAddPhoto={addPhoto.isAvailable ? addPhoto.start : undefined}
+      onClose={leave}
     >
-      <MealHeading editor={editor} onShowItem={scrollToItem} />
-      <IncompleteBanner draft={draft} />
-      {review.lastFix && (
-        <View ref={fixChangesRef}>
-          <FixChangesCard changes={review.lastFix.changes} onEdit={applyEdit} />
-        </View>
-      )}
-      <TotalsCard summary={summary} />
-      <RemainingCard date={placement.date} mealTotals={summary.totals} />
-      {review.items
-        .filter((item) => !item.isCookingOil)
-        .map(({ id, name }) => {
-          const item = summary.foodItems.find((foodItem) => foodItem.id === id);
-          if (!item) return <RemovedItemRow key={id} id={id} name={name} onEdit={applyEdit} />;
-          return (
-            <View key={id} ref={(view) => void itemViews.current.set(id, view)}>
-              <ItemCard
-                item={item}
-                suggestions={corrections && getSuggestions(item, corrections)}
-                onEdit={applyEdit}
-              />
-            </View>
-          );
-        })}
-      <OilCard summary={summary} onEdit={applyEdit} />
-      <MealActions editor={editor} />
-      <ShareCard editor={editor} />
-    </ReviewLayout>
+      <RemainingCard date={editor.placement.date} mealTotals={editor.summary.totals} />
+      <View style={[layout.wrap, layout.centre]}>
+        <Button
+          label={t(`scan:actions.restart.${draft.kind}`)}
+          icon={RotateCcw}
+          variant="text"
+          onPress={retake}
+        />
+        <Button label={t('scan:actions.discard')} icon={Trash} variant="text" onPress={discard} />
+      </View>
+      <FixSheet fix={fix} />
+    </MealEditor>
   );
 }

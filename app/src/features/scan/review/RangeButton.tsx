@@ -1,6 +1,6 @@
 import type { ReviewSummary } from '@mesura/core/review/summary';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -9,36 +9,34 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
-import { useTheme } from '@/styles/theme';
-import { radius, size, space } from '@/styles/tokens';
-import { formatKcalRange } from './formatKcalRange';
+import { space } from '@/styles/tokens';
 import { RangeChart } from './RangeChart';
 
-/** Shows the likely calorie range and opens its explanation. */
-export function RangeButton({ summary }: { summary: ReviewSummary }) {
+/** Shows the likely calorie range under `children`, and opens its explanation. */
+export function RangeButton({
+  summary,
+  children,
+}: {
+  summary: ReviewSummary;
+  children: ReactNode;
+}) {
   const { t } = useTranslation('review');
   const format = useFormat();
-  const { tones } = useTheme();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const { kcalRange, totals, isMostlyWeighed } = summary;
-  const tone = isMostlyWeighed ? 'green' : 'neutral';
+  const color = isMostlyWeighed ? 'green' : 'secondary';
   const bounds = { min: format.number(kcalRange.min), max: format.number(kcalRange.max) };
 
   return (
     <>
-      <Touchable
-        onPress={() => setSheetOpen(true)}
-        style={[styles.button, { backgroundColor: tones[tone].tint }]}
-      >
-        <View>
-          <Text variant="caption" style={{ color: tones[tone].text }}>
-            {t('range.label')}
+      <Touchable accessibilityHint={t('range.title')} onPress={() => setSheetOpen(true)}>
+        {children}
+        <View style={styles.rangeRow}>
+          <Text variant="caption" color={color}>
+            {t('range.usually', bounds)}
           </Text>
-          <Text variant="secondary" weight="semibold">
-            {formatKcalRange(format, kcalRange)}
-          </Text>
+          <Icon icon={Info} size={13} color={color} />
         </View>
-        <Icon icon={Info} size={16} tone={tone} />
       </Touchable>
       <Sheet visible={isSheetOpen} title={t('range.title')} onClose={() => setSheetOpen(false)}>
         <RangeChart kcal={totals.kcal} range={kcalRange} />
@@ -52,12 +50,4 @@ export function RangeButton({ summary }: { summary: ReviewSummary }) {
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    ...layout.row,
-    minHeight: size.touch,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.inset,
-  },
-});
+const styles = StyleSheet.create({ rangeRow: { ...layout.row, gap: space.xs } });

@@ -1,44 +1,51 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/useFormat';
+import { BottomBar } from '@/components/BottomBar';
+import { Button, type ButtonProps } from '@/components/Button';
+import { LimitedFontScale } from '@/components/Text';
 import { layout } from '@/styles/layout';
-import { space } from '@/styles/tokens';
-import type { ScanDraft } from '../drafts/draft';
-import { FixSheet } from './FixSheet';
-import { ScaleQuestion } from './ScaleQuestion';
-import { useMealFix } from './useMealFix';
-import type { ReviewEditor } from './useMealReview';
+import { size } from '@/styles/tokens';
+import type { MealSheetName } from './controls/MealSheet';
+import { ScaleOffer } from './controls/ScaleOffer';
+import { ScaleQuestion } from './controls/ScaleQuestion';
+import type { ReviewEditor } from './reviewEditor';
+import { SaveButton } from './SaveButton';
 
-export function ReviewFooter({ editor, draft }: { editor: ReviewEditor; draft: ScanDraft }) {
-  const { t } = useTranslation('review');
-  const format = useFormat();
-  const fix = useMealFix(draft);
-  const { placement, save, summary } = editor;
+interface ReviewFooterProps {
+  editor: ReviewEditor;
+  usualTareG?: number;
+  secondaryAction: ButtonProps;
+  onOpenSheet: (name: MealSheetName) => void;
+}
 
+export function ReviewFooter({
+  editor,
+  usualTareG,
+  secondaryAction,
+  onOpenSheet,
+}: ReviewFooterProps) {
+  const { scaleG, weighing } = editor.review;
+  const { scaleQuestionItem } = editor.summary;
   return (
-    <>
-      {summary.scaleQuestionItem && (
-        <ScaleQuestion item={summary.scaleQuestionItem} onEdit={editor.applyEdit} />
-      )}
-      <Button
-        label={`${t(`saveTo.${placement.slot}`)} · ${format.kcal(summary.totals.kcal)}`}
-        disabled={!summary.canSave}
-        busy={save.busy}
-        onPress={save.run}
-      />
-      <View style={[layout.centre, styles.fixRow]}>
-        <Text variant="secondary" color="secondary">
-          {t('fix.prompt')}
-        </Text>
-        <Button label={t('fix.title')} variant="text" size="small" onPress={fix.open} />
-      </View>
-      <FixSheet fix={fix} />
-    </>
+    <BottomBar>
+      <LimitedFontScale>
+        {scaleQuestionItem && <ScaleQuestion item={scaleQuestionItem} onEdit={editor.applyEdit} />}
+        {scaleG !== undefined && !weighing && (
+          <ScaleOffer
+            editor={editor}
+            readingG={scaleG}
+            usualTareG={usualTareG}
+            onOpenSheet={(includesPlate) =>
+              onOpenSheet(includesPlate ? 'weightWithPlate' : 'weight')
+            }
+          />
+        )}
+        <View style={layout.row}>
+          <Button variant="tint" size="medium" style={styles.secondary} {...secondaryAction} />
+          <SaveButton editor={editor} />
+        </View>
+      </LimitedFontScale>
+    </BottomBar>
   );
 }
 
-const styles = StyleSheet.create({
-  fixRow: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: -space.sm },
-});
+const styles = StyleSheet.create({ secondary: { minHeight: size.button } });

@@ -1,163 +1,116 @@
-import { clamp } from '@mesura/core/numbers';
-import type { ReviewSummary } from '@mesura/core/review/summary';
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Animated, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomBar } from '@/components/BottomBar';
 import { IconButton } from '@/components/IconButton';
-import { CameraHeader, CameraTitle } from '@/features/camera/components/CameraHeader';
-import { BlurredPhoto, TemporaryPhoto } from '@/features/camera/components/TemporaryPhoto';
-import { useFormat } from '@/hooks/useFormat';
+import { LimitedFontScale } from '@/components/Text';
+import { CameraTitle } from '@/features/camera/components/CameraHeader';
 import { layout } from '@/styles/layout';
-import { nativeDriver, useAnimatedValue, useReducedMotion } from '@/styles/motion';
+import { nativeDriver, useAnimatedValue } from '@/styles/motion';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
-import { DescriptionQuote } from '../components/DescriptionQuote';
-import type { ScanDraft } from '../drafts/draft';
-import { formatKcalRange } from './formatKcalRange';
 
-const HEADER_HEIGHT = 56;
-/** The height of the header, totals, first items and footer. The photo gets the remainder. */
-const RESERVED_HEIGHT = 690;
-const REVEAL_HEIGHT_RANGES = { photo: { min: 40, max: 280 }, description: { min: 104, max: 104 } };
-
-export interface ReviewLayoutHandle {
-  scrollToView(view: View): void;
-}
+const HEADER_HEIGHT = 52;
 
 interface ReviewLayoutProps {
-  ref: Ref<ReviewLayoutHandle>;
-  source: ScanDraft;
-  summary: ReviewSummary;
-  onRestart: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  hero: ReactNode;
+  heroHeight: number;
+  /** Shown in the header once the hero has scrolled away. */
+  title: string;
+  headerAction?: ReactNode;
+  onClose: () => void;
   footer: ReactNode;
   children: ReactNode;
 }
 
-/** A rounded sheet that scrolls over the photo, which then blurs into a compact header. */
+/** A photo with a rounded sheet below it. They scroll together under a fixed header. */
 export function ReviewLayout({
-  ref,
-  source,
-  summary,
-  onRestart,
+  scrollRef,
+  hero,
+  heroHeight,
+  title,
+  headerAction,
+  onClose,
   footer,
   children,
 }: ReviewLayoutProps) {
-  const { t } = useTranslation(['review', 'scan']);
-  const format = useFormat();
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
-  const sheetRef = useRef<View>(null);
-  const [photoUri] = source.photoUris;
+  const isFocused = useIsFocused();
   const scrollY = useAnimatedValue(0);
-
-  const revealHeight = clamp(
-    useWindowDimensions().height - RESERVED_HEIGHT,
-    REVEAL_HEIGHT_RANGES[source.kind],
-  );
-  const photoHeight = useSafeAreaInsets().top + HEADER_HEIGHT + revealHeight + radius.sheet;
-  const compactStyle = {
-    opacity: scrollY.interpolate({
-      inputRange: [revealHeight / 2, revealHeight + radius.sheet],
-      outputRange: [0, 1],
-      extrapolate: 'clamp',
-    }),
-  };
-  const likelyRange = t('range.likely', { range: formatKcalRange(format, summary.kcalRange) });
-
-  useImperativeHandle(ref, () => ({
-    scrollToView(view) {
-      if (!sheetRef.current) return;
-      view.measureLayout(sheetRef.current, (_left, top) =>
-        scrollRef.current?.scrollTo({
-          y: revealHeight + top - space.lg,
-          animated: !isMotionReduced,
-        }),
-      );
-    },
-  }));
+  const { top } = useSafeAreaInsets();
+  const headerHeight = top + HEADER_HEIGHT;
+  const collapseOffset = heroHeight - headerHeight;
+  const opacity = scrollY.interpolate({
+    inputRange: [collapseOffset - HEADER_HEIGHT, collapseOffset],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
 
   return (
     <View style={styles.page}>
-      <View style={[styles.background, { height: photoHeight }]}>
-        {!!photoUri && (
-          <>
-            <TemporaryPhoto uri={photoUri} />
-            <LinearGradient
-              colors={[colors.scrim, 'transparent']}
-              locations={[0, 0.35]}
-              style={layout.cover}
-            />
-            <Animated.View style={[layout.cover, compactStyle]}>
-              <BlurredPhoto uri={photoUri} />
-            </Animated.View>
-          </>
-        )}
-      </View>
-      <CameraHeader
-        action={
-          <IconButton
-            icon={RotateCcw}
-            label={t(`scan:actions.restart.${source.kind}`)}
-            variant="glass"
-            onPress={onRestart}
-          />
-        }
-      >
-        <Animated.View aria-hidden style={compactStyle}>
-          <CameraTitle
-            title={summary.name}
-            subtitle={`${format.kcal(summary.totals.kcal)} · ${likelyRange}`}
-          />
+      {isFocused && <StatusBar style="light" />}
+      <View style={[styles.header, { height: headerHeight, paddingTop: top }]}>
+        <View style={[layout.cover, layout.untouchable]}>
+          <LinearGradient colors={[colors.scrim, 'transparent']} style={{ height: top }} />
+        </View>
+        <Animated.View style={[styles.headerBackground, { opacity }]} />
+        <IconButton icon={X} label={t('close')} variant="glass" onPress={onClose} />
+        <Animated.View aria-hidden style={[layout.fill, layout.untouchable, { opacity }]}>
+          <LimitedFontScale>
+            <CameraTitle title={title} />
+          </LimitedFontScale>
         </Animated.View>
-      </CameraHeader>
-      <View style={styles.viewport}>
-        <Animated.ScrollView
-          ref={scrollRef}
-          bounces={false}
-          scrollEventThrottle={16}
-          onScroll={Animated.event(
-            [{ nativeEvent: { contentOffset: { y: scrollY } } }],
-            nativeDriver,
-          )}
-        >
-          <View
-            style={[
-              layout.centre,
-              source.kind === 'description' && styles.quote,
-              { height: revealHeight },
-            ]}
-          >
-            {source.kind === 'description' && <DescriptionQuote text={source.text} />}
-          </View>
-          <View ref={sheetRef} style={styles.sheet}>
-            {children}
-          </View>
-        </Animated.ScrollView>
+        {headerAction}
       </View>
-      <BottomBar>{footer}</BottomBar>
+      <Animated.ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={Animated.event(
+          [{ nativeEvent: { contentOffset: { y: scrollY } } }],
+          nativeDriver,
+        )}
+      >
+        <LinearGradient
+          colors={[colors.forestDeep, colors.forest]}
+          style={{ height: heroHeight + radius.sheet }}
+        >
+          {hero}
+        </LinearGradient>
+        <View style={styles.sheet}>{children}</View>
+      </Animated.ScrollView>
+      {footer}
     </View>
   );
 }
 
-const roundedTop = { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet };
-
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  background: {
+  header: {
+    ...layout.row,
+    ...layout.passThrough,
     position: 'absolute',
-    top: 0,
-    left: 0,
     right: 0,
-    overflow: 'hidden',
-    backgroundColor: colors.forestDeep,
+    left: 0,
+    zIndex: 1,
+    paddingHorizontal: space.gutter,
   },
-  quote: { paddingBottom: space.lg, backgroundColor: colors.forestDeep },
-  viewport: { ...roundedTop, flex: 1, overflow: 'hidden' },
-  sheet: { ...roundedTop, gap: space.sm, padding: space.gutter, backgroundColor: colors.page },
+  headerBackground: { ...layout.cover, ...layout.untouchable, backgroundColor: colors.forestDeep },
+  sheet: {
+    gap: space.sm,
+    marginTop: -radius.sheet,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
 }));

@@ -5,11 +5,10 @@ import { useLogFeedback } from '@/features/diary/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 import type { ScanDraft } from '../drafts/draft';
-
-export type ReviewEditor = ReturnType<typeof useMealReview>;
+import type { ReviewEditor } from './reviewEditor';
 
 /** The state of the review page, with its save action. */
-export function useMealReview({ id, review, placement }: ScanDraft) {
+export function useMealReview({ id, review, placement }: ScanDraft): ReviewEditor {
   const { drafts, saveDraft } = useRuntime().scan;
   const { returnToToday } = useLogFeedback();
 
@@ -23,6 +22,7 @@ export function useMealReview({ id, review, placement }: ScanDraft) {
     summary: summarizeReview(review),
     applyEdit: (edit: ReviewEdit) => drafts.editReview(id, edit),
     placement,
+    isSavedMeal: false,
     setPlacement: (newPlacement: TimedPlacement) => drafts.setPlacement(id, newPlacement),
     save,
   };

@@ -1,0 +1,155 @@
+import { getSuggestions, getUsualTareG } from '@mesura/core/review/corrections';
+import { listPinnedFoods } from '@mesura/core/review/pinnedFoods';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Banner } from '@/components/Banner';
+import type { ButtonProps } from '@/components/Button';
+import { useFormat } from '@/hooks/useFormat';
+import { MealControls } from './controls/MealControls';
+import { MealSheet, type MealSheetName } from './controls/MealSheet';
+import { FixChangesCard } from './FixChangesCard';
+import { FoodSheet } from './food/FoodSheet';
+import { FoodList } from './list/FoodList';
+import { FOOD_ROW_HEIGHT, VISIBLE_ROW_COUNT } from './list/FoodRow';
+import { MealHeading } from './MealHeading';
+import { MealHero } from './photo/MealHero';
+import { PinnedPhoto } from './photo/PinnedPhoto';
+import { useHeroHeight } from './photo/useHeroHeight';
+import type { ReviewEditor } from './reviewEditor';
+import { ReviewFooter } from './ReviewFooter';
+import { ReviewLayout } from './ReviewLayout';
+import { TotalsCard } from './TotalsCard';
+import { useCorrections } from './useCorrections';
+
+/** The heading, totals, controls and footer, with room for one wrapped line. */
+const FIXED_CONTENT_HEIGHT = 300;
+const SHEET_HEIGHT = FIXED_CONTENT_HEIGHT + VISIBLE_ROW_COUNT * FOOD_ROW_HEIGHT;
+
+interface MealEditorProps {
+  editor: ReviewEditor;
+  photoUris?: string[];
+  description?: string;
+  headerAction?: ReactNode;
+  /** Shown above the totals. */
+  banner?: ReactNode;
+  /** The button beside Save. */
+  secondaryAction: ButtonProps;
+  onAddPhoto?: () => void;
+  onClose: () => void;
+  /** Shown at the end of the page. */
+  children?: ReactNode;
+}
+
+/** The page that edits a whole meal, whether just scanned or saved earlier. */
+export function MealEditor({
+  editor,
+  photoUris = [],
+  description,
+  headerAction,
+  banner,
+  secondaryAction,
+  onAddPhoto,
+  onClose,
+  children,
+}: MealEditorProps) {
+  const { review, summary, applyEdit } = editor;
+  const { distribution } = summary;
+  const { t } = useTranslation('review');
+  const format = useFormat();
+  const corrections = useCorrections(review.items);
+  const heroHeight = useHeroHeight(SHEET_HEIGHT, photoUris.length > 0);
+  const scrollRef = useRef<ScrollView>(null);
+  const [openSheet, setOpenSheet] = useState<MealSheetName>();
+  const [selectedId, setSelectedId] = useState<string>();
+
+  const usualTareG = corrections && getUsualTareG(corrections);
+  const pinnedFoods = listPinnedFoods(review, photoUris.length);
+  const selectedItem = summary.foodItems.find(({ id }) => id === selectedId);
+  const selectedPin = pinnedFoods.find(({ id }) => id === selectedId);
+  const photoProps = { photoUris, visibleHeight: heroHeight };
+
+  useEffect(() => {
+    if (review.lastFix) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [review.lastFix]);
+
+  return (
+    <>
+      <ReviewLayout
+        scrollRef={scrollRef}
+        hero={
+          <MealHero
+            {...photoProps}
+            review={review}
+            description={description}
+            onSelectFood={setSelectedId}
+          />
+        }
+        heroHeight={heroHeight}
+        title={summary.name}
+        headerAction={headerAction}
+        footer={
+          <ReviewFooter
+            editor={editor}
+            usualTareG={usualTareG}
+            secondaryAction={secondaryAction}
+            onOpenSheet={setOpenSheet}
+          />
+        }
+        onClose={onClose}
+      >
+        <MealHeading
+          editor={editor}
+          onOpenDetails={() => setOpenSheet('details')}
+          onSelectFood={setSelectedId}
+        />
+        {banner}
+        {review.lastFix && <FixChangesCard changes={review.lastFix.changes} onEdit={applyEdit} />}
+        {distribution?.ok === false && (
+          <Banner
+            message={t('weight.conflict', { amount: format.foodWeight(distribution.fixedG) })}
+          />
+        )}
+        <TotalsCard editor={editor} />
+        <FoodList
+          editor={editor}
+          pinnedFoods={pinnedFoods}
+          onSelectFood={setSelectedId}
+          onSelectOil={() => setOpenSheet('oil')}
+        />
+        <MealControls editor={editor} onOpen={setOpenSheet} />
+        {children}
+      </ReviewLayout>
+
+      {selectedItem && (
+        <FoodSheet
+          item={selectedItem}
+          suggestions={
+            corrections && !editor.isSavedMeal ? getSuggestions(selectedItem, corrections) : {}
+          }
+          backdrop={
+            selectedPin && (
+              <PinnedPhoto
+                {...photoProps}
+                photoIndex={selectedPin.point.photo}
+                foods={pinnedFoods}
+                highlightedId={selectedPin.id}
+              />
+            )
+          }
+          onEdit={applyEdit}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
+      {openSheet && (
+        <MealSheet
+          name={openSheet}
+          editor={editor}
+          usualTareG={usualTareG}
+          onAddPhoto={onAddPhoto}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { measureName } from '@mesura/core/catalogue/measures';
+import { findHouseholdAmount, type AmountDraft } from '@mesura/core/diary/amounts';
+import { roundTo } from '@mesura/core/numbers';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LimitedFontScale, Text } from '@/components/Text';
+import { TextInput } from '@/components/TextInput';
+import { useFormat } from '@/hooks/useFormat';
+import { layout } from '@/styles/layout';
+import { makeStyles, useTheme } from '@/styles/theme';
+import { fonts, size, space } from '@/styles/tokens';
+
+const FONT_SIZE = 34;
+const DIGIT_WIDTH = 0.66 * FONT_SIZE;
+
+interface AmountValueProps {
+  name: string;
+  draft: AmountDraft;
+  onChangeText: (text: string) => void;
+}
+
+/** The editable number with its unit. A count also shows its weight. */
+export function AmountValue({
+  name,
+  draft: { grams, unit, typedText },
+  onChangeText,
+}: AmountValueProps) {
+  const { t } = useTranslation(['addFood', 'common']);
+  const format = useFormat();
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const isCount = !!unit && unit.measure !== 'oz';
+  const simpleCount = isCount ? findHouseholdAmount(grams, [unit])?.count : undefined;
+  const exactValue = grams / (unit?.grams ?? 1);
+  const value = simpleCount ?? roundTo(exactValue, exactValue < 1 ? 2 : 1);
+  const text = typedText ?? format.input(value, 2);
+  const unitName = isCount
+    ? measureName(unit.measure, format.language, value)
+    : (unit?.measure ?? 'g');
+
+  return (
+    <View style={[layout.fill, layout.centre]}>
+      <LimitedFontScale>
+        <View style={styles.valueRow}>
+          <TextInput
+            aria-label={t('amount.ofFood', { name })}
+            accessibilityHint={unitName}
+            value={text}
+            onChangeText={onChangeText}
+            inputMode="decimal"
+            returnKeyType="done"
+            inputAccessoryViewButtonLabel={t('common:done')}
+            selectTextOnFocus
+            selectionColor={colors.mint}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={1}
+            style={[styles.input, { width: text.length * DIGIT_WIDTH }]}
+          />
+          <Text aria-hidden weight="semibold" style={layout.shrink}>
+            {unitName}
+          </Text>
+        </View>
+        {isCount && (
+          <Text variant="secondary" color="secondary">
+            {format.foodWeight(grams)}
+          </Text>
+        )}
+      </LimitedFontScale>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, maxWidth: '100%' },
+  input: {
+    minWidth: size.touch,
+    maxWidth: 6 * DIGIT_WIDTH,
+    height: size.touch,
+    padding: 0,
+    color: colors.text,
+    fontFamily: fonts.bold,
+    fontSize: FONT_SIZE,
+    textAlign: 'right',
+  },
+}));
