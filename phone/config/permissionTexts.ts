@@ -2,17 +2,18 @@
 export const permissionTexts = {
   en: {
     NSCameraUsageDescription:
-      'Mesura uses the camera to scan meals, barcodes and nutrition labels. Photos are never kept.',
+      'Mesura uses the camera to scan meals, barcodes and nutrition labels. A photo is deleted when you save or discard its scan.',
     NSPhotoLibraryUsageDescription:
-      'Mesura opens only the meal photo that you choose, and does not keep it.',
+      'Mesura opens only the meal photos that you choose, and deletes its copies when you save or discard the scan.',
     NSHealthShareUsageDescription:
       'Mesura reads your weight to show it in your progress and work out your trend.',
     NSHealthUpdateUsageDescription: 'Mesura saves the meals and weights that you log to Health.',
   },
   es: {
     NSCameraUsageDescription:
-      'Mesura usa la cámara para escanear comidas, códigos de barras y etiquetas nutricionales. Las fotos nunca se guardan.',
-    NSPhotoLibraryUsageDescription: 'Mesura abre solo la foto de comida que elijas y no la guarda.',
+      'Mesura usa la cámara para escanear comidas, códigos de barras y etiquetas nutricionales. Cada foto se borra cuando guardas o descartas su escaneo.',
+    NSPhotoLibraryUsageDescription:
+      'Mesura abre solo las fotos de comida que elijas y borra sus copias cuando guardas o descartas el escaneo.',
     NSHealthShareUsageDescription:
       'Mesura lee tu peso para mostrarlo en tu progreso y calcular tu tendencia.',
     NSHealthUpdateUsageDescription: 'Mesura guarda en Salud las comidas y los pesos que registras.',

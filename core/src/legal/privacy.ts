@@ -4,13 +4,14 @@ const en: LegalDocument = {
   title: 'Privacy Policy',
   updated: 'Updated 9 January 2027',
   summary:
-    'Your diary stays on your phone. Photos are not kept after a scan. Mesura has no ads or trackers, and we never sell your data.',
+    'Your diary stays on your phone. Photos are deleted when you save or discard their scan. Mesura has no ads or trackers, and we never sell your data.',
   sections: [
     {
       id: 'device',
       heading: 'What stays on your phone',
       paragraphs: [
         'Your profile, meals, fasts, weight, pantry and coach conversation are stored only on your phone, and are left out of cloud backups. We hold no copy.',
+        'The photos of an unsaved scan wait on your phone, also outside backups. They are deleted when you save or discard the scan, when you delete your data, or the first time the app runs after 48 hours.',
       ],
     },
     {
@@ -18,7 +19,7 @@ const en: LegalDocument = {
       heading: 'What the AI receives',
       paragraphs: [
         'Nothing, until you agree. We ask first and name who runs the AI model. You can withdraw your consent in Settings and keep logging by hand.',
-        'A scan sends the photo, without its location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. Meal ideas send your pantry and remaining macros. Your diet and allergies are included if you set them.',
+        'A scan sends its photos, without their location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. Meal ideas send your pantry and remaining macros. Your diet and allergies are included if you set them.',
         'Our server passes this to the model and stores neither it nor the answer. The model never receives your email address or account.',
       ],
     },
@@ -67,13 +68,14 @@ const es: LegalDocument = {
   title: 'Política de privacidad',
   updated: 'Actualizada el 9 de enero de 2027',
   summary:
-    'Tu diario se queda en tu teléfono. Las fotos no se guardan tras el escaneo. Mesura no tiene anuncios ni rastreadores, y nunca vendemos tus datos.',
+    'Tu diario se queda en tu teléfono. Las fotos se borran cuando guardas o descartas su escaneo. Mesura no tiene anuncios ni rastreadores, y nunca vendemos tus datos.',
   sections: [
     {
       id: 'device',
       heading: 'Qué se queda en tu teléfono',
       paragraphs: [
         'Tu perfil, tus comidas, ayunos, peso, despensa y la conversación con el coach se guardan solo en tu teléfono y quedan fuera de las copias en la nube. No tenemos ninguna copia.',
+        'Las fotos de un escaneo sin guardar esperan en tu teléfono, también fuera de las copias. Se borran cuando guardas o descartas el escaneo, cuando eliminas tus datos o la primera vez que la app se ejecuta pasadas 48 horas.',
       ],
     },
     {
@@ -81,7 +83,7 @@ const es: LegalDocument = {
       heading: 'Qué recibe la IA',
       paragraphs: [
         'Nada, hasta que aceptes. Antes te preguntamos y te decimos quién opera el modelo de IA. Puedes retirar tu consentimiento en Ajustes y seguir registrando a mano.',
-        'Un escaneo envía la foto, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. Las ideas de comidas envían tu despensa y los macros que te quedan. Tu dieta y tus alergias se incluyen si las indicas.',
+        'Un escaneo envía sus fotos, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. Las ideas de comidas envían tu despensa y los macros que te quedan. Tu dieta y tus alergias se incluyen si las indicas.',
         'Nuestro servidor se lo pasa al modelo y no guarda ni eso ni la respuesta. El modelo nunca recibe tu correo ni tu cuenta.',
       ],
     },
