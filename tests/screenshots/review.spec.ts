@@ -116,3 +116,19 @@ test('review of a mixed meal over the target', async ({ app, page, captureScreen
   await app.text(t('review:remaining.today.over')).scrollIntoViewIfNeeded();
   await captureScreen('review-mixed-over-target');
 });
+
+test('foods arriving', async ({ backend, page, captureScreen }) => {
+  backend.model.queue({ maxLength: 600, streamEnd: 'hang' });
+  await scanWithCamera(page);
+  await expect(page.getByTestId('food-pin')).toHaveCount(2);
+  await captureScreen('review-arriving');
+});
+
+test('review of a plate on a kitchen scale', async ({ app, page, captureScreen, t }) => {
+  await scanPlate(page, 'scale');
+  await expect(getSaveButton(page)).toBeVisible();
+  await captureScreen('review-scale-offer');
+  await app.tap(t('review:weight.offer.withPlate'));
+  await getField(page, t('review:weight.plate')).fill('320');
+  await captureScreen('review-plate-weight');
+});

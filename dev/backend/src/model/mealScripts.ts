@@ -68,15 +68,15 @@ const describePlate = (description: string): SamplePlate => ({
 /** Lists each food once, in the first photo that shows it. The first plate names the meal. */
 async function combinePlates(photos: Buffer[]) {
   const items: ScriptedItem[] = [];
-  let name: SamplePlate['name'] | undefined;
+  let firstPlate: SamplePlate | undefined;
   for (const [index, photo] of photos.entries()) {
     const plate = samplePlates[(await identifyPlate(photo)) ?? FALLBACK_PLATE_ID];
     const newItems = plate.items.filter(({ food }) => items.every((item) => item.food !== food));
     const placedItems = await mapPointsToPhoto(newItems, photo);
     items.push(...placedItems.map((item) => ({ ...item, photoNumber: index + 1 })));
-    name ??= plate.name;
+    firstPlate ??= plate;
   }
-  return { name: name ?? NO_NAME, items };
+  return { name: NO_NAME, ...firstPlate, items };
 }
 
 async function buildMealAnswer(
@@ -91,7 +91,7 @@ async function buildMealAnswer(
     const share = isDrinkKind(item.food.kind) ? 1 : readShare(text);
     return buildAnswerItem({ ...item, statedGrams, share }, language);
   });
-  return { items, mealName: plate.name[language], scaleG: null };
+  return { items, mealName: plate.name[language], scaleG: plate.scaleG ?? null };
 }
 
 /** A food that the meal lacks replaces the first one of its kind, or is added. */

@@ -2,7 +2,7 @@ import type { Language } from '@mesura/core/language';
 import type { AnswerItem } from '@mesura/core/recognition/mealAnswer';
 import { sampleFoods as foods, type SampleFood } from './foods';
 
-export const plateIds = ['salmon', 'bowl', 'eggs', 'pasta', 'desk'] as const;
+export const plateIds = ['salmon', 'bowl', 'eggs', 'pasta', 'scale', 'desk'] as const;
 export type PlateId = (typeof plateIds)[number];
 
 export interface SampleItem {
@@ -16,6 +16,8 @@ export interface SampleItem {
 export interface SamplePlate {
   name: Record<Language, string>;
   items: SampleItem[];
+  /** The reading of a kitchen scale in the drawing. */
+  scaleG?: number;
 }
 
 /** The contents of each drawing in `images/<id>.jpg`. */
@@ -59,6 +61,16 @@ export const samplePlates: Record<PlateId, SamplePlate> = {
       { food: foods.parmesan, point: [470, 510], count: [2, 'tbsp'] },
       { food: foods.wine, point: [205, 160], count: [1, 'glass'] },
     ],
+  },
+  scale: {
+    name: { en: 'Salmon on a kitchen scale', es: 'Salmón en la báscula' },
+    items: [
+      { food: foods.salmon, point: [620, 340], count: [1, 'fillet'] },
+      { food: foods.rice, point: [375, 290] },
+      { food: foods.broccoli, point: [360, 520] },
+      { food: foods.sourCream, point: [565, 595] },
+    ],
+    scaleG: 735,
   },
   desk: { name: { en: 'No food', es: 'Sin comida' }, items: [] },
 };
