@@ -69,12 +69,12 @@ test.describe('after a weigh-in with computed targets', () => {
   });
 
   test('changing the goal computes the targets for the new weight', async ({ app, page }) => {
-    await selectOption({ app, page }, 'Goal ', 'Muscle gain');
+    await selectOption({ app, page }, 'Goal (?!weight)', 'Muscle gain');
     await expect(app.button('Edit Calories: 2,975 kcal')).toBeVisible();
   });
 
   test('selecting the current goal leaves the targets unchanged', async ({ app, page }) => {
-    await selectOption({ app, page }, 'Goal ', 'Fat loss');
+    await selectOption({ app, page }, 'Goal (?!weight)', 'Fat loss');
     await expect(app.button('Edit Calories: 2,226 kcal')).toBeVisible();
   });
 });

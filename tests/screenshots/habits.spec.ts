@@ -4,7 +4,6 @@ import { expect, test } from '../support/screenshots';
 
 const loadHistory = (page, dayCount) =>
   page.evaluate((count) => mesuraDev.loadSampleHistory(mesuraDev.runtime, count), dayCount);
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 test('fasting', async ({ app, page, t, captureScreen }) => {
   const openTab = (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).tap();
@@ -59,11 +58,11 @@ test('fasting', async ({ app, page, t, captureScreen }) => {
 });
 
 test('progress', async ({ app, page, t, captureScreen }) => {
-  const suggestionTitle = page.getByRole('heading', { name: t('progress:suggestion.title') });
+  const checkInLink = app.button(new RegExp(`^${t('checkIn:title')}`));
   const weightInput = page.getByRole('textbox', { name: t('progress:weight') });
   await app.open();
   await page.getByRole('tab', { name: t('tabs.Progress') }).tap();
-  await suggestionTitle.waitFor();
+  await checkInLink.waitFor();
   await captureScreen('progress-empty');
   await app.tap(t('progress:addWeight'));
   await captureScreen('progress-add-weight');
@@ -75,13 +74,11 @@ test('progress', async ({ app, page, t, captureScreen }) => {
   await captureScreen('progress-one-weigh-in');
   await becomePro(page);
   await app.button(t('undo')).waitFor({ state: 'hidden' });
-  await scrollToTop(suggestionTitle);
-  await captureScreen('progress-suggestion-collecting');
+  await checkInLink.tap();
+  await captureScreen('check-in-empty');
+  await app.tap(t('back'));
 
   await loadHistory(page, 400);
-  await expect(app.text(t('progress:suggestion.expenditure'))).toBeVisible();
-  await scrollToTop(suggestionTitle);
-  await captureScreen('progress-suggestion');
   for (const range of ['7d', '90d', 'all', '30d']) {
     await page.getByRole('radio', { name: t(`progress:rangesSpoken.${range}`) }).tap();
     await captureScreen(`progress-${range}`);

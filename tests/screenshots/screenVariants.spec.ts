@@ -28,8 +28,8 @@ test('the Paywall for each locked feature', async ({ app, page, t, captureScreen
   await capturePaywall('coach');
 
   await openTab('Progress');
-  await app.tap(t('progress:suggestion.unlock'));
-  await capturePaywall('suggested-target');
+  await app.tap(matchPrefix(t('checkIn:title')));
+  await capturePaywall('check-in');
 
   await openTab('Today');
   await stockPantry(page, [{ name: t('pantry:staples.rice') }]);

@@ -6,6 +6,7 @@ import type { LegalDocumentName } from '@mesura/core/legal/document';
 import type { Slot } from '@mesura/core/nutrition';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CheckIn } from '@/db/schema/checkIns';
 import type { WeightEntry } from '@/db/schema/habits';
 import type { StepName } from '@/db/schema/onboarding';
 import type { FastDraft } from '@/features/fasting';
@@ -66,6 +67,8 @@ export type RouteParams = {
   /** With `entry`, the sheet edits that entry. */
   AddWeight: { entry: WeightEntry } | undefined;
   WeightEntries: undefined;
+  CheckIn: { pastCheckIn: CheckIn } | undefined;
+  CheckInHistory: undefined;
   /** Without `fast`, the sheet adds a past fast. */
   EditFast: { fast: FastDraft } | undefined;
   FastHistory: undefined;

@@ -8,6 +8,8 @@ import { AddScanPhotoPage } from '@/pages/addScanPhoto';
 import { AddWeightPage } from '@/pages/addWeight';
 import { AiNotificationsPage } from '@/pages/aiNotifications';
 import { BackupPage } from '@/pages/backup';
+import { CheckInPage } from '@/pages/checkIn';
+import { CheckInHistoryPage } from '@/pages/checkInHistory';
 import { DeleteAccountPage } from '@/pages/deleteAccount';
 import { DescribeMealPage } from '@/pages/describeMeal';
 import { DietPage } from '@/pages/diet';
@@ -74,6 +76,8 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
 
   AddWeight: { page: () => AddWeightPage, options: overlay },
   WeightEntries: { page: () => WeightEntriesPage },
+  CheckIn: { page: () => CheckInPage },
+  CheckInHistory: { page: () => CheckInHistoryPage },
   EditFast: { page: () => EditFastPage, options: overlay },
   FastHistory: { page: () => FastHistoryPage },
 

@@ -5,6 +5,7 @@ const MAX_TICK_COUNT = 4;
 /** In display units. A smaller span would exaggerate normal daily variation. */
 const MIN_SPAN = 1.5;
 const PADDING_RATIO = 0.08;
+const MAX_GOAL_EXTENSION = 4;
 
 function listMultiples(step: number, { min, max }: Range) {
   const firstFactor = Math.ceil(min / step);
@@ -21,4 +22,14 @@ export function computeWeightAxis(values: readonly number[]): Range & { ticks: n
   const range = { min: midpoint - halfSpan, max: midpoint + halfSpan };
   const candidates = TICK_STEPS.map((step) => listMultiples(step, range));
   return { ...range, ticks: candidates.find((ticks) => ticks.length <= MAX_TICK_COUNT) ?? [] };
+}
+
+/** Also contains `goal`, unless it is so distant that `values` would be drawn flat. */
+export function computeWeightAxisWithGoal(values: readonly number[], goal?: number) {
+  const axis = computeWeightAxis(values);
+  if (goal === undefined) return axis;
+  const extended = computeWeightAxis([...values, goal]);
+  return extended.max - extended.min <= (axis.max - axis.min) * MAX_GOAL_EXTENSION
+    ? extended
+    : axis;
 }

@@ -2,7 +2,7 @@ import { addDays, daysBetween, daysFrom } from '../days';
 import { quantile } from '../numbers';
 import { targetsFor } from '../targets';
 import { simulatePeople } from './testing/simulatedPeople';
-import { computeGoalProgress, getWeightGoal, projectGoalDate } from './weightGoal';
+import { computeGoalProgress, findGoalProblem, getWeightGoal, projectGoalDate } from './weightGoal';
 
 const TODAY = '2027-02-18';
 const PROFILE = { goal: 'fat_loss', heightCm: 180, goalWeightKg: 75, goalStartKg: 85 };
@@ -33,6 +33,15 @@ test.each([
   ['at the end of a gain', GAIN, 90, { isReached: true, remainingKg: 0, fraction: 1 }],
 ])('computeGoalProgress %s', (_, goal, currentKg, expected) => {
   expect(computeGoalProgress(goal, currentKg)).toEqual(expected);
+});
+
+test.each([
+  [{ ...LOSS, kg: 59.9 }, 'tooLow'],
+  [{ ...LOSS, kg: 60 }, null],
+  [{ ...LOSS, kg: 85 }, 'notBelow'],
+  [{ ...GAIN, kg: 80 }, 'notAbove'],
+])('findGoalProblem for %j at 180 cm is %s', (goal, expected) => {
+  expect(findGoalProblem(goal, 180)).toBe(expected);
 });
 
 describe('projectGoalDate', () => {

@@ -31,7 +31,7 @@ const PLATEAU_RATIO = 0.25;
 const MAX_PROJECTION_DAYS = 730;
 
 export const computeMinGoalKg = (heightCm: number) =>
-  Math.max(WEIGHT_KG_RANGE.min, UNDERWEIGHT_BMI * (heightCm / 100) ** 2);
+  Math.max(WEIGHT_KG_RANGE.min, (UNDERWEIGHT_BMI * heightCm ** 2) / 100 ** 2);
 
 /** Applies the BMI limit on every read, because the height can change after the goal is set. */
 export function getWeightGoal(profile: {
@@ -55,6 +55,13 @@ export function computeGoalProgress({ kg, startKg, direction }: WeightGoal, curr
   if (remainingKg < REACHED_TOLERANCE_KG) return { isReached: true, remainingKg: 0, fraction: 1 };
   const totalKg = Math.max(remainingKg, (kg - startKg) * direction);
   return { isReached: false, remainingKg, fraction: 1 - remainingKg / totalKg };
+}
+
+/** Returns why a person of that height cannot set `goal`, or `null` if they can. */
+export function findGoalProblem(goal: WeightGoal, heightCm: number) {
+  if (goal.kg < computeMinGoalKg(heightCm)) return 'tooLow';
+  if (!computeGoalProgress(goal, goal.startKg).isReached) return null;
+  return goal.direction < 0 ? 'notBelow' : 'notAbove';
 }
 
 /** Excludes the first days, which may be the start of a diet. `null` with too few weigh-ins. */

@@ -75,10 +75,12 @@ export const onboarding = {
     resting: 'Resting energy',
     restingDetail: 'Mifflin–St Jeor: {{sex}}, {{age}}, {{height}}, {{weight}}',
     activity: 'Daily activity',
+    offset: 'Your check-in',
+    offsetDetail: 'Measured from your meals and weight',
     goalDetail: '{{effect}} ({{maintenance}})',
     clamp: 'Safe range',
     clampDetail: 'Targets stay between {{min}} and {{max}}',
-    total: 'Suggested target',
+    total: 'Adds up to',
     note: 'Protein is {{proteinPerKg}} g per kg, fat is 25% of calories and carbs make up the rest. An estimate, not medical advice.',
   },
   underweight: {

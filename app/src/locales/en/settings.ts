@@ -60,4 +60,10 @@ export const settings = {
       },
     },
   },
+  outdatedConsent: {
+    title: 'Your AI notifications are paused',
+    message: 'What Mesura shares with the AI has changed, so we need your OK again.',
+    review: 'See what is shared',
+    turnOff: 'Turn them off',
+  },
 };

@@ -3,6 +3,7 @@ import { addFood } from './addFood';
 import { backup } from './backup';
 import { barcode } from './barcode';
 import { chat } from './chat';
+import { checkIn } from './checkIn';
 import { coach } from './coach';
 import { common } from './common';
 import { fasting } from './fasting';
@@ -35,6 +36,7 @@ export const es = {
   backup,
   fasting,
   progress,
+  checkIn,
   reminders,
   health,
   chat,

@@ -84,10 +84,12 @@ export const onboarding: typeof english = {
     resting: 'Energía en reposo',
     restingDetail: 'Mifflin–St Jeor: {{sex}}, {{age}} años, {{height}}, {{weight}}',
     activity: 'Actividad diaria',
+    offset: 'Tu balance semanal',
+    offsetDetail: 'Medido con tus comidas y tu peso',
     goalDetail: '{{effect}} (gastas {{maintenance}})',
     clamp: 'Rango seguro',
     clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
-    total: 'Objetivo sugerido',
+    total: 'En total',
     note: 'Proteínas: {{proteinPerKg}} g/kg. Grasas: 25 % de las kcal. El resto, carbohidratos. Es una estimación, no consejo médico.',
   },
   underweight: {

@@ -20,8 +20,10 @@ export const progress: typeof english = {
   },
   intake: {
     title: 'Consumo promedio',
-    dayCount_one: 'De 1 día registrado, sin contar hoy',
-    dayCount_other: 'De {{formattedCount}} días registrados, sin contar hoy',
+    dayCount_one:
+      'De 1 día completo. No cuentan hoy ni los días por debajo de la mitad de tu objetivo.',
+    dayCount_other:
+      'De {{formattedCount}} días completos. No cuentan hoy ni los días por debajo de la mitad de tu objetivo.',
     under: '{{kcal}} bajo el objetivo',
     over: '{{kcal}} sobre el objetivo',
     onTarget: 'En el objetivo',
@@ -45,30 +47,35 @@ export const progress: typeof english = {
     delete: 'Eliminar registro',
     deleted: 'Registro de peso eliminado',
   },
-  targetApplied: 'Tu objetivo diario ahora es de {{target}}',
-  suggestion: {
-    title: 'Objetivo sugerido',
-    locked:
-      'Mesura calcula lo que gastas de verdad a partir de tus comidas y tu tendencia de peso, y te sugiere un objetivo diario a tu medida.',
-    unlock: 'Desbloquear con Pro',
-    collecting:
-      'Sigue registrando comidas y pesándote. Tu sugerencia necesita dos semanas de datos.',
-    samples: {
-      spanDays: 'Días de historial de peso',
-      loggedDays: 'Días completos en ese tiempo',
-      weighIns: 'Registros de peso',
+  goal: {
+    title: 'Peso meta',
+    optional: 'Opcional. Verás cuánto falta y cuándo podrías llegar.',
+    add: 'Añadir',
+    remove: 'Quitar el peso meta',
+    tooLow: 'La meta saludable más baja para tu estatura es {{weight}}.',
+    notBelow: 'Elige menos que tus {{weight}} actuales.',
+    notAbove: 'Elige más que tus {{weight}} actuales.',
+    value: 'Meta: {{weight}}',
+    remaining: 'Faltan {{weight}}',
+    reached: 'Meta lograda',
+    projection: {
+      early: '{{weight}} a inicios de {{month}}',
+      mid: '{{weight}} a mediados de {{month}}',
+      late: '{{weight}} a finales de {{month}}',
+      distant: '{{weight}} hacia {{month}} de {{year}}',
     },
-    perDay: 'kcal al día',
-    current: 'Tu objetivo actual es de {{target}}.',
-    intake: 'Comes, en promedio',
-    weightChange: 'Tu peso: {{change}} por semana',
-    shrinkage: 'Ajuste por altibajos diarios',
-    expenditure: 'Así que gastas unas',
-    goal: 'Tu meta: {{goal}}',
-    clamp: 'Ajuste al rango seguro',
-    basis:
-      'Es una estimación a partir de {{loggedDays}} días de comidas y {{weighIns}} registros de peso. Si faltan comidas, saldrá demasiado baja.',
-    apply: 'Usar {{target}}',
-    upToDate: 'Tu objetivo coincide',
+    reachedTitle: 'Llegaste a tu meta de {{weight}}',
+    reachedMessage: 'Bien hecho. Mantente comiendo lo que gastas, o ponte una nueva meta.',
+    maintain: 'Mantener mi peso',
+    setNew: 'Nueva meta',
+    maintaining: 'Tu objetivo ahora mantiene tu peso',
+  },
+  unconfirmed: {
+    title: '¿Son tuyos estos {{weight}}?',
+    message_one: '{{time}}, de Salud. Se aleja mucho de tu peso habitual, así que aún no cuenta.',
+    message_other:
+      'Llegaron de Salud {{count}} lecturas parecidas. Se alejan mucho de tu peso habitual, así que aún no cuentan.',
+    discard: 'No es mi peso',
+    confirm: 'Es mi peso',
   },
 };

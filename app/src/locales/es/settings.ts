@@ -63,4 +63,10 @@ export const settings: typeof english = {
       },
     },
   },
+  outdatedConsent: {
+    title: 'Tus notificaciones con IA están en pausa',
+    message: 'Lo que Mesura comparte con la IA ha cambiado y necesitamos tu permiso de nuevo.',
+    review: 'Ver qué se comparte',
+    turnOff: 'Desactivarlas',
+  },
 };

@@ -30,6 +30,7 @@ export type DayStyle =
   | 'short'
   | 'weekday'
   | 'weekdayLong'
+  | 'monthName'
   | 'month'
   | 'monthLong';
 
@@ -70,6 +71,7 @@ export function formatDay(
     short: shortDate,
     weekday: shortWeekday,
     weekdayLong: weekday,
+    monthName: month,
     month: `${shortMonth} ${yearOf(day)}`,
     monthLong: capitalise([month, yearOf(day)].join(LONG_DATE_SEPARATORS[language])),
   };

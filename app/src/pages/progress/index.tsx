@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
+import { CheckInCard } from '@/features/checkIn/components/CheckInCard';
+import { useSuggestionSource } from '@/features/checkIn/useSuggestionSource';
+import { GoalReachedCard } from '@/features/profile/components/GoalReachedCard';
 import { TargetOffer } from '@/features/profile/components/TargetOffer';
+import { UnconfirmedReadingCard } from '@/features/weight/components/UnconfirmedReadingCard';
 import { IntakeCard } from './components/IntakeCard';
+import { PastCheckInsLink } from './components/PastCheckInsLink';
 import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';
 import { TrendCard } from './components/TrendCard';
@@ -16,6 +21,7 @@ export function ProgressPage() {
   const [range, setRange] = useState<ProgressRange>('30d');
   const query = useProgress(range);
   const progress = query.data;
+  const suggestionSource = useSuggestionSource();
   const rangeOptions = ranges.map((value) => ({
     value,
     label: t(`ranges.${value}`),
@@ -28,7 +34,11 @@ export function ProgressPage() {
       {progress ? (
         <>
           <TrendCard progress={progress} />
-          <TargetOffer />
+          <UnconfirmedReadingCard />
+          <GoalReachedCard />
+          {suggestionSource === 'newWeight' && <TargetOffer />}
+          <CheckInCard />
+          <PastCheckInsLink />
           <IntakeCard progress={progress} />
           <RecentWeights />
         </>

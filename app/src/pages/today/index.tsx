@@ -4,6 +4,7 @@ import { space } from '@/styles/tokens';
 import { DayMeals } from './components/DayMeals';
 import { DaySummary } from './components/DaySummary';
 import { FastingTile } from './components/FastingTile';
+import { Notices } from './components/Notices';
 import { TodayHeader } from './components/TodayHeader';
 import { WeekStrip } from './components/WeekStrip';
 import { WeightTile } from './components/WeightTile';
@@ -17,6 +18,7 @@ export function TodayPage() {
         <FastingTile />
         <WeightTile />
       </View>
+      <Notices />
       <DayMeals />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { Runtime } from '@/runtime/createRuntime';
+import { checkInScenarios } from '../checkIn/scenarios';
 import { devClock } from '../clock/devClock';
 import { sampleDiary } from '../diary/sampleDiary';
 import { closeDrawer, openDrawer } from '../panel/drawer';
@@ -6,6 +7,7 @@ import { loadSampleHistory } from '../samples/loadSampleHistory';
 import { skipOnboarding } from '../samples/person';
 
 const tools = {
+  ...checkInScenarios,
   clock: devClock,
   loadSampleHistory,
   sampleDiary,

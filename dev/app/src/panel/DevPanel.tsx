@@ -3,6 +3,7 @@ import { LoginsSection } from '../accounts/LoginsSection';
 import { MailboxSection } from '../accounts/MailboxSection';
 import { BarcodesSection } from '../barcodes/BarcodesSection';
 import { StoreSection } from '../billing/StoreSection';
+import { CheckInSection } from '../checkIn/CheckInSection';
 import { ClockSection } from '../clock/ClockSection';
 import { CoachSection } from '../coach/CoachSection';
 import { DiarySection } from '../diary/DiarySection';
@@ -33,6 +34,7 @@ export function DevPanel() {
       <PlatesSection />
       <BarcodesSection />
       <DiarySection />
+      <CheckInSection />
       <CoachSection />
       <StoreSection />
       <SupportSection />

@@ -63,6 +63,13 @@ export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownP
           subtitle={`${t(`activity.level${person.activity}.name`)}, × ${activityFactor}`}
           amount={format.signed(breakdown.activityKcal)}
         />
+        {breakdown.offsetKcal !== 0 && (
+          <BreakdownRow
+            title={t('breakdown.offset')}
+            subtitle={t('breakdown.offsetDetail')}
+            amount={format.signed(breakdown.offsetKcal)}
+          />
+        )}
         <BreakdownRow
           title={t(`common:goals.${person.goal}`)}
           subtitle={t('breakdown.goalDetail', {

@@ -15,16 +15,15 @@ import { useProfile } from '../useProfile';
 import { useResetTargets } from '../useResetTargets';
 import { useSuggestedTargets } from '../useSuggestedTargets';
 
-/** Offers recomputed targets after a weight change. Renders nothing otherwise. */
+/** Offers recomputed targets after a weight change. */
 export function TargetOffer() {
   const { t } = useTranslation('settings');
   const format = useFormat();
   const { profile } = useRuntime();
   const { kcalTarget } = useProfile();
-  const { targets, weightKg, shouldOffer } = useSuggestedTargets();
+  const { targets, weightKg } = useSuggestedTargets();
   const declineOffer = useAction(() => profile.keepTargets(weightKg));
   const acceptOffer = useResetTargets(weightKg);
-  if (!shouldOffer) return null;
 
   return (
     <Card gap={space.sm}>

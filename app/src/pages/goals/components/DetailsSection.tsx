@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { SelectRow } from '@/components/SelectRow';
 import { BirthYearField } from '@/features/profile/components/BirthYearField';
 import { HeightField } from '@/features/profile/components/HeightField';
+import { MeasurementSheet } from '@/features/profile/components/MeasurementSheet';
 import { UnderweightWarning } from '@/features/profile/components/UnderweightWarning';
 import type { PersonalDetails } from '@/features/profile/personalDetails';
 import { useProfile } from '@/features/profile/useProfile';
@@ -15,7 +16,6 @@ import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
-import { MeasurementSheet } from './MeasurementSheet';
 
 export function DetailsSection() {
   const { t } = useTranslation(['onboarding', 'settings', 'common']);

@@ -13,10 +13,8 @@ export function ResetTargets() {
   const { t } = useTranslation('settings');
   const format = useFormat();
   const { targetsEdited } = useProfile();
-  const { targets, weightKg, isDifferent, shouldOffer } = useSuggestedTargets();
+  const { targets, weightKg } = useSuggestedTargets();
   const resetTargets = useResetTargets(weightKg);
-  // TargetOffer provides the same action while it is visible.
-  if (shouldOffer || !(isDifferent || targetsEdited)) return null;
   return (
     <Card padding={space.md} gap={space.sm}>
       {targetsEdited && (

@@ -3,7 +3,8 @@ import { targetsFor } from '@mesura/core/targets';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { requireDetails, resolveTargets } from '@/features/onboarding/answers';
+import { requireDetails, resolveTargets, resolveWeightGoal } from '@/features/onboarding/answers';
+import { GoalWeightRow } from '@/features/profile/components/GoalWeightRow';
 import { TargetBreakdown } from '@/features/profile/components/TargetBreakdown';
 import { TargetsCard } from '@/features/profile/components/TargetsCard';
 import { UnderweightWarning } from '@/features/profile/components/UnderweightWarning';
@@ -36,6 +37,12 @@ export function TargetsStep({ onboarding: { answers, editTargets, updateAnswers 
           onPress={() => updateAnswers(UNEDITED_TARGETS)}
         />
       )}
+      <GoalWeightRow
+        person={person}
+        units={answers.units}
+        goalKg={resolveWeightGoal(answers)?.kg}
+        onChange={(goalWeightKg) => updateAnswers({ goalWeightKg })}
+      />
       <TargetBreakdown person={person} units={answers.units} currentKcal={targets.kcal} />
     </>
   );

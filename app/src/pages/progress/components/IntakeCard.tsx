@@ -1,5 +1,7 @@
+import { ADVICE } from '@mesura/core/coach/advice';
 import { macros } from '@mesura/core/nutrition';
 import { compareWithTarget, isOverTarget } from '@mesura/core/progress/intake';
+import { KCAL_TARGET_RANGE } from '@mesura/core/targets';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { FormattedText } from '@/features/chat/components/FormattedText';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
@@ -16,8 +19,10 @@ import { space } from '@/styles/tokens';
 import { IntakeChart } from './IntakeChart';
 import { MeterRow } from './MeterRow';
 
+const COMPARISON_TONES = { under: 'neutral', onTarget: 'green', over: OVER_TARGET_TONE } as const;
+
 export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Progress }) {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation(['progress', 'checkIn', 'common']);
   const format = useFormat();
   const { averageIntake } = progress;
   if (!averageIntake) {
@@ -26,7 +31,11 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
         <EmptyState
           icon={Utensils}
           title={t('intake.emptyTitle')}
-          message={t('intake.emptyMessage')}
+          message={t(
+            progress.incompleteIntake.length > 1
+              ? 'checkIn:intake.partLogged'
+              : 'intake.emptyMessage',
+          )}
         />
       </Card>
     );
@@ -49,7 +58,7 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
         </View>
         <Tag
           label={t(`intake.${comparison}`, { kcal: format.number(differenceKcal) })}
-          tone={comparison === 'over' ? OVER_TARGET_TONE : 'green'}
+          tone={COMPARISON_TONES[comparison]}
         />
       </View>
       <IntakeChart progress={progress} />
@@ -67,6 +76,9 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
         <Text variant="caption" color="secondary">
           {t('intake.dayCount', { count: dayCount, formattedCount: format.number(dayCount) })}
         </Text>
+        {Math.round(eaten.kcal) < KCAL_TARGET_RANGE.min && (
+          <FormattedText text={ADVICE.low_intake[format.language]} />
+        )}
       </View>
     </Card>
   );

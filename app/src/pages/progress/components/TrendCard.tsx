@@ -1,4 +1,5 @@
 import { roundTo } from '@mesura/core/numbers';
+import { getWeightGoal } from '@mesura/core/progress/weightGoal';
 import { weightIn } from '@mesura/core/units';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -17,6 +18,7 @@ import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
+import { GoalSummary } from './GoalSummary';
 import { WeightChart } from './WeightChart';
 
 function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: number | null }) {
@@ -74,12 +76,15 @@ export const TrendCard = memo(function TrendCard({ progress }: { progress: Progr
           <TrendChange changeKg={trend.changeKg} kgPerWeek={trend.kgPerWeek} />
         )}
       </View>
-      {weightPoints.length > 0 && <WeightChart period={period} points={weightPoints} />}
+      {weightPoints.length > 0 && (
+        <WeightChart period={period} points={weightPoints} goalKg={getWeightGoal(profile)?.kg} />
+      )}
       {weightPoints.length < 2 && (
         <Text variant="secondary" color="onForest" style={styles.hint}>
           {t(weightPoints.length === 0 ? 'trend.noWeighIns' : 'trend.oneWeighIn')}
         </Text>
       )}
+      <GoalSummary />
     </Hero>
   );
 });

@@ -1,5 +1,6 @@
 import { daysBetween } from '@mesura/core/days';
-import { computeWeightAxis } from '@mesura/core/progress/axis';
+import { isWithin } from '@mesura/core/numbers';
+import { computeWeightAxisWithGoal } from '@mesura/core/progress/axis';
 import type { Period } from '@mesura/core/progress/period';
 import type { TrendPoint } from '@mesura/core/progress/trend';
 import { weightIn } from '@mesura/core/units';
@@ -29,13 +30,21 @@ const DOT_RADIUS = 2;
 /** Keeps the marker and the outer tick labels inside the SVG. */
 const VERTICAL_PADDING = 6;
 
-export function WeightChart({ period, points }: { period: Period; points: readonly TrendPoint[] }) {
+interface WeightChartProps {
+  period: Period;
+  points: readonly TrendPoint[];
+  goalKg?: number;
+}
+
+export function WeightChart({ period, points, goalKg }: WeightChartProps) {
   const { t } = useTranslation('progress');
   const { colors } = useTheme();
   const format = useFormat();
 
-  const axis = computeWeightAxis(
+  const goalValue = goalKg && weightIn(format.units, goalKg);
+  const axis = computeWeightAxisWithGoal(
     points.flatMap(({ kg, trendKg }) => [kg, trendKg]).map((kg) => weightIn(format.units, kg)),
+    goalValue,
   );
   const tickDecimals = axis.ticks.every(Number.isInteger) ? 0 : 1;
   const scaleValue = (value: number) =>
@@ -91,6 +100,16 @@ export function WeightChart({ period, points }: { period: Period; points: readon
             </SvgText>
           </G>
         ))}
+        {goalValue !== undefined && isWithin(goalValue, axis) && (
+          <Line
+            x2={plotWidth}
+            y1={scaleValue(goalValue)}
+            y2={scaleValue(goalValue)}
+            stroke={colors.gold}
+            strokeWidth={1.5}
+            strokeDasharray="4 4"
+          />
+        )}
         <Polygon
           points={`${first.x},${HEIGHT} ${trendPoints} ${last.x},${HEIGHT}`}
           fill="url(#trendFill)"

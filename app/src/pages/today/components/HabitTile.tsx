@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Bar } from '@/components/Bar';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
@@ -21,6 +22,8 @@ interface HabitTileProps {
   value: string;
   unit?: string;
   caption: string;
+  /** From 0 to 1. */
+  progress?: number;
   /** A button with its own press handler. */
   action: ReactNode;
   onPress: () => void;
@@ -35,6 +38,7 @@ export function HabitTile({
   value,
   unit,
   caption,
+  progress,
   action,
   onPress,
 }: HabitTileProps) {
@@ -80,6 +84,11 @@ export function HabitTile({
         </View>
         {action}
       </View>
+      {progress !== undefined && (
+        <View style={[layout.untouchable, styles.bar]}>
+          <Bar progress={progress} height={4} />
+        </View>
+      )}
     </Card>
   );
 }
@@ -92,5 +101,6 @@ const useStyles = makeStyles(({ colors }) => ({
   // As tall as a Tag, so that the values of tiles with and without one share a baseline.
   title: { gap: 6, minHeight: 20 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  bar: { marginTop: space.xs, marginRight: space.xs },
   reading: { flexGrow: 1, alignSelf: 'flex-start' },
 }));

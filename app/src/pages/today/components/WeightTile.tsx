@@ -4,6 +4,7 @@ import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { useProfile } from '@/features/profile/useProfile';
+import { useWeightGoal } from '@/features/profile/useWeightGoal';
 import { getChangeTone } from '@/features/weight/changeTone';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,6 +20,13 @@ export function WeightTile() {
   const { latest, previous } = useScreenStore(useRuntime().weight.store);
   const changeKg =
     latest && previous ? computeDisplayedChangeKg(units, previous.kg, latest.kg) : null;
+  const weightGoal = useWeightGoal();
+
+  function formatCaption() {
+    if (weightGoal?.isReached) return t('goal.reached');
+    if (weightGoal) return t('goal.remaining', { weight: format.weight(weightGoal.remainingKg) });
+    return latest ? format.relativeDay(latest.date, 'short') : t('trend.startingWeight');
+  }
 
   return (
     <HabitTile
@@ -32,7 +40,8 @@ export function WeightTile() {
       }
       value={format.weightValue(latest?.kg ?? startingKg)}
       unit={format.weightUnit}
-      caption={latest ? format.relativeDay(latest.date, 'short') : t('trend.startingWeight')}
+      caption={formatCaption()}
+      progress={weightGoal?.fraction}
       onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
       action={
         <IconButton

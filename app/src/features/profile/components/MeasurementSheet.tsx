@@ -9,6 +9,8 @@ import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 interface MeasurementSheetProps {
   title: string;
   defaultValue: number;
+  /** False if the user must change `defaultValue` before saving. */
+  isDefaultValid?: boolean;
   renderField: (props: MeasurementFieldProps) => ReactNode;
   onSave: (value: number) => Promise<void>;
   onClose: () => void;
@@ -17,13 +19,15 @@ interface MeasurementSheetProps {
 export function MeasurementSheet({
   title,
   defaultValue,
+  isDefaultValid = true,
   renderField,
   onSave,
   onClose,
 }: MeasurementSheetProps) {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
-  const [value, setValue] = useState<number | null>(defaultValue);
+  const initialValue = isDefaultValid ? defaultValue : null;
+  const [value, setValue] = useState(initialValue);
   const [showError, setShowError] = useState(false);
 
   const saveValue = useAction(async () => {
@@ -33,7 +37,7 @@ export function MeasurementSheet({
   });
 
   async function requestClose() {
-    if (value === defaultValue || (await confirmDiscard())) onClose();
+    if (value === initialValue || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -1,0 +1,83 @@
+import type { checkIn as english } from '../en/checkIn';
+
+export const checkIn: typeof english = {
+  title: 'Balance semanal',
+  card: {
+    ready: 'Tu balance semanal está listo',
+    newTarget: 'Mira cuánto gastas y tu nuevo objetivo',
+    summary: 'Tu tendencia, tus comidas y lo que gastas',
+    missing: 'Para tu objetivo: {{missing}}',
+    dismiss: 'Ocultar el balance',
+  },
+  unlock: 'Desbloquear con Pro',
+  trend: {
+    thisWeek: '{{change}} esta semana',
+    noWeighIns: 'Pésate varias veces por semana para ver tu tendencia.',
+  },
+  intake: {
+    average: 'Comiste {{kcal}} al día',
+    fullDays_one: '1 día completo',
+    fullDays_other: '{{count}} días completos',
+    emptyTitle: 'Sin días completos esa semana',
+    emptyMessage: 'Un día cuenta cuando registras al menos la mitad de tu objetivo.',
+    partLogged:
+      'Los días por debajo de la mitad de tu objetivo no cuentan. Si eso fue todo lo que comiste, habla con un médico o un dietista.',
+    chartLabel: 'Calorías diarias. {{days}}',
+  },
+  stats: {
+    proteinPerDay: '{{grams}} al día',
+    fasts: 'Ayunos',
+    fastDays: '{{count}} de 7',
+    expenditure: 'Gastas',
+    about: 'unas {{kcal}}',
+    unknown: 'Aún no',
+  },
+  focus: {
+    title: 'Tu foco esta semana',
+    writing: 'Leyendo tu semana…',
+    consent: 'La IA puede añadir un consejo a partir de los promedios de tu semana.',
+    request: 'Escribir mi consejo',
+    offline: 'No tienes conexión. Tu consejo aparecerá cuando vuelva.',
+  },
+  missing: {
+    title: 'Qué falta para tu nuevo objetivo',
+    note: 'La primera semana de una dieta no cuenta, porque la báscula refleja sobre todo agua.',
+    spanDays_one: '1 día más de historial',
+    spanDays_other: '{{count}} días más de historial',
+    loggedDays_one: '1 día completo más',
+    loggedDays_other: '{{count}} días completos más',
+    weighIns_one: '1 registro de peso más',
+    weighIns_other: '{{count}} registros de peso más',
+  },
+  target: {
+    title: 'Nuevo objetivo diario',
+    toLose: 'Para perder {{weight}} por semana',
+    toGain: 'Para ganar {{weight}} por semana',
+    toMaintain: 'Para mantener tu peso',
+    accept: 'Usar {{target}}',
+    decline: 'Dejar el mío',
+    applied: 'Tu objetivo diario ahora es de {{target}}',
+    unchanged: 'Tu objetivo sigue igual',
+    accepted: 'Pasaste a {{target}} al día',
+    declined: 'Mantuviste {{target}} al día',
+    upToDate: 'Tus {{target}} al día siguen bien',
+    unanswered: 'Mesura sugirió {{target}} al día',
+  },
+  terms: {
+    title: 'Lo que gastas',
+    intake: 'Comes, en promedio',
+    weightChange: 'Tu peso: {{change}} por semana',
+    shrinkage: 'Ajuste por altibajos diarios',
+    expenditure: 'Así que gastas unas',
+    goal: 'Tu meta: {{goal}}',
+    clamp: 'Ajuste al rango seguro',
+    target: 'Objetivo diario',
+    basis:
+      'Es una estimación a partir de {{loggedDays}} días de comidas y {{weighIns}} registros de peso. Si faltan comidas, saldrá demasiado baja.',
+  },
+  history: {
+    title: 'Balances anteriores',
+    emptyTitle: 'Aún no hay balances',
+    emptyMessage: 'Registra tus comidas esta semana y el primero llegará cuando termine.',
+  },
+};

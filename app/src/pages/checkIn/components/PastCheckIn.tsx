@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+import type { CheckIn } from '@/db/schema/checkIns';
+import { formatWeek } from '@/features/checkIn/formatWeek';
+import { useFormat } from '@/hooks/useFormat';
+import { FocusCard } from './FocusCard';
+import { ReportCards } from './ReportCards';
+import { TargetOutcome } from './TargetOutcome';
+
+export function PastCheckIn({ checkIn }: { checkIn: CheckIn }) {
+  const { t } = useTranslation('checkIn');
+  const format = useFormat();
+  const { report, focusText } = checkIn;
+  const { suggestion } = report;
+  return (
+    <Screen
+      header={<PageHeader title={t('title')} subtitle={formatWeek(format, report.week)} />}
+      footer={suggestion.isReady && <TargetOutcome checkIn={checkIn} suggestion={suggestion} />}
+    >
+      <ReportCards report={report} />
+      {focusText !== null && <FocusCard text={focusText} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { GoalReachedCard } from '@/features/profile/components/GoalReachedCard';
+import { UnconfirmedReadingCard } from '@/features/weight/components/UnconfirmedReadingCard';
+import { CheckInAnnouncement } from './CheckInAnnouncement';
+import { OutdatedConsentCard } from './OutdatedConsentCard';
+
+/** Each renders only while it has something to tell or ask. */
+export function Notices() {
+  return (
+    <>
+      <UnconfirmedReadingCard />
+      <GoalReachedCard />
+      <CheckInAnnouncement />
+      <OutdatedConsentCard />
+    </>
+  );
+}
