@@ -2,7 +2,7 @@ import { runScenario } from '../support/checkIn';
 import { expect, test } from '../support/journey';
 import { becomePro, buyOnPaywall } from '../support/pro';
 
-const ANNOUNCEMENT = /^Your weekly check-in is ready/;
+const ANNOUNCEMENT = /^Your check-in is ready/;
 const getKcalTarget = (page) => page.evaluate(() => mesuraDev.runtime.profile.current().kcalTarget);
 
 test.beforeEach(({ app }) => app.open());

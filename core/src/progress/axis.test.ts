@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { isWithin } from '../numbers';
-import { computeWeightAxis } from './axis';
+import { computeWeightAxis, computeWeightAxisWithGoal } from './axis';
 
 // From 25 kg to 771.6 lb, the extremes that can be displayed.
 const anyWeight = fc.integer({ min: 250, max: 7716 }).map((tenths) => tenths / 10);
@@ -23,4 +23,11 @@ test('the axis has two to four ticks', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test.each([
+  [75, true],
+  [60, false],
+])('an axis for 84–86 kg contains a goal of %d kg: %s', (goal, expected) => {
+  expect(computeWeightAxisWithGoal([84, 86], goal).min <= goal).toBe(expected);
 });

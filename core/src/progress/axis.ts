@@ -5,7 +5,7 @@ const MAX_TICK_COUNT = 4;
 /** In display units. A smaller span would exaggerate normal daily variation. */
 const MIN_SPAN = 1.5;
 const PADDING_RATIO = 0.08;
-const MAX_GOAL_EXTENSION = 4;
+const MAX_GOAL_EXTENSION = 8;
 
 function listMultiples(step: number, { min, max }: Range) {
   const firstFactor = Math.ceil(min / step);

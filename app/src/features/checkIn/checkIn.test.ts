@@ -80,6 +80,16 @@ test('the history keeps check-ins that were never opened', async () => {
   expect(await checkIn.listStored(10)).toMatchObject([{ id: '2027-01-04' }, { id: '2026-12-28' }]);
 });
 
+test('the history drops a mistyped weigh-in once it is corrected', async () => {
+  const { checkIn, weight } = await startSubscriber();
+  await weight.record({ kg: 97.6 });
+  await checkIn.saveCurrent();
+  await weight.record({ kg: 84.6 });
+  await flushPromises();
+  const [{ report }] = await checkIn.listStored(1);
+  expect(report.weight.points.at(-1).kg).toBe(84.6);
+});
+
 describe("the model's paragraph", () => {
   test('is stored with the check-in', async () => {
     const { checkIn } = await startSubscriber();

@@ -5,6 +5,7 @@ import { WEIGHT_KG_RANGE } from '@mesura/core/units';
 import { desc, eq } from 'drizzle-orm';
 import type { ApiFailure } from '@/api/failure';
 import { checkIns, type CheckIn } from '@/db/schema/checkIns';
+import { profiles } from '@/db/schema/profile';
 import { logError } from '@/errors/logError';
 import type { CoachDeps } from '@/features/coach/deps';
 import { readRestrictions } from '@/features/coach/restrictions';
@@ -43,12 +44,14 @@ export function createCheckIn(deps: CoachDeps & { consent: ConsentFeature }) {
 
   /** Inserts the check-in, or updates only `changes`, so that concurrent writes do not conflict. */
   async function saveChanges({ id, report }: CheckIn, changes: Partial<CheckIn>) {
-    await db.write((sql) =>
-      sql
+    await db.write(async (sql) => {
+      // A wipe may have run since the report was read.
+      if ((await sql.$count(profiles)) === 0) return;
+      await sql
         .insert(checkIns)
         .values({ id, report, ...changes })
-        .onConflictDoUpdate({ target: checkIns.id, set: changes }),
-    );
+        .onConflictDoUpdate({ target: checkIns.id, set: changes });
+    });
     events.emit('checkInChanged');
   }
 
@@ -116,7 +119,7 @@ export function createCheckIn(deps: CoachDeps & { consent: ConsentFeature }) {
 
     start() {
       void saveCurrent();
-      return events.on(['foreground', 'timeChanged'], () => void saveCurrent());
+      return events.on(['foreground', 'timeChanged', 'weightChanged'], () => void saveCurrent());
     },
   };
 }

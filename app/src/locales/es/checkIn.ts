@@ -3,8 +3,8 @@ import type { checkIn as english } from '../en/checkIn';
 export const checkIn: typeof english = {
   title: 'Balance semanal',
   card: {
-    ready: 'Tu balance semanal está listo',
-    newTarget: 'Mira cuánto gastas y tu nuevo objetivo',
+    ready: 'Tu balance está listo',
+    newTarget: 'Cuánto gastas y tu nuevo objetivo',
     summary: 'Tu tendencia, tus comidas y lo que gastas',
     missing: 'Para tu objetivo: {{missing}}',
     dismiss: 'Ocultar el balance',

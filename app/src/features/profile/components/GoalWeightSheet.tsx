@@ -41,7 +41,11 @@ export function GoalWeightSheet({
   const suggestedWeight = Math.round(
     weightIn(units, weightKg) * (1 + direction * DEFAULT_CHANGE_RATIO),
   );
-  const defaultWeight = Math.max(minWeight, goalKg ? weightIn(units, goalKg) : suggestedWeight);
+  const isGoalAhead = goalKg !== undefined && (goalKg - weightKg) * direction > 0;
+  const defaultWeight = Math.max(
+    minWeight,
+    isGoalAhead ? weightIn(units, goalKg) : suggestedWeight,
+  );
 
   function validateWeight(weight: number) {
     const problem = findGoalProblem(

@@ -65,7 +65,7 @@ export function CurrentCheckIn() {
 
   function renderFooter() {
     const suggestion = checkIn?.report.suggestion;
-    if (!isPro || !checkIn || !suggestion?.isReady || suggestionSource === 'goalReached')
+    if (!isPro || !checkIn || !suggestion?.isReady || suggestionSource === 'goalChange')
       return null;
     const Footer = suggestionSource === 'checkIn' ? TargetProposal : TargetOutcome;
     return <Footer checkIn={checkIn} suggestion={suggestion} />;
