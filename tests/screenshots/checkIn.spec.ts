@@ -13,7 +13,7 @@ test('a ready check-in', async ({ app, page, t, captureScreen }) => {
   await captureScreen('check-in-announcement');
   await becomePro(page);
   await grantConsent(page);
-  await app.tap(matchPrefix(t('checkIn:card.ready')));
+  await app.tap(matchPrefix(t('checkIn:card.announcement')));
   await app.text(/yogur/).waitFor();
   await captureScreen('check-in');
   await app.tap(matchPrefix(t('checkIn:stats.expenditure')));
@@ -32,7 +32,7 @@ test('a ready check-in', async ({ app, page, t, captureScreen }) => {
 test('a check-in with missing data', async ({ app, backend, context, page, t, captureScreen }) => {
   await runScenario(page, 'loadEarlyCheckIn');
   await becomePro(page);
-  await app.tap(matchPrefix(t('checkIn:card.ready')));
+  await app.tap(matchPrefix(t('checkIn:card.announcement')));
   await captureScreen('check-in-missing-data');
   backend.model.queue('{}');
   await grantConsent(page);

@@ -1,7 +1,8 @@
 export const checkIn = {
   title: 'Weekly check-in',
   card: {
-    ready: 'Your check-in is ready',
+    ready: 'Your weekly check-in is ready',
+    announcement: 'Your check-in is ready',
     newTarget: 'What you burn, and your new target',
     summary: 'Your trend, your meals and what you burn',
     missing: 'For your target: {{missing}}',

@@ -3,7 +3,8 @@ import type { checkIn as english } from '../en/checkIn';
 export const checkIn: typeof english = {
   title: 'Balance semanal',
   card: {
-    ready: 'Tu balance está listo',
+    ready: 'Tu balance semanal está listo',
+    announcement: 'Tu balance está listo',
     newTarget: 'Cuánto gastas y tu nuevo objetivo',
     summary: 'Tu tendencia, tus comidas y lo que gastas',
     missing: 'Para tu objetivo: {{missing}}',

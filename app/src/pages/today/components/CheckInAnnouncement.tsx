@@ -16,5 +16,5 @@ export function CheckInAnnouncement() {
   const isSeen = useSetting(seenId) === currentId;
   const report = useCurrentCheckIn({ enabled: !isSeen }).data?.report;
   if (isSeen || !report?.averages || !(isPro || report.suggestion.isReady)) return null;
-  return <CheckInCard title={t('card.ready')} onDismiss={() => seenId.set(currentId)} />;
+  return <CheckInCard title={t('card.announcement')} onDismiss={() => seenId.set(currentId)} />;
 }
