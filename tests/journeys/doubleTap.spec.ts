@@ -7,6 +7,7 @@ import { becomePro } from '../support/pro';
 
 /** `pauseAt` accepts only a time that is still in the page's future. */
 const PAUSE_LEAD_MS = 5000;
+const TAP_INTERVAL_MS = 150;
 
 /**
  * Taps `button`, then the same position once `nextView` is shown. The page's timers are paused
@@ -18,7 +19,9 @@ async function doubleTap(button, nextView) {
   const { x, y, width, height } = await button.boundingBox();
   await clock.pauseAt(Date.now() + PAUSE_LEAD_MS);
   await touchscreen.tap(x + width / 2, y + height / 2);
-  await nextView.waitFor();
+  // Query results arrive in a timeout, and a sheet needs animation frames to reach its position.
+  await expect.poll(() => clock.runFor(1).then(() => nextView.isVisible())).toBe(true);
+  await clock.runFor(TAP_INTERVAL_MS);
   await touchscreen.tap(x + width / 2, y + height / 2);
   await clock.resume();
 }
