@@ -1,7 +1,12 @@
 import { listRemainingPhotos } from './fakes/camera';
-import { launchOnboardedApp } from './support/app';
-import { find, tap, typeText, waitFor } from './support/controls';
+import { backend, closeApp, launchApp, launchOnboardedApp } from './support/app';
+import { find, findText, tap, typeText, waitFor } from './support/controls';
 import { expectEatenKcal, openAddFoodOption, takeFirstPhoto } from './support/steps';
+
+async function startFirstScan() {
+  await tap('Take photo');
+  await tap('Allow');
+}
 
 beforeEach(async () => {
   await launchOnboardedApp();
@@ -24,6 +29,23 @@ test('the note is uploaded with the photo', async () => {
   await takeFirstPhoto();
 
   await find('button', /^White rice, .*180 g/);
+});
+
+test('foods appear while the model is still writing', async () => {
+  backend.model.queue({ maxLength: 600, streamEnd: 'hang' });
+  await startFirstScan();
+
+  await findText('2 foods so far');
+});
+
+test('a scan that a restart interrupts resumes and waits on Today', async () => {
+  backend.model.queue({ hang: true });
+  await startFirstScan();
+  await waitFor(() => expect(backend.model.requests).toHaveLength(1));
+  await closeApp();
+  await launchApp();
+
+  await find('button', /^Your scan is ready, 4 foods/);
 });
 
 test('no copy of the photo remains after the meal is saved', async () => {

@@ -11,6 +11,8 @@ import {
 } from '../support/scan';
 import { expect, test } from '../support/screenshots';
 
+const getDraftRow = (app, title) => app.button(new RegExp(`^${title}`));
+
 /** Queues `reply`, and holds it until the returned function is called. */
 function queueHeldReply(backend, reply) {
   let releaseReply;
@@ -121,7 +123,6 @@ test('several photos and drafts on Today', async ({
   captureScreen,
   t,
 }) => {
-  const getDraftRow = (titleKey) => app.button(new RegExp(`^${t(`scan:draft.title.${titleKey}`)}`));
   await app.open();
   await grantConsent(page);
   await openScanPage(page);
@@ -134,30 +135,45 @@ test('several photos and drafts on Today', async ({
 
   await context.setOffline(true);
   await app.tap(t('scan:photos.submit', { count: 4 }));
-  await getDraftRow('waiting').scrollIntoViewIfNeeded();
+  await getDraftRow(app, t('scan:draft.title.waiting')).scrollIntoViewIfNeeded();
   await captureScreen('today-draft-waiting');
-  await getDraftRow('waiting').tap();
+  await getDraftRow(app, t('scan:draft.title.waiting')).tap();
   await captureScreen('scan-waiting');
   await app.tap(t('scan:actions.scanLater'));
 
   backend.model.queue({ cutOff: true, maxLength: 700 });
   await context.setOffline(false);
-  await getDraftRow('incomplete').tap();
+  await getDraftRow(app, t('scan:draft.title.incomplete')).tap();
   await captureScreen('scan-incomplete');
   await app.tap(t('retry'));
   await expect(app.text(t('scan:incomplete.title'))).toBeHidden();
   await expect(getSaveButton(page)).toBeVisible();
   await app.tap(t('close'));
-  await getDraftRow('ready').scrollIntoViewIfNeeded();
+  await getDraftRow(app, t('scan:draft.title.ready')).scrollIntoViewIfNeeded();
   await captureScreen('today-draft-ready');
 });
 
-test('camera for an added photo', async ({ app, page, captureScreen, t }) => {
+test('foods arriving', async ({ app, backend, page, captureScreen, t }) => {
+  await app.open();
+  await grantConsent(page);
+  backend.model.queue({ maxLength: 600, streamEnd: 'hang' });
+  await scanWithCamera(page);
+  await expect(app.text(t('review:progress.foodCount', { count: 2 }))).toBeVisible();
+  await captureScreen('scan-foods-arriving');
+  await app.tap(t('review:progress.leave'));
+  await getDraftRow(app, t('scan:draft.title.scanning')).scrollIntoViewIfNeeded();
+  await captureScreen('today-draft-scanning');
+});
+
+test('an added photo', async ({ app, page, captureScreen, t }) => {
   await app.open();
   await grantConsent(page);
   await scanWithCamera(page);
   await expect(getSaveButton(page)).toBeVisible();
-  await app.tap(/^(Add (a|another) photo|Añadir (una|otra) foto)$/);
+  await app.tap(t('scan:photos.addTitle'));
   await expect(app.button(t('scan:camera.shutter'))).toBeEnabled();
   await captureScreen('scan-add-photo');
+  await pickFromGallery(page, getPlateImagePath('eggs'));
+  await expect(app.button(t('review:fix.dismiss'))).toBeVisible();
+  await captureScreen('scan-added-photo');
 });

@@ -12,7 +12,7 @@ import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_SIZE = 48;
 
 /** The photos collected for one scan. Pressing one removes it. */
 export function PhotoTray({ draft, onSubmit }: { draft: ScanDraft; onSubmit: () => void }) {
