@@ -131,7 +131,10 @@ describe('after launch', () => {
     {
       control: 'share slider',
       label: /./,
-      openScreen: () => openAddFoodOption(/^Scan photo/).then(takeFirstPhoto),
+      openScreen: () =>
+        openAddFoodOption(/^Scan photo/)
+          .then(takeFirstPhoto)
+          .then(() => tap('Ate all')),
     },
   ])('dragging the $control commits no frame', async ({ control, label, openScreen }) => {
     await openScreen();

@@ -20,10 +20,11 @@ export const areOverlapping = (first: Rect, second: Rect, gap = 0) =>
   first.y < second.y + second.height + gap &&
   second.y < first.y + first.height + gap;
 
-export const getCentre = ({ x, y, width, height }: Rect): Point => ({
-  x: x + width / 2,
-  y: y + height / 2,
-});
+export const isInside = (rect: Rect, bounds: Rect) =>
+  rect.x >= bounds.x &&
+  rect.y >= bounds.y &&
+  rect.x + rect.width <= bounds.x + bounds.width &&
+  rect.y + rect.height <= bounds.y + bounds.height;
 
 /** Centres a rectangle of `size` on `centre`, then moves it the shortest way into `bounds`. */
 export const placeRect = (centre: Point, { width, height }: Size, bounds: Rect): Rect => ({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { areOverlapping, getCentre } from './geometry';
+import { areOverlapping } from './geometry';
 import { layOutPins, MAX_LABELLED_PINS, PIN_SIZE } from './layOutPins';
 
 const BOUNDS = { x: 8, y: 50, width: 374, height: 230 };
@@ -7,6 +7,10 @@ const BUTTONS = [16, 330].map((x) => ({ x, y: 50, width: 44, height: 44 }));
 const AREA = { bounds: BOUNDS, obstacles: BUTTONS };
 
 const buildRequest = (x, y) => ({ anchor: { x, y }, labelledWidth: 110 });
+const getNumberCentre = ({ rect, labelSide }) => ({
+  x: labelSide === 'left' ? rect.x + rect.width - PIN_SIZE / 2 : rect.x + PIN_SIZE / 2,
+  y: rect.y + PIN_SIZE / 2,
+});
 
 const anyRequest = fc.record({
   anchor: fc.record({ x: fc.nat(390), y: fc.nat(320) }),
@@ -53,17 +57,28 @@ test('a meal of many foods shows numbers only', () =>
     expect(pins.filter(({ hasLabel }) => hasLabel)).toEqual([]);
   }));
 
-test('distant foods get labels, with their numbers on their anchors', () => {
-  const requests = [buildRequest(100, 140), buildRequest(280, 140), buildRequest(190, 230)];
-  const labelledPins = layOutPins(requests, AREA).filter(({ hasLabel }) => hasLabel);
-  expect(labelledPins.map(({ rect }) => getCentre({ ...rect, width: PIN_SIZE }))).toEqual(
+test('a label never moves its number off the food', () =>
+  assertForAnyLayout(({ requests, pins }) => {
+    const unlabelledRequests = requests.map((request) => ({ ...request, labelledWidth: 1000 }));
+    for (const [index, unlabelledPin] of layOutPins(unlabelledRequests, AREA).entries()) {
+      const [actual, expected] = [pins[index], unlabelledPin].map(getNumberCentre);
+      expect(Math.hypot(actual.x - expected.x, actual.y - expected.y)).toBeLessThanOrEqual(
+        PIN_SIZE / 2,
+      );
+    }
+  }));
+
+test('distant foods have their numbers on their anchors', () => {
+  const requests = [buildRequest(100, 140), buildRequest(350, 140), buildRequest(190, 230)];
+  expect(layOutPins(requests, AREA).map(getNumberCentre)).toEqual(
     requests.map(({ anchor }) => anchor),
   );
 });
 
 test('a pin between two close neighbours shrinks to its number', () => {
   const requests = [160, 195, 230].map((x) => buildRequest(x, 160));
-  expect(layOutPins(requests, AREA).map(({ hasLabel }) => hasLabel)).toEqual([true, false, true]);
+  const labelSides = layOutPins(requests, AREA).map(({ labelSide }) => labelSide);
+  expect(labelSides).toEqual(['left', undefined, 'right']);
 });
 
 test('a pin with no free position is omitted', () => {

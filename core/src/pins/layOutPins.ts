@@ -1,4 +1,4 @@
-import { areOverlapping, getCentre, placeRect, type Point, type Rect } from './geometry';
+import { areOverlapping, isInside, placeRect, type Point, type Rect } from './geometry';
 
 /** The height of every pin, and the width of one that shows only its number. */
 export const PIN_SIZE = 28;
@@ -17,7 +17,8 @@ export interface PinRequest {
 
 export interface PinPlacement {
   rect: Rect;
-  hasLabel: boolean;
+  /** The side of the number on which the label is. Undefined for a number alone. */
+  labelSide?: 'left' | 'right';
 }
 
 interface PinArea {
@@ -35,22 +36,31 @@ const NUMBER_OFFSETS = searchDistances
   .flatMap((x) => searchDistances.map((y) => ({ x, y })))
   .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
 
-/** The first offset keeps the number in position. With the others, the label still touches it. */
-function listLabelOffsets(width: number): Point[] {
-  const maxShift = (width - PIN_SIZE) / 2;
-  return [1, 0.5, 0, -0.5, -1].flatMap((fraction) =>
-    [0, -PIN_SIZE / 2, PIN_SIZE / 2].map((y) => ({ x: fraction * maxShift, y })),
-  );
-}
+/** A number may move this far vertically to make room for its label. */
+const LABEL_SHIFTS = [0, -7, 7, -14, 14];
 
-function findFreeRect(centre: Point, width: number, offsets: Point[], area: PinArea) {
-  if (width > area.bounds.width) return undefined;
-  for (const { x, y } of offsets) {
-    const candidate = { x: centre.x + x, y: centre.y + y };
-    const rect = placeRect(candidate, { width, height: PIN_SIZE }, area.bounds);
-    if (!area.obstacles.some((obstacle) => areOverlapping(rect, obstacle, PIN_GAP))) return rect;
+const isFree = (rect: Rect, obstacles: Rect[]) =>
+  !obstacles.some((obstacle) => areOverlapping(rect, obstacle, PIN_GAP));
+
+function placeNumber(anchor: Point, { bounds, obstacles }: PinArea) {
+  const size = { width: PIN_SIZE, height: PIN_SIZE };
+  for (const { x, y } of NUMBER_OFFSETS) {
+    const rect = placeRect({ x: anchor.x + x, y: anchor.y + y }, size, bounds);
+    if (isFree(rect, obstacles)) return rect;
   }
   return undefined;
+}
+
+/** Extends `numberRect` to one side only, so that the number stays on its food. */
+function placeLabel(numberRect: Rect, width: number, { bounds, obstacles }: PinArea) {
+  const candidates = LABEL_SHIFTS.flatMap((shift): PinPlacement[] => {
+    const rect = { ...numberRect, y: numberRect.y + shift, width };
+    return [
+      { labelSide: 'right', rect },
+      { labelSide: 'left', rect: { ...rect, x: rect.x + PIN_SIZE - width } },
+    ];
+  });
+  return candidates.find(({ rect }) => isInside(rect, bounds) && isFree(rect, obstacles));
 }
 
 const addObstacles = ({ bounds, obstacles }: PinArea, pins: PinPlacement[]): PinArea => ({
@@ -65,17 +75,15 @@ const addObstacles = ({ bounds, obstacles }: PinArea, pins: PinPlacement[]): Pin
 export function layOutPins<Request extends PinRequest>(requests: Request[], area: PinArea) {
   const pins: (Request & PinPlacement)[] = [];
   for (const request of requests) {
-    const rect = findFreeRect(request.anchor, PIN_SIZE, NUMBER_OFFSETS, addObstacles(area, pins));
-    if (rect) pins.push({ ...request, rect, hasLabel: false });
+    const rect = placeNumber(request.anchor, addObstacles(area, pins));
+    if (rect) pins.push({ ...request, rect });
   }
   if (pins.length > MAX_LABELLED_PINS) return pins;
 
   for (const [index, pin] of pins.entries()) {
     const otherPins = pins.filter((other) => other !== pin);
-    const width = pin.labelledWidth;
-    const freeArea = addObstacles(area, otherPins);
-    const rect = findFreeRect(getCentre(pin.rect), width, listLabelOffsets(width), freeArea);
-    if (rect) pins[index] = { ...pin, rect, hasLabel: true };
+    const label = placeLabel(pin.rect, pin.labelledWidth, addObstacles(area, otherPins));
+    pins[index] = { ...pin, ...label };
   }
   return pins;
 }

@@ -112,6 +112,13 @@ export async function tap(name: Name, role = 'button') {
   fireEvent.press(element, { nativeEvent: {} });
 }
 
+/** Chooses `actionLabel` from a screen reader's actions menu for the button `name`. */
+export async function chooseAccessibilityAction(name: Name, actionLabel: string) {
+  const { element } = await find('button', name);
+  const action = element.props.accessibilityActions.find(({ label }) => label === actionLabel);
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: action.name } });
+}
+
 async function pressKeys(input, initialText: string, keys: string) {
   let text = initialText;
   for (const key of keys) {

@@ -24,7 +24,6 @@ import { useCorrections } from './useCorrections';
 
 /** The heading, totals, controls and footer, with room for one wrapped line. */
 const FIXED_CONTENT_HEIGHT = 300;
-const SHEET_HEIGHT = FIXED_CONTENT_HEIGHT + VISIBLE_ROW_COUNT * FOOD_ROW_HEIGHT;
 
 interface MealEditorProps {
   editor: ReviewEditor;
@@ -58,7 +57,10 @@ export function MealEditor({
   const { t } = useTranslation('review');
   const format = useFormat();
   const corrections = useCorrections(review.items);
-  const heroHeight = useHeroHeight(SHEET_HEIGHT, photoUris.length > 0);
+  // The photo gives up one more row, so that a fifth food does not hide the controls.
+  const rowCount = VISIBLE_ROW_COUNT + (review.items.length > VISIBLE_ROW_COUNT ? 1 : 0);
+  const sheetHeight = FIXED_CONTENT_HEIGHT + rowCount * FOOD_ROW_HEIGHT;
+  const heroHeight = useHeroHeight(sheetHeight, photoUris.length > 0);
   const scrollRef = useRef<ScrollView>(null);
   const [openSheet, setOpenSheet] = useState<MealSheetName>();
   const [selectedId, setSelectedId] = useState<string>();

@@ -24,10 +24,11 @@ interface FoodPinProps {
 }
 
 /** Hidden from screen readers, because the food's row has the same text and action. */
-export function FoodPin({ pin: { name, number, rect, hasLabel }, onPress }: FoodPinProps) {
+export function FoodPin({ pin: { name, number, rect, labelSide }, onPress }: FoodPinProps) {
   const styles = useStyles();
   const progress = useTransition(1, { from: 0, duration: durations.sheet });
-  const frame = { left: rect.x, top: rect.y, width: rect.width };
+  const flexDirection = labelSide === 'left' ? 'row-reverse' : 'row';
+  const frame = { left: rect.x, top: rect.y, width: rect.width, flexDirection } as const;
   return (
     <Animated.View
       aria-hidden
@@ -44,10 +45,10 @@ export function FoodPin({ pin: { name, number, rect, hasLabel }, onPress }: Food
         tabIndex={-1}
         hitSlop={(size.touch - PIN_SIZE) / 2}
         onPress={onPress}
-        style={styles.pill}
+        style={[styles.pill, { flexDirection }]}
       >
         <NumberBadge number={number} size={PIN_SIZE - 2 * BADGE_INSET} />
-        {hasLabel && (
+        {labelSide && (
           <Text
             variant="caption"
             weight="semibold"
@@ -64,9 +65,8 @@ export function FoodPin({ pin: { name, number, rect, hasLabel }, onPress }: Food
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  frame: { position: 'absolute', alignItems: 'center' },
+  frame: { position: 'absolute' },
   pill: {
-    flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
     padding: BADGE_INSET,
