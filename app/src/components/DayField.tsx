@@ -1,3 +1,4 @@
+import { SUPPORTED_DAYS } from '@mesura/core/diary/entryDates';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePickers } from '@/hooks/usePickers';
 import type { DayPickerProps } from '@/ports/pickers';
@@ -15,6 +16,7 @@ export function DayField({ label, hideLabel, ...props }: DayFieldProps) {
         accessibilityLabel={label}
         language={useLanguage()}
         scheme={useTheme().scheme}
+        {...SUPPORTED_DAYS}
         {...props}
       />
     </PickerRow>

@@ -20,6 +20,7 @@ test.each([
   ['a difference of exactly 20%', buildNutrients(100, 30, 0, 0), null],
   ['a difference of 24%', buildNutrients(100, 31, 0, 0), 124],
   ['one blank macro', buildNutrients(142, 1.5, 12), null],
+  ['known macros that already exceed the calories', buildNutrients(100, 90), 360],
   ['water', buildNutrients(0, 0, 0, 0), null],
 ])('findMacroMismatch for %s', (_, nutrients, expected) => {
   expect(findMacroMismatch(nutrients)).toBe(expected);

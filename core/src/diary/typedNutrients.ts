@@ -19,11 +19,15 @@ const LABEL_ROUNDING_FACTOR = 1.05;
 /** The amount of food that typed nutrients refer to. */
 export type NutrientBasis = 'per100g' | 'portion';
 
-/** Returns the macros' kcal if all three are known and differ from `kcal` by over 20%, else null. */
+/**
+ * Returns the known macros' kcal if it differs from `kcal` by over 20%, else null. A blank macro
+ * can explain a shortfall, but not an excess.
+ */
 export function findMacroMismatch(nutrients: LoggedNutrients): number | null {
-  if (macros.some((macro) => nutrients[macro] === null)) return null;
+  const hasBlankMacro = macros.some((macro) => nutrients[macro] === null);
   const macroKcal = Math.round(kcalFromMacros(totalOf([nutrients])));
-  const difference = Math.abs(macroKcal - Math.round(nutrients.kcal));
+  const excessKcal = macroKcal - Math.round(nutrients.kcal);
+  const difference = hasBlankMacro ? excessKcal : Math.abs(excessKcal);
   return difference > MAX_MACRO_MISMATCH * nutrients.kcal ? macroKcal : null;
 }
 

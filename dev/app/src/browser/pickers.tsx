@@ -56,9 +56,9 @@ function BrowserPicker({
   );
 }
 
-function DayPicker({ min = '1900-01-01', max = '9999-12-31', ...props }: DayPickerProps) {
+function DayPicker(props: DayPickerProps) {
   const valueText = useFormat().day(props.value);
-  return <BrowserPicker {...props} type="date" valueText={valueText} min={min} max={max} />;
+  return <BrowserPicker {...props} type="date" valueText={valueText} />;
 }
 
 function TimePicker(props: TimePickerProps) {

@@ -1,6 +1,7 @@
 import type { ClockTime } from '@mesura/core/days';
 import { fitTimeToSlot } from '@mesura/core/diary/eatenAt';
 import type { Placement } from '@mesura/core/diary/entry';
+import { getLastEntryDay } from '@mesura/core/diary/entryDates';
 import { slots, type Slot } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { DayField } from '@/components/DayField';
 import { TimeField } from '@/components/TimeField';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { slotIcons } from '../slotIcons';
 
@@ -25,6 +27,7 @@ export function PlacementFields<Value extends Placement & { time?: ClockTime }>(
   const { t } = useTranslation(['common', 'addFood']);
   const isLargeText = useIsLargeText();
   const language = useLanguage();
+  const today = useToday();
   const selectSlot = (slot: Slot) =>
     onChange({ ...value, slot, time: value.time && fitTimeToSlot(value.time, slot, language) });
 
@@ -46,6 +49,7 @@ export function PlacementFields<Value extends Placement & { time?: ClockTime }>(
       <DayField
         label={t('addFood:placement.date')}
         value={value.date}
+        max={getLastEntryDay(today)}
         onChange={(date) => onChange({ ...value, date })}
       />
       {!!value.time && (

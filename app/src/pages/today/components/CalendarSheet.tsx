@@ -1,4 +1,5 @@
 import { addDays, daysFrom, getWeekStart, type Day } from '@mesura/core/days';
+import { getLastEntryDay } from '@mesura/core/diary/entryDates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
@@ -10,8 +11,9 @@ import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useShownDay } from '@/features/diary/hooks';
+import { useDayTotals, useShownDay } from '@/features/diary/hooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { useDayStatuses } from '../hooks/useDayStatuses';
@@ -78,11 +80,18 @@ function MonthGrid({ firstDay, lastDay, onSelect }: MonthGridProps) {
   );
 }
 
+/** Version 1.0.0 accepted any year, so an entry after the usual limit must stay reachable. */
+function useLastReachableDay() {
+  const lastEntryDay = getLastEntryDay(useToday());
+  return useDayTotals(lastEntryDay, '9999-12-31').data?.at(-1)?.date ?? lastEntryDay;
+}
+
 export function CalendarSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('today');
   const format = useFormat();
   const shownDay = useShownDay();
   const selectDay = useSelectDay();
+  const lastReachableDay = useLastReachableDay();
   const [month, setMonth] = useState(() => getMonthRange(shownDay));
 
   function selectAndClose(day: Day) {
@@ -119,7 +128,12 @@ export function CalendarSheet({ onClose }: { onClose: () => void }) {
       </View>
       <MonthGrid {...month} onSelect={selectAndClose} />
       <Divider />
-      <DayField label={t('calendar.goToDate')} value={shownDay} onChange={jumpToDay} />
+      <DayField
+        label={t('calendar.goToDate')}
+        value={shownDay}
+        max={lastReachableDay}
+        onChange={jumpToDay}
+      />
     </Sheet>
   );
 }
