@@ -18,6 +18,8 @@ export async function createReadyDraft(runtime, overrides) {
     ...overrides,
   };
   await runtime.db.write((sql) => sql.insert(scanDrafts).values(row));
+  // Only a runtime that has read its drafts reloads them.
+  await runtime.scan.runInBackground();
   await runtime.scan.load();
   return row.id;
 }

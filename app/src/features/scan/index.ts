@@ -20,7 +20,7 @@ type ScanDeps = Foundation & {
 export function createScan(deps: ScanDeps) {
   const { db, diary, events } = deps;
   const { files } = deps.services;
-  const { loadDrafts, resumeDrafts, startResuming, ...drafts } = createDrafts(deps);
+  const { reloadDrafts, resumeDrafts, startResuming, ...drafts } = createDrafts(deps);
   // A failure is retried at the next launch.
   const clearTemporaryFiles = () =>
     void files.clearTemporaryFiles().catch((error) => logError('scan.clearTemporaryFiles', error));
@@ -58,7 +58,7 @@ export function createScan(deps: ScanDeps) {
       });
     },
 
-    load: loadDrafts,
+    load: reloadDrafts,
     runInBackground: resumeDrafts,
 
     /** Also deletes the temporary files that a crash left behind, and again after a wipe or an import. */

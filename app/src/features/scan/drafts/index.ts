@@ -126,8 +126,8 @@ export function createDrafts(deps: RequestDeps & { consent: ConsentFeature }) {
       runner.abortRemovedScans();
     },
 
-    async loadDrafts() {
-      await repository.loadDrafts();
+    async reloadDrafts() {
+      await repository.reloadDrafts();
       runner.abortRemovedScans();
     },
   };

@@ -4,6 +4,7 @@ import type { Sql } from '@/db/database';
 import { scanDrafts } from '@/db/schema/scan';
 import { logError } from '@/errors/logError';
 import type { Foundation } from '@/runtime/foundation';
+import { openOnce } from '@/runtime/openOnce';
 import { getPhotoExpiry, getSettledState, type StoredDraft, type ScanDraft } from './draft';
 
 export type DraftRepository = ReturnType<typeof createDraftRepository>;
@@ -26,6 +27,7 @@ function restoreDraft(row: StoredDraft, urisById: Map<string, string>): ScanDraf
 /** Holds the drafts in a store, and mirrors each change to SQLite and the PhotoStore. */
 export function createDraftRepository({ clock, db, services: { photoStore } }: Foundation) {
   const store = createStore<{ drafts: ScanDraft[] }>(() => ({ drafts: [] }));
+  let hasLoadStarted = false;
   const listDrafts = () => store.getState().drafts;
   const findDraft = (id: string) => listDrafts().find((draft) => draft.id === id);
 
@@ -64,6 +66,22 @@ export function createDraftRepository({ clock, db, services: { photoStore } }: F
     );
   }
 
+  /** Also deletes expired photos, and those that a wipe or a crash left without a draft. */
+  async function loadDrafts() {
+    hasLoadStarted = true;
+    const rows = await db.read((sql) =>
+      sql.select().from(scanDrafts).orderBy(scanDrafts.createdAt),
+    );
+    const urisById = await photoStore.list();
+    // An import reloads while a scan may be running, so a draft in memory takes precedence.
+    store.setState({
+      drafts: rows.map((row) => findDraft(row.id) ?? restoreDraft(row, urisById)),
+    });
+    const usedIds = listDrafts().flatMap(({ photoIds }) => photoIds);
+    await removePhotos([...urisById.keys()].filter((id) => !usedIds.includes(id)));
+    await expirePhotos();
+  }
+
   return {
     store,
     listDrafts,
@@ -85,19 +103,11 @@ export function createDraftRepository({ clock, db, services: { photoStore } }: F
       await removePhotos(photoIds);
     },
 
-    /** Also deletes expired photos, and those that a wipe or a crash left without a draft. */
-    async loadDrafts() {
-      const rows = await db.read((sql) =>
-        sql.select().from(scanDrafts).orderBy(scanDrafts.createdAt),
-      );
-      const urisById = await photoStore.list();
-      // An import reloads while a scan may be running, so a draft in memory takes precedence.
-      store.setState({
-        drafts: rows.map((row) => findDraft(row.id) ?? restoreDraft(row, urisById)),
-      });
-      const usedIds = listDrafts().flatMap(({ photoIds }) => photoIds);
-      await removePhotos([...urisById.keys()].filter((id) => !usedIds.includes(id)));
-      await expirePhotos();
+    /** Not part of the launch, because Today's first frame does not need the drafts. */
+    loadDraftsOnce: openOnce(loadDrafts),
+
+    async reloadDrafts() {
+      if (hasLoadStarted) await loadDrafts();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { logError } from '@/errors/logError';
 import type { ConsentFeature } from '@/features/consent';
 import type { Foundation } from '@/runtime/foundation';
 import { isWaitingToResume } from './draft';
@@ -17,6 +18,7 @@ export function createDraftResumer(
   const canSend = () => network.isOnline() && consent.isGranted() && session.pastWelcome.get();
 
   async function resumeDrafts() {
+    await repository.loadDraftsOnce();
     await repository.expirePhotos();
     // One at a time, so that the oldest drafts get the remaining allowance.
     for (const { id } of listWaitingDrafts()) {
@@ -24,6 +26,9 @@ export function createDraftResumer(
       if (draft && isWaitingToResume(draft) && canSend()) await runner.runScan(id);
     }
   }
+
+  const triggerResume = () =>
+    void resumeDrafts().catch((error) => logError('scan.resumeDrafts', error));
 
   function startResuming() {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -35,7 +40,7 @@ export function createDraftResumer(
       timer = setTimeout(() => {
         timer = undefined;
         delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS);
-        void resumeDrafts();
+        triggerResume();
       }, delayMs);
     }
 
@@ -43,7 +48,7 @@ export function createDraftResumer(
       clearTimeout(timer);
       timer = undefined;
       delayMs = MIN_RETRY_DELAY_MS;
-      void resumeDrafts();
+      triggerResume();
     }
 
     const unsubscribeFromStore = repository.store.subscribe(scheduleRetry);
