@@ -38,6 +38,11 @@ export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean })
           onPress: () => startScan({ date: day, slot: diary.slotNow() }),
         }}
       />
+      {isShortWindow && isFirstUse && (
+        <Text variant="caption" color="secondary" align="center" style={styles.hint}>
+          {message}
+        </Text>
+      )}
       <View style={styles.slotRow}>
         {slots.map((slot) => (
           <Touchable
@@ -58,6 +63,7 @@ export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean })
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  hint: { paddingHorizontal: space.lg },
   slotRow: { flexDirection: 'row', gap: space.xs, padding: space.sm },
   slotButton: {
     flex: 1,

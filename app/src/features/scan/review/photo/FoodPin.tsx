@@ -1,6 +1,6 @@
 import { PIN_SIZE, type PinPlacement } from '@mesura/core/pins/layOutPins';
 import type { PinnedFood } from '@mesura/core/review/pinnedFoods';
-import { Animated } from 'react-native';
+import { Animated, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/styles/layout';
@@ -9,6 +9,8 @@ import { makeStyles } from '@/styles/theme';
 import { radius, size } from '@/styles/tokens';
 import { NumberBadge } from './NumberBadge';
 
+/** Padding, because `hitSlop` does not extend past the parent view. */
+const TOUCH_PADDING = (size.touch - PIN_SIZE) / 2;
 const BADGE_INSET = 3;
 const LABEL_MARGIN = 6;
 /** Slightly above the mean for the caption style. A wider label is truncated. */
@@ -28,7 +30,12 @@ export function FoodPin({ pin: { name, number, rect, labelSide }, onPress }: Foo
   const styles = useStyles();
   const progress = useTransition(1, { from: 0, duration: durations.sheet });
   const flexDirection = labelSide === 'left' ? 'row-reverse' : 'row';
-  const frame = { left: rect.x, top: rect.y, width: rect.width, flexDirection } as const;
+  const frame = {
+    left: rect.x,
+    top: rect.y,
+    width: rect.width + 2 * TOUCH_PADDING,
+    flexDirection,
+  } as const;
   return (
     <Animated.View
       aria-hidden
@@ -43,32 +50,33 @@ export function FoodPin({ pin: { name, number, rect, labelSide }, onPress }: Foo
         testID="food-pin"
         accessible={false}
         tabIndex={-1}
-        hitSlop={(size.touch - PIN_SIZE) / 2}
         onPress={onPress}
-        style={[styles.pill, { flexDirection }]}
+        style={styles.target}
       >
-        <NumberBadge number={number} size={PIN_SIZE - 2 * BADGE_INSET} />
-        {labelSide && (
-          <Text
-            variant="caption"
-            weight="semibold"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1}
-            style={styles.label}
-          >
-            {name}
-          </Text>
-        )}
+        <View style={[styles.pill, { flexDirection }]}>
+          <NumberBadge number={number} size={PIN_SIZE - 2 * BADGE_INSET} />
+          {labelSide && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.label}
+            >
+              {name}
+            </Text>
+          )}
+        </View>
       </Touchable>
     </Animated.View>
   );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  frame: { position: 'absolute' },
+  frame: { position: 'absolute', margin: -TOUCH_PADDING },
+  target: { ...layout.shrink, padding: TOUCH_PADDING },
   pill: {
     alignItems: 'center',
-    maxWidth: '100%',
     padding: BADGE_INSET,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
