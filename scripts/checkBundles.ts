@@ -3,23 +3,12 @@ import path from 'node:path';
 import { expoExport } from './expoCli';
 
 const PHONE_DIRECTORY = path.join(__dirname, '../phone');
-const FOOD_DATA_DIRECTORIES = ['barcode', 'catalogue'].map((name) =>
-  path.join(__dirname, '../core/src', name),
-);
 const PLATFORMS = ['ios', 'android'];
-/** The limit for a bundle without its food data. */
-const MAX_CODE_BYTES = 8_000_000;
+const MAX_BUNDLE_BYTES = 8_000_000;
 const APP_SOURCE = '/app/src/App.tsx';
 const DEV_SOURCE = /^\/(dev|tests)\/|\/node_modules\/(@mesura\/dev-|@notifee\/|expo-dev-)/;
 
 const formatMegabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
-
-const sumFoodDataBytes = () =>
-  FOOD_DATA_DIRECTORIES.flatMap((directory) =>
-    readdirSync(directory).map((name) => path.join(directory, name)),
-  )
-    .filter((filePath) => filePath.endsWith('.generated.json'))
-    .reduce((total, filePath) => total + statSync(filePath).size, 0);
 
 function checkBundle(platform: string) {
   const outputDirectory = path.join(PHONE_DIRECTORY, 'dist/_expo/static/js', platform);
@@ -37,14 +26,13 @@ function checkBundle(platform: string) {
     throw new Error(`The ${platform} bundle contains dev sources:\n${devSources.join('\n')}`);
   }
 
-  const foodDataBytes = sumFoodDataBytes();
-  const codeBytes = statSync(bundlePath).size - foodDataBytes;
+  const byteCount = statSync(bundlePath).size;
   console.log(
-    `${platform}: ${formatMegabytes(codeBytes)} plus ${formatMegabytes(foodDataBytes)} of food data, ${sources.length} modules, none from dev/`,
+    `${platform}: ${formatMegabytes(byteCount)}, ${sources.length} modules, none from dev/`,
   );
-  if (codeBytes > MAX_CODE_BYTES) {
+  if (byteCount > MAX_BUNDLE_BYTES) {
     throw new Error(
-      `Expected at most ${MAX_CODE_BYTES} bytes without food data in the ${platform} bundle, found ${codeBytes}`,
+      `Expected at most ${MAX_BUNDLE_BYTES} bytes in the ${platform} bundle, found ${byteCount}`,
     );
   }
 }

@@ -1,5 +1,10 @@
 declare module 'intl-pluralrules';
 
+declare module '*.db' {
+  const asset: number;
+  export default asset;
+}
+
 declare module '*.jpg' {
   const asset: number;
   export default asset;

@@ -13,6 +13,7 @@ import { serveCheckIn } from './checkIn';
 import { serveCoach } from './coach';
 import type { Context, ServerDeps } from './context';
 import { schedulePurge } from './db/purge';
+import { loadCatalogue } from './foodLibrary';
 import { serveHealth } from './health';
 import { handleError } from './http/handleError';
 import { HttpError } from './http/HttpError';
@@ -48,6 +49,7 @@ const features = [
 
 /** The whole API, not yet listening. */
 export async function buildServer(deps: ServerDeps) {
+  await loadCatalogue();
   const app = Fastify({
     genReqId: () => randomUUID(),
     logger: createLoggerOptions(deps.logStream),

@@ -1,37 +1,63 @@
-import { everydayFoods, otherFoods } from '@mesura/core/catalogue/foodTables';
+import { statSync } from 'node:fs';
+import { LIBRARY_PATH, openFoodLibrary } from '@mesura/backend/foodLibrary';
+import { parseBarcode } from '@mesura/core/barcode/barcode';
+import { encodeFood } from '@mesura/core/catalogue/foodRow';
 import { languages } from '@mesura/core/language';
-import bundle from '../../core/src/catalogue/foods.generated.json';
 import { buildCatalogue } from './buildCatalogue';
+import { products } from './products.json';
 
-const labelledFoods = everydayFoods.getAll();
-const allFoods = [...labelledFoods, ...otherFoods.getAll()];
+let allFoods;
+let everydayFoods;
+beforeAll(async () => {
+  allFoods = await (await openFoodLibrary()).listAllFoods();
+  everydayFoods = allFoods.filter(({ source }) => source === 'everyday');
+});
+
 const listDuplicates = (values: string[]) =>
   [...values].sort().filter((value, index, sorted) => value === sorted[index - 1]);
 
-test('foods.generated.json is up to date with `npm run catalogue`', () => {
-  expect(JSON.stringify(bundle) === JSON.stringify(buildCatalogue())).toBe(true);
+test('foods.db is up to date with every source but FoodData Central', () => {
+  const serializeFood = (food) => JSON.stringify(encodeFood(food));
+  const storedRows = new Set(allFoods.map(serializeFood));
+  const builtRows = buildCatalogue([], []).map(serializeFood);
+  expect(builtRows.filter((row) => !storedRows.has(row))).toEqual([]);
+});
+
+test('has at least 20,000 foods', () => {
+  expect(allFoods.length).toBeGreaterThanOrEqual(20_000);
+});
+
+test('is at most 12 MB', () => {
+  expect(statSync(LIBRARY_PATH).size).toBeLessThanOrEqual(12_000_000);
 });
 
 test('has at least 600 everyday foods', () => {
-  expect(labelledFoods.length).toBeGreaterThanOrEqual(600);
-});
-
-test('has unique ids', () => {
-  expect(listDuplicates(allFoods.map(({ id }) => id))).toEqual([]);
+  expect(everydayFoods.length).toBeGreaterThanOrEqual(600);
 });
 
 test.each(languages)('has unique %s names for everyday foods', (language) => {
-  expect(listDuplicates(labelledFoods.map(({ name }) => name[language]))).toEqual([]);
+  expect(listDuplicates(everydayFoods.map(({ name }) => name[language]))).toEqual([]);
 });
 
 test('has a household portion for every everyday food', () => {
-  expect(labelledFoods.filter(({ portions }) => portions.length === 0)).toEqual([]);
+  expect(everydayFoods.filter(({ portions }) => portions.length === 0)).toEqual([]);
 });
 
-test('has no food above 900 kcal or 100 g of macros per 100 g', () => {
+test('has no catalogue food above 900 kcal or 100 g of macros per 100 g', () => {
   const impossibleFoods = allFoods.filter(
-    ({ per100g: { kcal, proteinG, carbsG, fatG } }) =>
-      !(kcal <= 900 && proteinG + carbsG + fatG <= 100 + 1e-9),
+    ({ source, per100g: { kcal, proteinG, carbsG, fatG } }) =>
+      source !== 'product' && !(kcal <= 900 && proteinG + carbsG + fatG <= 100 + 1e-9),
   );
-  expect(impossibleFoods.map(({ description }) => description)).toEqual([]);
+  expect(impossibleFoods.map(({ name }) => name.en)).toEqual([]);
+});
+
+test('every committed product has a normalised barcode', () => {
+  const barcodes = Object.keys(products);
+  expect(barcodes.map((barcode) => parseBarcode(barcode).barcode)).toEqual(barcodes);
+});
+
+test('every committed product names its source', () => {
+  expect(Object.values(products).filter(({ source }) => !source.startsWith('https://'))).toEqual(
+    [],
+  );
 });

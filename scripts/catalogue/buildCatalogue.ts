@@ -1,38 +1,73 @@
-import { listNames, type CatalogueFood } from '@mesura/core/catalogue/food';
-import { encodeFood, encodeNames, splitPhrases } from '@mesura/core/catalogue/foodRecord';
-import { buildSearchIndex } from '@mesura/core/catalogue/searchIndex';
+import { buildProductFood, type Product } from '@mesura/core/barcode/products';
+import type { CatalogueFood, LibraryFood } from '@mesura/core/catalogue/food';
+import type { FoodKind } from '@mesura/core/foodKinds';
+import { buildBrandedFoods } from './brandedFoods';
+import { readBrandEstimates } from './brandEstimates';
+import { cleanLegacyBrandName } from './brandNames';
 import { readEverydayFoods } from './everyday';
-import { selectGenericFoods } from './selectGenericFoods';
+import type { FoodDataRow } from './foodDataCentral';
+import { buildPreparedFoods } from './preparedFoods';
+import productFile from './products.json';
+import { addRegionalNames } from './regionalNames';
+import { removeNearDuplicates } from './removeNearDuplicates';
+import { selectBrandedFoods, selectGenericFoods } from './selectUsdaFoods';
+import { translateName } from './translateName';
 import { readUsdaFoods } from './usda';
 
-/** The most frequent phrases come first, so that they get the shortest indexes. */
-function listPhrases(foods: CatalogueFood[]) {
-  const counts = new Map<string, number>();
-  for (const phrase of foods.flatMap(({ description }) => splitPhrases(description))) {
-    counts.set(phrase, (counts.get(phrase) ?? 0) + 1);
-  }
-  return [...counts].sort((a, b) => b[1] - a[1]).map(([phrase]) => phrase);
+const DRINK_KINDS: FoodKind[] = ['drink', 'coffee', 'alcohol'];
+const DRY_FORM = /\b(powder|dry|dried|mix|concentrate|granules)\b(?!.*\bprepared with)/i;
+const OTHER_LIQUID = /^((butter|soy)?milk|kefir)(,|$)|\bbroth$/i;
+
+function markLiquid(food: CatalogueFood): CatalogueFood {
+  const { kind, name, portions } = food;
+  const isDrink = DRINK_KINDS.includes(kind) || portions.some(({ measure }) => measure === 'glass');
+  return { ...food, isLiquid: (isDrink || OTHER_LIQUID.test(name.en)) && !DRY_FORM.test(name.en) };
 }
 
-/** Builds the content of `foods.generated.json`. */
-export function buildCatalogue() {
+function addSpanishName(food: CatalogueFood): CatalogueFood {
+  const es = translateName(food.name.en);
+  if (!es) return food;
+  // A regional noun may have another gender than the generated adjectives, so it is not displayed.
+  const translatedFood = { ...food, name: { ...food.name, es } };
+  return { ...translatedFood, synonyms: addRegionalNames(translatedFood).synonyms };
+}
+
+function convertLegacyBrand(food: CatalogueFood): CatalogueFood {
+  const name = cleanLegacyBrandName(food.description);
+  return { ...food, source: 'branded', name: { en: name, es: name }, description: '' };
+}
+
+const compareNameLengths = (a: CatalogueFood, b: CatalogueFood) =>
+  a.name.en.length - b.name.en.length;
+
+/** Builds every food of the library. The arguments are the rows from `readFoodData`. */
+export function buildCatalogue(
+  surveyRows: FoodDataRow[],
+  brandedRows: FoodDataRow[],
+): LibraryFood[] {
   const usdaFoods = readUsdaFoods();
-  const everyday = readEverydayFoods(usdaFoods);
+  const everyday = readEverydayFoods(usdaFoods).map(addRegionalNames);
   const labelledIds = new Set(everyday.map(({ id }) => id));
-  const others = selectGenericFoods(usdaFoods).filter(({ id }) => !labelledIds.has(id));
-  const phrases = listPhrases([...everyday, ...others]);
-  const phraseIndexes = new Map(phrases.map((phrase, index) => [phrase, index]));
-  return {
-    source: 'USDA National Nutrient Database for Standard Reference, release 28 (public domain)',
-    labels: 'Short names, synonyms, added portions and recipes are model-labelled',
-    phrases,
-    everyday: everyday.map((food) => encodeFood(food, phraseIndexes)),
-    everydaySpanishNames: everyday.map((food) => encodeNames(food, 'es')),
-    others: others.map((food) => encodeFood(food, phraseIndexes)),
-    indexes: {
-      en: buildSearchIndex(everyday.map((food) => listNames(food, 'en'))),
-      es: buildSearchIndex(everyday.map((food) => listNames(food, 'es'))),
-      others: buildSearchIndex(others.map(({ description }) => [description])),
-    },
-  };
+  const isUnlabelled = ({ id }: CatalogueFood) => !labelledIds.has(id);
+  const generic = selectGenericFoods(usdaFoods).filter(isUnlabelled);
+  const prepared = removeNearDuplicates(buildPreparedFoods(surveyRows).sort(compareNameLengths), [
+    ...everyday,
+    ...generic,
+  ]);
+  const legacyBrands = selectBrandedFoods(usdaFoods).filter(isUnlabelled).map(convertLegacyBrand);
+  const labelledBrands = removeNearDuplicates(
+    buildBrandedFoods(brandedRows).sort(compareNameLengths),
+    legacyBrands,
+  );
+  const catalogueFoods = [
+    ...everyday,
+    ...[...prepared, ...generic].map(addSpanishName),
+    ...legacyBrands,
+    ...labelledBrands,
+    ...readBrandEstimates([...usdaFoods, ...everyday]),
+  ];
+  const products = Object.entries<Product>(productFile.products).map(([barcode, product]) =>
+    buildProductFood(barcode, product),
+  );
+  return [...catalogueFoods.map(markLiquid), ...products];
 }

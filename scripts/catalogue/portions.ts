@@ -3,7 +3,7 @@ import { isWithin, roundTo } from '@mesura/core/numbers';
 
 const FLUID_OUNCES_PER_CUP = 8;
 /** Leaves out pinches and whole roasts. */
-const HELPING_GRAMS = { min: 1, max: 700 };
+export const SERVING_GRAMS_RANGE = { min: 1, max: 700 };
 
 const PIECES =
   /^(item|unit|each|fruit|cookie|cracker|patty|link|roll|sandwich|biscuit|muffin|pastry|waffle|pancake|drumstick|thigh|wing|frankfurter|burrito|tortilla|bagel|egg|pepper|potato)$/;
@@ -34,7 +34,7 @@ function portionOf({ grams, wording }: Weight): HouseholdMeasure | undefined {
 export const portionsOf = (weights: Weight[]): HouseholdMeasure[] =>
   weights
     .flatMap((weight) => portionOf(weight) ?? [])
-    .filter(({ grams }) => isWithin(grams, HELPING_GRAMS))
+    .filter(({ grams }) => isWithin(grams, SERVING_GRAMS_RANGE))
     .filter(({ measure }, at, all) => all.findIndex((other) => other.measure === measure) === at)
     .sort((a, b) => Number(a.measure === 'oz') - Number(b.measure === 'oz'))
     .map(({ measure, grams }) => ({ measure, grams: roundTo(grams, grams < 20 ? 1 : 0) }));

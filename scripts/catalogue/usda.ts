@@ -41,6 +41,7 @@ export function readUsdaFoods(): CatalogueFood[] {
     }));
     return {
       id,
+      source: 'generic',
       name: { en: description, es: description },
       synonyms: { en: [], es: [] },
       description,

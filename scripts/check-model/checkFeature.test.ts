@@ -1,8 +1,11 @@
 import { aiFeatures } from '@mesura/backend/ai/features';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { readModelSettings } from '@mesura/backend/settings';
 import { startScriptedModel } from '@mesura/dev-backend/model/index';
 import { providerRules } from '@mesura/dev-backend/model/providerRules';
 import { checkFeature } from './checkFeature';
+
+beforeAll(loadCatalogue);
 
 let server;
 beforeEach(async () => {

@@ -1,9 +1,11 @@
 import type { AiFeature } from '@mesura/backend/ai/features';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { loadModelSettings, runCommand } from '../cli';
 import { checkFeature } from './checkFeature';
 import { featureChecks } from './featureChecks';
 
 runCommand(async () => {
+  await loadCatalogue();
   const settings = loadModelSettings();
   console.log(`Checking ${settings.name} at ${new URL(settings.baseUrl).host}\n`);
 

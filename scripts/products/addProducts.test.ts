@@ -1,9 +1,11 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { openFoodLibrary } from '@mesura/backend/foodLibrary';
+import { findProduct } from '@mesura/core/barcode/products';
 import { portionOf } from '@mesura/core/nutrition';
+import { writeLibrary } from '../catalogue/writeLibrary';
 import { addProducts } from './addProducts';
-import { readProductFile, writeProductFile } from './productFile';
 
 const DUMP = [
   'code',
@@ -16,15 +18,21 @@ const DUMP = [
 ];
 const table = (rows, delimiter = '\t') => rows.map((row) => row.join(delimiter)).join('\n');
 
-async function importText(text) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'mesura-products-'));
-  const [from, into] = [path.join(folder, 'export.csv'), path.join(folder, 'products.json')];
+async function importText(text, selection = {}) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'mesura-products-'));
+  const exportPath = path.join(directory, 'export.csv');
+  const libraryPath = path.join(directory, 'foods.db');
   try {
-    await writeFile(from, text);
-    await writeProductFile(into, { credit: '', products: {} });
-    return { ...(await addProducts(from, into)), ...(await readProductFile(into)) };
+    await writeFile(exportPath, text);
+    await writeLibrary(libraryPath, []);
+    const report = await addProducts(exportPath, libraryPath, selection);
+    const library = await openFoodLibrary(libraryPath);
+    const products = {};
+    for (const { id } of await library.listAllFoods())
+      products[id] = await findProduct(library, id);
+    return { ...report, products };
   } finally {
-    await rm(folder, { recursive: true });
+    await rm(directory, { recursive: true });
   }
 }
 
@@ -57,7 +65,7 @@ test('each dropped row is reported with its line and cause', async () => {
   expect(
     Object.entries(dropped).map(([reason, { firstLines }]) => `${firstLines} ${reason}`),
   ).toEqual([
-    '3 already in the product file',
+    '3 already in the library',
     '4 no energy value',
     '5 impossible nutrient values',
     '6 no name',
@@ -119,8 +127,8 @@ test('a file that is no export is refused', async () => {
 
 test.each([
   ['1 can (330 ml)', true],
-  ['100 ml (86 g)', undefined],
-  ['30 g', undefined],
+  ['100 ml (86 g)', false],
+  ['30 g', false],
 ])('a serving size of %s sets isLiquid to %s', async (servingSize, expected) => {
   const { products } = await importText(
     table([
@@ -129,4 +137,36 @@ test.each([
     ]),
   );
   expect(products['96385074'].isLiquid).toBe(expected);
+});
+
+test.each([
+  ['kJ entered as kcal', ['1586', '13', '7', '60', ''], 0],
+  ['energy that the macros explain', ['379', '13', '7', '60', ''], 1],
+  ['energy that alcohol explains', ['231', '0', '0', '0', '40'], 1],
+])('with %s, %j adds %d products', async (_, values, expectedCount) => {
+  const nutrients = ['energy-kcal', 'proteins', 'fat', 'carbohydrates', 'alcohol'];
+  const header = ['code', 'product_name', ...nutrients.map((name) => `${name}_100g`)];
+  const { added } = await importText(table([header, ['96385074', 'Product', ...values]]));
+  expect(added).toBe(expectedCount);
+});
+
+describe('selection', () => {
+  const EXPORT = table([
+    ['code', 'product_name', 'energy-kcal_100g', 'countries_tags', 'unique_scans_n'],
+    ['96385074', 'Rare', '100', 'en:spain,en:mexico', '2'],
+    ['042563008123', 'Popular', '100', 'en:united-states', '90'],
+  ]);
+
+  test.each([
+    [{ countryCodes: ['MX'] }, ['Rare']],
+    [{ countryCodes: ['us'] }, ['Popular']],
+    [{ limit: 1 }, ['Popular']],
+  ])('%j keeps %j', async (selection, expectedNames) => {
+    const { products } = await importText(EXPORT, selection);
+    expect(Object.values(products).map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  test('rejects an unknown country code', async () => {
+    await expect(importText(EXPORT, { countryCodes: ['Mexico'] })).rejects.toThrow('country code');
+  });
 });

@@ -1,29 +1,34 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { addProducts } from './addProducts';
+import { LIBRARY_PATH } from '@mesura/backend/foodLibrary';
+import { resolveArgumentPath, runCommand } from '../cli';
+import { addProducts, DEFAULT_PRODUCT_LIMIT } from './addProducts';
 
-const BUNDLED_FILE = path.join(__dirname, '../../core/src/barcode/products.generated.json');
-const fromCaller = (file: string) => path.resolve(process.env.INIT_CWD ?? '.', file);
+const USAGE =
+  'Usage: npm run products -- <Open Food Facts export> [--country MX,ES] [--limit <count>] [--into <library file>]';
 
-async function main() {
+runCommand(async () => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { into: { type: 'string', default: BUNDLED_FILE } },
+    options: {
+      country: { type: 'string', multiple: true, default: [] },
+      limit: { type: 'string', default: String(DEFAULT_PRODUCT_LIMIT) },
+      into: { type: 'string', default: LIBRARY_PATH },
+    },
   });
   const [exportPath] = positionals;
-  if (!exportPath || positionals.length > 1) {
-    throw new Error('Usage: npm run products -- <Open Food Facts export> [--into <product file>]');
-  }
+  if (!exportPath || positionals.length > 1 || !/^\d+$/.test(values.limit)) throw new Error(USAGE);
 
-  const { added, dropped } = await addProducts(fromCaller(exportPath), fromCaller(values.into));
+  const { added, dropped } = await addProducts(
+    resolveArgumentPath(exportPath),
+    resolveArgumentPath(values.into),
+    {
+      countryCodes: values.country.flatMap((codes) => codes.split(/, */)),
+      limit: Number(values.limit),
+    },
+  );
   console.log(`Added ${added} products.`);
   for (const [reason, { count, firstLines }] of Object.entries(dropped)) {
-    const more = count > firstLines.length ? ', …' : '';
-    console.log(`Dropped ${count}: ${reason} (lines ${firstLines.join(', ')}${more})`);
+    const ellipsis = count > firstLines.length ? ', …' : '';
+    console.log(`Dropped ${count}: ${reason} (lines ${firstLines.join(', ')}${ellipsis})`);
   }
-}
-
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

@@ -1,13 +1,15 @@
 import { parseBarcode } from '@mesura/core/barcode/barcode';
-import { per100gOfLabel } from '@mesura/core/barcode/label';
+import { hasExcessEnergy, per100gOfLabel } from '@mesura/core/barcode/label';
 import type { Product } from '@mesura/core/barcode/products';
-import { isWithin, roundTo } from '@mesura/core/numbers';
+import { isWithin, roundTo, sum } from '@mesura/core/numbers';
 import { GRAMS_RANGE } from '@mesura/core/nutrition';
 import type { ExportRow } from './readExport';
 
 const LONGEST_NAME = 80;
 const PREFERRED_NAMES = ['product_name', 'product_name_en', 'product_name_es'];
 const GRAMS_PER_UNIT: Record<string, number> = { '': 1, g: 1, mg: 0.001 };
+/** Energy that no macro accounts for. Alcohol is in % by volume, and fibre in grams. */
+const OTHER_KCAL_PER_UNIT = { alcohol: 5.5, fiber: 2 };
 
 /** Its message is the reason under which the row is reported. */
 export class DroppedRow extends Error {}
@@ -69,6 +71,15 @@ function per100gOf({ cell }: ExportRow, servingG: number | null) {
   );
 }
 
+function computeOtherKcal({ cell }: ExportRow) {
+  return sum(
+    Object.entries(OTHER_KCAL_PER_UNIT).map(
+      ([nutrient, kcal]) =>
+        kcal * (numberOf(cell(`${nutrient}_100g`) || cell(`${nutrient}_value`)) ?? 0),
+    ),
+  );
+}
+
 /** Ice cream is sold by volume but labelled by weight, so `quantity` alone is not evidence. */
 function isLabelledByVolume({ cell }: ExportRow): boolean {
   if (cell('nutrition_data_per') === '100ml') return true;
@@ -86,16 +97,19 @@ export function parseProduct(row: ExportRow): { barcode: string; product: Produc
   const name = nameColumns.map(row.cell).find(Boolean)?.normalize().replace(/\s+/g, ' ');
   if (!name) throw new DroppedRow('no name');
   const servingG = servingOf(row);
+  const per100g = per100gOf(row, servingG);
+  if (hasExcessEnergy(per100g, computeOtherKcal(row))) {
+    throw new DroppedRow('energy far above what the macros and alcohol explain');
+  }
 
   return {
     barcode,
     product: {
       name: [...name].slice(0, LONGEST_NAME).join(''),
       brand: row.cell('brands').normalize().split(',')[0]?.trim() || null,
-      per100g: per100gOf(row, servingG),
+      per100g,
       servingG,
       ...(isLabelledByVolume(row) && { isLiquid: true }),
-      source: `https://world.openfoodfacts.org/product/${barcode}`,
     },
   };
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 // Real SQLite behind the part of expo-sqlite's API that the app uses. A database outlives its
@@ -31,6 +32,18 @@ function wrapStatement(statement) {
   };
 }
 
+export async function deleteDatabaseAsync(name) {
+  if (!databases.delete(`${phone}/${name}`)) throw new Error(`Database ${name} not found`);
+}
+
+/** As in expo-sqlite, an existing database is kept. The food library is the only asset. */
+export async function importDatabaseFromAssetAsync(name) {
+  const key = `${phone}/${name}`;
+  if (databases.has(key)) return;
+  const { Database } = await initSqlJs();
+  databases.set(key, new Database(readFileSync(require.resolve('@mesura/core/assets/foods.db'))));
+}
+
 export async function openDatabaseAsync(name) {
   const key = `${phone}/${name}`;
   const { Database } = await initSqlJs();
@@ -39,6 +52,7 @@ export async function openDatabaseAsync(name) {
 
   return {
     execAsync: async (script) => void database.exec(script),
+    closeAsync: async () => undefined,
     async getFirstAsync(query) {
       const [result] = database.exec(query);
       return result

@@ -1,7 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
-import { logError } from '@/errors/logError';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { migrate } from './migrate';
+import { readRows } from './readRows';
 import { createReadWriteQueue } from './readWriteQueue';
 
 const FILE_NAME = 'mesura.db';
@@ -20,17 +20,6 @@ export interface Database {
   write<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
   /** Deletes the rows of every table, and leaves no copy of them in the database's files. */
   clear(): Promise<void>;
-}
-
-async function readRows(connection: SQLiteDatabase, query: string, params: SQLiteBindValue[]) {
-  const statement = await connection.prepareAsync(query);
-  try {
-    const result = await statement.executeForRawResultAsync(params);
-    return (await result.getAllAsync()) as unknown[][];
-  } finally {
-    // After a failed statement, finalizing throws too and would hide the real message.
-    await statement.finalizeAsync().catch((error) => logError('database.finalize', error));
-  }
 }
 
 async function deleteAllRows(connection: SQLiteDatabase) {

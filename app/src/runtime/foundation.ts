@@ -11,6 +11,7 @@ import { createTranslator } from '@/locales/createTranslator';
 import type { Services } from '@/ports/services';
 import { createCalendar } from './calendar';
 import { createEvents } from './events';
+import { createLibrary } from './library';
 import { createRegionStore } from './region';
 
 /** What every feature is built on. */
@@ -45,6 +46,7 @@ export async function openFoundation(services: Services) {
     services,
     clock,
     db,
+    library: createLibrary(),
     settings,
     session,
     i18n,

@@ -1,4 +1,3 @@
-import { prepareNameLookup } from '@mesura/core/catalogue/nameLookup';
 import { scanDescribe, scanPhoto } from '@mesura/core/contract/scan';
 import { hasChanges } from '@mesura/core/recognition/buildFixReply';
 import type { MealInput } from '@mesura/core/recognition/buildScanReply';
@@ -12,8 +11,6 @@ import { streamMeal } from './streamMeal';
 type ScanCall = Call<typeof scanPhoto> | Call<typeof scanDescribe>;
 
 export function serveScan({ serve, metered }: Context) {
-  prepareNameLookup();
-
   function answerScan(call: ScanCall, feature: AiFeature, input: MealInput) {
     const { files: photos = [], sendItem } = call;
     const { fix } = input;

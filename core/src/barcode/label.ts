@@ -15,6 +15,8 @@ const MOST_KCAL_PER_100G = 900;
 // Fibre and sweeteners count as carbohydrate but hold little energy; protein and fat always do.
 const LEAST_SHARE_OF_MACRO_KCAL = 0.7;
 const NEGLIGIBLE_KCAL = 10;
+/** Covers rounding, and the organic acids of a vinegar, which count under no macro. */
+const ENERGY_TOLERANCE = { ratio: 1.5, kcal: 25 };
 
 /** A nutrition label as printed; `null` is a value that it does not give. */
 export type LabelFacts = Record<'basisG' | 'kcal' | 'kilojoules' | Macro, number | null>;
@@ -32,6 +34,16 @@ function isPossible(per100g: LoggedNutrients): boolean {
     known.kcal + NEGLIGIBLE_KCAL >= leastKcal &&
     sum(macros.map((macro) => known[macro])) <= 100 * ROUNDING_SLACK
   );
+}
+
+/**
+ * True if the energy is far above what the macros and `otherKcal` (alcohol, fibre) explain, as when
+ * kJ were entered as kcal. A missing macro could explain any energy.
+ */
+export function hasExcessEnergy(per100g: LoggedNutrients, otherKcal = 0): boolean {
+  if (macros.some((macro) => per100g[macro] === null)) return false;
+  const explainedKcal = kcalFromMacros(totalOf([per100g])) + otherKcal;
+  return per100g.kcal > explainedKcal * ENERGY_TOLERANCE.ratio + ENERGY_TOLERANCE.kcal;
 }
 
 export function per100gOfLabel({ basisG, kcal, kilojoules, ...grams }: LabelFacts): LabelReading {

@@ -1,4 +1,7 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { findFoodsByName } from './nameLookup';
+
+beforeAll(loadCatalogue);
 
 const findName = (name, language) => findFoodsByName(name, language)[0]?.name.en;
 

@@ -2,7 +2,7 @@ import type { FoodKind } from '../foodKinds';
 import type { Language } from '../language';
 import { listNames, type CatalogueFood } from './food';
 import { parseFoodName, type FoodState } from './foodName';
-import { everydayFoods, otherFoods } from './foodTables';
+import type { FoodLibrary } from './library';
 import { termsOf } from './words';
 
 /** USDA phrases that mark the default variety of a food, which nobody says when naming it. */
@@ -66,21 +66,20 @@ function buildDescriptionKeys({ description, kind }: CatalogueFood) {
   });
 }
 
-function memoizeIndex(buildIndex: () => NameIndex) {
-  let index: NameIndex | undefined;
-  return () => (index ??= buildIndex());
-}
+const buildLabelIndex = (foods: CatalogueFood[], language: Language) =>
+  buildNameIndex(foods, (food) => listNames(food, language).flatMap(buildLabelKeys));
 
-const createLabelIndex = (language: Language) =>
-  memoizeIndex(() =>
-    buildNameIndex(everydayFoods.getAll(), (food) =>
-      listNames(food, language).flatMap(buildLabelKeys),
-    ),
-  );
-const getLabelIndex = { en: createLabelIndex('en'), es: createLabelIndex('es') };
-const getDescriptionIndex = memoizeIndex(() =>
-  buildNameIndex(otherFoods.getAll(), buildDescriptionKeys),
-);
+let indexes: Record<Language | 'description', NameIndex> | undefined;
+
+/** Indexes the everyday and generic foods in memory, so that `findFoodsByName` is synchronous. */
+export async function loadNameLookup(library: FoodLibrary) {
+  const everydayFoods = await library.listFoods('everyday');
+  indexes = {
+    en: buildLabelIndex(everydayFoods, 'en'),
+    es: buildLabelIndex(everydayFoods, 'es'),
+    description: buildNameIndex(await library.listFoods('generic'), buildDescriptionKeys),
+  };
+}
 
 const isUncooked = ({ description }: CatalogueFood) => UNCOOKED_DESCRIPTION.test(description);
 const isRaw = (food: CatalogueFood) => isUncooked(food) || KINDS_EATEN_RAW.includes(food.kind);
@@ -115,14 +114,8 @@ function lookUpName(index: NameIndex, name: string): CatalogueFood[] {
  * `name` and accepts no prefix or typo. A name without a state means the food as it is eaten.
  */
 export function findFoodsByName(name: string, language: Language): CatalogueFood[] {
-  const labelledFoods = lookUpName(getLabelIndex[language](), name);
+  if (!indexes) throw new Error('findFoodsByName was called before loadNameLookup resolved');
+  const labelledFoods = lookUpName(indexes[language], name);
   const needsFallback = labelledFoods.length === 0 && language === 'en';
-  return [...new Set(needsFallback ? lookUpName(getDescriptionIndex(), name) : labelledFoods)];
-}
-
-/** Builds the indexes ahead of the first `findFoodsByName` call. */
-export function prepareNameLookup() {
-  getLabelIndex.en();
-  getLabelIndex.es();
-  getDescriptionIndex();
+  return [...new Set(needsFallback ? lookUpName(indexes.description, name) : labelledFoods)];
 }

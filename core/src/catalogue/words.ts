@@ -1,7 +1,7 @@
 import { foldText } from '../text';
 
 const JOINING_WORDS = new Set(
-  'a al an and con de del el en in la las los n of on the with y'.split(' '),
+  'a al an and con de del el en in it its la las los n of on the with y'.split(' '),
 );
 // Letters of any script count, since people name their own foods as they like.
 const WORD = /[a-z0-9\u00c0-\u1fff\u3040-\uffff]+/g;

@@ -1,11 +1,13 @@
-import { findCatalogueFood } from '../catalogue/catalogue';
+import type { LibraryFood } from '../catalogue/food';
 import type { HouseholdMeasure } from '../catalogue/measures';
 import type { Portion } from './portion';
 
 export type MeasurableFood = Pick<Portion, 'name' | 'catalogueId' | 'servingG'>;
 
-/** Returns the food's own serving if it has one, and otherwise its catalogue measures. */
-export function listMeasures({ catalogueId, servingG }: MeasurableFood): HouseholdMeasure[] {
-  if (servingG) return [{ measure: 'serving', grams: servingG }];
-  return catalogueId ? (findCatalogueFood(catalogueId)?.portions ?? []) : [];
+/** Returns the food's own serving if it has one, and otherwise the measures of `libraryFood`. */
+export function listMeasures(
+  { servingG }: MeasurableFood,
+  libraryFood?: LibraryFood | null,
+): HouseholdMeasure[] {
+  return servingG ? [{ measure: 'serving', grams: servingG }] : (libraryFood?.portions ?? []);
 }

@@ -1,3 +1,4 @@
+import { openFoodLibrary } from '@mesura/backend/foodLibrary';
 import { guessKind } from './guessKind';
 import { getFoodKey } from './recents';
 import { createFoodSearch } from './search';
@@ -8,28 +9,42 @@ const history = buildHistory(
   [buildEntry(rice, '2027-01-06T13:00')],
   [buildOwnFood({ ...rice, name: 'Ángela’s rice pudding' }, 'pudding')],
 );
-const searchFoods = createFoodSearch(history, 'en');
+
+let library;
+beforeAll(async () => {
+  library = await openFoodLibrary();
+});
+
+const searchFoods = (query, scope, foodHistory = history, language = 'en') =>
+  createFoodSearch(library, foodHistory, { language })(query, scope);
 
 test.each([
   ['all', ['recent', 'own', 'catalogue']],
   ['recent', ['recent']],
   ['own', ['own']],
-])('scope "%s" returns the groups %j', (scope, expectedSources) => {
-  expect(searchFoods('rice', scope).map(({ source }) => source)).toEqual(expectedSources);
+])('scope "%s" returns the groups %j', async (scope, expectedSources) => {
+  expect((await searchFoods('rice', scope)).map(({ source }) => source)).toEqual(expectedSources);
 });
 
-test.each(['rice', '', 'cheese', 'beef', 'soup'])('query "%s" lists each food once', (query) => {
-  const keys = searchFoods(query, 'all').flatMap(({ portions }) => portions.map(getFoodKey));
-  expect(keys).toEqual([...new Set(keys)]);
+test.each(['rice', '', 'cheese', 'beef', 'soup'])(
+  'query "%s" lists each food once',
+  async (query) => {
+    const groups = await searchFoods(query, 'all');
+    const keys = groups.flatMap(({ results }) => results.map(({ portion }) => getFoodKey(portion)));
+    expect(keys).toEqual([...new Set(keys)]);
+  },
+);
+
+test.each(['ANGELA', 'puding', ' pudd '])('query "%s" finds the own food', async (query) => {
+  expect(await searchFoods(query, 'own')).toMatchObject([
+    { results: [{ portion: { foodId: 'pudding' } }] },
+  ]);
 });
 
-test.each(['ANGELA', 'puding', ' pudd '])('query "%s" finds the own food', (query) => {
-  expect(searchFoods(query, 'own')).toMatchObject([{ portions: [{ foodId: 'pudding' }] }]);
-});
-
-function findFirstName(query, recentName, language = 'en') {
+async function findFirstName(query, recentName, language = 'en') {
   const entry = buildEntry({ ...rice, name: recentName }, '2027-01-06T13:00');
-  return createFoodSearch(buildHistory([entry]), language)(query, 'all')[0].portions[0].name;
+  const [group] = await searchFoods(query, 'all', buildHistory([entry]), language);
+  return group.results[0].portion.name;
 }
 
 test.each([
@@ -38,14 +53,14 @@ test.each([
   ['grilled cheese', 'Grilled cheese sandwich', 'Cream cheese', 'en'],
   ['2 boiled eggs', 'Boiled egg', 'Fried egg', 'en'],
   ['pita', 'Pan de pita', 'Piña', 'es'],
-])('"%s" lists %s first, not the recent %s', (query, expectedName, recentName, language) => {
-  expect(findFirstName(query, recentName, language)).toBe(expectedName);
+])('"%s" lists %s first, not the recent %s', async (query, expectedName, recentName, language) => {
+  expect(await findFirstName(query, recentName, language)).toBe(expectedName);
 });
 
 test.each(['salmon', 'slamon', '100 g salmon', 'large salmon'])(
   '"%s" lists the recent food first',
-  (query) => {
-    expect(findFirstName(query, 'Salmon from Xuixo')).toBe('Salmon from Xuixo');
+  async (query) => {
+    expect(await findFirstName(query, 'Salmon from Xuixo')).toBe('Salmon from Xuixo');
   },
 );
 
@@ -53,14 +68,14 @@ test.each([
   ['banana', 'en', 'Banana'],
   ['platano', 'es', 'Plátano'],
   ['platano', 'en', 'Banana'],
-])('with no history, "%s" in %s finds %s', (query, language, expectedName) => {
-  const [group] = createFoodSearch(buildHistory([]), language)(query, 'all');
-  expect(group.portions[0].name).toBe(expectedName);
+])('with no history, "%s" in %s finds %s', async (query, language, expectedName) => {
+  const [group] = await searchFoods(query, 'all', buildHistory([]), language);
+  expect(group.results[0].portion.name).toBe(expectedName);
 });
 
-test('with no history, an empty query lists common foods', () => {
-  const [group] = createFoodSearch(buildHistory([]), 'en')('', 'all');
-  expect(group).toMatchObject({ source: 'common', portions: { length: 6 } });
+test('with no history, an empty query lists common foods', async () => {
+  const [group] = await searchFoods('', 'all', buildHistory([]));
+  expect(group).toMatchObject({ source: 'common', results: { length: 6 } });
 });
 
 test.each([
@@ -68,6 +83,31 @@ test.each([
   ['Salmon from Xuixo', 'fish'],
   ['Xuixo', undefined],
   ['', undefined],
-])('guessKind("%s") returns %s', (name, expectedKind) => {
-  expect(guessKind(name, 'en')).toBe(expectedKind);
+])('guessKind("%s") returns %s', async (name, expectedKind) => {
+  expect(await guessKind(library, name, 'en')).toBe(expectedKind);
+});
+
+test.each([
+  ['4 tacos al pastor', 'es', 4, 'piece'],
+  ['4 tacos', 'en', 4, 'piece'],
+  ['2 rebanadas de pan', 'es', 2, 'slice'],
+  ['banana', 'en', 1, 'medium'],
+])('"%s" in %s is %d of the unit %s', async (query, language, count, measure) => {
+  const [{ results }] = await searchFoods(query, 'all', buildHistory([]), language);
+  const { portion, unit } = results[0];
+  expect([portion.grams / unit.grams, unit.measure]).toEqual([count, measure]);
+});
+
+test('a weight in the query applies to recent, own and library foods', async () => {
+  const groups = await searchFoods('200g rice', 'all');
+  expect(groups.map(({ results }) => results[0].portion.grams)).toEqual([200, 200, 200]);
+});
+
+test('guesses are in the group "similar"', async () => {
+  expect(await searchFoods('slamon', 'all')).toMatchObject([{ source: 'similar' }]);
+});
+
+test('a product is logged with its barcode', async () => {
+  const [{ results }] = await searchFoods('serpis', 'all');
+  expect(results[0].portion.barcode).toMatch(/^\d{13}$/);
 });

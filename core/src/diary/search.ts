@@ -1,97 +1,106 @@
-import { searchCatalogue } from '../catalogue/catalogue';
-import type { CatalogueFood } from '../catalogue/food';
-import { everydayMatcher } from '../catalogue/foodTables';
+import type { Locale } from '../catalogue/dialects';
+import type { FoodLibrary } from '../catalogue/library';
 import { createMatcher } from '../catalogue/matcher';
-import { listQueryVariants, searchWithFallback } from '../catalogue/query';
-import type { Language } from '../language';
-import { clamp } from '../numbers';
-import { GRAMS_RANGE } from '../nutrition';
+import { simplifyQuery } from '../catalogue/query';
+import { splitQueryAmount, type QueryAmount } from '../catalogue/queryAmount';
+import { searchLibrary, type LibraryResults } from '../catalogue/searchLibrary';
 import { servingOfFood } from './food';
 import type { Portion } from './portion';
 import { getFoodKey, listRecentFoods, type FoodHistory } from './recents';
+import { buildLibraryPortion, buildSearchResult, type SearchResult } from './searchResult';
 
 export const searchScopes = ['all', 'recent', 'own'] as const;
 export type SearchScope = (typeof searchScopes)[number];
 
 export interface SearchGroup {
-  source: 'recent' | 'own' | 'catalogue' | 'common';
-  portions: Portion[];
+  source: 'recent' | 'own' | 'catalogue' | 'similar' | 'common';
+  results: SearchResult[];
 }
 
 /** `preview` limits the user's lists in scope "all", so that catalogue results stay on screen. */
-const RESULT_LIMITS = { preview: 6, catalogue: 12, singleScope: 100 };
-/** Their top catalogue results are shown while the query is empty. */
-const COMMON_FOOD_QUERIES = ['banana', 'egg', 'chicken breast', 'white rice', 'bread', 'apple'];
+const RESULT_LIMITS = { preview: 6, catalogue: 20, singleScope: 100 };
+/** Shown while the query is empty: banana, egg, chicken breast, rice, bread and apple. */
+const COMMON_FOOD_IDS = ['09040', '01129', '05064', '20045', '18069', '09003'];
 
-export function buildCataloguePortion(food: CatalogueFood, language: Language): Portion {
-  const { id: catalogueId, kind, per100g, portions } = food;
-  const grams = clamp(portions[0]?.grams ?? 100, GRAMS_RANGE);
-  return { name: food.name[language], kind, grams, per100g, catalogueId };
+interface PortionMatches {
+  portions: Portion[];
+  amount?: QueryAmount;
 }
 
-function createPortionFilter(portions: Portion[], language: Language) {
-  const matcher = createMatcher(portions, ({ name }) => [name]);
-  const isCatalogueName = (text: string) =>
-    everydayMatcher[language]().search(text, 1, { allowTypos: false }).length > 0;
+function createPortionFilter(portions: Portion[]) {
+  const { findItems, findItemsWithTypos } = createMatcher(portions, ({ name }) => name);
 
-  return (query: string) => {
-    if (!query) return portions;
-    for (const variant of listQueryVariants(query)) {
-      const matches = matcher.search(variant, Infinity, { allowTypos: false });
-      // A looser match for a known name is another food: "beef" for "beer".
-      if (matches.length > 0 || isCatalogueName(variant)) return matches;
-    }
-    return searchWithFallback(query, (variant) => matcher.search(variant));
+  return (query: string, { amount, isSimilar, matchedQuery }: LibraryResults): PortionMatches => {
+    if (!query) return { portions };
+    const literalMatches = findItems(query);
+    if (literalMatches.length > 0) return { portions: literalMatches };
+    const foodQuery = amount ? splitQueryAmount(query).foodQuery : query;
+    // A looser match for a name that the library knows is another food: "beef" for "beer".
+    const matches = isSimilar
+      ? findItemsWithTypos(simplifyQuery(foodQuery))
+      : findItems(matchedQuery);
+    return { portions: matches, amount };
   };
 }
 
-/** Returns the same Portion object for a food across queries, so that its row is not re-rendered. */
-function createCatalogueFilter(language: Language) {
-  const portionsById = new Map<string, Portion>();
-
-  function getPortion(food: CatalogueFood): Portion {
-    const portion = portionsById.get(food.id) ?? buildCataloguePortion(food, language);
-    portionsById.set(food.id, portion);
-    return portion;
+/** Keeps the first result for each food. */
+function removeDuplicates(groups: SearchGroup[]): SearchGroup[] {
+  const seenKeys = new Set<string>();
+  function isFirstResult({ portion }: SearchResult) {
+    const key = getFoodKey(portion);
+    const isFirst = !seenKeys.has(key);
+    seenKeys.add(key);
+    return isFirst;
   }
-
-  return (query: string) => {
-    const foods = query
-      ? searchCatalogue(query, language, RESULT_LIMITS.catalogue)
-      : COMMON_FOOD_QUERIES.flatMap((commonQuery) => searchCatalogue(commonQuery, 'en', 1));
-    return foods.map(getPortion);
-  };
+  return groups.map(({ source, results }) => ({ source, results: results.filter(isFirstResult) }));
 }
 
-function excludeFoods(portions: Portion[], excluded: Portion[]): Portion[] {
-  const excludedKeys = new Set(excluded.map(getFoodKey));
-  return portions.filter((portion) => !excludedKeys.has(getFoodKey(portion)));
-}
+const getLibraryId = ({ catalogueId, barcode }: Portion) => catalogueId ?? barcode;
 
-/** Keeps the first `maxCount` portions of `groups`, and drops the groups that are left empty. */
-/** Returns a search over recent foods, own foods and the catalogue that lists each food once. */
-export function createFoodSearch(history: FoodHistory, language: Language) {
+/** Returns a search over recent foods, own foods and the library that lists each food once. */
+export function createFoodSearch(library: FoodLibrary, history: FoodHistory, locale: Locale) {
   const filters = {
-    recent: createPortionFilter(listRecentFoods(history), language),
-    own: createPortionFilter(history.ownFoods.map(servingOfFood), language),
-    catalogue: createCatalogueFilter(language),
+    recent: createPortionFilter(listRecentFoods(history)),
+    own: createPortionFilter(history.ownFoods.map(servingOfFood)),
   };
 
-  function findGroups(query: string, scope: SearchScope): SearchGroup[] {
-    const { preview, singleScope } = RESULT_LIMITS;
-    if (scope !== 'all') {
-      return [{ source: scope, portions: filters[scope](query).slice(0, singleScope) }];
-    }
-    const recent = filters.recent(query).slice(0, preview);
-    const own = excludeFoods(filters.own(query), recent).slice(0, preview);
-    const catalogue = excludeFoods(filters.catalogue(query), [...recent, ...own]);
-    return [
-      { source: 'recent', portions: recent },
-      { source: 'own', portions: own },
-      { source: query ? 'catalogue' : 'common', portions: catalogue },
-    ];
+  async function buildUserResults({ portions, amount }: PortionMatches, limit: number) {
+    const listed = portions.slice(0, limit);
+    const foods = await library.findFoods(listed.flatMap((portion) => getLibraryId(portion) ?? []));
+    return listed.map((portion) => {
+      const food = foods.find(({ id }) => id === getLibraryId(portion));
+      return buildSearchResult(portion, food, amount);
+    });
   }
 
-  return (query: string, scope: SearchScope) =>
-    findGroups(query.trim(), scope).filter(({ portions }) => portions.length > 0);
+  async function buildCommonGroup(): Promise<SearchGroup> {
+    const foods = await library.findFoods(COMMON_FOOD_IDS);
+    const results = foods.map((food) => buildSearchResult(buildLibraryPortion(food, locale), food));
+    return { source: 'common', results };
+  }
+
+  function buildLibraryGroup({ matches, isSimilar, amount }: LibraryResults): SearchGroup {
+    const results = matches.map(({ food, matchedName }) => ({
+      ...buildSearchResult(buildLibraryPortion(food, locale), food, amount),
+      matchedName,
+    }));
+    return { source: isSimilar ? 'similar' : 'catalogue', results };
+  }
+
+  async function findGroups(query: string, scope: SearchScope): Promise<SearchGroup[]> {
+    const libraryResults = await searchLibrary(library, query, locale, RESULT_LIMITS.catalogue);
+    const buildUserGroup = async (source: 'recent' | 'own', limit: number) => ({
+      source,
+      results: await buildUserResults(filters[source](query, libraryResults), limit),
+    });
+    if (scope !== 'all') return [await buildUserGroup(scope, RESULT_LIMITS.singleScope)];
+    return removeDuplicates([
+      await buildUserGroup('recent', RESULT_LIMITS.preview),
+      await buildUserGroup('own', RESULT_LIMITS.preview),
+      query ? buildLibraryGroup(libraryResults) : await buildCommonGroup(),
+    ]);
+  }
+
+  return async (query: string, scope: SearchScope) =>
+    (await findGroups(query.trim(), scope)).filter(({ results }) => results.length > 0);
 }

@@ -1,8 +1,10 @@
+import { loadCatalogue, openFoodLibrary } from '@mesura/backend/foodLibrary';
 import { listNames } from '../catalogue/food';
-import { everydayFoods } from '../catalogue/foodTables';
 import { languages } from '../language';
 import { createIngredientCheck, createRestrictionCheck, findConflicts } from './restrictionCheck';
 import { allergens, NO_RESTRICTIONS, parseFoodList } from './restrictions';
+
+beforeAll(loadCatalogue);
 
 const checkText = (restrictions, text, language) =>
   createRestrictionCheck({ ...NO_RESTRICTIONS, ...restrictions })(text, language);
@@ -176,11 +178,14 @@ test.each([
   expect(parseFoodList(text)).toEqual(expectedNames);
 });
 
-test.each(languages)('a vegetarian diet excludes every %s name of a meat or fish', (language) => {
-  const isRestricted = createRestrictionCheck({ ...NO_RESTRICTIONS, diet: 'vegetarian' });
-  const names = everydayFoods
-    .getAll()
-    .filter(({ kind }) => ['meat', 'poultry', 'fish'].includes(kind))
-    .flatMap((food) => listNames(food, language));
-  expect(names.filter((name) => !isRestricted(name, language))).toEqual([]);
-});
+test.each(languages)(
+  'a vegetarian diet excludes every %s name of a meat or fish',
+  async (language) => {
+    const isRestricted = createRestrictionCheck({ ...NO_RESTRICTIONS, diet: 'vegetarian' });
+    const library = await openFoodLibrary();
+    const names = (await library.listFoods('everyday'))
+      .filter(({ kind }) => ['meat', 'poultry', 'fish'].includes(kind))
+      .flatMap((food) => listNames(food, language));
+    expect(names.filter((name) => !isRestricted(name, language))).toEqual([]);
+  },
+);

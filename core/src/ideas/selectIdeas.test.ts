@@ -1,8 +1,11 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import fc from 'fast-check';
 import { NO_RESTRICTIONS } from '../diet/restrictions';
 import { computeMealBudget, listMacroExcesses } from './budget';
 import { findNextSlot } from './nextSlot';
 import { selectIdeas } from './selectIdeas';
+
+beforeAll(loadCatalogue);
 
 const RICE = {
   name: 'Rice',

@@ -1,7 +1,10 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { buildFixReply, hasChanges } from './buildFixReply';
 import { ImplausibleReplyError } from './mealItem';
 import { modelFixReply } from './modelReply';
 import { CHICKEN, createItem, UNLISTED_DISH } from './testing/fixtures';
+
+beforeAll(loadCatalogue);
 
 const RICE_PER_100G = { kcal: 140, proteinG: 3, carbsG: 30, fatG: 1 };
 const PORK_PER_100G = { kcal: 240, proteinG: 27, carbsG: 0, fatG: 14 };

@@ -1,3 +1,4 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import fc from 'fast-check';
 import { scanPhoto } from '../contract/scan';
 import { DOUBTFUL_BELOW } from './limits';
@@ -10,6 +11,8 @@ import {
   RICE,
   UNLISTED_DISH,
 } from './testing/fixtures';
+
+beforeAll(loadCatalogue);
 
 test('computes a catalogue food from its values and the estimated grams', () => {
   expect(processItems([RICE])).toMatchObject([

@@ -1,4 +1,7 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { resolveFood } from './catalogueStep';
+
+beforeAll(loadCatalogue);
 
 const COOKED_RICE = { kcal: 140, proteinG: 2.5, carbsG: 30, fatG: 0.5 };
 const DRY_RICE = { kcal: 360, proteinG: 7, carbsG: 80, fatG: 0.6 };

@@ -1,3 +1,4 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { createItem } from '../recognition/testing/fixtures';
 import { removeItem, restoreItem, setGrams, swapFood } from './edits';
 import { buildFixRequest, undoFix } from './fix';
@@ -18,6 +19,8 @@ import {
   TOFU,
 } from './testing/fixtures';
 import { setWeighedTotal } from './weighing';
+
+beforeAll(loadCatalogue);
 
 // The model's ids start at 1.
 const changeItem = (id, item) => applyModelFix({ change: [{ id, item }] });

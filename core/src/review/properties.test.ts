@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import fc from 'fast-check';
 import { scanDescribe } from '../contract/scan';
 import { portionColumns } from '../diary/entry';
@@ -23,6 +24,8 @@ import {
   findScaleQuestionItem,
   setWeighedTotal,
 } from './weighing';
+
+beforeAll(loadCatalogue);
 
 const assertProperty = (...args) => fc.assert(fc.property(...args), { seed: 7, numRuns: 200 });
 const getTotalKcal = (review) => summarizeReview(review).totals.kcal;

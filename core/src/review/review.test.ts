@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { markCatalogueValues } from '../diary/searchResult';
 import { extractCorrections, getSuggestions } from './corrections';
 import {
   addItems,
@@ -166,7 +167,8 @@ describe('item edits', () => {
     [130, 'catalogue'],
     [150, 'user'],
   ])('catalogue rice added at %d kcal per 100 g has the nutrient source %s', (kcal, expected) => {
-    const rice = { ...buildPortion('Rice', 100, kcal), catalogueId: '20045' };
+    const portion = { ...buildPortion('Rice', 100, kcal), catalogueId: '20045' };
+    const rice = markCatalogueValues(portion, { per100g: { kcal: 130 } });
     expect(buildReview([], addItems([rice], randomUUID)).items[0].nutrientSource).toBe(expected);
   });
 

@@ -1,7 +1,7 @@
-import { findCatalogueFood } from '../catalogue/catalogue';
 import type { HouseholdMeasure } from '../catalogue/measures';
 import type { ScanFood, ScanItem, ScanReply } from '../contract/scan';
 import type { Portion } from '../diary/portion';
+import type { MarkedPortion } from '../diary/searchResult';
 import { scaleNutrients } from '../nutrition';
 import { DOUBTFUL_BELOW } from '../recognition/limits';
 import { isDrinkKind } from '../recognition/mealItem';
@@ -117,13 +117,15 @@ export const createItemFromScan = (scanItem: ScanItem, id: string): ReviewItem =
   alternatives: (scanItem.alternatives ?? []).map((food) => createFoodFromScan(scanItem, food)),
 });
 
-export function createFoodFromPortion({ grams, ...food }: Portion): ReviewFood {
-  // A recent food can be linked to the catalogue and still have values of its own.
-  const catalogueKcal = food.catalogueId && findCatalogueFood(food.catalogueId)?.per100g.kcal;
-  return { ...food, nutrientSource: catalogueKcal === food.per100g.kcal ? 'catalogue' : 'user' };
+export function createFoodFromPortion({
+  grams,
+  hasCatalogueValues,
+  ...food
+}: MarkedPortion): ReviewFood {
+  return { ...food, nutrientSource: hasCatalogueValues ? 'catalogue' : 'user' };
 }
 
-export const createItemFromPortion = (portion: Portion, id: string): ReviewItem => ({
+export const createItemFromPortion = (portion: MarkedPortion, id: string): ReviewItem => ({
   ...createFoodFromPortion(portion),
   id,
   grams: portion.grams,

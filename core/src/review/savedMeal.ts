@@ -1,5 +1,7 @@
+import type { LibraryFood } from '../catalogue/food';
 import { portionOfEntry, type FoodEntry } from '../diary/entry';
 import type { DiaryRow } from '../diary/rows';
+import { markCatalogueValues } from '../diary/searchResult';
 import { clamp, roundTo } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
 import { COOKING_OIL_NAMES } from '../recognition/cookingOil';
@@ -11,8 +13,9 @@ function restoreServedAmount({ grams, leftoverG }: FoodEntry): Partial<ReviewIte
   return { grams: servedG, share: grams / servedG, keepsLeftovers: true };
 }
 
-function createItemFromEntry(entry: FoodEntry): ReviewItem {
-  const item = createItemFromPortion(portionOfEntry(entry), entry.id);
+function createItemFromEntry(entry: FoodEntry, libraryFoods: LibraryFood[]): ReviewItem {
+  const food = libraryFoods.find(({ id }) => id === entry.catalogueId);
+  const item = createItemFromPortion(markCatalogueValues(portionOfEntry(entry), food), entry.id);
   // An entry does not store the origin of its values or its amount, so both count as estimates.
   const hasKnownSource = item.nutrientSource === 'catalogue' || !!entry.foodId;
   return {
@@ -23,15 +26,15 @@ function createItemFromEntry(entry: FoodEntry): ReviewItem {
   };
 }
 
-/** Reopens a saved meal. Each item has the id of its entry. */
-export function createReviewFromMeal({
-  name,
-  entries,
-}: Pick<DiaryRow, 'name' | 'entries'>): Review {
+/** Reopens a saved meal. Each item has the id of its entry. `libraryFoods` are those that the entries link to. */
+export function createReviewFromMeal(
+  { name, entries }: Pick<DiaryRow, 'name' | 'entries'>,
+  libraryFoods: LibraryFood[] = [],
+): Review {
   const oilNames = Object.values(COOKING_OIL_NAMES);
   const oilEntry = entries.slice(1).findLast((entry) => oilNames.includes(entry.name));
   const items = entries.map((entry) => ({
-    ...createItemFromEntry(entry),
+    ...createItemFromEntry(entry, libraryFoods),
     isCookingOil: entry === oilEntry,
   }));
   return { items, suggestedName: name };

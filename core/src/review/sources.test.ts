@@ -1,21 +1,28 @@
-import { searchCatalogue } from '../catalogue/catalogue';
+import { loadCatalogue, openFoodLibrary } from '@mesura/backend/foodLibrary';
+import { findFoodsByName } from '../catalogue/nameLookup';
 import { createCatalogueScanFood } from '../recognition/catalogueStep';
 import { setItemDetails } from './edits';
 import { findRenamedFood, getSourceTag } from './sources';
 import { buildReview, buildScanItem, TOFU } from './testing/fixtures';
 
 function buildCatalogueItem(name, ...edits) {
-  const food = createCatalogueScanFood(name, searchCatalogue(name, 'en')[0]);
+  const food = createCatalogueScanFood(name, findFoodsByName(name, 'en')[0]);
   return buildReview([buildScanItem(name, 100, food.per100g.kcal, food)], ...edits).items[0];
 }
 
-const RICE = buildCatalogueItem('White rice');
+let library;
+let rice;
+beforeAll(async () => {
+  [library] = await Promise.all([openFoodLibrary(), loadCatalogue()]);
+  rice = buildCatalogueItem('White rice');
+});
+
 const renameRice = (name) =>
-  buildCatalogueItem('White rice', setItemDetails(RICE.id, { name, per100g: RICE.per100g }));
+  buildCatalogueItem('White rice', setItemDetails(rice.id, { name, per100g: rice.per100g }));
 
 describe('getSourceTag', () => {
   test('tags a USDA food as USDA', () => {
-    expect(getSourceTag(RICE)).toBe('usda');
+    expect(getSourceTag(rice)).toBe('usda');
   });
 
   test('tags a catalogue recipe as an estimate', () => {
@@ -39,12 +46,15 @@ describe('findRenamedFood', () => {
   test.each([
     ['Chocolate cake', 'en'],
     ['pastel de chocolate', 'es'],
-  ])('offers the values of %s', (name, language) => {
-    const [cake] = searchCatalogue('Chocolate cake', 'en');
-    expect(findRenamedFood(RICE, name, language).per100g).toEqual(cake.per100g);
+  ])('offers the values of %s', async (name, language) => {
+    const [cake] = findFoodsByName('Chocolate cake', 'en');
+    expect((await findRenamedFood(library, rice, name, language)).per100g).toEqual(cake.per100g);
   });
 
-  test.each(['white rice', 'cooked white rice', 'zzzqx', ''])('offers nothing for "%s"', (name) => {
-    expect(findRenamedFood(RICE, name, 'en')).toBeUndefined();
-  });
+  test.each(['white rice', 'cooked white rice', 'zzzqx', ''])(
+    'offers nothing for "%s"',
+    async (name) => {
+      expect(await findRenamedFood(library, rice, name, 'en')).toBeUndefined();
+    },
+  );
 });

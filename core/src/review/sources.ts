@@ -1,7 +1,10 @@
-import { findCatalogueFood, searchCatalogue } from '../catalogue/catalogue';
+import { isUsdaId } from '../catalogue/food';
+import type { FoodLibrary } from '../catalogue/library';
+import { searchLibrary } from '../catalogue/searchLibrary';
+import { buildLibraryPortion, markCatalogueValues } from '../diary/searchResult';
 import type { Language } from '../language';
 import { buildNameKey } from '../recognition/mealItem';
-import type { ReviewFood } from './review';
+import { createFoodFromPortion, type ReviewFood } from './review';
 
 export type SourceTag = 'usda' | 'estimate' | 'label' | 'user';
 
@@ -9,19 +12,20 @@ export type SourceTag = 'usda' | 'estimate' | 'label' | 'user';
 export function getSourceTag({ nutrientSource, catalogueId, barcode }: ReviewFood): SourceTag {
   if (barcode) return 'label';
   if (nutrientSource !== 'catalogue') return nutrientSource;
-  const isRecipe = !!catalogueId && !findCatalogueFood(catalogueId)?.description;
+  const isRecipe = !!catalogueId && !isUsdaId(catalogueId);
   return isRecipe ? 'estimate' : 'usda';
 }
 
 /** Returns the catalogue food to offer when `food` is renamed to `name`, if it is another food. */
-export function findRenamedFood(
+export async function findRenamedFood(
+  library: FoodLibrary,
   food: ReviewFood,
   name: string,
   language: Language,
-): ReviewFood | undefined {
+): Promise<ReviewFood | undefined> {
   if (buildNameKey(name) === buildNameKey(food.name)) return undefined;
-  const [match] = searchCatalogue(name, language, 1);
-  if (!match || match.id === food.catalogueId) return undefined;
-  const { id: catalogueId, kind, per100g } = match;
-  return { name: match.name[language], kind, per100g, catalogueId, nutrientSource: 'catalogue' };
+  const [match] = (await searchLibrary(library, name, { language }, 1)).matches;
+  if (!match || match.food.id === food.catalogueId) return undefined;
+  const portion = buildLibraryPortion(match.food, { language });
+  return createFoodFromPortion(markCatalogueValues(portion, match.food));
 }

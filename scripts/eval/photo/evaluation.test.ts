@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ModelError } from '@mesura/backend/ai/model';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { createImage } from '@mesura/backend/scan/testing/images';
 import { RICE } from '@mesura/core/recognition/testing/fixtures';
 import { openRecording } from '../recording';
@@ -11,6 +12,8 @@ import { readLabels } from './labels';
 import { computeBias, computeError, computeRangeCoverage, sumTotals } from './metrics';
 import { computeHeldOutCoverage, fitRatioRange } from './rangeFit';
 import { ERROR_COLUMNS, formatPredictions } from './report';
+
+beforeAll(loadCatalogue);
 
 const createTotals = (grams, kcal) => ({ grams, kcal, proteinG: 1, carbsG: 1, fatG: 1 });
 const createMeal = (file, ingredients) => ({ file, ingredients, ...sumTotals(ingredients) });

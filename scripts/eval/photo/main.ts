@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { resolveArgumentPath, runCommand } from '../../cli';
 import {
   openRecordingFromArguments,
@@ -39,6 +40,7 @@ function parseOptions() {
 }
 
 runCommand(async () => {
+  await loadCatalogue();
   const { labelsPath, isCatalogueMode, mealLimit, recordingArguments } = parseOptions();
   const meals = readLabels(labelsPath).slice(0, mealLimit);
   if (isCatalogueMode) return console.log(formatCatalogueReport(evaluateCatalogue(meals)));

@@ -1,7 +1,10 @@
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { RICE } from '@mesura/core/recognition/testing/fixtures';
 import { buildReview, PLATE_ITEMS } from '@mesura/core/review/testing/fixtures';
 import { evaluateText } from './evaluateText';
 import { isWorseThanReply } from './report';
+
+beforeAll(loadCatalogue);
 
 const evaluateReply = (reply, review = undefined) =>
   evaluateText({ language: 'en', text: 'words', expectedKcal: 100, review }, async () =>

@@ -1,4 +1,4 @@
-import { buildServing, findBundledProduct, type Product } from '@mesura/core/barcode/products';
+import { buildServing, findProduct, type Product } from '@mesura/core/barcode/products';
 import { scanLabel, type LabelReply } from '@mesura/core/contract/label';
 import { servingOfFood } from '@mesura/core/diary/food';
 import type { Portion } from '@mesura/core/diary/portion';
@@ -16,7 +16,14 @@ export interface BarcodeMatch {
 
 type BarcodesDeps = Foundation & { foods: FoodsFeature; subscription: SubscriptionFeature };
 
-export function createBarcodes({ api, foods, newId, services, subscription }: BarcodesDeps) {
+export function createBarcodes({
+  api,
+  foods,
+  library,
+  newId,
+  services,
+  subscription,
+}: BarcodesDeps) {
   const { files } = services;
 
   async function readLabel({ uri, requestId }: ScanRequest, signal: AbortSignal) {
@@ -38,7 +45,7 @@ export function createBarcodes({ api, foods, newId, services, subscription }: Ba
     async findMatch(barcode: string): Promise<BarcodeMatch | undefined> {
       const ownFood = await foods.byBarcode(barcode);
       if (ownFood) return { barcode, serving: servingOfFood(ownFood) };
-      const product = findBundledProduct(barcode);
+      const product = await findProduct(library, barcode);
       return product && { barcode, product, serving: buildServing(barcode, product) };
     },
   };

@@ -1,11 +1,10 @@
-import { guessKind } from '@mesura/core/diary/guessKind';
 import type { Portion } from '@mesura/core/diary/portion';
 import { computePortionValues, type NutrientBasis } from '@mesura/core/diary/typedNutrients';
 import { GRAMS_RANGE, type LoggedNutrients } from '@mesura/core/nutrition';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useNumberInput } from '@/hooks/useNumberInput';
+import { useGuessedKind } from './hooks';
 import { useNutrientInputs } from './useNutrientInputs';
 
 export type FoodForm = ReturnType<typeof useFoodForm>;
@@ -26,7 +25,6 @@ interface FoodFormRules {
 /** Form state for FoodFormFields. */
 export function useFoodForm(initial: FoodFormValues, { isNameRequired, isEntry }: FoodFormRules) {
   const { t } = useTranslation('addFood');
-  const language = useLanguage();
   const { name: initialName = '', basis: initialBasis = 'per100g' } = initial;
   const [name, setName] = useState(initialName);
   const [basis, setBasis] = useState(initialBasis);
@@ -40,7 +38,7 @@ export function useFoodForm(initial: FoodFormValues, { isNameRequired, isEntry }
   });
 
   const trimmedName = name.trim();
-  const kind = useMemo(() => guessKind(trimmedName, language) ?? 'dish', [language, trimmedName]);
+  const kind = useGuessedKind(trimmedName) ?? 'dish';
   const isNameMissing = isNameRequired && !trimmedName;
   const areGramsMissing = isEntry && basis === 'per100g' && grams.valid && grams.value === null;
   const values =

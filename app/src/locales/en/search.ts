@@ -7,7 +7,8 @@ export const search = {
   groups: {
     recent: 'Recent',
     own: 'My foods',
-    catalogue: 'Food catalogue · USDA',
+    catalogue: 'Food library',
+    similar: 'Similar foods',
     common: 'Common foods',
   },
   kcalPer100g: '{{kcal}} per 100 g',

@@ -9,7 +9,8 @@ export const search: typeof english = {
   groups: {
     recent: 'Recientes',
     own: 'Mis alimentos',
-    catalogue: 'Catálogo de alimentos · USDA',
+    catalogue: 'Biblioteca de alimentos',
+    similar: 'Alimentos parecidos',
     common: 'Alimentos habituales',
   },
   kcalPer100g: '{{kcal}} por 100 g',

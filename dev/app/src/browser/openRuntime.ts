@@ -1,3 +1,4 @@
+import { logError } from '@/errors/logError';
 import { createRuntime } from '@/runtime/createRuntime';
 import { openOnce } from '@/runtime/openOnce';
 import { createLocalAppleSignIn } from '../accounts/appleSignIn';
@@ -43,8 +44,10 @@ export const openRuntime = openOnce(async () => {
   const [runtime] = await Promise.all([runtimePromise, loadFonts()]);
   // Dev tools start after the first screen, so that they do not count towards launch time.
   requestIdleCallback(
-    () => {
+    async () => {
       serveBarcodeReader();
+      // A phone has the library in its bundle. A browser must download it before it goes offline.
+      await runtime.library.findFood('').catch((error) => logError('library.download', error));
       exposeDevHandle(runtime);
     },
     { timeout: IDLE_TIMEOUT_MS },

@@ -1,7 +1,7 @@
-import { searchCatalogue } from '@mesura/core/catalogue/catalogue';
+import { searchLibrary } from '@mesura/core/catalogue/searchLibrary';
 import { addDays } from '@mesura/core/days';
 import type { Portion } from '@mesura/core/diary/portion';
-import { buildCataloguePortion } from '@mesura/core/diary/search';
+import { buildLibraryPortion } from '@mesura/core/diary/searchResult';
 import type { Language } from '@mesura/core/language';
 import type { Slot } from '@mesura/core/nutrition';
 import type { Runtime } from '@/runtime/createRuntime';
@@ -34,23 +34,27 @@ const OVER_TARGET_DINNER: SampleMeal = {
   gramsByFood: { pizza: 430, beer: 330, 'ice cream': 130 },
 };
 
-function findPortion(query: string, grams: number, language: Language): Portion {
-  const [food] = searchCatalogue(query, 'en', 1);
-  if (!food) throw new Error(`No catalogue food matches query "${query}"`);
-  return { ...buildCataloguePortion(food, language), grams };
+async function findPortion(runtime: Runtime, query: string): Promise<Portion> {
+  const [match] = (await searchLibrary(runtime.library, query, { language: 'en' }, 1)).matches;
+  if (!match) throw new Error(`No library food matches query "${query}"`);
+  return buildLibraryPortion(match.food, { language: runtime.language() });
 }
 
 async function logSampleMeal(runtime: Runtime, dayOffset: number, meal: SampleMeal) {
   const language = runtime.language();
+  const items = await Promise.all(
+    Object.entries(meal.gramsByFood).map(async ([query, grams]) => ({
+      ...(await findPortion(runtime, query)),
+      grams,
+      leftoverG: meal.hasLeftovers ? grams / 2 : undefined,
+    })),
+  );
   await runtime.diary.log({
     date: addDays(runtime.calendar.today(), dayOffset),
     slot: meal.slot,
     source: meal.name ? 'photo' : 'recent',
     mealName: meal.name?.[language],
-    items: Object.entries(meal.gramsByFood).map(([query, grams]) => ({
-      ...findPortion(query, grams, language),
-      leftoverG: meal.hasLeftovers ? grams / 2 : undefined,
-    })),
+    items,
   });
 }
 

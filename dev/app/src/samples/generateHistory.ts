@@ -1,4 +1,4 @@
-import { findCatalogueFood } from '@mesura/core/catalogue/catalogue';
+import type { LibraryFood } from '@mesura/core/catalogue/food';
 import {
   addDays,
   HOUR_MS,
@@ -10,7 +10,7 @@ import {
 } from '@mesura/core/days';
 import { portionColumns } from '@mesura/core/diary/entry';
 import { totalIn } from '@mesura/core/diary/portion';
-import { buildCataloguePortion } from '@mesura/core/diary/search';
+import { buildLibraryPortion } from '@mesura/core/diary/searchResult';
 import { stateOf } from '@mesura/core/fasting/fast';
 import { DEFAULT_PLAN } from '@mesura/core/fasting/plan';
 import type { Language } from '@mesura/core/language';
@@ -31,17 +31,22 @@ function createSampler() {
   };
 }
 
-function buildMeal({ name, gramsByFood }: MenuMeal, language: Language) {
+function buildMeal({ name, gramsByFood }: MenuMeal, foods: LibraryFood[], language: Language) {
   const portions = Object.entries(gramsByFood).map(([foodKey, grams]) => {
-    const food = findCatalogueFood(CATALOGUE_IDS[foodKey as FoodKey]);
+    const food = foods.find(({ id }) => id === CATALOGUE_IDS[foodKey as FoodKey]);
     if (!food) throw new Error(`CATALOGUE_IDS.${foodKey} is not in the catalogue`);
-    return { ...buildCataloguePortion(food, language), grams };
+    return { ...buildLibraryPortion(food, { language }), grams };
   });
   return { mealName: name?.[language], portions, kcal: totalIn(portions).kcal };
 }
 
 /** Generates rows for the `dayCount` days that end today. No timestamp is in the future. */
-export function generateHistory({ calendar, clock }: Runtime, profile: Profile, dayCount: number) {
+export async function generateHistory(
+  { calendar, clock, library }: Runtime,
+  profile: Profile,
+  dayCount: number,
+) {
+  const foods = await library.findFoods(Object.values(CATALOGUE_IDS));
   const today = calendar.today();
   const now = clock.now();
   const timeZone = clock.timeZone();
@@ -49,7 +54,7 @@ export function generateHistory({ calendar, clock }: Runtime, profile: Profile, 
   const toInstant = (date: Day, time: ClockTime) => instantOf(date, minutesOf(time), timeZone);
   const menu = MENU.map((slotMenu) => ({
     ...slotMenu,
-    meals: slotMenu.meals.map((meal) => buildMeal(meal, profile.language)),
+    meals: slotMenu.meals.map((meal) => buildMeal(meal, foods, profile.language)),
   }));
 
   function generateEntries(date: Day, daysAgo: number): (typeof foodEntries.$inferInsert)[] {

@@ -20,7 +20,7 @@ async function replaceRows<Table extends SQLiteTable>(
 /** Replaces the food entries, weigh-ins and fasts with `dayCount` days of deterministic data. */
 export async function loadSampleHistory(runtime: Runtime, dayCount: number) {
   if (!runtime.profile.current()) await skipOnboarding(runtime);
-  const { entries, weighIns, fasts } = generateHistory(
+  const { entries, weighIns, fasts } = await generateHistory(
     runtime,
     runtime.profile.current()!,
     dayCount,

@@ -1,5 +1,4 @@
-import { searchCatalogue } from '@mesura/core/catalogue/catalogue';
-import type { CatalogueFood } from '@mesura/core/catalogue/food';
+import { findFoodsByName } from '@mesura/core/catalogue/nameLookup';
 import type { MealIdeasInput } from '@mesura/core/contract/ideas';
 import { IDEAS_SCHEMA_NAME, type RequestedIdeas } from '@mesura/core/ideas/modelIdeas';
 import type { Language } from '@mesura/core/language';
@@ -35,7 +34,7 @@ const RECIPE_TEMPLATES = [
 ] as const;
 
 function createIngredient(pantryName: string, language: Language) {
-  const food: CatalogueFood | undefined = searchCatalogue(pantryName, language, 1)[0];
+  const [food] = findFoodsByName(pantryName, language);
   const per100g = food?.per100g ?? UNKNOWN_FOOD_PER_100G;
   const grams = clamp(
     Math.round((KCAL_PER_INGREDIENT / per100g.kcal) * 10) * 10,

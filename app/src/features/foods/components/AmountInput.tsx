@@ -6,7 +6,7 @@ import {
   getStepRule,
   type AmountDraft,
 } from '@mesura/core/diary/amounts';
-import { listMeasures, type MeasurableFood } from '@mesura/core/diary/measures';
+import type { MeasurableFood } from '@mesura/core/diary/measures';
 import { GRAMS_RANGE } from '@mesura/core/nutrition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,11 +35,10 @@ export function AmountInput({ food, value, onChange, onSubmit }: AmountInputProp
   const { t } = useTranslation('addFood');
   const format = useFormat();
   const formatProblem = useNumberMessage();
-  const { formatAmount, formatMeasure } = useAmountText();
+  const { measures, formatAmount, formatMeasure } = useAmountText(food);
   const { grams, unit, typedText, problem } = value;
   const isLargeText = useIsLargeText();
-  const measures = listMeasures(food);
-  const caption = unit ? formatAmount(food, value) : formatMeasure(food, value);
+  const caption = unit ? formatAmount(value) : formatMeasure(value);
 
   return (
     <View style={styles.container}>

@@ -4,13 +4,16 @@ import { findItemCount } from '@mesura/core/review/counts';
 import type { ReviewFood, ReviewItem } from '@mesura/core/review/review';
 import { getSourceTag } from '@mesura/core/review/sources';
 import { useTranslation } from 'react-i18next';
+import { useLibraryFood } from '@/features/foods/hooks';
 import { useFormat } from '@/hooks/useFormat';
 
 const joinDetails = (...details: (string | false)[]) => details.filter(Boolean).join(' · ');
 
-export function useItemText() {
+/** `catalogueId` supplies the measures for `formatServing` and `formatAmount`. */
+export function useItemText(catalogueId?: string | null) {
   const { t } = useTranslation(['review', 'addFood']);
   const format = useFormat();
+  const libraryFood = useLibraryFood(catalogueId);
 
   const formatShare = (share: number) =>
     share === 0 ? t('share.notEaten') : t('share.eaten', { percent: format.percent(share) });
@@ -18,7 +21,7 @@ export function useItemText() {
   /** "1 fillet · 140 g", or the weight alone. */
   function formatServing(item: ReviewItem) {
     if (item.unweighed) return t('addFood:amount.onePortion');
-    const amount = findItemCount(item);
+    const amount = findItemCount(item, libraryFood);
     return joinDetails(
       !!amount &&
         `${formatCount(amount.count)} ${measureName(amount.unit.measure, format.language, amount.count)}`,

@@ -24,7 +24,7 @@ interface SuggestionRowProps {
 export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
   const { t } = useTranslation('addFood');
   const format = useFormat();
-  const { formatPortion } = useAmountText();
+  const { formatPortion } = useAmountText(suggestion.items[0]);
   const { loggedCount, logSuggestion, undoLastChange } = useQuickAdd(suggestion, placement);
   const { name, items, leftoversOf } = suggestion;
   const { kcal } = totalIn(items);

@@ -1,3 +1,4 @@
+import type { LibraryFood } from '@mesura/core/catalogue/food';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
@@ -9,11 +10,16 @@ import { useRuntime } from '@/runtime/context';
 import { useSavedMeal } from '../hooks/useSavedMeal';
 import { RepeatSheet } from './RepeatSheet';
 
-export function SavedMealEditor({ meal }: { meal: DiaryRow }) {
+interface SavedMealEditorProps {
+  meal: DiaryRow;
+  libraryFoods: LibraryFood[];
+}
+
+export function SavedMealEditor({ meal, libraryFoods }: SavedMealEditorProps) {
   const { t } = useTranslation('today');
   const { diary } = useRuntime();
   const navigation = useNavigator();
-  const { editor, isDirty, closePage } = useSavedMeal(meal);
+  const { editor, isDirty, closePage } = useSavedMeal(meal, libraryFoods);
   const [isRepeatSheetOpen, setRepeatSheetOpen] = useState(false);
 
   return (

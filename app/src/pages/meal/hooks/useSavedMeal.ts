@@ -1,3 +1,4 @@
+import type { LibraryFood } from '@mesura/core/catalogue/food';
 import type { TimedPlacement } from '@mesura/core/diary/entry';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import { createReviewFromMeal } from '@mesura/core/review/savedMeal';
@@ -13,12 +14,12 @@ import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 
 /** The editor state of a saved meal. Save writes all of its edits as one undoable change. */
-export function useSavedMeal(meal: DiaryRow) {
+export function useSavedMeal(meal: DiaryRow, libraryFoods: LibraryFood[]) {
   const { t } = useTranslation('today');
   const { diary, scan } = useRuntime();
   const navigation = useNavigator();
   const formatPlacement = usePlacementText();
-  const [initialReview] = useState(() => createReviewFromMeal(meal));
+  const [initialReview] = useState(() => createReviewFromMeal(meal, libraryFoods));
   const [review, setReview] = useState(initialReview);
   const [newPlacement, setPlacement] = useState<TimedPlacement>();
   const placement = newPlacement ?? diary.getEntryPlacement(meal.entries[0]);

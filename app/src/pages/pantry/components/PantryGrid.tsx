@@ -1,6 +1,5 @@
-import { searchCatalogue } from '@mesura/core/catalogue/catalogue';
 import { chooseFoodPicture } from '@mesura/core/pictures/chooseFoodPicture';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -8,7 +7,7 @@ import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { PantryItem } from '@/db/schema/coach';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useGuessedKind } from '@/features/foods/hooks';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
@@ -18,13 +17,8 @@ const MIN_TWO_COLUMN_WIDTH = 360;
 
 function PantryCell({ item, onPress }: { item: PantryItem; onPress: () => void }) {
   const styles = useStyles();
-  const language = useLanguage();
   const { width, fontScale } = useWindowDimensions();
-  const picture = useMemo(
-    () =>
-      chooseFoodPicture(item.name, searchCatalogue(item.name, language, 1)[0]?.kind ?? 'packaged'),
-    [item.name, language],
-  );
+  const picture = chooseFoodPicture(item.name, useGuessedKind(item.name) ?? 'packaged');
   const cellWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '47%' : '100%';
 
   return (

@@ -19,6 +19,7 @@ import type { Selection } from '../hooks/useSelection';
 
 interface FoodResultProps {
   portion: Portion;
+  matchedName?: string;
   selection: Selection;
   /** Adds a button that opens the own Food's editor. */
   isEditable?: boolean;
@@ -28,6 +29,7 @@ interface FoodResultProps {
 /** A food that can be selected. While it is selected, its amount input is shown below it. */
 export const FoodResult = memo(function FoodResult({
   portion,
+  matchedName,
   selection,
   isEditable,
   onPickSingle,
@@ -35,7 +37,7 @@ export const FoodResult = memo(function FoodResult({
   const { t } = useTranslation('search');
   const format = useFormat();
   const navigation = useNavigator();
-  const { formatPortion } = useAmountText();
+  const { formatPortion } = useAmountText(portion);
   const { name, foodId, per100g, unweighed } = portion;
   const key = getFoodKey(portion);
   const selected = selection.items.find((item) => item.key === key);
@@ -44,6 +46,7 @@ export const FoodResult = memo(function FoodResult({
   function formatSubtitle() {
     if (selected && !unweighed) return t('kcalPer100g', { kcal: format.kcal(per100g.kcal) });
     const amountText = formatPortion(portion);
+    if (matchedName) return `${matchedName} · ${amountText}`;
     return isEditable ? `${amountText} · ${format.kcal(kcal)}` : amountText;
   }
 

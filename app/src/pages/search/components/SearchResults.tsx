@@ -1,5 +1,5 @@
 import type { Portion } from '@mesura/core/diary/portion';
-import { createFoodSearch, type SearchGroup, type SearchScope } from '@mesura/core/diary/search';
+import type { SearchGroup, SearchScope } from '@mesura/core/diary/search';
 import { capitalise } from '@mesura/core/text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,11 +12,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListGroupSlice } from '@/components/ListGroup';
 import { LoadError } from '@/components/LoadError';
 import type { ScreenListProps } from '@/components/Screen';
-import { useFoodHistory } from '@/features/diary/hooks';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
+import { useFoodSearch } from '../hooks/useFoodSearch';
 import type { Selection } from '../hooks/useSelection';
 import { FoodResult } from './FoodResult';
 import { ScopeChips } from './ScopeChips';
@@ -24,14 +23,15 @@ import { ScopeChips } from './ScopeChips';
 /** In viewport heights. */
 const SCROLLING_WINDOW_SIZE = 3;
 
-const buildRows = ({ source, portions }: SearchGroup) =>
-  portions.map((portion, index) => ({
+const buildRows = ({ source, results }: SearchGroup) =>
+  results.map(({ portion, matchedName }, index) => ({
     // With these keys, a keystroke updates the rows instead of mounting new ones.
-    key: `${source === 'common' ? 'catalogue' : source}/${index}`,
+    key: `${source === 'recent' || source === 'own' ? source : 'library'}/${index}`,
     source,
     portion,
+    matchedName,
     isFirst: index === 0,
-    isLast: index === portions.length - 1,
+    isLast: index === results.length - 1,
   }));
 type ResultRow = ReturnType<typeof buildRows>[number];
 
@@ -44,18 +44,10 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, selection, listProps, onPickSingle }: SearchResultsProps) {
   const { t } = useTranslation('search');
-  const language = useLanguage();
   const navigation = useNavigator();
-  const { data: history, isError, refetch } = useFoodHistory();
-  const searchFoods = useMemo(
-    () => history && createFoodSearch(history, language),
-    [history, language],
-  );
   const [scope, setScope] = useState<SearchScope>('all');
-  const rows = useMemo(
-    () => searchFoods?.(query, scope).flatMap(buildRows),
-    [query, scope, searchFoods],
-  );
+  const { groups, answeredQuery, isBusy, isError, refetch } = useFoodSearch(query, scope);
+  const rows = useMemo(() => groups?.flatMap(buildRows), [groups]);
   const listRef = useRef<FlatList<ResultRow>>(null);
   const [scrolledQuery, setScrolledQuery] = useState<string>();
 
@@ -66,7 +58,7 @@ export function SearchResults({ query, selection, listProps, onPickSingle }: Sea
   function renderFooter() {
     if (isError) return <LoadError onRetry={refetch} />;
     if (!rows) return null;
-    const emptyReason = query ? 'noMatch' : 'noFoods';
+    const emptyReason = answeredQuery ? 'noMatch' : 'noFoods';
     return (
       <View style={layout.stack}>
         {rows.length === 0 && (
@@ -74,7 +66,7 @@ export function SearchResults({ query, selection, listProps, onPickSingle }: Sea
             <EmptyState
               icon={SearchX}
               tone="carbs"
-              title={t(`${emptyReason}.title`, { query })}
+              title={t(`${emptyReason}.title`, { query: answeredQuery })}
               message={t(`${emptyReason}.message`)}
             />
           </Card>
@@ -93,11 +85,13 @@ export function SearchResults({ query, selection, listProps, onPickSingle }: Sea
     <FlatList
       {...listProps}
       ref={listRef}
+      aria-busy={isBusy}
       data={rows}
-      renderItem={({ item: { source, portion, isFirst, isLast } }) => (
+      renderItem={({ item: { source, portion, matchedName, isFirst, isLast } }) => (
         <ListGroupSlice title={t(`groups.${source}`)} isFirst={isFirst} isLast={isLast}>
           <FoodResult
             portion={portion}
+            matchedName={matchedName}
             selection={selection}
             isEditable={scope === 'own'}
             onPickSingle={onPickSingle}

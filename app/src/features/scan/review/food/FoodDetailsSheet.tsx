@@ -2,7 +2,6 @@ import { nutrientsIn } from '@mesura/core/diary/portion';
 import { applyPortionNutrients } from '@mesura/core/diary/typedNutrients';
 import { setItemDetails, swapFood, type ReviewEdit } from '@mesura/core/review/edits';
 import type { ReviewItem } from '@mesura/core/review/review';
-import { findRenamedFood } from '@mesura/core/review/sources';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -12,10 +11,10 @@ import { Text } from '@/components/Text';
 import { FoodNameField } from '@/features/foods/components/FoodFormFields';
 import { NutrientFields } from '@/features/foods/components/NutrientFields';
 import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useItemText } from '../useItemText';
 import { SwapOptionRow } from './SwapOptionRow';
+import { useRenamedFood } from './useRenamedFood';
 
 interface FoodDetailsSheetProps {
   item: ReviewItem;
@@ -26,13 +25,13 @@ interface FoodDetailsSheetProps {
 /** Edits an item's name and nutrients. A name of another food offers that food's values. */
 export function FoodDetailsSheet({ item, onEdit, onClose }: FoodDetailsSheetProps) {
   const { t } = useTranslation(['review', 'addFood', 'common']);
-  const { formatServing } = useItemText();
+  const { formatServing } = useItemText(item.catalogueId);
   const confirmDiscard = useConfirmDiscard();
   const [name, setName] = useState(item.name);
   const nutrientInputs = useNutrientInputs(nutrientsIn(item));
   const trimmedName = name.trim();
   const isDirty = name !== item.name || nutrientInputs.isDirty;
-  const renamedFood = findRenamedFood(item, trimmedName, useLanguage());
+  const renamedFood = useRenamedFood(item, trimmedName);
 
   function applyAndClose(edit: ReviewEdit) {
     onEdit(edit);

@@ -6,6 +6,7 @@ import type { ReviewItem } from '@mesura/core/review/review';
 import { getFoodWeightRule } from '@mesura/core/review/weightRule';
 import { GRAMS_PER_OUNCE } from '@mesura/core/units';
 import { useState } from 'react';
+import { useLibraryFood } from '@/features/foods/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useNumberMessage } from '@/hooks/useNumberInput';
 
@@ -19,12 +20,13 @@ export function useItemAmount(item: ReviewItem, onEdit: (edit: ReviewEdit) => vo
   const { units } = useFormat();
   const formatProblem = useNumberMessage();
   const weightRule = getFoodWeightRule(units);
+  const libraryFood = useLibraryFood(item.catalogueId);
   // Fixed when the sheet opens, so that stepping never switches to another measure.
-  const [initialUnit] = useState(() => findItemCount(item)?.unit);
+  const [initialUnit] = useState(() => findItemCount(item, libraryFood)?.unit);
   const [selectedMode, setMode] = useState<AmountMode>(initialUnit ? 'count' : weightRule.unit);
   const [typing, setTyping] = useState<{ text: string; previousGrams: number }>();
 
-  const countUnits = listCountUnits(item);
+  const countUnits = listCountUnits(item, libraryFood);
   const countUnit =
     countUnits.find(({ measure }) => measure === initialUnit?.measure) ?? countUnits[0];
   const mode = selectedMode === 'count' && !countUnit ? weightRule.unit : selectedMode;

@@ -32,7 +32,7 @@ export function FoodRow({ item, pinNumber, onPress }: FoodRowProps) {
   const format = useFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const amountText = useItemText().formatAmount(item);
+  const amountText = useItemText(item.catalogueId).formatAmount(item);
   const { kcal } = getEatenNutrients(item);
   const [alternative] = item.alternatives;
   const flagText =

@@ -1,4 +1,4 @@
-import { selectGenericFoods } from './selectGenericFoods';
+import { selectBrandedFoods, selectGenericFoods } from './selectUsdaFoods';
 
 const selectDescriptions = (descriptions) =>
   selectGenericFoods(descriptions.map((description) => ({ description }))).map(
@@ -14,13 +14,12 @@ test.each([
   expect(selectDescriptions([description])).toEqual([]);
 });
 
-test.each([
-  'Quinces, raw',
-  'Chicken, broiler, rotisserie, BBQ, breast meat only',
-  "McDONALD'S, BIG MAC",
-])('keeps %p', (description) => {
-  expect(selectDescriptions([description])).toEqual([description]);
-});
+test.each(['Quinces, raw', 'Chicken, broiler, rotisserie, BBQ, breast meat only'])(
+  'keeps %p',
+  (description) => {
+    expect(selectDescriptions([description])).toEqual([description]);
+  },
+);
 
 test('keeps only the "all grades" row of a graded cut', () => {
   const descriptions = ['choice', 'all grades', 'select'].map(
@@ -32,4 +31,9 @@ test('keeps only the "all grades" row of a graded cut', () => {
 test('keeps the raw and the cooked row of one cut', () => {
   const descriptions = ['Beef, flank, choice, raw', 'Beef, flank, choice, cooked, braised'];
   expect(selectDescriptions(descriptions)).toEqual(descriptions);
+});
+
+test('selects a chain food as branded', () => {
+  const foods = [{ description: "McDONALD'S, BIG MAC" }, { description: 'Quinces, raw' }];
+  expect(selectBrandedFoods(foods)).toEqual([foods[0]]);
 });

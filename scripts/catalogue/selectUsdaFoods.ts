@@ -8,8 +8,6 @@ const OUT_OF_SCOPE = [
 ];
 /** USDA writes brand names in capitals. */
 const BRAND_NAME = /\b(?!USDA|BBQ|NFS)(Mc)?[A-Z][A-Z'&]{2,}\b/;
-/** These brands stay because their foods have no barcode or label to scan. */
-const RESTAURANT_CHAIN = /^(BURGER KING|DOMINO'S|KFC|McDONALD'S|PIZZA HUT|SUBWAY|TACO BELL)/;
 /** Phrases that tell apart rows which a user would log as the same food. */
 const VARIANT_PHRASES = [
   'all grades|choice|select|prime',
@@ -21,9 +19,13 @@ const VARIANT_PHRASES = [
 const VARIANT_PHRASE = new RegExp(`, (${VARIANT_PHRASES.join('|')})(?=,|$)`, 'g');
 const DEFAULT_PHRASE = /all grades|trimmed|lean and fat|without salt|, enriched/;
 
-const isGeneric = ({ description }: CatalogueFood) =>
-  !OUT_OF_SCOPE.some((pattern) => pattern.test(description)) &&
-  (!BRAND_NAME.test(description) || RESTAURANT_CHAIN.test(description));
+const isInScope = ({ description }: CatalogueFood) =>
+  !OUT_OF_SCOPE.some((pattern) => pattern.test(description));
+
+const isGeneric = (food: CatalogueFood) => isInScope(food) && !BRAND_NAME.test(food.description);
+
+export const selectBrandedFoods = (usdaFoods: CatalogueFood[]) =>
+  usdaFoods.filter((food) => isInScope(food) && BRAND_NAME.test(food.description));
 
 const countNonDefaultPhrases = ({ description }: CatalogueFood) =>
   (description.match(VARIANT_PHRASE) ?? []).filter((phrase) => !DEFAULT_PHRASE.test(phrase)).length;

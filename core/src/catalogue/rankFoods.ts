@@ -1,0 +1,78 @@
+import type { Language } from '../language';
+import { capitalise } from '../text';
+import type { Locale } from './dialects';
+import { getDisplayName, listNames, type FoodSource, type LibraryFood } from './food';
+import type { FoodLibrary, IndexedName } from './library';
+import { parseQueryWords, scoreName, type QueryWord } from './matcher';
+import { termsOf } from './words';
+
+const SOURCE_BONUS: Record<FoodSource, number> = {
+  everyday: 0.4,
+  prepared: 0.18,
+  generic: 0.1,
+  branded: 0.05,
+  product: 0,
+};
+/** For a query that starts with the brand. */
+const BRAND_QUERY_BONUS = 0.15;
+const DISPLAY_NAME_BONUS = 0.06;
+/** "Tuna" and "pan" are other foods in the other language. */
+const OTHER_LANGUAGE_PENALTY = 0.55;
+/** Keeps the many products that are named just "Milk" below the other milks. */
+const MAX_PRODUCT_SCORE = 1.25;
+
+export interface FoodMatch {
+  food: LibraryFood;
+  /** The name for the locale, with any brand. */
+  name: string;
+  /** The synonym that matched, if `name` does not match the query itself. */
+  matchedName?: string;
+}
+
+function scoreCandidate(name: IndexedName, words: QueryWord[], language: Language) {
+  const isBrandQuery = name.source === 'branded' && name.terms[0] === words[0]?.term;
+  const bonus = SOURCE_BONUS[name.source] + (isBrandQuery ? BRAND_QUERY_BONUS : 0);
+  const score = scoreName(name.terms, words) + bonus;
+  if (name.source === 'product') return Math.min(score, MAX_PRODUCT_SCORE);
+  return name.language && name.language !== language ? score - OTHER_LANGUAGE_PENALTY : score;
+}
+
+/** Returns each food's best name, best first. */
+function rankNames(names: IndexedName[], words: QueryWord[], language: Language) {
+  const isOwnLanguage = (name: IndexedName) => (name.language ?? language) === language;
+  const displayedIds = new Set(
+    names.filter((name) => name.isDisplayed && isOwnLanguage(name)).map(({ foodId }) => foodId),
+  );
+  // A query that no name in `language` matches was typed in the other language.
+  const queryLanguage = names.some((name) => name.language === language) ? language : undefined;
+  const bestNames = new Map<string, IndexedName>();
+  const scoredNames = names.map((name) => ({
+    name,
+    score:
+      scoreCandidate(name, words, queryLanguage ?? name.language ?? language) +
+      (displayedIds.has(name.foodId) ? DISPLAY_NAME_BONUS : 0),
+  }));
+  for (const { name } of scoredNames.sort((a, b) => b.score - a.score)) {
+    if (!bestNames.has(name.foodId)) bestNames.set(name.foodId, name);
+  }
+  return bestNames;
+}
+
+/** Returns the foods with a name that matches every word of `query`, best first. */
+export async function rankFoods(
+  library: FoodLibrary,
+  query: string,
+  locale: Locale,
+  limit: number,
+): Promise<FoodMatch[]> {
+  const words = parseQueryWords(query);
+  const bestNames = rankNames(await library.findNames(words), words, locale.language);
+  const foods = await library.findFoods([...bestNames.keys()].slice(0, limit));
+  return foods.map((food) => {
+    const name = getDisplayName(food, locale);
+    if (scoreName(termsOf(name), words) > 0) return { food, name };
+    const { language, position } = bestNames.get(food.id) as IndexedName;
+    const synonym = listNames(food, language ?? locale.language)[position];
+    return { food, name, matchedName: synonym && capitalise(synonym) };
+  });
+}

@@ -1,0 +1,101 @@
+import type { Locale } from './dialects';
+import type { FoodLibrary } from './library';
+import { hasAccompaniment, listBroaderQueries, simplifyQuery } from './query';
+import { splitQueryAmount, type QueryAmount } from './queryAmount';
+import { rankFoods, type FoodMatch } from './rankFoods';
+import { correctSpelling, removeUnknownWords } from './spelling';
+import { splitWords } from './words';
+
+export interface LibraryResults {
+  matches: FoodMatch[];
+  /** True if `matches` are guesses, found by respelling or dropping words that identify the food. */
+  isSimilar: boolean;
+  /** The form of the query that `matches` match. */
+  matchedQuery: string;
+  /** Undefined if the query has none, or if its number is part of a name, as in "3 Musketeers". */
+  amount?: QueryAmount;
+}
+
+const normalizePhrase = (text: string) => ` ${splitWords(text).join(' ')}`;
+
+/** Outside the everyday foods only the start of a name counts, since its end may state an amount. */
+function isNamedByPhrase({ food, name, matchedName }: FoodMatch, phrase: string) {
+  const offset = normalizePhrase(matchedName ?? name).indexOf(normalizePhrase(phrase));
+  return food.source === 'everyday' ? offset >= 0 : offset === 0 && food.source !== 'product';
+}
+
+type MatchFinder = (query: string) => Promise<FoodMatch[]>;
+
+/** A long name can contain the query's words by chance: "Instant Oatmeal, Banana Bread". */
+function isWeakMatch({ food, name }: FoodMatch, query: string) {
+  if (food.source === 'everyday' || food.source === 'prepared') return false;
+  return splitWords(name)[0] !== splitWords(query)[0];
+}
+
+/** Matches every word of `query`, or every word but its size and cooking method. */
+async function findRealMatches(findMatches: MatchFinder, query: string) {
+  const literalMatches = await findMatches(query);
+  const literal = { matches: literalMatches, matchedQuery: query };
+  const [bestMatch] = literalMatches;
+  if (bestMatch?.food.source === 'everyday') return literal;
+
+  const simpleQuery = simplifyQuery(query);
+  const simpleMatches = simpleQuery === query ? literalMatches : await findMatches(simpleQuery);
+  if (hasAccompaniment(query) && (!bestMatch || isWeakMatch(bestMatch, query))) {
+    const matches = simpleMatches.filter((match) => !isWeakMatch(match, simpleQuery));
+    return { matches, matchedQuery: simpleQuery };
+  }
+  if (!bestMatch) return { matches: simpleMatches, matchedQuery: simpleQuery };
+
+  // "grilled chicken breast" lists the plain food above the brands that have all three words.
+  const [plainMatch] = simpleMatches;
+  if (plainMatch?.food.source !== 'everyday') return literal;
+  const otherMatches = literalMatches.filter(({ food }) => food !== plainMatch.food);
+  return { matches: [plainMatch, ...otherMatches], matchedQuery: simpleQuery };
+}
+
+/** Lists the queries for similar foods, nearest first. `terms` are the correctly spelled terms. */
+function listLooserQueries(terms: string[], query: string, { language }: Locale) {
+  const respelledQuery = correctSpelling(terms, query);
+  const queries = new Set([
+    respelledQuery,
+    simplifyQuery(respelledQuery),
+    removeUnknownWords(terms, simplifyQuery(query)),
+    ...listBroaderQueries(respelledQuery, language),
+  ]);
+  return [...queries].filter((text) => text !== query && text !== simplifyQuery(query));
+}
+
+/** Searches every source of the library, from the strictest reading of `query` to the loosest. */
+export async function searchLibrary(
+  library: FoodLibrary,
+  query: string,
+  locale: Locale,
+  limit = 20,
+): Promise<LibraryResults> {
+  const findMatches: MatchFinder = (text) => rankFoods(library, text, locale, limit);
+  const { foodQuery, amount } = splitQueryAmount(query);
+  if (amount && 'count' in amount) {
+    const matches = await findMatches(query);
+    if (matches.some((match) => isNamedByPhrase(match, query))) {
+      return { matches, matchedQuery: query, isSimilar: false };
+    }
+  }
+
+  const { matches, matchedQuery } = await findRealMatches(findMatches, foodQuery);
+  if (matches.length > 0 || !foodQuery) {
+    return { matches: matches.slice(0, limit), matchedQuery, amount, isSimilar: false };
+  }
+
+  for (const looserQuery of listLooserQueries(
+    await library.listSpellingTerms(),
+    foodQuery,
+    locale,
+  )) {
+    const similarMatches = await findMatches(looserQuery);
+    if (similarMatches.length > 0) {
+      return { matches: similarMatches, matchedQuery: looserQuery, amount, isSimilar: true };
+    }
+  }
+  return { matches: [], matchedQuery: foodQuery, amount, isSimilar: true };
+}
