@@ -1,8 +1,8 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { accounts } from '../db/schema/accounts';
-import { retainedUsage } from '../db/schema/allowance';
+import { aiCalls, retainedUsage } from '../db/schema/allowance';
 import { raiseFreeUsage, readFreeUsage } from './freeUsage';
 
 export type RetentionContext = Pick<Context, 'hashIdentifier' | 'now'>;
@@ -26,6 +26,14 @@ export async function retainUsage(
       .values({ ...usage, identifierHash: hashIdentifier(identifier) })
       .onConflictDoUpdate({ target: retainedUsage.identifierHash, set: usage });
   }
+}
+
+/** Call it before deleting `accountId`, so that restoring its purchase resets no Pro limit. */
+export async function detachProCalls(sql: Transaction, accountId: string) {
+  await sql
+    .update(aiCalls)
+    .set({ accountId: null, requestKey: '', photoKey: null })
+    .where(and(eq(aiCalls.accountId, accountId), isNotNull(aiCalls.purchaseKey)));
 }
 
 /** Charges `accountId` with what a deleted account of the same email or Apple id used today. */

@@ -1,6 +1,6 @@
 import { deleteAccount } from '@mesura/core/contract/auth';
 import type { FastifyBaseLogger } from 'fastify';
-import { retainUsage } from '../allowance/retainedUsage';
+import { detachProCalls, retainUsage } from '../allowance/retainedUsage';
 import type { Context } from '../context';
 import { runTransaction } from '../db/database';
 import { deleteAccountRows } from './accounts';
@@ -10,6 +10,7 @@ export async function purgeAccount(context: Context, accountId: string, log: Fas
   const { db, appleIdentity } = context;
   const account = await runTransaction(db, async (sql) => {
     await retainUsage(context, sql, accountId);
+    await detachProCalls(sql, accountId);
     return deleteAccountRows(sql, accountId);
   });
   if (account?.appleRefreshToken) {

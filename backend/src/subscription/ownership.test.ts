@@ -70,6 +70,16 @@ describe('restoring', () => {
     expect(await isPro(other)).toBe(true);
   });
 
+  test("deleting the account does not reset the purchase's usage", async () => {
+    const { owner, receipt } = await createOwner('account');
+    getBackend().model.always(MEAL_REPLY);
+    await requestScan(owner);
+    await owner.delete('/account');
+    const guest = await createUser('guest');
+    await restoreReceipt(guest, receipt);
+    expect(await fetchUsedScans(guest)).toBe(1);
+  });
+
   test('deleting the account does not erase a refund', async () => {
     const { owner, receipt } = await createOwner('guest');
     await sendStoreEvent('refund');

@@ -4,9 +4,9 @@ import {
   index,
   integer,
   pgTable,
-  primaryKey,
   text,
   timestamp,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { AiFeature } from '../../ai/features';
@@ -27,9 +27,8 @@ export const aiCalls = pgTable(
   {
     /** Kept when sign-in or sign-out copies the call, so that it is never counted twice. */
     id: uuid().notNull(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    /** Null for a Pro call of a deleted account, which still counts towards its purchase. */
+    accountId: uuid().references(() => accounts.id, { onDelete: 'cascade' }),
     /** Null for a free call. Calls with one `purchaseKey` share Pro's limits across accounts. */
     purchaseKey: text(),
     feature: text().$type<AiFeature>().notNull(),
@@ -46,7 +45,7 @@ export const aiCalls = pgTable(
     countsUntil: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.id, table.accountId] }),
+    unique('ai_calls_id_account_id_unique').on(table.id, table.accountId),
     index().on(table.accountId),
     index().on(table.purchaseKey),
     index().on(table.countsUntil),
