@@ -13,6 +13,8 @@ export function useNotificationTaps() {
       switch (destination) {
         case 'support':
           return navigation.navigate('Support');
+        case 'subscription':
+          return navigation.navigate('Subscription');
         case 'weight':
           return navigation.navigate('AddWeight');
         case 'fasting':

@@ -1,22 +1,16 @@
 import fc from 'fast-check';
 import { clockTimeOf, DAY_MS, HOUR_MS, MINUTE_MS } from '../days';
-import { MAX_PENDING_COUNT, planNotifications } from './plan';
-import { EVERY_DAY, getReminder, habits } from './reminder';
+import { MAX_PENDING_COUNT } from './plan';
+import { habits } from './reminder';
+import {
+  createLocalFormat,
+  createPlan,
+  createReminder,
+  NIGHT,
+  parseMadridWinterTime,
+  planLocalTimes,
+} from './testing/createPlan';
 
-const NIGHT = { startTime: '22:00', endTime: '07:00', enabled: true };
-const formatter = {
-  formatHabit: (habit) => ({ title: habit, body: '' }),
-  formatStillFasting: () => ({ title: 'still fasting', body: '' }),
-  formatFastGoal: ({ isEarly }) => ({ title: isEarly ? 'goal near' : 'goal reached', body: '' }),
-};
-
-const parseMadridWinterTime = (localTime) => Date.parse(`${localTime}:00+01:00`);
-const createReminder = (habit, time, days = EVERY_DAY) => ({
-  ...getReminder(habit, [], 'en'),
-  time,
-  days,
-  enabled: true,
-});
 const createAiNotification = (localTime) => ({
   id: localTime,
   kind: 'ai',
@@ -27,32 +21,6 @@ const createAiNotification = (localTime) => ({
 });
 const createFast = (localTime) => ({ startAt: parseMadridWinterTime(localTime), targetHours: 16 });
 const GOAL_ALERT = createReminder('fast_end', '12:00', []);
-
-const createPlan = (overrides) =>
-  planNotifications(
-    {
-      now: parseMadridWinterTime('2027-01-07T12:45'),
-      timeZone: 'Europe/Madrid',
-      slackMs: 0,
-      quietHours: NIGHT,
-      reminders: [],
-      completedHabits: [],
-      activeFast: null,
-      composed: [],
-      pendingIds: [],
-      ...overrides,
-    },
-    formatter,
-  );
-
-/** Formats as "YYYY-MM-DD HH:mm" with Intl alone, independently of the code under test. */
-const createLocalFormat = (timeZone) =>
-  new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-
-function planLocalTimes(overrides) {
-  const localFormat = createLocalFormat(overrides.timeZone ?? 'Europe/Madrid');
-  return createPlan(overrides).map(({ at }) => localFormat.format(at));
-}
 
 describe('quiet hours', () => {
   test.each(['22:00', '23:00', '00:00', '06:59'])('drop a meal reminder at %s', (time) => {

@@ -1,14 +1,18 @@
 import {
   addDays,
+  DAY_MS,
   dayOf,
   daysFrom,
+  HOUR_MS,
   instantOf,
+  MINUTE_MS,
   minutesOf,
   weekdayOf,
   type Day,
   type Instant,
 } from '../days';
 import { FORGOTTEN_AFTER_MS, goalAt as getGoalTime } from '../fasting/fast';
+import type { StoreName } from '../subscription/plans';
 import { createQuietWindow, type QuietHours } from './quietHours';
 import {
   getHabit,
@@ -26,6 +30,14 @@ export const MAX_AI_PER_DAY = 2;
 export const AI_HORIZON_DAYS = 2;
 const REMINDER_HORIZON_DAYS = 28;
 const GOAL_ALERT_ID = 'fast-goal';
+const TRIAL_REMINDER_ID = 'trial-end';
+const TRIAL_REMINDER_LEAD_MS = 2 * DAY_MS;
+
+/** The payment that ends a free trial. */
+export interface TrialCharge {
+  firstChargeAt: Instant;
+  store: StoreName;
+}
 
 export interface DeliveryRules {
   timeZone: string;
@@ -40,6 +52,7 @@ export interface PlannerInput extends DeliveryRules {
   /** Logged meals, weigh-ins and ended fasts, which need no reminder on that day. */
   completedHabits: readonly { day: Day; habit: Habit }[];
   activeFast: { startAt: Instant; targetHours: number } | null;
+  trialCharge: TrialCharge | null;
   /** Notifications of kind `ai` or `support`, which already have their text. */
   composed: readonly ScheduledReminder[];
   /** The notifications that the OS has yet to deliver. */
@@ -52,6 +65,7 @@ export interface TextFormatter {
   formatStillFasting(): NotificationText;
   /** `isEarly` is true when the alert can be delivered before `goalAt`. */
   formatFastGoal(goal: { hours: number; goalAt: Instant; isEarly: boolean }): NotificationText;
+  formatTrialEnd(charge: TrialCharge): NotificationText;
 }
 
 /** Returns the time to schedule a notification for, or `null` if quiet hours drop it. */
@@ -103,6 +117,35 @@ function planGoalAlert(input: PlannerInput, formatter: TextFormatter): Scheduled
   if (!isDeliverable(at, input)) return [];
   const text = formatter.formatFastGoal({ ...goal, isEarly: at < goal.goalAt });
   return [{ id: GOAL_ALERT_ID, kind, at, opens: 'fasting', ...text }];
+}
+
+/** Two days before `firstChargeAt`. Quiet hours move it earlier or later within that local day. */
+export function computeTrialReminderAt(firstChargeAt: Instant, rules: DeliveryRules): Instant {
+  const { quietHours, timeZone } = rules;
+  const quiet = createQuietWindow(timeZone, quietHours);
+  const at = firstChargeAt - TRIAL_REMINDER_LEAD_MS;
+  const deliveryAt = resolveDeliveryTime({ kind: 'trial', at }, rules);
+  if (deliveryAt !== null) return deliveryAt;
+  const quietEndAt = quiet.findEnd(at);
+  if (dayOf(quietEndAt, timeZone) === dayOf(at, timeZone)) return quietEndAt;
+  const previousQuietEndAt = quiet.findEnd(quietEndAt - DAY_MS);
+  return quiet.findEnd(quiet.findStart(previousQuietEndAt, at) - HOUR_MS);
+}
+
+function planTrialReminder(input: PlannerInput, formatter: TextFormatter): ScheduledReminder[] {
+  const { now, pendingIds, quietHours, timeZone, trialCharge } = input;
+  if (!trialCharge) return [];
+  const nominalAt = trialCharge.firstChargeAt - TRIAL_REMINDER_LEAD_MS;
+  const isPending = pendingIds.includes(TRIAL_REMINDER_ID);
+  // New quiet hours or a new zone must neither repeat a delivered reminder nor drop a pending one.
+  if (nominalAt < now && !isPending) return [];
+  let at = computeTrialReminderAt(trialCharge.firstChargeAt, input);
+  if (isPending && !isDeliverable(at, input)) {
+    at = createQuietWindow(timeZone, quietHours).findEnd(Math.max(nominalAt, now + MINUTE_MS));
+  }
+  if (!isDeliverable(at, input)) return [];
+  const text = formatter.formatTrialEnd(trialCharge);
+  return [{ id: TRIAL_REMINDER_ID, kind: 'trial', at, opens: 'subscription', ...text }];
 }
 
 // An active fast suppresses reminders only up to its goal, because users forget to end it.
@@ -169,11 +212,13 @@ export function planNotifications(
 ): ScheduledReminder[] {
   const today = dayOf(input.now, input.timeZone);
   const supportReplies = input.composed.filter(({ kind }) => kind === 'support');
-  return [
+  const otherNotifications = [
     ...planGoalAlert(input, formatter),
     ...applyDeliveryRules([...supportReplies, ...limitAiNotifications(today, input)], input),
     ...planHabitReminders(today, input, formatter),
-  ]
-    .sort(compareByTime)
-    .slice(0, MAX_PENDING_COUNT);
+  ].sort(compareByTime);
+  // The trial reminder comes first, so that MAX_PENDING_COUNT never drops it.
+  return [...planTrialReminder(input, formatter), ...otherNotifications]
+    .slice(0, MAX_PENDING_COUNT)
+    .sort(compareByTime);
 }

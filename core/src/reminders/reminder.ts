@@ -73,7 +73,7 @@ export const getReminder = (habit: Habit, saved: readonly Reminder[], language: 
   saved.find((reminder) => getHabit(reminder) === habit) ?? createDefaultReminder(habit, language);
 
 /** What a tap on a notification opens. A slot means Add Food for that meal. */
-export type Destination = Slot | 'weight' | 'fasting' | 'today' | 'support';
+export type Destination = Slot | 'weight' | 'fasting' | 'today' | 'support' | 'subscription';
 
 export interface NotificationText {
   title: string;
@@ -83,7 +83,7 @@ export interface NotificationText {
 /** One notification, with its text and delivery time. */
 export interface ScheduledReminder extends NotificationText {
   id: string;
-  kind: ReminderKind | 'support';
+  kind: ReminderKind | 'support' | 'trial';
   at: Instant;
   opens: Destination;
 }

@@ -17,6 +17,7 @@ import type { Sql } from '@/db/database';
 import { logError } from '@/errors/logError';
 import type { FastingFeature } from '@/features/fasting';
 import type { ProfileFeature } from '@/features/profile';
+import { defineTrialChargeSetting } from '@/features/subscription/trialCharge';
 import type { PushPermission } from '@/ports/push';
 import { coalesceCalls } from '@/runtime/coalesceCalls';
 import type { Foundation } from '@/runtime/foundation';
@@ -49,6 +50,7 @@ export function createReminders(
   const { calendar, clock, db, events, fasting, language, profile } = deps;
   const { push } = deps.services;
   const formatter = createTextFormatter(deps);
+  const trialCharge = defineTrialChargeSetting(deps.settings);
   const store = createStore<RemindersState>(() => ({
     reminders: [],
     quietHours: DEFAULT_QUIET_HOURS,
@@ -87,6 +89,7 @@ export function createReminders(
       now: clock.now(),
       reminders: store.getState().reminders,
       activeFast: fasting.store.getState().active,
+      trialCharge: trialCharge.get(),
       completedHabits,
       composed: [...aiNotifications, ...pending.filter(({ kind }) => kind === 'support')],
       pendingIds: pending.map(({ id }) => id),
@@ -107,6 +110,16 @@ export function createReminders(
       store.setState({ hasSchedulingFailed: true });
     }
   });
+
+  function watchTrialCharge() {
+    let previousCharge = trialCharge.get();
+    // The listener is called for a change to any setting.
+    return trialCharge.subscribe(() => {
+      if (trialCharge.get() === previousCharge) return;
+      previousCharge = trialCharge.get();
+      void reschedule();
+    });
+  }
 
   async function updateSettings(write: (sql: Sql) => PromiseLike<unknown>) {
     const settings = await db.write(async (sql) => {
@@ -162,18 +175,22 @@ export function createReminders(
     load: async () => store.setState(await db.read(readSettings)),
     start() {
       void reschedule();
-      return events.on(
-        [
-          'foreground',
-          'timeChanged',
-          'profileChanged',
-          'diaryChanged',
-          'weightChanged',
-          'fastChanged',
-          'reloaded',
-        ],
-        () => void reschedule(),
-      );
+      const subscriptions = [
+        watchTrialCharge(),
+        events.on(
+          [
+            'foreground',
+            'timeChanged',
+            'profileChanged',
+            'diaryChanged',
+            'weightChanged',
+            'fastChanged',
+            'reloaded',
+          ],
+          () => void reschedule(),
+        ),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     runInBackground: reschedule,
   };

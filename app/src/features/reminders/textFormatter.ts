@@ -1,3 +1,4 @@
+import { dayOf } from '@mesura/core/days';
 import { reformatFigures } from '@mesura/core/reminders/aiText';
 import type { TextFormatter } from '@mesura/core/reminders/plan';
 import type { ScheduledReminder } from '@mesura/core/reminders/reminder';
@@ -33,6 +34,14 @@ export function createTextFormatter(deps: Foundation): TextFormatter {
       title: t('notifications.stillFasting.title'),
       body: t('notifications.stillFasting.body'),
     }),
+    formatTrialEnd({ firstChargeAt, store }) {
+      const chargeDay = dayOf(firstChargeAt, deps.clock.timeZone());
+      const date = createCurrentFormat(deps).day(chargeDay, 'long');
+      return {
+        title: t('notifications.trialEnd.title', { date }),
+        body: t(`notifications.trialEnd.${store}`),
+      };
+    },
     formatFastGoal({ hours, goalAt, isEarly }) {
       const key = isEarly ? 'fastGoalNear' : 'fastGoalReached';
       const time = createCurrentFormat(deps).time(goalAt);

@@ -2,8 +2,10 @@ import { getSubscription } from '@mesura/core/contract/subscription';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { getAccessEnd, grantsPro, type Entitlement } from '@mesura/core/subscription/entitlement';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { logError } from '@/errors/logError';
 import type { Foundation } from '@/runtime/foundation';
+import { defineTrialChargeSetting, resolveTrialCharge } from './trialCharge';
 
 export interface SubscriptionState {
   isPro: boolean;
@@ -18,6 +20,7 @@ export type EntitlementCache = ReturnType<typeof createEntitlementCache>;
 /** Caches the server's entitlement, which is valid offline until `getAccessEnd`. */
 export function createEntitlementCache({ api, clock, session, settings }: Foundation) {
   const saved = settings.define<Entitlement | null>('entitlement', null);
+  const trialCharge = defineTrialChargeSetting(settings);
   const store = createStore<SubscriptionState>(() => ({
     isPro: false,
     isRenewalOverdue: false,
@@ -34,14 +37,20 @@ export function createEntitlementCache({ api, clock, session, settings }: Founda
     store.setState({ entitlement, isPro, isRenewalOverdue });
   }
 
+  async function updateTrialCharge(entitlement: Entitlement | null) {
+    const accountId = session.getAccountId() ?? null;
+    const charge = resolveTrialCharge(trialCharge.get(), entitlement, accountId);
+    if (!shallow(charge, trialCharge.get())) await trialCharge.set(charge);
+  }
+
   /** A slow answer to an earlier question never overwrites a later one. */
   async function save(entitlement: Entitlement | null, question = ++questionsAsked) {
     if (question < lastAnswered) return;
     lastAnswered = question;
     // Pro applies at once; if it cannot be stored, the next launch asks the server again.
-    const saving = saved
-      .set(entitlement)
-      .catch((error) => logError('subscription.saveEntitlement', error));
+    const saving = Promise.all([saved.set(entitlement), updateTrialCharge(entitlement)]).catch(
+      (error) => logError('subscription.saveEntitlement', error),
+    );
     publish();
     await saving;
   }

@@ -77,6 +77,13 @@ export const reminders = {
     weigh_in: { title: 'Time to weigh in', body: 'A quick weigh-in keeps your trend up to date.' },
     fast_start: { title: 'Time to start your fast', body: 'Finished eating? Start the timer.' },
     fast_end: { title: 'Time to end your fast', body: 'Your eating window is open.' },
+    trialEnd: {
+      title: 'Your free trial ends on {{date}}',
+      app_store:
+        "To keep Pro, do nothing. To pay nothing, cancel in the App Store at least 24 hours before, if you haven't already.",
+      google_play:
+        "To keep Pro, do nothing. To pay nothing, cancel in Google Play before then, if you haven't already.",
+    },
     stillFasting: {
       title: 'Still fasting?',
       body: "You're past your goal. If you've eaten, log it and end your fast.",

@@ -86,6 +86,13 @@ export const reminders: typeof english = {
       body: '¿Terminaste de comer? Inicia el temporizador.',
     },
     fast_end: { title: 'Hora de terminar tu ayuno', body: 'Empieza tu tiempo para comer.' },
+    trialEnd: {
+      title: 'Tu prueba gratis termina el {{date}}',
+      app_store:
+        'Para seguir con Pro, no hagas nada. Para no pagar, cancela en App Store al menos 24 horas antes, si aún no lo hiciste.',
+      google_play:
+        'Para seguir con Pro, no hagas nada. Para no pagar, cancela antes en Google Play, si aún no lo hiciste.',
+    },
     stillFasting: {
       title: '¿Sigues en ayuno?',
       body: 'Ya superaste tu meta. Si ya comiste, regístralo y termina tu ayuno.',

@@ -30,6 +30,7 @@ function mockServer() {
   const buildResponse = (body, status = 200) => ({
     ok: status === 200,
     status,
+    headers: new Headers({ 'content-type': 'application/json' }),
     json: async () => body,
   });
   const routes = {

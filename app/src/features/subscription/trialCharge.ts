@@ -1,0 +1,26 @@
+import type { TrialCharge } from '@mesura/core/reminders/plan';
+import type { Entitlement } from '@mesura/core/subscription/entitlement';
+import type { Settings } from '@/db/settings';
+
+interface SavedTrialCharge extends TrialCharge {
+  /** Null for a guest. */
+  accountId: string | null;
+}
+
+/** Separate from the cached entitlement, which sign-out clears although the store still charges. */
+export const defineTrialChargeSetting = (settings: Settings) =>
+  settings.define<SavedTrialCharge | null>('trialCharge', null);
+
+/** Returns the charge to keep once the server has reported `entitlement` for `accountId`. */
+export function resolveTrialCharge(
+  savedCharge: SavedTrialCharge | null,
+  entitlement: Entitlement | null,
+  accountId: string | null,
+): SavedTrialCharge | null {
+  if (!entitlement || entitlement.transferred) return savedCharge;
+  const { firstChargeAt, store, until } = entitlement;
+  if (firstChargeAt) return { firstChargeAt, store, accountId };
+  const isSameSubscription =
+    savedCharge?.accountId === accountId || savedCharge?.firstChargeAt === until;
+  return isSameSubscription ? null : savedCharge;
+}
