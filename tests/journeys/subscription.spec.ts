@@ -103,7 +103,7 @@ test.describe('buying', () => {
     const earlyAccessSwitch = page.getByRole('switch', { name: /^Early access/ });
     await app.tap('Settings');
     await earlyAccessSwitch.tap();
-    await expect(app.text('Try new features first')).toBeVisible();
+    await expect(app.text('No photo? Just describe it')).toBeVisible();
     await buyOnPaywall(app);
     await expect(earlyAccessSwitch).toBeChecked();
   });

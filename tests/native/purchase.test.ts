@@ -1,5 +1,12 @@
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { setConnected } from './fakes/network';
-import { confirmPayment, isPaymentSheetOpen, listUnfinishedPurchases } from './fakes/store';
+import { listDeliveredTitles, listPendingRequests } from './fakes/notifications';
+import {
+  confirmPayment,
+  isPaymentSheetOpen,
+  listUnfinishedPurchases,
+  offerTrial,
+} from './fakes/store';
 import { backend, closeApp, launchApp, launchOnboardedApp } from './support/app';
 import { findText, tap, waitFor } from './support/controls';
 
@@ -11,15 +18,16 @@ async function completePurchase() {
   await tap('Continue');
 }
 
-beforeEach(async () => {
+async function openPaymentSheet(buttonName = /^Subscribe for 39,99 €/) {
   await launchOnboardedApp();
   await tap('Settings');
   await tap('Get Pro');
-  await tap(/^Subscribe for 39,99 €/);
+  await tap(buttonName);
   await waitFor(() => expect(isPaymentSheetOpen()).toBe(true));
-});
+}
 
 test('a guest buys the yearly plan and returns to Settings as Pro', async () => {
+  await openPaymentSheet();
   await completePurchase();
 
   await findText(RENEWAL_TEXT);
@@ -27,6 +35,7 @@ test('a guest buys the yearly plan and returns to Settings as Pro', async () => 
 });
 
 test('Pro is kept after an offline restart', async () => {
+  await openPaymentSheet();
   await completePurchase();
   await closeApp();
   setConnected(false);
@@ -37,10 +46,23 @@ test('Pro is kept after an offline restart', async () => {
 });
 
 test('a payment made while the app is closed grants Pro at the next launch', async () => {
+  await openPaymentSheet();
   await closeApp();
   await confirmPayment(backend);
   await launchApp();
   await tap('Settings');
 
   await findText(RENEWAL_TEXT);
+});
+
+test('a trial delivers its reminder two days before the first charge', async () => {
+  offerTrial();
+  await openPaymentSheet(/^1 week free, then 39,99 € a year/);
+  await confirmPayment(backend);
+  await tap(/^Reminder before you pay/, 'switch');
+  await waitFor(() => expect(listPendingRequests()).toHaveLength(1));
+  await closeApp();
+
+  jest.setSystemTime(Date.now() + 5 * DAY_MS + HOUR_MS);
+  expect(listDeliveredTitles()).toEqual(['Your free trial ends on 14 January']);
 });

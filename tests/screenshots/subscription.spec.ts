@@ -1,9 +1,11 @@
 import { signInWithoutUi } from '../support/account';
+import { stockPantry } from '../support/coach';
 import { becomePro, pressStoreControl, storeEvent } from '../support/pro';
 import { openScanPage, spendFreeScans } from '../support/scan';
 import { expect, test } from '../support/screenshots';
 
 const SUBSCRIBE_BUTTON = /^(Subscribe for|Suscribirme)/;
+const TRIAL_BUTTON = /^7 (days free|días gratis)/;
 
 test('paywall', async ({ app, page, context, t, captureScreen }) => {
   const getText = (key, values?) => t(`subscription:${key}`, values);
@@ -60,11 +62,11 @@ test('paywall', async ({ app, page, context, t, captureScreen }) => {
   await pressStoreControl(app, 'Store unreachable');
   await pressStoreControl(app, 'Offer a trial');
   await app.tap(t('retry'));
+  await page.evaluate(() => mesuraDev.runtime.reminders.requestPermission());
   await expect(page.getByRole('radio').first()).toBeInViewport({ ratio: 1 });
   await captureScreen('paywall-trial');
 
-  const duration = getText('durations.day', { count: 7 });
-  await app.tap(getText('plans.startTrial', { duration }));
+  await app.tap(TRIAL_BUTTON);
   await app.tap('Wait for approval');
   await captureNotice('pending');
 
@@ -73,8 +75,31 @@ test('paywall', async ({ app, page, context, t, captureScreen }) => {
   await captureNotice('unverified');
   await pressStoreControl(app, 'Verification down');
   await page.evaluate(() => mesuraDev.runtime.subscription.checkout.retryVerification());
-  await expect(app.text(getText('welcome.title'))).toBeVisible();
+  await expect(app.text(t('paywall:welcome.title'))).toBeVisible();
   await captureScreen('paywall-welcome');
+});
+
+test('paywall previews', async ({ app, page, t, captureScreen }) => {
+  async function capturePreviews(name) {
+    await app.tap(t('subscription:actions.getPro'));
+    for (const position of [1, 2, 3, 4, 5, 6]) {
+      const pageDots = app.button(t('paywall:nextPreview', { position, total: 6 }));
+      await pageDots.waitFor();
+      await captureScreen(`paywall-${name}-${position}`);
+      await pageDots.tap();
+    }
+  }
+
+  await app.open();
+  await app.tap(t('settings:title'));
+  await capturePreviews('example');
+  await app.tap(t('close'));
+
+  await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 30));
+  await stockPantry(page, [{ name: t('pantry:staples.rice') }]);
+  await capturePreviews('own-data');
+  await app.tap(t('paywall:comparison.open'));
+  await captureScreen('paywall-comparison');
 });
 
 test('subscription', async ({ app, page, t, captureScreen }) => {
@@ -84,7 +109,7 @@ test('subscription', async ({ app, page, t, captureScreen }) => {
   await openScanPage(page);
   await expect(app.button(SUBSCRIBE_BUTTON)).toBeInViewport({ ratio: 1 });
   await captureScreen('paywall-scans');
-  await app.text(t('subscription:benefits.earlyAccess.title')).scrollIntoViewIfNeeded();
+  await app.button(t('paywall:comparison.open')).scrollIntoViewIfNeeded();
   await captureScreen('paywall-scrolled');
   await app.tap(t('close'));
   await page

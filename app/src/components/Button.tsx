@@ -5,6 +5,7 @@ import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
+import { Tag } from './Tag';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -25,6 +26,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** 52 high when large; the others are 44 and differ in their text and padding. */
   size?: keyof typeof LABEL_VARIANTS;
   icon?: LucideIcon;
+  /** A gold tag after the label, such as "Pro". */
+  badge?: string;
   busy?: boolean;
 }
 
@@ -33,6 +36,7 @@ export function Button({
   variant = 'primary',
   size = variant === 'text' ? 'medium' : 'large',
   icon,
+  badge,
   busy,
   disabled,
   style,
@@ -43,7 +47,7 @@ export function Button({
   const iconSize = size === 'large' ? 20 : 18;
   return (
     <Touchable
-      aria-label={props.accessibilityLabel ?? label}
+      aria-label={props.accessibilityLabel ?? (badge ? `${label}, ${badge}` : label)}
       aria-busy={busy}
       disabled={disabled || busy}
       {...props}
@@ -60,6 +64,7 @@ export function Button({
       >
         {joinUnits(label)}
       </Text>
+      {!!badge && <Tag tone="gold" label={badge} />}
     </Touchable>
   );
 }

@@ -15,14 +15,7 @@ import type { FastDraft } from '@/features/fasting';
 export type ScanTarget = { date: Day; slot: Slot; time?: ClockTime; text?: string };
 
 export type PaywallReason =
-  | 'scans'
-  | 'coach'
-  | 'weeklyReview'
-  | 'ideas'
-  | 'aiNotifications'
-  | 'suggestedTarget'
-  | 'earlyAccess'
-  | 'settings';
+  'scans' | 'coach' | 'weeklyReview' | 'ideas' | 'aiNotifications' | 'earlyAccess' | 'settings';
 
 /** What each page that is opened with `useRequestResult` returns. */
 export type RouteResults = {

@@ -5,25 +5,39 @@ import { APP_ID } from '@mesura/core/subscription/plans';
 import { Platform } from 'react-native';
 import {
   appStoreProduct,
+  buildFreePhase,
   buildPlayProduct,
   buildPurchase,
 } from '../../../phone/src/billing/billing.fixtures';
 import { createEventSource } from './eventSource';
 
 const YEAR_MS = 365 * DAY_MS;
+const TRIAL_MS = 7 * DAY_MS;
 const isIos = Platform.OS === 'ios';
-const product = isIos ? appStoreProduct : buildPlayProduct();
 
 const { emit, addListener, removeAllListeners } = createEventSource();
 let purchases;
 let unfinishedTokens: Set<string>;
 let paymentSheet;
+let hasTrial: boolean;
 
 beforeEach(() => {
   purchases = [];
   unfinishedTokens = new Set();
   paymentSheet = undefined;
+  hasTrial = false;
 });
+
+export function offerTrial() {
+  hasTrial = true;
+}
+
+const computeExpiry = () => Date.now() + (hasTrial ? TRIAL_MS : YEAR_MS);
+
+function buildProduct() {
+  if (isIos) return appStoreProduct;
+  return hasTrial ? buildPlayProduct(buildFreePhase('P1W')) : buildPlayProduct();
+}
 
 async function chargeAppStore({ appStore }, { request: { apple } }) {
   const signedFields = { environment: 'Production', signedDate: Date.now() };
@@ -35,7 +49,8 @@ async function chargeAppStore({ appStore }, { request: { apple } }) {
     productId: apple.sku,
     appAccountToken: apple.appAccountToken,
     purchaseDate: Date.now(),
-    expiresDate: Date.now() + YEAR_MS,
+    expiresDate: computeExpiry(),
+    ...(hasTrial && { offerDiscountType: 'FREE_TRIAL' }),
   };
   const signedTransactionInfo = await appStore.signPayload(transaction);
   const signedRenewalInfo = await appStore.signPayload({ ...signedFields, autoRenewStatus: 1 });
@@ -57,7 +72,8 @@ function chargeGooglePlay({ googlePlay }, { skus: [productId], obfuscatedAccount
     lineItems: [
       {
         productId,
-        expiryTime: new Date(Date.now() + YEAR_MS).toISOString(),
+        expiryTime: new Date(computeExpiry()).toISOString(),
+        ...(hasTrial && { offerPhase: { freeTrial: {} } }),
         latestSuccessfulOrderId: 'GPA.1',
       },
     ],
@@ -92,8 +108,8 @@ export async function confirmPayment(backend) {
 expo.modules.ExpoIap = {
   addListener,
   initConnection: async () => true,
-  fetchProducts: async () => [product],
-  isEligibleForIntroOfferIOS: async () => false,
+  fetchProducts: async () => [buildProduct()],
+  isEligibleForIntroOfferIOS: async () => hasTrial,
   requestPurchase: (request) => new Promise((resolve) => (paymentSheet = { request, resolve })),
   hasActiveSubscriptions: async () => purchases.length > 0,
   getAvailableItems: async () =>

@@ -1,9 +1,12 @@
 // Microsoft's Fluent Emoji (MIT), by Unicode code point. Only the files listed here are bundled.
+export { default as bell } from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 export { default as camera } from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 export { default as fire } from '@lobehub/fluent-emoji-3d/assets/1f525.webp';
 export { default as hourglass } from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
 export { default as partyPopper } from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 export { default as scale } from '@lobehub/fluent-emoji-3d/assets/2696-fe0f.webp';
+export { default as sparkles } from '@lobehub/fluent-emoji-3d/assets/2728.webp';
+export { default as speechBalloon } from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 export { default as target } from '@lobehub/fluent-emoji-3d/assets/1f3af.webp';
 
 // Foods

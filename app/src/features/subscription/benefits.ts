@@ -9,9 +9,9 @@ import Target from 'lucide-react-native/icons/target';
 export const benefits = [
   { id: 'scans', icon: Camera, tone: 'green' },
   { id: 'coach', icon: MessageCircle, tone: 'protein' },
-  { id: 'weeklyReview', icon: CalendarCheck, tone: 'protein' },
+  { id: 'coachHistory', icon: CalendarCheck, tone: 'protein' },
+  { id: 'checkIn', icon: Target, tone: 'green' },
   { id: 'ideas', icon: ChefHat, tone: 'fat' },
   { id: 'aiNotifications', icon: BellRing, tone: 'fat' },
-  { id: 'suggestedTarget', icon: Target, tone: 'green' },
   { id: 'earlyAccess', icon: FlaskConical, tone: 'carbs' },
 ] as const;

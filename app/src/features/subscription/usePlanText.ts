@@ -20,22 +20,18 @@ export function usePlanText() {
 
   return function describePlan({ id, displayPrice, trial, introductoryPrice }: Plan) {
     const rate = t(`plans.${id}.rate`, { price: displayPrice });
-    const duration = trial && formatDuration(trial);
-    const trialLabel = duration && t('plans.trial', { duration });
     const introductoryLabel = introductoryPrice && describeIntroductoryPrice(introductoryPrice);
-    const offerLabel = [trialLabel, introductoryLabel]
-      .filter(Boolean)
-      .join(t('plans.offerSeparator'));
+    const firstPayment = introductoryPrice?.displayPrice ?? rate;
+    const renewalTerms = t(`plans.${id}.renewalTerms`, { store });
     return {
       rate,
-      /** The trial and the introductory price. Empty if the plan has neither. */
-      offerLabel,
-      terms: offerLabel
-        ? t('plans.offerTerms', { offer: offerLabel, rate, store })
-        : t('plans.renewalTerms', { rate, store }),
-      buttonLabel: duration
-        ? t('plans.startTrial', { duration })
-        : t('plans.subscribe', { rate: introductoryPrice?.displayPrice ?? rate }),
+      introductoryLabel,
+      terms: introductoryLabel
+        ? `${t('plans.introductoryTerms', { offer: introductoryLabel, rate })} ${renewalTerms}`
+        : renewalTerms,
+      buttonLabel: trial
+        ? t('plans.startTrial', { duration: formatDuration(trial), rate: firstPayment })
+        : t('plans.subscribe', { rate: firstPayment }),
     };
   };
 }

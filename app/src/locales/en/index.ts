@@ -11,6 +11,7 @@ import { health } from './health';
 import { help } from './help';
 import { onboarding } from './onboarding';
 import { pantry } from './pantry';
+import { paywall } from './paywall';
 import { progress } from './progress';
 import { reminders } from './reminders';
 import { review } from './review';
@@ -32,6 +33,7 @@ export const en = {
   scan,
   review,
   subscription,
+  paywall,
   account,
   backup,
   fasting,

@@ -5,64 +5,13 @@ export const subscription = {
   unlimited: 'Unlimited',
   stores: { app_store: 'the App\u00a0Store', google_play: 'Google Play' },
   resetTime: { midnight: 'at midnight', exact: 'on {{day}} at {{time}}' },
-  reasons: {
-    scans: {
-      title: "You've used today's\u00a0{{scans}}\u00a0scans",
-      message: 'Go unlimited now, or get {{scans}} more {{resetTime}}.',
-    },
-    coach: {
-      title: "You've used today's\u00a0{{coach}}\u00a0messages",
-      message: 'Keep talking now, or get {{coach}} more {{resetTime}}.',
-    },
-    weeklyReview: {
-      title: 'Your week, reviewed',
-      message: 'With Pro, your coach sees 14 days, not just today.',
-    },
-    ideas: {
-      title: 'Meals from what you have',
-      message: 'Three pantry ideas that fit your macros.',
-    },
-    aiNotifications: {
-      title: 'Nudges that know your day',
-      message: 'Up to two a day, written from what you log.',
-    },
-    suggestedTarget: {
-      title: 'A target that fits you',
-      message: 'Based on your intake and weight trend.',
-    },
-    earlyAccess: {
-      title: 'Try new features first',
-      message: 'Out now: log a meal by describing it.',
-    },
-    settings: {
-      title: 'Get more from every meal',
-      message: 'Unlimited scans and a coach that knows you.',
-    },
-  },
-  remainingTitles: {
-    scans_one: '{{count}} scan left today',
-    scans_other: '{{count}} scans left today',
-    coach_one: '{{count}} message left today',
-    coach_other: '{{count}} messages left today',
-  },
-  comparison: {
-    heading: 'What you get',
-    perDay: '{{limit}} a day',
-    advancedCoach: 'Weekly coach review',
-    included: 'Included',
-    excluded: 'Not included',
-    rowLabel: '{{benefit}}. Free: {{free}}. Pro: {{pro}}.',
-  },
   benefits: {
     scans: { title: 'Photo scans', detail: 'As many as you like' },
     coach: { title: 'Coach messages', detail: 'Up to {{limit}} a day' },
-    weeklyReview: { title: 'Weekly review', detail: 'Your coach sees your last 14 days' },
+    coachHistory: { title: 'A coach that sees 14 days', detail: 'Not just today' },
+    checkIn: { title: 'Weekly check-in', detail: 'What you burn, and your new target' },
     ideas: { title: 'Meal ideas from pantry', detail: 'Fitted to the macros you have left' },
     aiNotifications: { title: 'Adaptive AI notifications', detail: 'Turn them on in Settings' },
-    suggestedTarget: {
-      title: 'Suggested calorie target',
-      detail: 'From your intake and weight trend',
-    },
     earlyAccess: { title: 'Early access to features', detail: 'Now: describe a meal in words' },
   },
   plans: {
@@ -71,28 +20,23 @@ export const subscription = {
     saving: 'Save {{percent}}',
     current: 'Current plan',
     next: 'Next plan',
-    trial: '{{duration}} free',
     introductoryPrice_one: '{{price}} for {{duration}}',
     introductoryPrice_other: '{{count}} payments of {{price}} over {{duration}}',
-    offerSeparator: ', then ',
-    startTrial: 'Try {{duration}} free',
+    introductoryTerms: '{{offer}}, then {{rate}}.',
+    startTrial: '{{duration}} free, then {{rate}}',
     yearly: {
       name: 'Yearly',
-      billing: 'billed yearly',
-      equivalent: '{{amount}} a month',
+      period: 'a year',
+      renewalTerms: 'Renews yearly until you cancel in {{store}}.',
       rate: '{{price}} a year',
     },
     monthly: {
       name: 'Monthly',
-      billing: 'billed monthly',
-      equivalent: '{{amount}} a year',
+      period: 'a month',
+      renewalTerms: 'Renews monthly until you cancel in {{store}}.',
       rate: '{{price}} a month',
     },
     subscribe: 'Subscribe for {{rate}}',
-    renewalTerms:
-      'Renews automatically at {{rate}} unless you cancel in {{store}} at least 24 hours before.',
-    offerTerms:
-      '{{offer}}, then {{rate}}. Renews automatically unless you cancel in {{store}} at least 24 hours before.',
   },
   durations: {
     day_one: '{{count}} day',
@@ -201,11 +145,6 @@ export const subscription = {
       "This subscription is used by another Mesura account. That account will lose Pro, and we'll let it know.",
     confirm: 'Move Pro here',
     cancel: 'Leave it there',
-  },
-  welcome: {
-    title: 'Welcome to Pro',
-    restoredTitle: 'Welcome back to Pro',
-    message: "Everything's unlocked and ready.",
   },
   statuses: {
     trial: 'Free trial until {{date}}',

@@ -7,64 +7,13 @@ export const subscription: typeof english = {
   unlimited: 'Sin límite',
   stores: { app_store: 'App\u00a0Store', google_play: 'Google Play' },
   resetTime: { midnight: 'a medianoche', exact: 'el {{day}} a las {{time}}' },
-  reasons: {
-    scans: {
-      title: 'Ya usaste tus {{scans}}\u00a0escaneos\u00a0de\u00a0hoy',
-      message: 'Sigue sin límite o recibe {{scans}} más {{resetTime}}.',
-    },
-    coach: {
-      title: 'Ya usaste tus {{coach}}\u00a0mensajes\u00a0de\u00a0hoy',
-      message: 'Sigue ahora o recibe {{coach}} más {{resetTime}}.',
-    },
-    weeklyReview: {
-      title: 'Tu semana, a fondo',
-      message: 'Con Pro, tu coach ve 14 días, no solo el de hoy.',
-    },
-    ideas: {
-      title: 'Cocina con lo que tienes',
-      message: 'Tres ideas con tu despensa y tus macros.',
-    },
-    aiNotifications: {
-      title: 'Avisos que conocen tu día',
-      message: 'Hasta dos al día, según lo que registras.',
-    },
-    suggestedTarget: {
-      title: 'Un objetivo a tu medida',
-      message: 'Calculado con lo que comes y tu peso.',
-    },
-    earlyAccess: {
-      title: 'Estrena las novedades',
-      message: 'Ya disponible: describe una comida, sin foto.',
-    },
-    settings: {
-      title: 'Saca más de cada comida',
-      message: 'Escaneos sin límite y un coach que te conoce.',
-    },
-  },
-  remainingTitles: {
-    scans_one: 'Te queda {{count}} escaneo hoy',
-    scans_other: 'Te quedan {{count}} escaneos hoy',
-    coach_one: 'Te queda {{count}} mensaje hoy',
-    coach_other: 'Te quedan {{count}} mensajes hoy',
-  },
-  comparison: {
-    heading: 'Qué incluye',
-    perDay: '{{limit}} al día',
-    advancedCoach: 'Repaso semanal del coach',
-    included: 'Incluido',
-    excluded: 'No incluido',
-    rowLabel: '{{benefit}}. Gratis: {{free}}. Pro: {{pro}}.',
-  },
   benefits: {
     scans: { title: 'Escaneos de fotos', detail: 'Todos los que quieras' },
     coach: { title: 'Mensajes al coach', detail: 'Hasta {{limit}} al día' },
-    weeklyReview: { title: 'Repaso semanal', detail: 'Tu coach ve tus últimos 14 días' },
+    coachHistory: { title: 'Un coach que ve 14 días', detail: 'No solo el de hoy' },
+    checkIn: { title: 'Balance semanal', detail: 'Lo que gastas y tu nuevo objetivo' },
     ideas: { title: 'Ideas con tu despensa', detail: 'Según los macros que te quedan' },
     aiNotifications: { title: 'Notificaciones con IA', detail: 'Actívalas en Ajustes' },
-    suggestedTarget: {
-      title: 'Objetivo calórico sugerido',
-      detail: 'Según lo que comes y tu peso',
-    },
     earlyAccess: { title: 'Acceso anticipado', detail: 'Ahora: describe tu comida' },
   },
   plans: {
@@ -73,28 +22,23 @@ export const subscription: typeof english = {
     saving: 'Ahorra un {{percent}}',
     current: 'Plan actual',
     next: 'Próximo plan',
-    trial: '{{duration}} gratis',
     introductoryPrice_one: '{{price}} por {{duration}}',
     introductoryPrice_other: '{{count}} pagos de {{price}} en {{duration}}',
-    offerSeparator: ', luego ',
-    startTrial: 'Probar {{duration}} gratis',
+    introductoryTerms: '{{offer}}, luego {{rate}}.',
+    startTrial: '{{duration}} gratis, luego {{rate}}',
     yearly: {
       name: 'Anual',
-      billing: 'cada año',
-      equivalent: '{{amount}} al mes',
+      period: 'al año',
+      renewalTerms: 'Se renueva cada año hasta que canceles en {{store}}.',
       rate: '{{price}} al año',
     },
     monthly: {
       name: 'Mensual',
-      billing: 'cada mes',
-      equivalent: '{{amount}} al año',
+      period: 'al mes',
+      renewalTerms: 'Se renueva cada mes hasta que canceles en {{store}}.',
       rate: '{{price}} al mes',
     },
     subscribe: 'Suscribirme: {{rate}}',
-    renewalTerms:
-      'Se renueva automáticamente por {{rate}} si no cancelas en {{store}} al menos 24 horas antes.',
-    offerTerms:
-      '{{offer}}, luego {{rate}}. Renovación automática si no cancelas en {{store}} al menos 24 horas antes.',
   },
   durations: {
     day_one: '{{count}} día',
@@ -204,11 +148,6 @@ export const subscription: typeof english = {
       'Otra cuenta de Mesura usa esta suscripción. Esa cuenta perderá Pro y se lo avisaremos.',
     confirm: 'Pasar Pro aquí',
     cancel: 'Dejarlo donde está',
-  },
-  welcome: {
-    title: 'Ya eres Pro',
-    restoredTitle: 'Vuelves a ser Pro',
-    message: 'Todo está desbloqueado y listo.',
   },
   statuses: {
     trial: 'Prueba gratis hasta el {{date}}',

@@ -5,8 +5,9 @@ import { WelcomeToPro } from './components/WelcomeToPro';
 import { usePaywallState } from './hooks/usePaywallState';
 
 export function PaywallPage({ route }: PageProps<'Paywall'>) {
+  const { reason } = route.params;
   const paywall = usePaywallState();
   const isPro = useIsPro();
-  if (isPro) return <WelcomeToPro wasRestored={paywall.wasRestored} />;
-  return <Offer reason={route.params.reason} paywall={paywall} />;
+  if (isPro) return <WelcomeToPro reason={reason} wasRestored={paywall.wasRestored} />;
+  return <Offer reason={reason} paywall={paywall} />;
 }

@@ -1,17 +1,10 @@
-import {
-  computeMonthlyCost,
-  computeYearlyCost,
-  formatAmount,
-  type Plan,
-} from '@mesura/core/subscription/pricing';
+import { computeMonthlyCost, formatAmount, type Plan } from '@mesura/core/subscription/pricing';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
-import { RadioMark } from '@/components/RadioMark';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space, type TextVariant } from '@/styles/tokens';
 import { useEntitlement } from '../hooks';
@@ -34,32 +27,22 @@ export function PlanCard(props: PlanCardProps) {
   const styles = useStyles();
   const describePlan = usePlanText();
   const isNextPlan = useEntitlement()?.nextPlan === plan.id;
-  const { offerLabel } = describePlan(plan);
-  const equivalentCost = plan.id === 'yearly' ? computeMonthlyCost(plan) : computeYearlyCost(plan);
-  const amount = formatAmount(plan, equivalentCost);
+  const { introductoryLabel } = describePlan(plan);
+  const monthlyCost = plan.id === 'yearly' && formatAmount(plan, computeMonthlyCost(plan));
 
   const content = (
     <>
-      <View style={styles.titleRow}>
-        <Text weight="semibold" style={layout.shrink}>
-          {t(`plans.${plan.id}.name`)}
-        </Text>
-        {!isCurrent && <RadioMark selected={isSelected} />}
-      </View>
+      <Text weight="semibold">{t(`plans.${plan.id}.name`)}</Text>
       <Text variant={priceVariant} color={isCurrent ? 'secondary' : 'text'}>
         {plan.displayPrice}
       </Text>
-      <Text variant="secondary" weight="medium">
-        {t(`plans.${plan.id}.billing`)}
+      <Text variant="caption" color="secondary">
+        {t(`plans.${plan.id}.period`)}
+        {!!monthlyCost && ` · ${t('plans.monthly.rate', { price: monthlyCost })}`}
       </Text>
-      {!!amount && (
-        <Text variant="caption" color="secondary">
-          {t(`plans.${plan.id}.equivalent`, { amount })}
-        </Text>
-      )}
-      {!!offerLabel && (
+      {!!introductoryLabel && (
         <Text variant="caption" weight="semibold" color="green">
-          {offerLabel}
+          {introductoryLabel}
         </Text>
       )}
       <View style={styles.tagAnchor}>
@@ -77,7 +60,7 @@ export function PlanCard(props: PlanCardProps) {
   // A disabled Touchable would fade the price that the user is comparing against.
   if (isCurrent) {
     return (
-      <View accessible style={[styles.card, style]}>
+      <View accessible style={[styles.card, styles.current, style]}>
         {content}
       </View>
     );
@@ -101,22 +84,23 @@ export function PlanCardSkeleton({ style }: { style: ViewStyle }) {
       <View style={[styles.skeletonLine, { width: '40%' }]} />
       <View style={[styles.skeletonLine, { width: '65%', height: 26 }]} />
       <View style={[styles.skeletonLine, { width: '75%' }]} />
-      <View style={[styles.skeletonLine, { width: '90%' }]} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, shadows }) => ({
   card: {
-    padding: space.md,
-    paddingTop: 14,
+    paddingTop: space.md,
+    paddingBottom: 10,
+    paddingHorizontal: 14,
     borderWidth: 2,
     borderRadius: radius.card,
-    borderColor: colors.line,
+    borderColor: colors.card,
     backgroundColor: colors.card,
+    boxShadow: shadows.card,
   },
+  current: { borderColor: colors.line },
   selected: { borderColor: colors.primary },
-  titleRow: { ...layout.spread, minHeight: 22 },
   // Anchored by its bottom edge, so large text grows away from the plan's name.
   tagAnchor: {
     position: 'absolute',
@@ -125,6 +109,6 @@ const useStyles = makeStyles(({ colors }) => ({
     height: 40,
     justifyContent: 'flex-end',
   },
-  skeleton: { minHeight: 120, justifyContent: 'space-around' },
+  skeleton: { minHeight: 96, justifyContent: 'space-around' },
   skeletonLine: { height: 12, borderRadius: space.sm, backgroundColor: colors.track },
 }));

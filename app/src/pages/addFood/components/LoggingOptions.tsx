@@ -3,15 +3,14 @@ import Camera from 'lucide-react-native/icons/camera';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
 import { useStartScan } from '@/features/scan/useStartScan';
-import { useAllowance, useEarlyAccess } from '@/features/subscription/hooks';
+import { useAllowance } from '@/features/subscription/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
+import { DescribeButton } from './DescribeButton';
 import { OptionTile } from './OptionTile';
 
 interface LoggingOptionsProps {
@@ -25,7 +24,6 @@ export function LoggingOptions({ placement, keepsSheet }: LoggingOptionsProps) {
   const navigation = useNavigator();
   const startScan = useStartScan({ replace: !keepsSheet });
   const { left, limit } = useAllowance().scans;
-  const hasEarlyAccess = useEarlyAccess();
 
   function openPage(name: 'ScanBarcode' | 'Search' | 'ManualEntry') {
     if (keepsSheet) navigation.navigate(name, placement);
@@ -66,15 +64,7 @@ export function LoggingOptions({ placement, keepsSheet }: LoggingOptionsProps) {
           onPress={() => openPage('ManualEntry')}
         />
       </View>
-      {hasEarlyAccess && (
-        <Button
-          label={t('options.describe')}
-          icon={Sparkles}
-          variant="tint"
-          size="medium"
-          onPress={() => startScan(placement, 'DescribeMeal')}
-        />
-      )}
+      <DescribeButton onPress={() => startScan(placement, 'DescribeMeal')} />
     </View>
   );
 }

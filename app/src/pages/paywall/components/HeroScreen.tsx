@@ -15,9 +15,7 @@ import { makeStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 
 interface HeroScreenProps {
-  emblem: ReactNode;
-  title: string;
-  message: string;
+  hero: ReactNode;
   /** Opposite the close button. */
   headerAction?: ReactNode;
   /** Pinned, so the main button is always in view. */
@@ -25,15 +23,8 @@ interface HeroScreenProps {
   children: ReactNode;
 }
 
-/** A page under a forest hero, which takes any spare height. A title bar fades in on scroll. */
-export function HeroScreen({
-  emblem,
-  title,
-  message,
-  headerAction,
-  footer,
-  children,
-}: HeroScreenProps) {
+/** A page under a forest hero, which takes any spare height. The header turns opaque on scroll. */
+export function HeroScreen({ hero, headerAction, footer, children }: HeroScreenProps) {
   const { t } = useTranslation(['subscription', 'common']);
   const navigation = useNavigation();
   const styles = useStyles();
@@ -44,8 +35,8 @@ export function HeroScreen({
     [{ nativeEvent: { contentOffset: { y: scrollY } } }],
     nativeDriver,
   );
-  const titleBarOpacity = scrollY.interpolate({
-    inputRange: [space.sm, size.touch],
+  const backdropOpacity = scrollY.interpolate({
+    inputRange: [0, space.md],
     outputRange: [0, 1],
     extrapolate: 'clamp',
   });
@@ -54,21 +45,21 @@ export function HeroScreen({
     <View style={styles.page} onAccessibilityEscape={navigation.goBack}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.header, layout.passThrough, { paddingTop: topInset + space.xs }]}>
-        <Animated.View
-          aria-hidden
-          style={[styles.titleBar, { paddingTop: topInset, opacity: titleBarOpacity }]}
-        >
-          <Text variant="heading" color="white">
+        <Animated.View style={[styles.backdrop, { opacity: backdropOpacity }]} />
+        <View style={styles.headerStart}>
+          <IconButton
+            icon={X}
+            variant="glass"
+            label={t('common:close')}
+            onPress={navigation.goBack}
+          />
+        </View>
+        <LimitedFontScale>
+          <Text variant="caption" weight="bold" color="gold" style={styles.eyebrow}>
             {t('productName')}
           </Text>
-        </Animated.View>
-        <IconButton
-          icon={X}
-          variant="glass"
-          label={t('common:close')}
-          onPress={navigation.goBack}
-        />
-        <LimitedFontScale>{headerAction}</LimitedFontScale>
+          <View style={headerAction ? styles.headerEnd : layout.fill}>{headerAction}</View>
+        </LimitedFontScale>
       </View>
 
       <Animated.ScrollView
@@ -79,18 +70,7 @@ export function HeroScreen({
         style={layout.fill}
         contentContainerStyle={styles.scrollContent}
       >
-        <Hero style={[styles.hero, { paddingTop: topInset + space.sm }]}>
-          {emblem}
-          <Text variant="tag" color="gold" style={styles.eyebrow}>
-            {t('productName')}
-          </Text>
-          <Text role="heading" variant="title" color="white" align="center">
-            {title}
-          </Text>
-          <Text variant="secondary" color="onForest" align="center">
-            {message}
-          </Text>
-        </Hero>
+        <Hero style={[styles.hero, { paddingTop: topInset + size.touch + space.sm }]}>{hero}</Hero>
         <View style={styles.content}>{children}</View>
       </Animated.ScrollView>
 
@@ -109,26 +89,26 @@ const useStyles = makeStyles(({ colors }) => ({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingBottom: space.xs,
   },
-  titleBar: {
+  headerStart: { flex: 1, minWidth: size.touch, alignItems: 'flex-start' },
+  headerEnd: { flex: 1, minWidth: 96, alignItems: 'flex-end' },
+  backdrop: {
     ...layout.cover,
-    ...layout.centre,
     ...layout.untouchable,
     backgroundColor: colors.forestDeep,
   },
   scrollContent: { flexGrow: 1 },
   hero: {
-    ...layout.centre,
     flexGrow: 1,
-    gap: space.xs,
+    padding: 0,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  eyebrow: { marginTop: space.sm, letterSpacing: 1.6, textTransform: 'uppercase' },
-  content: { gap: space.md, paddingVertical: space.md, paddingHorizontal: space.gutter },
+  eyebrow: { letterSpacing: 1.6, textTransform: 'uppercase' },
+  content: { gap: space.sm, paddingVertical: 10, paddingHorizontal: space.gutter },
 }));

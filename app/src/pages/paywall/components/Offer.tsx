@@ -1,42 +1,55 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
-import { benefits } from '@/features/subscription/benefits';
 import { PlanPicker } from '@/features/subscription/components/PlanPicker';
 import { NoticeCard } from '@/features/subscription/components/SubscriptionNotice';
 import type { PaywallReason } from '@/navigation/params';
 import { makeStyles } from '@/styles/theme';
-import { isMeter, useHeadline } from '../hooks/useHeadline';
 import type { PaywallState } from '../hooks/usePaywallState';
-import { ComparisonTable } from './ComparisonTable';
-import { IconEmblem, UsageEmblem } from './Emblem';
+import { listPreviewIds } from '../previews';
+import { BenefitGrid } from './BenefitGrid';
+import { ComparisonSheet } from './ComparisonSheet';
 import { HeroScreen } from './HeroScreen';
 import { OfferFooter } from './OfferFooter';
+import { PreviewPager } from './PreviewPager';
 
 /** The safe-area height that shows the whole offer without scrolling, at the default font size. */
-const FULL_LAYOUT_HEIGHT = 730;
+const FULL_LAYOUT_HEIGHT = 750;
+const GRID_BENEFIT_COUNT = 4;
 const COACH_REASONS: PaywallReason[] = ['coach', 'weeklyReview'];
 
-function ReasonEmblem({ reason }: { reason: PaywallReason }) {
-  const icon = benefits.find(({ id }) => id === reason)?.icon ?? Sparkles;
-  return isMeter(reason) ? <UsageEmblem meter={reason} icon={icon} /> : <IconEmblem icon={icon} />;
-}
-
 export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: PaywallState }) {
+  const { t } = useTranslation('paywall');
   const styles = useStyles();
-  const headline = useHeadline(reason);
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const [isComparing, setIsComparing] = useState(false);
   const { banner, blocker, plans, selectedPlan, selectPlan } = paywall;
+  const previewIds = listPreviewIds(reason);
   const isShortScreen = (height - insets.top - insets.bottom) / fontScale < FULL_LAYOUT_HEIGHT;
-  // When the content overflows, the prices come before the table so that they stay in view.
-  const isCompact = isShortScreen || banner !== undefined;
+  // When the content overflows, the benefits go last so that the prices or the notice stay in view.
+  const isCompact = isShortScreen || banner !== undefined || blocker !== undefined;
+
+  const benefits = (
+    <Card padding={14} style={styles.benefits}>
+      <BenefitGrid ids={previewIds.slice(1, 1 + GRID_BENEFIT_COUNT)} />
+      <Button
+        variant="text"
+        size="small"
+        label={t('comparison.open')}
+        onPress={() => setIsComparing(true)}
+        style={styles.compareButton}
+      />
+    </Card>
+  );
 
   return (
     <HeroScreen
-      emblem={<ReasonEmblem reason={reason} />}
-      {...headline}
+      hero={<PreviewPager previewIds={previewIds} />}
       headerAction={
         COACH_REASONS.includes(reason) && (
           <GetHelpLink isCompact variant="glass" style={styles.helpLink} />
@@ -44,17 +57,21 @@ export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: Pay
       }
       footer={<OfferFooter paywall={paywall} />}
     >
-      {!isCompact && <ComparisonTable reason={reason} />}
+      {!isCompact && benefits}
       {blocker ? (
         <NoticeCard name={blocker} />
       ) : (
         <PlanPicker plans={plans} selectedId={selectedPlan?.id} onSelect={selectPlan} />
       )}
-      {isCompact && <ComparisonTable reason={reason} />}
+      {isCompact && benefits}
+      <ComparisonSheet visible={isComparing} onClose={() => setIsComparing(false)} />
     </HeroScreen>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   helpLink: { backgroundColor: colors.forestDeep },
+  // The button's touch target provides the spacing around its label.
+  benefits: { paddingTop: 12, paddingBottom: 0 },
+  compareButton: { marginTop: -4 },
 }));

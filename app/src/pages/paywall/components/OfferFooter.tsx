@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@mesura/core/days';
+import { computeFirstChargeAt, type Duration } from '@mesura/core/subscription/pricing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -5,10 +7,24 @@ import { LimitedFontScale, Text } from '@/components/Text';
 import { LegalLinks } from '@/features/subscription/components/LegalLinks';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { usePlanText } from '@/features/subscription/usePlanText';
+import { useNow } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { useMainButton } from '../hooks/useMainButton';
 import type { PaywallState } from '../hooks/usePaywallState';
+import { useTrialDates } from '../hooks/useTrialDates';
+
+/** Promises the reminder only if it can be delivered. */
+function FirstChargeText({ trial }: { trial: Duration }) {
+  const { t } = useTranslation('paywall');
+  const firstChargeAt = computeFirstChargeAt(trial, useNow(MINUTE_MS));
+  const { chargeDate, reminderDate, permission } = useTrialDates(firstChargeAt);
+  const text =
+    reminderDate && permission === 'granted'
+      ? t('firstChargeWithReminder', { chargeDate, reminderDate })
+      : t('firstCharge', { chargeDate });
+  return `${text}\n`;
+}
 
 export function OfferFooter({ paywall }: { paywall: PaywallState }) {
   const { t } = useTranslation('subscription');
@@ -30,6 +46,7 @@ export function OfferFooter({ paywall }: { paywall: PaywallState }) {
             maxFontSizeMultiplier={1.4}
             style={styles.terms}
           >
+            {selectedPlan?.trial && <FirstChargeText trial={selectedPlan.trial} />}
             {selectedPlan && describePlan(selectedPlan).terms}
           </Text>
         )}

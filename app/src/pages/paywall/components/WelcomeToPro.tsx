@@ -1,22 +1,36 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { ListGroup } from '@/components/ListGroup';
+import { Picture } from '@/components/Picture';
 import { logError } from '@/errors/logError';
-import { BenefitList } from '@/features/subscription/components/BenefitList';
 import { useMembership } from '@/features/subscription/useMembership';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { PaywallReason } from '@/navigation/params';
 import { useNavigator } from '@/navigation/useNavigator';
-import { IconEmblem } from './Emblem';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import { BenefitGrid } from './BenefitGrid';
+import { Headline } from './Headline';
 import { HeroScreen } from './HeroScreen';
+import { SetupList } from './SetupList';
 
-export function WelcomeToPro({ wasRestored }: { wasRestored: boolean }) {
-  const { t } = useTranslation(['subscription', 'common']);
+export function WelcomeToPro({
+  reason,
+  wasRestored,
+}: {
+  reason: PaywallReason;
+  wasRestored: boolean;
+}) {
+  const { t } = useTranslation(['paywall', 'subscription', 'common']);
   const navigation = useNavigator();
   const membership = useMembership();
   const title = t(wasRestored ? 'welcome.restoredTitle' : 'welcome.title');
+  const message = membership
+    ? `${t(`subscription:plans.${membership.plan}.name`)} · ${membership.statusText}`
+    : '';
   useAnnouncement(title);
   useEffect(() => {
     notificationAsync(NotificationFeedbackType.Success).catch((error) =>
@@ -26,17 +40,31 @@ export function WelcomeToPro({ wasRestored }: { wasRestored: boolean }) {
 
   return (
     <HeroScreen
-      emblem={<IconEmblem icon={Check} />}
-      title={title}
-      message={t('welcome.message')}
+      hero={
+        <View style={styles.hero}>
+          <Picture name="partyPopper" size={64} />
+          <Headline title={title} message={message} />
+        </View>
+      }
       footer={<Button label={t('common:continue')} onPress={navigation.goBack} />}
     >
-      <BenefitList />
-      {membership && (
-        <Text variant="caption" color="secondary" align="center">
-          {`${t(`plans.${membership.plan}.name`)} · ${membership.statusText}`}
-        </Text>
-      )}
+      <SetupList reason={reason} />
+      <ListGroup title={t('welcome.unlocked')}>
+        <View style={styles.benefits}>
+          <BenefitGrid ids={['scans', 'coach', 'checkIn', 'ideas']} />
+        </View>
+      </ListGroup>
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: {
+    ...layout.centre,
+    flexGrow: 1,
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xxl,
+  },
+  benefits: { paddingVertical: 14 },
+});

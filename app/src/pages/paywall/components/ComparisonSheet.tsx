@@ -3,11 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { benefits } from '@/features/subscription/benefits';
-import type { PaywallReason } from '@/navigation/params';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
@@ -19,62 +18,62 @@ const CELL_TEXT = {
   adjustsFontSizeToFit: true,
 } as const;
 
-interface ComparisonRowProps {
-  benefit: string;
-  isHighlighted: boolean;
-  /** Without these, the benefit is absent from Free and present in Pro. */
-  free?: string;
-  pro?: string;
+/** A limit in words, or whether the plan includes the benefit. */
+type CellValue = string | boolean;
+
+function ComparisonCell({ value, color }: { value: CellValue; color: 'secondary' | 'green' }) {
+  if (value === false) return <Icon icon={Minus} size={16} color="outline" />;
+  if (value === true) return <Icon icon={Check} size={18} color={color} strokeWidth={2.5} />;
+  return (
+    <Text {...CELL_TEXT} weight="medium" color={color}>
+      {value}
+    </Text>
+  );
 }
 
-function ComparisonRow({ benefit, isHighlighted, free, pro }: ComparisonRowProps) {
-  const { t } = useTranslation('subscription');
+interface ComparisonRowProps {
+  benefit: string;
+  free?: CellValue;
+  pro?: CellValue;
+}
+
+function ComparisonRow({ benefit, free = false, pro = true }: ComparisonRowProps) {
+  const { t } = useTranslation('paywall');
   const styles = useStyles();
+  const describeValue = (value: CellValue) =>
+    typeof value === 'string' ? value : t(value ? 'comparison.included' : 'comparison.excluded');
   const label = t('comparison.rowLabel', {
     benefit,
-    free: free ?? t('comparison.excluded'),
-    pro: pro ?? t('comparison.included'),
+    free: describeValue(free),
+    pro: describeValue(pro),
   });
   return (
     <View accessible role="listitem" aria-label={label} style={[styles.row, styles.divider]}>
-      <Text variant="secondary" weight={isHighlighted ? 'bold' : 'medium'} style={styles.benefit}>
+      <Text variant="secondary" weight="medium" style={styles.benefit}>
         {benefit}
       </Text>
       <View style={styles.freeCell}>
-        {free ? (
-          <Text {...CELL_TEXT} color="secondary">
-            {free}
-          </Text>
-        ) : (
-          <Icon icon={Minus} size={16} color="outline" />
-        )}
+        <ComparisonCell value={free} color="secondary" />
       </View>
       <View style={styles.proCell}>
-        {pro ? (
-          <Text {...CELL_TEXT} weight="semibold" color="green">
-            {pro}
-          </Text>
-        ) : (
-          <Icon icon={Check} size={18} color="green" strokeWidth={2.5} />
-        )}
+        <ComparisonCell value={pro} color="green" />
       </View>
     </View>
   );
 }
 
-export function ComparisonTable({ reason }: { reason: PaywallReason }) {
-  const { t } = useTranslation(['subscription', 'common']);
+export function ComparisonSheet({ visible, onClose }: { visible: boolean; onClose: () => void }) {
+  const { t } = useTranslation(['paywall', 'subscription', 'common']);
   const styles = useStyles();
   const formatLimit = (limit: number) => t('comparison.perDay', { limit });
-  const rowOverrides: Partial<Record<PaywallReason, Partial<ComparisonRowProps>>> = {
-    scans: { free: formatLimit(FREE_DAILY.scans), pro: t('unlimited') },
+  const limitsByBenefit: Record<string, Partial<ComparisonRowProps>> = {
+    scans: { free: formatLimit(FREE_DAILY.scans), pro: t('subscription:unlimited') },
     coach: { free: formatLimit(FREE_DAILY.coach), pro: formatLimit(PRO_DAILY_COACH) },
-    weeklyReview: { benefit: t('comparison.advancedCoach') },
   };
   const headerText = { variant: 'secondary', weight: 'semibold', color: 'secondary' } as const;
 
   return (
-    <Card padding={6} style={styles.card}>
+    <Sheet visible={visible} onClose={onClose} title={t('comparison.title')}>
       <View>
         <View style={styles.proColumn} />
         <View aria-hidden style={styles.row}>
@@ -82,32 +81,34 @@ export function ComparisonTable({ reason }: { reason: PaywallReason }) {
             {t('comparison.heading')}
           </Text>
           <Text {...headerText} {...CELL_TEXT} style={styles.freeCell}>
-            {t('free')}
+            {t('subscription:free')}
           </Text>
           <Text {...headerText} {...CELL_TEXT} color="green" style={styles.proCell}>
             {t('common:pro')}
           </Text>
         </View>
         <View role="list" aria-label={t('comparison.heading')}>
+          <ComparisonRow benefit={t('comparison.basics')} free />
           {benefits.map(({ id }) => (
             <ComparisonRow
               key={id}
-              benefit={t(`benefits.${id}.title`)}
-              isHighlighted={id === reason}
-              {...rowOverrides[id]}
+              benefit={t(`subscription:benefits.${id}.title`)}
+              {...limitsByBenefit[id]}
             />
           ))}
         </View>
       </View>
-    </Card>
+      <Text variant="caption" color="secondary" align="center">
+        {t('subscription:details.dataIsKept')}
+      </Text>
+    </Sheet>
   );
 }
 
 const PRO_COLUMN_WIDTH = { width: '25%', minWidth: 76 } as const;
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { paddingLeft: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 32, paddingVertical: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 42, paddingVertical: space.xs },
   divider: { borderTopWidth: 1, borderColor: colors.track },
   benefit: { flex: 1 },
   freeCell: { width: '20%', minWidth: 56, alignItems: 'center' },
