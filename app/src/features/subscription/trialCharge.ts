@@ -1,8 +1,10 @@
 import type { TrialCharge } from '@mesura/core/reminders/plan';
 import type { Entitlement } from '@mesura/core/subscription/entitlement';
+import type { PlanId } from '@mesura/core/subscription/plans';
 import type { Settings } from '@/db/settings';
 
 interface SavedTrialCharge extends TrialCharge {
+  plan: PlanId;
   /** Null for a guest. */
   accountId: string | null;
 }
@@ -18,8 +20,8 @@ export function resolveTrialCharge(
   accountId: string | null,
 ): SavedTrialCharge | null {
   if (!entitlement || entitlement.transferred) return savedCharge;
-  const { firstChargeAt, store, until } = entitlement;
-  if (firstChargeAt) return { firstChargeAt, store, accountId };
+  const { firstChargeAt, plan, store, until } = entitlement;
+  if (firstChargeAt) return { firstChargeAt, plan, store, accountId };
   const isSameSubscription =
     savedCharge?.accountId === accountId || savedCharge?.firstChargeAt === until;
   return isSameSubscription ? null : savedCharge;

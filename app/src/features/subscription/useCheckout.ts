@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useSetting } from '@/db/settings';
 import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
+import { useEntitlement } from './hooks';
+import { defineTrialChargeSetting } from './trialCharge';
 
 export const useCheckoutState = () => useScreenStore(useRuntime().subscription.checkout.store);
 
@@ -20,13 +23,22 @@ export function usePlans() {
   return { plans: data, reload };
 }
 
+/** The plan to manage in this phone's store. A trial stays cancellable after sign-out. */
+export function useManageablePlan() {
+  const { services, settings } = useRuntime();
+  const entitlement = useEntitlement();
+  const trialCharge = useSetting(defineTrialChargeSetting(settings));
+  return [entitlement, trialCharge].find((purchase) => purchase?.store === services.billing.store)
+    ?.plan;
+}
+
 /** Opens the store's subscription settings, then refreshes the entitlement. */
 export function useManageInStore() {
   const { t } = useTranslation('subscription');
   const { services, subscription } = useRuntime();
+  const plan = useManageablePlan();
   return useAction(async () => {
-    const { entitlement } = subscription.store.getState();
-    if (entitlement) await services.billing.manage(entitlement.plan);
+    if (plan) await services.billing.manage(plan);
     await subscription.refresh();
   }, t('notices.storeUnreachable.title'));
 }

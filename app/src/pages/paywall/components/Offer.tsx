@@ -31,8 +31,10 @@ export function Offer({ reason, paywall }: { reason: PaywallReason; paywall: Pay
   const { banner, blocker, plans, selectedPlan, selectPlan } = paywall;
   const previewIds = listPreviewIds(reason);
   const isShortScreen = (height - insets.top - insets.bottom) / fontScale < FULL_LAYOUT_HEIGHT;
+  const hasIntroductoryPrice = plans?.some(({ introductoryPrice }) => introductoryPrice);
   // When the content overflows, the benefits go last so that the prices or the notice stay in view.
-  const isCompact = isShortScreen || banner !== undefined || blocker !== undefined;
+  const isCompact =
+    isShortScreen || hasIntroductoryPrice || banner !== undefined || blocker !== undefined;
 
   const benefits = (
     <Card padding={14} style={styles.benefits}>

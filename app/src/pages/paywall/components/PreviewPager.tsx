@@ -82,7 +82,7 @@ export function PreviewPager({ previewIds }: { previewIds: PreviewId[] }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   pager: { flexGrow: 1 },
-  page: { paddingHorizontal: space.gutter },
+  page: { flexGrow: 1, paddingHorizontal: space.gutter },
   // The touch target overlaps the card above, which has no controls.
   dots: {
     ...layout.row,

@@ -10,9 +10,14 @@ import { Spinner } from '@/components/Spinner';
 import { showToast } from '@/components/Toast';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { useIsPro } from '@/features/subscription/hooks';
-import { useCheckoutState, useManageInStore } from '@/features/subscription/useCheckout';
+import {
+  useCheckoutState,
+  useManageablePlan,
+  useManageInStore,
+} from '@/features/subscription/useCheckout';
 import { useCheckoutActions } from '@/features/subscription/useCheckoutActions';
 import { useMembership, type Membership } from '@/features/subscription/useMembership';
+import { useRuntime } from '@/runtime/context';
 import { ChangePlanSheet } from './ChangePlanSheet';
 
 const NON_RENEWING_STATUSES: Membership['status'][] = [
@@ -28,6 +33,8 @@ export function PlanActions() {
   const isRestoring = useCheckoutState().operation === 'restoring';
   const isPro = useIsPro();
   const membership = useMembership();
+  const { billing } = useRuntime().services;
+  const manageablePlan = useManageablePlan();
   const manageInStore = useManageInStore();
   const [isChangingPlan, setIsChangingPlan] = useState(false);
   const store = membership ? t(`stores.${membership.store}`) : '';
@@ -50,12 +57,12 @@ export function PlanActions() {
             onPress={() => setIsChangingPlan(true)}
           />
         )}
-        {membership?.isManageable && (
+        {manageablePlan && (
           <ListRow
             icon={ExternalLink}
-            title={t('actions.manageInStore', { store })}
+            title={t('actions.manageInStore', { store: t(`stores.${billing.store}`) })}
             subtitle={t(
-              NON_RENEWING_STATUSES.includes(membership.status)
+              membership && NON_RENEWING_STATUSES.includes(membership.status)
                 ? 'details.resumeHint'
                 : 'details.manageHint',
             )}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Tag } from '@/components/Tag';
 import { LimitedFontScale, Text } from '@/components/Text';
 import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
@@ -56,8 +55,10 @@ export function Preview(props: PreviewProps) {
       <LimitedFontScale>
         <View style={styles.card}>
           {isExample && (
-            <View style={styles.tagAnchor}>
-              <Tag label={t('example')} />
+            <View style={styles.exampleTag}>
+              <Text variant="tag" color="forestDeep">
+                {t('example')}
+              </Text>
             </View>
           )}
           <View style={layout.spread}>
@@ -91,7 +92,16 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.glassLight,
     backgroundColor: `${colors.white}17`,
   },
-  tagAnchor: { position: 'absolute', top: -10, right: 0, left: 0, alignItems: 'center' },
+  // Not a Tag, whose dark tints are indistinct on the forest hero.
+  exampleTag: {
+    position: 'absolute',
+    top: -10,
+    alignSelf: 'center',
+    paddingVertical: 3,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.forestAccent,
+  },
   lockedRow: {
     ...layout.row,
     paddingVertical: 10,
