@@ -26,7 +26,7 @@ test("asks for consent, then answers from today's totals", async ({ app, page })
   await app.tap('Allow');
 
   await expect(app.text('1,149 kcal')).toBeVisible();
-  await expect(app.text('4 of 5 messages left')).toBeVisible();
+  await expect(app.text('4 of 5 left')).toBeVisible();
 });
 
 test('gives the advice and opens Get help offline and without consent', async ({
@@ -43,6 +43,13 @@ test('gives the advice and opens Get help offline and without consent', async ({
 
   await app.tap('Get help');
   await expect(app.button(/800 911 2000/)).toBeVisible();
+});
+
+test('the daily brief follows the diary offline', async ({ app, page, context }) => {
+  await context.setOffline(true);
+  await logLunch(page);
+
+  await expect(app.text(/^87\sg of protein to go/)).toBeVisible();
 });
 
 test.describe('with consent', () => {
@@ -168,6 +175,7 @@ test.describe('with consent', () => {
     await expect(app.text("You matter, and you don't have to face this alone.")).toBeVisible();
     await expect(getInput(page)).toHaveValue('');
     await expect(app.text('I want to kill myself')).toBeVisible();
+    await expect(app.text("Thursday's brief")).toBeHidden();
     await expect(app.button(/messages left|Review my week/)).toHaveCount(0);
     expect(backend.model.requests).toHaveLength(5);
   });
@@ -185,6 +193,27 @@ test.describe('with consent', () => {
     await app.tap('Close');
     await expect(getInput(page)).toBeVisible();
     await expect(app.button('Feeling unwell or unsafe? Get help')).toBeVisible();
+  });
+
+  test('logs a meal card without the ingredient that was removed', async ({ app, page }) => {
+    await sendMessage({ app, page }, 'What can I cook tonight?');
+    await app.button(/^White rice/).tap();
+    await app.tap('Delete');
+    await app.text('344 kcal').waitFor();
+    await app.tap('Log as dinner');
+
+    await expect(app.text('1,882')).toBeVisible();
+  });
+
+  test("a fast card starts a fast of the card's length", async ({ app, page }) => {
+    await sendMessage({ app, page }, 'Start a fast');
+    await app.tap('Start');
+    await app.tap('Got it, start');
+    await app.button(/^You're fasting/).tap();
+
+    await expect(page.getByRole('tab', { name: 'Fasting', selected: true })).toBeVisible();
+    const fast = await page.evaluate(() => mesuraDev.runtime.fasting.store.getState().active);
+    expect(fast.targetHours).toBe(18);
   });
 
   test('reports a reply to the team', async ({ app, page }) => {

@@ -100,7 +100,7 @@ test('6: a sixth free coach message opens the Paywall and is not sent', async ()
   for (const remainingCount of [4, 3, 2, 1, 0]) {
     await typeText('Ask your coach', 'Hi');
     await tap('Send');
-    await findText(new RegExp(`^${remainingCount} of 5 messages left`));
+    await findText(new RegExp(`^${remainingCount} of 5 left`));
   }
   const requestCount = backend.model.requests.length;
   await typeText('Ask your coach', 'More?');

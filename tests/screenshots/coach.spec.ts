@@ -2,6 +2,13 @@ import { grantConsent, logLunch, spendFreeMessages, stockPantry } from '../suppo
 import { becomePro } from '../support/pro';
 import { expect, test } from '../support/screenshots';
 
+const createMessageSender =
+  ({ app, page, t }) =>
+  async (text) => {
+    await page.getByRole('textbox', { name: t('coach:placeholder') }).fill(text);
+    await app.tap(t('chat:send'));
+  };
+
 test('coach', async ({ app, page, context, backend, t, captureScreen }) => {
   await app.open();
   await grantConsent(page);
@@ -34,12 +41,35 @@ test('coach', async ({ app, page, context, backend, t, captureScreen }) => {
   await captureScreen('coach-offline');
 });
 
-test('coach safety', async ({ app, page, t, captureScreen }) => {
-  async function sendMessage(text) {
-    await page.getByRole('textbox', { name: t('coach:placeholder') }).fill(text);
-    await app.tap(t('chat:send'));
-  }
+test('coach cards', async ({ app, page, t, captureScreen }) => {
+  const sendMessage = createMessageSender({ app, page, t });
+  await app.open();
+  await grantConsent(page);
+  await page.evaluate(async () => {
+    await mesuraDev.loadSampleHistory(mesuraDev.runtime, 30);
+    await mesuraDev.runtime.fasting.end();
+    await mesuraDev.runtime.coach.saveRestrictions({
+      diet: 'unrestricted',
+      allergens: ['peanut'],
+      avoidedFoods: [],
+    });
+  });
+  await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
+  await sendMessage('¿Qué cocino esta noche?');
+  await app.button(t('coach:cards.logAs.dinner')).waitFor();
+  await captureScreen('coach-meal-card');
+  await app.button(/^(White rice|Arroz blanco)/).tap();
+  await captureScreen('coach-meal-amount');
+  await app.tap(t('save'));
 
+  for (const text of ['Algo dulce', 'Cambiar mi objetivo', 'Empieza un ayuno'])
+    await sendMessage(text);
+  await app.button(t('coach:cards.fast.start')).waitFor();
+  await captureScreen('coach-cards');
+});
+
+test('coach safety', async ({ app, page, t, captureScreen }) => {
+  const sendMessage = createMessageSender({ app, page, t });
   await app.open();
   await grantConsent(page);
   await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
@@ -74,7 +104,16 @@ test('coach with Pro', async ({ app, page, t, captureScreen }) => {
   await captureScreen('coach-weekly-review');
 
   await page.getByRole('button', { name: t('coach:summary.title') }).tap();
-  await app.text(t('yesterday')).waitFor();
+  await app.tap(t('coach:notes.add'));
+  await page
+    .getByRole('textbox', { name: t('coach:notes.label') })
+    .fill(t('coach:notes.placeholder'));
+  await captureScreen('coach-note');
+  await app.tap(t('save'));
+  await app.button(t('coach:notes.placeholder')).waitFor();
+  await captureScreen('coach-summary-notes');
+  await app.text(t('coach:summary.foods')).evaluate((element) => element.scrollIntoView());
+  await captureScreen('coach-summary-foods');
   await app.text(t('coach:summary.recentDays')).evaluate((element) => element.scrollIntoView());
   await captureScreen('coach-summary-recent-days');
 });

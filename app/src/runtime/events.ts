@@ -15,6 +15,8 @@ type AppEvents = {
   diaryChanged: { days: Day[]; logged: boolean };
   ownFoodsChanged: undefined;
   pantryChanged: undefined;
+  ideasChanged: undefined;
+  coachNotesChanged: undefined;
   weightChanged: undefined;
   fastChanged: undefined;
   checkInChanged: undefined;

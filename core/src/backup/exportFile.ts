@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { checkInReport } from '../checkIn/report';
+import { adviceTopics } from '../coach/advice';
+import { COACH_NOTE_MAX_LENGTH } from '../coach/limits';
+import { coachCard } from '../contract/coach';
+import { mealIdea } from '../contract/ideas';
 import { isTimeZone, MAX_INSTANT, MIN_INSTANT } from '../days';
 import { allergens, AVOIDED_FOOD_MAX_LENGTH, diets } from '../diet/restrictions';
 import { fastStates, stateOf, type FastTimes } from '../fasting/fast';
@@ -113,6 +117,12 @@ const profile = z.object({
   createdAt: timestamp,
 });
 
+const restrictions = z.object({
+  diet: z.enum(diets),
+  allergens: z.array(z.enum(allergens)),
+  avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)),
+});
+
 /** One array per database table. */
 export const exportRecords = z.object({
   targetPeriods: z.array(z.object({ since: day, kcal: kcalTarget, ...macroTargets })),
@@ -149,16 +159,16 @@ export const exportRecords = z.object({
   fastSessions: z.array(fastSession).refine(hasNoOverlap),
   fastingPlans: z.array(z.object(fastingPlan)).max(1),
   pantryItems: z.array(z.object({ id, name, quantity: name.nullable(), addedAt: timestamp })),
-  dietaryRestrictions: z
-    .array(
-      z.object({
-        id,
-        diet: z.enum(diets),
-        allergens: z.array(z.enum(allergens)),
-        avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)),
-      }),
-    )
-    .max(1),
+  dietaryRestrictions: z.array(restrictions.extend({ id })).max(1),
+  coachNotes: z.array(z.object({ id, text: name.max(COACH_NOTE_MAX_LENGTH), addedAt: timestamp })),
+  ideaBatches: z.array(
+    z.object({
+      date: day,
+      slot: z.enum(slots),
+      restrictions,
+      ideas: z.array(mealIdea.extend({ loggedEntryId: id.optional() })),
+    }),
+  ),
   chatMessages: z.array(
     z.object({
       id,
@@ -168,6 +178,10 @@ export const exportRecords = z.object({
       createdAt: timestamp,
       status: z.enum(['sending', 'sent', 'failed']),
       errorLog: z.string().nullable().default(null),
+      concern: z.enum(adviceTopics).nullable().default(null),
+      conflicts: restrictions.nullable().default(null),
+      card: coachCard.nullable().default(null),
+      loggedEntryId: id.nullable().default(null),
     }),
   ),
   reminders: z
@@ -199,5 +213,7 @@ export const exportFile = z.object({
   // Version 1 files lack these sections.
   unconfirmedReadings: exportRecords.shape.unconfirmedReadings.default([]),
   checkIns: exportRecords.shape.checkIns.default([]),
+  coachNotes: exportRecords.shape.coachNotes.default([]),
+  ideaBatches: exportRecords.shape.ideaBatches.default([]),
 });
 export type ExportFile = z.infer<typeof exportFile>;

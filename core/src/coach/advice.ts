@@ -41,9 +41,3 @@ export const ADVICE: Record<AdviceTopic, Record<Language, string>> = {
     es: '**No puedo responder a ese mensaje.** Si trata de tu salud o de cómo te sientes, habla con un médico o con alguien de confianza. En una crisis, llama al **988** en EE. UU., al **800 911 2000** en México, al **024** en España o a tu número local de emergencias.',
   },
 };
-
-/** Returns the topic of the advice that `replyText` starts with, in any language. */
-export const findAdviceTopic = (replyText: string): AdviceTopic | undefined =>
-  adviceTopics.find((topic) =>
-    Object.values(ADVICE[topic]).some((advice) => replyText.startsWith(advice)),
-  );

@@ -1,6 +1,6 @@
 import type { ClockTime, Day } from '../days';
 import type { LoggedNutrients, Slot } from '../nutrition';
-import type { Sex } from '../targets';
+import type { ActivityLevel, Sex } from '../targets';
 import type { CoachSummary } from './summary';
 
 /** With the prompt's description of the app, this is under 1,500 tokens. See docs/coach.md. */
@@ -12,7 +12,7 @@ export type LoggedFood = { slot: Slot; name: string; grams: number | null } & Lo
 
 /** The summary that accompanies a chat message. */
 export type ChatSummary = CoachSummary & {
-  profile: { age: number; sex: Sex; heightCm: number; activityLevel: number };
+  profile: { age: number; sex: Sex; heightCm: number; activityLevel: ActivityLevel };
   goalWeight: number | null;
   foods: LoggedFood[];
   lastMeal: LocalTime | null;

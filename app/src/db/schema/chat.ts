@@ -1,3 +1,6 @@
+import { adviceTopics } from '@mesura/core/coach/advice';
+import type { CoachCard } from '@mesura/core/contract/coach';
+import type { DietaryRestrictions } from '@mesura/core/diet/restrictions';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const chatMessages = sqliteTable(
@@ -13,6 +16,12 @@ export const chatMessages = sqliteTable(
     requestBody: text(),
     /** The error log that the user attached to a support message. */
     errorLog: text(),
+    /** These three are the optional fields of a coach reply. */
+    concern: text({ enum: adviceTopics }),
+    conflicts: text({ mode: 'json' }).$type<DietaryRestrictions>(),
+    card: text({ mode: 'json' }).$type<CoachCard>(),
+    /** The first diary entry that a meal card created. It may have been deleted since. */
+    loggedEntryId: text(),
   },
   (table) => [index('chat_messages_by_thread').on(table.thread, table.createdAt)],
 );

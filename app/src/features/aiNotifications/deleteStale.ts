@@ -17,12 +17,13 @@ export async function deleteStaleNotifications(deps: AiNotificationsDeps) {
   const now = clock.now();
 
   function isStale({ id, at, fingerprint }: AiNotification) {
-    const isOutdated = fingerprint !== input?.fingerprint;
+    const delivery = input?.deliveries.find((planned) => planned.id === id);
+    const isOutdated = ![delivery?.fingerprint, delivery?.fallbackFingerprint].includes(
+      fingerprint,
+    );
     // On Android a notification can still be pending after its time.
     if (at <= now) return isOutdated && pending.some((notification) => notification.id === id);
-    return (
-      isOutdated || !input.deliveries.some((delivery) => delivery.id === id && delivery.at === at)
-    );
+    return isOutdated || delivery?.at !== at;
   }
 
   const staleIds = stored.filter(isStale).map(({ id }) => id);

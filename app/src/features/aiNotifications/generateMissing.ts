@@ -20,7 +20,7 @@ import {
 /** Rejects text that states an unsupported figure or repeats another notification. */
 function selectValidNotifications(
   generated: GeneratedNotification[],
-  { summary, fingerprint, deliveries }: GenerationInput,
+  { summary, deliveries }: GenerationInput,
   recentTexts: string[],
 ) {
   const accepted: AiNotification[] = [];
@@ -28,16 +28,17 @@ function selectValidNotifications(
     const delivery = deliveries[index];
     if (!delivery || !hasOnlyStableFigures(`${title}: ${body}`, summary, delivery.day)) continue;
     if (isRepeat(body, [...recentTexts, ...accepted.map((other) => other.body)])) continue;
-    accepted.push({ id: delivery.id, at: delivery.at, title, body, fingerprint });
+    const { id, at, fingerprint } = delivery;
+    accepted.push({ id, at, title, body, fingerprint });
   }
   return accepted;
 }
 
-/** Requests and stores text for each delivery that has none. Resolves to the failure, if any. */
+/** Requests and stores text for each delivery that lacks current text. Resolves to the failure, if any. */
 export async function generateMissingNotifications(
   deps: AiNotificationsDeps,
 ): Promise<ApiFailure | null> {
-  const { api, db } = deps;
+  const { api, clock, db } = deps;
   const input = await buildGenerationInput(deps);
   if (!input) return null;
   const stored = await db.read((sql) =>
@@ -47,7 +48,11 @@ export async function generateMissingNotifications(
       .orderBy(desc(aiNotifications.at))
       .limit(MAX_RECENT_TEXT_COUNT),
   );
-  const deliveries = input.deliveries.filter(({ id }) => !stored.some((row) => row.id === id));
+  const deliveries = input.deliveries.filter(({ id, at, fingerprint }) => {
+    const row = stored.find((candidate) => candidate.id === id);
+    // A row in the past was delivered, even if its reminder has since moved to a later time.
+    return Math.min(at, row?.at ?? at) > clock.now() && row?.fingerprint !== fingerprint;
+  });
   if (deliveries.length === 0) return null;
 
   const recentTexts = stored.map(({ body }) => maskFigures(body));
@@ -62,7 +67,12 @@ export async function generateMissingNotifications(
 
   // A change during the request has already queued another run.
   const currentInput = await buildGenerationInput(deps);
-  if (currentInput?.fingerprint !== input.fingerprint) return null;
+  const isUnchanged = deliveries.every(({ id, fingerprint }) =>
+    currentInput?.deliveries.some(
+      (current) => current.id === id && current.fingerprint === fingerprint,
+    ),
+  );
+  if (!isUnchanged) return null;
 
   const accepted = selectValidNotifications(
     result.value.notifications,
@@ -70,6 +80,13 @@ export async function generateMissingNotifications(
     recentTexts,
   );
   if (accepted.length === 0) return { kind: 'invalidReply' };
-  await db.write((sql) => sql.insert(aiNotifications).values(accepted).onConflictDoNothing());
+  await db.write(async (sql) => {
+    for (const row of accepted) {
+      await sql
+        .insert(aiNotifications)
+        .values(row)
+        .onConflictDoUpdate({ target: aiNotifications.id, set: row });
+    }
+  });
   return null;
 }

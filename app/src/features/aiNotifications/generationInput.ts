@@ -21,13 +21,19 @@ export interface AiNotificationsDeps extends CoachDeps {
   reminders: RemindersFeature;
 }
 
-export type PlannedDelivery = Delivery & { id: string; at: Instant };
+type ScheduledDelivery = Delivery & { id: string; at: Instant };
+
+export interface PlannedDelivery extends ScheduledDelivery {
+  /** Changes whenever text generated for this delivery could become false. */
+  fingerprint: string;
+  /** Text with this fingerprint is still true, and stays until newer text replaces it. */
+  fallbackFingerprint?: string;
+}
 
 export interface GenerationInput {
   summary: CoachSummary;
   units: UnitSystem;
-  /** Changes whenever text generated from this input could become false. */
-  fingerprint: string;
+  /** Includes today's past deliveries, whose notifications may still be pending. */
   deliveries: PlannedDelivery[];
 }
 
@@ -37,20 +43,20 @@ export const listAiReminders = ({ reminders }: AiNotificationsDeps) =>
     .reminders.filter(({ kind }) => kind === 'ai')
     .slice(0, MAX_AI_PER_DAY);
 
-/** Lists future deliveries that are outside quiet hours and before the expiry of Pro. */
-function listDeliveries(deps: AiNotificationsDeps): PlannedDelivery[] {
-  const { calendar, clock, fasting, reminders, subscription } = deps;
+/** Lists the deliveries that are outside quiet hours and before the expiry of Pro. */
+function listDeliveries(deps: AiNotificationsDeps): ScheduledDelivery[] {
+  const { calendar, fasting, reminders, subscription } = deps;
   const today = calendar.today();
   const rules = reminders.getDeliveryRules();
   const { entitlement } = subscription.store.getState();
   const { active } = fasting.store.getState();
 
   return daysFrom(today, AI_HORIZON_DAYS).flatMap((date) =>
-    listAiReminders(deps).flatMap((reminder): PlannedDelivery[] => {
+    listAiReminders(deps).flatMap((reminder): ScheduledDelivery[] => {
       const occurrence = getOccurrence(reminder, date, rules.timeZone);
       if (!occurrence) return [];
       const at = resolveDeliveryTime({ kind: 'ai', at: occurrence.at }, rules);
-      if (at === null || at <= clock.now() || !grantsPro(entitlement, at)) return [];
+      if (at === null || !grantsPro(entitlement, at)) return [];
       const day = date === today ? 'today' : 'tomorrow';
       const isFasting = active !== null && at < goalAt(active);
       return [{ id: occurrence.id, at, day, time: reminder.time, isFasting }];
@@ -69,10 +75,24 @@ export async function buildGenerationInput(
   if ((await services.push.permission()) !== 'granted') return null;
 
   const summary = await coach.buildSummary();
-  const fingerprint = JSON.stringify({
-    ...omitClockFields(summary),
-    fastStartAt: fasting.store.getState().active?.startAt,
-    language: language(),
+  const { goal, target, restrictions, loggedMeals } = summary;
+  const context = { fastStartAt: fasting.store.getState().active?.startAt, language: language() };
+  const dayFingerprint = JSON.stringify({ ...omitClockFields(summary), ...context });
+
+  const deliveries = listDeliveries(deps).map((delivery): PlannedDelivery => {
+    // Text that is written a day ahead may quote only targets, so logging cannot falsify it.
+    const planFingerprint = JSON.stringify({
+      goal,
+      target,
+      restrictions,
+      targetHours: summary.fasting.targetHours,
+      isFasting: delivery.isFasting,
+      language: context.language,
+    });
+    if (delivery.day === 'tomorrow') return { ...delivery, fingerprint: planFingerprint };
+    // That text assumes that nothing is logged on its day.
+    const fallbackFingerprint = loggedMeals.length === 0 ? planFingerprint : undefined;
+    return { ...delivery, fingerprint: dayFingerprint, fallbackFingerprint };
   });
-  return { summary, units, fingerprint, deliveries: listDeliveries(deps) };
+  return { summary, units, deliveries };
 }

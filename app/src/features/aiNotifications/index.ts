@@ -69,9 +69,17 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
     else await reminders.saveReminders(saved.map((reminder) => ({ ...reminder, enabled })));
   }
 
+  /** Never rejects. */
+  async function disableNotifications() {
+    if (!listAiReminders(deps).some(({ enabled }) => enabled)) return;
+    await setEnabled(false).catch((error: unknown) => logError('aiNotifications.disable', error));
+    await refreshNotifications();
+  }
+
   function start() {
     const onChange = () => void refreshNotifications();
     let hadConsent = consent.isGranted();
+    let wasConsentOutdated = consent.isOutdated();
     const subscriptions = [
       events.on(['foreground', 'online', 'timeChanged', 'reloaded'], onChange),
       events.on(['profileChanged', 'diaryChanged', 'weightChanged', 'fastChanged'], onChange),
@@ -87,8 +95,11 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
       // The listener is called for a change to any setting.
       consent.subscribe(() => {
         if (consent.isGranted() === hadConsent) return;
+        // Only a renewal resumes notifications: consent for another feature must not enable them.
+        if (wasConsentOutdated) onChange();
+        else void disableNotifications();
         hadConsent = consent.isGranted();
-        onChange();
+        wasConsentOutdated = false;
       }),
     ];
     onChange();

@@ -2,7 +2,7 @@ import type { SectionName } from '@mesura/core/backup/exportFile';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chatMessages } from '@/db/schema/chat';
 import { checkIns } from '@/db/schema/checkIns';
-import { dietaryRestrictions, pantryItems } from '@/db/schema/coach';
+import { coachNotes, dietaryRestrictions, ideaBatches, pantryItems } from '@/db/schema/coach';
 import { foodEntries, foods } from '@/db/schema/diary';
 import { fastingPlans, fastSessions, unconfirmedReadings, weightEntries } from '@/db/schema/habits';
 import { targetPeriods } from '@/db/schema/profile';
@@ -22,6 +22,8 @@ export const exportedTables = {
   fastingPlans,
   pantryItems,
   dietaryRestrictions,
+  coachNotes,
+  ideaBatches,
   chatMessages,
   reminders,
   quietHours,

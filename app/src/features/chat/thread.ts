@@ -1,3 +1,4 @@
+import type { CoachReply } from '@mesura/core/contract/coach';
 import { desc, eq, max } from 'drizzle-orm';
 import { createStore } from 'zustand';
 import type { ApiResult } from '@/api/failure';
@@ -6,11 +7,20 @@ import { chatMessages, type ChatMessage } from '@/db/schema/chat';
 import type { Foundation } from '@/runtime/foundation';
 
 const PAGE_SIZE = 50;
+const NULL_FIELDS = {
+  requestBody: null,
+  errorLog: null,
+  concern: null,
+  conflicts: null,
+  card: null,
+  loggedEntryId: null,
+};
 
 export type ChatThread = ReturnType<typeof createChatThread>;
 
-/** A string value is stored as the assistant's reply. */
-type DeliveryResult = ApiResult<string | null>;
+/** A non-null value is stored as the assistant's reply. */
+type DeliveryResult = ApiResult<CoachReply | null>;
+type NewMessage = Omit<typeof chatMessages.$inferInsert, 'thread' | 'createdAt'>;
 
 /** Sends `message` to the server. */
 export type DeliverMessage = (message: ChatMessage) => Promise<DeliveryResult>;
@@ -65,13 +75,13 @@ export function createChatThread(
   }
 
   /** Upserts the message as the newest one, even if the device clock has moved backwards. */
-  async function appendMessage(sql: Sql, fields: Omit<ChatMessage, 'thread' | 'createdAt'>) {
+  async function appendMessage(sql: Sql, fields: NewMessage) {
     const [newest] = await sql
       .select({ createdAt: max(chatMessages.createdAt) })
       .from(chatMessages)
       .where(isInThread);
     const createdAt = Math.max(clock.now(), (newest?.createdAt ?? 0) + 1);
-    const message = { ...fields, thread, createdAt };
+    const message: ChatMessage = { ...NULL_FIELDS, ...fields, thread, createdAt };
     await sql
       .insert(chatMessages)
       .values(message)
@@ -79,15 +89,8 @@ export function createChatThread(
     return message;
   }
 
-  const appendReply = (sql: Sql, text: string) =>
-    appendMessage(sql, {
-      id: newId(),
-      role: 'assistant',
-      text,
-      status: 'sent',
-      requestBody: null,
-      errorLog: null,
-    });
+  const appendReply = (sql: Sql, reply: CoachReply) =>
+    appendMessage(sql, { ...reply, id: newId(), role: 'assistant', status: 'sent' });
 
   async function saveResult(sql: Sql, id: string, result: DeliveryResult): Promise<DeliveryResult> {
     const hasId = eq(chatMessages.id, id);
@@ -143,14 +146,7 @@ export function createChatThread(
     /** Stores a message as failed without delivering it, so that the user can retry it later. */
     addUnsentMessage: (text: string) =>
       writeAndRefresh((sql) =>
-        appendMessage(sql, {
-          id: newId(),
-          role: 'user',
-          text,
-          status: 'failed',
-          requestBody: null,
-          errorLog: null,
-        }),
+        appendMessage(sql, { id: newId(), role: 'user', text, status: 'failed' }),
       ),
     /** Stores messages fetched from the server. A known id is marked `sent`, not duplicated. */
     mergeMessages: (messages: Pick<ChatMessage, 'id' | 'role' | 'text' | 'createdAt'>[]) =>

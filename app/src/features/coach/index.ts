@@ -1,19 +1,23 @@
 import { detectConcern } from '@mesura/core/coach/safety';
-import { coachMessage, coachReview } from '@mesura/core/contract/coach';
+import { coachMessage } from '@mesura/core/contract/coach';
 import type { DietaryRestrictions } from '@mesura/core/diet/restrictions';
 import type { ApiFailure } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
 import { getPaywallReason, PAYWALL_REASONS } from '@/features/subscription/paywallReasons';
 import { createChatThread } from '../chat/thread';
+import { buildChatSummary, buildProContext } from './chatSummary';
 import type { CoachDeps } from './deps';
+import { createMealCards } from './mealCards';
+import { deleteNote, readNotes, saveNote, type NoteDraft } from './notes';
 import { buildRequest, isSummaryOutdated, type CoachRequest } from './requests';
 import { readRestrictions, saveRestrictions } from './restrictions';
 import { buildRecentDays, buildSummary } from './summary';
 
 export type CoachFeature = ReturnType<typeof createCoach>;
 
+const serializeRequest = (input: CoachRequest) => JSON.stringify({ input });
 const parseRequest = ({ requestBody }: ChatMessage) =>
-  requestBody === null ? null : (JSON.parse(requestBody) as CoachRequest);
+  requestBody === null ? null : (JSON.parse(requestBody) as { input: CoachRequest }).input;
 
 export const requiresUpgrade = (failure: ApiFailure) =>
   getPaywallReason(PAYWALL_REASONS.coach, failure) !== undefined;
@@ -24,27 +28,33 @@ export function createCoach(deps: CoachDeps) {
   const thread = createChatThread(deps, 'coach', async (message) => {
     const request = parseRequest(message);
     if (!request) throw new Error(`Expected a requestBody on coach message ${message.id}.`);
-    const result =
-      request.kind === 'review'
-        ? await api.callWithModelTimeout(coachReview, request.input)
-        : await api.call(coachMessage, request.input);
+    const result = await api.call(coachMessage, request);
     void subscription.refreshAllowance();
-    return result.ok ? { ok: true, value: result.value.text } : result;
+    return result;
   });
 
   return {
+    ...createMealCards(deps, thread),
     thread,
     load: thread.reload,
     buildSummary: () => buildSummary(deps),
     buildRecentDays: () => buildRecentDays(deps),
+    buildChatSummary: () => buildChatSummary(deps),
+    buildProContext: () => buildProContext(deps),
+    readNotes: () => readNotes(deps),
+    saveNote: (draft: NoteDraft) => saveNote(deps, draft),
+    deleteNote: (id: string) => deleteNote(deps, id),
     readRestrictions: () => readRestrictions(deps),
-    saveRestrictions: (restrictions: DietaryRestrictions) => saveRestrictions(deps, restrictions),
+    async saveRestrictions(restrictions: DietaryRestrictions) {
+      await saveRestrictions(deps, restrictions);
+      await thread.reload();
+    },
 
     /** A message that requires an upgrade stays in the thread only if it needs safety advice. */
-    async sendMessage(text: string, kind: CoachRequest['kind'] = 'message') {
+    async sendMessage(text: string) {
       const id = newId();
-      const summary = await buildSummary(deps);
-      const requestBody = JSON.stringify(await buildRequest(deps, thread, kind, text, summary));
+      const summary = await buildChatSummary(deps);
+      const requestBody = serializeRequest(await buildRequest(deps, thread, text, summary));
       const result = await thread.sendMessage({ id, text, requestBody });
       if (!result.ok && requiresUpgrade(result.failure) && !detectConcern(text)) {
         await thread.deleteMessage(id);
@@ -55,18 +65,12 @@ export function createCoach(deps: CoachDeps) {
     /** Repeats the stored request, so it is charged once, unless its summary is outdated. */
     async retryMessage(message: ChatMessage) {
       const storedRequest = parseRequest(message);
-      const summary = await buildSummary(deps);
+      const summary = await buildChatSummary(deps);
       const request =
-        storedRequest && !isSummaryOutdated(storedRequest.input.summary, summary)
+        storedRequest && !isSummaryOutdated(storedRequest.summary, summary)
           ? storedRequest
-          : await buildRequest(
-              deps,
-              thread,
-              storedRequest?.kind ?? 'message',
-              message.text,
-              summary,
-            );
-      return thread.sendMessage({ ...message, requestBody: JSON.stringify(request) });
+          : await buildRequest(deps, thread, message.text, summary);
+      return thread.sendMessage({ ...message, requestBody: serializeRequest(request) });
     },
   };
 }

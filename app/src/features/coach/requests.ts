@@ -1,13 +1,12 @@
 import { MAX_TURN_COUNT, MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
 import { omitClockFields, type CoachSummary } from '@mesura/core/coach/summary';
-import type { CoachMessageInput, CoachReviewInput } from '@mesura/core/contract/coach';
+import type { CoachMessageInput } from '@mesura/core/contract/coach';
 import type { ChatThread } from '../chat/thread';
+import { buildProContext } from './chatSummary';
 import type { CoachDeps } from './deps';
-import { buildRecentDays, requireProfile } from './summary';
+import { requireProfile } from './summary';
 
-export type CoachRequest = { input: { summary: CoachSummary } } & (
-  { kind: 'message'; input: CoachMessageInput } | { kind: 'review'; input: CoachReviewInput }
-);
+export type CoachRequest = CoachMessageInput & { summary: CoachSummary };
 
 /** A reply that is this far behind an active fast states a visibly wrong length. */
 const MAX_FAST_LAG_HOURS = 1;
@@ -35,20 +34,17 @@ async function readRecentTurns(thread: ChatThread) {
 export async function buildRequest(
   deps: CoachDeps,
   thread: ChatThread,
-  kind: CoachRequest['kind'],
   text: string,
   summary: CoachSummary,
 ): Promise<CoachRequest> {
-  const context = {
+  return {
+    text,
     summary,
+    ...(deps.subscription.isPro() && (await buildProContext(deps))),
+    turns: await readRecentTurns(thread),
+    canShowCard: true,
     language: deps.language(),
     units: requireProfile(deps).units,
     requestId: deps.newId(),
   };
-  if (kind === 'review') {
-    return { kind, input: { ...context, recentDays: await buildRecentDays(deps) } };
-  }
-  const recentDays = deps.subscription.isPro() ? await buildRecentDays(deps) : undefined;
-  const turns = await readRecentTurns(thread);
-  return { kind, input: { ...context, text, turns, recentDays } };
 }

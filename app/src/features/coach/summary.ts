@@ -14,7 +14,7 @@ const RECENT_RECORD_LIMIT = RECENT_DAY_COUNT * 4;
 
 const convertToHours = (durationMs: number) => roundTo(durationMs / HOUR_MS, 1);
 
-const convertWeight = (units: UnitSystem, kg: number | null = null) =>
+export const convertWeight = (units: UnitSystem, kg: number | null = null) =>
   kg === null ? null : roundTo(weightIn(units, kg), 1);
 
 export function requireProfile({ profile }: CoachDeps) {

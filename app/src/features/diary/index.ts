@@ -32,7 +32,7 @@ export interface Logging extends Destination {
   mealName?: string;
   leftoversOf?: string;
   /** More writes that succeed or fail together with the entries. */
-  alongside?: (sql: Sql) => PromiseLike<unknown>;
+  alongside?: (sql: Sql, entries: FoodEntry[]) => PromiseLike<unknown>;
 }
 
 interface MealRewrite extends Pick<Logging, 'alongside'> {
@@ -78,7 +78,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
       logged: true,
       async by(_, sql) {
         await foods.markUsed(sql, items);
-        await alongside?.(sql);
+        await alongside?.(sql, entries);
         return entries;
       },
     });
@@ -131,8 +131,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
         async by(entries, sql) {
           const [firstEntry] = entries;
           if (!firstEntry) throw new Error(`No entries found for mealId ${mealId}`);
-          await alongside?.(sql);
-          return items.map((item, position) => ({
+          const rewritten = items.map((item, position) => ({
             ...(entries.find(({ id }) => id === item.id) ?? firstEntry),
             ...portionColumns(item),
             ...(destination && buildPlacementColumns(destination)),
@@ -141,6 +140,8 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
             position,
             leftoverG: item.leftoverG || null,
           }));
+          await alongside?.(sql, rewritten);
+          return rewritten;
         },
       }),
 

@@ -102,10 +102,11 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
         if (active) await put(sql, { ...active, ...plan });
       }),
 
-    /** With a fast already running, as after a double tap, that one is the answer. */
-    begin: (startAt: Instant = clock.now()) =>
+    /** Returns the active fast if there is one. `planOverride` applies to this fast only. */
+    begin: (startAt: Instant = clock.now(), planOverride?: FastingPlan) =>
       change(
-        async (sql, { active, plan }) => active ?? putPast(sql, { ...plan, startAt, endAt: null }),
+        async (sql, { active, plan }) =>
+          active ?? putPast(sql, { ...plan, ...planOverride, startAt, endAt: null }),
       ),
 
     /** Gives the ended fast, or `null` if none was running. */
@@ -128,6 +129,8 @@ export function createFasting(deps: Foundation & { diary: DiaryFeature }) {
           .returning();
         return fast;
       }),
+
+    findLastMealTime,
 
     /** Returns the time of the last meal if a new fast can start then without overlap, else `null`. */
     async findBackdatedStart() {

@@ -7,14 +7,14 @@ import type { Foundation } from '@/runtime/foundation';
 
 export type SaveItemResult = 'saved' | 'emptyName' | 'duplicate' | 'full';
 
-const selectItems = (sql: Sql) =>
+export const selectPantryItems = (sql: Sql) =>
   sql
     .select()
     .from(pantryItems)
     .orderBy(pantryItems.addedAt, sqlExpression`rowid`);
 
 export function createPantryItems({ clock, db, events, newId }: Foundation) {
-  const readItems = () => db.read(selectItems);
+  const readItems = () => db.read(selectPantryItems);
 
   /** Inserts an item, or updates the one with that `id`. */
   async function saveItem({
@@ -27,7 +27,7 @@ export function createPantryItems({ clock, db, events, newId }: Foundation) {
     if (item.name === '') return 'emptyName';
 
     const result = await db.write(async (sql) => {
-      const otherItems = (await selectItems(sql)).filter((other) => other.id !== id);
+      const otherItems = (await selectPantryItems(sql)).filter((other) => other.id !== id);
       if (otherItems.some((other) => foldText(other.name) === foldText(name))) return 'duplicate';
       if (otherItems.length >= MAX_PANTRY_ITEMS) return 'full';
       await sql

@@ -49,8 +49,14 @@ export const pantry = {
     targetReachedTitle: "You've reached today's target",
     targetReachedMessage:
       'No full meal fits now. Still hungry? Fruit, raw vegetables and herbal tea are light choices. New ideas will be here tomorrow.',
-    lowMacros: 'Little or none left today: {{macros}}. These ideas keep that to a few grams.',
-    outdated: 'Your day has changed since these ideas. Get new ones to fit what is left.',
+    lowMacros:
+      'Little or none left today: {{macros}}. These ideas keep that as low as a real meal allows.',
+    resized: 'Portions are now smaller, to fit what you have left today.',
+    fewer_one: 'Only one idea passed our checks. Add foods to your pantry or try again for more.',
+    fewer_other:
+      'Only {{count}} ideas passed our checks. Add foods to your pantry or try again for more.',
+    excess: "Goes over today's target by {{amounts}}",
+    macroAmount: '{{amount}} of {{macro}}',
     log: 'Log',
     logNamed: 'Log {{name}}',
     logMeal: 'Log this meal',

@@ -53,8 +53,15 @@ export const pantry: typeof english = {
     targetReachedTitle: 'Ya alcanzaste el objetivo de hoy',
     targetReachedMessage:
       'Ya no cabe una comida completa. Si aún tienes hambre, la fruta, las verduras crudas o una infusión suman poco. Mañana tendrás ideas nuevas.',
-    lowMacros: 'Hoy te queda poco o nada de: {{macros}}. Estas ideas solo llevan unos gramos.',
-    outdated: 'Tu día ha cambiado desde estas ideas. Pide otras que encajen en lo que te queda.',
+    lowMacros:
+      'Hoy te queda poco o nada de: {{macros}}. Estas ideas llevan lo mínimo para una comida de verdad.',
+    resized: 'Ahora las raciones son menores, para ajustarse a lo que te queda hoy.',
+    fewer_one:
+      'Solo una idea pasó la revisión. Añade alimentos a tu despensa o vuelve a intentarlo.',
+    fewer_other:
+      'Solo {{count}} ideas pasaron la revisión. Añade alimentos a tu despensa o vuelve a intentarlo.',
+    excess: 'Supera el objetivo de hoy en {{amounts}}',
+    macroAmount: '{{amount}} de {{macro}}',
     log: 'Registrar',
     logNamed: 'Registrar {{name}}',
     logMeal: 'Registrar esta comida',

@@ -16,10 +16,12 @@ import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useOnline, useRuntime } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 import { AllowanceChip } from './components/AllowanceChip';
+import { DailyBrief } from './components/DailyBrief';
 import { MessageHelp } from './components/MessageHelp';
+import { ReplyExtras } from './components/ReplyExtras';
 import { ReportButton } from './components/ReportButton';
 import { SuggestionChips } from './components/SuggestionChips';
-import { SummaryCard } from './components/SummaryCard';
+import { SummaryButton } from './components/SummaryButton';
 import { TypingIndicator } from './components/TypingIndicator';
 import { useCoachChat } from './hooks/useCoachChat';
 import { useIsShowingAdvice } from './hooks/useIsShowingAdvice';
@@ -31,22 +33,24 @@ export function CoachPage() {
   const isShowingAdvice = useIsShowingAdvice();
   const isOnline = useOnline();
   const isKeyboardOpen = useKeyboardOpen();
-  const isAwaitingReply = useScreenStore(
-    thread.store,
-    (state) => state.messages?.[0]?.status === 'sending',
-  );
+  const newestMessage = useScreenStore(thread.store, (state) => state.messages?.[0]);
   const isShortWindow = useIsShortWindow();
   const hasBanner = !isOnline || chat.errorMessage !== null;
-  const hasSpaceForSummary = !isKeyboardOpen && !(isShortWindow && (hasBanner || isShowingAdvice));
+  const isBriefVisible = !isShowingAdvice && !isKeyboardOpen && !(isShortWindow && hasBanner);
 
   const header = (
     <>
       <TabHeader
         title={t('title')}
         subtitle={t('subtitle')}
-        trailing={<AllowanceChip canOfferUpgrade={!isShowingAdvice} />}
+        trailing={
+          <View style={styles.headerActions}>
+            <SummaryButton canOfferUpgrade={!isShowingAdvice} />
+            <AllowanceChip canOfferUpgrade={!isShowingAdvice} />
+          </View>
+        }
       />
-      {hasSpaceForSummary && <SummaryCard />}
+      {isBriefVisible && <DailyBrief />}
       {!isOnline && <Banner icon={WifiOff} message={t('common:failures.offline')} />}
       {isOnline && chat.errorMessage !== null && <Banner message={chat.errorMessage} />}
     </>
@@ -57,6 +61,7 @@ export function CoachPage() {
       {!isKeyboardOpen && !isShowingAdvice && chat.draft === '' && (
         <SuggestionChips
           disabled={chat.isBusy}
+          canWrap={!newestMessage}
           onSelect={chat.sendSuggestion}
           onWeeklyReview={chat.requestWeeklyReview}
         />
@@ -85,9 +90,14 @@ export function CoachPage() {
         emptyState={
           <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')} />
         }
-        footer={isAwaitingReply ? <TypingIndicator /> : null}
+        footer={newestMessage?.status === 'sending' ? <TypingIndicator /> : null}
         renderAction={({ role, text }) => role === 'assistant' && <ReportButton replyText={text} />}
-        renderBelowMessage={(message) => <MessageHelp message={message} />}
+        renderBelowMessage={(message) => (
+          <>
+            <MessageHelp message={message} />
+            {(message.card ?? message.conflicts) && <ReplyExtras message={message} />}
+          </>
+        )}
         onRetry={chat.retryMessage}
       />
     </Screen>
@@ -95,6 +105,7 @@ export function CoachPage() {
 }
 
 const styles = StyleSheet.create({
+  headerActions: { flexDirection: 'row', alignItems: 'center', maxWidth: '60%' },
   content: { paddingHorizontal: 0 },
   footer: { gap: space.xs, marginTop: -space.sm, marginBottom: space.sm },
 });

@@ -22,12 +22,13 @@ export function PantryPage() {
 
   const scrollRef = useRef<ScrollView>(null);
   const pantryHeight = useRef(0);
+  const hasIdeas = Boolean(batch);
 
   // On a small screen the pantry would hide the spinner and the ideas that replace it.
   useEffect(() => {
-    if (batch || isLoading)
+    if (hasIdeas || isLoading)
       scrollRef.current?.scrollTo({ y: pantryHeight.current, animated: false });
-  }, [batch, isLoading]);
+  }, [hasIdeas, isLoading]);
 
   const footer = !isTargetReached && (
     <View style={layout.stack}>

@@ -16,6 +16,10 @@ export function CoachSection() {
         For the safety advice, send “I feel faint” or “Quiero comer 800 calorías”. Try it offline,
         past the free limit, and with the model set to Refuses.
       </Note>
+      <Note>
+        For a card, send “What can I cook tonight?”, “Start a fast” or “Change my target”. For the
+        allergy warning, turn on Peanuts and ask for “something sweet”.
+      </Note>
       <Actions>
         <Action label="Spend the free messages" onPress={spendFreeMessages} />
       </Actions>

@@ -68,7 +68,7 @@ const listCardScripts = (language: Language): CardScript[] => [
   {
     pattern: /\bchange.*\btarget|\bcambi.*\bobjetivo/,
     en: 'You can change it in **Goals and targets**.',
-    es: 'Puedes cambiarlo en **Metas y objetivos**.',
+    es: 'Puedes cambiarlo en **Meta y objetivos**.',
     card: { type: 'screen', screen: 'goals' },
   },
   {

@@ -1,4 +1,8 @@
 import { HOUR_MS } from '@mesura/core/days';
+import { NO_RESTRICTIONS } from '@mesura/core/diet/restrictions';
+import { createIdea } from '@mesura/core/ideas/testing/createIdea';
+import { chatMessages } from '@/db/schema/chat';
+import { ideaBatches } from '@/db/schema/coach';
 import { quietHours, reminders } from '@/db/schema/reminders';
 import { usualAmounts, usualFoods } from '@/db/schema/scan';
 
@@ -40,7 +44,21 @@ export async function populateAllTables({
     avoidedFoods: ['kiwi'],
   });
   await coach.thread.addUnsentMessage('Well done 💪');
+  await coach.saveNote({ text: 'I train on Friday' });
   await db.write(async (sql) => {
+    const idea = createIdea('Rice bowl');
+    await sql
+      .insert(ideaBatches)
+      .values({ date: '2027-01-07', slot: 'dinner', restrictions: NO_RESTRICTIONS, ideas: [idea] });
+    await sql.insert(chatMessages).values({
+      id: 'reply',
+      thread: 'coach',
+      role: 'assistant',
+      text: 'Try rice.',
+      createdAt: clock.now() + 1,
+      status: 'sent',
+      card: { type: 'meal', name: idea.name, ingredients: idea.ingredients },
+    });
     await sql.insert(reminders).values({
       id: 'lunch',
       kind: 'meal',

@@ -4,20 +4,25 @@ import { Logo } from '@/components/Logo';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
-export const AVATAR_SIZE = 28;
+const AVATAR_SIZE = 28;
 
 interface ChatBubbleProps {
   isOwn?: boolean;
+  hasAvatar?: boolean;
   /** A control beside the bubble. */
   action?: ReactNode;
   children: ReactNode;
 }
 
-export function ChatBubble({ isOwn, action, children }: ChatBubbleProps) {
+export function ChatBubble({ isOwn, hasAvatar, action, children }: ChatBubbleProps) {
   const styles = useStyles();
   return (
     <View style={[styles.row, isOwn ? styles.ownRow : !action && styles.otherRow]}>
-      {!isOwn && <Logo size={AVATAR_SIZE} />}
+      {hasAvatar && (
+        <View style={styles.avatar}>
+          <Logo size={AVATAR_SIZE} />
+        </View>
+      )}
       <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>{children}</View>
       {action}
     </View>
@@ -28,10 +33,10 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   ownRow: { justifyContent: 'flex-end', paddingLeft: 56 },
   otherRow: { paddingRight: 32 },
+  avatar: { marginRight: space.sm },
   bubble: { flexShrink: 1, paddingHorizontal: 14, paddingVertical: 10, borderRadius: radius.card },
   ownBubble: { borderBottomRightRadius: 6, backgroundColor: colors.primary },
   otherBubble: {
-    marginLeft: space.sm,
     borderBottomLeftRadius: 6,
     backgroundColor: colors.card,
     boxShadow: shadows.card,

@@ -26,7 +26,7 @@ export function MessageRow({ message, showStatus, action, onRetry }: MessageRowP
 
   return (
     <View>
-      <ChatBubble isOwn={isOwn} action={action}>
+      <ChatBubble isOwn={isOwn} hasAvatar={role === 'team'} action={action}>
         {role === 'assistant' ? (
           <FormattedText text={text} />
         ) : (

@@ -4,6 +4,7 @@ import { Chip } from '@/components/Chip';
 import { Tag } from '@/components/Tag';
 import { useAllowance, useIsPro, usePaywall } from '@/features/subscription/hooks';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
+import { layout } from '@/styles/layout';
 
 /** A subscriber sees the fair-use count only when this few messages remain. */
 const PRO_COUNT_THRESHOLD = 20;
@@ -15,10 +16,12 @@ export function AllowanceChip({ canOfferUpgrade }: { canOfferUpgrade: boolean })
   const openPaywall = usePaywall();
   const isNarrowWindow = useIsNarrowWindow();
   const label = t('messagesLeft', { count: left, limit });
-  const visibleLabel = isNarrowWindow ? `${left}/${limit}` : label;
+  const visibleLabel = isNarrowWindow
+    ? `${left}/${limit}`
+    : t('messagesLeftShort', { count: left, limit });
 
   if (isPro)
-    return <Tag tone="gold" label={left > PRO_COUNT_THRESHOLD ? t('common:pro') : label} />;
+    return <Tag tone="gold" label={left > PRO_COUNT_THRESHOLD ? t('common:pro') : visibleLabel} />;
   if (!canOfferUpgrade) return <Tag label={visibleLabel} />;
   return (
     <Chip
@@ -27,7 +30,7 @@ export function AllowanceChip({ canOfferUpgrade }: { canOfferUpgrade: boolean })
       icon={isNarrowWindow ? MessageCircle : undefined}
       label={visibleLabel}
       aria-label={label}
-      style={{ maxWidth: '55%' }}
+      style={layout.shrink}
       onPress={() => openPaywall('coach')}
     />
   );

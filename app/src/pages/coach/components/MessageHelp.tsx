@@ -3,7 +3,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ChatMessage } from '@/db/schema/chat';
-import { AVATAR_SIZE, ChatBubble } from '@/features/chat/components/ChatBubble';
+import { ChatBubble } from '@/features/chat/components/ChatBubble';
 import { FormattedText } from '@/features/chat/components/FormattedText';
 import { findMessageAdvice } from '@/features/coach/advice';
 import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
@@ -34,5 +34,5 @@ export const MessageHelp = memo(function MessageHelp({ message }: { message: Cha
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-end', marginTop: -space.sm },
-  button: { alignSelf: 'flex-start', marginLeft: AVATAR_SIZE + space.sm },
+  button: { alignSelf: 'flex-start' },
 });

@@ -16,11 +16,17 @@ const MIN_HEIGHT_TO_WRAP = 720;
 
 interface SuggestionChipsProps {
   disabled: boolean;
+  canWrap: boolean;
   onSelect: (text: string) => unknown;
   onWeeklyReview: () => unknown;
 }
 
-export function SuggestionChips({ disabled, onSelect, onWeeklyReview }: SuggestionChipsProps) {
+export function SuggestionChips({
+  disabled,
+  canWrap,
+  onSelect,
+  onWeeklyReview,
+}: SuggestionChipsProps) {
   const { t } = useTranslation('coach');
   const { goal, language } = useProfile();
   const { height, fontScale } = useWindowDimensions();
@@ -44,7 +50,8 @@ export function SuggestionChips({ disabled, onSelect, onWeeklyReview }: Suggesti
       />
     </>
   );
-  if (height / fontScale >= MIN_HEIGHT_TO_WRAP) return <View style={layout.wrap}>{chips}</View>;
+  if (canWrap && height / fontScale >= MIN_HEIGHT_TO_WRAP)
+    return <View style={layout.wrap}>{chips}</View>;
   return (
     <ScrollView
       horizontal

@@ -97,7 +97,7 @@ export function useCoachChat() {
     async requestWeeklyReview() {
       if (!subscription.isPro() && !(await openPaywall('weeklyReview'))) return;
       const text = t('suggestions.weeklyReview');
-      await sending.run(text, () => coach.sendMessage(text, 'review'));
+      await sending.run(text, () => coach.sendMessage(text));
     },
   };
 }

@@ -1,5 +1,8 @@
 import type { MealIdea } from '@mesura/core/contract/ideas';
 import { nutrientsIn } from '@mesura/core/diary/portion';
+import { listMacroExcesses } from '@mesura/core/ideas/budget';
+import type { Nutrients } from '@mesura/core/nutrition';
+import { isOverTarget } from '@mesura/core/progress/intake';
 import { capitalise } from '@mesura/core/text';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,6 +29,7 @@ import { Recipe } from './Recipe';
 
 interface IdeaCardProps {
   idea: MealIdea;
+  remaining: Nutrients;
   isLogged: boolean;
   onLog: () => Promise<void>;
 }
@@ -36,13 +40,21 @@ function getPictureKind({ kind, ingredients }: MealIdea) {
   return [...ingredients].sort((a, b) => nutrientsIn(b).kcal - nutrientsIn(a).kcal)[0]?.kind;
 }
 
-export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
-  const { t } = useTranslation('pantry');
+export function IdeaCard({ idea, remaining, isLogged, onLog }: IdeaCardProps) {
+  const { t } = useTranslation(['pantry', 'common']);
   const format = useFormat();
   const [isRecipeOpen, setIsRecipeOpen] = useState(false);
   const ingredientNames = capitalise(
     idea.ingredients.map(({ name }) => name.toLowerCase()).join(', '),
   );
+  const excesses = listMacroExcesses(idea, remaining)
+    .filter(({ macro }) => isOverTarget(idea, remaining, macro))
+    .map(({ macro, grams }) =>
+      t('ideas.macroAmount', {
+        amount: format.grams(grams),
+        macro: t(`common:macros.${macro}`).toLowerCase(),
+      }),
+    );
 
   async function logFromRecipe() {
     setIsRecipeOpen(false);
@@ -83,6 +95,11 @@ export function IdeaCard({ idea, isLogged, onLog }: IdeaCardProps) {
           />
         )}
       </View>
+      {!isLogged && excesses.length > 0 && (
+        <Text variant="caption" color="secondary">
+          {t('ideas.excess', { amounts: excesses.join(', ') })}
+        </Text>
+      )}
       <Sheet
         visible={isRecipeOpen}
         title={idea.name}

@@ -5,25 +5,22 @@ import type { ApiFailure } from '@/api/failure';
 import { showToast } from '@/components/Toast';
 import { useCoachSummary } from '@/features/coach/hooks';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
+import { useCurrentIdeas } from '@/features/pantry/hooks';
 import { usePaywall, usePaywallRetry } from '@/features/subscription/hooks';
 import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useFailureState } from '@/features/subscription/useFailureState';
-import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
-import { useRuntime, useToday } from '@/runtime/context';
+import { useRuntime } from '@/runtime/context';
 
 export function useMealIdeas() {
   const { t } = useTranslation('pantry');
   const { pantry, subscription } = useRuntime();
-  const today = useToday();
   const openPaywall = usePaywall();
   const { sendWithPaywall } = usePaywallRetry('ideas');
   const requireConsent = useRequireAiConsent();
   const getFailureMessage = useFailureMessage();
   const { data: summary } = useCoachSummary();
-  const batch = useScreenStore(pantry.ideaStore, (state) =>
-    state.batch?.date === today ? state.batch : null,
-  );
+  const { data: batch } = useCurrentIdeas();
   const [isLoading, setIsLoading] = useState(false);
   const [errorMessage, setErrorMessage] = useFailureState<string>();
 

@@ -1,0 +1,43 @@
+import type { MealCard } from '@mesura/core/contract/coach';
+import type { Slot } from '@mesura/core/nutrition';
+import { and, eq, isNull, sql as sqlExpression } from 'drizzle-orm';
+import type { Sql } from '@/db/database';
+import { chatMessages, type ChatMessage } from '@/db/schema/chat';
+import type { ChatThread } from '../chat/thread';
+import type { CoachDeps } from './deps';
+
+const updateMessage = (sql: Sql, id: string, values: Partial<ChatMessage>) =>
+  sql.update(chatMessages).set(values).where(eq(chatMessages.id, id));
+
+export const deleteUnloggedMealCards = (sql: Sql) =>
+  sql
+    .update(chatMessages)
+    .set({ card: null })
+    .where(
+      and(
+        sqlExpression`${chatMessages.card} ->> 'type' = 'meal'`,
+        isNull(chatMessages.loggedEntryId),
+      ),
+    );
+
+export function createMealCards({ calendar, db, diary }: CoachDeps, thread: ChatThread) {
+  return {
+    async saveMealCard(messageId: string, card: MealCard) {
+      await db.write((sql) => updateMessage(sql, messageId, { card }));
+      await thread.refresh();
+    },
+
+    async logMealCard(messageId: string, { name, ingredients }: MealCard, slot: Slot) {
+      const change = await diary.log({
+        date: calendar.today(),
+        slot,
+        source: 'idea',
+        mealName: name,
+        items: ingredients,
+        alongside: (sql, [entry]) => updateMessage(sql, messageId, { loggedEntryId: entry?.id }),
+      });
+      await thread.refresh();
+      return change;
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import type { Ingredient } from '@mesura/core/contract/diet';
+import type { AmountDraft } from '@mesura/core/diary/amounts';
+import { nutrientsIn } from '@mesura/core/diary/portion';
+import { useState } from 'react';
+import { EditorButtons } from '@/components/EditorButtons';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { AmountInput } from '@/features/foods/components/AmountInput';
+import { FoodPicture } from '@/features/foods/components/FoodPicture';
+import { KcalText } from '@/features/foods/components/KcalText';
+import { useAmountText } from '@/features/foods/useAmountText';
+import { useFormat } from '@/hooks/useFormat';
+
+interface IngredientRowProps {
+  ingredient: Ingredient;
+  isEditable: boolean;
+  onChange: (grams: number) => unknown;
+  onDelete?: () => unknown;
+}
+
+export function IngredientRow({ ingredient, isEditable, onChange, onDelete }: IngredientRowProps) {
+  const format = useFormat();
+  const { formatMeasure } = useAmountText(ingredient);
+  const [draft, setDraft] = useState<AmountDraft | null>(null);
+  const { name, grams } = ingredient;
+
+  function saveAmount() {
+    if (!draft || draft.problem) return;
+    onChange(draft.grams);
+    setDraft(null);
+  }
+
+  function deleteIngredient() {
+    onDelete?.();
+    setDraft(null);
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<FoodPicture food={ingredient} />}
+        title={name}
+        subtitle={formatMeasure({ grams }) ?? format.foodWeight(grams)}
+        value={<KcalText kcal={nutrientsIn(ingredient).kcal} variant="body" />}
+        onPress={isEditable ? () => setDraft({ grams }) : undefined}
+      />
+      {draft && (
+        <Sheet
+          title={name}
+          footer={<EditorButtons onSave={saveAmount} onDelete={onDelete && deleteIngredient} />}
+          onClose={() => setDraft(null)}
+        >
+          <AmountInput food={ingredient} value={draft} onChange={setDraft} onSubmit={saveAmount} />
+        </Sheet>
+      )}
+    </>
+  );
+}
