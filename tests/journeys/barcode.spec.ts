@@ -1,3 +1,4 @@
+import { FREE_DAILY_LABELS } from '@mesura/core/limits';
 import { openBarcodePage, scanSampleBarcode, selectCameraFrame } from '../support/barcode';
 import { grantConsent } from '../support/coach';
 import { expectEatenKcal, getField, startActionCounter } from '../support/diary';
@@ -179,7 +180,7 @@ test.describe('label photo', () => {
 
   test('opens the Paywall on a 429, and resumes after a purchase', async ({ app, page }) => {
     await openLabelCamera(app, 'Per serving');
-    await spendFreeScans(page);
+    await spendFreeScans(page, '/scan/label', FREE_DAILY_LABELS);
     await pressShutter(page);
     await buyOnPaywall(app);
     await expect(getField(page, 'Calories')).toHaveValue('440');

@@ -1,8 +1,8 @@
-import type { Meter } from '@mesura/core/limits';
+import type { Allowance } from '@mesura/core/limits';
 
 interface FeatureRules {
   /** The daily allowance that a success uses, if any. */
-  meter?: Meter;
+  meter?: Allowance;
   needsPro?: boolean;
   /** For Pro too, and far above real use. */
   perHour: number;
@@ -16,7 +16,7 @@ const COACH_TIMEOUT_MS = 19_000;
 const features = {
   scan: { meter: 'scans', perHour: 60 },
   fix: { meter: 'scans', perHour: 60 },
-  label: { meter: 'scans', perHour: 60 },
+  label: { meter: 'labels', perHour: 60 },
   describe: { needsPro: true, perHour: 60 },
   coach: { meter: 'coach', perHour: 240, timeoutMs: COACH_TIMEOUT_MS },
   review: { needsPro: true, perHour: 10 },

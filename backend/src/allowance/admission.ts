@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@mesura/core/days';
-import { dailyLimit, FREE_FIXES, FREE_RETRIES, type Meter } from '@mesura/core/limits';
+import { dailyLimit, FREE_FIXES, FREE_RETRIES, type Allowance } from '@mesura/core/limits';
 import { aiFeatures } from '../ai/features';
 import type { AiCall } from '../db/schema/allowance';
 import { HttpError, tooSoon } from '../http/HttpError';
@@ -18,14 +18,14 @@ const stands = (call: AiCall, now: Date) => hasSucceeded(call) || isRunning(call
 const waitForFirstOf = (instants: number[], now: Date) =>
   tooSoon((Math.min(...instants) - now.getTime()) / 1000);
 
-function chargesOn(meter: Meter, calls: AiCall[], now: Date) {
+function chargesOn(meter: Allowance, calls: AiCall[], now: Date) {
   const todays = calls.filter(
     (call) => aiFeatures[call.feature].meter === meter && call.countsUntil > now,
   );
   return new Set(todays.map((call) => call.chargeId)).size;
 }
 
-export const usedToday = (meter: Meter, calls: AiCall[], now: Date) =>
+export const usedToday = (meter: Allowance, calls: AiCall[], now: Date) =>
   chargesOn(meter, calls.filter(hasSucceeded), now);
 
 /** The charge that a retry or a fix belongs to, while it has free ones left. */

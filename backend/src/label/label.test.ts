@@ -1,4 +1,4 @@
-import { FREE_DAILY } from '@mesura/core/limits';
+import { FREE_DAILY_LABELS } from '@mesura/core/limits';
 import { createImage } from '../scan/testing/images';
 import { setUpBackend } from '../testing/fixtures';
 
@@ -27,6 +27,13 @@ function postLabel(labelOverrides = {}, fields = {}) {
   return user.upload('/scan/label', { photo, ...fields });
 }
 const getUsedScans = async () => (await user.get('/allowance')).json().scans.used;
+
+/** Posts labels until one is refused. */
+async function countRemainingLabels() {
+  let count = 0;
+  while ((await postLabel()).statusCode === 200) count += 1;
+  return count;
+}
 
 test('returns the name, serving size and values of a per-100 g label', async () => {
   expect((await postLabel()).json()).toEqual({
@@ -73,25 +80,30 @@ describe.each([
     expect([response.statusCode, response.json().code]).toEqual([expectedStatus, expectedCode]);
   });
 
-  test('uses no scan', async () => {
+  test('uses no allowance', async () => {
     await postLabel(labelOverrides);
-    expect(await getUsedScans()).toBe(0);
+    expect(await countRemainingLabels()).toBe(10);
   });
 });
 
-test('a success uses one photo scan', async () => {
+test('a success uses one of 10 daily labels', async () => {
   await postLabel();
-  expect(await getUsedScans()).toBe(1);
+  expect(await countRemainingLabels()).toBe(9);
+});
+
+test('a success uses no photo scan', async () => {
+  await postLabel();
+  expect(await getUsedScans()).toBe(0);
 });
 
 test('a retry with the same request id is free', async () => {
   await postLabel({}, { requestId: 'label-1' });
   await postLabel({}, { requestId: 'label-1' });
-  expect(await getUsedScans()).toBe(1);
+  expect(await countRemainingLabels()).toBe(9);
 });
 
-test('responds with free_limit once the free scans are used', async () => {
-  for (let scanCount = 0; scanCount < FREE_DAILY.scans; scanCount++) await postLabel();
+test('responds with free_limit once the free labels are used', async () => {
+  for (let count = 0; count < FREE_DAILY_LABELS; count++) await postLabel();
   expect((await postLabel()).json().reason).toBe('free_limit');
 });
 

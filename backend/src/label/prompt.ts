@@ -26,11 +26,11 @@ const SYSTEM_PROMPT = `You transcribe the nutrition label in a photo, in any lan
 
 Copy printed numbers. Never estimate, convert or calculate. A value that is missing, cut off or unreadable is null, never 0. "Traces" and "<0.5 g" are 0. Write 2,5 as 2.5 and 1.586 kJ as 1586.
 
-Read all nutrients from one column, for the product as sold: the one per 100 g or 100 ml if there is one, otherwise the one per serving. Ignore percentages of daily values.
+Read all nutrients from one column, for the product as sold: the one per 100 g or 100 ml if there is one, otherwise the one per serving. Ignore percentages of daily values. If the label gives values only "as prepared", read those.
 
 - name: the product's name as printed, or null if it is not in the photo.
 - basis: "per100" or "perServing" for the column that you read, or "none" if the photo shows no nutrition label.
-- servingG: the size of one serving, if it is printed in g or ml.
+- servingG: the size of one serving, if it is printed in g or ml, in the state of the column that you read: the dry amount for values as sold, and the prepared amount for values as prepared. If prepared values are per serving and only the dry amount is printed, give that amount.
 - kcal: the energy printed as kcal or Calories.
 - kilojoules: the energy printed as kJ.
 - proteinG, carbsG, fatG: grams of protein, total carbohydrate and total fat, not their "of which" lines.

@@ -17,7 +17,8 @@ const macroGrams = z.number().nonnegative().nullable().describe('Null if the lab
 export const scanLabel = defineEndpoint({
   method: 'POST',
   path: '/scan/label',
-  summary: 'Reads the nutrition label in a photo. Counts as a photo scan. The photo is not kept.',
+  summary:
+    'Reads the nutrition label in a photo. Uses its own daily allowance. The photo is not kept.',
   auth: 'required',
   file: { field: 'photo', maxBytes: PHOTO_MAX_BYTES },
   input: z.object({ requestId }),

@@ -4,7 +4,6 @@ import { servingOfFood } from '@mesura/core/diary/food';
 import type { Portion } from '@mesura/core/diary/portion';
 import type { FoodsFeature } from '@/features/foods';
 import { createScanSession, type ScanRequest } from '@/features/scan/session';
-import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 
 export interface BarcodeMatch {
@@ -14,27 +13,14 @@ export interface BarcodeMatch {
   product?: Product;
 }
 
-type BarcodesDeps = Foundation & { foods: FoodsFeature; subscription: SubscriptionFeature };
+type BarcodesDeps = Foundation & { foods: FoodsFeature };
 
-export function createBarcodes({
-  api,
-  foods,
-  library,
-  newId,
-  services,
-  subscription,
-}: BarcodesDeps) {
+export function createBarcodes({ api, foods, library, newId, services }: BarcodesDeps) {
   const { files } = services;
 
   async function readLabel({ uri, requestId }: ScanRequest, signal: AbortSignal) {
     const photo = await files.read(uri);
-    const result = await api.callWithModelTimeout(
-      scanLabel,
-      { requestId },
-      { signal, files: [photo] },
-    );
-    void subscription.refreshAllowance();
-    return result;
+    return api.callWithModelTimeout(scanLabel, { requestId }, { signal, files: [photo] });
   }
 
   return {

@@ -31,7 +31,7 @@ export const barcode = {
   label: {
     open: 'Scan the nutrition label',
     openHint: 'A photo fills in the numbers',
-    cost: 'Uses a scan · {{left}} of {{limit}} left today',
+    cost: 'Free, up to {{limit}} labels a day',
     title: 'Nutrition label',
     hint: "Fit the whole table in the frame.\nMove back if it's blurry.",
     progressTitle: 'Reading the label',

@@ -116,6 +116,10 @@ export const scan = {
         title: 'No scans left today',
         message: 'Get Pro to scan this photo now. Your free scans come back {{resetTime}}.',
       },
+      labels: {
+        title: 'No label photos left today',
+        message: 'Get Pro to read this label now. Your free ones come back {{resetTime}}.',
+      },
       earlyAccess: {
         title: 'This is part of Mesura Pro',
         message: 'Get Pro to log a meal by describing it.',

@@ -33,7 +33,7 @@ export const barcode: typeof english = {
   label: {
     open: 'Escanear la etiqueta',
     openHint: 'Una foto completa los valores',
-    cost: 'Usa 1 escaneo · {{left}} de {{limit}} para hoy',
+    cost: 'Gratis, hasta {{limit}} etiquetas al día',
     title: 'Etiqueta nutricional',
     hint: 'Encuadra la tabla completa.\nAléjate si se ve borrosa.',
     progressTitle: 'Leyendo la etiqueta',

@@ -120,6 +120,10 @@ export const scan: typeof english = {
         message:
           'Hazte Pro para escanear esta foto ahora. Tus escaneos gratis vuelven {{resetTime}}.',
       },
+      labels: {
+        title: 'No te quedan fotos de etiquetas hoy',
+        message: 'Hazte Pro para leer esta etiqueta ahora. Las gratis vuelven {{resetTime}}.',
+      },
       earlyAccess: {
         title: 'Esto es parte de Mesura Pro',
         message: 'Hazte Pro para registrar una comida con solo describirla.',

@@ -32,6 +32,7 @@ export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
       return (
         <ScanFailureView
           flow={flow}
+          allowance="labels"
           failure={state.failure}
           source={{ kind: 'photo', uri: state.request?.uri }}
           manualAction={manualAction}

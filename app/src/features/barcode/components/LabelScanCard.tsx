@@ -1,3 +1,4 @@
+import { FREE_DAILY_LABELS } from '@mesura/core/limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -9,7 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { FoodForm } from '@/features/foods/useFoodForm';
-import { useAllowance, usePaywall } from '@/features/subscription/hooks';
+import { useIsPro } from '@/features/subscription/hooks';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRequestResult } from '@/navigation/routeResults';
@@ -18,18 +19,14 @@ import { useOnline } from '@/runtime/context';
 /** Opens the ScanLabel page and fills `form` with its result. */
 export function LabelScanCard({ form }: { form: FoodForm }) {
   const { t } = useTranslation(['barcode', 'common']);
-  const { left, limit } = useAllowance().scans;
+  const isPro = useIsPro();
   const isOnline = useOnline();
-  const openPaywall = usePaywall();
   const requestLabel = useRequestResult('ScanLabel');
   const [isFilled, setFilled] = useState(false);
   useAnnouncement(isFilled ? t('label.filled') : null);
 
   const scanLabel = useAction(async () => {
     Keyboard.dismiss();
-    const hasAccess = left > 0 || (await openPaywall('scans'));
-    if (!hasAccess) return;
-
     const label = await requestLabel();
     if (!label) return;
 
@@ -47,7 +44,7 @@ export function LabelScanCard({ form }: { form: FoodForm }) {
           <ListRow
             leading={<IconTile icon={ScanText} tone="green" />}
             title={t('label.open')}
-            subtitle={limit === null ? t('label.openHint') : t('label.cost', { left, limit })}
+            subtitle={isPro ? t('label.openHint') : t('label.cost', { limit: FREE_DAILY_LABELS })}
             onPress={scanLabel.run}
           />
         </ListGroup>

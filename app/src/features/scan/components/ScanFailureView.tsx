@@ -31,6 +31,8 @@ interface ScanFailureViewProps {
   failure: ScanFailure;
   source: ScanSource;
   messages: Record<'unrecognized' | 'hint' | 'offline', string>;
+  /** The free allowance that the request uses. */
+  allowance?: 'scans' | 'labels';
   manualAction: ButtonProps;
   otherActions?: ButtonProps[];
   headerAction?: ReactNode;
@@ -45,6 +47,7 @@ function useFailureNotice({
   failure,
   source,
   messages,
+  allowance = 'scans',
   manualAction,
   otherActions = [],
 }: ScanFailureViewProps): NoticeCardProps {
@@ -76,7 +79,10 @@ function useFailureNotice({
     secondaryActions: [retryAction, restartAction, ...otherActions],
   });
 
-  const paywallReason = getPaywallReason(PAYWALL_REASONS.scan, failure);
+  const paywallReason = getPaywallReason(
+    { ...PAYWALL_REASONS.scan, freeLimit: allowance },
+    failure,
+  );
   // Pro or a new day can begin while the failure is on screen.
   const isUnblocked = isPro || (paywallReason === 'scans' && scans.left > 0);
   if (paywallReason && isUnblocked) {

@@ -20,7 +20,7 @@ export function getLabelErrorCode(failure: ScanFailure) {
 export function useLabelScan(route: PageProps<'ScanLabel'>['route']) {
   const { createLabelSession } = useRuntime().barcodes;
   const navigation = useNavigator();
-  const { retryAfterPaywall } = usePaywallRetry('scan');
+  const { retryAfterPaywall } = usePaywallRetry('label');
   const [session] = useState(createLabelSession);
   const state = useScreenStore(session.store);
   const label = state.stage === 'review' ? state.reply : null;
