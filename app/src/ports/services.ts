@@ -16,6 +16,8 @@ export interface Services {
   appleSignIn: AppleSignIn;
   billing: Billing;
   clock: Clock;
+  /** For an entry that bundles no assets. The food library is then opened in memory. */
+  downloadLibrary?: () => Promise<Uint8Array>;
   errorLog: ErrorLog;
   files: Files;
   healthStore: HealthStore;

@@ -46,7 +46,7 @@ export async function openFoundation(services: Services) {
     services,
     clock,
     db,
-    library: createLibrary(),
+    library: createLibrary(services),
     settings,
     session,
     i18n,

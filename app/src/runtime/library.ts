@@ -1,10 +1,14 @@
 import { createFoodLibrary } from '@mesura/core/catalogue/library';
+import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { openLibraryDatabase } from '@/db/libraryDatabase';
 import { readRows } from '@/db/readRows';
-import { openOnce } from '@/runtime/openOnce';
+import type { Services } from '@/ports/services';
+import { openOnce } from './openOnce';
 
 /** The first read opens the database, so launch does not. */
-export function createLibrary() {
-  const openConnection = openOnce(() => openLibraryDatabase());
+export function createLibrary({ downloadLibrary }: Services) {
+  const openConnection = openOnce(async () =>
+    downloadLibrary ? deserializeDatabaseAsync(await downloadLibrary()) : openLibraryDatabase(),
+  );
   return createFoodLibrary(async (sql, params) => readRows(await openConnection(), sql, params));
 }

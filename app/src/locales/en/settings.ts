@@ -47,7 +47,7 @@ export const settings = {
       usda: {
         title: 'Everyday foods',
         credit:
-          'USDA National Nutrient Database for Standard Reference, Release 28. Public domain.',
+          'USDA National Nutrient Database for Standard Reference, Release 28, and FoodData Central. Public domain.',
       },
       openFoodFacts: {
         title: 'Packaged products',

@@ -50,7 +50,7 @@ export const settings: typeof english = {
       usda: {
         title: 'Alimentos comunes',
         credit:
-          'Base de datos de nutrientes de referencia del USDA, versión 28 (SR28). Dominio público.',
+          'Base de datos de nutrientes de referencia del USDA, versión 28 (SR28), y FoodData Central. Dominio público.',
       },
       openFoodFacts: {
         title: 'Productos envasados',

@@ -9,6 +9,7 @@ import { apiUrl } from '../devApi';
 import { createLocalHealthStore } from '../health';
 import { createBrowserPush } from '../push/browserPush';
 import { exposeDevHandle } from './devHandle';
+import { downloadLibrary } from './downloadLibrary';
 import { browserErrorLog } from './errorLog';
 import { browserFiles } from './files';
 import { loadFonts } from './loadFonts';
@@ -32,6 +33,7 @@ export const openRuntime = openOnce(async () => {
     appleSignIn: createLocalAppleSignIn(),
     billing: createLocalBilling(),
     clock: devClock,
+    downloadLibrary,
     errorLog: browserErrorLog,
     files: browserFiles,
     healthStore: createLocalHealthStore(),
@@ -47,7 +49,7 @@ export const openRuntime = openOnce(async () => {
     async () => {
       serveBarcodeReader();
       // A phone has the library in its bundle. A browser must download it before it goes offline.
-      await runtime.library.findFood('').catch((error) => logError('library.download', error));
+      await downloadLibrary().catch((error) => logError('library.download', error));
       exposeDevHandle(runtime);
     },
     { timeout: IDLE_TIMEOUT_MS },
