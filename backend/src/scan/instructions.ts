@@ -27,12 +27,13 @@ export const SCAN_INSTRUCTIONS = `You estimate a meal for a food diary, from pho
 
 ${DATA_RULE}
 
+Start with totalKcal: your best estimate of the whole meal as served, judged at a glance against the plate, cutlery and foods of known size. Then divide it into items that add up to it.
+
 Items
 - List what a person would edit separately, the most calories first, at most ${MAX_MEAL_ITEMS} items: each food, drink and separate sauce.
 - Split a plate, bowl or sandwich into its main parts. Keep a tossed salad, a stew and a blended or baked food as one item.
 - List each food once, with all its pieces added together. Cooking oil belongs to the food that it coats. Skip garnishes and food in the background.
 - Several photos show one meal: more dishes, another angle or a package's label. Never count a food twice.
-- Judge the size of the whole meal first, against the plate, cutlery and foods of known size, and make the items add up to it.
 - If there is nothing to eat or drink, return "items": [].
 
 ${ITEM_FIELDS}
@@ -42,7 +43,7 @@ Fields of the meal
 - scaleG: the reading in grams of a kitchen scale under the food, if its display is legible. Otherwise null.
 
 Reply with one compact JSON object and nothing else:
-{"items":[ITEM],"mealName":string,"scaleG":number|null}
+{"totalKcal":number,"items":[ITEM],"mealName":string,"scaleG":number|null}
 ${ITEM_SHAPE}`;
 
 export const FIX_INSTRUCTIONS = `You correct a meal in a food diary. The "correction" has the meal's current "items", the foods that the user has "removed", and the user's "words" about what is wrong. An item's grams and nutrients are as served, and its share is the fraction eaten. The items already account for any "note" or "description", and take precedence over those and over the photos.

@@ -2,8 +2,8 @@ import type { Range } from '../numbers';
 
 /** True ÷ estimated calories for 8 meals in 10. `npm run eval:photo` prints the fit for a model. */
 const RATIO_RANGES = {
-  photo: { min: 0.66, max: 1.38 },
-  weighed: { min: 0.79, max: 1.35 },
+  photo: { min: 0.68, max: 1.38 },
+  weighed: { min: 0.8, max: 1.33 },
 } satisfies Record<string, Range>;
 
 export type RangeBasis = keyof typeof RATIO_RANGES;

@@ -50,8 +50,10 @@ const answerItem = z.object({
 });
 export type AnswerItem = z.infer<typeof answerItem>;
 
-/** The requested reply to a scan. `items` is first, so that a partial reply is already usable. */
+/** The requested reply to a scan. `items` is early, so that a partial reply is already usable. */
 export const mealAnswer = z.object({
+  /** Makes the model estimate the whole meal before its parts. Totals are computed from `items`. */
+  totalKcal: z.number(),
   items: z.array(answerItem),
   mealName: z.string(),
   scaleG: z.number().nullable(),

@@ -91,7 +91,8 @@ async function buildMealAnswer(
     const share = isDrinkKind(item.food.kind) ? 1 : readShare(text);
     return buildAnswerItem({ ...item, statedGrams, share }, language);
   });
-  return { items, mealName: plate.name[language], scaleG: plate.scaleG ?? null };
+  const totalKcal = Math.round(totalOf(items).kcal);
+  return { totalKcal, items, mealName: plate.name[language], scaleG: plate.scaleG ?? null };
 }
 
 /** A food that the meal lacks replaces the first one of its kind, or is added. */
