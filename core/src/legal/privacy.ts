@@ -19,7 +19,7 @@ const en: LegalDocument = {
       heading: 'What the AI receives',
       paragraphs: [
         'Nothing, until you agree. We ask first and name who runs the AI model. You can withdraw your consent in Settings and keep logging by hand.',
-        'A scan sends its photos, without their location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. Meal ideas send your pantry and remaining macros. Your diet and allergies are included if you set them.',
+        'A scan sends its photos, without their location data, and any note or description you add. The coach sends your message, recent messages and a summary of your goal, intake, fasting and weight trend. AI notifications send that summary. The weekly check-in sends your goal and the week’s targets, average calories and protein per day and per meal, fasts and weight change. Meal ideas send your pantry and remaining macros. Your diet and allergies are included if you set them.',
         'Our server passes this to the model and stores neither it nor the answer. The model never receives your email address or account.',
       ],
     },
@@ -83,7 +83,7 @@ const es: LegalDocument = {
       heading: 'Qué recibe la IA',
       paragraphs: [
         'Nada, hasta que aceptes. Antes te preguntamos y te decimos quién opera el modelo de IA. Puedes retirar tu consentimiento en Ajustes y seguir registrando a mano.',
-        'Un escaneo envía sus fotos, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. Las ideas de comidas envían tu despensa y los macros que te quedan. Tu dieta y tus alergias se incluyen si las indicas.',
+        'Un escaneo envía sus fotos, sin datos de ubicación, y la nota o descripción que añadas. El coach envía tu mensaje, los mensajes recientes y un resumen de tu objetivo, lo que comes, tus ayunos y la tendencia de tu peso. Las notificaciones con IA envían ese resumen. El balance semanal envía tu meta y, de esa semana, tus objetivos, tus promedios de calorías y proteína por día y por comida, tus ayunos y tu cambio de peso. Las ideas de comidas envían tu despensa y los macros que te quedan. Tu dieta y tus alergias se incluyen si las indicas.',
         'Nuestro servidor se lo pasa al modelo y no guarda ni eso ni la respuesta. El modelo nunca recibe tu correo ni tu cuenta.',
       ],
     },
