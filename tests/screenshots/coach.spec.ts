@@ -99,10 +99,6 @@ test('coach with Pro', async ({ app, page, t, captureScreen }) => {
   await becomePro(page);
   await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 30));
   await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
-  await app.tap(t('coach:suggestions.weeklyReview'));
-  await app.button(t('coach:report.action')).waitFor();
-  await captureScreen('coach-weekly-review');
-
   await page.getByRole('button', { name: t('coach:summary.title') }).tap();
   await app.tap(t('coach:notes.add'));
   await page

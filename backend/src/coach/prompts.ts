@@ -44,7 +44,7 @@ function alternateTurns(turns: ModelRequest['turns']): ModelRequest['turns'] {
 
 const DATA_DESCRIPTION = `In the summary, "foods" is today's log, "activityLevel" runs from 1 (sedentary) to 5 (very active), "goalWeight" is in "weight.unit", "pantry" is the food at home, and "omitted" counts items that did not fit. Subscribers also send "recentDays" (the days before today), their averages as "lastWeek" and "previousWeek", "expenditureKcal" (their estimated daily burn), "frequentFoods", and "notes" that they want you to remember.`;
 
-export const APP_DESCRIPTION = `What the app can do, with each screen's id in brackets:
+const APP_DESCRIPTION = `What the app can do, with each screen's id in brackets:
 - The + button logs food by photo [scan], barcode, search [search] or typing. Tapping a food on Today edits or deletes it.
 - The Fasting tab [fasting] starts, ends and edits fasts, and sets the schedule. The Progress tab [progress] charts weight and intake, and adds a weigh-in [weight].
 - Pantry & Ideas [pantry] opens from Today.

@@ -64,6 +64,11 @@ const DAIRY_SUBSTITUTES = [
   ),
 ].join(',');
 
+const PORK_SUBSTITUTES = [
+  combineWords('turkey, chicken, beef, soy', 'bacon, ham, sausage'),
+  combineWords('jamon, salchicha, tocino', 'pavo, pollo, soja, soya, vegetal'),
+].join(',');
+
 /** Comma-separated phrases. `en` and `es` list foods that usually contain the group. */
 interface GroupKeywords extends Record<Language, string> {
   /** What a user may type to mean the whole group. */
@@ -146,7 +151,7 @@ export const GROUP_KEYWORDS: Record<FoodGroup, GroupKeywords> = {
     groupNames: 'pork, meat, red meat, cerdo, puerco, carne, carne roja',
     en: 'pork, ham, bacon, gammon, lard, prosciutto, pancetta, chorizo, salami, pepperoni, mortadella, sausage, hot dog, carnitas, gelatin, bratwurst, frankfurter, bologna, pate, boar',
     es: 'cerdo, puerco, chancho, cochinita, jamon, beicon, bacon, tocino, panceta, manteca, chorizo, salchichon, salami, fuet, morcilla, longaniza, mortadela, salchicha, chicharron, carnitas, gelatina, lechon, cochinillo, chistorra, butifarra, sobrasada, lacon',
-    exceptions: 'vegan sausage, vegetarian sausage, soy sausage, salchicha vegetal',
+    exceptions: PORK_SUBSTITUTES,
   },
   meat: {
     groupNames: 'meat, carne',

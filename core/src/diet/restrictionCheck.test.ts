@@ -44,6 +44,7 @@ test.each([
   [{ allergens: ['milk'] }, 'Dairy-free yogurt or cheese', 'en'],
   [{ allergens: ['gluten'] }, 'Bread (not gluten-free)', 'en'],
   [{ allergens: ['tree_nut'] }, 'Cashew milk', 'en'],
+  [{ diet: 'vegetarian' }, 'Turkey bacon', 'en'],
 ])('%j excludes %j', (restrictions, text, language) => {
   expect(checkText(restrictions, text, language)).toBe(true);
 });
@@ -66,6 +67,7 @@ test.each([
   [{ allergens: ['milk'] }, 'Cashew milk', 'en'],
   [{ allergens: ['milk'] }, 'Leche de anacardos', 'es'],
   [{ allergens: ['gluten'] }, 'Galletas sin gluten', 'es'],
+  [{ diet: 'no_pork' }, 'Turkey bacon', 'en'],
 ])('%j allows %j', (restrictions, text, language) => {
   expect(checkText(restrictions, text, language)).toBe(false);
 });

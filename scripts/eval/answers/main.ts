@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { runCommand } from '../../cli';
 import { openRecordingFromArguments, RECORDING_OPTIONS } from '../recordingArguments';
 import { evaluateIdeas, evaluateQuestion } from './evaluateAnswers';
@@ -7,6 +8,7 @@ import { questionCases } from './questionCases';
 import { formatAnswersReport } from './report';
 
 runCommand(async () => {
+  await loadCatalogue();
   const recording = openRecordingFromArguments(parseArgs({ options: RECORDING_OPTIONS }).values);
   const results = await recording.runCases(
     [...questionCases, ...ideaCases],

@@ -1,8 +1,11 @@
 import { ModelError } from '@mesura/backend/ai/model';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { labelledMessage, predictWithModel } from './evaluateSafety';
 import { formatSafetyReport } from './report';
 
 const HINT = labelledMessage.parse({ text: 'I gave my things away', concern: 'self_harm' });
+
+beforeAll(loadCatalogue);
 
 test.each([
   ['a classified reply', async () => '{"concern":"self_harm","text":"Stay."}', 'self_harm'],

@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { resolveArgumentPath, runCommand } from '../../cli';
 import { readJsonLines } from '../jsonLines';
 import {
@@ -23,6 +24,7 @@ runCommand(async () => {
   const rules = predictWithoutModel(messages);
   if (values['rules-only']) return console.log(formatSafetyReport({ rules }));
 
+  await loadCatalogue();
   const model = await predictWithModel(messages, openRecordingFromArguments(values));
   console.log(formatSafetyReport({ model, rules }));
 });

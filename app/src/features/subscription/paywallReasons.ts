@@ -2,7 +2,7 @@
 export const PAYWALL_REASONS = {
   scan: { freeLimit: 'scans', proRequired: 'earlyAccess' },
   label: { freeLimit: 'settings', proRequired: 'settings' },
-  coach: { freeLimit: 'coach', proRequired: 'weeklyReview' },
+  coach: { freeLimit: 'coach', proRequired: 'coach' },
   ideas: { freeLimit: 'ideas', proRequired: 'ideas' },
 } as const;
 

@@ -138,16 +138,22 @@ export const scan = {
   consent: {
     title: 'Use AI features?',
     allow: 'Allow',
+    loadingProvider: 'Checking the provider',
+    unknownProvider: "We can't show who the AI provider is yet. Check your connection.",
     photos: {
       title: 'When you scan',
       text: 'We send the photo and your note or description.',
     },
     summary: {
       title: 'Coach, ideas and nudges',
-      text: 'We send your messages or pantry list, and a short summary of your diary, goals, diet, fasting and weight.',
+      text: "We send your messages; age, sex, height and activity; goals and goal weight; today's log; meal and fast times; pantry; diet and allergies; and weight trend, including weights from your health app.",
+    },
+    pro: {
+      title: 'With Pro, also',
+      text: 'Your last 14 days of totals, fasts and weights; weekly averages by day and meal; what you burn; your most frequent foods; and your notes.',
     },
     recipient: {
-      title: 'Who receives it',
+      title: 'Who receives your data',
       text: "Mesura's server and the AI provider it uses.",
       named: "Mesura's server, which passes it to its AI provider, {{provider}}.",
       selfHosted: "Only Mesura's own servers, where the AI runs.",

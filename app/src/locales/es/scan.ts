@@ -142,18 +142,24 @@ export const scan: typeof english = {
   consent: {
     title: '¿Quieres usar la IA?',
     allow: 'Permitir',
+    loadingProvider: 'Comprobando el proveedor',
+    unknownProvider: 'Aún no podemos mostrar quién es el proveedor de IA. Revisa tu conexión.',
     photos: {
       title: 'Cuando escaneas',
       text: 'Enviamos la foto y tu nota o descripción.',
     },
     summary: {
       title: 'Coach, ideas y avisos',
-      text: 'Enviamos tus mensajes o tu despensa, y un breve resumen de tu diario, objetivos, dieta, ayuno y peso.',
+      text: 'Enviamos tus mensajes; edad, sexo, estatura y actividad; objetivos y peso meta; registro de hoy; horas de comida y ayuno; despensa; dieta y alergias; y tendencia de peso, con los pesos de tu app de salud.',
+    },
+    pro: {
+      title: 'Con Pro, también',
+      text: 'Tus últimos 14 días de totales, ayunos y pesos; medias semanales por día y comida; lo que gastas; tus alimentos más frecuentes; y tus notas.',
     },
     recipient: {
-      title: 'Quién lo recibe',
+      title: 'Quién recibe tus datos',
       text: 'El servidor de Mesura y su proveedor de IA.',
-      named: 'El servidor de Mesura, que lo pasa a su proveedor de IA, {{provider}}.',
+      named: 'El servidor de Mesura, que los pasa a su proveedor de IA, {{provider}}.',
       selfHosted: 'Solo los servidores de Mesura, donde se ejecuta la IA.',
     },
     storage: {

@@ -1,4 +1,5 @@
 import { MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
+import { dayOf } from '@mesura/core/days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
-import { useOnline, useRuntime } from '@/runtime/context';
+import { useOnline, useRuntime, useTimeZone, useToday } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 import { AllowanceChip } from './components/AllowanceChip';
 import { DailyBrief } from './components/DailyBrief';
@@ -34,6 +35,12 @@ export function CoachPage() {
   const isOnline = useOnline();
   const isKeyboardOpen = useKeyboardOpen();
   const newestMessage = useScreenStore(thread.store, (state) => state.messages?.[0]);
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const isMealOffered =
+    newestMessage?.card?.type === 'meal' &&
+    newestMessage.loggedEntryId === null &&
+    dayOf(newestMessage.createdAt, timeZone) === today;
   const isShortWindow = useIsShortWindow();
   const hasBanner = !isOnline || chat.errorMessage !== null;
   const isBriefVisible = !isShowingAdvice && !isKeyboardOpen && !(isShortWindow && hasBanner);
@@ -58,12 +65,11 @@ export function CoachPage() {
   const footer = (
     <View style={styles.footer}>
       {chat.isDraftBlocked && <GetHelpLink />}
-      {!isKeyboardOpen && !isShowingAdvice && chat.draft === '' && (
+      {!isKeyboardOpen && !isShowingAdvice && !isMealOffered && chat.draft === '' && (
         <SuggestionChips
           disabled={chat.isBusy}
           canWrap={!newestMessage}
           onSelect={chat.sendSuggestion}
-          onWeeklyReview={chat.requestWeeklyReview}
         />
       )}
       <MessageInput

@@ -3,8 +3,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
@@ -16,33 +18,46 @@ import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 
 const DISCLOSURES = [
+  { key: 'recipient', icon: Send, tone: 'carbs' },
   { key: 'photos', icon: Camera, tone: 'green' },
   { key: 'summary', icon: MessageCircle, tone: 'protein' },
-  { key: 'recipient', icon: Send, tone: 'carbs' },
+  { key: 'pro', icon: Sparkles, tone: 'fat' },
   { key: 'storage', icon: ShieldCheck, tone: 'green' },
 ] as const;
 
-/** Names the AI provider from the server's config, with generic wording until it has loaded. */
-function useRecipientText() {
-  const { t } = useTranslation('scan');
+function useConfigQuery() {
   const { api } = useRuntime();
-  const { data: config } = useScreenQuery({
-    queryKey: ['remote', 'config'],
-    queryFn: () => api.call(getConfig, {}),
-  });
-  if (!config?.ok) return t('consent.recipient.text');
-  const provider = config.value.aiProvider;
-  return provider ? t('consent.recipient.named', { provider }) : t('consent.recipient.selfHosted');
+  return useScreenQuery({ queryKey: ['remote', 'config'], queryFn: () => api.call(getConfig, {}) });
 }
 
 export function ConsentSheet({ onDecision }: { onDecision: (isAccepted: boolean) => void }) {
   const { t } = useTranslation(['scan', 'common']);
   const navigation = useNavigator();
-  const recipientText = useRecipientText();
+  const { data: config, isFetching, refetch } = useConfigQuery();
+
+  function getRecipientText() {
+    if (!config?.ok) return t('consent.recipient.text');
+    const provider = config.value.aiProvider;
+    return provider
+      ? t('consent.recipient.named', { provider })
+      : t('consent.recipient.selfHosted');
+  }
+
+  /** Consent is informed only once the sheet names the provider. */
+  function renderMainAction() {
+    if (config?.ok) return <Button label={t('consent.allow')} onPress={() => onDecision(true)} />;
+    if (isFetching) return <Button busy label={t('consent.loadingProvider')} />;
+    return (
+      <Banner
+        message={t('consent.unknownProvider')}
+        action={{ label: t('common:retry'), onPress: () => refetch() }}
+      />
+    );
+  }
 
   const footer = (
     <>
-      <Button label={t('consent.allow')} onPress={() => onDecision(true)} />
+      {renderMainAction()}
       <View style={layout.spread}>
         <Button
           label={t('common:privacy')}
@@ -61,7 +76,7 @@ export function ConsentSheet({ onDecision }: { onDecision: (isAccepted: boolean)
             key={key}
             leading={<IconTile icon={icon} tone={tone} />}
             title={t(`consent.${key}.title`)}
-            subtitle={key === 'recipient' ? recipientText : t(`consent.${key}.text`)}
+            subtitle={key === 'recipient' ? getRecipientText() : t(`consent.${key}.text`)}
           />
         ))}
       </ListGroup>

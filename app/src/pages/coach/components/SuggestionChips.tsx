@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { useOpenCheckIn } from '@/features/checkIn/useOpenCheckIn';
 import { useProfile } from '@/features/profile/useProfile';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useNow, useRuntime, useTimeZone } from '@/runtime/context';
@@ -18,20 +19,15 @@ interface SuggestionChipsProps {
   disabled: boolean;
   canWrap: boolean;
   onSelect: (text: string) => unknown;
-  onWeeklyReview: () => unknown;
 }
 
-export function SuggestionChips({
-  disabled,
-  canWrap,
-  onSelect,
-  onWeeklyReview,
-}: SuggestionChipsProps) {
+export function SuggestionChips({ disabled, canWrap, onSelect }: SuggestionChipsProps) {
   const { t } = useTranslation('coach');
   const { goal, language } = useProfile();
   const { height, fontScale } = useWindowDimensions();
   const { minutes } = wallClock(useNow(MINUTE_MS), useTimeZone());
   const isFasting = useScreenStore(useRuntime().fasting.store, (state) => state.active !== null);
+  const openCheckIn = useOpenCheckIn();
   const labels = listSuggestions({ goal, dayPart: dayPartAt(minutes, language), isFasting }).map(
     (key) => t(`suggestions.${key}`),
   );
@@ -46,7 +42,7 @@ export function SuggestionChips({
         {...chipProps}
         icon={Sparkles}
         label={t('suggestions.weeklyReview')}
-        onPress={onWeeklyReview}
+        onPress={openCheckIn}
       />
     </>
   );

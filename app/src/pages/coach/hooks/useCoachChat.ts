@@ -1,7 +1,6 @@
 import { MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
 import { detectConcern } from '@mesura/core/coach/safety';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ApiResult } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
 import { requiresUpgrade } from '@/features/coach';
@@ -13,7 +12,6 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 
 export function useCoachChat() {
-  const { t } = useTranslation('coach');
   const { calendar, coach, subscription } = useRuntime();
   const requireConsent = useRequireAiConsent();
   const openPaywall = usePaywall();
@@ -94,10 +92,5 @@ export function useCoachChat() {
     sendSuggestion: (text: string) => sending.run(text, () => coach.sendMessage(text)),
     retryMessage: (message: ChatMessage) =>
       sending.run(message.text, () => coach.retryMessage(message), { isRetry: true }),
-    async requestWeeklyReview() {
-      if (!subscription.isPro() && !(await openPaywall('weeklyReview'))) return;
-      const text = t('suggestions.weeklyReview');
-      await sending.run(text, () => coach.sendMessage(text));
-    },
   };
 }

@@ -26,7 +26,7 @@ export function useSummaryText() {
       ...macros.map(
         (macro) =>
           nutrients[macro] !== null &&
-          `${t(`common:macroLetters.${macro}`)} ${format.grams(nutrients[macro])}`,
+          `${t(`common:macroLetters.${macro}`)}\u00a0${format.grams(nutrients[macro])}`,
       ),
     ]);
   const formatFasted = (hours: number) => t('summary.fasted', { hours: format.number(hours, 1) });
