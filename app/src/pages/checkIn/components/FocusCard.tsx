@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { FormattedText } from '@/features/chat/components/FormattedText';
+import { ReportButton } from '@/features/coach/components/ReportButton';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -22,6 +23,11 @@ export function FocusCard({ text, placeholder }: { text: string | null; placehol
         <Text role="heading" weight="semibold" color="green" style={layout.fill}>
           {t('focus.title')}
         </Text>
+        {!!text && (
+          <View style={styles.reportButton}>
+            <ReportButton replyText={text} />
+          </View>
+        )}
       </View>
       {text ? (
         <FormattedText text={reformatFigures(text, (value) => format.number(value, 1))} />
@@ -35,4 +41,6 @@ export function FocusCard({ text, placeholder }: { text: string | null; placehol
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
   header: { gap: 6 },
+  // The touch target overlaps the card's padding, so that the heading keeps its height.
+  reportButton: { margin: -space.md },
 });
