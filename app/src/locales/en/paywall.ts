@@ -72,7 +72,7 @@ export const paywall = {
     title: 'No photo? Just describe it',
     message: 'One sentence becomes a logged meal',
     typed: 'You write',
-    exampleText: '“2 eggs, toast, coffee”',
+    exampleText: 'Eggs, toast, coffee',
     locked: 'This, and every new feature first',
   },
   comparison: {

@@ -77,8 +77,8 @@ export const paywall: typeof english = {
     title: '¿Sin foto? Descríbela',
     message: 'Una frase basta para registrar tu comida',
     typed: 'Tú escribes',
-    exampleText: '«2 huevos, pan y café»',
-    locked: 'Esta y cada novedad, antes',
+    exampleText: 'Huevos, pan y café',
+    locked: 'Y estrena cada novedad',
   },
   comparison: {
     open: 'Comparar Gratis y Pro',

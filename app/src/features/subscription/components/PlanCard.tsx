@@ -4,6 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/styles/theme';
 import { radius, space, type TextVariant } from '@/styles/tokens';
@@ -28,6 +29,7 @@ export function PlanCard(props: PlanCardProps) {
   const describePlan = usePlanText();
   const isNextPlan = useEntitlement()?.nextPlan === plan.id;
   const { introductoryLabel } = describePlan(plan);
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const monthlyCost = plan.id === 'yearly' && formatAmount(plan, computeMonthlyCost(plan));
 
   const content = (
@@ -38,7 +40,7 @@ export function PlanCard(props: PlanCardProps) {
       </Text>
       <Text variant="caption" color="secondary">
         {t(`plans.${plan.id}.period`)}
-        {!!monthlyCost && ` · ${t('plans.monthly.rate', { price: monthlyCost })}`}
+        {!!monthlyCost && separator + t('plans.monthly.rate', { price: monthlyCost })}
       </Text>
       {!!introductoryLabel && (
         <Text variant="caption" weight="semibold" color="green">

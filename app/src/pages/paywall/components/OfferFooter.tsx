@@ -7,6 +7,7 @@ import { LimitedFontScale, Text } from '@/components/Text';
 import { LegalLinks } from '@/features/subscription/components/LegalLinks';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { usePlanText } from '@/features/subscription/usePlanText';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useNow } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -19,16 +20,18 @@ function FirstChargeText({ trial }: { trial: Duration }) {
   const { t } = useTranslation('paywall');
   const firstChargeAt = computeFirstChargeAt(trial, useNow(MINUTE_MS));
   const { chargeDate, reminderDate, permission } = useTrialDates(firstChargeAt);
+  const separator = useIsNarrowWindow() ? ' ' : '\n';
   const text =
     reminderDate && permission === 'granted'
       ? t('firstChargeWithReminder', { chargeDate, reminderDate })
       : t('firstCharge', { chargeDate });
-  return `${text}\n`;
+  return text + separator;
 }
 
 export function OfferFooter({ paywall }: { paywall: PaywallState }) {
   const { t } = useTranslation('subscription');
   const mainButton = useMainButton(paywall);
+  const buttonSize = useIsNarrowWindow() ? 'medium' : 'large';
   const describePlan = usePlanText();
   const { banner, blocker, operation, selectedPlan } = paywall;
 
@@ -36,7 +39,7 @@ export function OfferFooter({ paywall }: { paywall: PaywallState }) {
     <View style={styles.footer}>
       <View style={layout.stack}>
         {banner && <NoticeBanner name={banner} />}
-        <Button {...mainButton} style={styles.mainButton} />
+        <Button {...mainButton} size={buttonSize} style={styles.mainButton} />
         {!blocker && (
           // The footer is pinned; at 200% this text would leave no room for the plans.
           <Text
