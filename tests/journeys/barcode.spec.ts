@@ -49,9 +49,9 @@ test('a barcode with an amount takes 4 actions', async ({ app, page }) => {
   await selectCameraFrame(app, 'Cereal');
   const getActionCount = await startActionCounter(page);
   await openBarcodePage(app);
-  await getField(page, 'Amount of Cheerios').fill('60');
+  await getField(page, 'Amount of Cheerios').fill('1.5');
   await getAddButton(page).tap();
-  await expectEatenKcal(page, 215);
+  await expectEatenKcal(page, 210);
   expect(await getActionCount()).toBe(4);
 });
 

@@ -133,7 +133,7 @@ test.describe('with a saved meal', () => {
     await app.tap('Add');
     await app.tap('Search foods');
     await page.getByRole('checkbox', { name: 'Banana' }).tap();
-    await app.tap('Add');
+    await app.tap(/^Add · /);
     await getSaveButton(page).tap();
     await expect(getDiaryRow(page, 'Salmon plate')).toContainText('3 items');
   });

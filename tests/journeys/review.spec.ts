@@ -83,7 +83,7 @@ test('an item added from search counts towards the total', async ({ app, page })
     .getByRole('checkbox', { name: /^Banana/ })
     .first()
     .tap();
-  await app.tap('Add');
+  await app.tap(/^Add · /);
   await expectMealKcal(page, 650 + 105);
 });
 

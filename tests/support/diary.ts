@@ -50,3 +50,7 @@ export async function startActionCounter(page: Page) {
   });
   return () => counter.evaluate(({ actionCount }) => actionCount);
 }
+
+export async function fillFields(page: Page, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await getField(page, label).fill(text);
+}

@@ -12,7 +12,7 @@ interface ListGroupProps {
   children: ReactNode;
 }
 
-function GroupTitle({ title }: { title: string }) {
+export function GroupTitle({ title }: { title: string }) {
   return (
     <Text
       role="heading"
@@ -48,7 +48,7 @@ export function ListGroup({ title, plain, children }: ListGroupProps) {
 }
 
 interface ListGroupSliceProps {
-  title: string;
+  title?: string;
   isFirst: boolean;
   isLast: boolean;
   children: ReactNode;
@@ -58,7 +58,7 @@ interface ListGroupSliceProps {
 export function ListGroupSlice({ title, isFirst, isLast, children }: ListGroupSliceProps) {
   return (
     <View style={[layout.stack, styles.slice, isLast && styles.lastSlice]}>
-      {isFirst && <GroupTitle title={title} />}
+      {isFirst && !!title && <GroupTitle title={title} />}
       <Card
         padding={0}
         style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}

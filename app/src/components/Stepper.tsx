@@ -19,6 +19,7 @@ interface StepperProps {
   /** The value as it is shown, such as "140 g". */
   text?: string;
   buttonVariant?: 'tint' | 'raised';
+  buttonSize?: number;
   style?: StyleProp<ViewStyle>;
   /** In place of the text. */
   children?: ReactNode;
@@ -34,6 +35,7 @@ export function Stepper({
   buttonVariant = 'tint',
   style,
   children,
+  buttonSize = children ? size.touch : size.chip,
 }: StepperProps) {
   const { t } = useTranslation();
   const stepButton = (direction: 1 | -1) => (
@@ -41,7 +43,7 @@ export function Stepper({
       icon={direction > 0 ? Plus : Minus}
       label={t(direction > 0 ? 'increase' : 'decrease', { label })}
       variant={buttonVariant}
-      size={children ? size.touch : size.chip}
+      size={buttonSize}
       disabled={direction > 0 ? value >= range.max : value <= range.min}
       onPress={() => {
         tick();

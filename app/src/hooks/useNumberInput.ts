@@ -36,6 +36,11 @@ export function useNumberInput(initial: number | null, rule: NumberInputRule = {
     parsed.ok || (parsed.problem === 'empty' && rule.optional) ? null : parsed.problem;
   const untouched = text === textOf(given);
 
+  function setValue(value: number | null) {
+    setGiven(value);
+    setText(textOf(value));
+  }
+
   return {
     value: parsed.ok ? (untouched ? given : parsed.value) : null,
     valid: !problem,
@@ -45,9 +50,10 @@ export function useNumberInput(initial: number | null, rule: NumberInputRule = {
       setChecked(true);
       return !problem;
     },
-    set(value: number | null) {
-      setGiven(value);
-      setText(textOf(value));
+    set: setValue,
+    /** Multiplies a value that the app supplied. Text that the user typed is never changed. */
+    scaleGivenValue(factor: number) {
+      if (untouched && given !== null) setValue(given * factor);
     },
     field: {
       value: text,

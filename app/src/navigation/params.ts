@@ -21,6 +21,7 @@ export type PaywallReason =
 export type RouteResults = {
   PickFood: Portion[];
   PickBarcode: Portion;
+  CreateFood: Portion;
   ScanLabel: LabelReply;
 };
 
@@ -44,8 +45,9 @@ export type RouteParams = {
   PickFood: ResultRequest & { query?: string; single?: boolean };
   EditEntry: { id: string };
   Meal: { id: string };
-  /** Without an `id`, a new Food. With a `barcode`, it starts from that bundled product. */
-  OwnFood: { id?: string; name?: string; barcode?: string };
+  /** With a `barcode`, a new Food that starts from that bundled product. */
+  OwnFood: { id: string } | { barcode: string };
+  CreateFood: ResultRequest & { name?: string; label?: LabelReply };
 
   /** With `draftId`, the camera continues that draft's photos. */
   ScanPhoto: ScanTarget & { draftId?: string };

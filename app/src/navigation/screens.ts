@@ -21,7 +21,7 @@ import { GoalsPage } from '@/pages/goals';
 import { LegalPage } from '@/pages/legal';
 import { ManualEntryPage } from '@/pages/manualEntry';
 import { MealPage } from '@/pages/meal';
-import { OwnFoodPage } from '@/pages/ownFood';
+import { CreateFoodPage, OwnFoodPage } from '@/pages/ownFood';
 import { PantryPage } from '@/pages/pantry';
 import { PaywallPage } from '@/pages/paywall';
 import { QuietHoursPage } from '@/pages/quietHours';
@@ -64,6 +64,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
   EditEntry: { page: () => EditEntryPage },
   Meal: { page: () => MealPage },
   OwnFood: { page: () => OwnFoodPage },
+  CreateFood: { page: () => CreateFoodPage },
 
   ScanPhoto: { page: () => ScanPhotoPage, options: { animation: 'fade' } },
   DescribeMeal: { page: () => DescribeMealPage, options: { animation: 'fade' } },

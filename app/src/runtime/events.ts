@@ -14,6 +14,7 @@ type AppEvents = {
   /** `logged` is true when food was added, and false for an edit, a delete or an undo. */
   diaryChanged: { days: Day[]; logged: boolean };
   ownFoodsChanged: undefined;
+  favoritesChanged: undefined;
   pantryChanged: undefined;
   ideasChanged: undefined;
   coachNotesChanged: undefined;

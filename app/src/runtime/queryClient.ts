@@ -14,7 +14,8 @@ const INVALIDATED_QUERIES = {
     'ideas',
   ],
   // A diary write leaves foodHistory alone, so a list keeps its order while the user logs from it.
-  ownFoodsChanged: ['ownFood', 'foodHistory'],
+  ownFoodsChanged: ['ownFood', 'foodHistory', 'favorites'],
+  favoritesChanged: ['favorites'],
   weightChanged: ['weights', 'progress', 'coachSummary', 'checkIn'],
   fastChanged: ['fasts', 'fastingStreak', 'backdatedFastStart', 'coachSummary', 'checkIn'],
   profileChanged: ['progress', 'coachSummary', 'checkIn'],
@@ -29,7 +30,7 @@ const INVALIDATED_QUERIES = {
 
 type InvalidatingEvent = keyof typeof INVALIDATED_QUERIES;
 /** No event invalidates these. They run when their screen mounts. */
-type MountOnlyQueryName = 'chatThread' | 'remote';
+type MountOnlyQueryName = 'library' | 'chatThread' | 'remote';
 type QueryName = (typeof INVALIDATED_QUERIES)[InvalidatingEvent][number] | MountOnlyQueryName;
 
 declare module '@tanstack/react-query' {

@@ -5,6 +5,7 @@ import { COACH_NOTE_MAX_LENGTH } from '../coach/limits';
 import { coachCard } from '../contract/coach';
 import { mealIdea } from '../contract/ideas';
 import { isTimeZone, MAX_INSTANT, MIN_INSTANT } from '../days';
+import { unitMeasures } from '../diary/amountUnits';
 import { allergens, AVOIDED_FOOD_MAX_LENGTH, diets } from '../diet/restrictions';
 import { fastStates, stateOf, type FastTimes } from '../fasting/fast';
 import { FAST_HOURS_RANGE, schedules } from '../fasting/plan';
@@ -30,7 +31,8 @@ function convertToMilliseconds(value: number) {
 
 const id = z.string().min(1).max(200);
 const name = z.string().min(1).max(1000);
-const day = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
+/** Unbounded, because version 1.0.0 stored any year that its date picker returned. */
+const day = z.iso.date();
 const timestamp = z.number().min(0).max(MAX_INSTANT).overwrite(convertToMilliseconds);
 const clockTime = z.iso.time({ precision: -1 });
 const amount = z.number().min(0).max(10_000_000);
@@ -49,18 +51,24 @@ const foodValues = {
 };
 const storedFood = { id, ...foodValues, unweighed: z.boolean(), barcode: id.nullable() };
 
-const foodEntry = z.object({
+const storedPortion = {
   ...storedFood,
+  grams: createBoundedNumber(GRAMS_RANGE),
+  unit: z.enum(unitMeasures).nullable().default(null),
+  unitG: amount.positive().nullable().default(null),
+  catalogueId: id.nullable(),
+  foodId: id.nullable(),
+};
+
+const foodEntry = z.object({
+  ...storedPortion,
   date: day,
   slot: z.enum(slots),
-  grams: createBoundedNumber(GRAMS_RANGE),
   kcal: amount,
   proteinG: amount.nullable(),
   carbsG: amount.nullable(),
   fatG: amount.nullable(),
   source: z.enum(entrySources),
-  catalogueId: id.nullable(),
-  foodId: id.nullable(),
   loggedAt: timestamp,
   eatenAt: timestamp.nullable().default(null),
   mealId: id.nullable(),
@@ -128,6 +136,7 @@ export const exportRecords = z.object({
   targetPeriods: z.array(z.object({ since: day, kcal: kcalTarget, ...macroTargets })),
   foods: z.array(z.object({ ...storedFood, lastUsedAt: timestamp })),
   foodEntries: z.array(foodEntry),
+  favoriteFoods: z.array(z.object({ ...storedPortion, id: name, addedAt: timestamp })),
   usualAmounts: z.array(z.object({ foodKey: name, grams: createBoundedNumber(GRAMS_RANGE) })),
   usualFoods: z.array(
     z.object({
@@ -213,6 +222,7 @@ export const exportFile = z.object({
   // Version 1 files lack these sections.
   unconfirmedReadings: exportRecords.shape.unconfirmedReadings.default([]),
   checkIns: exportRecords.shape.checkIns.default([]),
+  favoriteFoods: exportRecords.shape.favoriteFoods.default([]),
   coachNotes: exportRecords.shape.coachNotes.default([]),
   ideaBatches: exportRecords.shape.ideaBatches.default([]),
 });

@@ -1,4 +1,4 @@
-import { resolveAmount, splitQueryAmount } from './queryAmount';
+import { removeQueryAmount, resolveAmount, splitQueryAmount } from './queryAmount';
 
 const RICE = { portions: [{ measure: 'cup', grams: 160 }] };
 const EGG = {
@@ -47,4 +47,12 @@ test.each(['10 rice', '2 slices of rice'])('%j does not apply to a food in cups'
 
 test.each(['0 g rice', '90 kg rice', '1/0 cup rice'])('%j is out of range', (query) => {
   expect(weighQuery(query, RICE)).toBeUndefined();
+});
+
+test.each([
+  ['2 rebanadas de pan de Año Nuevo', 'pan de Año Nuevo'],
+  ['Piña colada, 200 ml', 'Piña colada'],
+  ['', ''],
+])('removeQueryAmount(%j) returns %j', (query, expected) => {
+  expect(removeQueryAmount(query)).toBe(expected);
 });

@@ -1,26 +1,24 @@
+import type { Amount } from '../diary/amounts';
+import { FLUID_OUNCE, GRAM, MILLILITRE, OUNCE, type AmountUnit } from '../diary/amountUnits';
 import { isWithin, roundTo } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
 import { parseNumber } from '../parseNumber';
 import { foldText } from '../text';
 import type { HouseholdMeasure, Measure } from './measures';
 
-/** A weight, or a count of one of `measures`. With no `measures`, a count of the food itself. */
-export type QueryAmount = { grams: number } | { count: number; measures?: Measure[] };
+/** A weight, a volume, or a count of one of `measures`. With no `measures`, a count of the food itself. */
+export type QueryAmount = Amount | { count: number; measures?: Measure[] };
 
-export interface ResolvedAmount {
-  grams: number;
-  /** Undefined if the amount is a weight or a volume. */
-  unit?: HouseholdMeasure;
-}
-
-/** Keyed by regular expression. The diary stores 1 ml as 1 g. */
-const GRAMS_BY_UNIT = Object.entries({
-  'g|grs?|gram(?:me|o)?s?|ml|mill?ilit(?:er|re|ro)s?': 1,
-  'kg|kilos?|l|lit(?:er|re|ro)s?': 1000,
-  cl: 10,
-  'fl\\.? ?oz': 29.57,
-  'oz|ounces?|onzas?': 28.35,
-  'lbs?|libras?': 453.6,
+/** Keyed by regular expression: the unit that the amount is shown in, and how many of it. */
+const STANDARD_UNITS = Object.entries<[AmountUnit, number]>({
+  'g|grs?|gram(?:me|o)?s?': [GRAM, 1],
+  'kg|kilos?': [GRAM, 1000],
+  'ml|mill?ilit(?:er|re|ro)s?': [MILLILITRE, 1],
+  cl: [MILLILITRE, 10],
+  'l|lit(?:er|re|ro)s?': [MILLILITRE, 1000],
+  'fl\\.? ?oz': [FLUID_OUNCE, 1],
+  'oz|ounces?|onzas?': [OUNCE, 1],
+  'lbs?|libras?': [OUNCE, 16],
 });
 const PIECE_MEASURES: Measure[] = ['piece', 'medium', 'large', 'small'];
 const MEASURES_BY_UNIT = Object.entries<Measure[]>({
@@ -68,7 +66,7 @@ const findValue = <Value>(table: [string, Value][], word: string) =>
   table.find(([pattern]) => new RegExp(`^(?:${pattern})$`).test(word))?.[1];
 
 const NUMBER = '(?:\\d+ )?\\d+/\\d+|\\d*[.,]?\\d+';
-const UNIT = joinPatterns([...GRAMS_BY_UNIT, ...MEASURES_BY_UNIT]);
+const UNIT = joinPatterns([...STANDARD_UNITS, ...MEASURES_BY_UNIT]);
 const LEADING_AMOUNT = new RegExp(
   `^(?:(${NUMBER})(?: ?x)?|(${joinPatterns(COUNT_BY_WORD)})\\b)?(?: ?(${UNIT})\\.?)? (?:of |de )?(.+)$`,
 );
@@ -84,8 +82,8 @@ function parseCount(text: string): number | undefined {
 function buildAmount(countText = '1', unitText = ''): QueryAmount | undefined {
   const count = parseCount(countText);
   if (count === undefined) return undefined;
-  const unitGrams = findValue(GRAMS_BY_UNIT, unitText);
-  if (unitGrams) return { grams: count * unitGrams };
+  const [unit, factor = 1] = findValue(STANDARD_UNITS, unitText) ?? [];
+  if (unit) return { grams: count * factor * unit.grams, unit };
   return { count, measures: findValue(MEASURES_BY_UNIT, unitText) };
 }
 
@@ -100,6 +98,20 @@ export function splitQueryAmount(query: string): { foodQuery: string; amount?: Q
   const [, digits, countWord, unit, foodQuery] = LEADING_AMOUNT.exec(text) ?? [];
   if (!foodQuery) return { foodQuery: text };
   return { foodQuery, amount: buildAmount(digits ?? countWord, unit) };
+}
+
+/** Like the `foodQuery` of `splitQueryAmount`, but with the case and accents that were typed. */
+export function removeQueryAmount(query: string): string {
+  const words = query.trim().split(/\s+/);
+  const foodWords = splitQueryAmount(query).foodQuery.split(' ');
+  const start = Math.max(
+    0,
+    words.findIndex((word) => foldText(word) === foodWords[0]),
+  );
+  return words
+    .slice(start, start + foodWords.length)
+    .join(' ')
+    .replace(/,$/, '');
 }
 
 interface MeasuredFood {
@@ -122,18 +134,26 @@ function convertVolume({ portions, isLiquid }: MeasuredFood, measure?: Measure) 
   return isLiquid ? millilitres : undefined;
 }
 
-function weighAmount(amount: QueryAmount, food: MeasuredFood): ResolvedAmount | undefined {
-  if ('grams' in amount) return amount;
+function weighAmount(amount: QueryAmount, food: MeasuredFood): Amount | undefined {
+  if ('grams' in amount) {
+    // "12 oz" of a drink means fluid ounces.
+    const isFluid = food.isLiquid && amount.unit === OUNCE;
+    return isFluid
+      ? { grams: (amount.grams / OUNCE.grams) * FLUID_OUNCE.grams, unit: FLUID_OUNCE }
+      : amount;
+  }
   const { count, measures } = amount;
   const unit = measures
     ? measures.flatMap((name) => food.portions.filter(({ measure }) => measure === name))[0]
     : findCountableUnit(food);
-  const unitGrams = unit?.grams ?? convertVolume(food, measures?.[0]);
-  return unitGrams ? { grams: count * unitGrams, unit } : undefined;
+  const measure = unit?.measure ?? measures?.[0];
+  const unitGrams = unit?.grams ?? convertVolume(food, measure);
+  if (!measure || !unitGrams) return undefined;
+  return { grams: count * unitGrams, unit: { measure, grams: unitGrams } };
 }
 
 /** Returns undefined if `food` has no such unit, or if the weight is outside `GRAMS_RANGE`. */
-export function resolveAmount(amount: QueryAmount, food: MeasuredFood): ResolvedAmount | undefined {
+export function resolveAmount(amount: QueryAmount, food: MeasuredFood): Amount | undefined {
   const resolved = weighAmount(amount, food);
   if (!resolved || !isWithin(resolved.grams, GRAMS_RANGE)) return undefined;
   return { ...resolved, grams: roundTo(resolved.grams, 1) };

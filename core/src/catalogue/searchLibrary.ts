@@ -16,6 +16,10 @@ export interface LibraryResults {
   amount?: QueryAmount;
 }
 
+/** With more matches than this, related foods are not searched for. */
+const FEW_MATCHES = 2;
+const RELATED_CANDIDATE_LIMIT = 10;
+
 const normalizePhrase = (text: string) => ` ${splitWords(text).join(' ')}`;
 
 /** Outside the everyday foods only the start of a name counts, since its end may state an amount. */
@@ -98,4 +102,26 @@ export async function searchLibrary(
     }
   }
   return { matches: [], matchedQuery: foodQuery, amount, isSimilar: true };
+}
+
+/** For a query with few matches, finds foods of the same kind that share a word at either end. */
+export async function findRelatedFoods(
+  library: FoodLibrary,
+  { matches, matchedQuery }: LibraryResults,
+  locale: Locale,
+): Promise<FoodMatch[]> {
+  const [bestMatch] = matches;
+  const [firstWord, ...otherWords] = splitWords(matchedQuery);
+  const lastWord = otherWords.at(-1);
+  if (!bestMatch || !firstWord || !lastWord || matches.length > FEW_MATCHES) return [];
+
+  const isRelated = ({ food }: FoodMatch) =>
+    food.kind === bestMatch.food.kind && matches.every((match) => match.food.id !== food.id);
+  for (const word of locale.language === 'es' ? [firstWord, lastWord] : [lastWord, firstWord]) {
+    const related = (await rankFoods(library, word, locale, RELATED_CANDIDATE_LIMIT)).filter(
+      isRelated,
+    );
+    if (related.length > 0) return related;
+  }
+  return [];
 }

@@ -30,6 +30,10 @@ export const isVolumeUnit = ({ measure }: AmountUnit) => measure === 'ml' || mea
 export const isStandardUnit = (unit: AmountUnit) =>
   unit.measure === 'g' || unit.measure === 'oz' || isVolumeUnit(unit);
 
+/** True for a unit such as a cup or a slice, whose weight depends on the food. */
+export const isHouseholdUnit = (unit: AmountUnit) =>
+  !isStandardUnit(unit) && unit.measure !== 'portion';
+
 /** The unit of `unitSystem` is first. */
 export const listStandardUnits = (isLiquid: boolean, unitSystem: UnitSystem) =>
   (isLiquid ? VOLUME_UNITS : WEIGHT_UNITS)[unitSystem];
@@ -53,5 +57,5 @@ export function listUnits(
   }
   if (unit) unitsByMeasure.set(unit.measure, unit);
   const units = [...unitsByMeasure.values()];
-  return [...units.filter((option) => !isStandardUnit(option)), ...units.filter(isStandardUnit)];
+  return [...units.filter(isHouseholdUnit), ...units.filter(isStandardUnit)];
 }

@@ -1,6 +1,7 @@
 import type { ClockTime, Day, Instant } from '../days';
 import { isWithin } from '../numbers';
 import { GRAMS_RANGE, type EntrySource, type LoggedNutrients, type Slot } from '../nutrition';
+import type { UnitMeasure } from './amountUnits';
 import {
   nutrientsIn,
   per100gColumns,
@@ -14,9 +15,16 @@ export type Placement = { date: Day; slot: Slot };
 /** `time` is when the food was eaten, on `date`. */
 export type TimedPlacement = Placement & { time: ClockTime };
 
-type PortionColumns = Required<Omit<Portion, 'per100g'>> & Per100gColumns & LoggedNutrients;
+interface UnitColumns {
+  /** Null if no unit was chosen. The amount is then shown in grams. */
+  unit: UnitMeasure | null;
+  /** The weight of one `unit`. */
+  unitG: number | null;
+}
 
-export interface FoodEntry extends Placement, PortionColumns {
+type PortionColumns = UnitColumns & Required<Omit<Portion, 'unit' | 'per100g'>> & Per100gColumns;
+
+export interface FoodEntry extends Placement, PortionColumns, LoggedNutrients {
   id: string;
   source: EntrySource;
   loggedAt: Instant;
@@ -35,7 +43,7 @@ export interface FoodEntry extends Placement, PortionColumns {
 }
 
 /** Throws on values that no form lets through, so that they can never be stored. */
-export function portionColumns(portion: Portion): PortionColumns {
+export function portionColumns(portion: Portion): PortionColumns & LoggedNutrients {
   const { grams, kind, per100g } = portion;
   const name = portion.name.trim();
   const amounts = Object.values(per100g).filter((amount) => amount !== null);
@@ -48,6 +56,8 @@ export function portionColumns(portion: Portion): PortionColumns {
     name,
     kind,
     grams,
+    unit: portion.unit?.measure ?? null,
+    unitG: portion.unit?.grams ?? null,
     unweighed: portion.unweighed ?? false,
     servingG: portion.servingG ?? null,
     catalogueId: portion.catalogueId ?? null,
@@ -58,8 +68,9 @@ export function portionColumns(portion: Portion): PortionColumns {
   };
 }
 
-export function portionOfEntry(entry: FoodEntry): Portion {
+export function portionOfEntry(entry: PortionColumns): Portion {
   const { name, kind, grams, unweighed, servingG, catalogueId, foodId, barcode } = entry;
   const per100g = per100gOf(entry);
-  return { name, kind, grams, per100g, unweighed, servingG, catalogueId, foodId, barcode };
+  const unit = entry.unit && entry.unitG ? { measure: entry.unit, grams: entry.unitG } : undefined;
+  return { name, kind, grams, unit, per100g, unweighed, servingG, catalogueId, foodId, barcode };
 }

@@ -1,13 +1,18 @@
 import type { LibraryFood } from '../catalogue/food';
-import type { HouseholdMeasure } from '../catalogue/measures';
+import { isDrinkKind } from '../recognition/mealItem';
+import { isVolumeUnit, type FoodMeasures } from './amountUnits';
 import type { Portion } from './portion';
 
-export type MeasurableFood = Pick<Portion, 'name' | 'catalogueId' | 'servingG'>;
-
-/** Returns the food's own serving if it has one, and otherwise the measures of `libraryFood`. */
-export function listMeasures(
-  { servingG }: MeasurableFood,
+/** The portion's own serving replaces the measures of `libraryFood`, which it came from. */
+export function getFoodMeasures(
+  { kind, servingG, unit }: Pick<Portion, 'kind' | 'servingG' | 'unit'>,
   libraryFood?: LibraryFood | null,
-): HouseholdMeasure[] {
-  return servingG ? [{ measure: 'serving', grams: servingG }] : (libraryFood?.portions ?? []);
+): FoodMeasures {
+  const isLiquidFood = libraryFood ? !!libraryFood.isLiquid : isDrinkKind(kind);
+  return {
+    portions: servingG ? [{ measure: 'serving', grams: servingG }] : (libraryFood?.portions ?? []),
+    isLiquid: isLiquidFood || (!!unit && isVolumeUnit(unit)),
+  };
 }
+
+export const getLibraryId = ({ catalogueId, barcode }: Portion) => catalogueId ?? barcode;

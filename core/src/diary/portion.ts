@@ -1,15 +1,18 @@
 import type { FoodKind } from '../foodKinds';
 import { portionOf, totalOf, type LoggedNutrients } from '../nutrition';
+import { UNWEIGHED_PORTION, type AmountUnit } from './amountUnits';
 
 export const NAME_MAX_LENGTH = 80;
 /** What a portion of unknown weight is stored as, so that its per-100 g values are its own. */
-export const UNWEIGHED_GRAMS = 100;
+export const UNWEIGHED_GRAMS = UNWEIGHED_PORTION.grams;
 
 /** An amount of one food: what every way of logging hands to the diary. */
 export interface Portion {
   name: string;
   kind: FoodKind;
   grams: number;
+  /** The unit that the amount was entered in. The quantity is `grams / unit.grams`. */
+  unit?: AmountUnit;
   per100g: LoggedNutrients;
   /** Its weight was never given, so its grams are not shown. */
   unweighed?: boolean;

@@ -1,3 +1,5 @@
+import { clamp, roundTo } from '../numbers';
+import { GRAMS_RANGE, type LoggedNutrients } from '../nutrition';
 import { foldText } from '../text';
 import { portionOfEntry, type FoodEntry } from './entry';
 import { servingOfFood, type Food } from './food';
@@ -14,22 +16,36 @@ export interface FoodHistory {
 export const getFoodKey = ({ foodId, barcode, name }: Portion) =>
   foodId ?? barcode ?? foldText(name);
 
+export const getNutrientsKey = ({ kcal, proteinG, carbsG, fatG }: LoggedNutrients) =>
+  [kcal, proteinG, carbsG, fatG].map((value) => value && roundTo(value, 1)).join('/');
+
+/** Like `getFoodKey`, but an edited copy of a food has a key of its own. Favourites store it. */
+export const getVariantKey = (portion: Portion) =>
+  portion.foodId ?? `${getFoodKey(portion)}/${getNutrientsKey(portion.per100g)}`;
+
 const isCaloriesOnly = ({ unweighed, source, foodId }: FoodEntry) =>
   unweighed && source === 'manual' && !foodId;
 
-/**
- * Builds the portion that repeats `entry`, with the current values of its own Food if it has one.
- * Returns null for a calories-only entry and for a deleted Food.
- */
+/** Gives `portion` the current values of its own Food, if it has one. Null if that was deleted. */
+export function applyOwnFood(portion: Portion, ownFoods: Food[]): Portion | null {
+  const food = ownFoods.find(
+    ({ id, barcode }) => id === portion.foodId || (barcode !== null && barcode === portion.barcode),
+  );
+  if (!food) return portion.foodId ? null : portion;
+  const serving = servingOfFood(food);
+  const { grams, unit } = portion;
+  if (food.unweighed !== !!portion.unweighed) return serving;
+  if (unit?.measure !== 'serving') return { ...serving, grams, unit };
+  // Two servings stay two servings after the serving size is corrected.
+  const servingsGrams = clamp((grams / unit.grams) * serving.grams, GRAMS_RANGE);
+  return { ...serving, grams: servingsGrams, unit: { ...unit, grams: serving.grams } };
+}
+
+/** Builds the portion that repeats `entry`. Null for a calories-only entry or a deleted Food. */
 export function buildRepeatPortion(entry: FoodEntry, ownFoods: Food[]): Portion | null {
   if (isCaloriesOnly(entry)) return null;
-  if (!entry.foodId && !entry.barcode) return portionOfEntry(entry);
-  const food = ownFoods.find(
-    ({ id, barcode }) => id === entry.foodId || (barcode !== null && barcode === entry.barcode),
-  );
-  if (!food) return entry.foodId ? null : portionOfEntry(entry);
-  const serving = servingOfFood(food);
-  return food.unweighed || entry.unweighed ? serving : { ...serving, grams: entry.grams };
+  const portion = portionOfEntry(entry);
+  return entry.foodId || entry.barcode ? applyOwnFood(portion, ownFoods) : portion;
 }
 
 /** Lists each food once, newest first, with its most recent amount. */

@@ -1,6 +1,7 @@
 import { openFoodLibrary } from '@mesura/backend/foodLibrary';
+import { computeQuantity } from './amounts';
 import { guessKind } from './guessKind';
-import { getFoodKey } from './recents';
+import { getVariantKey } from './recents';
 import { createFoodSearch } from './search';
 import { buildEntry, buildHistory, buildOwnFood } from './testing/entries';
 import { rice } from './testing/foods';
@@ -20,7 +21,7 @@ const searchFoods = (query, scope, foodHistory = history, language = 'en') =>
 
 test.each([
   ['all', ['recent', 'own', 'catalogue']],
-  ['recent', ['recent']],
+  ['favorites', []],
   ['own', ['own']],
 ])('scope "%s" returns the groups %j', async (scope, expectedSources) => {
   expect((await searchFoods('rice', scope)).map(({ source }) => source)).toEqual(expectedSources);
@@ -30,7 +31,9 @@ test.each(['rice', '', 'cheese', 'beef', 'soup'])(
   'query "%s" lists each food once',
   async (query) => {
     const groups = await searchFoods(query, 'all');
-    const keys = groups.flatMap(({ results }) => results.map(({ portion }) => getFoodKey(portion)));
+    const keys = groups.flatMap(({ results }) =>
+      results.map(({ portion }) => getVariantKey(portion)),
+    );
     expect(keys).toEqual([...new Set(keys)]);
   },
 );
@@ -92,10 +95,14 @@ test.each([
   ['4 tacos', 'en', 4, 'piece'],
   ['2 rebanadas de pan', 'es', 2, 'slice'],
   ['banana', 'en', 1, 'medium'],
+  ['200g chicken', 'en', 200, 'g'],
+  ['8 oz chicken', 'en', 8, 'oz'],
+  ['12 oz beer', 'en', 12, 'flOz'],
+  ['medio litro de leche', 'es', 500, 'ml'],
 ])('"%s" in %s is %d of the unit %s', async (query, language, count, measure) => {
   const [{ results }] = await searchFoods(query, 'all', buildHistory([]), language);
-  const { portion, unit } = results[0];
-  expect([portion.grams / unit.grams, unit.measure]).toEqual([count, measure]);
+  const { grams, unit } = results[0].portion;
+  expect([computeQuantity({ grams, unit }), unit.measure]).toEqual([count, measure]);
 });
 
 test('a weight in the query applies to recent, own and library foods', async () => {
@@ -110,4 +117,46 @@ test('guesses are in the group "similar"', async () => {
 test('a product is logged with its barcode', async () => {
   const [{ results }] = await searchFoods('serpis', 'all');
   expect(results[0].portion.barcode).toMatch(/^\d{13}$/);
+});
+
+const listResults = async (...args) =>
+  (await searchFoods(...args)).flatMap(({ results }) => results);
+
+test("an edited latte is marked, and the library's is listed too", async () => {
+  const [{ portion: latte }] = await listResults('latte', 'all', buildHistory([]));
+  const entry = buildEntry(
+    { ...latte, per100g: { ...latte.per100g, kcal: 133 } },
+    '2027-01-06T08:00',
+  );
+  const results = await listResults('latte', 'all', buildHistory([entry]));
+  expect(results.slice(0, 2)).toMatchObject([
+    { isEdited: true, portion: { name: latte.name, per100g: { kcal: 133 } } },
+    { isEdited: false, portion: latte },
+  ]);
+});
+
+test('all of 121 own foods are listed', async () => {
+  const ownFoods = Array.from({ length: 121 }, (_, index) => buildOwnFood(rice, String(index)));
+  expect(await listResults('', 'own', buildHistory([], ownFoods))).toHaveLength(121);
+});
+
+test.each([
+  ['with a serving size', { servingG: 60 }, 180],
+  ['with no weight', { unweighed: true }, 300],
+])('a count in the query applies to an own food %s', async (_, values, expectedGrams) => {
+  const ownFoods = [buildOwnFood({ ...rice, name: 'Xuixo', ...values }, 'xuixo')];
+  const [{ portion }] = await listResults('3 xuixo', 'own', buildHistory([], ownFoods));
+  expect(portion.grams).toBe(expectedGrams);
+});
+
+test('the scope "favorites" lists the matching favourites', async () => {
+  const favorites = [rice, { ...rice, name: 'Xuixo' }];
+  expect(await listResults('xuixo', 'favorites', { ...history, favorites })).toMatchObject([
+    { portion: { name: 'Xuixo' } },
+  ]);
+});
+
+test('a query with few matches also lists similar foods', async () => {
+  const groups = await searchFoods('3 tacos al pastor', 'all');
+  expect(groups.map(({ source }) => source)).toEqual(['catalogue', 'similar']);
 });

@@ -3,22 +3,33 @@ import type { FoodLibrary } from '../catalogue/library';
 import { createMatcher } from '../catalogue/matcher';
 import { simplifyQuery } from '../catalogue/query';
 import { splitQueryAmount, type QueryAmount } from '../catalogue/queryAmount';
-import { searchLibrary, type LibraryResults } from '../catalogue/searchLibrary';
+import type { FoodMatch } from '../catalogue/rankFoods';
+import { findRelatedFoods, searchLibrary, type LibraryResults } from '../catalogue/searchLibrary';
+import type { UnitSystem } from '../units';
 import { servingOfFood } from './food';
+import { getLibraryId } from './measures';
 import type { Portion } from './portion';
-import { getFoodKey, listRecentFoods, type FoodHistory } from './recents';
+import { getVariantKey, listRecentFoods, type FoodHistory } from './recents';
 import { buildLibraryPortion, buildSearchResult, type SearchResult } from './searchResult';
 
-export const searchScopes = ['all', 'recent', 'own'] as const;
+export const searchScopes = ['all', 'favorites', 'recipes', 'own'] as const;
 export type SearchScope = (typeof searchScopes)[number];
 
+const userSources = ['recent', 'favorites', 'recipes', 'own'] as const;
+type UserSource = (typeof userSources)[number];
+
+export interface UserFoods extends FoodHistory {
+  favorites?: Portion[];
+  recipeServings?: Portion[];
+}
+
 export interface SearchGroup {
-  source: 'recent' | 'own' | 'catalogue' | 'similar' | 'common';
+  source: UserSource | 'catalogue' | 'similar' | 'common' | 'estimate';
   results: SearchResult[];
 }
 
 /** `preview` limits the user's lists in scope "all", so that catalogue results stay on screen. */
-const RESULT_LIMITS = { preview: 6, catalogue: 20, singleScope: 100 };
+const RESULT_LIMITS = { preview: 6, catalogue: 20, similar: 5 };
 /** Shown while the query is empty: banana, egg, chicken breast, rice, bread and apple. */
 const COMMON_FOOD_IDS = ['09040', '01129', '05064', '20045', '18069', '09003'];
 
@@ -47,7 +58,7 @@ function createPortionFilter(portions: Portion[]) {
 function removeDuplicates(groups: SearchGroup[]): SearchGroup[] {
   const seenKeys = new Set<string>();
   function isFirstResult({ portion }: SearchResult) {
-    const key = getFoodKey(portion);
+    const key = getVariantKey(portion);
     const isFirst = !seenKeys.has(key);
     seenKeys.add(key);
     return isFirst;
@@ -55,50 +66,71 @@ function removeDuplicates(groups: SearchGroup[]): SearchGroup[] {
   return groups.map(({ source, results }) => ({ source, results: results.filter(isFirstResult) }));
 }
 
-const getLibraryId = ({ catalogueId, barcode }: Portion) => catalogueId ?? barcode;
-
-/** Returns a search over recent foods, own foods and the library that lists each food once. */
-export function createFoodSearch(library: FoodLibrary, history: FoodHistory, locale: Locale) {
+/** Returns a search over the user's foods and the library that lists each food once. */
+export function createFoodSearch(
+  library: FoodLibrary,
+  userFoods: UserFoods,
+  locale: Locale,
+  unitSystem: UnitSystem = 'metric',
+) {
   const filters = {
-    recent: createPortionFilter(listRecentFoods(history)),
-    own: createPortionFilter(history.ownFoods.map(servingOfFood)),
+    recent: createPortionFilter(listRecentFoods(userFoods)),
+    favorites: createPortionFilter(userFoods.favorites ?? []),
+    recipes: createPortionFilter(userFoods.recipeServings ?? []),
+    own: createPortionFilter(userFoods.ownFoods.map(servingOfFood)),
   };
 
-  async function buildUserResults({ portions, amount }: PortionMatches, limit: number) {
+  async function buildUserResults({ portions, amount }: PortionMatches, limit?: number) {
     const listed = portions.slice(0, limit);
     const foods = await library.findFoods(listed.flatMap((portion) => getLibraryId(portion) ?? []));
     return listed.map((portion) => {
       const food = foods.find(({ id }) => id === getLibraryId(portion));
-      return buildSearchResult(portion, food, amount);
+      return buildSearchResult(portion, { unitSystem, food, amount });
     });
   }
 
-  async function buildCommonGroup(): Promise<SearchGroup> {
-    const foods = await library.findFoods(COMMON_FOOD_IDS);
-    const results = foods.map((food) => buildSearchResult(buildLibraryPortion(food, locale), food));
-    return { source: 'common', results };
-  }
-
-  function buildLibraryGroup({ matches, isSimilar, amount }: LibraryResults): SearchGroup {
-    const results = matches.map(({ food, matchedName }) => ({
-      ...buildSearchResult(buildLibraryPortion(food, locale), food, amount),
+  const buildLibraryResults = (
+    matches: Pick<FoodMatch, 'food' | 'matchedName'>[],
+    amount?: QueryAmount,
+  ) =>
+    matches.map(({ food, matchedName }) => ({
+      ...buildSearchResult(buildLibraryPortion(food, locale), { unitSystem, food, amount }),
       matchedName,
     }));
-    return { source: isSimilar ? 'similar' : 'catalogue', results };
+
+  async function buildCommonGroup(): Promise<SearchGroup> {
+    const foods = await library.findFoods(COMMON_FOOD_IDS);
+    return { source: 'common', results: buildLibraryResults(foods.map((food) => ({ food }))) };
+  }
+
+  async function buildLibraryGroups(libraryResults: LibraryResults): Promise<SearchGroup[]> {
+    const { matches, isSimilar, amount } = libraryResults;
+    const similarMatches = isSimilar
+      ? matches
+      : await findRelatedFoods(library, libraryResults, locale);
+    return [
+      { source: 'catalogue', results: buildLibraryResults(isSimilar ? [] : matches, amount) },
+      {
+        source: 'similar',
+        results: buildLibraryResults(similarMatches.slice(0, RESULT_LIMITS.similar), amount),
+      },
+    ];
   }
 
   async function findGroups(query: string, scope: SearchScope): Promise<SearchGroup[]> {
     const libraryResults = await searchLibrary(library, query, locale, RESULT_LIMITS.catalogue);
-    const buildUserGroup = async (source: 'recent' | 'own', limit: number) => ({
+    const buildUserGroup = async (source: UserSource, limit?: number) => ({
       source,
       results: await buildUserResults(filters[source](query, libraryResults), limit),
     });
-    if (scope !== 'all') return [await buildUserGroup(scope, RESULT_LIMITS.singleScope)];
-    return removeDuplicates([
-      await buildUserGroup('recent', RESULT_LIMITS.preview),
-      await buildUserGroup('own', RESULT_LIMITS.preview),
-      query ? buildLibraryGroup(libraryResults) : await buildCommonGroup(),
-    ]);
+    if (scope !== 'all') return [await buildUserGroup(scope)];
+    const userGroups = await Promise.all(
+      userSources.map((source) => buildUserGroup(source, RESULT_LIMITS.preview)),
+    );
+    const libraryGroups = query
+      ? await buildLibraryGroups(libraryResults)
+      : [await buildCommonGroup()];
+    return removeDuplicates([...userGroups, ...libraryGroups]);
   }
 
   return async (query: string, scope: SearchScope) =>

@@ -1,13 +1,15 @@
 import type { Locale } from '../catalogue/dialects';
 import { getDisplayName, type LibraryFood } from '../catalogue/food';
-import type { HouseholdMeasure } from '../catalogue/measures';
 import { resolveAmount, type QueryAmount } from '../catalogue/queryAmount';
-import { clamp } from '../numbers';
+import { clamp, isWithin } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
-import { findHouseholdAmount } from './amounts';
+import type { UnitSystem } from '../units';
+import { applyAmount, chooseUnit, getAmount, type Amount } from './amounts';
+import { isStandardUnit } from './amountUnits';
 import { DEFAULT_GRAMS } from './food';
-import { listMeasures } from './measures';
+import { getFoodMeasures } from './measures';
 import { NAME_MAX_LENGTH, type Portion } from './portion';
+import { getNutrientsKey } from './recents';
 
 export interface MarkedPortion extends Portion {
   hasCatalogueValues?: boolean;
@@ -18,9 +20,8 @@ export interface SearchResult {
   portion: MarkedPortion;
   /** The synonym that matched, if the portion's name does not match the query itself. */
   matchedName?: string;
-  /** The unit that the amount opens in. Undefined for a weight or a volume. */
-  unit?: HouseholdMeasure;
-  isLiquid: boolean;
+  /** The portion came from a library food, but has other values. */
+  isEdited?: boolean;
 }
 
 /** Builds one of the food's own unit. */
@@ -40,18 +41,37 @@ export const markCatalogueValues = (portion: Portion, food?: LibraryFood): Marke
   hasCatalogueValues: !!portion.catalogueId && food?.per100g.kcal === portion.per100g.kcal,
 });
 
-/** `food` is the library food that `portion` came from, if any. */
-export function buildSearchResult(
-  portion: Portion,
-  food?: LibraryFood,
-  amount?: QueryAmount,
-): SearchResult {
-  const isLiquid = food?.isLiquid ?? false;
-  if (portion.unweighed) return { portion, isLiquid };
-  const portions = listMeasures(portion, food);
-  const { grams, unit } = (amount && resolveAmount(amount, { portions, isLiquid })) ?? {
-    grams: portion.grams,
-    unit: findHouseholdAmount(portion.grams, portions)?.unit,
+interface ResultContext {
+  unitSystem: UnitSystem;
+  /** The library food that the portion came from. */
+  food?: LibraryFood;
+  amount?: QueryAmount;
+}
+
+/** A bare count of the user's own food means servings, or the unit that it was last logged in. */
+function resolveOwnCount(portion: Portion, amount: QueryAmount): Amount | undefined {
+  if (!('count' in amount) || (amount.measures && !amount.measures.includes('serving')))
+    return undefined;
+  const lastUnit = getAmount(portion).unit;
+  const unit = isStandardUnit(lastUnit) ? getFoodMeasures(portion).portions[0] : lastUnit;
+  const grams = amount.count * (unit?.grams ?? 0);
+  return unit && isWithin(grams, GRAMS_RANGE) ? { grams, unit } : undefined;
+}
+
+function chooseAmount(portion: Portion, { unitSystem, food, amount }: ResultContext): Amount {
+  const measures = getFoodMeasures(portion, food);
+  const ownCount = amount && !food ? resolveOwnCount(portion, amount) : undefined;
+  const queryAmount = amount && !portion.unweighed ? resolveAmount(amount, measures) : undefined;
+  return (
+    ownCount ??
+    queryAmount ?? { grams: portion.grams, unit: chooseUnit(portion, measures, unitSystem) }
+  );
+}
+
+export function buildSearchResult(portion: Portion, context: ResultContext): SearchResult {
+  const { food } = context;
+  return {
+    portion: markCatalogueValues(applyAmount(portion, chooseAmount(portion, context)), food),
+    isEdited: !!food && getNutrientsKey(food.per100g) !== getNutrientsKey(portion.per100g),
   };
-  return { portion: markCatalogueValues({ ...portion, grams }, food), unit, isLiquid };
 }

@@ -1,3 +1,4 @@
+import type { AmountUnit } from '../diary/amountUnits';
 import { UNWEIGHED_GRAMS, type Portion } from '../diary/portion';
 import { macros } from '../nutrition';
 import { buildNameKey, isDrinkKind } from '../recognition/mealItem';
@@ -15,6 +16,7 @@ export const updateItem =
 
 export const setGrams = (id: string, grams: number) =>
   updateItem(id, () => ({ grams, amountSource: 'user' }));
+export const setUnit = (id: string, unit: AmountUnit) => updateItem(id, () => ({ unit }));
 export const removeItem = (id: string) => updateItem(id, () => ({ isRemoved: true }));
 export const restoreItem = (id: string) => updateItem(id, () => ({ isRemoved: false }));
 export const confirmItem = (id: string) => updateItem(id, () => ({ isFlagged: false }));
@@ -32,6 +34,7 @@ export const pickFoodFields = (food: ReviewFood) =>
     servingG: food.servingG,
     unweighed: food.unweighed,
     unit: food.unit,
+    scanUnit: food.scanUnit,
     inedibleRatio: food.inedibleRatio,
     addedFatRatio: food.addedFatRatio,
   }) satisfies Record<keyof ReviewFood, unknown>;
@@ -41,6 +44,7 @@ export const swapFood = (id: string, food: ReviewFood) =>
   updateItem(id, (item) => ({
     ...pickFoodFields(food),
     grams: food.unweighed ? UNWEIGHED_GRAMS : item.grams,
+    unit: undefined,
     isDrink: item.isDrink || isDrinkKind(food.kind),
     isFoodEdited: true,
     isFlagged: false,

@@ -16,15 +16,15 @@ import { getEatenNutrients } from './shares';
 import { summarizeReview } from './summary';
 
 function buildFixItem(item: ReviewItem): FixItem {
-  const { id, name, grams, share, unit, inedibleRatio = 0 } = item;
-  const count = unit && roundTo(grams / unit.grams, 1);
+  const { id, name, grams, share, scanUnit, inedibleRatio = 0 } = item;
+  const count = scanUnit && roundTo(grams / scanUnit.grams, 1);
   return {
     id,
     name,
     grams,
     // Unknown macros are sent as 0.
     per100g: totalOf([item.per100g]),
-    ...(count && { count, unit: unit.measure }),
+    ...(count && { count, unit: scanUnit.measure }),
     inedibleG: roundTo(grams * inedibleRatio, 1),
     addedFatG: roundTo(grams * getAddedFatRatio(item), 1),
     share,
@@ -49,14 +49,14 @@ function applyItemChanges(item: ReviewItem, scanItem: ScanItem | undefined): Rev
   if (changed.length === 0) return item;
 
   const replyItem = createItemFromScan(scanItem, item.id);
-  const { grams, share, unit, isDrink, isFlagged, alternatives } = replyItem;
+  const { grams, share, scanUnit, isDrink, isFlagged, alternatives } = replyItem;
   const keepsNutrients = replyItem.per100g.kcal === item.per100g.kcal && !scanItem.nutrientsStated;
   const { nutrientSource } = keepsNutrients ? item : replyItem;
   const food = { ...pickFoodFields(replyItem), nutrientSource, isDrink, isFlagged, alternatives };
   return {
     ...item,
     ...(changed.includes('food') && { ...food, isFoodEdited: false }),
-    ...(changed.includes('amount') && { grams, unit, amountSource: 'fix' }),
+    ...(changed.includes('amount') && { grams, scanUnit, unit: undefined, amountSource: 'fix' }),
     ...(stated && { grams, amountSource: 'user' }),
     ...(changed.includes('share') && { share }),
   };

@@ -13,7 +13,7 @@ export type NutrientSource = ScanFood['values'] | 'user';
 export interface ReviewFood extends Omit<Portion, 'grams'> {
   nutrientSource: NutrientSource;
   /** The measure in which the scan counted the food. */
-  unit?: HouseholdMeasure;
+  scanUnit?: HouseholdMeasure;
   /** Grams of bone, peel or shell per edible gram. */
   inedibleRatio?: number;
   /** Grams of cooking fat per gram, which `per100g` includes. */
@@ -96,7 +96,7 @@ export function createFoodFromScan(scanItem: ScanItem, alternative?: ScanFood): 
     per100g,
     catalogueId,
     nutrientSource: scanItem.nutrientsStated && !alternative ? 'user' : values,
-    unit: count && unit ? { measure: unit, grams: grams / count } : undefined,
+    scanUnit: count && unit ? { measure: unit, grams: grams / count } : undefined,
     inedibleRatio: inedibleG / grams,
     addedFatRatio: Math.min(addedFatG / grams, per100g.fatG / 100),
   };

@@ -1,3 +1,4 @@
+import { unitMeasures } from '@mesura/core/diary/amountUnits';
 import { foodKinds } from '@mesura/core/foodKinds';
 import { entrySources, slots } from '@mesura/core/nutrition';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -14,11 +15,24 @@ const foodColumns = () => ({
   unweighed: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
+const unitColumns = () => ({ unit: text({ enum: unitMeasures }), unitG: real() });
+
 /** The user's own foods. Entries copy their values, so an edit here never rewrites the past. */
 export const foods = sqliteTable('foods', {
   ...foodColumns(),
   barcode: text().unique(),
   lastUsedAt: integer().notNull(),
+});
+
+/** `id` is the portion's `getVariantKey`. */
+export const favoriteFoods = sqliteTable('favorite_foods', {
+  ...foodColumns(),
+  grams: real().notNull(),
+  ...unitColumns(),
+  barcode: text(),
+  catalogueId: text(),
+  foodId: text(),
+  addedAt: integer().notNull(),
 });
 
 export const foodEntries = sqliteTable(
@@ -28,6 +42,7 @@ export const foodEntries = sqliteTable(
     date: text().notNull(),
     slot: text({ enum: slots }).notNull(),
     grams: real().notNull(),
+    ...unitColumns(),
     kcal: integer().notNull(),
     proteinG: real(),
     carbsG: real(),

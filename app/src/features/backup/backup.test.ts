@@ -243,6 +243,18 @@ describe('validation', () => {
     expect(parseExportFile(text).file.fastSessions[0]).toMatchObject(oldFast);
   });
 
+  test.each(['2207-01-07', '1207-01-07'])(
+    'imports an entry dated %s, which version 1.0.0 could store',
+    async (date) => {
+      const { runtime } = await openTestRuntime();
+      await importText(
+        runtime,
+        editExport((file) => (file.foodEntries[0].date = date)),
+      );
+      expect(await runtime.diary.entriesOn(date)).toHaveLength(1);
+    },
+  );
+
   test('rejects an oversized file without reading it', async () => {
     const pickedFile = {
       sizeBytes: 101 * 1024 * 1024,

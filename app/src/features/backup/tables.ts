@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chatMessages } from '@/db/schema/chat';
 import { checkIns } from '@/db/schema/checkIns';
 import { coachNotes, dietaryRestrictions, ideaBatches, pantryItems } from '@/db/schema/coach';
-import { foodEntries, foods } from '@/db/schema/diary';
+import { favoriteFoods, foodEntries, foods } from '@/db/schema/diary';
 import { fastingPlans, fastSessions, unconfirmedReadings, weightEntries } from '@/db/schema/habits';
 import { targetPeriods } from '@/db/schema/profile';
 import { quietHours, reminders } from '@/db/schema/reminders';
@@ -13,6 +13,7 @@ export const exportedTables = {
   targetPeriods,
   foods,
   foodEntries,
+  favoriteFoods,
   usualAmounts,
   usualFoods,
   weightEntries,

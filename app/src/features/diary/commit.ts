@@ -18,13 +18,15 @@ interface Rewrite {
   replace?: SQL;
   by: (replaced: FoodEntry[], sql: Sql) => FoodEntry[] | Promise<FoodEntry[]>;
   logged?: boolean;
+  /** Reverts what `by` wrote to other tables. It runs in the transaction of `undo`. */
+  revert?: (sql: Sql) => PromiseLike<unknown> | undefined;
 }
 
 const getEntryIds = (entries: FoodEntry[]) => entries.map(({ id }) => id);
 
 /** Every write to the entries goes through the result, which also updates day totals and the store. */
 export function createCommit({ db, events }: Foundation, shown: ShownDay) {
-  return async function commit({ replace, by, logged = false }: Rewrite): Promise<Change> {
+  return async function commit({ replace, by, revert, logged = false }: Rewrite): Promise<Change> {
     const { before, after, days, state } = await db.write(async (sql) => {
       const before = replace ? await readEntries(sql, replace) : [];
       const after = (await by(before, sql)).map((entry) => ({ ...entry, syncedToHealth: false }));
@@ -38,9 +40,13 @@ export function createCommit({ db, events }: Foundation, shown: ShownDay) {
     events.emit('diaryChanged', { days, logged });
 
     const touched = inArray(foodEntries.id, getEntryIds([...before, ...after]));
+    async function restoreEntries(_: FoodEntry[], sql: Sql) {
+      await revert?.(sql);
+      return before;
+    }
     return {
       entries: after,
-      undo: async () => void (await commit({ replace: touched, by: () => before })),
+      undo: async () => void (await commit({ replace: touched, by: restoreEntries })),
     };
   };
 }

@@ -37,7 +37,7 @@ describe('a mixed meal', () => {
   test('is rolled back with its accompanying writes if one item is invalid', async () => {
     const { diary, foods } = (await openTestRuntime()).runtime;
     const items = [salmon, { ...rice, grams: 5001 }];
-    const alongside = (sql) => foods.keep(sql, oats);
+    const alongside = (sql) => foods.upsertFood(sql, oats);
 
     await expect(diary.log({ ...mixedMeal, items, alongside })).rejects.toThrow(RangeError);
     expect(await diary.entriesOn(TODAY)).toEqual([]);
@@ -169,4 +169,26 @@ test.each([
   });
   await diary.edit(entries[0].id, { ...rice, grams });
   expect((await diary.entry(entries[0].id)).leftoverG).toBe(expectedLeftoverG);
+});
+
+test('moving an entry to the year 2207 is refused', async () => {
+  const { diary } = (await openTestRuntime()).runtime;
+  const { entries } = await diary.log({
+    date: '2027-01-07',
+    slot: 'lunch',
+    source: 'manual',
+    items: [oats],
+  });
+  await expect(diary.move(entries[0].id, { date: '2207-01-07', slot: 'lunch' })).rejects.toThrow(
+    'day 2207-01-07 is outside',
+  );
+});
+
+test('an entry stores the unit that was used', async () => {
+  const { diary } = (await openTestRuntime()).runtime;
+  const items = [{ ...oats, unit: { measure: 'cup', grams: 40 } }];
+  await diary.log({ date: '2027-01-07', slot: 'lunch', source: 'manual', items });
+  expect(await diary.entriesOn('2027-01-07')).toMatchObject([
+    { grams: 80, unit: 'cup', unitG: 40 },
+  ]);
 });

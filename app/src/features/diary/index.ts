@@ -6,6 +6,7 @@ import {
   type FoodEntry,
   type Placement,
 } from '@mesura/core/diary/entry';
+import { assertSupportedDay } from '@mesura/core/diary/entryDates';
 import { recomputeLeftoverG } from '@mesura/core/diary/leftovers';
 import { slotAt } from '@mesura/core/diary/mealTimes';
 import type { Portion } from '@mesura/core/diary/portion';
@@ -16,7 +17,7 @@ import type { Sql } from '@/db/database';
 import { foodEntries } from '@/db/schema/diary';
 import type { FoodsFeature } from '@/features/foods';
 import type { Foundation } from '@/runtime/foundation';
-import { createCommit } from './commit';
+import { createCommit, type Change } from './commit';
 import { createQueries } from './queries';
 import { createShownDay } from './shownDay';
 
@@ -49,11 +50,11 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
   const shown = createShownDay(deps);
   const commit = createCommit(deps, shown);
 
-  const buildPlacementColumns = ({ date, slot, time }: Destination) => ({
-    date,
-    slot,
-    eatenAt: time ? instantOf(date, minutesOf(time), clock.timeZone()) : null,
-  });
+  function buildPlacementColumns({ date, slot, time }: Destination) {
+    assertSupportedDay(date);
+    const eatenAt = time ? instantOf(date, minutesOf(time), clock.timeZone()) : null;
+    return { date, slot, eatenAt };
+  }
 
   function buildEntries(logging: Logging): FoodEntry[] {
     const { source, items, mealName, leftoversOf } = logging;
@@ -110,16 +111,24 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
       return insertEntries(entries, logging).finally(removePendingEntries);
     },
 
-    /** Logs a portion and keeps its food as the user's own. */
-    logOwnFood: (portion: Portion, place: Placement) =>
-      commit({
+    /** Logs `portion` and saves its food as the user's own. Undo reverts both. */
+    async logOwnFood(portion: Portion, placement: Placement): Promise<Change> {
+      let upserted: Awaited<ReturnType<FoodsFeature['upsertFood']>> | undefined;
+      const { entries, undo } = await commit({
         logged: true,
         async by(_, sql) {
-          const foodId = await foods.keep(sql, portion);
+          upserted = await foods.upsertFood(sql, portion);
           const source = portion.barcode ? 'barcode' : 'manual';
-          return buildEntries({ ...place, source, items: [{ ...portion, foodId }] });
+          return buildEntries({
+            ...placement,
+            source,
+            items: [{ ...portion, foodId: upserted.id }],
+          });
         },
-      }),
+        revert: (sql) => upserted?.revert(sql),
+      });
+      return { entries, undo: () => undo().then(() => deps.events.emit('ownFoodsChanged')) };
+    },
 
     repeat: ({ entries, name }: DiaryRow, place: Placement) =>
       log({ ...place, source: 'recent', mealName: name, items: entries.map(portionOfEntry) }),
@@ -157,7 +166,8 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
           })),
       }),
     /** These two take the id of an entry or of a whole meal. */
-    move: (id: string, destination: Destination) => update(id, buildPlacementColumns(destination)),
+    move: async (id: string, destination: Destination) =>
+      update(id, buildPlacementColumns(destination)),
     remove: (id: string) => commit({ replace: entryOrMeal(id), by: () => [] }),
   };
 }

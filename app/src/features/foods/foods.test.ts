@@ -47,3 +47,51 @@ test('logging a known barcode updates its Food', async () => {
   await diary.logOwnFood({ ...rice, barcode }, placement);
   expect(await foods.byBarcode(barcode)).toMatchObject({ id: food.id, name: 'White rice' });
 });
+
+test('undoing the entry of a new barcode deletes its Food', async () => {
+  const { diary, foods } = (await openTestRuntime()).runtime;
+  const { undo } = await diary.logOwnFood({ ...oats, barcode }, placement);
+  await undo();
+  expect(await foods.all()).toEqual([]);
+});
+
+test('undoing the entry of a known barcode restores its Food', async () => {
+  const { diary, foods, food } = await openWithOwnFood({ ...oats, barcode });
+  const { undo } = await diary.logOwnFood({ ...rice, barcode }, placement);
+  await undo();
+  expect(await foods.all()).toEqual([food]);
+});
+
+describe('favourites', () => {
+  test('keep their amount and unit', async () => {
+    const { foods } = (await openTestRuntime()).runtime;
+    const portion = { ...rice, grams: 316, unit: { measure: 'cup', grams: 158 } };
+    await foods.setFavorite(portion, true);
+    expect(await foods.listFavorites()).toMatchObject([portion]);
+  });
+
+  test('are removed whatever the amount', async () => {
+    const { foods } = (await openTestRuntime()).runtime;
+    await foods.setFavorite(rice, true);
+    await foods.setFavorite({ ...rice, grams: 50 }, false);
+    expect(await foods.listFavorites()).toEqual([]);
+  });
+
+  test('keep their count of servings when the serving size is corrected', async () => {
+    const { foods, food } = await openWithOwnFood({ ...oats, servingG: 40 });
+    const serving = servingOfFood(food);
+    await foods.setFavorite(
+      { ...serving, grams: 80, unit: { measure: 'serving', grams: 40 } },
+      true,
+    );
+    await foods.save({ ...serving, servingG: 50 });
+    expect(await foods.listFavorites()).toMatchObject([{ grams: 100, unit: { grams: 50 } }]);
+  });
+
+  test('omit a deleted Food', async () => {
+    const { foods, food } = await openWithOwnFood();
+    await foods.setFavorite(servingOfFood(food), true);
+    await foods.remove(food);
+    expect(await foods.listFavorites()).toEqual([]);
+  });
+});

@@ -1,5 +1,6 @@
 import { findProduct } from '@mesura/core/barcode/products';
 import { guessKind } from '@mesura/core/diary/guessKind';
+import { getFoodMeasures, getLibraryId } from '@mesura/core/diary/measures';
 import type { Portion } from '@mesura/core/diary/portion';
 import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { useScreenQuery } from '@/hooks/screenVisibility';
@@ -15,7 +16,7 @@ export function useOwnFood(id: string) {
 export function useLibraryFood(catalogueId?: string | null) {
   const { library } = useRuntime();
   return useScreenQuery({
-    queryKey: ['remote', 'library', 'food', catalogueId],
+    queryKey: ['library', 'food', catalogueId],
     queryFn: catalogueId ? async () => (await library.findFood(catalogueId)) ?? null : skipToken,
     initialData: catalogueId ? library.getCachedFood(catalogueId) : undefined,
     staleTime: Infinity,
@@ -27,16 +28,24 @@ export function useLibraryFoods(portions?: Pick<Portion, 'catalogueId'>[]) {
   const { library } = useRuntime();
   const ids = portions?.flatMap(({ catalogueId }) => catalogueId ?? []);
   return useScreenQuery({
-    queryKey: ['remote', 'library', 'foods', ids],
+    queryKey: ['library', 'foods', ids],
     queryFn: ids ? () => library.findFoods(ids) : skipToken,
     placeholderData: keepPreviousData,
   });
 }
 
+export const useFoodMeasures = (portion: Portion) =>
+  getFoodMeasures(portion, useLibraryFood(getLibraryId(portion)));
+
+export function useFavorites() {
+  const { foods } = useRuntime();
+  return useScreenQuery({ queryKey: ['favorites'], queryFn: foods.listFavorites });
+}
+
 export function useProduct(barcode: string) {
   const { library } = useRuntime();
   return useScreenQuery({
-    queryKey: ['remote', 'library', 'product', barcode],
+    queryKey: ['library', 'product', barcode],
     queryFn: async () => (await findProduct(library, barcode)) ?? null,
   });
 }
@@ -45,7 +54,7 @@ export function useGuessedKind(name: string) {
   const { library } = useRuntime();
   const language = useLanguage();
   return useScreenQuery({
-    queryKey: ['remote', 'library', 'kind', name, language],
+    queryKey: ['library', 'kind', name, language],
     queryFn: async () => (name && (await guessKind(library, name, language))) || null,
     placeholderData: keepPreviousData,
   }).data;

@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import type { Sql } from '@/db/database';
 import { foods } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
+import { createFavorites } from './favorites';
 
 export type FoodsFeature = ReturnType<typeof createFoods>;
 
@@ -20,7 +21,11 @@ async function findSame(sql: Sql, { barcode, name, per100g, unweighed = false }:
   );
 }
 
-export function createFoods({ clock, db, events, newId }: Foundation) {
+const writeFood = (sql: Sql, food: Food) =>
+  sql.insert(foods).values(food).onConflictDoUpdate({ target: foods.id, set: food });
+
+export function createFoods(foundation: Foundation) {
+  const { clock, db, events, newId } = foundation;
   const findOne = async (which: SQL) => (await db.read((sql) => readFoods(sql, which)))[0] ?? null;
 
   async function writeFoods<Result>(work: (sql: Sql) => PromiseLike<Result>) {
@@ -29,25 +34,27 @@ export function createFoods({ clock, db, events, newId }: Foundation) {
     return result;
   }
 
-  /** Creates or updates the Food that a portion describes, and returns its id. */
-  async function keep(sql: Sql, portion: Portion) {
-    const id = portion.foodId ?? (await findSame(sql, portion))?.id ?? newId();
-    const set = { ...foodValuesOf(portion), lastUsedAt: clock.now() };
-    await sql
-      .insert(foods)
-      .values({ id, ...set })
-      .onConflictDoUpdate({ target: foods.id, set });
-    return id;
+  /** Creates or updates the Food that `portion` describes. `revert` restores its previous state. */
+  async function upsertFood(sql: Sql, portion: Portion) {
+    const previous = portion.foodId
+      ? (await readFoods(sql, eq(foods.id, portion.foodId)))[0]
+      : await findSame(sql, portion);
+    const id = portion.foodId ?? previous?.id ?? newId();
+    await writeFood(sql, { id, ...foodValuesOf(portion), lastUsedAt: clock.now() });
+    const revert = (undoSql: Sql) =>
+      previous ? writeFood(undoSql, previous) : undoSql.delete(foods).where(eq(foods.id, id));
+    return { id, revert };
   }
 
   return {
+    ...createFavorites(foundation),
     /** Last used first. */
     all: () => db.read((sql) => readFoods(sql)),
     byId: (id: string) => findOne(eq(foods.id, id)),
     /** Takes the key that `parseBarcode` gives. */
     byBarcode: (key: string) => findOne(eq(foods.barcode, key)),
-    keep,
-    save: (portion: Portion) => writeFoods((sql) => keep(sql, portion)),
+    upsertFood,
+    save: (portion: Portion) => writeFoods(async (sql) => (await upsertFood(sql, portion)).id),
 
     async remove(food: Food) {
       await writeFoods((sql) => sql.delete(foods).where(eq(foods.id, food.id)));

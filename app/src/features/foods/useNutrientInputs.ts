@@ -36,6 +36,8 @@ export function useNutrientInputs(initial?: LoggedNutrients) {
     },
     isDirty: allInputs.some((input) => input.dirty),
     showErrors: () => allInputs.forEach((input) => input.check()),
+    scaleGivenValues: (factor: number) =>
+      allInputs.forEach((input) => input.scaleGivenValue(factor)),
     setValues(nutrients: LoggedNutrients) {
       kcal.set(nutrients.kcal);
       for (const macro of macros) inputs[macro].set(nutrients[macro]);

@@ -1,10 +1,13 @@
-import type { TimedPlacement } from '@mesura/core/diary/entry';
+import { scanDescribe } from '@mesura/core/contract/scan';
+import { portionColumns, portionOfEntry, type TimedPlacement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
-import type { Review } from '@mesura/core/review/review';
+import { assignItemUnits } from '@mesura/core/review/itemUnits';
+import { createReview, type Review } from '@mesura/core/review/review';
 import { summarizeReview } from '@mesura/core/review/summary';
 import { logError } from '@/errors/logError';
 import type { ConsentFeature } from '@/features/consent';
 import type { DiaryFeature } from '@/features/diary';
+import type { ProfileFeature } from '@/features/profile';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 import { readCorrections, writeCorrections } from './corrections';
@@ -14,13 +17,15 @@ import { deleteDraftRow } from './drafts/repository';
 type ScanDeps = Foundation & {
   consent: ConsentFeature;
   diary: DiaryFeature;
+  profile: ProfileFeature;
   subscription: SubscriptionFeature;
 };
 
 export function createScan(deps: ScanDeps) {
-  const { db, diary, events } = deps;
+  const { api, db, diary, events, newId, profile } = deps;
   const { files } = deps.services;
   const { reloadDrafts, resumeDrafts, startResuming, ...drafts } = createDrafts(deps);
+  const getUnitSystem = () => profile.current()?.units ?? 'metric';
   // A failure is retried at the next launch.
   const clearTemporaryFiles = () =>
     void files.clearTemporaryFiles().catch((error) => logError('scan.clearTemporaryFiles', error));
@@ -36,7 +41,7 @@ export function createScan(deps: ScanDeps) {
       const change = await diary.log({
         ...placement,
         source: kind === 'photo' ? 'photo' : 'manual',
-        items: summary.eatenItems,
+        items: assignItemUnits(summary.eatenItems, getUnitSystem()),
         mealName: summary.name,
         async alongside(sql) {
           await writeCorrections(sql, extractCorrections(summary));
@@ -47,11 +52,22 @@ export function createScan(deps: ScanDeps) {
       return change;
     },
 
+    /** Asks the model for the foods in `text`, without creating a draft. */
+    async estimateFoods(text: string, signal: AbortSignal) {
+      const result = await api.callWithModelTimeout(scanDescribe, { text }, { signal });
+      if (!result.ok) return result;
+      const { eatenItems } = summarizeReview(createReview(result.value, newId));
+      const portions = assignItemUnits(eatenItems, getUnitSystem()).map((item) =>
+        portionOfEntry(portionColumns(item)),
+      );
+      return { ...result, value: portions };
+    },
+
     /** Writes the `review` of a reopened meal over its entries, together with its corrections. */
     saveMealEdits(mealId: string, review: Review, destination?: TimedPlacement) {
       const summary = summarizeReview(review);
       return diary.rewriteMeal(mealId, {
-        items: summary.eatenItems,
+        items: assignItemUnits(summary.eatenItems, getUnitSystem()),
         mealName: summary.name,
         destination,
         alongside: (sql) => writeCorrections(sql, extractCorrections(summary)),

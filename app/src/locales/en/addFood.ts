@@ -46,8 +46,6 @@ export const addFood = {
     label: 'Amount',
     ofFood: 'Amount of {{name}}',
     unit: 'Measure',
-    grams: 'grams',
-    onePortion: '1 portion',
   },
   placement: { slot: 'Meal', date: 'Date', time: 'Eaten at' },
   nutrients: {
@@ -66,6 +64,7 @@ export const addFood = {
     gramsRequired: "Enter the grams, or choose “This portion” if you don't know them.",
     basis: 'Values are for',
     per100g: 'Per 100 g',
+    per100ml: 'Per 100 ml',
     portion: 'This portion',
     perServing: 'Per serving',
     macrosHint: "Leave a macro blank if you don't know it.",

@@ -48,8 +48,6 @@ export const addFood: typeof english = {
     label: 'Cantidad',
     ofFood: 'Cantidad de {{name}}',
     unit: 'Medida',
-    grams: 'gramos',
-    onePortion: '1 porción',
   },
   placement: { slot: 'Comida', date: 'Fecha', time: 'Hora' },
   nutrients: {
@@ -68,6 +66,7 @@ export const addFood: typeof english = {
     gramsRequired: 'Escribe los gramos o, si no los sabes, elige «Esta\u00a0porción».',
     basis: 'Los valores son',
     per100g: 'Por 100 g',
+    per100ml: 'Por 100 ml',
     portion: 'Esta porción',
     perServing: 'Por ración',
     macrosHint: 'Deja en blanco los macros que no sepas.',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RecordPlaceholder } from '@/features/diary/components/RecordPlaceholder';
 import { useOwnFood, useProduct } from '@/features/foods/hooks';
 import type { PageProps } from '@/navigation/params';
+import { returnResult } from '@/navigation/routeResults';
 import { OwnFoodEditor } from './components/OwnFoodEditor';
 
 function StoredFoodEditor({ id }: { id: string }) {
@@ -11,20 +12,37 @@ function StoredFoodEditor({ id }: { id: string }) {
   return <OwnFoodEditor food={query.data} barcode={query.data.barcode} />;
 }
 
-function ProductEditor({ barcode, name }: { barcode: string; name?: string }) {
+function ProductEditor({ barcode }: { barcode: string }) {
   const { t } = useTranslation('search');
   const query = useProduct(barcode);
   if (!query.isSuccess) return <RecordPlaceholder title={t('ownFood.editTitle')} query={query} />;
   const product = query.data;
   const initialValues = product
     ? { name: product.name, grams: product.servingG, nutrients: product.per100g }
-    : { name };
+    : {};
   return <OwnFoodEditor initialValues={initialValues} barcode={barcode} />;
 }
 
-export function OwnFoodPage({ route }: PageProps<'OwnFood'>) {
-  const { id, name, barcode } = route.params;
-  if (id) return <StoredFoodEditor id={id} />;
-  if (barcode) return <ProductEditor barcode={barcode} name={name} />;
-  return <OwnFoodEditor initialValues={{ name }} />;
+export function OwnFoodPage({ route: { params } }: PageProps<'OwnFood'>) {
+  return 'id' in params ? (
+    <StoredFoodEditor id={params.id} />
+  ) : (
+    <ProductEditor barcode={params.barcode} />
+  );
+}
+
+/** Saves a new Food and returns one serving of it to the calling page. */
+export function CreateFoodPage({ route }: PageProps<'CreateFood'>) {
+  const { name, label } = route.params;
+  const initialValues = {
+    name: label?.name || name,
+    grams: label?.servingG,
+    nutrients: label?.per100g,
+  };
+  return (
+    <OwnFoodEditor
+      initialValues={initialValues}
+      onSaved={(serving) => returnResult(route, serving)}
+    />
+  );
 }

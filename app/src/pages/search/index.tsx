@@ -9,13 +9,12 @@ import type { PageProps } from '@/navigation/params';
 import { returnResult } from '@/navigation/routeResults';
 import { useRuntime } from '@/runtime/context';
 import { FoodSearch } from './components/FoodSearch';
-import { SelectionBar } from './components/SelectionBar';
 import { useSelection } from './hooks/useSelection';
 
 /** Logs the selected foods. */
 export function SearchPage({ route }: PageProps<'Search'>) {
   const { date } = route.params;
-  const { t } = useTranslation(['search', 'addFood']);
+  const { t } = useTranslation('search');
   const { diary } = useRuntime();
   const { returnToToday } = useLogFeedback();
   const [slot, setSlot] = useState(route.params.slot);
@@ -32,13 +31,7 @@ export function SearchPage({ route }: PageProps<'Search'>) {
     <FoodSearch
       header={<LoggingHeader title={t('title')} date={date} slot={slot} onSlotChange={setSlot} />}
       selection={selection}
-      selectionBar={
-        <SelectionBar
-          selection={selection}
-          submitLabel={t(`addFood:addTo.${slot}`)}
-          onSubmit={logPortions}
-        />
-      }
+      onSubmit={logPortions}
     />
   );
 }
@@ -46,7 +39,7 @@ export function SearchPage({ route }: PageProps<'Search'>) {
 /** Returns the selected foods to the caller of `usePickFoods` without logging them. */
 export function PickFoodPage({ navigation, route }: PageProps<'PickFood'>) {
   const { query, single } = route.params;
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const selection = useSelection();
   const allowLeaving = useLeaveGuard(!selection.isEmpty);
 
@@ -61,14 +54,8 @@ export function PickFoodPage({ navigation, route }: PageProps<'PickFood'>) {
       header={<PageHeader title={t('title')} />}
       initialQuery={query}
       selection={selection}
-      selectionBar={
-        <SelectionBar
-          selection={selection}
-          submitLabel={t('common:add')}
-          onSubmit={returnPortions}
-        />
-      }
-      onPickSingle={single ? (portion) => returnPortions([portion]) : undefined}
+      onSubmit={returnPortions}
+      isSingleChoice={single}
     />
   );
 }

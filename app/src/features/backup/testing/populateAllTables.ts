@@ -18,11 +18,16 @@ export async function populateAllTables({
   db,
   diary,
   fasting,
+  foods,
   pantry,
   weight,
 }) {
   await diary.logOwnFood({ ...PINEAPPLE, barcode: '0042563008123' }, TODAY_LUNCH);
-  const mealItems = [PINEAPPLE, { ...PINEAPPLE, name: 'Melón' }];
+  await foods.setFavorite(PINEAPPLE, true);
+  const mealItems = [
+    PINEAPPLE,
+    { ...PINEAPPLE, name: 'Melón', unit: { measure: 'slice', grams: 75 } },
+  ];
   await diary.log({
     date: '2027-01-06',
     slot: 'dinner',

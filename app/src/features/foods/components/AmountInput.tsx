@@ -1,105 +1,97 @@
-import { measureName } from '@mesura/core/catalogue/measures';
 import {
   applySteppedGrams,
   applyTypedAmount,
   applyUnit,
+  computeQuantity,
+  getQuantityRule,
   getStepRule,
   type AmountDraft,
 } from '@mesura/core/diary/amounts';
-import type { MeasurableFood } from '@mesura/core/diary/measures';
-import { GRAMS_RANGE } from '@mesura/core/nutrition';
+import { listUnits } from '@mesura/core/diary/amountUnits';
+import type { Portion } from '@mesura/core/diary/portion';
+import { getUnitName } from '@mesura/core/diary/unitNames';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { View } from 'react-native';
 import { FieldError } from '@/components/FieldError';
-import { NumberField } from '@/components/NumberField';
 import { Stepper } from '@/components/Stepper';
-import { Text } from '@/components/Text';
-import { useIsLargeText } from '@/hooks/useDisplaySize';
+import { TextInput } from '@/components/TextInput';
 import { useFormat } from '@/hooks/useFormat';
 import { useNumberMessage } from '@/hooks/useNumberInput';
 import { layout } from '@/styles/layout';
-import { space } from '@/styles/tokens';
-import { useAmountText } from '../useAmountText';
+import { makeStyles, useTheme } from '@/styles/theme';
+import { fonts, radius, size, space } from '@/styles/tokens';
+import { useFoodMeasures } from '../hooks';
+import { UnitChips } from './UnitChips';
 
 interface AmountInputProps {
-  food: MeasurableFood;
-  /** Start with `{ grams }`. The caller must not save while `value.problem` is set. */
+  /** The portion as it was before editing, which determines the units offered. */
+  food: Portion;
   value: AmountDraft;
   onChange: (value: AmountDraft) => void;
-  onSubmit?: () => void;
 }
 
-/** Edits an amount inline: by stepper, by typing or by household measure. */
-export function AmountInput({ food, value, onChange, onSubmit }: AmountInputProps) {
-  const { t } = useTranslation('addFood');
+/** Edits an amount inline, by stepper or by typing, in any of the food's units. */
+export function AmountInput({ food, value, onChange }: AmountInputProps) {
+  const { t } = useTranslation(['addFood', 'common']);
   const format = useFormat();
   const formatProblem = useNumberMessage();
-  const { measures, formatAmount, formatMeasure } = useAmountText(food);
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const units = listUnits(food, useFoodMeasures(food), format.units);
   const { grams, unit, typedText, problem } = value;
-  const isLargeText = useIsLargeText();
-  const caption = unit ? formatAmount(value) : formatMeasure(value);
+  const quantity = computeQuantity(value);
 
   return (
-    <View style={styles.container}>
-      <View style={isLargeText ? styles.stacked : layout.spread}>
-        <View style={!isLargeText && layout.fill}>
-          <Text variant="secondary" weight="medium">
-            {t('amount.label')}
-          </Text>
-          {!problem && !!caption && (
-            <Text variant="caption" color="secondary">
-              {caption}
-            </Text>
-          )}
-        </View>
+    <View>
+      <View style={[layout.wrap, styles.row]}>
         <Stepper
           label={food.name}
           value={grams}
           {...getStepRule(value)}
+          buttonSize={size.chip}
           onChange={(steppedGrams) => onChange(applySteppedGrams(value, steppedGrams))}
+          style={styles.stepper}
         >
-          <NumberField
-            label={t('amount.ofFood', { name: food.name })}
-            hideLabel
-            unit={unit ? '×' : 'g'}
-            value={typedText ?? (unit ? format.input(grams / unit.grams, 2) : format.input(grams))}
+          <TextInput
+            aria-label={t('amount.ofFood', { name: food.name })}
+            accessibilityHint={getUnitName(unit, food.name, format.language, quantity)}
+            value={typedText ?? format.input(quantity, 2)}
             onChangeText={(text) => onChange(applyTypedAmount(value, text))}
-            onSubmitEditing={onSubmit}
-            style={[styles.field, isLargeText && styles.wideField]}
+            inputMode="decimal"
+            returnKeyType="done"
+            inputAccessoryViewButtonLabel={t('common:done')}
+            selectTextOnFocus
+            selectionColor={colors.mint}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={1.3}
+            style={styles.input}
           />
         </Stepper>
+        <UnitChips
+          foodName={food.name}
+          units={units}
+          value={unit}
+          onChange={(newUnit) => onChange(applyUnit(value, newUnit))}
+        />
       </View>
-      <FieldError
-        align="right"
-        message={problem && formatProblem(problem, { unit: 'g', range: GRAMS_RANGE })}
-      />
-      {measures.length > 0 && (
-        <View role="radiogroup" aria-label={t('amount.unit')} style={layout.wrap}>
-          <Chip
-            label={t('amount.grams')}
-            tone="neutral"
-            selected={!unit}
-            onPress={() => onChange(applyUnit(value))}
-          />
-          {measures.map((option) => (
-            <Chip
-              key={`${option.measure}:${option.grams}`}
-              label={`${measureName(option.measure, format.language)} · ${format.grams(option.grams)}`}
-              tone="neutral"
-              selected={option.measure === unit?.measure && option.grams === unit.grams}
-              onPress={() => onChange(applyUnit(value, option))}
-            />
-          ))}
-        </View>
-      )}
+      <FieldError message={problem && formatProblem(problem, getQuantityRule(unit))} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { gap: space.xs },
-  stacked: { alignItems: 'flex-start', gap: space.xs },
-  field: { width: 92, marginHorizontal: space.xs },
-  wideField: { width: 148 },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  row: { justifyContent: 'space-between' },
+  // Offsets the padding inside the stepper's first button.
+  stepper: { marginLeft: -space.xs },
+  input: {
+    width: 60,
+    height: size.touch,
+    padding: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inset,
+    color: colors.text,
+    fontFamily: fonts.semibold,
+    fontSize: 16,
+    textAlign: 'center',
+  },
+}));

@@ -1,4 +1,6 @@
+import { FLUID_OUNCE, GRAM, isVolumeUnit, MILLILITRE, OUNCE } from '@mesura/core/diary/amountUnits';
 import { NAME_MAX_LENGTH } from '@mesura/core/diary/portion';
+import { getUnitName } from '@mesura/core/diary/unitNames';
 import Barcode from 'lucide-react-native/icons/barcode';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -6,9 +8,13 @@ import { Field, type FieldProps } from '@/components/Field';
 import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { useLanguage } from '@/hooks/useLanguage';
 import { space } from '@/styles/tokens';
 import type { FoodForm } from '../useFoodForm';
 import { NutrientFields } from './NutrientFields';
+import { UnitChips } from './UnitChips';
+
+const FORM_UNITS = [GRAM, OUNCE, MILLILITRE, FLUID_OUNCE];
 
 export function FoodNameField(props: Omit<FieldProps, 'label'>) {
   const { t } = useTranslation('addFood');
@@ -20,6 +26,8 @@ export function FoodNameField(props: Omit<FieldProps, 'label'>) {
 /** The two cards that describe a food: name and weight, then nutrients. */
 export function FoodFormFields({ form, barcode }: { form: FoodForm; barcode?: string | null }) {
   const { t } = useTranslation('addFood');
+  const language = useLanguage();
+  const foodName = form.nameField.value;
   const areGramsOptional = !form.isEntry || form.basis === 'portion';
   return (
     <>
@@ -38,15 +46,26 @@ export function FoodFormFields({ form, barcode }: { form: FoodForm; barcode?: st
           label={t(form.isEntry ? 'amount.label' : 'form.serving')}
           placeholder={areGramsOptional ? t('form.optional') : undefined}
           {...form.gramsField}
+          unit={getUnitName(form.unit, foodName, language)}
+        />
+        <UnitChips
+          foodName={foodName}
+          units={FORM_UNITS}
+          value={form.unit}
+          onChange={form.changeUnit}
+          isStretched
         />
       </Card>
       <Card gap={space.md}>
         <Segmented
           label={t('form.basis')}
           value={form.basis}
-          onChange={form.setBasis}
+          onChange={form.changeBasis}
           options={[
-            { value: 'per100g', label: t('form.per100g') },
+            {
+              value: 'per100g',
+              label: t(isVolumeUnit(form.unit) ? 'form.per100ml' : 'form.per100g'),
+            },
             { value: 'portion', label: t(form.isEntry ? 'form.portion' : 'form.perServing') },
           ]}
         />

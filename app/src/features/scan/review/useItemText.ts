@@ -1,9 +1,9 @@
-import { measureName } from '@mesura/core/catalogue/measures';
-import { formatCount } from '@mesura/core/diary/amounts';
-import { findItemCount } from '@mesura/core/review/counts';
+import { isHouseholdUnit, listStandardUnits } from '@mesura/core/diary/amountUnits';
+import { chooseItemUnit, getItemMeasures } from '@mesura/core/review/itemUnits';
 import type { ReviewFood, ReviewItem } from '@mesura/core/review/review';
 import { getSourceTag } from '@mesura/core/review/sources';
 import { useTranslation } from 'react-i18next';
+import { formatAmount as formatPortionAmount } from '@/features/foods/formatAmount';
 import { useLibraryFood } from '@/features/foods/hooks';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -11,7 +11,7 @@ const joinDetails = (...details: (string | false)[]) => details.filter(Boolean).
 
 /** `catalogueId` supplies the measures for `formatServing` and `formatAmount`. */
 export function useItemText(catalogueId?: string | null) {
-  const { t } = useTranslation(['review', 'addFood']);
+  const { t } = useTranslation('review');
   const format = useFormat();
   const libraryFood = useLibraryFood(catalogueId);
 
@@ -20,12 +20,14 @@ export function useItemText(catalogueId?: string | null) {
 
   /** "1 fillet · 140 g", or the weight alone. */
   function formatServing(item: ReviewItem) {
-    if (item.unweighed) return t('addFood:amount.onePortion');
-    const amount = findItemCount(item, libraryFood);
+    const unit = chooseItemUnit(item, format.units, libraryFood);
+    const [standardUnit] = listStandardUnits(
+      getItemMeasures(item, libraryFood).isLiquid,
+      format.units,
+    );
     return joinDetails(
-      !!amount &&
-        `${formatCount(amount.count)} ${measureName(amount.unit.measure, format.language, amount.count)}`,
-      format.foodWeight(item.grams),
+      formatPortionAmount({ ...item, unit }, format),
+      isHouseholdUnit(unit) && formatPortionAmount({ ...item, unit: standardUnit }, format),
     );
   }
 

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { AddButton } from '@/features/foods/components/AddButton';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
-import { useAmountText } from '@/features/foods/useAmountText';
+import { formatAmount } from '@/features/foods/formatAmount';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -24,7 +24,6 @@ interface SuggestionRowProps {
 export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
   const { t } = useTranslation('addFood');
   const format = useFormat();
-  const { formatPortion } = useAmountText(suggestion.items[0]);
   const { loggedCount, logSuggestion, undoLastChange } = useQuickAdd(suggestion, placement);
   const { name, items, leftoversOf } = suggestion;
   const { kcal } = totalIn(items);
@@ -35,7 +34,7 @@ export function SuggestionRow({ suggestion, placement }: SuggestionRowProps) {
     if (isLogged) return t('quickAdd.added', { count: loggedCount });
     if (leftoversOf) return t('quickAdd.leftovers');
     const [firstItem] = items;
-    if (firstItem && items.length === 1) return formatPortion(firstItem);
+    if (firstItem && items.length === 1) return formatAmount(firstItem, format);
     return t('itemCount', { count: items.length });
   }
   const subtitle = formatSubtitle();

@@ -1,5 +1,5 @@
 import type { Ingredient } from '@mesura/core/contract/diet';
-import type { AmountDraft } from '@mesura/core/diary/amounts';
+import { chooseUnit, type AmountDraft } from '@mesura/core/diary/amounts';
 import { nutrientsIn } from '@mesura/core/diary/portion';
 import { useState } from 'react';
 import { EditorButtons } from '@/components/EditorButtons';
@@ -8,7 +8,8 @@ import { Sheet } from '@/components/Sheet';
 import { AmountInput } from '@/features/foods/components/AmountInput';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
-import { useAmountText } from '@/features/foods/useAmountText';
+import { formatAmount } from '@/features/foods/formatAmount';
+import { useFoodMeasures } from '@/features/foods/hooks';
 import { useFormat } from '@/hooks/useFormat';
 
 interface IngredientRowProps {
@@ -20,7 +21,7 @@ interface IngredientRowProps {
 
 export function IngredientRow({ ingredient, isEditable, onChange, onDelete }: IngredientRowProps) {
   const format = useFormat();
-  const { formatMeasure } = useAmountText(ingredient);
+  const unit = chooseUnit(ingredient, useFoodMeasures(ingredient), format.units);
   const [draft, setDraft] = useState<AmountDraft | null>(null);
   const { name, grams } = ingredient;
 
@@ -40,9 +41,9 @@ export function IngredientRow({ ingredient, isEditable, onChange, onDelete }: In
       <ListRow
         leading={<FoodPicture food={ingredient} />}
         title={name}
-        subtitle={formatMeasure({ grams }) ?? format.foodWeight(grams)}
+        subtitle={formatAmount({ name, grams, unit }, format)}
         value={<KcalText kcal={nutrientsIn(ingredient).kcal} variant="body" />}
-        onPress={isEditable ? () => setDraft({ grams }) : undefined}
+        onPress={isEditable ? () => setDraft({ grams, unit }) : undefined}
       />
       {draft && (
         <Sheet
@@ -50,7 +51,7 @@ export function IngredientRow({ ingredient, isEditable, onChange, onDelete }: In
           footer={<EditorButtons onSave={saveAmount} onDelete={onDelete && deleteIngredient} />}
           onClose={() => setDraft(null)}
         >
-          <AmountInput food={ingredient} value={draft} onChange={setDraft} onSubmit={saveAmount} />
+          <AmountInput food={ingredient} value={draft} onChange={setDraft} />
         </Sheet>
       )}
     </>

@@ -1,8 +1,9 @@
+import { isHouseholdUnit } from '@mesura/core/diary/amountUnits';
 import type { FoodEntry } from '@mesura/core/diary/entry';
 import type { Food } from '@mesura/core/diary/food';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListGroup } from '@/components/ListGroup';
@@ -15,9 +16,11 @@ import { DeleteButton } from '@/features/diary/components/DeleteButton';
 import { PlacementFields } from '@/features/diary/components/PlacementFields';
 import { usePlacementText } from '@/features/diary/usePlacementText';
 import { AmountInput } from '@/features/foods/components/AmountInput';
+import { FavoriteButton } from '@/features/foods/components/FavoriteButton';
 import { FoodNameField } from '@/features/foods/components/FoodFormFields';
 import { NutrientFields } from '@/features/foods/components/NutrientFields';
 import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
@@ -28,6 +31,7 @@ export function EntryEditor({ entry, ownFood }: { entry: FoodEntry; ownFood: Foo
   const { t } = useTranslation(['today', 'common', 'addFood']);
   const { diary, foods } = useRuntime();
   const navigation = useNavigator();
+  const format = useFormat();
   const formatPlacement = usePlacementText();
   const form = useEntryForm(entry);
   const allowLeaving = useLeaveGuard(form.isDirty);
@@ -83,10 +87,15 @@ export function EntryEditor({ entry, ownFood }: { entry: FoodEntry; ownFood: Foo
           value={form.name}
           onChangeText={form.setName}
           error={form.name.trim() ? undefined : t('addFood:form.nameRequired')}
+          trailing={<FavoriteButton portion={form.portion ?? form.savedPortion} />}
         />
-        {!entry.unweighed && (
-          <AmountInput food={entry} value={form.amount} onChange={form.changeAmount} />
-        )}
+        <View>
+          <Text variant="secondary" weight="medium" color="secondary">
+            {t('addFood:amount.label')}
+            {isHouseholdUnit(form.amount.unit) && ` · ${format.foodWeight(form.amount.grams)}`}
+          </Text>
+          <AmountInput food={form.savedPortion} value={form.amount} onChange={form.changeAmount} />
+        </View>
       </Card>
       <Card gap={space.md}>
         <Text role="heading" weight="semibold">

@@ -1,4 +1,4 @@
-import type { AmountDraft } from '@mesura/core/diary/amounts';
+import { applyAmount, getAmount, type AmountDraft } from '@mesura/core/diary/amounts';
 import { portionOfEntry, type FoodEntry, type TimedPlacement } from '@mesura/core/diary/entry';
 import { nutrientsIn, per100gOf } from '@mesura/core/diary/portion';
 import { applyPortionNutrients } from '@mesura/core/diary/typedNutrients';
@@ -10,16 +10,17 @@ import { useRuntime } from '@/runtime/context';
 /** Editor state for `entry`. The nutrient inputs hold the portion's values and scale with its amount. */
 export function useEntryForm(entry: FoodEntry) {
   const [name, setName] = useState(entry.name);
-  const [amount, setAmount] = useState<AmountDraft>({ grams: entry.grams });
+  const savedPortion = portionOfEntry(entry);
+  const savedAmount = getAmount(savedPortion);
+  const [amount, setAmount] = useState<AmountDraft>(savedAmount);
   const [per100g, setPer100g] = useState(() => per100gOf(entry));
   const [selectedPlacement, setPlacement] = useState<TimedPlacement>();
   const savedPlacement = useRuntime().diary.getEntryPlacement(entry);
   const placement = selectedPlacement ?? savedPlacement;
 
   const scaledPortion = {
-    ...portionOfEntry(entry),
+    ...applyAmount(savedPortion, amount),
     name: name.trim(),
-    grams: amount.grams,
     per100g,
   };
   const scaledNutrients = nutrientsIn(scaledPortion);
@@ -34,13 +35,16 @@ export function useEntryForm(entry: FoodEntry) {
 
   const isValid = !!portion.name && !!nutrients.value && !amount.problem;
   const isFoodChanged = portion.name !== entry.name || !shallow(portion.per100g, per100gOf(entry));
+  const isAmountChanged =
+    amount.grams !== entry.grams || amount.unit.measure !== savedAmount.unit.measure;
   const isPlacementChanged = !shallow(placement, savedPlacement);
   const isMoved = placement.date !== entry.date || placement.slot !== entry.slot;
 
   return {
     /** Null while any field is invalid. */
     portion: isValid ? portion : null,
-    isDirty: !isValid || isFoodChanged || isPlacementChanged || amount.grams !== entry.grams,
+    isDirty: !isValid || isFoodChanged || isPlacementChanged || isAmountChanged,
+    savedPortion,
     isFoodChanged,
     isPlacementChanged,
     isMoved,

@@ -1,5 +1,5 @@
 import type { Food } from '@mesura/core/diary/food';
-import { per100gOf } from '@mesura/core/diary/portion';
+import { per100gOf, type Portion } from '@mesura/core/diary/portion';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
@@ -27,10 +27,11 @@ interface OwnFoodEditorProps {
   food?: Food;
   initialValues?: FoodFormValues;
   barcode?: string | null;
+  onSaved?: (serving: Portion) => void;
 }
 
 /** Edits `food`, or creates a new own Food from `initialValues` if it is undefined. */
-export function OwnFoodEditor({ food, initialValues = {}, barcode }: OwnFoodEditorProps) {
+export function OwnFoodEditor({ food, initialValues = {}, barcode, onSaved }: OwnFoodEditorProps) {
   const { t } = useTranslation(['search', 'common']);
   const { foods } = useRuntime();
   const navigation = useNavigator();
@@ -48,7 +49,8 @@ export function OwnFoodEditor({ food, initialValues = {}, barcode }: OwnFoodEdit
   const save = useAction(async () => {
     Keyboard.dismiss();
     if (!form.portion) return form.showErrors();
-    await foods.save({ ...form.portion, foodId: food?.id, barcode });
+    const foodId = await foods.save({ ...form.portion, foodId: food?.id, barcode });
+    onSaved?.({ ...form.portion, foodId });
     showToast(t('ownFood.saved', { name: form.portion.name }));
     closeEditor();
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { Text, type TextProps } from '@/components/Text';
+import { formatAmount } from '@/features/foods/formatAmount';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
@@ -56,13 +57,13 @@ function NutritionRow({ label, color, cells }: NutritionRowProps) {
 
 /** The nutrients per 100 g, if the weight is known, and those in `portion`. */
 export function NutritionTable({ portion, isLiquid }: { portion: Portion; isLiquid?: boolean }) {
-  const { t } = useTranslation(['barcode', 'addFood', 'common']);
+  const { t } = useTranslation(['barcode', 'common']);
   const styles = useStyles();
   const format = useFormat();
   const isLargeText = useIsLargeText();
   const unit = isLiquid ? 'ml' : 'g';
   const columns = portion.unweighed
-    ? [{ heading: t('addFood:amount.onePortion'), nutrients: nutrientsIn(portion) }]
+    ? [{ heading: formatAmount(portion, format), nutrients: nutrientsIn(portion) }]
     : [
         { heading: t('product.per100', { unit }), nutrients: portion.per100g },
         {

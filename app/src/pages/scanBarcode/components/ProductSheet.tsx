@@ -1,4 +1,5 @@
-import type { AmountDraft } from '@mesura/core/diary/amounts';
+import { applyAmount, chooseUnit, type AmountDraft } from '@mesura/core/diary/amounts';
+import { getFoodMeasures } from '@mesura/core/diary/measures';
 import type { Portion } from '@mesura/core/diary/portion';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import type { BarcodeMatch } from '@/features/barcode';
 import { AmountInput } from '@/features/foods/components/AmountInput';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
+import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { NutritionTable } from './NutritionTable';
 
@@ -34,9 +36,16 @@ export function ProductSheet({ visible, match, destination, onEdit, onClose }: P
   const { barcode, product, serving } = match;
   const { t } = useTranslation('barcode');
   const isLargeText = useIsLargeText();
-  const [editedAmount, setEditedAmount] = useState<AmountDraft>();
-  const amount = editedAmount && !serving.unweighed ? editedAmount : { grams: serving.grams };
-  const portion = { ...serving, grams: amount.grams };
+  // Editing the product's serving size invalidates an amount that was entered in servings.
+  const servingKey = `${serving.grams}/${!!serving.unweighed}`;
+  const [editedAmounts, setEditedAmounts] = useState<Record<string, AmountDraft>>({});
+  const { units } = useFormat();
+  const measures = { ...getFoodMeasures(serving), ...(product?.isLiquid && { isLiquid: true }) };
+  const amount: AmountDraft = editedAmounts[servingKey] ?? {
+    grams: serving.grams,
+    unit: chooseUnit(serving, measures, units),
+  };
+  const portion = applyAmount(serving, amount);
   const save = useAction(() => destination.onSubmit(portion));
 
   return (
@@ -63,9 +72,11 @@ export function ProductSheet({ visible, match, destination, onEdit, onClose }: P
         </View>
         {destination.picker}
       </View>
-      {!serving.unweighed && (
-        <AmountInput food={serving} value={amount} onChange={setEditedAmount} />
-      )}
+      <AmountInput
+        food={serving}
+        value={amount}
+        onChange={(draft) => setEditedAmounts({ [servingKey]: draft })}
+      />
       <NutritionTable portion={portion} isLiquid={product?.isLiquid} />
       <View style={layout.spread}>
         <Text variant="caption" color="secondary" style={layout.fill}>

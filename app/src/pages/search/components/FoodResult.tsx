@@ -1,103 +1,155 @@
+import { applyAmount } from '@mesura/core/diary/amounts';
 import { nutrientsIn, type Portion } from '@mesura/core/diary/portion';
-import { getFoodKey } from '@mesura/core/diary/recents';
+import { getVariantKey } from '@mesura/core/diary/recents';
+import type { SearchResult } from '@mesura/core/diary/searchResult';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { AddButton } from '@/features/foods/components/AddButton';
 import { AddMark } from '@/features/foods/components/AddMark';
 import { AmountInput } from '@/features/foods/components/AmountInput';
+import { FavoriteButton } from '@/features/foods/components/FavoriteButton';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
-import { KcalText } from '@/features/foods/components/KcalText';
-import { useAmountText } from '@/features/foods/useAmountText';
+import { MacroLine } from '@/features/foods/components/MacroLine';
+import { formatAmount } from '@/features/foods/formatAmount';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
-import { joinUnits } from '@/locales/format/joinUnits';
 import { useNavigator } from '@/navigation/useNavigator';
+import { layout } from '@/styles/layout';
+import { makeStyles } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
 
+function FoodSummary({ portion, matchedName, isEdited }: SearchResult) {
+  const { t } = useTranslation('search');
+  const format = useFormat();
+  const isLargeText = useIsLargeText();
+  const nutrients = nutrientsIn(portion);
+  // "1 serving" alone does not tell two products' sizes apart.
+  const weightSuffix =
+    portion.unit?.measure === 'serving' ? `, ${format.foodWeight(portion.grams)}` : '';
+  const kcalText = (
+    <Text weight="semibold" accessibilityLabel={format.kcal(nutrients.kcal)}>
+      {isLargeText ? format.kcal(nutrients.kcal) : format.number(nutrients.kcal)}
+    </Text>
+  );
+
+  return (
+    <>
+      {!isLargeText && <FoodPicture food={portion} />}
+      <View style={layout.fill}>
+        <View style={layout.wrap}>
+          <Text weight="semibold" style={layout.shrink}>
+            {portion.name}
+          </Text>
+          {isEdited && <Tag tone="carbs" label={t('edited')} />}
+        </View>
+        {!!matchedName && (
+          <Text variant="caption" color="secondary">
+            {t('matchedName', { name: matchedName })}
+          </Text>
+        )}
+        <View style={layout.wrap}>
+          <Text variant="caption" color="secondary" style={layout.shrink}>
+            {formatAmount(portion, format) + weightSuffix}
+          </Text>
+          <MacroLine nutrients={nutrients} hideUnit />
+        </View>
+        {isLargeText && kcalText}
+      </View>
+      {!isLargeText && kcalText}
+    </>
+  );
+}
+
 interface FoodResultProps {
-  portion: Portion;
-  matchedName?: string;
+  result: SearchResult;
   selection: Selection;
   /** Adds a button that opens the own Food's editor. */
   isEditable?: boolean;
-  onPickSingle?: (portion: Portion) => void;
+  /** True if `onSelect` ends the search, which makes the row a button instead of a checkbox. */
+  isSingleChoice?: boolean;
+  onSelect: (portion: Portion) => void;
 }
 
 /** A food that can be selected. While it is selected, its amount input is shown below it. */
 export const FoodResult = memo(function FoodResult({
-  portion,
-  matchedName,
+  result,
   selection,
   isEditable,
-  onPickSingle,
+  isSingleChoice,
+  onSelect,
 }: FoodResultProps) {
   const { t } = useTranslation('search');
-  const format = useFormat();
+  const styles = useStyles();
   const navigation = useNavigator();
-  const { formatPortion } = useAmountText(portion);
-  const { name, foodId, per100g, unweighed } = portion;
-  const key = getFoodKey(portion);
+  const { name, foodId } = result.portion;
+  const key = getVariantKey(result.portion);
   const selected = selection.items.find((item) => item.key === key);
-  const { kcal } = nutrientsIn(selected?.portion ?? portion);
+  const portion = selected ? applyAmount(selected.food, selected.amount) : result.portion;
+  const toggleSelection = () => (selected ? selection.removeFood(key) : onSelect(portion));
 
-  function formatSubtitle() {
-    if (selected && !unweighed) return t('kcalPer100g', { kcal: format.kcal(per100g.kcal) });
-    const amountText = formatPortion(portion);
-    if (matchedName) return `${matchedName} · ${amountText}`;
-    return isEditable ? `${amountText} · ${format.kcal(kcal)}` : amountText;
+  // The selection holds a copy of the Food, which an edit would make stale.
+  function renderAction() {
+    if (selected) return <FavoriteButton portion={portion} />;
+    if (!isEditable || !foodId) return null;
+    return (
+      <IconButton
+        icon={Pencil}
+        label={t('editFood', { name })}
+        variant="plain"
+        onPress={() => navigation.navigate('OwnFood', { id: foodId })}
+      />
+    );
   }
-
-  function handlePress() {
-    if (onPickSingle) onPickSingle(portion);
-    else if (selected) selection.removeFood(key);
-    else selection.addFood(portion);
-  }
-
-  function openEditor(id: string) {
-    // The selection holds a copy of the Food, which the edit would make stale.
-    selection.removeFood(key);
-    navigation.navigate('OwnFood', { id });
-  }
+  const action = renderAction();
 
   return (
-    <>
-      <ListRow
-        role={onPickSingle ? 'button' : 'checkbox'}
-        aria-checked={onPickSingle ? undefined : !!selected}
-        title={name}
-        subtitle={joinUnits(formatSubtitle())}
-        leading={<FoodPicture food={portion} />}
-        value={!isEditable && <KcalText kcal={kcal} />}
-        trailing={<AddMark isChecked={!!selected} />}
-        action={
-          isEditable &&
-          !!foodId && (
-            <IconButton
-              icon={Pencil}
-              label={t('editFood', { name })}
-              variant="plain"
-              onPress={() => openEditor(foodId)}
-            />
-          )
-        }
-        chevron={false}
-        onPress={handlePress}
-      />
-      {selected && !unweighed && (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Touchable
+          role={isSingleChoice ? 'button' : 'checkbox'}
+          aria-checked={isSingleChoice ? undefined : !!selected}
+          onPress={toggleSelection}
+          style={[layout.fill, styles.row, styles.summary]}
+        >
+          <FoodSummary {...result} portion={portion} />
+          {!action && <AddMark />}
+        </Touchable>
+        {action}
+        {/* Hidden from screen readers, because the row has the same action. */}
+        {action && (
+          <AddButton
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            isChecked={!!selected}
+            onPress={toggleSelection}
+          />
+        )}
+      </View>
+      {selected && (
         <View style={styles.amount}>
           <AmountInput
             key={key}
-            food={selected.portion}
+            food={selected.food}
             value={selected.amount}
             onChange={(amount) => selection.setAmount(key, amount)}
           />
         </View>
       )}
-    </>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ amount: { paddingBottom: space.sm } });
+const useStyles = makeStyles(({ colors }) => ({
+  container: { borderTopWidth: 1, borderColor: colors.line },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { gap: 10, paddingVertical: space.sm },
+  amount: { paddingBottom: space.sm },
+}));

@@ -8,7 +8,7 @@ import { FoodSearch } from './FoodSearch';
 /** The catalogue returns 12 results for this query. */
 const RiceSearch = () => (
   <NavigationContainer>
-    <FoodSearch header={null} initialQuery="rice" selection={useSelection()} selectionBar={null} />
+    <FoodSearch header={null} initialQuery="rice" selection={useSelection()} onSubmit={jest.fn()} />
   </NavigationContainer>
 );
 

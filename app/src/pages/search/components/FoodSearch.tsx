@@ -1,28 +1,104 @@
+import { splitQueryAmount } from '@mesura/core/catalogue/queryAmount';
 import type { Portion } from '@mesura/core/diary/portion';
-import { useState, type ReactNode } from 'react';
+import { getVariantKey } from '@mesura/core/diary/recents';
+import type { SearchGroup, SearchScope } from '@mesura/core/diary/search';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadError } from '@/components/LoadError';
 import { Screen } from '@/components/Screen';
+import { useLatest } from '@/hooks/useLatest';
+import { useFoodEstimate } from '../hooks/useFoodEstimate';
+import { useFoodSearch } from '../hooks/useFoodSearch';
+import { useOtherSources } from '../hooks/useOtherSources';
 import type { Selection } from '../hooks/useSelection';
-import { SearchField } from './SearchField';
+import { MissOptions } from './MissOptions';
+import { ScopeChips } from './ScopeChips';
+import { ScopeFooter } from './ScopeFooter';
+import { SearchField, type SearchFieldHandle } from './SearchField';
 import { SearchResults } from './SearchResults';
+import { SelectionBar, type SelectionActions } from './SelectionBar';
 
-interface FoodSearchProps {
+interface FoodSearchProps extends SelectionActions {
   header: ReactNode;
   initialQuery?: string;
   selection: Selection;
-  /** Pinned to the bottom while the selection is not empty. */
-  selectionBar: ReactNode;
-  /** If set, pressing a result calls this instead of changing the selection. */
-  onPickSingle?: (portion: Portion) => void;
+  /** Submits the first food that is chosen, instead of selecting it. */
+  isSingleChoice?: boolean;
+}
+
+function isSingleListedFood({ items }: Selection, groups: SearchGroup[] = []) {
+  const results = groups.flatMap((group) => group.results);
+  return (
+    items.length === 1 && results.some(({ portion }) => getVariantKey(portion) === items[0]?.key)
+  );
 }
 
 export function FoodSearch({
   header,
   initialQuery = '',
   selection,
-  selectionBar,
-  onPickSingle,
+  isSingleChoice = false,
+  ...actions
 }: FoodSearchProps) {
+  const { t } = useTranslation('search');
+  const fieldRef = useRef<SearchFieldHandle>(null);
   const [query, setQuery] = useState(initialQuery.trim());
+  const [scope, setScope] = useState<SearchScope>('all');
+  const search = useFoodSearch(query, scope);
+
+  const addFood = (portion: Portion) =>
+    isSingleChoice ? actions.onSubmit([portion]) : selection.addFood(portion);
+  const otherSources = useOtherSources(query, addFood);
+  const estimate = useFoodEstimate(query, (portions) => {
+    if (!isSingleChoice) portions.forEach(selection.addFood);
+  });
+
+  const getLatest = useLatest({ addFood, query });
+  // Stable, so that a keystroke does not render the rows before their results change.
+  const selectResult = useCallback(
+    (portion: Portion) => {
+      const { addFood, query } = getLatest();
+      addFood(portion);
+      if (isSingleChoice) return;
+      fieldRef.current?.selectText();
+      // A query that states the amount leaves nothing to edit, so the next food can be typed.
+      if (splitQueryAmount(query).amount) fieldRef.current?.focus();
+    },
+    [getLatest, isSingleChoice],
+  );
+
+  const groups = useMemo((): SearchGroup[] | undefined => {
+    const results = estimate.portions?.map((portion) => ({ portion }));
+    return results && scope === 'all'
+      ? [{ source: 'estimate', results }, ...(search.groups ?? [])]
+      : search.groups;
+  }, [estimate.portions, scope, search.groups]);
+
+  function renderListFooter() {
+    if (search.isError) return <LoadError onRetry={search.refetch} />;
+    if (!groups) return null;
+    const { answeredQuery } = search;
+    const isEmpty = groups.length === 0;
+    if (scope !== 'all' || !answeredQuery) {
+      return (
+        <ScopeFooter
+          scope={scope}
+          query={answeredQuery}
+          isEmpty={isEmpty}
+          onSearchAll={() => setScope('all')}
+          onCreateFood={otherSources.typeFood}
+        />
+      );
+    }
+    return (
+      <MissOptions
+        title={isEmpty ? t('noMatch.title', { query: answeredQuery }) : t('miss.title')}
+        estimate={estimate}
+        onScanLabel={otherSources.scanLabel}
+        onTypeFood={otherSources.typeFood}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -30,16 +106,35 @@ export function FoodSearch({
       header={
         <>
           {header}
-          <SearchField initialText={initialQuery} onQueryChange={setQuery} />
+          <SearchField
+            ref={fieldRef}
+            initialText={initialQuery}
+            onQueryChange={setQuery}
+            onScanBarcode={otherSources.scanBarcode}
+          />
         </>
       }
-      footer={selection.isEmpty ? undefined : selectionBar}
+      footer={
+        !selection.isEmpty && (
+          <SelectionBar
+            {...actions}
+            selection={selection}
+            hasSummary={!isSingleListedFood(selection, groups)}
+          />
+        )
+      }
       renderList={(listProps) => (
         <SearchResults
-          query={query}
+          query={search.answeredQuery}
+          scope={scope}
+          groups={groups}
+          isBusy={search.isBusy}
           selection={selection}
+          header={<ScopeChips scope={scope} onChange={setScope} />}
+          footer={renderListFooter()}
           listProps={listProps}
-          onPickSingle={onPickSingle}
+          isSingleChoice={isSingleChoice}
+          onSelect={selectResult}
         />
       )}
     />

@@ -2,6 +2,7 @@ import { createFoodSearch, type SearchScope } from '@mesura/core/diary/search';
 import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useFoodHistory } from '@/features/diary/hooks';
+import { useFavorites } from '@/features/foods/hooks';
 import { useScreenQuery } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
@@ -9,35 +10,39 @@ import { useRuntime } from '@/runtime/context';
 /** While `isBusy`, `groups` are still the results of `answeredQuery`. */
 export function useFoodSearch(query: string, scope: SearchScope) {
   const { library } = useRuntime();
-  const { language, region } = useFormat();
+  const { language, region, units } = useFormat();
   const regionCode = region.code;
   const history = useFoodHistory();
-  const searchFoods = useMemo(
-    () => history.data && createFoodSearch(library, history.data, { language, regionCode }),
-    [library, history.data, language, regionCode],
-  );
+  const favorites = useFavorites();
+  const searchFoods = useMemo(() => {
+    if (!history.data || !favorites.data) return undefined;
+    const userFoods = { ...history.data, favorites: favorites.data };
+    return createFoodSearch(library, userFoods, { language, regionCode }, units);
+  }, [library, history.data, favorites.data, language, regionCode, units]);
   const search = useScreenQuery({
     queryKey: [
-      'remote',
       'library',
       'search',
       query,
       scope,
       language,
       regionCode,
+      units,
       history.dataUpdatedAt,
+      favorites.dataUpdatedAt,
     ],
     queryFn: searchFoods
       ? async () => ({ query, groups: await searchFoods(query, scope) })
       : skipToken,
     placeholderData: keepPreviousData,
   });
+  const failedQuery = [history, favorites, search].find(({ isError }) => isError);
 
   return {
     groups: search.data?.groups,
     answeredQuery: search.data?.query ?? query,
     isBusy: search.isPlaceholderData,
-    isError: history.isError || search.isError,
-    refetch: history.isError ? history.refetch : search.refetch,
+    isError: !!failedQuery,
+    refetch: (failedQuery ?? search).refetch,
   };
 }

@@ -1,14 +1,14 @@
-import type { AmountDraft } from '@mesura/core/diary/amounts';
+import { applyAmount, getAmount, type AmountDraft } from '@mesura/core/diary/amounts';
 import type { Portion } from '@mesura/core/diary/portion';
-import { getFoodKey } from '@mesura/core/diary/recents';
+import { getVariantKey } from '@mesura/core/diary/recents';
 import { useState } from 'react';
 
 export type Selection = ReturnType<typeof useSelection>;
 
-export interface SelectedFood {
+interface SelectedFood {
   key: string;
-  /** Its grams always equal `amount.grams`. */
-  portion: Portion;
+  /** The portion as it was selected. `amount` overrides its grams and unit. */
+  food: Portion;
   amount: AmountDraft;
 }
 
@@ -17,9 +17,11 @@ export function useSelection() {
   const [items, setItems] = useState<SelectedFood[]>([]);
   return {
     items,
+    portions: items.map(({ food, amount }) => applyAmount(food, amount)),
     isEmpty: items.length === 0,
-    addFood(portion: Portion) {
-      const item = { key: getFoodKey(portion), portion, amount: { grams: portion.grams } };
+    hasInvalidAmount: items.some(({ amount }) => amount.problem),
+    addFood(food: Portion) {
+      const item = { key: getVariantKey(food), food, amount: getAmount(food) };
       setItems((previous) => [...previous.filter(({ key }) => key !== item.key), item]);
     },
     removeFood(key: string) {
@@ -27,11 +29,7 @@ export function useSelection() {
     },
     setAmount(key: string, amount: AmountDraft) {
       setItems((previous) =>
-        previous.map((item) =>
-          item.key === key
-            ? { key, amount, portion: { ...item.portion, grams: amount.grams } }
-            : item,
-        ),
+        previous.map((item) => (item.key === key ? { ...item, amount } : item)),
       );
     },
   };

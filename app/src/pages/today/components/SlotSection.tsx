@@ -1,5 +1,6 @@
 import { findEatenAt } from '@mesura/core/diary/eatenAt';
-import type { Placement } from '@mesura/core/diary/entry';
+import { portionOfEntry, type Placement } from '@mesura/core/diary/entry';
+import { UNWEIGHED_GRAMS } from '@mesura/core/diary/portion';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import { sum } from '@mesura/core/numbers';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,6 +13,7 @@ import { slotIcons } from '@/features/diary/slotIcons';
 import { AddButton } from '@/features/foods/components/AddButton';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
+import { formatAmount } from '@/features/foods/formatAmount';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -28,10 +30,12 @@ function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
   const isLargeText = useIsLargeText();
   const { id, name, entries, isMeal, total } = row;
   const eatenAt = findEatenAt(entries[0], timeZone);
+  const portion = portionOfEntry(entries[0]);
 
   const details: string[] = [];
   if (isMeal) details.push(t('addFood:itemCount', { count: entries.length }));
-  else if (!entries[0].unweighed) details.push(format.grams(entries[0].grams));
+  else if (!portion.unweighed || portion.grams !== UNWEIGHED_GRAMS)
+    details.push(formatAmount(portion, format));
   if (eatenAt !== null) details.push(format.time(eatenAt));
 
   const kcalText = showKcal && (

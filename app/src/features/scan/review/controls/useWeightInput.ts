@@ -1,5 +1,6 @@
+import { getQuantityRule } from '@mesura/core/diary/amounts';
+import { GRAM, OUNCE } from '@mesura/core/diary/amountUnits';
 import { roundTo } from '@mesura/core/numbers';
-import { getFoodWeightRule } from '@mesura/core/review/weightRule';
 import { FOOD_WEIGHT_UNITS } from '@mesura/core/units';
 import { useFormat } from '@/hooks/useFormat';
 import { useNumberInput } from '@/hooks/useNumberInput';
@@ -10,7 +11,7 @@ export function useWeightInput(initialGrams: number | undefined) {
   const gramsPerUnit = FOOD_WEIGHT_UNITS[units].grams;
   const input = useNumberInput(
     initialGrams ? initialGrams / gramsPerUnit : null,
-    getFoodWeightRule(units),
+    getQuantityRule(units === 'metric' ? GRAM : OUNCE),
   );
   return {
     ...input,

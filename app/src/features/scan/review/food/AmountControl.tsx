@@ -1,4 +1,3 @@
-import { measureName } from '@mesura/core/catalogue/measures';
 import { applySteppedGrams, getStepRule } from '@mesura/core/diary/amounts';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +5,13 @@ import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FieldError } from '@/components/FieldError';
 import { Stepper } from '@/components/Stepper';
+import { UnitChips } from '@/features/foods/components/UnitChips';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { AmountValue } from './AmountValue';
-import type { AmountMode, ItemAmount } from './useItemAmount';
+import type { ItemAmount } from './useItemAmount';
 
 interface AmountControlProps {
   name: string;
@@ -21,19 +21,10 @@ interface AmountControlProps {
 
 /** A food's amount as a count or a weight, changed by stepper or by typing. */
 export function AmountControl({ name, amount, usualGrams }: AmountControlProps) {
-  const { t } = useTranslation(['review', 'addFood']);
+  const { t } = useTranslation('review');
   const format = useFormat();
   const styles = useStyles();
-  const { draft, countUnit } = amount;
-  const renderModeChip = (mode: AmountMode, label: string = mode) => (
-    <Chip
-      label={label}
-      tone="neutral"
-      selected={mode === amount.mode}
-      onPress={() => amount.selectMode(mode)}
-      style={styles.grow}
-    />
-  );
+  const { draft, units } = amount;
 
   return (
     <>
@@ -49,15 +40,13 @@ export function AmountControl({ name, amount, usualGrams }: AmountControlProps) 
       </Stepper>
       <FieldError message={amount.error} align="center" />
       <View style={layout.wrap}>
-        <View
-          role="radiogroup"
-          aria-label={t('addFood:amount.unit')}
-          style={[layout.wrap, layout.shrink, styles.grow]}
-        >
-          {countUnit && renderModeChip('count', measureName(countUnit.measure, format.language))}
-          {renderModeChip('g')}
-          {renderModeChip('oz')}
-        </View>
+        <UnitChips
+          foodName={name}
+          units={units}
+          value={draft.unit}
+          onChange={amount.selectUnit}
+          isStretched
+        />
         {usualGrams !== undefined && (
           <Chip
             label={t('suggestion.amount', { amount: format.foodWeight(usualGrams) })}

@@ -1,6 +1,6 @@
-import { measureName } from '@mesura/core/catalogue/measures';
-import { findHouseholdAmount, type AmountDraft } from '@mesura/core/diary/amounts';
-import { roundTo } from '@mesura/core/numbers';
+import { computeQuantity, type AmountDraft } from '@mesura/core/diary/amounts';
+import { isHouseholdUnit } from '@mesura/core/diary/amountUnits';
+import { getUnitName } from '@mesura/core/diary/unitNames';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LimitedFontScale, Text } from '@/components/Text';
@@ -29,14 +29,9 @@ export function AmountValue({
   const format = useFormat();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const isCount = !!unit && unit.measure !== 'oz';
-  const simpleCount = isCount ? findHouseholdAmount(grams, [unit])?.count : undefined;
-  const exactValue = grams / (unit?.grams ?? 1);
-  const value = simpleCount ?? roundTo(exactValue, exactValue < 1 ? 2 : 1);
-  const text = typedText ?? format.input(value, 2);
-  const unitName = isCount
-    ? measureName(unit.measure, format.language, value)
-    : (unit?.measure ?? 'g');
+  const quantity = computeQuantity({ grams, unit });
+  const text = typedText ?? format.input(quantity, 2);
+  const unitName = getUnitName(unit, name, format.language, quantity);
 
   return (
     <View style={[layout.fill, layout.centre]}>
@@ -60,7 +55,7 @@ export function AmountValue({
             {unitName}
           </Text>
         </View>
-        {isCount && (
+        {isHouseholdUnit(unit) && (
           <Text variant="secondary" color="secondary">
             {format.foodWeight(grams)}
           </Text>

@@ -77,9 +77,7 @@ export function FoodSheet({ item, suggestions, backdrop, onEdit, onClose }: Food
             <Chip label={t('item.swap')} tone="green" onPress={() => setNestedSheet('swap')} />
           </View>
           <FoodSuggestions item={item} usualFood={suggestions.food} onEdit={onEdit} />
-          {!item.unweighed && (
-            <AmountControl name={item.name} amount={amount} usualGrams={suggestions.grams} />
-          )}
+          <AmountControl name={item.name} amount={amount} usualGrams={suggestions.grams} />
           <EatenShareControl item={item} onEdit={onEdit} />
           <NutrientsButton item={item} onPress={() => setNestedSheet('details')} />
         </View>

@@ -9,7 +9,7 @@ export function useRenamedFood(food: ReviewFood, name: string) {
   const { library } = useRuntime();
   const language = useLanguage();
   return useScreenQuery({
-    queryKey: ['remote', 'library', 'renamedFood', food.name, food.catalogueId, name, language],
+    queryKey: ['library', 'renamedFood', food.name, food.catalogueId, name, language],
     queryFn: async () => (await findRenamedFood(library, food, name, language)) ?? null,
     placeholderData: keepPreviousData,
   }).data;
