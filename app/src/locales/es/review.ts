@@ -30,7 +30,7 @@ export const review: typeof english = {
     hint: 'Cambia la comida, el día y la hora',
   },
   range: {
-    usually: 'Suele ser {{min}}–{{max}}',
+    usually: 'Típico {{min}}–{{max}}',
     title: '¿Es fiable esta cifra?',
     meaning:
       'Unas 8 de cada 10 comidas como esta tienen entre {{min}} y {{max}}\u00a0kcal. El resto queda por encima o por debajo.',
