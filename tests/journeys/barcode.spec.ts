@@ -1,10 +1,14 @@
-import { FREE_DAILY_LABELS } from '@mesura/core/limits';
-import { openBarcodePage, scanSampleBarcode, selectCameraFrame } from '../support/barcode';
+import {
+  openBarcodePage,
+  scanSampleBarcode,
+  selectCameraFrame,
+  spendFreeLabels,
+} from '../support/barcode';
 import { grantConsent } from '../support/coach';
 import { expectEatenKcal, getField, startActionCounter } from '../support/diary';
 import { expect, test } from '../support/journey';
 import { buyOnPaywall } from '../support/pro';
-import { openScanPage, pressShutter, spendFreeScans } from '../support/scan';
+import { openScanPage, pressShutter } from '../support/scan';
 
 const getProductSheet = (page, name = 'Cheerios') => page.getByRole('dialog', { name });
 const getAddButton = (page) => getProductSheet(page).getByRole('button', { name: 'Add to lunch' });
@@ -180,7 +184,7 @@ test.describe('label photo', () => {
 
   test('opens the Paywall on a 429, and resumes after a purchase', async ({ app, page }) => {
     await openLabelCamera(app, 'Per serving');
-    await spendFreeScans(page, '/scan/label', FREE_DAILY_LABELS);
+    await spendFreeLabels(page);
     await pressShutter(page);
     await buyOnPaywall(app);
     await expect(getField(page, 'Calories')).toHaveValue('440');

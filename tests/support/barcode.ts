@@ -1,4 +1,10 @@
+import { FREE_DAILY_LABELS } from '@mesura/core/limits';
+import { renderLabelFrame } from '@mesura/dev-backend/labels/images';
+import { sampleLabels } from '@mesura/dev-backend/labels/labels';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import type { App } from './journey';
+import { spendAllowance } from './scan';
 
 /** Points the sample camera at a frame from the dev panel's Barcodes section. */
 export const selectCameraFrame = (app: App, title: string) =>
@@ -19,4 +25,9 @@ export async function openBarcodePage(app: App) {
 export async function scanSampleBarcode(app: App, title: string) {
   await selectCameraFrame(app, title);
   await openBarcodePage(app);
+}
+
+export async function spendFreeLabels(page: Page) {
+  const svg = Buffer.from(renderLabelFrame(sampleLabels[0]));
+  await spendAllowance(page, '/scan/label', FREE_DAILY_LABELS, await sharp(svg).jpeg().toBuffer());
 }

@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { TIME_ZONE_HEADER } from '@mesura/core/contract/endpoint';
 import { FREE_DAILY } from '@mesura/core/limits';
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
@@ -48,19 +48,22 @@ export async function typeItemGrams({ app, page }, name: string, grams: string) 
   await app.tap('Done');
 }
 
-/** Gives the app a guest token whose free scans are used up, without updating its cached usage. */
-export async function spendFreeScans(page: Page) {
+/** Gives the app a guest token with `count` calls to `route`, without updating its cached usage. */
+export async function spendAllowance(page: Page, route: string, count: number, photo: Buffer) {
   const { apiUrl, timeZone } = await page.evaluate(() => ({
     apiUrl: mesuraApiUrl,
     timeZone: mesuraDev.clock.timeZone(),
   }));
   const { token } = await (await page.request.post(`${apiUrl}/auth/device`, { data: {} })).json();
-  for (let scanCount = 0; scanCount < FREE_DAILY.scans; scanCount++) {
-    await page.request.post(`${apiUrl}/scan/photo`, {
+  for (let index = 0; index < count; index++) {
+    await page.request.post(`${apiUrl}${route}`, {
       headers: { authorization: `Bearer ${token}`, [TIME_ZONE_HEADER]: timeZone },
-      multipart: { photo: createReadStream(getPlateImagePath('salmon')) },
+      multipart: { photo: { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo } },
       failOnStatusCode: true,
     });
   }
   await page.evaluate((credentials) => mesuraDev.runtime.session.save(credentials), { token });
 }
+
+export const spendFreeScans = (page: Page) =>
+  spendAllowance(page, '/scan/photo', FREE_DAILY.scans, readFileSync(getPlateImagePath('salmon')));
