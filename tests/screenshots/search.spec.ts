@@ -23,7 +23,7 @@ test('Search results and the selection', async ({ app, page, captureScreen, t })
   await selectResult(page, /pastor/);
   await captureScreen('search');
   await getField(page, t('search:fieldLabel')).fill('leche');
-  await selectResult(page, /milk|leche/i);
+  await selectResult(page, /^(Whole milk|Leche entera)/);
   await captureScreen('search-liquid');
   await app.tap(new RegExp(`^${t('search:selection.title')}`));
   await captureScreen('search-selection');

@@ -7,7 +7,7 @@ export const search: typeof english = {
   scanBarcode: 'Escanear un código de barras',
   clear: 'Borrar la búsqueda',
   scopeLabel: 'Buscar en',
-  scopes: { all: 'Todo', favorites: 'Favoritos', recipes: 'Recetas', own: 'Mis alimentos' },
+  scopes: { all: 'Todo', favorites: 'Favoritos', recipes: 'Recetas', own: 'Míos' },
   groups: {
     recent: 'Recientes',
     own: 'Mis alimentos',
@@ -20,7 +20,7 @@ export const search: typeof english = {
   },
   matchedName: 'Coincide con «{{name}}»',
   edited: 'Editado',
-  noMatch: { title: 'Sin resultados para «{{query}}»', message: 'Solo se buscó en {{scope}}.' },
+  noMatch: { title: 'Sin resultados para «{{query}}»', message: 'Solo se buscó en «{{scope}}».' },
   searchAll: 'Buscar en todos los alimentos',
   empty: {
     favorites: {
