@@ -1,0 +1,143 @@
+import { readHistory } from './readHistory';
+
+const OPTIONS = { timeZone: 'America/New_York', now: Date.UTC(2027, 0, 7) };
+const readLines = (lines, answers = {}) =>
+  readHistory(lines.join('\n'), { ...OPTIONS, ...answers });
+const readRecords = (...lines) => readLines(lines).history;
+
+describe('layout', () => {
+  const LINES = ['Day,Food Name,Energy (kcal)', '2026-05-04,Toast,120.5'];
+  const readKcal = (text) => readHistory(text, OPTIONS).history.foods.map(({ kcal }) => kcal);
+
+  test.each([
+    ['semicolons and decimal commas', (text) => text.replaceAll(',', ';').replace('.', ',')],
+    ['tabs', (text) => text.replaceAll(',', '\t')],
+    ['upper case', (text) => text.toUpperCase()],
+    ['a title row', (text) => `My diary, May\n${text}`],
+    ['empty rows', (text) => `\n${text.replace('\n', '\n,,\n\n')}\n`],
+    ['a byte order mark and CRLF', (text) => `\uFEFF${text.replace('\n', '\r\n')}`],
+    ['a header in one quoted cell', (text) => text.replace(/.*/, '"$&"')],
+  ])('reads a file with %s', (_, transform) => {
+    expect(readKcal(transform(LINES.join('\n')))).toEqual([120.5]);
+  });
+
+  test.each(['', 'null', '{"version":1}', 'Day,Exercise,Calories Burned\n2026-05-04,Run,300'])(
+    'rejects %j',
+    (text) => expect(readLines([text])).toEqual({ status: 'unknownFormat' }),
+  );
+});
+
+describe('dates', () => {
+  test.each([
+    '2026.05.24',
+    '24/05/2026',
+    '5/24/26 7:05 PM',
+    '"May 24, 2026 7:05:01 AM"',
+    '24 de mayo de 2026',
+    '2026-05-25T02:00:00.000Z',
+    '46166',
+  ])('reads %s', (date) => {
+    expect(readRecords('Date,kg', `${date},80`).weights[0].date).toBe('2026-05-24');
+  });
+
+  test('asks for the order if no date shows it', () => {
+    expect(readLines(['Date,kg', '04/05/2026,80']).question).toEqual({
+      kind: 'dateOrder',
+      example: '04/05/2026',
+    });
+  });
+
+  test('applies the answered order', () => {
+    const { history } = readLines(['Date,kg', '04/05/2026,80'], { dateOrder: 'dmy' });
+    expect(history.weights[0].date).toBe('2026-05-04');
+  });
+
+  test('takes the order from another row', () => {
+    const { weights } = readRecords('Date,kg', '04/05/2026,80', '13/05/2026,80');
+    expect(weights[0].date).toBe('2026-05-04');
+  });
+});
+
+describe('foods', () => {
+  const HEADER = 'Date,Name,Type,Quantity,Units,Calories,Deleted,Fat (g)';
+
+  test.each([
+    ['deleted', '05/04/2026,Toast,Lunch,1,Each,120,1,2'],
+    ['exercise', '05/04/2026,Run,Exercise,20,minutes,-200,0'],
+    ['subtotal', '05/04/2026,,Total,,,1900,0,60'],
+    ['blankEnergy', '05/04/2026,Toast,Lunch,1,Each,,0,2'],
+    ['zeroAmount', '05/04/2026,Toast,Lunch,0.00,Grams,0,0,0'],
+    ['invalidDate', '02/30/2026,Toast,Lunch,1,Each,120,0,2'],
+    ['futureDate', '05/04/2062,Toast,Lunch,1,Each,120,0,2'],
+    ['invalidNumber', '05/04/2026,Toast,Lunch,1,Each,many,0,2'],
+    ['extraCells', '05/04/2026,Toast,Lunch,1,Each,1,200,0,2'],
+  ])('skips a row as %s', (cause, line) => {
+    expect(readRecords(HEADER, line)).toMatchObject({ foods: [], skipped: [{ row: 2, cause }] });
+  });
+
+  test.each([
+    ['150,Grams', 150],
+    ['2,Each', null],
+    ['6,Fluid ounces', null],
+  ])('reads the amount %s as %s g', (amount, grams) => {
+    expect(readRecords(HEADER, `05/04/2026,Soup,Lunch,${amount},90,0,2`).foods[0].grams).toBe(
+      grams,
+    );
+  });
+
+  test('keeps a missing macro unknown', () => {
+    expect(readRecords(HEADER, '05/04/2026,Soup,Lunch,1,Each,90,0,n/a').foods[0].fatG).toBeNull();
+  });
+
+  test.each([
+    ['"1,204"', 1204],
+    ['120.456', 120.456],
+  ])("reads %s kcal by the file's decimal mark", (cell, kcal) => {
+    expect(readRecords('Date,Calories,Fat', `2026-05-04,${cell},2.5`).foods[0].kcal).toBe(kcal);
+  });
+});
+
+describe('weights', () => {
+  test.each([
+    ['the header', ['Date,Trend Weight (kg),Weight(lb)', '2026-05-04,70,176.4']],
+    ['a title line', ['#Units: lbs', '#date;weight', '2026-05-04;176.4']],
+    ['a column', ['Day,Metric,Unit,Amount', '2026-05-04,Weight (Garmin),lbs,176.4']],
+    ['the cell', ['Date,Weight', '2026-05-04,12 st 8.4 lb']],
+    ['a JSON key', ['{"weight_data":[{"log_dtm":"2026-05-04T12:00:00Z","weightKG":80.014}]}']],
+  ])('takes the unit from %s', (_, lines) => {
+    expect(readRecords(...lines).weights[0].kg).toBeCloseTo(80.014);
+  });
+
+  test('asks for an unstated unit', () => {
+    expect(readLines(['Date,Weight', '2026-05-04,150']).question.kind).toBe('weightUnit');
+  });
+
+  test("keeps a day's latest reading", () => {
+    const { weights } = readRecords(
+      'Date,Time,kg',
+      '2026-05-04,7:00 PM,81',
+      '2026-05-04,8:00 AM,80',
+    );
+    expect(weights).toMatchObject([{ kg: 81 }]);
+  });
+});
+
+describe('fasts', () => {
+  test('dates the end by the duration', () => {
+    const { fasts } = readRecords('Date,Start,End,Hours', '5/24/26,14:00,8:30,42');
+    expect(fasts[0].endAt).toBe(Date.parse('2026-05-26T08:30-04:00'));
+  });
+
+  test('skips the later of two overlapping fasts', () => {
+    const { skipped } = readRecords(
+      'Start,End',
+      '2026-05-05 10:00,2026-05-06 02:00',
+      '2026-05-04 20:00,2026-05-05 12:00',
+    );
+    expect(skipped).toEqual([{ row: 2, cause: 'overlap' }]);
+  });
+
+  test('skips a fast that has not ended', () => {
+    expect(readRecords('Start,End', '2026-05-04 20:00,').skipped[0].cause).toBe('unfinishedFast');
+  });
+});

@@ -1,0 +1,66 @@
+import { parseNumber, type NumberUnit } from '../parseNumber';
+import type { ColumnKey } from './columns';
+import type { DateOrder } from './history';
+import { parseDateTime } from './parseDateTime';
+import { readCell, type Table, type TableRow } from './parseTables';
+
+export type RowReader = ReturnType<typeof createRowReader>;
+
+interface Notation {
+  dateOrder: DateOrder;
+  decimalMark: string | undefined;
+  timeZone: string;
+}
+
+const NUMBER_COLUMNS = ['energy', 'proteinG', 'carbsG', 'fatG', 'weight', 'amount'] as const;
+const MISSING_VALUE = /^(|#?n\/?a|nan|null|none|[-–—]+)$/i;
+const UNAMBIGUOUS_DECIMAL = /^\d+([.,])(\d{1,2}|\d{4,})$/;
+const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})([.,])(\d{3})(?![\d.,])/;
+
+/** Undefined if the table's numbers show neither mark, or both. */
+export function detectDecimalMark(table: Table) {
+  const marks = new Set(
+    table.rows.flatMap((row) =>
+      NUMBER_COLUMNS.flatMap(
+        (key) => UNAMBIGUOUS_DECIMAL.exec(readCell(table, row, key))?.[1] ?? [],
+      ),
+    ),
+  );
+  return marks.size === 1 ? [...marks][0] : undefined;
+}
+
+export function createRowReader(table: Table, row: TableRow, notation: Notation) {
+  const { dateOrder, decimalMark, timeZone } = notation;
+
+  /** Rewrites "1,234" as "1234" or "1.2340". A body weight never has thousands. */
+  const disambiguateNumber = (text: string, unit?: NumberUnit) =>
+    text.replace(THOUSANDS_OR_DECIMALS, (match, whole: string, mark: string, rest: string) => {
+      if (mark === decimalMark || unit === 'kg') return `${whole}.${rest}0`;
+      return decimalMark ? whole + rest : match;
+    });
+
+  /** Empty for a missing column and for a placeholder such as "n/a". */
+  function readText(key: ColumnKey) {
+    const text = readCell(table, row, key);
+    return MISSING_VALUE.test(text) ? '' : text;
+  }
+
+  /**
+   * Converts to `unit` from the cell's own unit, or else from `sourceUnit`.
+   * Returns null for an empty cell and NaN for an invalid one.
+   */
+  function readNumber(key: ColumnKey, unit?: NumberUnit, sourceUnit = table.columns[key]?.unit) {
+    const text = disambiguateNumber(readText(key), unit);
+    if (!text) return null;
+    const suffix = unit && sourceUnit && /\d$/.test(text) ? ` ${sourceUnit}` : '';
+    const parsed = parseNumber(text + suffix, { unit });
+    return parsed.ok ? parsed.value : NaN;
+  }
+
+  return {
+    table,
+    readText,
+    readNumber,
+    parseDateTime: (text: string) => parseDateTime(text, dateOrder, timeZone),
+  };
+}
