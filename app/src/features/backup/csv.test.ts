@@ -6,9 +6,19 @@ test('the diary CSV quotes names and leaves an unknown macro blank', async () =>
   const { runtime } = await openTestRuntime();
   await runtime.diary.log({ ...TODAY_LUNCH, source: 'manual', items: [PINEAPPLE] });
   expect((await runtime.backup.buildExportText('diary')).split('\r\n')).toEqual([
-    '\uFEFFDate,Meal,Dish,Food,Amount (g),kcal,Protein (g),Carbs (g),Fat (g)',
-    '2027-01-07,Lunch,,"Piña, ""light""",150,75,0.75,19.65,',
+    '\uFEFFDate,Meal,Dish,Food,Amount (g),kcal,Protein (g),Carbs (g),Fat (g),Time',
+    '2027-01-07,Lunch,,"Piña, ""light""",150,75,0.75,19.65,,14:20',
   ]);
+});
+
+test.each([
+  ['the time that the user set', { ...TODAY_LUNCH, time: '13:05' }, '13:05'],
+  ['no time for a food logged on a later day', { ...TODAY_LUNCH, date: '2027-01-05' }, ''],
+])('the diary CSV has %s', async (_name, placement, expectedTime) => {
+  const { runtime } = await openTestRuntime();
+  await runtime.diary.log({ ...placement, source: 'manual', items: [PINEAPPLE] });
+  const csv = await runtime.backup.buildExportText('diary');
+  expect(csv.split(',').at(-1)).toBe(expectedTime);
 });
 
 test("the weight CSV has both units and headers in the user's language", async () => {

@@ -1,3 +1,5 @@
+import { clockTimeOf, wallClock } from '@mesura/core/days';
+import { findEatenAt, type EntryTimes } from '@mesura/core/diary/eatenAt';
 import { roundTo } from '@mesura/core/numbers';
 import { macros } from '@mesura/core/nutrition';
 import { weightIn } from '@mesura/core/units';
@@ -21,13 +23,19 @@ function formatCell(cell: Cell): Cell {
 export const serializeCsv = (rows: Cell[][]) =>
   BYTE_ORDER_MARK + unparse(rows.map((row) => row.map(formatCell)));
 
-export async function buildDiaryCsv({ db, i18n: { t } }: Foundation) {
+function formatEatenTime(entry: EntryTimes, timeZone: string): Cell {
+  const eatenAt = findEatenAt(entry, timeZone);
+  return eatenAt === null ? null : clockTimeOf(wallClock(eatenAt, timeZone).minutes);
+}
+
+export async function buildDiaryCsv({ clock, db, i18n: { t } }: Foundation) {
   const entries = await db.read((sql) =>
     sql
       .select()
       .from(foodEntries)
       .orderBy(foodEntries.date, foodEntries.loggedAt, foodEntries.position),
   );
+  const timeZone = clock.timeZone();
   const columns = t('backup:columns', { returnObjects: true });
   const slotNames = t('slots', { returnObjects: true });
   const macroColumns = macros.map((macro) => `${t(`macros.${macro}`)} (g)`);
@@ -40,6 +48,8 @@ export async function buildDiaryCsv({ db, i18n: { t } }: Foundation) {
       columns.grams,
       'kcal',
       ...macroColumns,
+      // New columns go last, because users' spreadsheets refer to columns by position.
+      columns.time,
     ],
     ...entries.map((entry) => [
       entry.date,
@@ -49,6 +59,7 @@ export async function buildDiaryCsv({ db, i18n: { t } }: Foundation) {
       entry.unweighed ? null : entry.grams,
       entry.kcal,
       ...macros.map((macro) => entry[macro]),
+      formatEatenTime(entry, timeZone),
     ]),
   ]);
 }

@@ -36,5 +36,12 @@ export const backup = {
       invalidValue: 'That export has a missing or impossible value at {{path}}.',
     },
   },
-  columns: { date: 'Date', slot: 'Meal', dish: 'Dish', food: 'Food', grams: 'Amount (g)' },
+  columns: {
+    date: 'Date',
+    time: 'Time',
+    slot: 'Meal',
+    dish: 'Dish',
+    food: 'Food',
+    grams: 'Amount (g)',
+  },
 };

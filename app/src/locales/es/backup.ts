@@ -51,6 +51,7 @@ export const backup: typeof english = {
   },
   columns: {
     date: 'Fecha',
+    time: 'Hora',
     slot: 'Comida',
     dish: 'Plato',
     food: 'Alimento',
