@@ -32,6 +32,19 @@ test('a scan interrupted by a restart resumes and waits on Today', async ({
   await expectEatenKcal(page, 650);
 });
 
+test('cancelling a pending scan discards it and returns to the camera', async ({
+  app,
+  backend,
+  page,
+}) => {
+  backend.model.queue({ hang: true });
+  await scanWithCamera(page);
+  await backend.model.untilAsked();
+  await app.tap('Cancel');
+  await expect(app.button('Take photo')).toBeEnabled();
+  expect(await listDrafts(page)).toEqual([]);
+});
+
 test('a photo taken offline is scanned when the connection returns', async ({
   app,
   context,
