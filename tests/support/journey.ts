@@ -1,5 +1,6 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { startTestBackend, type TestBackend } from './backend';
+import { tapAfterSheetOpens } from './sheets';
 
 export { expect };
 export type App = ReturnType<typeof driveApp>;
@@ -18,7 +19,7 @@ export function driveApp(page: Page) {
 
   return {
     button,
-    tap: (name: string | RegExp) => button(name).tap(),
+    tap: (name: string | RegExp) => tapAfterSheetOpens(button(name)),
     /** Text on the page in front; pages beneath it and other tabs do not count. */
     text: (text: string | RegExp) =>
       page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden=true] *)')),

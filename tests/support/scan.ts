@@ -3,6 +3,7 @@ import { TIME_ZONE_HEADER } from '@mesura/core/contract/endpoint';
 import { FREE_DAILY } from '@mesura/core/limits';
 import { getPlateImagePath } from '@mesura/dev-backend/plates/images';
 import type { Page } from '@playwright/test';
+import { tapAfterSheetOpens } from './sheets';
 
 // Button names match both English and Spanish.
 const getButton = (page: Page, name: RegExp) => page.getByRole('button', { name });
@@ -10,7 +11,7 @@ const getButton = (page: Page, name: RegExp) => page.getByRole('button', { name 
 /** From Today: presses "+" and "Scan photo". */
 export async function openScanPage(page: Page) {
   await getButton(page, /^(Add food|Añadir alimento)$/).tap();
-  await getButton(page, /^(Scan photo|Escanear foto)/).tap();
+  await tapAfterSheetOpens(getButton(page, /^(Scan photo|Escanear foto)/));
 }
 
 export async function pressShutter(page: Page) {
