@@ -49,6 +49,15 @@ export function totalOf(portions: readonly LoggedNutrients[]): Nutrients {
   };
 }
 
+/** Like `totalOf`, but a macro that is null in all of `portions` stays null. */
+export function sumKnownNutrients(portions: readonly LoggedNutrients[]): LoggedNutrients {
+  const total: LoggedNutrients = totalOf(portions);
+  for (const macro of macros) {
+    if (portions.every((portion) => portion[macro] === null)) total[macro] = null;
+  }
+  return total;
+}
+
 /** Negative where the target has been passed. */
 export const remainingOf = (target: Nutrients, eaten: Nutrients): Nutrients =>
   totalOf([target, scaleNutrients(eaten, -1)]);

@@ -21,6 +21,7 @@ export type PaywallReason =
 export type RouteResults = {
   PickFood: Portion[];
   PickBarcode: Portion;
+  CreateRecipe: Portion;
   CreateFood: Portion;
   ScanLabel: LabelReply;
 };
@@ -45,6 +46,8 @@ export type RouteParams = {
   PickFood: ResultRequest & { query?: string; single?: boolean };
   EditEntry: { id: string };
   Meal: { id: string };
+  Recipe: { id: string };
+  CreateRecipe: ResultRequest & { name?: string; ingredients?: Portion[]; servingCount?: number };
   /** With a `barcode`, a new Food that starts from that bundled product. */
   OwnFood: { id: string } | { barcode: string };
   CreateFood: ResultRequest & { name?: string; label?: LabelReply };

@@ -25,6 +25,7 @@ import { CreateFoodPage, OwnFoodPage } from '@/pages/ownFood';
 import { PantryPage } from '@/pages/pantry';
 import { PaywallPage } from '@/pages/paywall';
 import { QuietHoursPage } from '@/pages/quietHours';
+import { CreateRecipePage, RecipePage } from '@/pages/recipe';
 import { RemindersPage } from '@/pages/reminders';
 import { PickBarcodePage, ScanBarcodePage } from '@/pages/scanBarcode';
 import { ScanDraftPage } from '@/pages/scanDraft';
@@ -63,6 +64,8 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
   PickFood: { page: () => PickFoodPage },
   EditEntry: { page: () => EditEntryPage },
   Meal: { page: () => MealPage },
+  Recipe: { page: () => RecipePage },
+  CreateRecipe: { page: () => CreateRecipePage },
   OwnFood: { page: () => OwnFoodPage },
   CreateFood: { page: () => CreateFoodPage },
 

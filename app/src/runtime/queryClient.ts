@@ -6,6 +6,7 @@ import type { EventName, Events } from './events';
 const INVALIDATED_QUERIES = {
   diaryChanged: [
     'diary',
+    'previousDay',
     'corrections',
     'progress',
     'backdatedFastStart',
@@ -14,7 +15,7 @@ const INVALIDATED_QUERIES = {
     'ideas',
   ],
   // A diary write leaves foodHistory alone, so a list keeps its order while the user logs from it.
-  ownFoodsChanged: ['ownFood', 'foodHistory', 'favorites'],
+  ownFoodsChanged: ['ownFood', 'previousDay', 'foodHistory', 'favorites'],
   favoritesChanged: ['favorites'],
   weightChanged: ['weights', 'progress', 'coachSummary', 'checkIn'],
   fastChanged: ['fasts', 'fastingStreak', 'backdatedFastStart', 'coachSummary', 'checkIn'],

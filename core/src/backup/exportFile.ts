@@ -6,6 +6,7 @@ import { coachCard } from '../contract/coach';
 import { mealIdea } from '../contract/ideas';
 import { isTimeZone, MAX_INSTANT, MIN_INSTANT } from '../days';
 import { unitMeasures } from '../diary/amountUnits';
+import { SERVINGS_RANGE } from '../diary/recipe';
 import { allergens, AVOIDED_FOOD_MAX_LENGTH, diets } from '../diet/restrictions';
 import { fastStates, stateOf, type FastTimes } from '../fasting/fast';
 import { FAST_HOURS_RANGE, schedules } from '../fasting/plan';
@@ -59,6 +60,30 @@ const storedPortion = {
   catalogueId: id.nullable(),
   foodId: id.nullable(),
 };
+
+const ingredient = z.object({
+  name,
+  kind: z.enum(foodKinds),
+  grams: createBoundedNumber(GRAMS_RANGE),
+  unit: z.object({ measure: z.enum(unitMeasures), grams: amount.positive() }).optional(),
+  per100g: z.object({
+    kcal: amount,
+    proteinG: amount.nullable(),
+    carbsG: amount.nullable(),
+    fatG: amount.nullable(),
+  }),
+  unweighed: z.boolean(),
+  servingG: amount.positive().nullable(),
+  catalogueId: id.nullable(),
+  foodId: id.nullable(),
+  barcode: id.nullable(),
+});
+
+const recipe = z.object({
+  ingredients: z.array(ingredient).min(1),
+  servingCount: createBoundedNumber(SERVINGS_RANGE).nullable(),
+  cookedG: amount.positive().nullable(),
+});
 
 const foodEntry = z.object({
   ...storedPortion,
@@ -134,7 +159,9 @@ const restrictions = z.object({
 /** One array per database table. */
 export const exportRecords = z.object({
   targetPeriods: z.array(z.object({ since: day, kcal: kcalTarget, ...macroTargets })),
-  foods: z.array(z.object({ ...storedFood, lastUsedAt: timestamp })),
+  foods: z.array(
+    z.object({ ...storedFood, lastUsedAt: timestamp, recipe: recipe.nullable().default(null) }),
+  ),
   foodEntries: z.array(foodEntry),
   favoriteFoods: z.array(z.object({ ...storedPortion, id: name, addedAt: timestamp })),
   usualAmounts: z.array(z.object({ foodKey: name, grams: createBoundedNumber(GRAMS_RANGE) })),

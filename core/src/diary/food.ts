@@ -4,6 +4,13 @@ import { per100gColumns, per100gOf, type Per100gColumns, type Portion } from './
 
 export const DEFAULT_GRAMS = 100;
 
+/** At least one of `servingCount` and `cookedG` is set. */
+export interface Recipe {
+  ingredients: Portion[];
+  servingCount: number | null;
+  cookedG: number | null;
+}
+
 /** A food that the user has described themselves. */
 export interface Food extends Per100gColumns {
   id: string;
@@ -13,9 +20,11 @@ export interface Food extends Per100gColumns {
   servingG: number | null;
   unweighed: boolean;
   lastUsedAt: Instant;
+  /** If set, the Food's values are computed from it. */
+  recipe: Recipe | null;
 }
 
-export type FoodValues = Omit<Food, 'id' | 'lastUsedAt'>;
+export type FoodValues = Omit<Food, 'id' | 'lastUsedAt' | 'recipe'>;
 
 export function servingOfFood(food: Food): Portion {
   const { id: foodId, name, kind, barcode, servingG, unweighed } = food;

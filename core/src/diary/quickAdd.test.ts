@@ -50,6 +50,20 @@ describe('repeats', () => {
     expect(getSuggestions(entries)).toMatchObject([{ items: [{ grams: 90 }] }]);
   });
 
+  test.each([
+    ['breakfast', 244],
+    ['snack', 30],
+  ])('at %s, milk is suggested with the amount of that slot', (slot, expectedGrams) => {
+    const milk = { ...oats, name: 'Milk' };
+    const entries = [
+      buildEntry({ ...milk, grams: 244 }, '2027-01-06T08:00', { slot: 'breakfast' }),
+      buildEntry({ ...milk, grams: 30 }, '2027-01-06T17:00', { slot: 'snack' }),
+    ];
+    expect(getSuggestions(entries, { slot })).toMatchObject([
+      { items: [{ grams: expectedGrams }] },
+    ]);
+  });
+
   test('a mixed meal is one suggestion with all its items', () => {
     const meal = { mealId: 'meal', mealName: 'Salmon plate' };
     const entries = [buildEntry(salmon, loggedAt, meal), buildEntry(rice, loggedAt, meal)];

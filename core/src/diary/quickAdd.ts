@@ -5,6 +5,7 @@ import { GRAMS_RANGE, type Slot } from '../nutrition';
 import { portionOfEntry } from './entry';
 import type { Portion } from './portion';
 import { buildRepeatPortion, getFoodKey, type FoodHistory } from './recents';
+import { listRecipeServings } from './recipe';
 import type { DiaryRow } from './rows';
 
 const LEFTOVERS_MAX_AGE_MS = 4 * DAY_MS;
@@ -54,13 +55,20 @@ function buildRepeatSuggestion(row: DiaryRow, { ownFoods }: FoodHistory): Sugges
   return { key: getFoodKey(portion), name: portion.name, kind: portion.kind, items: [portion] };
 }
 
+/** A food takes its latest amount in `context.slot`, or else its latest amount in any slot. */
 function rankRepeats(history: FoodHistory, context: SuggestionContext): Suggestion[] {
-  const scoredByKey = new Map<string, { suggestion: Suggestion; score: number }>();
+  const scoredByKey = new Map<
+    string,
+    { suggestion: Suggestion; score: number; isInSlot: boolean }
+  >();
   for (const row of history.rows) {
     const suggestion = buildRepeatSuggestion(row, history);
     if (!suggestion) continue;
-    const score = (scoredByKey.get(suggestion.key)?.score ?? 0) + scoreRow(row, context);
-    scoredByKey.set(suggestion.key, { suggestion, score });
+    const previous = scoredByKey.get(suggestion.key);
+    const score = (previous?.score ?? 0) + scoreRow(row, context);
+    const isInSlot = row.slot === context.slot;
+    const preferred = previous?.isInSlot && !isInSlot ? previous : { suggestion, isInSlot };
+    scoredByKey.set(suggestion.key, { ...preferred, score });
   }
   return [...scoredByKey.values()]
     .sort((a, b) => b.score - a.score)
@@ -87,3 +95,11 @@ export const listSuggestions = (history: FoodHistory, context: SuggestionContext
   ...listLeftovers(history, context.now),
   ...rankRepeats(history, context),
 ];
+
+export const listRecipeSuggestions = ({ ownFoods }: FoodHistory): Suggestion[] =>
+  listRecipeServings(ownFoods).map((serving) => ({
+    key: getFoodKey(serving),
+    name: serving.name,
+    kind: serving.kind,
+    items: [serving],
+  }));

@@ -10,6 +10,7 @@ import { servingOfFood } from './food';
 import { getLibraryId } from './measures';
 import type { Portion } from './portion';
 import { getVariantKey, listRecentFoods, type FoodHistory } from './recents';
+import { listRecipeServings } from './recipe';
 import { buildLibraryPortion, buildSearchResult, type SearchResult } from './searchResult';
 
 export const searchScopes = ['all', 'favorites', 'recipes', 'own'] as const;
@@ -20,7 +21,6 @@ type UserSource = (typeof userSources)[number];
 
 export interface UserFoods extends FoodHistory {
   favorites?: Portion[];
-  recipeServings?: Portion[];
 }
 
 export interface SearchGroup {
@@ -76,8 +76,8 @@ export function createFoodSearch(
   const filters = {
     recent: createPortionFilter(listRecentFoods(userFoods)),
     favorites: createPortionFilter(userFoods.favorites ?? []),
-    recipes: createPortionFilter(userFoods.recipeServings ?? []),
-    own: createPortionFilter(userFoods.ownFoods.map(servingOfFood)),
+    recipes: createPortionFilter(listRecipeServings(userFoods.ownFoods)),
+    own: createPortionFilter(userFoods.ownFoods.filter(({ recipe }) => !recipe).map(servingOfFood)),
   };
 
   async function buildUserResults({ portions, amount }: PortionMatches, limit?: number) {

@@ -44,7 +44,14 @@ function ToastCard({ message, undo, action }: ToastOptions) {
   return (
     <Animated.View role="status" style={[layout.passThrough, styles.toast, position, { opacity }]}>
       <View style={[layout.untouchable, styles.message]}>
-        <Text variant="secondary" weight="medium" color="white">
+        <Text
+          variant="secondary"
+          weight="medium"
+          color="white"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
           {message}
         </Text>
       </View>

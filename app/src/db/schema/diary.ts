@@ -1,4 +1,5 @@
 import { unitMeasures } from '@mesura/core/diary/amountUnits';
+import type { Recipe } from '@mesura/core/diary/food';
 import { foodKinds } from '@mesura/core/foodKinds';
 import { entrySources, slots } from '@mesura/core/nutrition';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -22,6 +23,7 @@ export const foods = sqliteTable('foods', {
   ...foodColumns(),
   barcode: text().unique(),
   lastUsedAt: integer().notNull(),
+  recipe: text({ mode: 'json' }).$type<Recipe>(),
 });
 
 /** `id` is the portion's `getVariantKey`. */

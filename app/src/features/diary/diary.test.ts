@@ -54,7 +54,7 @@ describe('a mixed meal', () => {
 
   test('is repeated as an independent copy', async () => {
     const { diary, meal } = await openDiaryWithMeal();
-    await diary.repeat(meal, { date: TOMORROW, slot: 'lunch' });
+    await diary.copyEntries(meal.entries, { date: TOMORROW, slot: 'lunch' });
     await diary.remove(meal.id);
     expect(await diary.totalsBetween(TODAY, TOMORROW)).toMatchObject([
       { date: TOMORROW, kcal: 496 },
@@ -63,7 +63,7 @@ describe('a mixed meal', () => {
 
   test('is repeated with the source "recent"', async () => {
     const { diary, meal } = await openDiaryWithMeal();
-    const { entries } = await diary.repeat(meal, { date: TOMORROW, slot: 'lunch' });
+    const { entries } = await diary.copyEntries(meal.entries, { date: TOMORROW, slot: 'lunch' });
     expect(entries).toMatchObject([{ source: 'recent' }, { source: 'recent' }]);
   });
 

@@ -1,5 +1,4 @@
-import type { Day } from '@mesura/core/days';
-import type { FoodEntry } from '@mesura/core/diary/entry';
+import { addDays, type Day } from '@mesura/core/days';
 import type { FoodHistory } from '@mesura/core/diary/recents';
 import { rowsOf } from '@mesura/core/diary/rows';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,15 @@ export function useDayEntries(day: Day) {
   return useScreenQuery({
     queryKey: ['diary', 'entries', day],
     queryFn: () => diary.entriesOn(day),
+  });
+}
+
+/** The entries of the day before `day`, with the values that a copy of them gets. */
+export function usePreviousDayEntries(day: Day) {
+  const { diary } = useRuntime();
+  return useScreenQuery({
+    queryKey: ['previousDay', day],
+    queryFn: async () => diary.previewCopies(await diary.entriesOn(addDays(day, -1))),
   });
 }
 
@@ -55,12 +63,10 @@ export function useFoodHistory() {
   });
 }
 
-const joinRowNames = (entries: FoodEntry[]) =>
-  rowsOf(entries)
-    .map(({ name }) => name)
-    .join(', ');
+/** More names would not fit a toast's two lines. */
+const MAX_TOAST_NAMES = 2;
 
-/** Feedback after `diary.log`, `diary.logOwnFood` or `diary.repeat`. */
+/** Feedback after `diary.log`, `diary.logOwnFood` or `diary.copyEntries`. */
 export function useLogFeedback() {
   const { t } = useTranslation('addFood');
   const { diary } = useRuntime();
@@ -68,7 +74,10 @@ export function useLogFeedback() {
 
   function showLoggedToast({ entries, undo }: Change) {
     const slot = entries[0]?.slot;
-    if (slot) showToast({ message: t(`addedTo.${slot}`, { name: joinRowNames(entries) }), undo });
+    const names = rowsOf(entries).map((row) => row.name);
+    const name =
+      names.length > MAX_TOAST_NAMES ? t('itemCount', { count: names.length }) : names.join(', ');
+    if (slot) showToast({ message: t(`addedTo.${slot}`, { name }), undo });
   }
 
   /** Shows the toast and returns to Today, on the day of the logged entries. */

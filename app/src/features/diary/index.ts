@@ -1,16 +1,10 @@
 import { instantOf, minutesOf, wallClock, type ClockTime } from '@mesura/core/days';
 import { getEntryPlacement, type EntryTimes } from '@mesura/core/diary/eatenAt';
-import {
-  portionColumns,
-  portionOfEntry,
-  type FoodEntry,
-  type Placement,
-} from '@mesura/core/diary/entry';
+import { portionColumns, type FoodEntry, type Placement } from '@mesura/core/diary/entry';
 import { assertSupportedDay } from '@mesura/core/diary/entryDates';
 import { recomputeLeftoverG } from '@mesura/core/diary/leftovers';
 import { slotAt } from '@mesura/core/diary/mealTimes';
 import type { Portion } from '@mesura/core/diary/portion';
-import type { DiaryRow } from '@mesura/core/diary/rows';
 import type { EntrySource } from '@mesura/core/nutrition';
 import { eq, or } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
@@ -20,6 +14,7 @@ import type { Foundation } from '@/runtime/foundation';
 import { createCommit, type Change } from './commit';
 import { createQueries } from './queries';
 import { createShownDay } from './shownDay';
+import { createTransfers } from './transfers';
 
 export type DiaryFeature = ReturnType<typeof createDiary>;
 
@@ -94,6 +89,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
 
   return {
     ...createQueries(deps),
+    ...createTransfers(deps, commit),
     store: shown.store,
     load: shown.showToday,
     start: shown.subscribeToDayChanges,
@@ -129,9 +125,6 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
       });
       return { entries, undo: () => undo().then(() => deps.events.emit('ownFoodsChanged')) };
     },
-
-    repeat: ({ entries, name }: DiaryRow, place: Placement) =>
-      log({ ...place, source: 'recent', mealName: name, items: entries.map(portionOfEntry) }),
 
     /** Replaces a meal's entries with `items`. An item keeps the entry that has its id. */
     rewriteMeal: (mealId: string, { mealName, items, destination, alongside }: MealRewrite) =>

@@ -13,6 +13,7 @@ import { onboarding } from './onboarding';
 import { pantry } from './pantry';
 import { paywall } from './paywall';
 import { progress } from './progress';
+import { recipes } from './recipes';
 import { reminders } from './reminders';
 import { review } from './review';
 import { scan } from './scan';
@@ -29,6 +30,7 @@ export const en = {
   today,
   addFood,
   search,
+  recipes,
   barcode,
   scan,
   review,

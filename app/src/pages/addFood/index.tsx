@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Sheet } from '@/components/Sheet';
 import { SlotPicker } from '@/features/diary/components/SlotPicker';
-import { useShownDay } from '@/features/diary/hooks';
 import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
 import { useFormat } from '@/hooks/useFormat';
 import type { PageProps } from '@/navigation/params';
@@ -16,7 +15,8 @@ export function AddFoodPage({ navigation, route }: PageProps<'AddFood'>) {
   const { t } = useTranslation('addFood');
   const format = useFormat();
   const { diary } = useRuntime();
-  const date = useShownDay();
+  // Read once, because the shown day advances at midnight.
+  const [date] = useState(() => diary.store.getState().day);
   const isToday = date === useToday();
   const [slot, setSlot] = useState(() => route.params?.slot ?? diary.slotNow());
   const placement = { date, slot };

@@ -6,7 +6,7 @@ import { LoggingHeader } from '@/features/diary/components/LoggingHeader';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PageProps } from '@/navigation/params';
-import { returnResult } from '@/navigation/routeResults';
+import { returnResult, useRequestResult } from '@/navigation/routeResults';
 import { useRuntime } from '@/runtime/context';
 import { FoodSearch } from './components/FoodSearch';
 import { useSelection } from './hooks/useSelection';
@@ -20,6 +20,14 @@ export function SearchPage({ route }: PageProps<'Search'>) {
   const [slot, setSlot] = useState(route.params.slot);
   const selection = useSelection();
   const allowLeaving = useLeaveGuard(!selection.isEmpty);
+  const createRecipe = useRequestResult('CreateRecipe');
+
+  async function replaceWithRecipe(ingredients: Portion[]) {
+    const serving = await createRecipe({ ingredients });
+    if (!serving) return;
+    selection.items.forEach(({ key }) => selection.removeFood(key));
+    selection.addFood(serving);
+  }
 
   async function logPortions(items: Portion[]) {
     const change = await diary.log({ date, slot, source: 'recent', items });
@@ -32,6 +40,7 @@ export function SearchPage({ route }: PageProps<'Search'>) {
       header={<LoggingHeader title={t('title')} date={date} slot={slot} onSlotChange={setSlot} />}
       selection={selection}
       onSubmit={logPortions}
+      onSaveRecipe={replaceWithRecipe}
     />
   );
 }

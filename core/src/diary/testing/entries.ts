@@ -32,6 +32,7 @@ export const buildOwnFood = (portion: Portion, id: string): Food => ({
   ...foodValuesOf(portion),
   id,
   lastUsedAt: 0,
+  recipe: null,
 });
 
 export const buildHistory = (entries: FoodEntry[], ownFoods: Food[] = []): FoodHistory => ({

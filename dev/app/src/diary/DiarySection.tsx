@@ -9,6 +9,7 @@ export function DiarySection() {
       <Actions>
         <Action label="Log a week of meals" onPress={() => sampleDiary.logWeek(runtime)} />
         <Action label="Exceed today's target" onPress={() => sampleDiary.exceedTarget(runtime)} />
+        <Action label="Save a recipe" onPress={() => sampleDiary.saveRecipe(runtime)} />
       </Actions>
     </Section>
   );

@@ -34,21 +34,34 @@ const OVER_TARGET_DINNER: SampleMeal = {
   gramsByFood: { pizza: 430, beer: 330, 'ice cream': 130 },
 };
 
+const CHILI_GRAMS_BY_FOOD = {
+  'ground beef': 500,
+  'kidney beans': 480,
+  tomato: 400,
+  onion: 150,
+  'olive oil': 27,
+};
+
 async function findPortion(runtime: Runtime, query: string): Promise<Portion> {
   const [match] = (await searchLibrary(runtime.library, query, { language: 'en' }, 1)).matches;
   if (!match) throw new Error(`No library food matches query "${query}"`);
   return buildLibraryPortion(match.food, { language: runtime.language() });
 }
 
-async function logSampleMeal(runtime: Runtime, dayOffset: number, meal: SampleMeal) {
-  const language = runtime.language();
-  const items = await Promise.all(
-    Object.entries(meal.gramsByFood).map(async ([query, grams]) => ({
+const findPortions = (runtime: Runtime, gramsByFood: Record<string, number>) =>
+  Promise.all(
+    Object.entries(gramsByFood).map(async ([query, grams]) => ({
       ...(await findPortion(runtime, query)),
       grams,
-      leftoverG: meal.hasLeftovers ? grams / 2 : undefined,
     })),
   );
+
+async function logSampleMeal(runtime: Runtime, dayOffset: number, meal: SampleMeal) {
+  const language = runtime.language();
+  const items = (await findPortions(runtime, meal.gramsByFood)).map((portion) => ({
+    ...portion,
+    leftoverG: meal.hasLeftovers ? portion.grams / 2 : undefined,
+  }));
   await runtime.diary.log({
     date: addDays(runtime.calendar.today(), dayOffset),
     slot: meal.slot,
@@ -68,6 +81,11 @@ export const sampleDiary = {
         await logSampleMeal(runtime, dayOffset, { ...DINNER, hasLeftovers: dayOffset === -1 });
       }
     }
+  },
+  async saveRecipe(runtime: Runtime) {
+    const ingredients = await findPortions(runtime, CHILI_GRAMS_BY_FOOD);
+    const recipe = { ingredients, servingCount: 4, cookedG: 1400 };
+    return runtime.foods.saveRecipe({ name: 'Chili con carne', recipe });
   },
   exceedTarget: (runtime: Runtime, dayOffset = 0) =>
     logSampleMeal(runtime, dayOffset, OVER_TARGET_DINNER),

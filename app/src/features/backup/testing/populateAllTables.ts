@@ -35,6 +35,10 @@ export async function populateAllTables({
     mealName: 'Fruit salad',
     items: mealItems,
   });
+  await foods.saveRecipe({
+    name: 'Compote',
+    recipe: { ingredients: mealItems, servingCount: 2, cookedG: 240 },
+  });
   await weight.record({ kg: 84.3 });
   await weight.importReading({ date: '2027-01-07', kg: 58, loggedAt: clock.now() + 1 });
   await checkIn.declineTarget(await checkIn.loadCurrent());

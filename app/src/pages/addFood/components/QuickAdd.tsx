@@ -1,9 +1,10 @@
 import type { Placement } from '@mesura/core/diary/entry';
-import { listSuggestions } from '@mesura/core/diary/quickAdd';
+import { listRecipeSuggestions, listSuggestions } from '@mesura/core/diary/quickAdd';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { ListGroup } from '@/components/ListGroup';
 import { TILE_ROW_HEIGHT } from '@/components/ListRow';
 import { LoadError } from '@/components/LoadError';
@@ -21,27 +22,51 @@ const INITIAL_LIST_HEIGHT =
   INITIAL_ROW_COUNT * TILE_ROW_HEIGHT + (INITIAL_ROW_COUNT - 1) + size.touch;
 
 export function QuickAdd({ placement }: { placement: Placement }) {
-  const { t } = useTranslation('addFood');
+  const { t } = useTranslation(['addFood', 'recipes']);
   const { calendar, clock, diary } = useRuntime();
   const { data: history, isError, refetch } = useFoodHistory();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [showsRecipes, setShowsRecipes] = useState(false);
   const { date, slot } = placement;
   const areRowsPending = !history && !isError && !diary.store.getState().isBlank;
 
-  const suggestions = useMemo(() => {
+  const recents = useMemo(() => {
     const isCurrentMeal = date === calendar.today() && slot === diary.slotNow();
     return history ? listSuggestions(history, { now: clock.now(), slot, isCurrentMeal }) : [];
   }, [calendar, clock, date, diary, history, slot]);
+  const recipes = history ? listRecipeSuggestions(history) : [];
+  const suggestions = showsRecipes && recipes.length > 0 ? recipes : recents;
 
   return (
-    <View style={styles.section}>
-      <View style={layout.spread}>
+    <View>
+      <View style={[layout.wrap, styles.header]}>
         <Text role="heading" weight="semibold">
           {t('quickAdd.title')}
         </Text>
-        <Text variant="caption" color="secondary">
-          {t('quickAdd.caption')}
-        </Text>
+        {recipes.length > 0 ? (
+          <View
+            role="radiogroup"
+            aria-label={t('quickAdd.title')}
+            style={[layout.wrap, layout.shrink]}
+          >
+            <Chip
+              tone="neutral"
+              label={t('recipes:recent')}
+              selected={!showsRecipes}
+              onPress={() => setShowsRecipes(false)}
+            />
+            <Chip
+              tone="neutral"
+              label={t('recipes:title')}
+              selected={showsRecipes}
+              onPress={() => setShowsRecipes(true)}
+            />
+          </View>
+        ) : (
+          <Text variant="caption" color="secondary">
+            {t('quickAdd.caption')}
+          </Text>
+        )}
       </View>
       {isError && <LoadError onRetry={refetch} />}
       {/* The sheet grows upwards, so late rows would move its options from under a tap. */}
@@ -68,6 +93,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.xs, marginTop: space.xs },
+  // As tall as the chips, so that the sheet does not move when they load.
+  header: { justifyContent: 'space-between', minHeight: size.touch, marginTop: -space.sm },
   placeholder: { height: INITIAL_LIST_HEIGHT },
 });

@@ -36,7 +36,7 @@ export function EntryEditor({ entry, ownFood }: { entry: FoodEntry; ownFood: Foo
   const form = useEntryForm(entry);
   const allowLeaving = useLeaveGuard(form.isDirty);
   const [isOwnFoodUpdateOn, setOwnFoodUpdateOn] = useState(false);
-  const canUpdateOwnFood = form.isFoodChanged && !!(ownFood ?? entry.barcode);
+  const canUpdateOwnFood = form.isFoodChanged && !!(ownFood ?? entry.barcode) && !ownFood?.recipe;
 
   function closeEditor() {
     allowLeaving();

@@ -13,7 +13,9 @@ export function RepeatSheet({ meal, onClose }: { meal: DiaryRow; onClose: () => 
   const { calendar, diary } = useRuntime();
   const { returnToToday } = useLogFeedback();
   const [placement, setPlacement] = useState({ date: calendar.today(), slot: diary.slotNow() });
-  const repeat = useAction(async () => returnToToday(await diary.repeat(meal, placement)));
+  const repeat = useAction(async () =>
+    returnToToday(await diary.copyEntries(meal.entries, placement)),
+  );
 
   return (
     <Sheet

@@ -21,6 +21,7 @@ import { Touchable } from '@/components/Touchable';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
+import { SaveRecipeButton } from '@/features/foods/components/SaveRecipeButton';
 import { useFormat } from '@/hooks/useFormat';
 import { joinUnits } from '@/locales/format/joinUnits';
 import { layout } from '@/styles/layout';
@@ -114,6 +115,12 @@ export function IdeaCard({ idea, remaining, isLogged, onLog }: IdeaCardProps) {
         onClose={() => setIsRecipeOpen(false)}
       >
         <Recipe idea={idea} />
+        <SaveRecipeButton
+          name={idea.name}
+          ingredients={idea.ingredients}
+          servingCount={1}
+          onOpen={() => setIsRecipeOpen(false)}
+        />
       </Sheet>
     </Card>
   );

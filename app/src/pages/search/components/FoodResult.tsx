@@ -70,8 +70,8 @@ function FoodSummary({ portion, matchedName, isEdited }: SearchResult) {
 interface FoodResultProps {
   result: SearchResult;
   selection: Selection;
-  /** Adds a button that opens the own Food's editor. */
-  isEditable?: boolean;
+  /** Adds a button that opens the own Food in this editor. */
+  editorRoute?: 'OwnFood' | 'Recipe';
   /** True if `onSelect` ends the search, which makes the row a button instead of a checkbox. */
   isSingleChoice?: boolean;
   onSelect: (portion: Portion) => void;
@@ -81,7 +81,7 @@ interface FoodResultProps {
 export const FoodResult = memo(function FoodResult({
   result,
   selection,
-  isEditable,
+  editorRoute,
   isSingleChoice,
   onSelect,
 }: FoodResultProps) {
@@ -97,13 +97,13 @@ export const FoodResult = memo(function FoodResult({
   // The selection holds a copy of the Food, which an edit would make stale.
   function renderAction() {
     if (selected) return <FavoriteButton portion={portion} />;
-    if (!isEditable || !foodId) return null;
+    if (!editorRoute || !foodId) return null;
     return (
       <IconButton
         icon={Pencil}
         label={t('editFood', { name })}
         variant="plain"
-        onPress={() => navigation.navigate('OwnFood', { id: foodId })}
+        onPress={() => navigation.navigate(editorRoute, { id: foodId })}
       />
     );
   }

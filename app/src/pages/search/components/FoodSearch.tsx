@@ -87,6 +87,7 @@ export function FoodSearch({
           isEmpty={isEmpty}
           onSearchAll={() => setScope('all')}
           onCreateFood={otherSources.typeFood}
+          onCreateRecipe={otherSources.createRecipe}
         />
       );
     }

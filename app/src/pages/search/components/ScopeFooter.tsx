@@ -18,6 +18,7 @@ interface ScopeFooterProps {
   isEmpty: boolean;
   onSearchAll: () => void;
   onCreateFood: () => unknown;
+  onCreateRecipe: () => unknown;
 }
 
 /** The end of one of the user's lists: its empty state, and the next step. */
@@ -27,8 +28,9 @@ export function ScopeFooter({
   isEmpty,
   onSearchAll,
   onCreateFood,
+  onCreateRecipe,
 }: ScopeFooterProps) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'recipes']);
   if (scope === 'all') return null;
   const emptyState = query
     ? {
@@ -52,6 +54,14 @@ export function ScopeFooter({
       {!!query && <Button label={t('searchAll')} variant="text" onPress={onSearchAll} />}
       {scope === 'own' && (
         <Button label={t('createFood')} icon={PenLine} variant="text" onPress={onCreateFood} />
+      )}
+      {scope === 'recipes' && (
+        <Button
+          label={t('recipes:create')}
+          icon={Bookmark}
+          variant="text"
+          onPress={onCreateRecipe}
+        />
       )}
     </View>
   );

@@ -12,6 +12,11 @@ import { FoodResult } from './FoodResult';
 /** In viewport heights. */
 const SCROLLING_WINDOW_SIZE = 3;
 
+const EDITOR_ROUTES: Partial<Record<SearchScope, 'OwnFood' | 'Recipe'>> = {
+  own: 'OwnFood',
+  recipes: 'Recipe',
+};
+
 const buildRows = ({ source, results }: SearchGroup) =>
   results.map((result, index) => ({
     source,
@@ -72,7 +77,7 @@ export function SearchResults({
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item: { source, result, isFirst, isLast } }) => (
         <ListGroupSlice title={getGroupTitle(source)} isFirst={isFirst} isLast={isLast}>
-          <FoodResult {...rowProps} result={result} isEditable={scope === 'own'} />
+          <FoodResult {...rowProps} result={result} editorRoute={EDITOR_ROUTES[scope]} />
         </ListGroupSlice>
       )}
       ListHeaderComponent={header}

@@ -13,6 +13,7 @@ export function useOtherSources(query: string, onFood: (portion: Portion) => unk
   const requestProduct = useRequestResult('PickBarcode');
   const requestNewFood = useRequestResult('CreateFood');
   const requestLabel = useRequestResult('ScanLabel');
+  const requestRecipe = useRequestResult('CreateRecipe');
   const name = capitalise(removeQueryAmount(query));
 
   async function addRequestedFood(requestFood: () => Promise<Portion | undefined>) {
@@ -28,6 +29,7 @@ export function useOtherSources(query: string, onFood: (portion: Portion) => unk
 
   return {
     scanBarcode: useAction(() => addRequestedFood(requestProduct)).run,
+    createRecipe: useAction(() => addRequestedFood(() => requestRecipe({ name }))).run,
     scanLabel: useAction(() => addRequestedFood(requestFoodFromLabel)).run,
     typeFood: useAction(() => addRequestedFood(() => requestNewFood({ name }))).run,
   };

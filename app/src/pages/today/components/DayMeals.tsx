@@ -1,33 +1,65 @@
-import { slots } from '@mesura/core/nutrition';
-import { Fragment } from 'react';
+import { slots, type Slot } from '@mesura/core/nutrition';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
+import { usePreviousDayEntries } from '@/features/diary/hooks';
 import { useDraftIds } from '@/features/scan/drafts/hooks';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
+import { space } from '@/styles/tokens';
 import { OtherDayDrafts } from './Drafts';
-import { EmptyDay } from './EmptyDay';
+import { EmptyDayHeader } from './EmptyDayHeader';
+import { EmptyDiary } from './EmptyDiary';
 import { SlotSection } from './SlotSection';
+import { TransferSheet, type TransferSelection } from './TransferSheet';
 
 export function DayMeals() {
+  const { t } = useTranslation('today');
   const { day, rows, isBlank } = useScreenStore(useRuntime().diary.store);
   const draftIds = useDraftIds(({ placement }) => placement.date === day);
+  const { data: previousEntries = [] } = usePreviousDayEntries(day);
+  // A snapshot, because `day` and `rows` change at midnight while the sheet may be open.
+  const [transfer, setTransfer] = useState<TransferSelection>();
+  const isEmpty = rows.length === 0 && draftIds.length === 0;
+
+  function renderSlot(slot: Slot) {
+    const slotRows = rows.filter((row) => row.slot === slot);
+    return (
+      <SlotSection
+        key={slot}
+        date={day}
+        slot={slot}
+        rows={slotRows}
+        previousEntries={previousEntries.filter((entry) => entry.slot === slot)}
+        onOpenOptions={() => setTransfer({ source: { date: day, slot }, rows: slotRows })}
+      />
+    );
+  }
+
   return (
     <>
       <OtherDayDrafts date={day} />
-      {rows.length === 0 && draftIds.length === 0 ? (
-        <EmptyDay day={day} isFirstUse={isBlank} />
+      {isEmpty && isBlank ? (
+        <EmptyDiary day={day} />
       ) : (
-        <Card padding={2} style={styles.card}>
-          {slots.map((slot, index) => (
-            <Fragment key={slot}>
-              {index > 0 && <Divider />}
-              <SlotSection date={day} slot={slot} rows={rows.filter((row) => row.slot === slot)} />
-            </Fragment>
-          ))}
+        <Card padding={space.xs} style={styles.card}>
+          {isEmpty && <EmptyDayHeader day={day} />}
+          {slots.map(renderSlot)}
         </Card>
       )}
+      {rows.length > 0 && (
+        <Button
+          label={t('transfer.dayOptions')}
+          icon={Copy}
+          variant="text"
+          size="small"
+          onPress={() => setTransfer({ source: { date: day }, rows })}
+        />
+      )}
+      {transfer && <TransferSheet {...transfer} onClose={() => setTransfer(undefined)} />}
     </>
   );
 }

@@ -6,11 +6,6 @@ import { useDraftIds } from '@/features/scan/drafts/hooks';
 import { useToday } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 
-export function SlotDrafts({ date, slot }: Placement) {
-  const ids = useDraftIds(({ placement }) => placement.date === date && placement.slot === slot);
-  return ids.map((id) => <DraftRow key={id} id={id} />);
-}
-
 /** While `date` is today, lists the drafts of other days, which would otherwise go unnoticed. */
 export function OtherDayDrafts({ date }: Pick<Placement, 'date'>) {
   const isToday = date === useToday();

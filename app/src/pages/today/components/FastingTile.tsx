@@ -1,6 +1,5 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
-import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
@@ -42,6 +41,10 @@ export function FastingTile() {
     };
   }
 
+  const progress =
+    phase.kind === 'ready'
+      ? undefined
+      : Math.min(1, (now - phase.from) / (phase.until - phase.from));
   const activeLabel = t(phase.kind === 'pastGoal' ? 'tile.goalReached' : 'states.active');
   const tag = active
     ? ({ label: activeLabel, tone: 'green' } as const)
@@ -53,8 +56,8 @@ export function FastingTile() {
   return (
     <HabitTile
       {...formatReading()}
-      icon={Timer}
-      tone="green"
+      progress={progress}
+      picture="hourglass"
       title={t('title')}
       tag={isNarrowWindow ? undefined : tag}
       onPress={() => navigation.navigate('Tabs', { screen: 'Fasting' })}

@@ -1,9 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Bar } from '@/components/Bar';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Picture, type PictureName } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
@@ -15,8 +14,7 @@ import { radius, space } from '@/styles/tokens';
 const MIN_READING_WIDTH = 64;
 
 interface HabitTileProps {
-  icon: LucideIcon;
-  tone: Tone;
+  picture: PictureName;
   title: string;
   tag?: { label: string; tone: Tone };
   value: string;
@@ -31,8 +29,7 @@ interface HabitTileProps {
 
 /** The press target is a sibling of `action`, because screen readers cannot reach nested buttons. */
 export function HabitTile({
-  icon,
-  tone,
+  picture,
   title,
   tag,
   value,
@@ -56,7 +53,7 @@ export function HabitTile({
       />
       <View aria-hidden style={[layout.wrap, layout.untouchable, styles.row]}>
         <View style={[layout.row, styles.title]}>
-          {!isNarrowWindow && <Icon icon={icon} tone={tone} size={16} />}
+          {!isNarrowWindow && <Picture name={picture} size={18} />}
           <Text variant="secondary" weight="semibold">
             {title}
           </Text>
@@ -101,6 +98,6 @@ const useStyles = makeStyles(({ colors }) => ({
   // As tall as a Tag, so that the values of tiles with and without one share a baseline.
   title: { gap: 6, minHeight: 20 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
-  bar: { marginTop: space.xs, marginRight: space.xs },
+  bar: { marginTop: 'auto', paddingTop: space.xs, marginRight: space.xs },
   reading: { flexGrow: 1, alignSelf: 'flex-start' },
 }));

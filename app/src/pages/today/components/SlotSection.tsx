@@ -1,106 +1,96 @@
-import { findEatenAt } from '@mesura/core/diary/eatenAt';
-import { portionOfEntry, type Placement } from '@mesura/core/diary/entry';
-import { UNWEIGHED_GRAMS } from '@mesura/core/diary/portion';
+import type { FoodEntry, Placement } from '@mesura/core/diary/entry';
 import type { DiaryRow } from '@mesura/core/diary/rows';
-import { sum } from '@mesura/core/numbers';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { sumKnownNutrients } from '@mesura/core/nutrition';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Divider } from '@/components/Divider';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { slotIcons } from '@/features/diary/slotIcons';
 import { AddButton } from '@/features/foods/components/AddButton';
-import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
-import { formatAmount } from '@/features/foods/formatAmount';
-import { useIsLargeText } from '@/hooks/useDisplaySize';
-import { useFormat } from '@/hooks/useFormat';
+import { MacroLine } from '@/features/foods/components/MacroLine';
+import { DraftRow } from '@/features/scan/components/DraftRow';
+import { useDraftIds } from '@/features/scan/drafts/hooks';
 import { useNavigator } from '@/navigation/useNavigator';
-import { useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
-import { SlotDrafts } from './Drafts';
+import { EntryRow } from './EntryRow';
+import { RepeatChip } from './RepeatChip';
 
-function EntryRow({ row, showKcal }: { row: DiaryRow; showKcal: boolean }) {
-  const { t } = useTranslation(['today', 'addFood']);
-  const format = useFormat();
-  const navigation = useNavigator();
-  const timeZone = useTimeZone();
-  const isLargeText = useIsLargeText();
-  const { id, name, entries, isMeal, total } = row;
-  const eatenAt = findEatenAt(entries[0], timeZone);
-  const portion = portionOfEntry(entries[0]);
-
-  const details: string[] = [];
-  if (isMeal) details.push(t('addFood:itemCount', { count: entries.length }));
-  else if (!portion.unweighed || portion.grams !== UNWEIGHED_GRAMS)
-    details.push(formatAmount(portion, format));
-  if (eatenAt !== null) details.push(format.time(eatenAt));
-
-  const kcalText = showKcal && (
-    <Text variant="secondary" color="secondary">
-      {format.kcal(total.kcal)}
-    </Text>
-  );
-
-  return (
-    <Touchable
-      aria-label={[name, ...details, format.kcal(total.kcal)].join(', ')}
-      onPress={() => navigation.navigate(isMeal ? 'Meal' : 'EditEntry', { id })}
-      style={styles.entry}
-    >
-      <FoodPicture food={row} />
-      <View style={styles.entryText}>
-        <Text numberOfLines={2}>{name}</Text>
-        {details.length > 0 && (
-          <Text variant="caption" color="secondary">
-            {details.join(' · ')}
-          </Text>
-        )}
-        {isLargeText && kcalText}
-      </View>
-      {!isLargeText && kcalText}
-      <View style={styles.chevron}>
-        <Icon icon={ChevronRight} size={16} color="secondary" />
-      </View>
-    </Touchable>
-  );
+interface SlotSectionProps extends Placement {
+  rows: DiaryRow[];
+  /** The slot's entries on the day before `date`. */
+  previousEntries: FoodEntry[];
+  onOpenOptions: () => void;
 }
 
-export function SlotSection({ date, slot, rows }: Placement & { rows: DiaryRow[] }) {
-  const { t } = useTranslation(['common', 'addFood']);
+export function SlotSection({
+  date,
+  slot,
+  rows,
+  previousEntries,
+  onOpenOptions,
+}: SlotSectionProps) {
+  const { t } = useTranslation(['common', 'addFood', 'today']);
   const navigation = useNavigator();
+  const draftIds = useDraftIds(
+    ({ placement }) => placement.date === date && placement.slot === slot,
+  );
+  const name = t(`slots.${slot}`);
+  const total = sumKnownNutrients(rows.flatMap(({ entries }) => entries));
+  const hasRows = rows.length > 0;
+  const canRepeat = !hasRows && draftIds.length === 0 && previousEntries.length > 0;
+
   return (
-    <View style={styles.section}>
+    <View>
       <View style={layout.row}>
-        <Icon icon={slotIcons[slot]} size={16} color="secondary" />
-        <View style={[layout.fill, layout.wrap, styles.heading]}>
+        <View style={[layout.fill, layout.wrap]}>
           <Text role="heading" weight="semibold">
-            {t(`slots.${slot}`)}
+            {name}
           </Text>
-          <KcalText
-            kcal={sum(rows.map(({ total }) => total.kcal))}
-            color={rows.length > 0 ? 'text' : 'secondary'}
-          />
+          {canRepeat && <RepeatChip date={date} slot={slot} entries={previousEntries} />}
+          {hasRows && (
+            <>
+              <MacroLine nutrients={total} hideUnit />
+              <View style={styles.kcal}>
+                <KcalText kcal={total.kcal} />
+              </View>
+            </>
+          )}
         </View>
+        {hasRows && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('today:transfer.mealOptions', { name })}
+            variant="plain"
+            color="secondary"
+            size={32}
+            onPress={onOpenOptions}
+            style={styles.optionsButton}
+          />
+        )}
         <AddButton
           aria-label={t(`addFood:addTo.${slot}`)}
           onPress={() => navigation.navigate('AddFood', { slot })}
         />
       </View>
-      {rows.map((row) => (
-        <EntryRow key={row.id} row={row} showKcal={rows.length > 1} />
+      {rows.map((row, index) => (
+        <Fragment key={row.id}>
+          {index > 0 && <Divider />}
+          <EntryRow row={row} />
+        </Fragment>
       ))}
-      <SlotDrafts date={date} slot={slot} />
+      {draftIds.map((id) => (
+        <DraftRow key={id} id={id} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { paddingVertical: 2 },
-  heading: { justifyContent: 'space-between' },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.sm },
-  entryText: { flex: 1, marginLeft: space.xs },
-  chevron: { paddingHorizontal: space.sm },
+  kcal: { marginLeft: 'auto' },
+  // The 44 pt target overlaps the total, so that the heading stays on one line.
+  optionsButton: { marginLeft: -20, marginRight: -space.sm },
 });

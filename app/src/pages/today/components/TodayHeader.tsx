@@ -2,9 +2,6 @@ import { MINUTE_MS, wallClock } from '@mesura/core/days';
 import { dayPartAt } from '@mesura/core/diary/mealTimes';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MoonStar from 'lucide-react-native/icons/moon-star';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +10,6 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useShownDay } from '@/features/diary/hooks';
-import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow, useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -23,8 +19,6 @@ import { CalendarSheet } from './CalendarSheet';
 import { PantryButton } from './PantryButton';
 import { SettingsButton } from './SettingsButton';
 
-const DAY_PART_ICONS = { morning: Sunrise, afternoon: Sun, evening: MoonStar };
-
 export function TodayHeader() {
   const { t } = useTranslation('today');
   const format = useFormat();
@@ -32,7 +26,6 @@ export function TodayHeader() {
   const today = useToday();
   const selectDay = useSelectDay();
   const { minutes } = wallClock(useNow(MINUTE_MS), useTimeZone());
-  const isNarrowWindow = useIsNarrowWindow();
   const [isCalendarOpen, setCalendarOpen] = useState(false);
 
   const isToday = day === today;
@@ -47,14 +40,9 @@ export function TodayHeader() {
         onPress={() => setCalendarOpen(true)}
         style={styles.dateButton}
       >
-        <View style={layout.row}>
-          {isToday && !isNarrowWindow && (
-            <Icon icon={DAY_PART_ICONS[dayPart]} size={22} color="green" />
-          )}
-          <Text role="heading" variant="title" style={layout.shrink}>
-            {title}
-          </Text>
-        </View>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
         <View style={styles.dateRow}>
           <Text variant="secondary" color="secondary" style={layout.shrink}>
             {dateText}

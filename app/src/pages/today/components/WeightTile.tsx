@@ -1,6 +1,5 @@
 import { computeDisplayedChangeKg } from '@mesura/core/units';
 import Plus from 'lucide-react-native/icons/plus';
-import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { useProfile } from '@/features/profile/useProfile';
@@ -30,8 +29,7 @@ export function WeightTile() {
 
   return (
     <HabitTile
-      icon={Weight}
-      tone="protein"
+      picture="target"
       title={t('weight')}
       tag={
         changeKg === null

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { PlacementFields } from '@/features/diary/components/PlacementFields';
+import { SaveRecipeButton } from '@/features/foods/components/SaveRecipeButton';
 import type { ReviewEditor } from '../reviewEditor';
 
 /** Edits the meal's name, slot and date. Changes apply immediately, so closing loses nothing. */
@@ -39,6 +40,11 @@ export function MealDetailsSheet({
         onChangeText={changeName}
       />
       <PlacementFields value={editor.placement} onChange={editor.setPlacement} />
+      <SaveRecipeButton
+        name={editor.summary.name}
+        ingredients={editor.summary.servedItems}
+        onOpen={onClose}
+      />
     </Sheet>
   );
 }

@@ -16,7 +16,8 @@ import { useRuntime } from '@/runtime/context';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
-export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean }) {
+/** Shown while no day has an entry. */
+export function EmptyDiary({ day }: { day: Day }) {
   const { t } = useTranslation(['today', 'common', 'addFood']);
   const styles = useStyles();
   const navigation = useNavigator();
@@ -24,7 +25,7 @@ export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean })
   const startScan = useStartScan();
   // In a short window, the icon and the message would push the action under the tab bar.
   const isShortWindow = useIsShortWindow();
-  const message = t(isFirstUse ? 'empty.firstMessage' : 'empty.message');
+  const message = t('empty.firstMessage');
 
   return (
     <Card padding={0}>
@@ -33,12 +34,12 @@ export function EmptyDay({ day, isFirstUse }: { day: Day; isFirstUse: boolean })
         title={t('empty.title')}
         message={isShortWindow ? undefined : message}
         action={{
-          label: t(isFirstUse ? 'empty.firstAction' : 'empty.action'),
+          label: t('empty.firstAction'),
           icon: Camera,
           onPress: () => startScan({ date: day, slot: diary.slotNow() }),
         }}
       />
-      {isShortWindow && isFirstUse && (
+      {isShortWindow && (
         <Text variant="caption" color="secondary" align="center" style={styles.hint}>
           {message}
         </Text>

@@ -1,0 +1,27 @@
+import type { Portion } from '@mesura/core/diary/portion';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { useRequestResult } from '@/navigation/routeResults';
+
+interface SaveRecipeButtonProps {
+  name?: string;
+  ingredients: Portion[];
+  servingCount?: number;
+  /** Called before the recipe editor opens, to close the sheet that holds the button. */
+  onOpen: () => void;
+}
+
+export function SaveRecipeButton({ onOpen, ...params }: SaveRecipeButtonProps) {
+  const { t } = useTranslation('recipes');
+  const createRecipe = useRequestResult('CreateRecipe');
+
+  function openEditor() {
+    onOpen();
+    void createRecipe(params);
+  }
+
+  return (
+    <Button label={t('saveAs')} icon={Bookmark} variant="tint" size="medium" onPress={openEditor} />
+  );
+}

@@ -1,0 +1,26 @@
+export const recipes = {
+  title: 'Recipes',
+  create: 'New recipe',
+  edit: 'Edit recipe',
+  saveAs: 'Save as recipe',
+  save: 'Save recipe',
+  saved: 'Recipe saved: {{name}}',
+  recent: 'Recent',
+  name: 'Recipe name',
+  nameRequired: 'Give the recipe a name.',
+  servings: 'Servings',
+  cookedWeight: 'Cooked weight',
+  yieldHint:
+    'Fill in either or both. Weigh the finished dish, without the pot, to log it by weight.',
+  totals: { serving: 'Per serving', per100g: 'Per 100 g', whole: 'Whole recipe' },
+  ingredients: 'Ingredients',
+  addIngredients: 'Add ingredients',
+  removeIngredient: 'Remove {{name}}',
+  pastEntriesNote: 'Servings you have already logged stay as they are.',
+  problems: {
+    noIngredients: 'Add at least one ingredient.',
+    noYield: 'Enter the servings or the cooked weight.',
+    cookedWeightTooLow: 'That weight is too low for these ingredients. Check its unit.',
+    servingOutOfRange: 'A serving must weigh from 1 g to 5 kg. Check the number of servings.',
+  },
+};
