@@ -4,6 +4,7 @@ import type { Model } from './ai/model';
 import type { AppleIdentity } from './auth/AppleIdentity';
 import type { CodeHasher } from './auth/codeHasher';
 import type { Database } from './db/database';
+import type { StorageContext } from './db/StorageContext';
 import type { LogStream } from './http/logging';
 import type { Serve } from './http/serve';
 import type { Mail } from './mail/Mail';
@@ -26,12 +27,10 @@ export interface ServerDeps {
 }
 
 /** What each feature gets to add its routes with. */
-export interface Context extends ServerDeps {
+export interface Context extends ServerDeps, StorageContext {
   app: FastifyInstance;
   serve: Serve;
   metered: Metered;
   rateLimits: RateLimits;
   codeHasher: CodeHasher;
-  /** A keyed hash for guessable values, such as an email address. */
-  hashIdentifier: (identifier: string) => string;
 }

@@ -15,6 +15,7 @@ import type { Context, ServerDeps } from './context';
 import { schedulePurge } from './db/purge';
 import { loadCatalogue } from './foodLibrary';
 import { serveHealth } from './health';
+import { addUntrustedProxyWarning } from './http/clientAddress';
 import { handleError } from './http/handleError';
 import { HttpError } from './http/HttpError';
 import { createLoggerOptions, logResponse } from './http/logging';
@@ -59,6 +60,7 @@ export async function buildServer(deps: ServerDeps) {
     frameworkErrors: handleError,
   });
   app.addHook('onResponse', logResponse);
+  addUntrustedProxyWarning(app);
   await app.register(helmet);
   await app.register(multipart);
   app.addHook(
@@ -70,14 +72,19 @@ export async function buildServer(deps: ServerDeps) {
     throw new HttpError(404, 'not_found', 'There is no such route.');
   });
 
-  const rateLimits = createRateLimits(deps.db, deps.now);
+  const storage = {
+    db: deps.db,
+    now: deps.now,
+    hashIdentifier: createIdentifierHasher(deps.settings),
+  };
+  const rateLimits = createRateLimits(storage);
   const base = {
     ...deps,
+    ...storage,
     app,
     rateLimits,
     codeHasher: createCodeHasher(deps.settings.emailCodeSecret),
-    hashIdentifier: createIdentifierHasher(deps.settings),
-    serve: createServe(app, deps.db, rateLimits),
+    serve: createServe(app, storage, rateLimits),
   };
   const context: Context = { ...base, metered: createMetered(base) };
   for (const serveFeature of features) await serveFeature(context);

@@ -6,10 +6,10 @@ const REQUIRED_ENV = {
   AI_MODEL: 'model',
 };
 
-test('the defaults bind loopback, trust no proxy and close the inbox', () => {
+test('the defaults bind and trust only loopback, and close the inbox', () => {
   expect(readSettings(REQUIRED_ENV)).toMatchObject({
     host: '127.0.0.1',
-    trustProxy: undefined,
+    trustProxy: 'loopback',
     supportTeamEmails: [],
   });
 });

@@ -71,7 +71,7 @@ const serverEnv = z.object({
       (list) => list.split(',').every((each) => proxy.safeParse(each.trim()).success),
       "expected the proxy's addresses or ranges, such as 10.0.0.0/8",
     )
-    .optional(),
+    .default('loopback'),
   SUPPORT_TEAM_EMAILS: z
     .string()
     .default('')

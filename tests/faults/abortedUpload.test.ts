@@ -1,5 +1,5 @@
 import { request as createHttpRequest } from 'node:http';
-import { hashToken } from '@mesura/backend/auth/sessions';
+import { createIdentifierHasher } from '@mesura/backend/auth/identifierHasher';
 import { createImage } from '@mesura/backend/scan/testing/images';
 import { createEmail, setUpBackend, waitUntil } from '@mesura/backend/testing/fixtures';
 
@@ -27,7 +27,7 @@ function startPartialUpload(token: string) {
 async function countAdmittedUploads(accountId: string) {
   const { rows } = await getBackend().db.$client.query(
     "SELECT count FROM rate_counters WHERE rule = 'uploads' AND subject_hash = $1",
-    [hashToken(accountId)],
+    [createIdentifierHasher(getBackend().settings)(accountId)],
   );
   return rows[0]?.count ?? 0;
 }

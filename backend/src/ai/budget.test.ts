@@ -52,3 +52,17 @@ test('refusals do not count towards the limit on failed calls', async () => {
   await requestScans(guest, FAILURES.perHour);
   expect((await requestScan(guest)).json().code).toBe('ai_unavailable');
 });
+
+describe("one address's quarter of the guests' 6 calls", () => {
+  test('refuses its third call', async () => {
+    const guest = await createUser('guest');
+    await requestScans(guest, 2);
+    expect((await requestScan(guest)).statusCode).toBe(503);
+  });
+
+  test('leaves the rest to other addresses, however often it is refused', async () => {
+    const guest = await createUser('guest');
+    for (let count = 0; count < 6; count++) await requestScan(guest);
+    expect((await requestScan(await createUser('guest'))).statusCode).toBe(200);
+  });
+});

@@ -6,6 +6,8 @@ import type { Settings } from '../settings';
 
 /** The fraction of the daily budget from which each tier is refused. Pro is only counted. */
 const SHARES = { guest: 0.6, free: 0.8, pro: Infinity };
+/** The fraction of the guests' share that one client address may spend. */
+const ADDRESS_SHARE = 0.25;
 export const BUDGET_RULE_NAME = 'ai_budget';
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
@@ -22,17 +24,28 @@ export class BudgetSpentError extends HttpError {
   }
 }
 
-/** Counts one model call against the whole server's budget for the UTC day. */
+/** Counts one model call against the UTC day's budget, and a guest's also against their address. */
 export async function spendBudget(
   { rateLimits, settings, now }: BudgetContext,
   tier: keyof typeof SHARES,
+  clientAddress: string,
 ) {
   const nowMs = now().getTime();
   const windowMs = DAY_MS - (nowMs % DAY_MS);
-  const limit = Math.min(Math.ceil(settings.model.dailyCalls * SHARES[tier]), MAX_POSTGRES_INTEGER);
-  const rule = { name: BUDGET_RULE_NAME, limit, windowMs };
-  const retryAfterSeconds = Math.ceil(await rateLimits.takeOrGetRetryDelay(rule, 'server'));
-  if (retryAfterSeconds > 0) {
-    throw new BudgetSpentError({ budgetResetsAt: nowMs + windowMs, retryAfterSeconds });
+
+  async function spendShare(name: string, share: number, subject: string) {
+    const limit = Math.min(Math.ceil(settings.model.dailyCalls * share), MAX_POSTGRES_INTEGER);
+    const retryAfterSeconds = await rateLimits.takeOrGetRetryDelay(
+      { name, limit, windowMs },
+      subject,
+    );
+    if (retryAfterSeconds > 0) {
+      throw new BudgetSpentError({ budgetResetsAt: nowMs + windowMs, retryAfterSeconds });
+    }
   }
+
+  // The address is checked first, so that its refused calls do not spend the server's budget.
+  if (tier === 'guest')
+    await spendShare('ai_budget_per_address', SHARES.guest * ADDRESS_SHARE, clientAddress);
+  await spendShare(BUDGET_RULE_NAME, SHARES[tier], 'server');
 }

@@ -2,6 +2,7 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { PRO_REQUIRED } from '@mesura/core/contract/problem';
 import pLimit from 'p-limit';
 import { reserve, settleCall, type CallOutcome } from '../allowance/ledger';
+import { getClientAddress } from '../http/clientAddress';
 import { HttpError } from '../http/HttpError';
 import type { Visit } from '../http/serve';
 import { findProPurchaseKey } from '../subscription/loadEntitlement';
@@ -68,6 +69,7 @@ export function createMetered(
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), timeoutMs);
     const signal = AbortSignal.any([call.signal, deadline.signal]);
+    const clientAddress = getClientAddress(call.request);
     let reservation: string | undefined;
     let outcome: CallOutcome = 'failed';
     let settlement: Promise<void> | undefined;
@@ -83,7 +85,7 @@ export function createMetered(
       reservation = id;
       const tier = pro ? 'pro' : call.caller.isGuest ? 'guest' : 'free';
       const ask: Ask = async (request, onText) => {
-        await limitQueries(() => spendBudget(context, tier));
+        await limitQueries(() => spendBudget(context, tier, clientAddress));
         return model.complete(request, signal, onText);
       };
       const charge = () => void settleOnce(id, call.signal.aborted ? 'failed' : 'succeeded');

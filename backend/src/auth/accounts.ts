@@ -1,10 +1,11 @@
 import assert from 'node:assert';
-import { eq, inArray, sql as statement } from 'drizzle-orm';
+import { eq, sql as statement } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../db/database';
-import { accounts, oneTimeSecrets, type Account } from '../db/schema/accounts';
+import { accounts, type Account } from '../db/schema/accounts';
 import { rateCounters } from '../db/schema/rateLimits';
+import type { StorageContext } from '../db/StorageContext';
 import type { AppleUser } from './AppleIdentity';
-import { hashToken } from './sessions';
+import { revokeSecrets } from './oneTimeSecrets';
 
 const { placeholder } = statement;
 
@@ -60,13 +61,16 @@ export async function upsertAppleAccount(
   return account;
 }
 
-/** Deletes the account, the rows that cascade from it and the rows keyed by its hashed id or email. */
-export async function deleteAccountRows(sql: Transaction, accountId: string) {
+/** Deletes the account and its rows. Its email's counters stay, so that no code limit is reset. */
+export async function deleteAccountRows(
+  context: StorageContext,
+  sql: Transaction,
+  accountId: string,
+) {
   const [account] = await sql.delete(accounts).where(eq(accounts.id, accountId)).returning();
-  const hashes = (account?.email ? [accountId, account.email] : [accountId]).map(hashToken);
-  await sql.delete(rateCounters).where(inArray(rateCounters.subjectHash, hashes));
-  if (account?.email) {
-    await sql.delete(oneTimeSecrets).where(eq(oneTimeSecrets.holderHash, hashToken(account.email)));
-  }
+  await sql
+    .delete(rateCounters)
+    .where(eq(rateCounters.subjectHash, context.hashIdentifier(accountId)));
+  if (account?.email) await revokeSecrets(context, sql, account.email);
   return account;
 }

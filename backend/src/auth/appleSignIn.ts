@@ -3,14 +3,18 @@ import { HOUR_MS } from '@mesura/core/days';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../context';
 import { runTransaction } from '../db/database';
-import { getClientAddress } from '../http/clientAddress';
+import { getClientAddress, USERS_PER_ADDRESS } from '../http/clientAddress';
 import { HttpError, notConfigured } from '../http/HttpError';
 import { upsertAppleAccount } from './accounts';
 import { completeSignIn } from './completeSignIn';
 import { consumeSecret, storeSecret } from './oneTimeSecrets';
 import { hashToken, newToken } from './sessions';
 
-const REQUESTS_PER_ADDRESS = { name: 'apple_sign_in', limit: 100, windowMs: HOUR_MS };
+const REQUESTS_PER_ADDRESS = {
+  name: 'apple_sign_in',
+  limit: 3 * USERS_PER_ADDRESS,
+  windowMs: HOUR_MS,
+};
 
 const createNonceSecret = (nonce: string) => ({
   purpose: 'apple_nonce',
@@ -42,14 +46,14 @@ export function serveAppleSignIn(context: Context) {
     requireAppleIdentity();
     await rateLimits.take(REQUESTS_PER_ADDRESS, getClientAddress(request));
     const nonce = newToken();
-    await storeSecret(db, createNonceSecret(nonce), now());
+    await storeSecret(context, createNonceSecret(nonce));
     return { nonce };
   });
 
   serve(authApple, async ({ input, caller, request }) => {
     await rateLimits.take(REQUESTS_PER_ADDRESS, getClientAddress(request));
     const user = await requireAppleIdentity().verifyIdentityToken(input.identityToken, input.nonce);
-    if (!(await consumeSecret(db, createNonceSecret(input.nonce), now()))) {
+    if (!(await consumeSecret(context, db, createNonceSecret(input.nonce)))) {
       throw new HttpError(400, INVALID_APPLE_TOKEN, 'nonce is unknown, expired or already used.');
     }
 

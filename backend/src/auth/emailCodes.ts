@@ -5,9 +5,8 @@ import { CODE_LENGTH } from '@mesura/core/signInCode';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { runTransaction, type Transaction } from '../db/database';
-import { getClientAddress } from '../http/clientAddress';
-import { HttpError } from '../http/HttpError';
-import { resetCounters } from '../rateLimits';
+import { getClientAddress, USERS_PER_ADDRESS } from '../http/clientAddress';
+import { HttpError, tooSoon } from '../http/HttpError';
 import { consumeSecret, MAX_ATTEMPTS, startAttempt, storeSecret } from './oneTimeSecrets';
 
 export interface CodeRequest {
@@ -24,8 +23,8 @@ function getRateRules(purpose: CodeRequest['purpose']) {
     windowMs,
   });
   return {
-    codesPerAddress: createRule('codes_per_address', 30, HOUR_MS),
-    attemptsPerAddress: createRule('attempts_per_address', 100, HOUR_MS),
+    codesPerAddress: createRule('codes_per_address', 2 * USERS_PER_ADDRESS, HOUR_MS),
+    attemptsPerAddress: createRule('attempts_per_address', 3 * USERS_PER_ADDRESS, HOUR_MS),
     codesPerRecipient: [
       createRule('codes_hourly', 5, HOUR_MS),
       createRule('codes_daily', 20, DAY_MS),
@@ -39,47 +38,53 @@ function getRateRules(purpose: CodeRequest['purpose']) {
 }
 
 /** Stores a new random code for `email` and returns it for mailing. Throws a 429 past a limit. */
-export async function issueEmailCode(
-  { db, codeHasher, rateLimits, now }: Context,
-  { purpose, email, request }: CodeRequest,
-) {
+export async function issueEmailCode(context: Context, { purpose, email, request }: CodeRequest) {
+  const { codeHasher, rateLimits } = context;
   const rules = getRateRules(purpose);
   await rateLimits.take(rules.codesPerAddress, getClientAddress(request));
+  // A code issued during a lockout could not be redeemed.
+  const lockoutSeconds = await rateLimits.getRetryDelay(rules.attemptsPerRecipient, email);
+  if (lockoutSeconds > 0) throw tooSoon(lockoutSeconds);
   for (const rule of rules.codesPerRecipient) await rateLimits.take(rule, email);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const secretHash = await codeHasher.hashCode({ purpose, email, code });
-  await storeSecret(db, { purpose, holder: email, secretHash }, now());
+  await storeSecret(context, { purpose, holder: email, secretHash });
   return code;
 }
 
-const createInvalidCodeError = () =>
-  new HttpError(400, INVALID_CODE, 'The code is incorrect, expired or already used.');
+const createInvalidCodeError = (retryAfterSeconds?: number) =>
+  new HttpError(400, INVALID_CODE, 'The code is incorrect, expired or already used.', {
+    retryAfterSeconds,
+  });
 
 /**
  * Runs `work` and consumes `code` in one transaction, so the code stays valid if `work` fails.
- * Throws a 400 if the code is invalid, or a 429 past the attempt limit.
+ * Throws a 400 if the code is invalid, with `retryAfterSeconds` if that was the last allowed
+ * attempt, or a 429 past the attempt limit.
  */
 export async function redeemEmailCode<Result>(
-  { db, codeHasher, rateLimits, now }: Context,
+  context: Context,
   { purpose, email, request }: CodeRequest,
   code: string,
   work: (sql: Transaction) => Promise<Result>,
 ) {
+  const { db, codeHasher, rateLimits } = context;
   const rules = getRateRules(purpose);
   await rateLimits.take(rules.attemptsPerAddress, getClientAddress(request));
   for (const rule of rules.attemptsPerRecipient) await rateLimits.take(rule, email);
 
-  const secretHash = await startAttempt(db, { purpose, holder: email }, now());
+  const secretHash = await startAttempt(context, { purpose, holder: email });
   if (!secretHash || !(await codeHasher.verifyCode({ purpose, email, code }, secretHash))) {
-    throw createInvalidCodeError();
+    const lockoutSeconds = await rateLimits.getRetryDelay(rules.attemptsPerRecipient, email);
+    throw createInvalidCodeError(lockoutSeconds || undefined);
   }
 
   return runTransaction(db, async (sql) => {
     // Account, counters, then secret: the lock order of `deleteAccountRows`.
     const result = await work(sql);
-    await resetCounters(sql, rules.attemptsPerRecipient, email);
-    const wasUnused = await consumeSecret(sql, { purpose, holder: email, secretHash }, now());
+    await rateLimits.resetCounters(sql, rules.attemptsPerRecipient, email);
+    const wasUnused = await consumeSecret(context, sql, { purpose, holder: email, secretHash });
     if (!wasUnused) throw createInvalidCodeError();
     return result;
   });

@@ -6,14 +6,22 @@ import { currentDay } from '../allowance/day';
 import { raiseFreeUsage } from '../allowance/freeUsage';
 import type { Context } from '../context';
 import { runTransaction } from '../db/database';
-import { getClientAddress } from '../http/clientAddress';
+import { getClientAddress, USERS_PER_ADDRESS } from '../http/clientAddress';
 import { tooSoon } from '../http/HttpError';
 import { insertAccount } from './accounts';
 import { revokeSession, startSession } from './sessions';
 
-// Each guest has a free allowance. The limits leave room for phones behind one carrier NAT.
-export const GUESTS_PER_HOUR = { name: 'guests_hourly', limit: 20, windowMs: HOUR_MS };
-export const GUESTS_PER_DAY = { name: 'guests_daily', limit: 60, windowMs: DAY_MS };
+// Each guest has a free allowance. `spendBudget` bounds what all guests of one address can spend.
+export const GUESTS_PER_HOUR = {
+  name: 'guests_hourly',
+  limit: USERS_PER_ADDRESS,
+  windowMs: HOUR_MS,
+};
+export const GUESTS_PER_DAY = {
+  name: 'guests_daily',
+  limit: 3 * USERS_PER_ADDRESS,
+  windowMs: DAY_MS,
+};
 
 /** The two routes that issue device tokens. */
 export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@mesura/core/days';
 import { CODE_LIFETIME_MINUTES } from '@mesura/core/signInCode';
-import { and, eq, gt, lt, sql as statement } from 'drizzle-orm';
-import { definePreparedQuery, type Database, type Sql } from '../db/database';
+import { and, eq, gt, inArray, lt, sql as statement } from 'drizzle-orm';
+import { definePreparedQuery, type Sql } from '../db/database';
 import { oneTimeSecrets } from '../db/schema/accounts';
+import type { StorageContext } from '../db/StorageContext';
 import { hashToken } from './sessions';
 
 export const MAX_ATTEMPTS = 5;
@@ -18,7 +19,7 @@ type HashedSecret = SecretId & { secretHash: string };
 
 const { placeholder } = statement;
 const isUnexpiredSecret = and(
-  eq(oneTimeSecrets.holderHash, placeholder('holderHash')),
+  inArray(oneTimeSecrets.holderHash, [placeholder('holderHash'), placeholder('legacyHash')]),
   eq(oneTimeSecrets.purpose, placeholder('purpose')),
   gt(oneTimeSecrets.expiresAt, placeholder('now')),
 );
@@ -39,16 +40,30 @@ const deleteSecret = definePreparedQuery((sql) =>
     .prepare('delete_secret'),
 );
 
+/** `legacyHash` finds a secret that was pending in a version 1 database. It is never written. */
+const hashHolder = ({ hashIdentifier }: StorageContext, holder: string) => ({
+  holderHash: hashIdentifier(holder),
+  legacyHash: hashToken(holder),
+});
+
 /** Replaces any earlier secret with the same `holder` and `purpose`. */
 export async function storeSecret(
-  db: Database,
+  context: StorageContext,
   { purpose, holder, secretHash }: HashedSecret,
-  now: Date,
 ) {
-  const values = { secretHash, attemptCount: 0, expiresAt: new Date(now.getTime() + LIFETIME_MS) };
+  const { db, now } = context;
+  const { holderHash, legacyHash } = hashHolder(context, holder);
+  const values = {
+    secretHash,
+    attemptCount: 0,
+    expiresAt: new Date(now().getTime() + LIFETIME_MS),
+  };
+  await db
+    .delete(oneTimeSecrets)
+    .where(and(eq(oneTimeSecrets.holderHash, legacyHash), eq(oneTimeSecrets.purpose, purpose)));
   await db
     .insert(oneTimeSecrets)
-    .values({ holderHash: hashToken(holder), purpose, ...values })
+    .values({ holderHash, purpose, ...values })
     .onConflictDoUpdate({
       target: [oneTimeSecrets.holderHash, oneTimeSecrets.purpose],
       set: values,
@@ -59,15 +74,21 @@ export async function storeSecret(
  * Returns the stored hash, at most `MAX_ATTEMPTS` times per secret. The attempt is committed before
  * the caller compares, so concurrent requests cannot exceed the limit.
  */
-export async function startAttempt(db: Database, { purpose, holder }: SecretId, now: Date) {
-  const holderHash = hashToken(holder);
-  const [secret] = await incrementAttemptCount(db).execute({ holderHash, purpose, now });
+export async function startAttempt(context: StorageContext, { purpose, holder }: SecretId) {
+  const parameters = { ...hashHolder(context, holder), purpose, now: context.now() };
+  const [secret] = await incrementAttemptCount(context.db).execute(parameters);
   return secret?.secretHash;
 }
 
 /** Returns true at most once per stored secret. A guessable secret needs `startAttempt` first. */
-export async function consumeSecret(sql: Sql, secret: HashedSecret, now: Date) {
-  const holderHash = hashToken(secret.holder);
-  const { rowCount } = await deleteSecret(sql).execute({ ...secret, holderHash, now });
+export async function consumeSecret(context: StorageContext, sql: Sql, secret: HashedSecret) {
+  const parameters = { ...secret, ...hashHolder(context, secret.holder), now: context.now() };
+  const { rowCount } = await deleteSecret(sql).execute(parameters);
   return rowCount === 1;
+}
+
+/** Deletes the secrets of `holder`, for every purpose. */
+export async function revokeSecrets(context: StorageContext, sql: Sql, holder: string) {
+  const hashes = Object.values(hashHolder(context, holder));
+  await sql.delete(oneTimeSecrets).where(inArray(oneTimeSecrets.holderHash, hashes));
 }

@@ -1,7 +1,9 @@
-import { HOUR_MS } from '@mesura/core/days';
-import { createEmail, dumpDatabase, setUpBackend } from '../testing/fixtures';
+import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { purgeExpiredRows } from '../db/purge';
+import { createEmail, dumpDatabase, setRateCount, setUpBackend } from '../testing/fixtures';
 import { fetchUsedScans, MEAL_REPLY, requestScan, requestScans } from '../testing/meteredCalls';
 import { GUESTS_PER_DAY, GUESTS_PER_HOUR } from './guestSessions';
+import { hashToken } from './sessions';
 
 const getBackend = setUpBackend();
 beforeEach(() => getBackend().model.always(MEAL_REPLY));
@@ -21,18 +23,64 @@ describe('device tokens', () => {
     expect(await isTokenValid(getBackend().as(token))).toBe(false);
   });
 
-  test('are limited per address and hour', async () => {
-    const responses = await requestDeviceTokens(getBackend().as(), GUESTS_PER_HOUR.limit + 2);
+  test('are limited to 1,000 per address and hour', async () => {
+    const client = getBackend().as();
+    await client.post('/auth/device');
+    await setRateCount(getBackend().db, GUESTS_PER_HOUR.name, 997);
+    const responses = await requestDeviceTokens(client, 5);
     expect(responses.filter((response) => response.statusCode === 429)).toHaveLength(2);
   });
 
   test('are limited per address and day', async () => {
     const client = getBackend().as();
-    for (let hour = 0; hour < GUESTS_PER_DAY.limit / GUESTS_PER_HOUR.limit; hour += 1) {
-      await requestDeviceTokens(client, GUESTS_PER_HOUR.limit);
-      getBackend().clock.advance(HOUR_MS);
-    }
+    await client.post('/auth/device');
+    await setRateCount(getBackend().db, GUESTS_PER_DAY.name, GUESTS_PER_DAY.limit);
+    getBackend().clock.advance(HOUR_MS);
     expect((await client.post('/auth/device')).statusCode).toBe(429);
+  });
+
+  test('leave no unkeyed hash of the client address', async () => {
+    const remoteAddress = '192.0.2.1';
+    await getBackend().app.inject({
+      method: 'POST',
+      url: '/auth/device',
+      payload: {},
+      remoteAddress,
+    });
+    expect(await dumpDatabase(getBackend().db)).not.toContain(hashToken(remoteAddress));
+  });
+});
+
+describe('the idle timeout', () => {
+  const purgeRows = () => purgeExpiredRows(getBackend().db, getBackend().clock.now());
+
+  test("rejects an account's token after 90 days", async () => {
+    const user = await getBackend().signIn(createEmail());
+    getBackend().clock.advance(90 * DAY_MS);
+    expect(await isTokenValid(user)).toBe(false);
+  });
+
+  test('restarts with a request', async () => {
+    const user = await getBackend().signIn(createEmail());
+    getBackend().clock.advance(89 * DAY_MS);
+    await user.get('/allowance');
+    getBackend().clock.advance(89 * DAY_MS);
+    await purgeRows();
+    expect(await isTokenValid(user)).toBe(true);
+  });
+
+  test('lets the purge delete the session', async () => {
+    const { token } = await getBackend().signIn(createEmail());
+    getBackend().clock.advance(90 * DAY_MS);
+    await purgeRows();
+    expect(await dumpDatabase(getBackend().db)).not.toContain(hashToken(token));
+  });
+
+  test('does not apply to a guest', async () => {
+    const guest = await getBackend().guest();
+    getBackend().clock.advance(90 * DAY_MS);
+    await purgeRows();
+    expect(await isTokenValid(guest)).toBe(true);
   });
 });
 
@@ -103,7 +151,8 @@ describe('sign-out', () => {
 
   test('past the device-token limit, revokes the token and issues none', async () => {
     const user = await getBackend().signIn(createEmail());
-    await requestDeviceTokens(user, GUESTS_PER_HOUR.limit);
+    await user.post('/auth/device');
+    await setRateCount(getBackend().db, GUESTS_PER_HOUR.name, GUESTS_PER_HOUR.limit);
     const { token } = await signOut(user);
     expect([token, await isTokenValid(user)]).toEqual([undefined, false]);
   });

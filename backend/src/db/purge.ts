@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@mesura/core/days';
 import { lte } from 'drizzle-orm';
 import { ledgerHorizon } from '../allowance/ledger';
+import { deleteIdleSessions } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database } from './database';
-import { oneTimeSecrets } from './schema/accounts';
+import { oneTimeSecrets, sessionTombstones } from './schema/accounts';
 import { aiCalls, retainedUsage } from './schema/allowance';
 import { purchaseOrders } from './schema/purchases';
 import { rateCounters } from './schema/rateLimits';
@@ -18,6 +19,8 @@ export async function purgeExpiredRows(db: Database, now: Date) {
   await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
   await db.delete(oneTimeSecrets).where(lte(oneTimeSecrets.expiresAt, now));
   await db.delete(inboxSessions).where(lte(inboxSessions.expiresAt, now));
+  await db.delete(sessionTombstones).where(lte(sessionTombstones.expiresAt, now));
+  await deleteIdleSessions(db, now);
 }
 
 export function schedulePurge({ app, db, now }: Context) {

@@ -4,7 +4,7 @@ import { preferredLanguage, type Language } from '@mesura/core/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { findCaller, requireCaller, type Caller } from '../auth/sessions';
-import type { Database } from '../db/database';
+import type { StorageContext } from '../db/StorageContext';
 import type { RateLimits } from '../rateLimits';
 import { ClientDisconnectedError } from './ClientDisconnectedError';
 import { HttpError } from './HttpError';
@@ -52,12 +52,16 @@ function hangUpSignal(reply: FastifyReply) {
 }
 
 /** Serves contract endpoints: authenticates, validates the input, and checks the reply. */
-export function createServe(app: FastifyInstance, db: Database, rateLimits: RateLimits): Serve {
+export function createServe(
+  app: FastifyInstance,
+  storage: StorageContext,
+  rateLimits: RateLimits,
+): Serve {
   const { admitUpload, readUpload } = createUploadReader();
   const identify = { required: requireCaller, optional: findCaller, none: async () => undefined };
 
   async function authorizeUpload({ auth }: Endpoint, request: FastifyRequest) {
-    const caller = await identify[auth](db, request);
+    const caller = await identify[auth](storage, request);
     if (caller) await rateLimits.take(UPLOADS, caller.accountId);
     return caller;
   }
@@ -72,7 +76,7 @@ export function createServe(app: FastifyInstance, db: Database, rateLimits: Rate
         const signal = hangUpSignal(reply);
         const caller = endpoint.file
           ? await admitUpload(() => authorizeUpload(endpoint, request))
-          : await identify[endpoint.auth](db, request);
+          : await identify[endpoint.auth](storage, request);
         const { fields, files } = endpoint.file
           ? await readUpload(request, endpoint.file, shrink)
           : { fields: endpoint.method === 'POST' ? request.body : request.query };

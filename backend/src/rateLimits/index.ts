@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql as statement } from 'drizzle-orm';
-import { hashToken } from '../auth/sessions';
-import { definePreparedQuery, type Database, type Sql } from '../db/database';
+import { definePreparedQuery, type Sql } from '../db/database';
 import { rateCounters } from '../db/schema/rateLimits';
+import type { StorageContext } from '../db/StorageContext';
 import { tooSoon } from '../http/HttpError';
 
 export interface RateRule {
@@ -36,40 +36,47 @@ const incrementCounter = definePreparedQuery((sql) => {
 });
 
 /** Counters that every process shares. A subject is an account id, an address or a recipient. */
-export function createRateLimits(db: Database, now: () => Date) {
+export function createRateLimits({ db, now, hashIdentifier }: StorageContext) {
+  function matchCounters(rules: RateRule[], subject: string) {
+    const ruleNames = rules.map(({ name }) => name);
+    return and(
+      eq(rateCounters.subjectHash, hashIdentifier(subject)),
+      inArray(rateCounters.rule, ruleNames),
+    );
+  }
+
+  /** Returns the seconds until all of `rules` allow `subject`, or 0. Counts nothing. */
+  async function getRetryDelay(rules: RateRule[], subject: string) {
+    const counters = await db.select().from(rateCounters).where(matchCounters(rules, subject));
+    const delaysMs = counters
+      .filter(({ rule, count }) => rules.some(({ name, limit }) => name === rule && count >= limit))
+      .map(({ resetsAt }) => resetsAt.getTime() - now().getTime());
+    return Math.ceil(Math.max(0, ...delaysMs) / 1000);
+  }
+
   /** Counts one use and returns 0, or returns the seconds until the window resets if at `limit`. */
-  async function takeOrGetRetryDelay({ name, limit, windowMs }: RateRule, subject: string) {
+  async function takeOrGetRetryDelay(rule: RateRule, subject: string) {
     const time = now();
     const { rowCount } = await incrementCounter(db).execute({
-      subjectHash: hashToken(subject),
-      rule: name,
-      limit,
+      subjectHash: hashIdentifier(subject),
+      rule: rule.name,
+      limit: rule.limit,
       now: time,
-      resetsAt: new Date(time.getTime() + windowMs),
+      resetsAt: new Date(time.getTime() + rule.windowMs),
     });
-    if (rowCount) return 0;
-    const [full] = await db.select().from(rateCounters).where(matchCounter(name, subject));
-    return Math.max(1, ((full?.resetsAt ?? time).getTime() - time.getTime()) / 1000);
+    return rowCount ? 0 : Math.max(1, await getRetryDelay([rule], subject));
   }
 
   return {
+    getRetryDelay,
     takeOrGetRetryDelay,
     /** Counts one use, or refuses with a 429 that says how long to wait. */
     async take(rule: RateRule, subject: string) {
       const seconds = await takeOrGetRetryDelay(rule, subject);
       if (seconds > 0) throw tooSoon(seconds);
     },
+    async resetCounters(sql: Sql, rules: RateRule[], subject: string) {
+      await sql.delete(rateCounters).where(matchCounters(rules, subject));
+    },
   };
-}
-
-const matchCounter = (rule: string, subject: string) =>
-  and(eq(rateCounters.subjectHash, hashToken(subject)), eq(rateCounters.rule, rule));
-
-export async function resetCounters(sql: Sql, rules: RateRule[], subject: string) {
-  const ruleNames = rules.map(({ name }) => name);
-  await sql
-    .delete(rateCounters)
-    .where(
-      and(eq(rateCounters.subjectHash, hashToken(subject)), inArray(rateCounters.rule, ruleNames)),
-    );
 }

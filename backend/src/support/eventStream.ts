@@ -7,13 +7,14 @@ import { createThreadListener } from './threadChanges';
 const CHANGE_EVENT = 'event: support\ndata: changed\n\n';
 const HEARTBEAT_COMMENT = ': heartbeat\n\n';
 
-export function serveEventStream({ app, db }: Context) {
+export function serveEventStream(context: Context) {
+  const { app, db } = context;
   const listener = createThreadListener(db, app.log);
   // Open streams would otherwise keep the server from closing.
   app.addHook('preClose', async () => listener.disconnect());
 
   app.get(SUPPORT_EVENTS_PATH, { exposeHeadRoute: false }, async (request, reply) => {
-    const { accountId } = await requireCaller(db, request);
+    const { accountId } = await requireCaller(context, request);
     await listener.connect();
 
     const stream = new PassThrough();

@@ -32,6 +32,11 @@ export async function dumpDatabase({ $client }: Database) {
   return JSON.stringify(rowsByTable);
 }
 
+/** Sets every existing counter of `ruleName`, so that a test reaches a limit in few requests. */
+export async function setRateCount({ $client }: Database, ruleName: string, count: number) {
+  await $client.query('UPDATE rate_counters SET count = $1 WHERE rule = $2', [count, ruleName]);
+}
+
 /** Polls `condition` until it is true. Jest's test timeout is the upper bound. */
 export async function waitUntil(condition: () => boolean | Promise<boolean>) {
   while (!(await condition())) await sleep(10, undefined, { ref: false });

@@ -92,8 +92,10 @@ export const authSignOut = defineEndpoint({
 export const deleteAccount = defineEndpoint({
   method: 'DELETE',
   path: '/account',
-  summary: "Deletes the caller's account, sessions, usage and support thread. Guests may call it.",
-  auth: 'required',
+  summary:
+    "Deletes the caller's account, sessions, usage and support thread. Guests may call it. " +
+    'A retry with the same token succeeds again. A missing or unknown token gets a 401.',
+  auth: 'optional',
   input: z.object({}),
   reply: z.object({ deleted: z.literal(true) }),
 });

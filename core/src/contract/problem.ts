@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const limitReasons = ['free_limit', 'fair_use', 'rate'] as const;
 export type LimitReason = (typeof limitReasons)[number];
 
+/** 401: the token's account has been deleted. */
+export const ACCOUNT_DELETED = 'account_deleted';
 export const PRO_REQUIRED = 'pro_required';
 /** 502: the model refused, was cut off, or answered in another shape. */
 export const AI_UNUSABLE = 'ai_unusable';

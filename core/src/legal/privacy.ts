@@ -53,6 +53,7 @@ const en: LegalDocument = {
       paragraphs: [
         'In Settings you can correct, export or delete your data. Deleting your account erases the diary on your phone and your records on our server. We keep the store’s purchase record, no longer linked to you, so that restores and refunds still work. That day’s use of Pro stays with the purchase until shortly after the day ends.',
         'If you used free scans or coach messages that day, we also keep how many until the day ends, under a keyed hash of your email address or Apple identifier: a scrambled code that only our server can match if you sign in again. Your phone keeps the same count. Deleting only the data on your phone leaves a random guest token on it. We never fingerprint your device.',
+        'After a deletion, the count of sign-in codes sent to your email stays for up to a day under the same kind of code. A scrambled copy of each session token stays for 90 days, so that your other phones learn of the deletion.',
         'You can also ask us for a copy of what we hold, object to its use, or complain to your data protection authority.',
       ],
     },
@@ -119,6 +120,7 @@ const es: LegalDocument = {
       paragraphs: [
         'En Ajustes puedes corregir, exportar o eliminar tus datos. Al eliminar tu cuenta se borran el diario de tu teléfono y tus registros de nuestro servidor. Conservamos el registro de compra de la tienda, ya sin vínculo contigo, para que sigan funcionando las restauraciones y los reembolsos. El uso de Pro de ese día queda asociado a la compra hasta poco después de que termine el día.',
         'Si ese día usaste escaneos o mensajes gratis, también guardamos cuántos hasta que termine el día, con un hash con clave de tu correo o identificador de Apple: un código que solo nuestro servidor puede reconocer si vuelves a iniciar sesión. Tu teléfono guarda el mismo recuento. Si eliminas solo los datos del teléfono, queda en él un identificador aleatorio de invitado. Nunca identificamos tu dispositivo por sus características.',
+        'Tras eliminar la cuenta, el recuento de códigos de acceso enviados a tu correo se conserva hasta un día con el mismo tipo de hash. Una copia codificada de cada identificador de sesión se conserva 90 días, para que tus otros teléfonos sepan que se eliminó.',
         'También puedes pedirnos una copia de lo que guardamos, oponerte a su uso o reclamar ante tu autoridad de protección de datos.',
       ],
     },

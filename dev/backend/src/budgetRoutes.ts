@@ -1,4 +1,5 @@
 import { BUDGET_RULE_NAME, spendBudget } from '@mesura/backend/ai/budget';
+import { createIdentifierHasher } from '@mesura/backend/auth/identifierHasher';
 import type { ServerDeps } from '@mesura/backend/context';
 import { rateCounters } from '@mesura/backend/db/schema/rateLimits';
 import { createRateLimits } from '@mesura/backend/rateLimits/index';
@@ -14,7 +15,12 @@ export function addBudgetRoutes(
   app.post('/dev/ai-budget', async ({ body }) => {
     const { isSpent } = z.object({ isSpent: z.boolean() }).parse(body);
     // Creates today's counter if there is none.
-    await spendBudget({ rateLimits: createRateLimits(db, now), settings, now }, 'pro');
+    const rateLimits = createRateLimits({
+      db,
+      now,
+      hashIdentifier: createIdentifierHasher(settings),
+    });
+    await spendBudget({ rateLimits, settings, now }, 'pro', '127.0.0.1');
     await db
       .update(rateCounters)
       .set({ count: isSpent ? settings.model.dailyCalls : 0 })

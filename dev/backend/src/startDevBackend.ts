@@ -93,6 +93,7 @@ export async function startDevBackend({
   return {
     app,
     db,
+    settings,
     clock,
     store,
     model,

@@ -20,9 +20,18 @@ export const sessions = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     createdAt: timestamp({ withTimezone: true }).notNull(),
+    /** Updated at most once a day. */
+    lastUsedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [index().on(table.accountId)],
 );
+
+/** The sessions of deleted accounts, so that their phones can be told of the deletion. */
+export const sessionTombstones = pgTable('session_tombstones', {
+  /** A keyed hash of `sessions.tokenHash`, so that a backup cannot link it to the account. */
+  sessionHash: text().primaryKey(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
 
 /** Emailed codes and Apple nonces: secrets that work once, for a short time. */
 export const oneTimeSecrets = pgTable(

@@ -26,8 +26,8 @@ const STATUS_BY_ERROR: Record<FormError, number> = {
 /** Converts an expected error to a form error. Rethrows any other. */
 function classifyError(error: unknown): FormError {
   if (!(error instanceof HttpError)) throw error;
-  if (error.code === INVALID_CODE) return 'invalidCode';
-  return error.status === 429 ? 'rateLimited' : 'mailUnavailable';
+  if (error.details.retryAfterSeconds) return 'rateLimited';
+  return error.code === INVALID_CODE ? 'invalidCode' : 'mailUnavailable';
 }
 
 /** Every address gets a code, so the response does not reveal whether it has an account. */

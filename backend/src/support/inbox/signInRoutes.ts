@@ -17,8 +17,8 @@ const INVALID_CODE_MESSAGE = "That code isn't right, or it has expired.";
 function describeFailure(error: unknown) {
   if (!(error instanceof HttpError)) throw error;
   const { status, code, details } = error;
-  if (code === INVALID_CODE) return { status, message: INVALID_CODE_MESSAGE };
-  if (!details.retryAfterSeconds) return { status, message: error.message };
+  if (!details.retryAfterSeconds)
+    return { status, message: code === INVALID_CODE ? INVALID_CODE_MESSAGE : error.message };
   const minutes = Math.ceil(details.retryAfterSeconds / 60);
   return { status, message: `Too many tries. Try again in ${minutes} min.` };
 }
