@@ -60,3 +60,16 @@ test('account deletion', async ({ app, page, backend, context, t, captureScreen 
   await app.tap(t('account:deletion.phone.label'));
   await captureScreen('account-delete-phone-confirm');
 });
+
+test('account deleted on another phone', async ({ app, page, backend, t, captureScreen }) => {
+  await app.open();
+  await signInWithoutUi(page, backend, EMAIL);
+  await (await backend.signIn(EMAIL)).delete('/account');
+  await app.restart();
+  await expect(app.text(t('account:deletedNotice.title'))).toBeVisible();
+  await captureScreen('account-deleted-elsewhere');
+
+  await app.tap(t('account:deletedNotice.erase'));
+  await app.tap(t('account:deletion.confirm'));
+  await expect(app.text(t('account:deletion.phone.done'))).toBeVisible();
+});

@@ -20,6 +20,8 @@ export interface CallOptions<Item = unknown> {
   onItem?: (item: Item) => void;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Sent instead of the session's token. */
+  token?: string;
 }
 
 interface ClientOptions {
@@ -68,11 +70,11 @@ export function createApiClient({
 
   async function exchange(endpoint: Endpoint, input: object, options: CallOptions) {
     const { files, onItem, signal } = options;
-    if (endpoint.auth === 'required' && !currentToken()) {
+    if (endpoint.auth === 'required' && !options.token && !currentToken()) {
       const minted = await mintDeviceToken();
       if (!minted.ok) return minted;
     }
-    const token = endpoint.auth === 'none' ? undefined : currentToken();
+    const token = endpoint.auth === 'none' ? undefined : (options.token ?? currentToken());
     const { path, headers, body } = encodeRequest(endpoint, input, files);
     const response = await fetch(apiUrl + path, {
       method: endpoint.method,
@@ -97,7 +99,8 @@ export function createApiClient({
     const failure = failureOf(status, json);
     if (failure.kind === 'unavailable')
       logEndpointError(endpoint, { code: failure.code ?? `http_${failure.status}` });
-    if (failure.kind === 'unauthorized' && token) await session.handleRejectedToken(token);
+    if (failure.kind === 'unauthorized' && token)
+      await session.handleRejectedToken(token, failure.isAccountDeleted);
     return failed(failure);
   }
 

@@ -21,6 +21,7 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
   const pastWelcome = settings.define('pastWelcome', false);
   const carriedUsage = settings.define<CarriedUsage | null>('carriedUsage', null);
   const hasSavedCredentials = settings.define('hasSavedCredentials', false);
+  const wasAccountDeleted = settings.define('wasAccountDeleted', false);
 
   async function readCredentials() {
     const json = await storage.read(STORAGE_KEY);
@@ -38,8 +39,9 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
   let pendingSignInCount = 0;
 
   /** Forgets the token and returns to Welcome. The diary stays. */
-  async function end() {
+  async function end({ isAccountDeleted = false } = {}) {
     store.setState({ credentials: null });
+    await wasAccountDeleted.set(isAccountDeleted);
     await storage.remove(STORAGE_KEY);
     await pastWelcome.set(false);
   }
@@ -50,6 +52,8 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
   return {
     store,
     pastWelcome,
+    /** True if the last session ended because the server reported its account as deleted. */
+    wasAccountDeleted,
     setCarriedUsage: carriedUsage.set,
     getCarriedUsage(now: Instant) {
       const usage = carriedUsage.get();
@@ -70,8 +74,9 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
       return signIn().finally(() => pendingSignInCount--);
     },
     /** Ends the session, unless a sign-in has replaced `token` or is replacing it. */
-    async handleRejectedToken(token: string) {
-      if (pendingSignInCount === 0 && token === store.getState().credentials?.token) await end();
+    async handleRejectedToken(token: string, isAccountDeleted?: boolean) {
+      if (pendingSignInCount === 0 && token === store.getState().credentials?.token)
+        await end({ isAccountDeleted });
     },
   };
 }

@@ -1,42 +1,8 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
-import { DAY_MS, HOUR_MS } from '@mesura/core/days';
-import { createLocalPush } from '@mesura/dev-app/src/push/localPush';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import { waitFor } from '@testing-library/react-native';
-import { createErrorResponse, mockApi } from '@/api/testing/mockApi';
-import { openTestRuntime } from '../../../../tests/support/runtime';
-
-const ANA = 'ana@mesura.test';
-const BEN = 'ben@mesura.test';
-
-async function setUpAccount({ person = {}, appleCredential = null } = {}) {
-  const api = mockApi({
-    'POST /auth/email': ({ body: { email } }) => ({
-      token: `token-${email}`,
-      account: { id: email, email },
-    }),
-    'POST /auth/apple/nonce': () => ({ nonce: 'nonce-1' }),
-    'POST /auth/apple': () => ({ token: 'token-apple', account: { id: 'apple', email: null } }),
-    'POST /auth/sign-out': () => ({ token: 'new-guest-token' }),
-    'DELETE /account': () => ({ deleted: true }),
-  });
-  const push = createLocalPush({ now: () => 0, onJump: () => () => undefined });
-  const appleSignIn = { requestCredential: async () => appleCredential };
-  const { runtime } = await openTestRuntime({ person, services: { push, appleSignIn } });
-  return {
-    api,
-    push,
-    runtime,
-    account: runtime.account,
-    signIn: (email: string) => runtime.account.signInWithCode(email, '123456'),
-    getState: () => ({
-      token: runtime.session.store.getState().credentials?.token,
-      hasDiary: runtime.profile.current() !== null,
-      diaryOwnerId: runtime.profile.current()?.authUid,
-      isAtWelcome: !runtime.session.pastWelcome.get(),
-    }),
-  };
-}
+import { createErrorResponse } from '@/api/testing/mockApi';
+import { ANA, BEN, setUpAccount } from './testing/setUpAccount';
 
 describe('sign-in', () => {
   test("assigns a guest's diary to the account", async () => {
@@ -157,99 +123,13 @@ describe('sign-out', () => {
   });
 });
 
-describe('account deletion', () => {
-  test('calls DELETE /account for a guest with a token', async () => {
-    const { account, api, runtime } = await setUpAccount();
-    await runtime.session.save({ token: 'guest-token' });
-    await account.deleteAccount();
-    expect(api.requests).toMatchObject([{ route: 'DELETE /account', token: 'guest-token' }]);
-  });
-
-  test('wipes the phone without a request for a guest who has no token', async () => {
-    const { account, api, getState } = await setUpAccount();
-    await account.deleteAccount();
-    expect([api.requests, getState().hasDiary]).toEqual([[], false]);
-  });
-
-  test('cancels scheduled notifications', async () => {
-    const { account, push, signIn } = await setUpAccount();
+describe('Continue without account after a sign-in', () => {
+  test.each([true, false])('leaves Welcome as a guest, online: %s', async (online) => {
+    const { account, runtime, signIn, getState } = await setUpAccount({ person: null });
     await signIn(ANA);
-    const clearNotifications = jest.spyOn(push, 'clear');
-    await account.deleteAccount();
-    expect(clearNotifications).toHaveBeenCalled();
-  });
-
-  test.each([
-    ['a 401', () => createErrorResponse(401, 'unauthorized')],
-    ['a 500', () => createErrorResponse(500, 'internal')],
-    ["a captive portal's 200", () => new Response('<html>Wi-Fi login</html>')],
-  ])('fails and keeps the diary after %s', async (_description, handler) => {
-    const { account, api, signIn, getState } = await setUpAccount();
-    await signIn(ANA);
-    api.routes['DELETE /account'] = handler;
-    const result = await account.deleteAccount();
-    expect([result.ok, getState().hasDiary]).toEqual([false, true]);
-  });
-});
-
-describe('Delete data', () => {
-  test("keeps a guest's token", async () => {
-    const { account, runtime, getState } = await setUpAccount();
-    await runtime.session.save({ token: 'guest-token' });
-    await account.deleteLocalData();
-    expect(getState()).toMatchObject({ token: 'guest-token', hasDiary: false, isAtWelcome: true });
-  });
-
-  test("exchanges an account's token for a device token", async () => {
-    const { account, signIn, getState } = await setUpAccount();
-    await signIn(ANA);
-    await account.deleteLocalData();
-    expect(getState()).toMatchObject({ token: 'new-guest-token', isAtWelcome: true });
-  });
-});
-
-describe("today's free usage", () => {
-  async function setUpUsage(isSignedIn) {
-    const fixture = await setUpAccount();
-    const { api, runtime, signIn } = fixture;
-    await (isSignedIn ? signIn(ANA) : runtime.session.save({ token: 'guest-token' }));
-    const resetsAt = runtime.clock.now() + HOUR_MS;
-    api.routes['GET /allowance'] = () => ({
-      scans: { used: 3, limit: 3 },
-      coach: { used: 1, limit: 5 },
-      resetsAt,
-    });
-    delete api.routes['POST /auth/sign-out'];
-    await runtime.subscription.refreshAllowance();
-    return fixture;
-  }
-
-  async function readReportedUsage({ api, runtime }) {
-    await runtime.api.call(getAllowance, {});
-    return api.requests.find(({ route }) => route === 'POST /auth/device').body.usedToday;
-  }
-
-  test.each([
-    ['deleteAccount', false],
-    ['deleteAccount', true],
-    ['deleteLocalData', true],
-  ])('reaches the next device token after %s, signed in: %s', async (method, isSignedIn) => {
-    const fixture = await setUpUsage(isSignedIn);
-    await fixture.account[method]();
-    expect(await readReportedUsage(fixture)).toMatchObject({ scans: 3, coach: 1 });
-  });
-
-  test('survives a second deletion', async () => {
-    const { account, runtime } = await setUpUsage(false);
-    await account.deleteAccount();
-    await account.deleteLocalData();
-    expect(runtime.subscription.allowance('scans').left).toBe(0);
-  });
-
-  test('is not reported the next day', async () => {
-    const fixture = await setUpUsage(false);
-    await fixture.account.deleteAccount();
-    fixture.runtime.clock.advance(DAY_MS);
-    expect(await readReportedUsage(fixture)).toBeUndefined();
+    await runtime.session.pastWelcome.set(false);
+    runtime.network.store.setState({ online });
+    await account.continueAsGuest();
+    expect([runtime.session.getAccountId(), getState().isAtWelcome]).toEqual([undefined, false]);
   });
 });

@@ -12,9 +12,10 @@ import type { Backup } from '@/features/backup';
 import type { ProfileFeature } from '@/features/profile';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
+import { createRevocationQueue } from './revocationQueue';
 
 const SUCCESS: ApiResult<null> = { ok: true, value: null };
-/** Delete data works offline, so it waits only briefly for the server. */
+/** For actions that work offline, which wait only briefly for the server. */
 const REVOCATION_TIMEOUT_MS = 3_000;
 
 /** True if the phone's diary was last used with an account other than the signed-in one. */
@@ -31,6 +32,7 @@ export function createAccount({
   subscription,
 }: Foundation & { backup: Backup; profile: ProfileFeature; subscription: SubscriptionFeature }) {
   const getCredentials = () => session.store.getState().credentials;
+  const revocationQueue = createRevocationQueue({ api, services });
 
   async function recordDiaryOwner() {
     const accountId = getCredentials()?.account?.id;
@@ -58,14 +60,28 @@ export function createAccount({
     return SUCCESS;
   }
 
+  async function switchToGuest(deviceToken: string | undefined) {
+    await session.end();
+    if (deviceToken) await session.save({ token: deviceToken });
+    events.emit('accountChanged');
+  }
+
   /** Keeps the session if the server could not revoke the token. */
   async function signOut(): Promise<ApiResult<null>> {
     const result = await api.call(authSignOut, {});
     if (!result.ok && result.failure.kind !== 'unauthorized') return result;
-    await session.end();
-    if (result.ok && result.value.token) await session.save({ token: result.value.token });
-    events.emit('accountChanged');
+    await switchToGuest(result.ok ? result.value.token : undefined);
     return SUCCESS;
+  }
+
+  /** Revokes an account's token now or, failing that, later. Returns any replacing device token. */
+  async function revokeAccountToken() {
+    const credentials = getCredentials();
+    if (!credentials?.account) return undefined;
+    const result = await api.call(authSignOut, {}, { timeoutMs: REVOCATION_TIMEOUT_MS });
+    if (result.ok) return result.value.token;
+    await revocationQueue.enqueueToken(credentials.token);
+    return undefined;
   }
 
   async function wipePhone() {
@@ -108,10 +124,13 @@ export function createAccount({
       await activateAccount();
     },
 
-    /** Resolves a diary conflict by discarding the new session, even if it cannot be revoked. */
-    async cancelSignIn() {
-      const result = await signOut();
-      if (!result.ok) await session.end();
+    /** Resolves a diary conflict by discarding the new session, also offline. */
+    cancelSignIn: async () => switchToGuest(await revokeAccountToken()),
+
+    /** Leaves Welcome, where a user who went back from Onboarding may still be signed in. */
+    async continueAsGuest() {
+      if (session.getAccountId()) await switchToGuest(await revokeAccountToken());
+      await session.pastWelcome.set(true);
     },
 
     signOut,
@@ -121,24 +140,28 @@ export function createAccount({
       // A guest without a token has no record on the server.
       const result = getCredentials() ? await api.call(deleteAccount, {}) : SUCCESS;
       if (!result.ok) return result;
-      await subscription.preserveFreeUsage(() => wipePhone().then(session.end));
+      await subscription.preserveFreeUsage(() => wipePhone().then(() => session.end()));
       return SUCCESS;
     },
 
     /** Wipes the phone. A guest keeps their token; an account's is exchanged for a device token. */
     async deleteLocalData() {
-      const result = session.getAccountId()
-        ? await api.call(authSignOut, {}, { timeoutMs: REVOCATION_TIMEOUT_MS })
-        : undefined;
+      const deviceToken = await revokeAccountToken();
       await subscription.preserveFreeUsage(wipePhone);
-      if (result?.ok && result.value.token) await session.save({ token: result.value.token });
+      if (deviceToken) await session.save({ token: deviceToken });
     },
 
-    // Onboarding or an import can create the profile after sign-in.
-    start: () =>
-      events.on(['profileChanged', 'reloaded'], () => {
-        if (session.pastWelcome.get())
-          recordDiaryOwner().catch((error) => logError('account.recordDiaryOwner', error));
-      }),
+    start() {
+      void revocationQueue.flushQueue();
+      const subscriptions = [
+        events.on(['online', 'foreground'], () => void revocationQueue.flushQueue()),
+        // Onboarding or an import can create the profile after sign-in.
+        events.on(['profileChanged', 'reloaded'], () => {
+          if (session.pastWelcome.get())
+            recordDiaryOwner().catch((error) => logError('account.recordDiaryOwner', error));
+        }),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
   };
 }

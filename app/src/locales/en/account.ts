@@ -2,6 +2,11 @@ export const account = {
   title: 'Account',
   signIn: 'Sign in',
   signedOutNotice: "You're signed out. Your diary is still here.",
+  deletedNotice: {
+    title: 'Your account was deleted',
+    message: 'Your diary is still on this phone. Erase it, or continue without an account.',
+    erase: 'Erase my diary',
+  },
   summary: {
     guest: 'Guest',
     appleAccount: 'Apple account',
@@ -43,6 +48,9 @@ export const account = {
     label: '{{length}}-digit code',
     incomplete: 'Enter all {{length}} digits.',
     invalid: "That code isn't right, or it has expired. Try again or get a new one.",
+    lockedMinutes_one: 'Too many wrong codes. Wait a minute, then get a new one.',
+    lockedMinutes_other: 'Too many wrong codes. Wait {{count}} minutes, then get a new one.',
+    lockedHours: 'Too many wrong codes. Wait {{hours}} hours, then get a new one.',
     resend: 'Send a new code',
     resendIn: 'No email? Check spam, or resend in {{seconds}}\u00a0s.',
     resent: 'We sent you a new code.',

@@ -4,6 +4,11 @@ export const account: typeof english = {
   title: 'Cuenta',
   signIn: 'Iniciar sesión',
   signedOutNotice: 'Tu sesión se cerró. Tu diario sigue aquí.',
+  deletedNotice: {
+    title: 'Tu cuenta se eliminó',
+    message: 'Tu diario sigue en este teléfono. Bórralo o continúa sin cuenta.',
+    erase: 'Borrar mi diario',
+  },
   summary: {
     guest: 'Modo invitado',
     appleAccount: 'Cuenta de Apple',
@@ -46,6 +51,9 @@ export const account: typeof english = {
     label: 'Código de {{length}} dígitos',
     incomplete: 'Escribe los {{length}} dígitos.',
     invalid: 'El código es incorrecto o ya no es válido. Inténtalo de nuevo o pide otro.',
+    lockedMinutes_one: 'Demasiados códigos incorrectos. Espera un minuto y pide otro.',
+    lockedMinutes_other: 'Demasiados códigos incorrectos. Espera {{count}} minutos y pide otro.',
+    lockedHours: 'Demasiados códigos incorrectos. Espera {{hours}} horas y pide otro.',
     resend: 'Enviar otro código',
     resendIn: '¿No llega? Revisa el spam o pide otro en {{seconds}}\u00a0s.',
     resent: 'Te enviamos otro código.',

@@ -13,8 +13,8 @@ import { SignInButtons } from './components/SignInButtons';
 
 export function WelcomePage() {
   const { t } = useTranslation('onboarding');
-  const { session } = useRuntime();
-  const continueAsGuest = useAction(() => session.pastWelcome.set(true));
+  const { account } = useRuntime();
+  const continueAsGuest = useAction(account.continueAsGuest);
   return (
     <Screen gutter={space.xl}>
       <PlateIllustration />

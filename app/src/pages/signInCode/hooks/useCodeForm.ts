@@ -14,6 +14,14 @@ export function useCodeForm(email: string) {
   const [code, setCode] = useState('');
   const [error, setError] = useState<string | null>(null);
 
+  function describeRejectedCode(lockoutSeconds: number | undefined) {
+    if (!lockoutSeconds) return t('code.invalid');
+    const minutes = Math.ceil(lockoutSeconds / 60);
+    return minutes > 60
+      ? t('code.lockedHours', { hours: Math.ceil(minutes / 60) })
+      : t('code.lockedMinutes', { count: minutes });
+  }
+
   const submit = useAction(async (submittedCode: string) => {
     if (submittedCode.length < CODE_LENGTH) {
       return setError(t('code.incomplete', { length: CODE_LENGTH }));
@@ -27,7 +35,7 @@ export function useCodeForm(email: string) {
       navigation.popTo(wasPastWelcome ? 'Account' : 'Welcome');
     } else if (result.failure.kind === 'rejected') {
       setCode('');
-      setError(t('code.invalid'));
+      setError(describeRejectedCode(result.failure.retryAfterSeconds));
     } else {
       setError(getFailureMessage(result.failure));
     }
