@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@mesura/core/days';
+import { PHOTO_LIFETIME_MS } from '@mesura/core/recognition/limits';
 import { eq } from 'drizzle-orm';
 import { formOf } from '../../../tests/support/apiUser';
 import { aiFeatures } from '../ai/features';
@@ -121,6 +122,14 @@ describe('request ids', () => {
     await requestScans(guest, 2);
     await requestScan(guest, { requestId: 'request-1' });
     expect((await requestScan(guest, { requestId: 'request-1' })).statusCode).toBe(200);
+  });
+
+  test('a retry is free until the draft expires', async () => {
+    await requestScan(guest, { requestId: 'request-1' });
+    getBackend().clock.advance(PHOTO_LIFETIME_MS);
+    await requestScan(guest, { requestId: 'request-1' });
+    expect(getBackend().model.requests).toHaveLength(2);
+    expect(await fetchUsedScans(guest)).toBe(0);
   });
 
   test('the same id with a different body is charged again', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '@mesura/core/days';
+import { PHOTO_LIFETIME_MS } from '@mesura/core/recognition/limits';
 import { eq, sql as statement } from 'drizzle-orm';
 import { runTransaction, type Database, type Sql } from '../db/database';
 import { aiCalls, allowanceDays, type AiCall } from '../db/schema/allowance';
@@ -7,8 +7,8 @@ import { admit, type Attempt } from './admission';
 import { currentDay } from './day';
 import { insertOrLockDay, insertReservation, lockAccountKey, selectCalls } from './queries';
 
-/** Calls of a day that ended before this no longer matter, even to hourly caps and retries. */
-export const ledgerHorizon = (now: Date) => new Date(now.getTime() - HOUR_MS);
+/** Calls outlast their day, so that a draft keeps its free retries and fixes until it expires. */
+export const ledgerHorizon = (now: Date) => new Date(now.getTime() - PHOTO_LIFETIME_MS);
 
 /** The calls of `accountId`, and those that other accounts made under `purchaseKey`. */
 export const listRecentCalls = (

@@ -25,7 +25,7 @@ test('keeps rows that have not expired', async () => {
 });
 
 test('deletes expired calls, codes and counters', async () => {
-  getBackend().clock.advance(2 * DAY_MS);
+  getBackend().clock.advance(3 * DAY_MS);
   await purgeExpiredRows(getBackend().db, getBackend().clock.now());
   expect(await countRows()).toEqual([0, 0, 0]);
 });

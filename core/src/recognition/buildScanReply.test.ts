@@ -133,6 +133,16 @@ describe('duplicates', () => {
     ]);
   });
 
+  test.each([
+    ['a similar weight is a second view', { grams: 220 }, [200]],
+    ['another weight is a second dish', { grams: 300 }, [200, 300]],
+    ['another count is a second dish', { grams: 240, count: 6 }, [200, 240]],
+  ])('a food in another photo with %s', (_, overrides, expectedGrams) => {
+    const first = { ...UNLISTED_DISH, count: 5, unit: 'piece', point: [500, 500, 1] };
+    const second = { ...first, ...overrides, point: [500, 500, 2] };
+    expect(processItems([first, second]).map(({ grams }) => grams)).toEqual(expectedGrams);
+  });
+
   test('preserves the total of duplicates with different values', () => {
     const secondHelping = createItem(UNLISTED_DISH.name, 100, [200, 10, 20, 9]);
     expect(processItems([UNLISTED_DISH, secondHelping])).toMatchObject([

@@ -1,7 +1,11 @@
+import { HOUR_MS } from '../days';
+
 export const PHOTO_MAX_BYTES = 15 * 1024 * 1024;
 export const PHOTO_MAX_PIXELS = 50_000_000;
 /** The longer side of the photo that the model sees. */
 export const PHOTO_SIDE_PX = 1024;
+/** How long a draft keeps its photos, and so how long it can be retried or fixed. */
+export const PHOTO_LIFETIME_MS = 48 * HOUR_MS;
 
 export const NOTE_MAX_LENGTH = 200;
 export const FIX_MAX_LENGTH = 300;

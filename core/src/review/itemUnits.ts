@@ -35,6 +35,12 @@ export function chooseItemUnit(
   return chooseUnit(item, getItemMeasures(item, food), unitSystem);
 }
 
-/** Gives each item the unit that its diary entry will store. */
-export const assignItemUnits = <Item extends ReviewItem>(items: Item[], unitSystem: UnitSystem) =>
-  items.map((item) => ({ ...item, unit: chooseItemUnit(item, unitSystem) }));
+/** Gives each eaten item the unit of its served amount, which its diary entry will store. */
+export const assignItemUnits = <Item extends ReviewItem>(
+  eatenItems: Item[],
+  unitSystem: UnitSystem,
+) =>
+  eatenItems.map((item) => {
+    const servedItem = { ...item, grams: item.grams / item.share };
+    return { ...item, unit: chooseItemUnit(servedItem, unitSystem) };
+  });

@@ -1,13 +1,21 @@
+import { computeQuantity } from '../diary/amounts';
+import { GRAM } from '../diary/amountUnits';
 import { portionColumns } from '../diary/entry';
+import { setUnit } from './edits';
+import { assignItemUnits, getItemMeasures } from './itemUnits';
 import { setOilLevel } from './oil';
 import { createReviewFromMeal } from './savedMeal';
 import { setMealLeftovers, setMealShare } from './shares';
 import { summarizeReview } from './summary';
-import { NEW_OIL, summarizePlate } from './testing/fixtures';
+import { buildReview, buildScanItem, NEW_OIL, summarizePlate } from './testing/fixtures';
 import { setWeighedTotal } from './weighing';
 
 const buildEntries = ({ eatenItems }) =>
-  eatenItems.map((item) => ({ ...portionColumns(item), id: item.id, leftoverG: item.leftoverG }));
+  assignItemUnits(eatenItems, 'metric').map((item) => ({
+    ...portionColumns(item),
+    id: item.id,
+    leftoverG: item.leftoverG,
+  }));
 
 const reopenMeal = (summary, edit = (review) => review) =>
   summarizeReview(
@@ -36,4 +44,19 @@ test('an oil level replaces the saved cooking oil', () => {
 
 test('a weighed total rescales a reopened meal', () => {
   expect(reopenMeal(summarizePlate(), setWeighedTotal(900)).servedG).toBe(900);
+});
+
+describe('a scanned count', () => {
+  const TACOS = buildScanItem('Tacos', 300, 200, { count: 3, unit: 'piece' });
+  const summarizeTacos = (...edits) => summarizeReview(buildReview([TACOS], ...edits));
+
+  test('survives a share that leaves no simple count', () => {
+    const summary = summarizeTacos(setMealShare(0.75), setMealLeftovers(true));
+    expect(computeQuantity(reopenMeal(summary).servedItems[0])).toBe(3);
+  });
+
+  test('is still offered after a switch to grams', () => {
+    const [tacos] = reopenMeal(summarizeTacos(), setUnit('0', GRAM)).servedItems;
+    expect(getItemMeasures(tacos).portions).toEqual([{ measure: 'piece', grams: 100 }]);
+  });
 });

@@ -1,5 +1,8 @@
 import type { LibraryFood } from '../catalogue/food';
+import { measures } from '../catalogue/measures';
+import { isHouseholdUnit } from '../diary/amountUnits';
 import { portionOfEntry, type FoodEntry } from '../diary/entry';
+import { getFoodMeasures } from '../diary/measures';
 import type { DiaryRow } from '../diary/rows';
 import { markCatalogueValues } from '../diary/searchResult';
 import { clamp, roundTo } from '../numbers';
@@ -13,6 +16,18 @@ function restoreServedAmount({ grams, leftoverG }: FoodEntry): Partial<ReviewIte
   return { grams: servedG, share: grams / servedG, keepsLeftovers: true };
 }
 
+/** A household unit that is not among the food's own portions came from the scan. */
+function restoreScanUnit(item: ReviewItem, food?: LibraryFood): ReviewItem['scanUnit'] {
+  const { unit } = item;
+  if (!unit || !isHouseholdUnit(unit)) return undefined;
+  const isOwnPortion = getFoodMeasures(item, food).portions.some(
+    ({ measure, grams }) => measure === unit.measure && grams === unit.grams,
+  );
+  if (isOwnPortion) return undefined;
+  const measure = measures.find((candidate) => candidate === unit.measure);
+  return measure && { measure, grams: unit.grams };
+}
+
 function createItemFromEntry(entry: FoodEntry, libraryFoods: LibraryFood[]): ReviewItem {
   const food = libraryFoods.find(({ id }) => id === entry.catalogueId);
   const item = createItemFromPortion(markCatalogueValues(portionOfEntry(entry), food), entry.id);
@@ -21,6 +36,7 @@ function createItemFromEntry(entry: FoodEntry, libraryFoods: LibraryFood[]): Rev
   return {
     ...item,
     ...restoreServedAmount(entry),
+    scanUnit: restoreScanUnit(item, food),
     nutrientSource: hasKnownSource ? item.nutrientSource : 'estimate',
     amountSource: 'scan',
   };

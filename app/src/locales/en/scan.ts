@@ -52,7 +52,7 @@ export const scan = {
     addedPhotoTitle: "The added photo isn't scanned yet",
     waiting: 'The scan continues when the connection is back.',
     retry: 'The scan stopped early.',
-    retryFree: 'The scan stopped early. Trying again today uses no scan.',
+    retryFree: 'The scan stopped early. Trying again uses no scan.',
     retryCharged: 'The scan stopped early. Trying again uses another scan.',
     confirmTitle: 'Scan again?',
     confirmMessage: 'The new result replaces the changes you made.',

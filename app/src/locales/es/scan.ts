@@ -55,7 +55,7 @@ export const scan: typeof english = {
     addedPhotoTitle: 'La foto añadida aún no se escaneó',
     waiting: 'El escaneo seguirá cuando vuelva la conexión.',
     retry: 'El escaneo se interrumpió.',
-    retryFree: 'El escaneo se interrumpió. Reintentarlo hoy no gasta otro.',
+    retryFree: 'El escaneo se interrumpió. Reintentarlo no gasta otro.',
     retryCharged: 'El escaneo se interrumpió. Reintentarlo gasta otro escaneo.',
     confirmTitle: '¿Escanear de nuevo?',
     confirmMessage: 'El nuevo resultado reemplaza los cambios que hiciste.',

@@ -1,9 +1,9 @@
-import { FREE_FIXES } from '@mesura/core/limits';
 import { MAX_SCAN_PHOTOS } from '@mesura/core/recognition/limits';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { CameraHeader, CameraTitle } from '@/features/camera/components/CameraHeader';
 import { PhotoCamera } from '@/features/scan/components/PhotoCamera';
+import { countFreeFixes } from '@/features/scan/drafts/draft';
 import { useDraft } from '@/features/scan/drafts/hooks';
 import type { CapturedPhoto } from '@/features/scan/photos';
 import { useIsPro } from '@/features/subscription/hooks';
@@ -18,9 +18,7 @@ export function AddScanPhotoPage({ navigation, route }: PageProps<'AddScanPhoto'
   const draft = useDraft(route.params.id);
   if (!draft) return null;
   const { id, fixCount, photoUris } = draft;
-  // A charged fix counts as a new scan, which includes its own free fixes.
-  const isIncluded = fixCount % (FREE_FIXES + 1) < FREE_FIXES;
-  const cost = t(isIncluded ? 'photos.usesFix' : 'photos.usesScan');
+  const cost = t(countFreeFixes(draft) > 0 ? 'photos.usesFix' : 'photos.usesScan');
 
   async function scanPhotos(photos: CapturedPhoto[]) {
     await drafts.addPhotos(id, photos);

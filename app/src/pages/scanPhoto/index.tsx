@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { PhotoCamera } from '@/features/scan/components/PhotoCamera';
 import { useDraft, useSubmitDraft } from '@/features/scan/drafts/hooks';
 import type { CapturedPhoto } from '@/features/scan/photos';
@@ -23,6 +24,7 @@ export function ScanPhotoPage({ route: { params } }: PageProps<'ScanPhoto'>) {
   const { drafts } = useRuntime().scan;
   const placement = { date: params.date, slot: params.slot };
   const isOnline = useOnline();
+  const requireAiConsent = useRequireAiConsent();
   const submitDraft = useSubmitDraft();
   const { manualAction } = useFallbackActions(placement);
   const [note, setNote] = useState(params.text ?? '');
@@ -45,6 +47,11 @@ export function ScanPhotoPage({ route: { params } }: PageProps<'ScanPhoto'>) {
     submitDraft(id);
   }
 
+  // Consent may have been revoked since the draft's photos were taken.
+  async function submitPhotos(id: string) {
+    if (await requireAiConsent()) submitDraft(id);
+  }
+
   if (!isOnline && !isDeferred && !draft) {
     return <OfflineView placement={placement} onDefer={() => setDeferred(true)} />;
   }
@@ -56,7 +63,7 @@ export function ScanPhotoPage({ route: { params } }: PageProps<'ScanPhoto'>) {
       manualAction={manualAction}
       maxPhotoCount={MAX_SCAN_PHOTOS - (draft?.photoUris.length ?? 0)}
       onPhotos={storePhotos}
-      tray={draft && <PhotoTray draft={draft} onSubmit={() => submitDraft(draft.id)} />}
+      tray={draft && <PhotoTray draft={draft} onSubmit={() => submitPhotos(draft.id)} />}
     >
       <View style={[layout.wrap, styles.options]}>
         <NoteButton note={note} onChange={changeNote} />

@@ -1,8 +1,7 @@
-import { HOUR_MS } from '@mesura/core/days';
-import { FREE_RETRIES } from '@mesura/core/limits';
+import { FREE_FIXES, FREE_RETRIES } from '@mesura/core/limits';
+import { PHOTO_LIFETIME_MS } from '@mesura/core/recognition/limits';
 import type { scanDrafts, ScanFailure } from '@/db/schema/scan';
 
-const PHOTO_LIFETIME_MS = 48 * HOUR_MS;
 const CONNECTION_FAILURES: ScanFailure['kind'][] = ['offline', 'unreachable', 'timeout'];
 
 export type StoredDraft = typeof scanDrafts.$inferSelect;
@@ -25,6 +24,10 @@ export const wouldRetryLoseEdits = (draft: StoredDraft) =>
   draft.isEdited && draft.addedPhotoCount === 0;
 
 export const isRetryFree = ({ deliveryCount }: StoredDraft) => deliveryCount <= FREE_RETRIES;
+
+/** A charged fix counts as a new scan, which includes its own free fixes. */
+export const countFreeFixes = ({ fixCount }: StoredDraft) =>
+  FREE_FIXES - (fixCount % (FREE_FIXES + 1));
 
 /** An automatic retry never loses an edit or exceeds the free retries. */
 export const isWaitingToResume = (draft: StoredDraft) =>

@@ -155,6 +155,23 @@ describe('an automatic retry', () => {
     expect(sendRequest).toHaveBeenCalledTimes(2);
   });
 
+  test('does not run while it is paused', async () => {
+    sendRequest.mockResolvedValueOnce(UNREACHABLE);
+    runtime.scan.drafts.pauseRetries(await startScan());
+    await emitEvent('online');
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
+  test('follows the end of a pause', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    sendRequest.mockResolvedValueOnce(UNREACHABLE);
+    const endPause = runtime.scan.drafts.pauseRetries(await startScan());
+    await emitEvent('online');
+    endPause();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(sendRequest).toHaveBeenCalledTimes(2);
+  });
+
   test('never exceeds the free retries', async () => {
     sendRequest.mockImplementation(createStream(1, UNREACHABLE));
     await startScan();
@@ -171,6 +188,16 @@ describe('an automatic retry', () => {
     await emitEvent('online');
     expect(sendRequest).toHaveBeenCalledTimes(1);
   });
+});
+
+test.each([
+  ['retry', (id) => runtime.scan.drafts.runScan(id)],
+  ['fix', (id) => runtime.scan.drafts.fix(id, 'less rice', new AbortController().signal)],
+])('a %s sends nothing after consent is revoked', async (_, sendAgain) => {
+  const id = await startScan();
+  await runtime.consent.revoke();
+  await sendAgain(id);
+  expect(sendRequest).toHaveBeenCalledTimes(1);
 });
 
 describe('photos', () => {
@@ -207,6 +234,14 @@ describe('photos', () => {
   test('are all dropped if one is unreadable', async () => {
     const photos = [{ uri: 'plate.jpg' }, { uri: 'notes.txt' }];
     await expect(startScan({ target: LUNCH, photos })).rejects.toThrow('notes.txt');
+    expect(await countPhotos()).toBe(0);
+  });
+
+  test('are not kept for a draft that was discarded while they were stored', async () => {
+    const { addPhotos, discard } = runtime.scan.drafts;
+    const id = await startScan();
+    await discard(id);
+    await expect(addPhotos(id, [{ uri: 'dessert.jpg' }])).rejects.toThrow('No draft');
     expect(await countPhotos()).toBe(0);
   });
 

@@ -1,6 +1,9 @@
 import { MAX_SCAN_PHOTOS } from '@mesura/core/recognition/limits';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
+import { useIsCovered } from '@/components/Layer';
 import { showToast } from '@/components/Toast';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { useScreenStore } from '@/hooks/screenVisibility';
@@ -78,6 +81,15 @@ export function useDraftActions(draft: ScanDraft) {
   });
 
   return { retry, leave, retake: retake.run, discard: discard.run };
+}
+
+/** An automatic retry would unmount the review, and lose the input of a sheet or page above it. */
+export function usePauseRetriesWhileEditing(id: string) {
+  const { pauseRetries } = useRuntime().scan.drafts;
+  const isCovered = useIsCovered();
+  const isFocused = useIsFocused();
+  const isEditing = isCovered || !isFocused;
+  useEffect(() => (isEditing ? pauseRetries(id) : undefined), [id, isEditing, pauseRetries]);
 }
 
 /** `start` opens the camera for another photo of the draft's meal. */

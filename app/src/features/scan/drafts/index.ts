@@ -2,7 +2,6 @@ import type { ClockTime } from '@mesura/core/days';
 import type { Placement, TimedPlacement } from '@mesura/core/diary/entry';
 import { addDefaultTime, findPhotoPlacement } from '@mesura/core/diary/scanPlacement';
 import type { ReviewEdit } from '@mesura/core/review/edits';
-import type { ConsentFeature } from '@/features/consent';
 import { deletePhotos, preparePhoto, type CapturedPhoto } from '../photos';
 import type { ScanDraft } from './draft';
 import { createDraftRepository } from './repository';
@@ -17,6 +16,8 @@ interface DraftInput {
   photos?: CapturedPhoto[];
 }
 
+type StoredPhotos = Pick<ScanDraft, 'photoIds' | 'photoUris'>;
+
 const INITIAL_STATE = {
   status: 'collecting',
   failure: null,
@@ -28,7 +29,7 @@ const INITIAL_STATE = {
   fixCount: 0,
 } satisfies Partial<ScanDraft>;
 
-export function createDrafts(deps: RequestDeps & { consent: ConsentFeature }) {
+export function createDrafts(deps: RequestDeps) {
   const { clock, language, newId } = deps;
   const { files, photoStore } = deps.services;
   const repository = createDraftRepository(deps);
@@ -41,8 +42,11 @@ export function createDrafts(deps: RequestDeps & { consent: ConsentFeature }) {
     return draft;
   }
 
-  /** Stores all of `photos` or none, and always deletes their temporary files. */
-  async function storePhotos(photos: CapturedPhoto[]) {
+  /** Stores `photos` and deletes their temporary files. Keeps none if one of them or `attachPhotos` fails. */
+  async function storePhotos(
+    photos: CapturedPhoto[],
+    attachPhotos: (stored: StoredPhotos) => Promise<void>,
+  ) {
     const photoIds: string[] = [];
     const photoUris: string[] = [];
     try {
@@ -52,11 +56,11 @@ export function createDrafts(deps: RequestDeps & { consent: ConsentFeature }) {
         photoUris.push(await photoStore.save(photoId, await preparePhoto(files, uri)));
         photoIds.push(photoId);
       }
+      await attachPhotos({ photoIds, photoUris });
     } catch (error) {
       await Promise.all([repository.removePhotos(photoIds), deletePhotos(files, photos)]);
       throw error;
     }
-    return { photoIds, photoUris };
   }
 
   return {
@@ -70,31 +74,34 @@ export function createDrafts(deps: RequestDeps & { consent: ConsentFeature }) {
     async createDraft({ target, text = '', photos = [] }: DraftInput) {
       const context = { now: clock.now(), timeZone: clock.timeZone(), language: language() };
       const id = newId();
-      await repository.insertDraft({
-        ...INITIAL_STATE,
-        ...(await storePhotos(photos)),
-        id,
-        kind: photos.length > 0 ? 'photo' : 'description',
-        text: text.trim(),
-        placement:
-          findPhotoPlacement(photos[0]?.exifDateTime, context) ?? addDefaultTime(target, context),
-        createdAt: context.now,
-      });
+      await storePhotos(photos, (stored) =>
+        repository.insertDraft({
+          ...INITIAL_STATE,
+          ...stored,
+          id,
+          kind: photos.length > 0 ? 'photo' : 'description',
+          text: text.trim(),
+          placement:
+            findPhotoPlacement(photos[0]?.exifDateTime, context) ?? addDefaultTime(target, context),
+          createdAt: context.now,
+        }),
+      );
       return id;
     },
 
     /** Takes ownership of `photos`. If the draft has foods, `runScan` then sends them as a fix. */
     async addPhotos(id: string, photos: CapturedPhoto[]) {
-      const added = await storePhotos(photos);
-      const { photoIds, photoUris, status, addedPhotoCount } = requireDraft(id);
-      await updateDraft(id, {
-        photoIds: [...photoIds, ...added.photoIds],
-        photoUris: [...photoUris, ...added.photoUris],
-        ...(status === 'ready' && {
-          addedPhotoCount: addedPhotoCount + photos.length,
-          deliveryCount: 0,
-          isIncomplete: true,
-        }),
+      await storePhotos(photos, async (added) => {
+        const { photoIds, photoUris, status, addedPhotoCount } = requireDraft(id);
+        await updateDraft(id, {
+          photoIds: [...photoIds, ...added.photoIds],
+          photoUris: [...photoUris, ...added.photoUris],
+          ...(status === 'ready' && {
+            addedPhotoCount: addedPhotoCount + photos.length,
+            deliveryCount: 0,
+            isIncomplete: true,
+          }),
+        });
       });
     },
 

@@ -7,11 +7,15 @@ import {
 } from '@mesura/core/contract/scan';
 import type { ScanFailure } from '@/db/schema/scan';
 import { logError } from '@/errors/logError';
+import type { ConsentFeature } from '@/features/consent';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 import type { ScanDraft } from './draft';
 
-export type RequestDeps = Foundation & { subscription: SubscriptionFeature };
+export type RequestDeps = Foundation & {
+  consent: ConsentFeature;
+  subscription: SubscriptionFeature;
+};
 export type ScanResult<Value> = { ok: true; value: Value } | { ok: false; failure: ScanFailure };
 
 interface RequestOptions {
@@ -21,10 +25,12 @@ interface RequestOptions {
 }
 
 async function sendRequest(
-  { api, services }: Foundation,
+  { api, consent, services }: RequestDeps,
   draft: ScanDraft,
   { fix, ...options }: RequestOptions,
 ): Promise<ScanResult<ScanReply>> {
+  // A draft can outlast the consent under which it was created.
+  if (!consent.isGranted()) return { ok: false, failure: { kind: 'cancelled' } };
   const { id: requestId, kind, text, photoUris } = draft;
   if (kind === 'description')
     return api.callWithModelTimeout(scanDescribe, { text, fix, requestId }, options);

@@ -1,4 +1,3 @@
-import { FREE_FIXES } from '@mesura/core/limits';
 import { FIX_MAX_LENGTH } from '@mesura/core/recognition/limits';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -13,9 +12,7 @@ export function FixSheet({ fix }: { fix: MealFix }) {
   const { t } = useTranslation(['review', 'scan']);
   const formatFailure = useFailureMessage();
   const isPro = useIsPro();
-  const { failure, submit } = fix;
-  // A charged fix counts as a new scan, which includes its own free fixes.
-  const freeCount = FREE_FIXES - (fix.appliedCount % (FREE_FIXES + 1));
+  const { failure, freeCount, submit } = fix;
   const allowanceHint = freeCount > 0 ? t('fix.free', { count: freeCount }) : t('fix.charged');
 
   function getErrorMessage() {

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScanFailure } from '@/db/schema/scan';
+import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { usePaywallRetry } from '@/features/subscription/hooks';
 import { useFailureState } from '@/features/subscription/useFailureState';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
-import type { ScanDraft } from '../drafts/draft';
+import { countFreeFixes, type ScanDraft } from '../drafts/draft';
 
 export type MealFix = ReturnType<typeof useMealFix>;
 
@@ -14,6 +15,7 @@ export function useMealFix(draft: ScanDraft) {
   const { t } = useTranslation('review');
   const { drafts } = useRuntime().scan;
   const { sendWithPaywall } = usePaywallRetry('scan');
+  const requireAiConsent = useRequireAiConsent();
   const [isOpen, setOpen] = useState(false);
   const [words, setWords] = useState('');
   const [failure, setFailure] = useFailureState<ScanFailure | { kind: 'unchanged' }>();
@@ -28,6 +30,7 @@ export function useMealFix(draft: ScanDraft) {
 
   const submit = useAction(async () => {
     setFailure(null);
+    if (!(await requireAiConsent())) return;
     const result = await requestFix();
     if (!result.ok) {
       if (result.failure.kind !== 'cancelled') setFailure(result.failure);
@@ -51,7 +54,7 @@ export function useMealFix(draft: ScanDraft) {
     words,
     setWords,
     failure,
-    appliedCount: draft.fixCount,
+    freeCount: countFreeFixes(draft),
     submit,
   };
 }

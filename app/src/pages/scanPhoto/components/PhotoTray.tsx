@@ -15,7 +15,7 @@ import { radius, space } from '@/styles/tokens';
 const THUMBNAIL_SIZE = 48;
 
 /** The photos collected for one scan. Pressing one removes it. */
-export function PhotoTray({ draft, onSubmit }: { draft: ScanDraft; onSubmit: () => void }) {
+export function PhotoTray({ draft, onSubmit }: { draft: ScanDraft; onSubmit: () => unknown }) {
   const { t } = useTranslation('scan');
   const styles = useStyles();
   const { drafts } = useRuntime().scan;
