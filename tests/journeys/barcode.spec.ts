@@ -182,6 +182,16 @@ test.describe('label photo', () => {
     await expect(app.text(/^The calories aren't visible/)).toBeVisible();
   });
 
+  test('does not show the photo scan allowance', async ({ app, page }) => {
+    const scansLeft = app.text(/3 of 3 left/);
+    await openLabelCamera(app, 'No energy');
+    await app.button('Take photo').waitFor();
+    await expect(scansLeft).toHaveCount(0);
+    await pressShutter(page);
+    await app.button('Retake photo').waitFor();
+    await expect(scansLeft).toHaveCount(0);
+  });
+
   test('opens the Paywall on a 429, and resumes after a purchase', async ({ app, page }) => {
     await openLabelCamera(app, 'Per serving');
     await spendFreeLabels(page);

@@ -57,7 +57,7 @@ export const checkIn: typeof english = {
     toMaintain: 'Para mantener tu peso',
     accept: 'Usar {{target}}',
     decline: 'Dejar el mío',
-    applied: 'Tu objetivo diario ahora es de {{target}}',
+    applied: 'Tu nuevo objetivo: {{target}}',
     unchanged: 'Tu objetivo sigue igual',
     accepted: 'Pasaste a {{target}} al día',
     declined: 'Mantuviste {{target}} al día',

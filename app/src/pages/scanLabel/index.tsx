@@ -1,14 +1,14 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
+import { CameraHeader, CameraTitle } from '@/features/camera/components/CameraHeader';
 import { ScanningView } from '@/features/camera/components/ScanningView';
 import { PhotoCamera } from '@/features/scan/components/PhotoCamera';
 import { ScanFailureView } from '@/features/scan/components/ScanFailureView';
-import { ScanHeader } from '@/features/scan/components/ScanHeader';
 import type { PageProps } from '@/navigation/params';
 import { getLabelErrorCode, useLabelScan } from './hooks/useLabelScan';
 
 export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
-  const { t } = useTranslation('barcode');
+  const { t } = useTranslation(['barcode', 'scan']);
   const flow = useLabelScan(route);
   const { state } = flow;
   const manualAction = {
@@ -21,8 +21,13 @@ export function ScanLabelPage({ navigation, route }: PageProps<'ScanLabel'>) {
     case 'input':
       return (
         <PhotoCamera
-          header={<ScanHeader title={t('label.title')} />}
+          header={
+            <CameraHeader>
+              <CameraTitle title={t('label.title')} />
+            </CameraHeader>
+          }
           hint={t('label.hint')}
+          privacyNote={t('scan:progress.photoDiscarded')}
           isCloseUp
           manualAction={manualAction}
           onPhotos={([photo]) => flow.submitPhoto(photo.uri)}

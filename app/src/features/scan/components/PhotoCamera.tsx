@@ -21,6 +21,8 @@ import { usePhotoCapture, type PhotosHandler } from '../usePhotoCapture';
 interface PhotoCameraProps {
   header: ReactNode;
   hint: string;
+  /** Says when the photo is deleted. Defaults to the rule for meal photos. */
+  privacyNote?: string;
   isCloseUp?: boolean;
   /** Offered beside the gallery when the camera is denied or unavailable. */
   manualAction: ButtonProps;
@@ -37,6 +39,7 @@ interface PhotoCameraProps {
 export function PhotoCamera({
   header,
   hint,
+  privacyNote,
   isCloseUp,
   manualAction,
   maxPhotoCount = 1,
@@ -74,7 +77,7 @@ export function PhotoCamera({
       <View style={layout.row}>
         <Icon icon={Lock} size={14} color="onForest" />
         <Text variant="caption" color="onForest">
-          {t('camera.privacy')}
+          {privacyNote ?? t('camera.privacy')}
         </Text>
       </View>
     </CameraLayout>

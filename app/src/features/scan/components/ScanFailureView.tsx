@@ -168,6 +168,7 @@ export function ScanFailureView(props: ScanFailureViewProps) {
   const { scans } = useAllowance();
   const notice = useFailureNotice(props);
   const photoUri = props.source.kind === 'photo' && props.source.uri;
+  const usesScanAllowance = props.allowance !== 'labels';
 
   return (
     <CameraLayout
@@ -176,7 +177,7 @@ export function ScanFailureView(props: ScanFailureViewProps) {
     >
       <SourcePreview source={props.source} />
       <NoticeCard {...notice}>
-        {scans.limit !== null && isUncharged(props.failure) && (
+        {usesScanAllowance && scans.limit !== null && isUncharged(props.failure) && (
           <Tag
             icon={CircleCheck}
             label={t('failure.noScanUsed', { left: scans.left, limit: scans.limit })}
