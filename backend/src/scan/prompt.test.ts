@@ -32,9 +32,9 @@ test('shows the model each item’s number, grams, calories and share', () => {
   });
 });
 
-test('requests the items before the other fields', () => {
+test('requests the total, then the items, before the other fields', () => {
   const { properties } = buildMealRequest({ language: 'en' }).schema.json;
-  expect(Object.keys(properties)[0]).toBe('items');
+  expect(Object.keys(properties).slice(0, 2)).toEqual(['totalKcal', 'items']);
 });
 
 function listObjectSchemas(node) {
