@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { clockTimeOf, wallClock, type Day, type Instant } from '@mesura/core/days';
+import { clockTimeOf, wallClock, type Instant } from '@mesura/core/days';
 import { dateOrders, weightUnits, type History } from '@mesura/core/history/history';
 import { readHistory } from '@mesura/core/history/readHistory';
 import { roundTo } from '@mesura/core/numbers';
@@ -34,10 +34,10 @@ function readArguments() {
   return data;
 }
 
-function sumByDate(values: [Day, number][]) {
-  const totals = new Map<Day, number>();
-  for (const [date, value] of values) totals.set(date, (totals.get(date) ?? 0) + value);
-  return Object.fromEntries([...totals].sort().map(([date, total]) => [date, roundTo(total, 2)]));
+function sumByKey(values: [string, number][]) {
+  const totals = new Map<string, number>();
+  for (const [key, value] of values) totals.set(key, (totals.get(key) ?? 0) + value);
+  return Object.fromEntries([...totals].sort().map(([key, total]) => [key, roundTo(total, 2)]));
 }
 
 function formatInstant(instant: Instant, isUtc: boolean) {
@@ -48,15 +48,15 @@ function formatInstant(instant: Instant, isUtc: boolean) {
 
 const summarizeHistory = ({ foods, weights, fasts, skipped }: History) => ({
   foodEntries: foods.length,
-  kcalByDate: sumByDate(foods.map(({ date, kcal }) => [date, kcal])),
+  kcalByDate: sumByKey(foods.map(({ date, kcal }) => [date, kcal])),
   weighIns: weights.length,
-  kgByDate: sumByDate(weights.map(({ date, kg }) => [date, kg])),
+  kgByDate: sumByKey(weights.map(({ date, kg }) => [date, kg])),
   fasts: fasts.map(({ startAt, endAt, goalHours, hasUtcOffset }) => ({
     start: formatInstant(startAt, hasUtcOffset),
     end: formatInstant(endAt, hasUtcOffset),
     goalHours: goalHours ?? undefined,
   })),
-  skippedRows: skipped,
+  skipped: sumByKey(skipped.map(({ cause }) => [cause, 1])),
 });
 
 runCommand(async () => {
@@ -75,5 +75,7 @@ runCommand(async () => {
     const { kind, example } = result.question;
     throw new Error(`"${example}" in ${path} ${QUESTION_HINTS[kind]}`);
   }
+  for (const { row, cause } of result.history.skipped)
+    console.error(`Skipped row ${row}: ${cause}`);
   console.log(JSON.stringify(summarizeHistory(result.history), null, 2));
 });

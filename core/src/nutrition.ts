@@ -3,7 +3,16 @@ import { sum, type Range } from './numbers';
 export const slots = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type Slot = (typeof slots)[number];
 
-export const entrySources = ['photo', 'barcode', 'manual', 'recent', 'idea'] as const;
+/** `importedTotal` is another app's total for a meal or a day, which names no food. */
+export const entrySources = [
+  'photo',
+  'barcode',
+  'manual',
+  'recent',
+  'idea',
+  'imported',
+  'importedTotal',
+] as const;
 export type EntrySource = (typeof entrySources)[number];
 
 export const macros = ['proteinG', 'carbsG', 'fatG'] as const;

@@ -19,7 +19,7 @@ test('restores an export from Welcome after a wipe', async ({ app, page }) => {
 
 test('names the cause when it refuses a file', async ({ app, page }) => {
   await app.install();
-  await pickFile(page, app.button('New phone? Import your diary'), Buffer.from('Date,kg'));
+  await pickFile(page, app.button('New phone? Import your diary'), Buffer.from('Date,Steps'));
 
-  await expect(app.text(/^That isn't a Mesura export/)).toBeVisible();
+  await expect(app.text(/^Mesura can't read that file/)).toBeVisible();
 });

@@ -11,8 +11,26 @@ test('backup', async ({ app, page, t, captureScreen }) => {
 
   const exportButton = page.getByRole('button', { name: t('backup:export.everything.subtitle') });
   const importButton = page.getByRole('button', { name: t('backup:import.action') });
-  await pickFile(page, importButton, Buffer.from('Date,kg'));
+  await pickFile(page, importButton, Buffer.from('Date,Steps'));
   await captureScreen('backup-refused');
   await pickFile(page, importButton, await downloadFile(page, exportButton));
   await captureScreen('backup-confirm');
+});
+
+test('import from another app', async ({ app, page, t, captureScreen }) => {
+  const csv = 'Date,Calories,Weight\n04/05/2026,1900,180\n05/05/2026,,\n06/05/2026,2100,18';
+  await app.open();
+  await app.tap(t('settings:title'));
+  await app.tap(t('backup:title'));
+  const importButton = page.getByRole('button', { name: t('backup:import.action') });
+  await pickFile(page, importButton, Buffer.from(csv));
+  await captureScreen('import-question');
+  await app.tap(t('backup:import.answers.dmy'));
+  await app.tap(t('backup:import.answers.lb'));
+  await captureScreen('import-preview');
+  await app.tap(t('backup:import.confirm'));
+  await app.text(t('backup:import.done')).waitFor();
+
+  await pickFile(page, importButton, Buffer.from('Date,kg\n2026-05-04,79'));
+  await captureScreen('import-conflict');
 });

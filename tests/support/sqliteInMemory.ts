@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
+const PAGE_BYTES = 4096;
+
 // Real SQLite behind the part of expo-sqlite's API that the app uses. A database outlives its
 // connection, so that opening it again on the same phone is a restart.
 const databases = new Map();
@@ -32,6 +34,17 @@ function wrapStatement(statement) {
   };
 }
 
+export async function zeroPagesContaining(name, text) {
+  const key = `${phone}/${name}`;
+  const { Database } = await initSqlJs();
+  const bytes = Buffer.from(databases.get(key).export());
+  for (let offset = 0; offset < bytes.length; offset += PAGE_BYTES) {
+    const page = bytes.subarray(offset, offset + PAGE_BYTES);
+    if (page.includes(text)) page.fill(0);
+  }
+  databases.set(key, new Database(bytes));
+}
+
 export async function deleteDatabaseAsync(name) {
   if (!databases.delete(`${phone}/${name}`)) throw new Error(`Database ${name} not found`);
 }
@@ -48,27 +61,27 @@ export async function openDatabaseAsync(name) {
   const key = `${phone}/${name}`;
   const { Database } = await initSqlJs();
   if (!databases.has(key)) databases.set(key, new Database());
-  const database = databases.get(key);
+  const getDatabase = () => databases.get(key);
 
   return {
-    execAsync: async (script) => void database.exec(script),
+    execAsync: async (script) => void getDatabase().exec(script),
     closeAsync: async () => undefined,
     async getFirstAsync(query) {
-      const [result] = database.exec(query);
+      const [result] = getDatabase().exec(query);
       return result
         ? Object.fromEntries(
             result.columns.map((column, index) => [column, result.values[0][index]]),
           )
         : null;
     },
-    prepareAsync: async (query) => wrapStatement(database.prepare(query)),
+    prepareAsync: async (query) => wrapStatement(getDatabase().prepare(query)),
     async withTransactionAsync(work) {
-      database.exec('BEGIN');
+      getDatabase().exec('BEGIN');
       try {
         await work();
-        database.exec('COMMIT');
+        getDatabase().exec('COMMIT');
       } catch (error) {
-        database.exec('ROLLBACK');
+        getDatabase().exec('ROLLBACK');
         throw error;
       }
     },

@@ -1,12 +1,14 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { isCorruptionError } from './corruption';
 import { migrate } from './migrate';
 import { readRows } from './readRows';
 import { createReadWriteQueue } from './readWriteQueue';
 
 const FILE_NAME = 'mesura.db';
+/** Tombstones come last, because deleting from the other tables creates them. */
 const TABLE_NAMES_QUERY =
-  "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'";
+  "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name = 'tombstones'";
 
 export type Sql = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
@@ -18,7 +20,7 @@ export interface Database {
   read<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
   /** Runs `work` as one transaction. */
   write<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
-  /** Deletes the rows of every table, and leaves no copy of them in the database's files. */
+  /** Deletes every row and leaves no copy in the database's files. Replaces a corrupt file. */
   clear(): Promise<void>;
 }
 
@@ -33,12 +35,28 @@ async function deleteAllRows(connection: SQLiteDatabase) {
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-export async function openDatabase(): Promise<Database> {
+async function openConnection() {
   const connection = await openDatabaseAsync(FILE_NAME);
   // secure_delete overwrites deleted health records instead of leaving them in free pages.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   await migrate(connection);
   await connection.execAsync('PRAGMA foreign_keys = ON');
+  return connection;
+}
+
+export async function openDatabase(): Promise<Database> {
+  let connection = await openConnection();
+
+  async function clearDatabase() {
+    try {
+      await deleteAllRows(connection);
+    } catch (error) {
+      if (!isCorruptionError(error)) throw error;
+      await connection.closeAsync();
+      await deleteDatabaseAsync(FILE_NAME);
+      connection = await openConnection();
+    }
+  }
 
   const sql = drizzle(
     async (query, params, method) => {
@@ -61,6 +79,6 @@ export async function openDatabase(): Promise<Database> {
         });
         return result;
       }),
-    clear: () => queue.enqueueWrite(() => deleteAllRows(connection)),
+    clear: () => queue.enqueueWrite(clearDatabase),
   };
 }

@@ -178,7 +178,7 @@ export const exportRecords = z.object({
       id,
       date: day,
       kg: weightKg,
-      source: z.enum(['manual', 'health']),
+      source: z.enum(['manual', 'health', 'imported']),
       loggedAt: timestamp,
     }),
   ),

@@ -24,7 +24,7 @@ export const getVariantKey = (portion: Portion) =>
   portion.foodId ?? `${getFoodKey(portion)}/${getNutrientsKey(portion.per100g)}`;
 
 const isCaloriesOnly = ({ unweighed, source, foodId }: FoodEntry) =>
-  unweighed && source === 'manual' && !foodId;
+  source === 'importedTotal' || (unweighed && source === 'manual' && !foodId);
 
 /** Gives `portion` the current values of its own Food, if it has one. Null if that was deleted. */
 export function applyOwnFood(portion: Portion, ownFoods: Food[]): Portion | null {

@@ -1,4 +1,4 @@
-import { addDays, dayOf, instantOf, isDay, MINUTE_MS, type Day, type Instant } from '../days';
+import { DAY_MS, dayOf, instantOf, isDay, MINUTE_MS, type Day, type Instant } from '../days';
 import { foldText } from '../text';
 import type { DateOrder } from './history';
 
@@ -11,7 +11,7 @@ export interface DateTime {
 
 /** An earlier day is a mistyped year or a scale whose clock was never set. */
 const FIRST_DAY = '1980-01-01';
-const SPREADSHEET_EPOCH = '1899-12-30';
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const MONTH_NAMES = 'jan|ene feb mar(?!tes) apr|abr may jun jul aug|ago sep oct nov dec|dic'
   .split(' ')
   .map((prefixes) => new RegExp(`\\b(${prefixes})`));
@@ -43,8 +43,16 @@ function splitDate(text: string, order: DateOrder) {
   return order === 'dmy' ? [third, second, first] : [third, first, second];
 }
 
+/** A spreadsheet's unformatted date is a number of days since its epoch. */
+function expandSerialDate(text: string) {
+  if (!/^\d{5}([.,]\d+)?$/.test(text)) return text;
+  const days = Number(text.replace(',', '.'));
+  const seconds = Math.round((days * DAY_MS) / 1000);
+  const isoText = new Date(SPREADSHEET_EPOCH + seconds * 1000).toISOString();
+  return isoText.slice(0, Number.isInteger(days) ? 10 : 19);
+}
+
 function parseDay(text: string, order: DateOrder): Day | null {
-  if (/^\d{5}$/.test(text)) return addDays(SPREADSHEET_EPOCH, Number(text));
   const [year = '', month = '', dayOfMonth = ''] = splitDate(text, order);
   const fullYear = year.length === 2 ? `20${year}` : year;
   const day = `${fullYear}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
@@ -65,7 +73,7 @@ function parseTime(match: RegExpExecArray) {
 
 /** A time without a UTC offset is read in `timeZone`, and a time in UTC is dated in it. */
 export function parseDateTime(cell: string, order: DateOrder, timeZone: string): DateTime | null {
-  const text = foldText(cell);
+  const text = expandSerialDate(foldText(cell));
   const timeMatch = TIME.exec(text);
   const date = parseDay(text.slice(0, timeMatch?.index).trim(), order);
   if (!date || date < FIRST_DAY) return null;
@@ -85,4 +93,6 @@ export function parseDateTime(cell: string, order: DateOrder, timeZone: string):
 
 /** Replaces any time of day in `dateCell`, since a spreadsheet may add midnight to a date. */
 export const joinDateAndTime = (dateCell: string, timeCell: string) =>
-  isTimeOnly(timeCell) ? `${foldText(dateCell).replace(TIME, '')} ${timeCell}` : dateCell;
+  isTimeOnly(timeCell)
+    ? `${expandSerialDate(foldText(dateCell)).replace(TIME, '')} ${timeCell}`
+    : dateCell;

@@ -36,6 +36,7 @@ describe('dates', () => {
     '24 de mayo de 2026',
     '2026-05-25T02:00:00.000Z',
     '46166',
+    '46166.825',
   ])('reads %s', (date) => {
     expect(readRecords('Date,kg', `${date},80`).weights[0].date).toBe('2026-05-24');
   });
@@ -106,6 +107,10 @@ describe('weights', () => {
     ['a JSON key', ['{"weight_data":[{"log_dtm":"2026-05-04T12:00:00Z","weightKG":80.014}]}']],
   ])('takes the unit from %s', (_, lines) => {
     expect(readRecords(...lines).weights[0].kg).toBeCloseTo(80.014);
+  });
+
+  test.each(['１７６.４', '1.764E+02', '176.400'])('converts %s from pounds', (cell) => {
+    expect(readRecords('Date,lb', `2026-05-04,${cell}`).weights[0].kg).toBeCloseTo(80.014);
   });
 
   test('asks for an unstated unit', () => {

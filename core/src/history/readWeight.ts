@@ -16,7 +16,7 @@ export function findWeightCell({ table, readText }: RowReader) {
   const key = columns.weight ? 'weight' : 'amount';
   const text = readText(key);
   if (!text) return null;
-  const unit = /[a-z]+/i.exec(text)?.[0] || columns[key]?.unit || readText('unit') || titleUnit;
+  const unit = /[a-z]{2,}/i.exec(text)?.[0] || columns[key]?.unit || readText('unit') || titleUnit;
   return { key, text, unit } as const;
 }
 

@@ -17,6 +17,9 @@ const MISSING_VALUE = /^(|#?n\/?a|nan|null|none|[-–—]+)$/i;
 const UNAMBIGUOUS_DECIMAL = /^\d+([.,])(\d{1,2}|\d{4,})$/;
 const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})([.,])(\d{3})(?![\d.,])/;
 
+const expandExponent = (text: string) =>
+  /^[\d.,]+e[+-]?\d+$/i.test(text) ? Number(text.replace(',', '.')).toFixed(6) : text;
+
 /** Undefined if the table's numbers show neither mark, or both. */
 export function detectDecimalMark(table: Table) {
   const marks = new Set(
@@ -50,9 +53,9 @@ export function createRowReader(table: Table, row: TableRow, notation: Notation)
    * Returns null for an empty cell and NaN for an invalid one.
    */
   function readNumber(key: ColumnKey, unit?: NumberUnit, sourceUnit = table.columns[key]?.unit) {
-    const text = disambiguateNumber(readText(key), unit);
+    const text = disambiguateNumber(expandExponent(readText(key).normalize('NFKC')), unit);
     if (!text) return null;
-    const suffix = unit && sourceUnit && /\d$/.test(text) ? ` ${sourceUnit}` : '';
+    const suffix = unit && sourceUnit && !/[a-z]/i.test(text) ? ` ${sourceUnit}` : '';
     const parsed = parseNumber(text + suffix, { unit });
     return parsed.ok ? parsed.value : NaN;
   }

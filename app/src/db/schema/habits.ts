@@ -35,7 +35,7 @@ export const weightEntries = sqliteTable('weight_entries', {
   id: text().primaryKey(),
   date: text().notNull().unique(),
   kg: real().notNull(),
-  source: text({ enum: ['manual', 'health'] }).notNull(),
+  source: text({ enum: ['manual', 'health', 'imported'] }).notNull(),
   /** When it was saved or, for one from the health store, measured. */
   loggedAt: integer().notNull(),
 });

@@ -44,6 +44,7 @@ describe('export', () => {
       'health_weight_imports',
       'onboarding_drafts',
       'scan_drafts',
+      'tombstones',
       'usage',
     ]);
   });
@@ -265,6 +266,6 @@ describe('validation', () => {
     const { runtime } = await openTestRuntime({
       services: { files: { pick: async () => pickedFile } },
     });
-    expect((await runtime.backup.pickExportFile()).error).toEqual({ kind: 'tooLarge' });
+    expect((await runtime.backup.pickImportFile()).error).toEqual({ kind: 'tooLarge' });
   });
 });

@@ -1,15 +1,9 @@
-import type { ExportFile } from '@mesura/core/backup/exportFile';
-import {
-  MAX_EXPORT_MEGABYTES,
-  parseExportFile,
-  serializeExportFile,
-  type ParsedExport,
-} from '@mesura/core/backup/parseExportFile';
+import type { SectionName } from '@mesura/core/backup/exportFile';
+import { serializeExportFile } from '@mesura/core/backup/parseExportFile';
 import type { Foundation } from '@/runtime/foundation';
-import { appearanceSetting } from '@/styles/appearance';
-import { joinChunks, splitIntoChunks } from './chunks';
+import { splitIntoChunks } from './chunks';
 import { buildDiaryCsv, buildWeightCsv } from './csv';
-import { mergeExportFile } from './mergeExportFile';
+import { createImporter } from './importer';
 import { readExportFile } from './readExportFile';
 import { createWipe } from './wipe';
 
@@ -25,39 +19,30 @@ const EXPORT_FILE_TYPES = {
 };
 
 export function createBackup(deps: Foundation & { reload: () => Promise<void> }) {
-  const { calendar, db, i18n, reload, services, session, settings } = deps;
+  const { calendar, i18n, services } = deps;
 
-  async function buildExportText(kind: ExportKind) {
-    if (kind === 'diary') return buildDiaryCsv(deps);
-    if (kind === 'weights') return buildWeightCsv(deps);
-    return serializeExportFile(await readExportFile(deps));
+  async function buildExport(kind: ExportKind) {
+    if (kind === 'diary') return { text: await buildDiaryCsv(deps) };
+    if (kind === 'weights') return { text: await buildWeightCsv(deps) };
+    const { file, damagedSections } = await readExportFile(deps);
+    return { text: serializeExportFile(file), damagedSections };
   }
 
   return {
     ...createWipe(deps),
-    buildExportText,
+    ...createImporter(deps),
+    buildExportText: async (kind: ExportKind) => (await buildExport(kind)).text,
 
-    async shareExport(kind: ExportKind) {
+    async shareExport(
+      kind: ExportKind,
+      confirmPartialExport: (damagedSections: SectionName[]) => Promise<boolean>,
+    ) {
+      const { text, damagedSections = [] } = await buildExport(kind);
+      if (damagedSections.length > 0 && !(await confirmPartialExport(damagedSections))) return;
       const { extension, mimeType } = EXPORT_FILE_TYPES[kind];
       const name = `${i18n.t(`backup:export.${kind}.fileName`)}-${calendar.today()}.${extension}`;
-      const chunks = splitIntoChunks(await buildExportText(kind));
+      const chunks = splitIntoChunks(text);
       await services.files.share({ name, mimeType, chunks });
-    },
-
-    /** Returns `null` if the user cancels the picker. */
-    async pickExportFile(): Promise<ParsedExport | null> {
-      const pickedFile = await services.files.pick();
-      if (!pickedFile) return null;
-      if (pickedFile.sizeBytes > MAX_EXPORT_MEGABYTES * 1024 * 1024)
-        return { ok: false, error: { kind: 'tooLarge' } };
-      return parseExportFile(await joinChunks(pickedFile.readChunks()));
-    },
-
-    async importFile(file: ExportFile) {
-      await db.write((sql) => mergeExportFile(sql, file, calendar.today()));
-      await reload();
-      await appearanceSetting(settings).set(file.appearance);
-      await session.pastWelcome.set(true);
     },
   };
 }

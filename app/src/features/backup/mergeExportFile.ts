@@ -1,14 +1,19 @@
 import type { ExportFile, ExportRecords, SectionName } from '@mesura/core/backup/exportFile';
 import type { Day } from '@mesura/core/days';
-import type { FastTimes } from '@mesura/core/fasting/fast';
 import type { Sql } from '@/db/database';
 import { insertMissingRows } from '@/db/insertMissingRows';
 import { dietaryRestrictions } from '@/db/schema/coach';
-import { fastSessions } from '@/db/schema/habits';
 import { onboardingDrafts } from '@/db/schema/onboarding';
 import { profiles } from '@/db/schema/profile';
 import { rebuildDerived } from '../diary/totals';
 import { recordCurrentTargets } from '../profile';
+import {
+  applySectionPlan,
+  findPrimaryKey,
+  planFasts,
+  planSection,
+  type ImportChoices,
+} from './importPlan';
 import { exportedTables, sectionNames } from './tables';
 
 /** The file's rows replace the device's in these sections, if the file has any. */
@@ -19,17 +24,26 @@ const SETTINGS_SECTIONS: SectionName[] = [
   'quietHours',
 ];
 
-const areOverlapping = (first: FastTimes, second: FastTimes) =>
-  first.startAt < (second.endAt ?? Infinity) && second.startAt < (first.endAt ?? Infinity);
+/** The sections that are compared record by record. Past targets follow the profile. */
+const RECORD_SECTIONS = sectionNames.filter(
+  (name) => !SETTINGS_SECTIONS.includes(name) && name !== 'targetPeriods' && findPrimaryKey(name),
+);
 
-async function excludeOverlappingFasts(sql: Sql, importedFasts: ExportRecords['fastSessions']) {
-  const deviceFasts = await sql.select().from(fastSessions);
-  const deviceIds = new Set(deviceFasts.map(({ id }) => id));
-  return importedFasts.filter(
-    (fast) =>
-      !deviceIds.has(fast.id) &&
-      !deviceFasts.some((deviceFast) => areOverlapping(fast, deviceFast)),
+/** History from other apps is never written to the health store. */
+const markImportedAsSynced = (entries: ExportRecords['foodEntries']) =>
+  entries.map((entry) =>
+    entry.source === 'imported' || entry.source === 'importedTotal'
+      ? { ...entry, syncedToHealth: true }
+      : entry,
   );
+
+export async function planExportFile(sql: Sql, file: ExportFile, choices: ImportChoices) {
+  const records = { ...file, foodEntries: markImportedAsSynced(file.foodEntries) };
+  const plans = [await planFasts(sql, file.fastSessions, choices)];
+  for (const name of RECORD_SECTIONS) {
+    if (name !== 'fastSessions') plans.push(await planSection(sql, name, records[name], choices));
+  }
+  return plans;
 }
 
 /** An older file must not remove an allergy that the user has added since. */
@@ -43,18 +57,24 @@ async function combineRestrictions(sql: Sql, importedRows: ExportRecords['dietar
   return [{ ...current, diet, allergens, avoidedFoods }];
 }
 
-/** Adds the records that the device lacks and applies the file's settings. Run it in a transaction. */
-export async function mergeExportFile(sql: Sql, file: ExportFile, today: Day) {
+/** Applies `planExportFile` and the file's settings. Run it in a transaction. */
+export async function mergeExportFile(
+  sql: Sql,
+  file: ExportFile,
+  today: Day,
+  choices: ImportChoices,
+) {
+  for (const plan of await planExportFile(sql, file, choices)) await applySectionPlan(sql, plan);
+
   const [deviceProfile] = await sql.delete(profiles).returning();
   await sql.insert(profiles).values({ ...deviceProfile, ...file.profile });
   await sql.delete(onboardingDrafts);
 
   const records: ExportRecords = {
     ...file,
-    fastSessions: await excludeOverlappingFasts(sql, file.fastSessions),
     dietaryRestrictions: await combineRestrictions(sql, file.dietaryRestrictions),
   };
-  for (const name of sectionNames) {
+  for (const name of sectionNames.filter((section) => !RECORD_SECTIONS.includes(section))) {
     const table = exportedTables[name];
     if (SETTINGS_SECTIONS.includes(name) && records[name].length > 0) await sql.delete(table);
     await insertMissingRows(sql, table, records[name]);

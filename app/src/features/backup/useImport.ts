@@ -1,49 +1,86 @@
 import { MAX_EXPORT_MEGABYTES } from '@mesura/core/backup/parseExportFile';
-import { dayOf } from '@mesura/core/days';
+import type { HistoryAnswers } from '@mesura/core/history/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { useAction } from '@/hooks/useAction';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
+import type { ImportSource, ParsedImport } from './importer';
+import type { ImportChoices } from './importPlan';
+import type { ImportPreview } from './importPreview';
 
-/** Picks an export file, validates it, asks for confirmation and imports it. */
+export type ImportFlow = ReturnType<typeof useImport>;
+
+export interface PreviewStep {
+  status: 'preview';
+  source: ImportSource;
+  choices: ImportChoices;
+  preview: ImportPreview;
+}
+
+type ImportStep = PreviewStep | Extract<ParsedImport, { status: 'question' }>;
+
+/** Picks a file, asks its open questions, previews it and imports it. `ImportSheet` renders `step`. */
 export function useImport() {
   const { t } = useTranslation('backup');
-  const { backup, clock, i18n, profile } = useRuntime();
-  const format = useFormat();
-  const confirm = useConfirm();
+  const { backup, i18n } = useRuntime();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [step, setStep] = useState<ImportStep | null>(null);
+  const action = useAction((work: () => Promise<void>) => work(), t('import.failed'));
 
-  const importing = useAction(async () => {
+  async function loadPreview(source: ImportSource, choices: ImportChoices): Promise<PreviewStep> {
+    return {
+      status: 'preview',
+      source,
+      choices,
+      preview: await backup.previewImport(source, choices),
+    };
+  }
+
+  async function showNextStep(parsed: ParsedImport) {
+    if (parsed.status === 'parsed') return setStep(await loadPreview(parsed.source, {}));
+    if (parsed.status === 'question') return setStep(parsed);
+    const { error } = parsed;
+    const path = error.kind === 'invalidValue' ? error.path : '';
+    setStep(null);
+    setErrorMessage(t(`import.errors.${error.kind}`, { path, max: MAX_EXPORT_MEGABYTES }));
+  }
+
+  async function pickFile() {
     setErrorMessage(null);
-    const picked = await backup.pickExportFile();
-    if (!picked) return;
-    if (!picked.ok) {
-      const { error } = picked;
-      const path = error.kind === 'invalidValue' ? error.path : '';
-      return setErrorMessage(t(`import.errors.${error.kind}`, { path, max: MAX_EXPORT_MEGABYTES }));
-    }
+    const parsed = await backup.pickImportFile();
+    if (parsed) await showNextStep(parsed);
+  }
 
-    const { file } = picked;
-    const contents = t('import.contents', {
-      date: format.day(dayOf(file.exportedAt, clock.timeZone()), 'long'),
-      entryCount: format.number(file.foodEntries.length),
-      weightCount: format.number(file.weightEntries.length),
-      fastCount: format.number(file.fastSessions.length),
-    });
-    const isConfirmed = await confirm({
-      title: t('import.confirmTitle'),
-      message: profile.current() ? `${contents}\n\n${t('import.mergeNotice')}` : contents,
-      confirmLabel: t('import.confirm'),
-    });
-    if (!isConfirmed) return;
+  async function answerQuestion(answer: HistoryAnswers) {
+    if (step?.status === 'question') await showNextStep(step.applyAnswer(answer));
+  }
 
-    await backup.importFile(file);
+  async function changeChoices(changes: ImportChoices) {
+    if (step?.status !== 'preview') return;
+    const nextStep = await loadPreview(step.source, { ...step.choices, ...changes });
+    // The sheet may have been closed in the meantime.
+    setStep((currentStep) => currentStep && nextStep);
+  }
+
+  async function confirmImport() {
+    if (step?.status !== 'preview') return;
+    const { source, choices } = step;
+    if ('file' in source) await backup.importFile(source.file, choices);
+    else await backup.importHistory(source.history, choices);
+    setStep(null);
     // `t` is bound to the language from before the import.
     showToast(i18n.t('backup:import.done'));
-  }, t('import.failed'));
+  }
 
-  return { startImport: importing.run, isImporting: importing.busy, errorMessage };
+  return {
+    step,
+    errorMessage,
+    isImporting: action.busy,
+    startImport: () => action.run(pickFile),
+    answerQuestion: (answer: HistoryAnswers) => action.run(() => answerQuestion(answer)),
+    changeChoices: (changes: ImportChoices) => action.run(() => changeChoices(changes)),
+    confirmImport: () => action.run(confirmImport),
+    cancelImport: () => setStep(null),
+  };
 }

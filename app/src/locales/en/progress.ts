@@ -34,7 +34,7 @@ export const progress = {
     title: 'Weight entries',
     emptyTitle: 'No weigh-ins yet',
     emptyMessage: 'Weigh yourself in the morning, a few times a week, for the clearest trend.',
-    sources: { manual: 'Manual', health: 'From Health' },
+    sources: { manual: 'Manual', health: 'From Health', imported: 'Imported' },
   },
   editor: {
     editTitle: 'Edit weight',

@@ -24,24 +24,81 @@ export const backup: typeof english = {
     notice:
       'Los archivos contienen tus datos de salud y no están cifrados. Guárdalos en un lugar privado.',
     failed: 'No se pudo exportar. Libera espacio e inténtalo de nuevo.',
+    damaged: {
+      title: 'Parte de tu diario está dañada',
+      message:
+        'No se pudo leer una parte de: {{names}}. Exporta el resto. Para reparar el diario, elimina tus datos en Ajustes e importa ese archivo.',
+      confirm: 'Exportar el resto',
+      useEverything: 'Parte de tu diario está dañada. Exporta Todo para salvar el resto.',
+    },
   },
   import: {
     title: 'Importar',
     action: 'Importar un archivo',
-    subtitle: 'Restaura una copia, sin duplicados',
+    subtitle: 'De Mesura, MyFitnessPal, Cronometer, Lose It!, Zero, tu báscula y más',
     welcomeAction: '¿Teléfono nuevo? Importa tu diario',
     confirmTitle: '¿Importar este archivo?',
-    contents:
-      'Exportado el {{date}}.\nAlimentos:\u00a0{{entryCount}} · Pesos:\u00a0{{weightCount}} · Ayunos:\u00a0{{fastCount}}',
-    mergeNotice:
-      'Lo que registraste en este teléfono se conserva. Tus objetivos, recordatorios y preferencias serán los del archivo.',
+    nothingNew: 'No hay nada nuevo',
+    exportedOn: 'Exportado el {{date}}.',
+    mergeNotice: 'Tus objetivos, recordatorios y preferencias serán los del archivo.',
+    remindersOff:
+      'No recibirás recordatorios hasta que permitas las notificaciones en Ajustes › Recordatorios.',
+    healthSyncOff:
+      'La sincronización con Salud seguirá desactivada hasta que la actives en Ajustes.',
+    questions: {
+      weightUnit: {
+        title: '¿Kilos o libras?',
+        message: 'El archivo tiene pesos como {{example}}, pero no indica la unidad.',
+      },
+      dateOrder: {
+        title: '¿Primero el día o el mes?',
+        message: 'Las fechas del archivo, como {{example}}, pueden leerse de las dos formas.',
+      },
+    },
+    answers: { kg: 'Kilos', lb: 'Libras', dmy: 'Primero el día', mdy: 'Primero el mes' },
+    outcomes: { added: 'Se añadirá', changed: 'Sustituirá lo que hay', skipped: 'Se omitirá' },
+    kinds: {
+      foodEntries: 'Registros del diario',
+      weightEntries: 'Registros de peso',
+      fastSessions: 'Ayunos',
+      foods: 'Tus alimentos',
+      other: 'Chats, despensa y otros',
+    },
+    causes: {
+      duplicate: 'Ya está en este teléfono',
+      conflict: 'Es distinto en este teléfono',
+      deletedHere: 'Eliminado en este teléfono',
+      alreadyLogged: 'Total de un día o comida ya registrados',
+      deleted: 'Eliminado en la otra app',
+      exercise: 'Es ejercicio, no comida',
+      subtotal: 'Suma de otras filas',
+      blankEnergy: 'No indica las calorías',
+      zeroAmount: 'La cantidad es cero',
+      invalidDate: 'Fecha u hora ilegible',
+      futureDate: 'Fecha futura',
+      invalidNumber: 'Número ilegible o imposible',
+      extraCells: 'Más celdas que columnas',
+      weightOutOfRange: 'Peso imposible',
+      earlierWeighIn: 'Ese día tiene un peso posterior',
+      unfinishedFast: 'Ayuno sin terminar',
+      overlap: 'Coincide con otro ayuno',
+    },
+    rows_one: 'Fila {{rows}}',
+    rows_other: 'Filas {{rows}}',
+    choices: {
+      overwriteConflicts: 'Usar la versión del archivo si es distinta',
+      restoreDeleted: 'Recuperar lo que eliminé',
+    },
+    totalNames: { meal: 'Total de la comida', day: 'Total del día' },
     confirm: 'Importar',
     done: 'Tus datos se importaron.',
     failed: 'No se pudo importar el archivo. Inténtalo de nuevo.',
     refused: 'No se importó nada',
     errors: {
-      tooLarge: 'El archivo supera los {{max}} MB: es demasiado grande para ser de Mesura.',
-      notAnExport: 'Ese archivo no es de Mesura. Elige el archivo .json creado en Exportar › Todo.',
+      tooLarge: 'El archivo supera los {{max}} MB: es demasiado grande para importarlo.',
+      notAnExport:
+        'Mesura no puede leer ese archivo. Elige uno exportado de Mesura, o un CSV en UTF-8 con fechas y calorías, pesos o ayunos. Si es un .zip, descomprímelo; si es una hoja de cálculo, guárdala como CSV.',
+      noRecords: 'Ese archivo no tiene alimentos, pesos ni ayunos.',
       malformedJson:
         'El archivo está incompleto o se modificó. Vuelve a exportarlo desde tu otro teléfono.',
       newerVersion:

@@ -37,7 +37,7 @@ export const progress: typeof english = {
     title: 'Registros de peso',
     emptyTitle: 'Aún no hay registros',
     emptyMessage: 'Pésate por la mañana, varias veces por semana, para ver una tendencia clara.',
-    sources: { manual: 'Manual', health: 'De Salud' },
+    sources: { manual: 'Manual', health: 'De Salud', imported: 'Importado' },
   },
   editor: {
     editTitle: 'Editar peso',

@@ -6,8 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
 import type { ExportKind } from '@/features/backup';
-import { useAction } from '@/hooks/useAction';
-import { useRuntime } from '@/runtime/context';
+import { useExport } from '@/features/backup/useExport';
 import type { Tone } from '@/styles/theme';
 
 export function ExportRow({
@@ -20,8 +19,7 @@ export function ExportRow({
   tone: Tone;
 }) {
   const { t } = useTranslation('backup');
-  const { backup } = useRuntime();
-  const exporting = useAction(() => backup.shareExport(kind), t('export.failed'));
+  const exporting = useExport(kind);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}

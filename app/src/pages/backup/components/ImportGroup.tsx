@@ -5,11 +5,13 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
+import { ImportSheet } from '@/features/backup/components/ImportSheet';
 import { useImport } from '@/features/backup/useImport';
 
 export function ImportGroup() {
   const { t } = useTranslation('backup');
-  const { startImport, isImporting, errorMessage } = useImport();
+  const flow = useImport();
+  const { startImport, isImporting, errorMessage } = flow;
   return (
     <>
       {errorMessage !== null && (
@@ -24,6 +26,7 @@ export function ImportGroup() {
           onPress={startImport}
         />
       </ListGroup>
+      <ImportSheet flow={flow} />
     </>
   );
 }

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ImportSheet } from '@/features/backup/components/ImportSheet';
 import { useImport } from '@/features/backup/useImport';
 
 export function ImportLink() {
   const { t } = useTranslation('backup');
-  const { startImport, isImporting, errorMessage } = useImport();
+  const flow = useImport();
+  const { startImport, isImporting, errorMessage } = flow;
   return (
     <>
       {errorMessage !== null && (
@@ -18,6 +20,7 @@ export function ImportLink() {
         busy={isImporting}
         onPress={startImport}
       />
+      <ImportSheet flow={flow} />
     </>
   );
 }

@@ -1,0 +1,33 @@
+import type { SectionName } from '@mesura/core/backup/exportFile';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/Toast';
+import { isCorruptionError } from '@/db/corruption';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useRuntime } from '@/runtime/context';
+import type { ExportKind } from '.';
+import { getRecordKind } from './importPreview';
+
+export function useExport(kind: ExportKind) {
+  const { t } = useTranslation('backup');
+  const { backup } = useRuntime();
+  const confirm = useConfirm();
+
+  function confirmPartialExport(damagedSections: SectionName[]) {
+    const names = new Set(damagedSections.map((name) => t(`import.kinds.${getRecordKind(name)}`)));
+    return confirm({
+      title: t('export.damaged.title'),
+      message: t('export.damaged.message', { names: [...names].join('; ').toLowerCase() }),
+      confirmLabel: t('export.damaged.confirm'),
+    });
+  }
+
+  return useAction(async () => {
+    try {
+      await backup.shareExport(kind, confirmPartialExport);
+    } catch (error) {
+      if (!isCorruptionError(error)) throw error;
+      showToast(t('export.damaged.useEverything'));
+    }
+  }, t('export.failed'));
+}

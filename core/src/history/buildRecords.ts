@@ -1,0 +1,96 @@
+import { addDays, instantOf, wallClock, type Instant } from '../days';
+import { portionColumns, type FoodEntry } from '../diary/entry';
+import { slotAt } from '../diary/mealTimes';
+import { UNWEIGHED_GRAMS } from '../diary/portion';
+import { stateOf } from '../fasting/fast';
+import { DEFAULT_PLAN, FAST_HOURS_RANGE, findPlanByHours } from '../fasting/plan';
+import type { Language } from '../language';
+import { clamp } from '../numbers';
+import { scaleNutrients, type Slot } from '../nutrition';
+import { foldText } from '../text';
+import type { History, HistoryFood, WithRow } from './history';
+
+export interface RecordContext {
+  now: Instant;
+  timeZone: string;
+  language: Language;
+  /** Entry names for rows that name no food. */
+  totalNames: { meal: string; day: string };
+}
+
+/** Snack is first, so that "After-dinner snack" is one. */
+const SLOT_PATTERNS: [Slot, RegExp][] = [
+  ['snack', /snack|tentempie|merienda|aperitivo|bocadillo/],
+  ['breakfast', /breakfast|desayuno/],
+  ['lunch', /lunch|almuerzo|^comida$/],
+  ['dinner', /dinner|supper|cena/],
+];
+/** Keeps an id within the export file's limit. */
+const ID_NAME_LENGTH = 120;
+
+const encodeName = (name: string) => encodeURIComponent(foldText(name)).slice(0, ID_NAME_LENGTH);
+
+/** Uses the meal's name, then the row's time, then an hour in the name, as in "Meal 2 1pm". */
+function resolveSlot({ meal, eatenAt }: HistoryFood, { language, timeZone }: RecordContext): Slot {
+  const label = foldText(meal);
+  const namedSlot = SLOT_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
+  if (namedSlot) return namedSlot;
+  if (eatenAt !== null) return slotAt(wallClock(eatenAt, timeZone).minutes, language);
+  const [, hour, meridiem] = /(\d{1,2})(?::\d\d)? ?([ap])m\b/.exec(label) ?? [];
+  if (!hour) return 'snack';
+  return slotAt(((Number(hour) % 12) + (meridiem === 'p' ? 12 : 0)) * 60, language);
+}
+
+/** Ids derive from the content, so a later export of the same rows yields the same ids. */
+export function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<FoodEntry>[] {
+  const { now, timeZone, totalNames } = context;
+  const occurrences = new Map<string, number>();
+  return foods.map((food) => {
+    const { row, date, eatenAt, meal, dish, name } = food;
+    const key = `import:${date}:${encodeName(name || meal)}:${Math.round(food.kcal)}`;
+    const occurrence = (occurrences.get(key) ?? 0) + 1;
+    occurrences.set(key, occurrence);
+    const grams = food.grams ?? UNWEIGHED_GRAMS;
+    const slot = resolveSlot(food, context);
+    return {
+      ...portionColumns({
+        name: name || (meal ? totalNames.meal : totalNames.day),
+        kind: 'dish',
+        grams,
+        unweighed: food.grams === null,
+        per100g: scaleNutrients(food, 100 / grams),
+      }),
+      row,
+      id: `${key}:${occurrence}`,
+      date,
+      slot,
+      source: name ? 'imported' : 'importedTotal',
+      eatenAt,
+      // `findEatenAt` would take an instant within the day for the time of the meal.
+      loggedAt: Math.min(now, eatenAt ?? instantOf(addDays(date, 1), 0, timeZone)),
+      syncedToHealth: true,
+      mealId: dish ? `import:${date}:${slot}:${encodeName(dish)}` : null,
+      mealName: dish || null,
+      position: row,
+      leftoverG: null,
+      leftoversOf: null,
+    };
+  });
+}
+
+export const buildWeightEntries = ({ weights }: History, { timeZone }: RecordContext) =>
+  weights.map(({ row, date, kg, measuredAt }) => ({
+    row,
+    id: `import:weight:${date}`,
+    date,
+    kg,
+    source: 'imported' as const,
+    loggedAt: measuredAt ?? instantOf(date, 0, timeZone),
+  }));
+
+export const buildFastSessions = ({ fasts }: History, { timeZone }: RecordContext) =>
+  fasts.map(({ row, startAt, endAt, goalHours }) => {
+    const targetHours = clamp(Math.round(goalHours ?? DEFAULT_PLAN.targetHours), FAST_HOURS_RANGE);
+    const fast = { ...findPlanByHours(targetHours), startAt, endAt };
+    return { ...fast, row, id: `import:fast:${startAt}`, state: stateOf(fast), timeZone };
+  });
