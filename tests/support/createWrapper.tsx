@@ -8,9 +8,7 @@ import { openTestRuntime } from './runtime';
 const SAFE_AREA_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 /** Returns a Testing Library `wrapper` with the providers that the app gives every page. */
-export async function createWrapper(person = {}, region = {}) {
-  const { runtime } = await openTestRuntime({ person });
-  runtime.regionStore.setState(region);
+export function createRuntimeWrapper(runtime) {
   return function Providers({ children }) {
     return (
       <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
@@ -24,4 +22,11 @@ export async function createWrapper(person = {}, region = {}) {
       </SafeAreaInsetsContext>
     );
   };
+}
+
+/** The same wrapper, on a new runtime. */
+export async function createWrapper(person = {}, region = {}) {
+  const { runtime } = await openTestRuntime({ person });
+  runtime.regionStore.setState(region);
+  return createRuntimeWrapper(runtime);
 }

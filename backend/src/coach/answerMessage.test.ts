@@ -29,6 +29,11 @@ test("takes a meal card's nutrients from the catalogue", async () => {
   expect(card.ingredients).toMatchObject([{ values: 'catalogue', per100g: { kcal: 130 } }]);
 });
 
+test('a meal card states the restrictions that it was checked against', async () => {
+  const { card } = await postWithModelReply({ card: createMealCard() });
+  expect(card.restrictions).toEqual(PEANUT_ALLERGY);
+});
+
 test.each([
   ['9 kg of rice', createMealCard({ grams: 9000 })],
   ['a declared allergen', createMealCard({ allergens: ['peanut'] })],

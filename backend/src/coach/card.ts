@@ -27,7 +27,7 @@ export const requestedCard = z.union([
 const [mealCard, ...otherCards] = coachCard.options;
 
 export const modelCard = z.discriminatedUnion('type', [
-  mealCard.extend({
+  mealCard.omit({ restrictions: true }).extend({
     name: foodName,
     slot: mealCard.shape.slot.catch(undefined),
     ingredients: modelIngredients,
@@ -44,5 +44,5 @@ export function validateCard(
   if (card.type !== 'meal') return card;
   if (card.ingredients.some(createIngredientCheck(restrictions, language))) return undefined;
   const ingredients = resolveIngredients(card.ingredients, language);
-  return ingredients.length > 0 ? { ...card, ingredients } : undefined;
+  return ingredients.length > 0 ? { ...card, ingredients, restrictions } : undefined;
 }

@@ -80,6 +80,8 @@ export const coachCard = z.discriminatedUnion('type', [
     name: z.string().min(1),
     slot: z.enum(slots).optional(),
     ingredients: z.array(ingredient).min(1),
+    /** What the server checked the ingredients against. */
+    restrictions: dietaryRestrictions.optional(),
   }),
   z.object({
     type: z.literal('fast'),
@@ -143,4 +145,3 @@ export const coachReview = defineEndpoint({
   }),
   reply: z.object({ text: z.string() }),
 });
-export type CoachReviewInput = z.input<typeof coachReview.input>;

@@ -20,7 +20,6 @@ export const requestedIngredient = z.object({
   carbsG: z.number(),
   fatG: z.number(),
 });
-export type RequestedIngredient = z.infer<typeof requestedIngredient>;
 
 const label = z.string().trim().toLowerCase();
 

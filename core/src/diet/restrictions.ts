@@ -35,6 +35,12 @@ export const NO_RESTRICTIONS: DietaryRestrictions = {
 export const MAX_AVOIDED_FOODS = 20;
 export const AVOIDED_FOOD_MAX_LENGTH = 40;
 
+const serializeRestrictions = (restrictions: DietaryRestrictions) =>
+  JSON.stringify([restrictions.diet, restrictions.allergens, restrictions.avoidedFoods]);
+
+export const areRestrictionsEqual = (first: DietaryRestrictions, second: DietaryRestrictions) =>
+  serializeRestrictions(first) === serializeRestrictions(second);
+
 /** The words around a food in "I'm allergic to kiwi", "no me gusta el apio" or "gluten-free". */
 const CONDITION_PATTERNS = [
   /^.*\b(al+[eé]rg\w+|intoleran\w+|sensitiv\w+)\s+(to|al?)\s+/i,

@@ -6,3 +6,12 @@ import type { ChatMessage } from '@/db/schema/chat';
 export function findMessageAdvice({ concern, status, text }: ChatMessage): AdviceTopic | undefined {
   return status === 'failed' ? detectConcern(text) : (concern ?? undefined);
 }
+
+/** True if the newest reply, or any message after it, has advice. `messages` is newest first. */
+export function hasActiveAdvice(messages: ChatMessage[]) {
+  for (const message of messages) {
+    if (findMessageAdvice(message)) return true;
+    if (message.role === 'assistant') return false;
+  }
+  return false;
+}

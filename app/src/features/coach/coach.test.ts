@@ -188,6 +188,17 @@ describe('retry', () => {
     expect(retryBody.summary.restrictions).toEqual(restrictions);
   });
 
+  test.each([
+    ['it was deleted', ({ coach }) => coach.deleteNote('note')],
+    ['Pro ended', ({ runtime }) => setCachedPro(runtime, false)],
+  ])('does not send a note again after %s', async (_, applyChange) => {
+    const [, retryBody] = await retryAfter(applyChange, async ({ coach, runtime }) => {
+      await setCachedPro(runtime);
+      await coach.saveNote({ id: 'note', text: 'I train on Friday' });
+    });
+    expect(retryBody.notes ?? []).toEqual([]);
+  });
+
   test('sends the current length of a fast hours later', async () => {
     const [, retryBody] = await retryAfter(advanceHours(5), beginFast);
     expect(retryBody.summary.fasting.elapsedHours).toBe(5);

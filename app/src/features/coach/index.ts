@@ -9,7 +9,7 @@ import { buildChatSummary, buildProContext } from './chatSummary';
 import type { CoachDeps } from './deps';
 import { createMealCards } from './mealCards';
 import { deleteNote, readNotes, saveNote, type NoteDraft } from './notes';
-import { buildRequest, isSummaryOutdated, type CoachRequest } from './requests';
+import { buildRequest, isRequestOutdated, type CoachRequest } from './requests';
 import { readRestrictions, saveRestrictions } from './restrictions';
 import { buildRecentDays, buildSummary } from './summary';
 
@@ -45,16 +45,12 @@ export function createCoach(deps: CoachDeps) {
     saveNote: (draft: NoteDraft) => saveNote(deps, draft),
     deleteNote: (id: string) => deleteNote(deps, id),
     readRestrictions: () => readRestrictions(deps),
-    async saveRestrictions(restrictions: DietaryRestrictions) {
-      await saveRestrictions(deps, restrictions);
-      await thread.reload();
-    },
+    saveRestrictions: (restrictions: DietaryRestrictions) => saveRestrictions(deps, restrictions),
 
     /** A message that requires an upgrade stays in the thread only if it needs safety advice. */
     async sendMessage(text: string) {
       const id = newId();
-      const summary = await buildChatSummary(deps);
-      const requestBody = serializeRequest(await buildRequest(deps, thread, text, summary));
+      const requestBody = serializeRequest(await buildRequest(deps, thread, text));
       const result = await thread.sendMessage({ id, text, requestBody });
       if (!result.ok && requiresUpgrade(result.failure) && !detectConcern(text)) {
         await thread.deleteMessage(id);
@@ -62,14 +58,12 @@ export function createCoach(deps: CoachDeps) {
       return result;
     },
 
-    /** Repeats the stored request, so it is charged once, unless its summary is outdated. */
+    /** Repeats the stored request, so it is charged once, unless it is outdated. */
     async retryMessage(message: ChatMessage) {
       const storedRequest = parseRequest(message);
-      const summary = await buildChatSummary(deps);
+      const newRequest = await buildRequest(deps, thread, message.text);
       const request =
-        storedRequest && !isSummaryOutdated(storedRequest.summary, summary)
-          ? storedRequest
-          : await buildRequest(deps, thread, message.text, summary);
+        storedRequest && !isRequestOutdated(storedRequest, newRequest) ? storedRequest : newRequest;
       return thread.sendMessage({ ...message, requestBody: serializeRequest(request) });
     },
   };

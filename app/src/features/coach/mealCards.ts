@@ -1,6 +1,6 @@
 import type { MealCard } from '@mesura/core/contract/coach';
 import type { Slot } from '@mesura/core/nutrition';
-import { and, eq, isNull, sql as sqlExpression } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { chatMessages, type ChatMessage } from '@/db/schema/chat';
 import type { ChatThread } from '../chat/thread';
@@ -8,17 +8,6 @@ import type { CoachDeps } from './deps';
 
 const updateMessage = (sql: Sql, id: string, values: Partial<ChatMessage>) =>
   sql.update(chatMessages).set(values).where(eq(chatMessages.id, id));
-
-export const deleteUnloggedMealCards = (sql: Sql) =>
-  sql
-    .update(chatMessages)
-    .set({ card: null })
-    .where(
-      and(
-        sqlExpression`${chatMessages.card} ->> 'type' = 'meal'`,
-        isNull(chatMessages.loggedEntryId),
-      ),
-    );
 
 export function createMealCards({ calendar, db, diary }: CoachDeps, thread: ChatThread) {
   return {

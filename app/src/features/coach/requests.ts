@@ -2,7 +2,7 @@ import { MAX_TURN_COUNT, MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
 import { omitClockFields, type CoachSummary } from '@mesura/core/coach/summary';
 import type { CoachMessageInput } from '@mesura/core/contract/coach';
 import type { ChatThread } from '../chat/thread';
-import { buildProContext } from './chatSummary';
+import { buildChatSummary, buildProContext } from './chatSummary';
 import type { CoachDeps } from './deps';
 import { requireProfile } from './summary';
 
@@ -11,12 +11,17 @@ export type CoachRequest = CoachMessageInput & { summary: CoachSummary };
 /** A reply that is this far behind an active fast states a visibly wrong length. */
 const MAX_FAST_LAG_HOURS = 1;
 
-/** True if a reply to `stored` would quote a day, figures or restrictions that have changed. */
-export function isSummaryOutdated(stored: CoachSummary, current: CoachSummary) {
-  const lagHours = (current.fasting.elapsedHours ?? 0) - (stored.fasting.elapsedHours ?? 0);
+/** Omits the fields that differ between any two attempts. */
+const serializeContext = ({ requestId, turns, summary, ...fields }: CoachRequest) =>
+  JSON.stringify({ ...fields, summary: omitClockFields(summary) });
+
+/** True if `stored` has data that has changed, or that the app would no longer send. */
+export function isRequestOutdated(stored: CoachRequest, current: CoachRequest) {
+  const lagHours =
+    (current.summary.fasting.elapsedHours ?? 0) - (stored.summary.fasting.elapsedHours ?? 0);
   return (
     Math.abs(lagHours) >= MAX_FAST_LAG_HOURS ||
-    JSON.stringify(omitClockFields(stored)) !== JSON.stringify(omitClockFields(current))
+    serializeContext(stored) !== serializeContext(current)
   );
 }
 
@@ -35,11 +40,10 @@ export async function buildRequest(
   deps: CoachDeps,
   thread: ChatThread,
   text: string,
-  summary: CoachSummary,
 ): Promise<CoachRequest> {
   return {
     text,
-    summary,
+    summary: await buildChatSummary(deps),
     ...(deps.subscription.isPro() && (await buildProContext(deps))),
     turns: await readRecentTurns(thread),
     canShowCard: true,

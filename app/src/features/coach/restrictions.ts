@@ -1,7 +1,6 @@
 import { NO_RESTRICTIONS, type DietaryRestrictions } from '@mesura/core/diet/restrictions';
 import { dietaryRestrictions } from '@/db/schema/coach';
 import type { Foundation } from '@/runtime/foundation';
-import { deleteUnloggedMealCards } from './mealCards';
 
 export async function readRestrictions({ db }: Foundation): Promise<DietaryRestrictions> {
   const [row] = await db.read((sql) => sql.select().from(dietaryRestrictions).limit(1));
@@ -17,8 +16,6 @@ export async function saveRestrictions(
   await db.write(async (sql) => {
     await sql.delete(dietaryRestrictions);
     await sql.insert(dietaryRestrictions).values({ ...restrictions, id: newId() });
-    // They were checked against the previous restrictions.
-    await deleteUnloggedMealCards(sql);
   });
   events.emit('restrictionsChanged');
 }

@@ -1,5 +1,6 @@
 import { mealIdeas, type MealIdea } from '@mesura/core/contract/ideas';
 import type { Placement } from '@mesura/core/diary/entry';
+import { areRestrictionsEqual } from '@mesura/core/diet/restrictions';
 import { computeMealBudget, fitRecipe } from '@mesura/core/ideas/budget';
 import { MAX_PANTRY_ITEMS, MIN_REMAINING_KCAL } from '@mesura/core/ideas/limits';
 import { findNextSlot } from '@mesura/core/ideas/nextSlot';
@@ -58,7 +59,7 @@ export function createMealIdeas({ api, coach, db, diary, events, newId }: MealId
   async function readIdeas(): Promise<CurrentIdeas | null> {
     const { localTime, remaining, restrictions } = await coach.buildSummary();
     const batch = await db.read((sql) => findBatch(sql, localTime.date));
-    if (!batch || JSON.stringify(batch.restrictions) !== JSON.stringify(restrictions)) return null;
+    if (!batch || !areRestrictionsEqual(batch.restrictions, restrictions)) return null;
 
     const { date, slot } = batch;
     const entries = await diary.entriesOn(date);

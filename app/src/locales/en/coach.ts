@@ -70,6 +70,8 @@ export const coach = {
       snack: 'Log as a snack',
     },
     logged: 'Logged',
+    withdrawn:
+      'Your diet or allergies have changed since this reply. Ask again for a meal that fits.',
     fast: {
       title: '{{hours}}-hour fast',
       active: "You're fasting",

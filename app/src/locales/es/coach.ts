@@ -73,6 +73,7 @@ export const coach: typeof english = {
       snack: 'Añadir como tentempié',
     },
     logged: 'Registrada',
+    withdrawn: 'Tu dieta o tus alergias han cambiado desde esta respuesta. Pide otra comida.',
     fast: {
       title: 'Ayuno de {{hours}} h',
       active: 'Estás ayunando',

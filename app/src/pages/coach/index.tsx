@@ -25,13 +25,12 @@ import { SuggestionChips } from './components/SuggestionChips';
 import { SummaryButton } from './components/SummaryButton';
 import { TypingIndicator } from './components/TypingIndicator';
 import { useCoachChat } from './hooks/useCoachChat';
-import { useIsShowingAdvice } from './hooks/useIsShowingAdvice';
 
 export function CoachPage() {
   const { t } = useTranslation(['coach', 'common']);
   const { thread } = useRuntime().coach;
   const chat = useCoachChat();
-  const isShowingAdvice = useIsShowingAdvice();
+  const { isShowingAdvice } = chat;
   const isOnline = useOnline();
   const isKeyboardOpen = useKeyboardOpen();
   const newestMessage = useScreenStore(thread.store, (state) => state.messages?.[0]);

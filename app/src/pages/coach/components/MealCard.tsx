@@ -1,16 +1,19 @@
 import type { MealCard as MealCardData } from '@mesura/core/contract/coach';
 import type { Ingredient } from '@mesura/core/contract/diet';
 import { totalIn } from '@mesura/core/diary/portion';
+import { areRestrictionsEqual, NO_RESTRICTIONS } from '@mesura/core/diet/restrictions';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListGroup } from '@/components/ListGroup';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import type { ChatMessage } from '@/db/schema/chat';
+import { useRestrictions } from '@/features/coach/hooks';
 import { useEntry, useLogFeedback } from '@/features/diary/hooks';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useAction } from '@/hooks/useAction';
@@ -32,7 +35,10 @@ export function MealCard({ message, card, isCurrent }: MealCardProps) {
   const format = useFormat();
   const { showLoggedToast } = useLogFeedback();
   const { data: loggedEntry } = useEntry(message.loggedEntryId ?? '');
-  const canLog = isCurrent && loggedEntry === null;
+  const { data: restrictions } = useRestrictions();
+  const isOffered = isCurrent && loggedEntry === null && restrictions !== undefined;
+  const canLog =
+    isOffered && areRestrictionsEqual(card.restrictions ?? NO_RESTRICTIONS, restrictions);
   const { ingredients, slot = diary.slotNow() } = card;
   const total = totalIn(ingredients);
 
@@ -48,6 +54,8 @@ export function MealCard({ message, card, isCurrent }: MealCardProps) {
       ),
     }),
   );
+
+  if (isOffered && !canLog) return <Banner message={t('cards.withdrawn')} />;
 
   return (
     <Card padding={14} style={styles.card}>

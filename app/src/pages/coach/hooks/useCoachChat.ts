@@ -1,7 +1,7 @@
 import { MESSAGE_MAX_LENGTH } from '@mesura/core/coach/limits';
 import { detectConcern } from '@mesura/core/coach/safety';
 import { useEffect, useState } from 'react';
-import type { ApiResult } from '@/api/failure';
+import type { ApiFailure, ApiResult } from '@/api/failure';
 import type { ChatMessage } from '@/db/schema/chat';
 import { requiresUpgrade } from '@/features/coach';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
@@ -10,6 +10,9 @@ import { useFailureMessage } from '@/features/subscription/useFailureMessage';
 import { useFailureState } from '@/features/subscription/useFailureState';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
+import { useIsShowingAdvice } from './useIsShowingAdvice';
+
+const FREE_LIMIT_FAILURE: ApiFailure = { kind: 'limit', reason: 'free_limit' };
 
 export function useCoachChat() {
   const { calendar, coach, subscription } = useRuntime();
@@ -17,6 +20,7 @@ export function useCoachChat() {
   const openPaywall = usePaywall();
   const { sendWithPaywall } = usePaywallRetry('coach');
   const getFailureMessage = useFailureMessage();
+  const isShowingAdvice = useIsShowingAdvice();
   const [draft, setDraft] = useState('');
   const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useFailureState<string>();
@@ -27,13 +31,21 @@ export function useCoachChat() {
     [calendar, setErrorMessage],
   );
 
-  /** A message that needs safety advice never opens the Paywall. */
-  const canOfferPro = (text: string) => !detectConcern(text);
+  /** The Paywall never opens for a message that needs safety advice, or one that follows it. */
+  const canOfferPro = (text: string) => !isShowingAdvice && !detectConcern(text);
+
+  /** Explains a blocked message that gets neither advice nor the Paywall. */
+  function showLimitNotice(text: string) {
+    if (isShowingAdvice && !detectConcern(text)) {
+      setErrorMessage(getFailureMessage(FREE_LIMIT_FAILURE));
+    }
+  }
 
   async function checkCanSend(text: string, isRetry: boolean) {
     const isAtFreeLimit = !subscription.isPro() && subscription.allowance('coach').left === 0;
     // A retry of a charged message is free, which only the server can tell.
     if (isAtFreeLimit && !isRetry) {
+      showLimitNotice(text);
       const hasUpgraded = canOfferPro(text) && (await openPaywall('coach'));
       if (!hasUpgraded) return false;
     }
@@ -58,7 +70,8 @@ export function useCoachChat() {
     }
     setErrorMessage(null);
     const result = await (canOfferPro(text) ? sendWithPaywall(sendRequest) : sendRequest());
-    if (result.ok || requiresUpgrade(result.failure)) return;
+    if (result.ok) return;
+    if (requiresUpgrade(result.failure)) return showLimitNotice(text);
     // The page has its own offline banner.
     if (result.failure.kind !== 'offline') setErrorMessage(getFailureMessage(result.failure));
   }
@@ -69,7 +82,7 @@ export function useCoachChat() {
     setDraft('');
     try {
       const result = await coach.sendMessage(text);
-      if (!result.ok && requiresUpgrade(result.failure) && canOfferPro(text)) restoreDraft();
+      if (!result.ok && requiresUpgrade(result.failure) && !detectConcern(text)) restoreDraft();
       return result;
     } catch (error) {
       restoreDraft();
@@ -84,6 +97,7 @@ export function useCoachChat() {
     draft,
     setDraft,
     errorMessage,
+    isShowingAdvice,
     isBusy: sending.busy,
     /** True if the input holds a message that the limit, missing consent or its length blocked. */
     isDraftBlocked:

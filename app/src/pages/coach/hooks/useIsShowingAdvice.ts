@@ -1,16 +1,18 @@
 import { dayOf } from '@mesura/core/days';
 import { useMemo } from 'react';
-import { findMessageAdvice } from '@/features/coach/advice';
+import { hasActiveAdvice } from '@/features/coach/advice';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime, useTimeZone, useToday } from '@/runtime/context';
 
-/** True while the newest message is from today and has safety advice. */
+/** True from a message with safety advice until an ordinary reply or the end of the day. */
 export function useIsShowingAdvice() {
-  const newest = useScreenStore(useRuntime().coach.thread.store, (state) => state.messages?.[0]);
+  const messages = useScreenStore(useRuntime().coach.thread.store, (state) => state.messages);
   const timeZone = useTimeZone();
   const today = useToday();
-  return useMemo(
-    () => !!newest && dayOf(newest.createdAt, timeZone) === today && !!findMessageAdvice(newest),
-    [newest, timeZone, today],
-  );
+  return useMemo(() => {
+    const todaysMessages = messages?.filter(
+      ({ createdAt }) => dayOf(createdAt, timeZone) === today,
+    );
+    return hasActiveAdvice(todaysMessages ?? []);
+  }, [messages, timeZone, today]);
 }
