@@ -176,6 +176,19 @@ test('pantry', async ({ app, page, context, backend, t, captureScreen }) => {
   await captureScreen('pantry-logged-offline');
 });
 
+test('pantry items', async ({ app, page, t, captureScreen }) => {
+  const names = ['Tofu', 'Pasta', 'Quinoa', 'Mango', 'Kiwi', 'Hummus', 'Pesto', 'Feta', 'Papaya'];
+  await app.open();
+  await stockPantry(
+    page,
+    names.map((name) => ({ name, quantity: '250 g' })),
+  );
+  await app.tap(t('pantry:title'));
+  await app.tap(t('pantry:items.showAll', { total: names.length }));
+  await app.button(/^Tofu/).waitFor();
+  await captureScreen('pantry-items');
+});
+
 test('pantry over target', async ({ app, page, t, captureScreen }) => {
   await app.open();
   await logLunch(page, { kcal: 2400, proteinG: 120, carbsG: 280, fatG: 88 });

@@ -73,6 +73,7 @@ export type RouteParams = {
 
   Diet: undefined;
   Pantry: undefined;
+  PantryItems: undefined;
   GetHelp: undefined;
 
   Reminders: undefined;

@@ -23,6 +23,7 @@ import { ManualEntryPage } from '@/pages/manualEntry';
 import { MealPage } from '@/pages/meal';
 import { CreateFoodPage, OwnFoodPage } from '@/pages/ownFood';
 import { PantryPage } from '@/pages/pantry';
+import { PantryItemsPage } from '@/pages/pantry/PantryItemsPage';
 import { PaywallPage } from '@/pages/paywall';
 import { QuietHoursPage } from '@/pages/quietHours';
 import { CreateRecipePage, RecipePage } from '@/pages/recipe';
@@ -87,6 +88,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
 
   Diet: { page: () => DietPage },
   Pantry: { page: () => PantryPage },
+  PantryItems: { page: () => PantryItemsPage },
   GetHelp: { page: () => GetHelpPage },
 
   Reminders: { page: () => RemindersPage },

@@ -7,7 +7,6 @@ export const pantry = {
     add: 'Add to pantry',
     edit: 'Edit item',
     showAll: 'Show all {{total}}',
-    showFewer: 'Show fewer',
     name: 'Food',
     namePlaceholder: 'Chickpeas',
     quantity: 'Amount (optional)',

@@ -9,7 +9,6 @@ export const pantry: typeof english = {
     add: 'Añadir a la despensa',
     edit: 'Editar alimento',
     showAll: 'Ver los {{total}}',
-    showFewer: 'Ver menos',
     name: 'Alimento',
     namePlaceholder: 'Garbanzos',
     quantity: 'Cantidad (opcional)',
