@@ -6,6 +6,7 @@ export type Instant = number;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 /** The bounds of a plausible instant. */
 export const MIN_INSTANT: Instant = Date.UTC(2000, 0);

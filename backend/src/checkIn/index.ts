@@ -1,5 +1,6 @@
 import { detectConcern } from '@mesura/core/coach/safety';
 import { checkInFocus, type CheckInFocusInput } from '@mesura/core/contract/checkIn';
+import { DAYS_PER_WEEK } from '@mesura/core/days';
 import { createRestrictionCheck } from '@mesura/core/diet/restrictionCheck';
 import type { Language } from '@mesura/core/language';
 import { extractFigures } from '@mesura/core/reminders/aiText';
@@ -9,7 +10,6 @@ import type { Context } from '../context';
 import { buildFocusRequest, buildWeekSummary, modelReply, type WeekSummary } from './prompt';
 
 const FOCUS_MAX_LENGTH = 600;
-const DAYS_PER_WEEK = 7;
 
 function hasOnlySummaryFigures(text: string, summary: WeekSummary) {
   const { eaten, target, remaining, meals, fullDayCount, fastDayCount, weightChange } = summary;

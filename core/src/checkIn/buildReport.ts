@@ -1,4 +1,4 @@
-import { addDays, daysFrom, getWeekStart, type Day } from '../days';
+import { addDays, DAYS_PER_WEEK, daysFrom, getWeekStart, type Day } from '../days';
 import { computeMean } from '../numbers';
 import { slots, totalOf, type LoggedNutrients, type Nutrients, type Slot } from '../nutrition';
 import { isFullyLogged } from '../progress/intake';
@@ -31,7 +31,6 @@ export interface CheckInRecords {
   fastDays: readonly Day[];
 }
 
-const DAYS_PER_WEEK = 7;
 /** A smaller difference from the current target is well inside the estimate's error. */
 const MIN_TARGET_CHANGE_KCAL = 25;
 

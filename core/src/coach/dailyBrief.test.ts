@@ -41,6 +41,13 @@ test('a part-logged day and a day over target are not on target', () => {
   });
 });
 
+test('a fully logged day of very low intake is not on target', () => {
+  expect(buildBrief({ dailyKcal: [1120] }).stats).toContainEqual({
+    kind: 'daysOnTarget',
+    value: 0,
+  });
+});
+
 test('logged days replace a missing weight trend', () => {
   expect(buildBrief({ changePerWeek: null }).stats.at(-1).kind).toBe('daysLogged');
 });

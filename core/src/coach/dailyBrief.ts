@@ -1,10 +1,11 @@
+import { DAYS_PER_WEEK } from '../days';
 import { listExhaustedMacros } from '../ideas/budget';
 import { MIN_REMAINING_KCAL } from '../ideas/limits';
-import { isFullyLogged, isOverTarget } from '../progress/intake';
+import { isOverTarget, isSafelyWithinTarget } from '../progress/intake';
 import type { Goal } from '../targets';
 import type { CoachSummary, DaySummary } from './summary';
+import { listLoggedDays } from './weeklyStats';
 
-const BRIEF_DAY_COUNT = 7;
 const STAT_COUNT = 3;
 
 export interface BriefFocus {
@@ -47,15 +48,12 @@ function chooseFocus({ goal, target, eaten, remaining, loggedMeals }: CoachSumma
 }
 
 function computeStats({ target, remaining, weight }: CoachSummary, recentDays: DaySummary[]) {
-  const loggedDays = recentDays
-    .slice(-BRIEF_DAY_COUNT)
-    .flatMap(({ eaten, targetKcal }) => (eaten ? { ...eaten, targetKcal } : []));
+  const loggedDays = listLoggedDays(recentDays.slice(-DAYS_PER_WEEK));
   return {
     kcalLeft: Math.max(0, remaining.kcal),
     proteinLeft: Math.max(0, remaining.proteinG),
     daysLogged: loggedDays.length,
-    daysOnTarget: loggedDays.filter((day) => isFullyLogged(day) && day.kcal <= day.targetKcal)
-      .length,
+    daysOnTarget: loggedDays.filter(isSafelyWithinTarget).length,
     daysWithProtein: loggedDays.filter(({ proteinG }) => proteinG >= target.proteinG).length,
     weightChange: weight.changePerWeek,
   };

@@ -1,19 +1,19 @@
+import { DAYS_PER_WEEK } from '../days';
 import { computeMean } from '../numbers';
 import { isFullyLogged } from '../progress/intake';
 import type { DaySummary } from './summary';
-
-const DAYS_PER_WEEK = 7;
 
 export type WeeklyStats = ReturnType<typeof computeWeekStats>;
 
 const computeRoundedMean = (values: number[]) =>
   values.length > 0 ? Math.round(computeMean(values)) : null;
 
+export const listLoggedDays = (days: DaySummary[]) =>
+  days.flatMap(({ eaten, targetKcal }) => (eaten ? [{ ...eaten, targetKcal }] : []));
+
 /** Averages cover fully logged days only: a day without entries is unknown, not 0 kcal. */
 function computeWeekStats(days: DaySummary[]) {
-  const loggedDays = days
-    .flatMap(({ eaten, targetKcal }) => (eaten ? [{ ...eaten, targetKcal }] : []))
-    .filter(isFullyLogged);
+  const loggedDays = listLoggedDays(days).filter(isFullyLogged);
   return {
     loggedDayCount: loggedDays.length,
     averageKcal: computeRoundedMean(loggedDays.map(({ kcal }) => kcal)),

@@ -53,4 +53,3 @@ export const modelIdea = z
       allergens: [...item.allergens, ...allergens],
     })),
   }));
-export type ModelIdea = z.output<typeof modelIdea>;

@@ -1,5 +1,6 @@
 import { sum } from '../numbers';
 import { scaleNutrients, totalOf, type Nutrients } from '../nutrition';
+import { KCAL_TARGET_RANGE } from '../targets';
 
 /** Sums over `dayCount` logged days. Each day contributes the target that applied on it. */
 export interface IntakeSum {
@@ -17,6 +18,12 @@ export const computeMinFullDayKcal = (targetKcal: number) => targetKcal * MIN_FU
 
 export const isFullyLogged = (day: { kcal: number; targetKcal: number }) =>
   day.kcal >= computeMinFullDayKcal(day.targetKcal);
+
+/** A day well under the lowest allowed target must not count as a success. */
+export const isSafelyWithinTarget = (day: { kcal: number; targetKcal: number }) =>
+  isFullyLogged(day) &&
+  day.kcal >= KCAL_TARGET_RANGE.min * (1 - TARGET_TOLERANCE) &&
+  day.kcal <= day.targetKcal;
 
 export const addIntakeSums = (sums: readonly IntakeSum[]): IntakeSum => ({
   dayCount: sum(sums.map(({ dayCount }) => dayCount)),

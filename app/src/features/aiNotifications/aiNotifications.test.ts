@@ -267,3 +267,21 @@ test('stays off when consent is withdrawn and then granted for another feature',
   await runtime.consent.grant();
   expect(await listPending(push)).toEqual([]);
 });
+
+test('consent after a wipe and an import is not a renewal of the outdated one', async () => {
+  const { runtime, restartRuntime } = await startEnabled();
+  await runtime.settings.define('aiConsent', false).set(true);
+  await flushPromises();
+  await runtime.aiNotifications.setEnabled(true);
+  const { backup, consent, reminders } = await restartRuntime();
+  const file = JSON.parse(await backup.buildExportText('everything'));
+  await backup.wipe();
+  await backup.importFile(file);
+
+  await consent.grant();
+  await flushPromises();
+
+  expect(reminders.store.getState().reminders.find(({ kind }) => kind === 'ai').enabled).toBe(
+    false,
+  );
+});

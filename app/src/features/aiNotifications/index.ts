@@ -94,12 +94,13 @@ export function createAiNotifications(deps: AiNotificationsDeps) {
       }),
       // The listener is called for a change to any setting.
       consent.subscribe(() => {
-        if (consent.isGranted() === hadConsent) return;
-        // Only a renewal resumes notifications: consent for another feature must not enable them.
-        if (wasConsentOutdated) onChange();
-        else void disableNotifications();
+        if (consent.isGranted() !== hadConsent) {
+          // Only a renewal resumes notifications: consent for another feature must not enable them.
+          if (wasConsentOutdated) onChange();
+          else void disableNotifications();
+        }
         hadConsent = consent.isGranted();
-        wasConsentOutdated = false;
+        wasConsentOutdated = consent.isOutdated();
       }),
     ];
     onChange();

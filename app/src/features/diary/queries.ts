@@ -6,7 +6,7 @@ import { between, desc, eq, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { dayTotals, foodEntries } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
-import { readAverage, readTotals } from './totals';
+import { readTotals } from './totals';
 
 /** About two months of a thorough diary. */
 const RECENT_ENTRIES = 600;
@@ -27,8 +27,6 @@ export function createQueries({ db }: Foundation) {
     /** Logged days only, oldest first. */
     totalsBetween,
     totalOn: async (day: Day) => totalOf(await totalsBetween(day, day)),
-    /** The mean over logged days, with their number; `null` if there are none. */
-    averageBetween: (from: Day, to: Day) => db.read((sql) => readAverage(sql, from, to)),
     loggedDayCount: () => db.read((sql) => sql.$count(dayTotals)),
     slotsOn: async (day: Day) => [...new Set((await entriesOn(day)).map(({ slot }) => slot))],
     entry: async (id: string) => (await entriesWhere(eq(foodEntries.id, id)))[0] ?? null,

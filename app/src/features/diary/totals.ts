@@ -1,6 +1,6 @@
 import type { Day } from '@mesura/core/days';
 import type { Nutrients } from '@mesura/core/nutrition';
-import { between, count, inArray, sql as expression } from 'drizzle-orm';
+import { between, inArray, sql as expression } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { dayTotals, foodEntries } from '@/db/schema/diary';
 
@@ -32,11 +32,3 @@ export const readTotals = (sql: Sql, from: Day, to: Day) =>
     .from(dayTotals)
     .where(between(dayTotals.date, from, to))
     .orderBy(dayTotals.date);
-
-export async function readAverage(sql: Sql, from: Day, to: Day) {
-  const [average] = await sql
-    .select({ days: count(), ...eachNutrient((key) => expression<number>`avg(${dayTotals[key]})`) })
-    .from(dayTotals)
-    .where(between(dayTotals.date, from, to));
-  return average?.days ? average : null;
-}

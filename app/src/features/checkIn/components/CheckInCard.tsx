@@ -9,6 +9,7 @@ import { Tag } from '@/components/Tag';
 import { useIsPro } from '@/features/subscription/hooks';
 import { useCurrentCheckIn } from '../hooks';
 import { useFormatMissing } from '../useFormatMissing';
+import { useNeedsGoalChange } from '../useNeedsGoalChange';
 import { useOpenCheckIn } from '../useOpenCheckIn';
 
 /** A link to the current check-in. */
@@ -16,6 +17,7 @@ export function CheckInCard({ title, onDismiss }: { title?: string; onDismiss?: 
   const { t } = useTranslation(['checkIn', 'common']);
   const isPro = useIsPro();
   const { data: checkIn } = useCurrentCheckIn();
+  const needsGoalChange = useNeedsGoalChange(checkIn?.report);
   const formatMissing = useFormatMissing();
   const openCheckIn = useOpenCheckIn();
 
@@ -25,7 +27,8 @@ export function CheckInCard({ title, onDismiss }: { title?: string; onDismiss?: 
     if (!report.suggestion.isReady && isPro) {
       return t('card.missing', { missing: formatMissing(report.suggestion.missingCounts) });
     }
-    return t(!decision && suggestsNewTarget(report) ? 'card.newTarget' : 'card.summary');
+    const hasNewTarget = !decision && !needsGoalChange && suggestsNewTarget(report);
+    return t(hasNewTarget ? 'card.newTarget' : 'card.summary');
   }
 
   return (

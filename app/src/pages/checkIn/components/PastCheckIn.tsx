@@ -3,6 +3,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import type { CheckIn } from '@/db/schema/checkIns';
 import { formatWeek } from '@/features/checkIn/formatWeek';
+import { useNeedsGoalChange } from '@/features/checkIn/useNeedsGoalChange';
 import { useFormat } from '@/hooks/useFormat';
 import { FocusCard } from './FocusCard';
 import { ReportCards } from './ReportCards';
@@ -13,10 +14,14 @@ export function PastCheckIn({ checkIn }: { checkIn: CheckIn }) {
   const format = useFormat();
   const { report, focusText } = checkIn;
   const { suggestion } = report;
+  const isWithheld = useNeedsGoalChange(report) && !checkIn.decision;
   return (
     <Screen
       header={<PageHeader title={t('title')} subtitle={formatWeek(format, report.week)} />}
-      footer={suggestion.isReady && <TargetOutcome checkIn={checkIn} suggestion={suggestion} />}
+      footer={
+        suggestion.isReady &&
+        !isWithheld && <TargetOutcome checkIn={checkIn} suggestion={suggestion} />
+      }
     >
       <ReportCards report={report} />
       {focusText !== null && <FocusCard text={focusText} />}

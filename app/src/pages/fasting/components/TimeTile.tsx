@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, type Instant } from '@mesura/core/days';
+import { dayOf, DAYS_PER_WEEK, daysBetween, type Instant } from '@mesura/core/days';
 import { capitalise } from '@mesura/core/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
@@ -10,8 +10,6 @@ import { useTimeZone, useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
-
-const DAYS_PER_WEEK = 7;
 
 interface TimeTileProps {
   label: string;

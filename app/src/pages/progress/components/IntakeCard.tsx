@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { FormattedText } from '@/features/chat/components/FormattedText';
+import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
@@ -77,7 +78,10 @@ export const IntakeCard = memo(function IntakeCard({ progress }: { progress: Pro
           {t('intake.dayCount', { count: dayCount, formattedCount: format.number(dayCount) })}
         </Text>
         {Math.round(eaten.kcal) < KCAL_TARGET_RANGE.min && (
-          <FormattedText text={ADVICE.low_intake[format.language]} />
+          <>
+            <FormattedText text={ADVICE.low_intake[format.language]} />
+            <GetHelpLink />
+          </>
         )}
       </View>
     </Card>
