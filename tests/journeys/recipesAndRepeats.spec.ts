@@ -72,6 +72,23 @@ test('grams of a recipe follow its edited cooked weight', async ({ app, page }) 
   await expectEatenKcal(page, 400);
 });
 
+test('a mixed meal is saved as a recipe with an added ingredient', async ({ app, page }) => {
+  await seedDiary(page, { date: YESTERDAY, items: [oats] });
+  await seedDiary(page, { source: 'photo', mealName: 'Salmon plate', items: [salmon, rice] });
+  await getDiaryRow(page, 'Salmon plate').tap();
+  await app.tap(/^Lunch · Today/);
+  await app.tap('Save as recipe');
+  await app.tap('Add ingredients');
+  await page.getByRole('checkbox', { name: 'Oats' }).tap();
+  await app.tap(/^Add · /);
+  await getField(page, 'Servings').fill('2');
+  await app.tap('Save recipe');
+  await app.text('Recipe saved: Salmon plate').waitFor();
+
+  const [{ recipe }] = await page.evaluate(() => mesuraDev.runtime.foods.all());
+  expect(recipe.ingredients).toMatchObject([salmon, rice, oats]);
+});
+
 test('Undo returns a moved meal to its day', async ({ app, page }) => {
   await seedDiary(page, { items: [salmon, rice] });
   await app.tap('Copy, move or save Lunch');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { useLogFeedback } from '@/features/diary/hooks';
 import { useAction } from '@/hooks/useAction';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
 
@@ -11,6 +12,7 @@ import { useRuntime, useToday } from '@/runtime/context';
 export function RepeatChip({ date, slot, entries }: Placement & { entries: FoodEntry[] }) {
   const { t } = useTranslation(['today', 'common']);
   const format = useFormat();
+  const isNarrowWindow = useIsNarrowWindow();
   const { diary } = useRuntime();
   const { showLoggedToast } = useLogFeedback();
   const label = t(date === useToday() ? 'sameAsYesterday' : 'sameAsDayBefore');
@@ -20,6 +22,7 @@ export function RepeatChip({ date, slot, entries }: Placement & { entries: FoodE
   return (
     <Chip
       tone="green"
+      dense={isNarrowWindow}
       label={`${label} · ${format.number(kcal)}`}
       aria-label={`${label} · ${format.kcal(kcal)}, ${t(`common:slots.${slot}`)}`}
       onPress={repeat.run}
