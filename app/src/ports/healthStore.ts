@@ -20,10 +20,20 @@ export type NutritionSample = Sample & LoggedNutrients & { name: string; slot: S
 export type WeightSample = Sample & { kg: number };
 
 export interface WeightReading {
+  /** Assigned by the health store. */
+  id: string;
   at: Instant;
   kg: number;
   /** The local date of the measurement, if its source recorded a time zone. */
   date?: Day;
+}
+
+export interface WeightChanges {
+  /** Readings that were added or edited, and that still exist. */
+  readings: WeightReading[];
+  /** Only deletions that the store reported. A denied read gives no readings and no deletions. */
+  deletedIds: string[];
+  nextCursor: string | undefined;
 }
 
 export interface HealthStore {
@@ -35,8 +45,11 @@ export interface HealthStore {
   openSettings(): Promise<void>;
   writeNutrition(sample: NutritionSample): Promise<void>;
   writeWeight(sample: WeightSample): Promise<void>;
-  /** What scales and other apps recorded from that moment on: never Mesura's own samples. */
-  readWeight(since: Instant): Promise<WeightReading[]>;
+  /**
+   * What scales and other apps changed after `cursor`: never Mesura's own samples. Without a valid
+   * `cursor` it returns the whole history, from `since` if the store restricts access to history.
+   */
+  readWeightChanges(query: { cursor?: string; since: Instant }): Promise<WeightChanges>;
   /** One that is already gone is no error. */
   deleteSample(sample: SampleRef): Promise<void>;
 }

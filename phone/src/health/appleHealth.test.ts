@@ -139,25 +139,60 @@ test('writeWeight saves kilograms with a sync version', async () => {
   ]);
 });
 
-test.each([
-  ['Pacific/Auckland', '2027-01-08'],
-  ['Not a zone', undefined],
-])('readWeight maps the time zone %s to the date %s', async (timeZone, expectedDate) => {
-  native.queryQuantitySamples.mockResolvedValue([
-    { startDate: new Date(at), quantity: 80, metadata: { HKTimeZone: timeZone } },
-  ]);
-  expect(await appleHealth.readWeight(0)).toEqual([{ at, kg: 80, date: expectedDate }]);
-});
+describe('readWeightChanges', () => {
+  const createSample = (metadata = {}) => ({
+    uuid: 'scale-1',
+    startDate: new Date(at),
+    quantity: 80,
+    metadata,
+  });
 
-test("readWeight excludes the app's own samples", async () => {
-  await appleHealth.writeWeight(weighIn);
-  native.queryQuantitySamples.mockResolvedValue([
-    {
-      startDate: new Date(at),
-      quantity: 80,
-      metadata: native.saveQuantitySample.mock.lastCall.at(-1),
-    },
-    { startDate: new Date(at), quantity: 79.4, metadata: {} },
-  ]);
-  expect(await appleHealth.readWeight(0)).toEqual([{ at, kg: 79.4 }]);
+  function readChanges(response) {
+    native.queryQuantitySamplesWithAnchor.mockResolvedValue({
+      samples: [],
+      deletedSamples: [],
+      newAnchor: 'anchor-2',
+      ...response,
+    });
+    return appleHealth.readWeightChanges({ cursor: 'anchor-1', since: at });
+  }
+
+  test('queries from the anchor, without a date filter or a limit', async () => {
+    await readChanges({});
+    expect(native.queryQuantitySamplesWithAnchor).toHaveBeenCalledWith(WEIGHT, {
+      anchor: 'anchor-1',
+      unit: 'kg',
+      limit: 0,
+    });
+  });
+
+  test.each([
+    ['Pacific/Auckland', '2027-01-08'],
+    ['Not a zone', undefined],
+  ])('maps the time zone %s to the date %s', async (timeZone, expectedDate) => {
+    const { readings } = await readChanges({ samples: [createSample({ HKTimeZone: timeZone })] });
+    expect(readings).toEqual([{ id: 'scale-1', at, kg: 80, date: expectedDate }]);
+  });
+
+  test("excludes the app's own samples", async () => {
+    await appleHealth.writeWeight(weighIn);
+    const ownSample = createSample(native.saveQuantitySample.mock.lastCall.at(-1));
+    const { readings } = await readChanges({
+      samples: [{ ...ownSample, uuid: 'own' }, createSample()],
+    });
+    expect(readings).toMatchObject([{ id: 'scale-1' }]);
+  });
+
+  test('reports deleted samples', async () => {
+    const { deletedIds } = await readChanges({ deletedSamples: [{ uuid: 'scale-1' }] });
+    expect(deletedIds).toEqual(['scale-1']);
+  });
+
+  test('advances the anchor past a reading', async () => {
+    expect((await readChanges({ samples: [createSample()] })).nextCursor).toBe('anchor-2');
+  });
+
+  test('keeps the anchor after an empty result, which may be a denied read', async () => {
+    expect((await readChanges({})).nextCursor).toBe('anchor-1');
+  });
 });

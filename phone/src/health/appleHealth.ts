@@ -3,7 +3,7 @@ import {
   authorizationStatusFor,
   deleteObjects,
   isHealthDataAvailable,
-  queryQuantitySamples,
+  queryQuantitySamplesWithAnchor,
   requestAuthorization,
   saveCorrelationSample,
   saveQuantitySample,
@@ -101,19 +101,25 @@ export const appleHealth: HealthStore = {
     requireSaved(await saveQuantitySample(WEIGHT, 'kg', kg, date, date, metadata));
   },
 
-  async readWeight(since) {
-    const samples = await queryQuantitySamples(WEIGHT, {
-      filter: { date: { startDate: new Date(since) } },
+  async readWeightChanges({ cursor }) {
+    const { samples, deletedSamples, newAnchor } = await queryQuantitySamplesWithAnchor(WEIGHT, {
+      anchor: cursor,
       unit: 'kg',
       limit: NO_LIMIT,
     });
-    return samples
+    const readings = samples
       .filter(({ metadata }) => !isOwnId(metadata.HKExternalUUID))
-      .map(({ startDate, quantity, metadata: { HKTimeZone: timeZone } }) => {
+      .map(({ uuid, startDate, quantity, metadata: { HKTimeZone: timeZone } }) => {
         const at = startDate.getTime();
         const date = timeZone && isTimeZone(timeZone) ? dayOf(at, timeZone) : undefined;
-        return { at, kg: quantity, date };
+        return { id: uuid, at, kg: quantity, date };
       });
+    return {
+      readings,
+      deletedIds: deletedSamples.map(({ uuid }) => uuid),
+      // Only another app's sample proves read access. Without it, `newAnchor` may skip hidden ones.
+      nextCursor: readings.length > 0 ? newAnchor : cursor,
+    };
   },
 
   deleteSample: ({ id, kind }) => (kind === 'weight' ? remove(WEIGHT, id) : removeFood(id)),

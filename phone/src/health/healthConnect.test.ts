@@ -36,7 +36,7 @@ const getInsertedRecord = () => native.insertRecords.mock.lastCall[0][0];
 const createWeightRecord = (inKilograms, metadata = {}) => ({
   time,
   weight: { inKilograms },
-  metadata,
+  metadata: { id: `record-${inKilograms}`, ...metadata },
 });
 
 beforeEach(() => {
@@ -88,16 +88,56 @@ test('writeWeight upserts a record in kilograms', async () => {
   });
 });
 
-describe('readWeight', () => {
+describe('readWeightChanges', () => {
+  const readChanges = (cursor) => healthConnect.readWeightChanges({ cursor, since: 0 });
+  const readHistory = async () => (await readChanges(undefined)).readings;
+
+  /** As in the library, a request without a token gets an empty page and a new token. */
+  function mockChangeLog(pagesByToken) {
+    native.getChanges.mockImplementation(async ({ changesToken }) => ({
+      upsertionChanges: [],
+      deletionChanges: [],
+      nextChangesToken: 'latest',
+      hasMore: false,
+      changesTokenExpired: false,
+      ...pagesByToken[changesToken],
+    }));
+  }
+
+  beforeEach(() => mockChangeLog({}));
+
+  test('reads every page of the change log', async () => {
+    const record = { ...createWeightRecord(80), recordType: 'Weight' };
+    mockChangeLog({
+      first: { upsertionChanges: [{ record }], nextChangesToken: 'second', hasMore: true },
+      second: { deletionChanges: [{ recordId: 'record-81' }] },
+    });
+    expect(await readChanges('first')).toEqual({
+      readings: [{ id: 'record-80', at, kg: 80 }],
+      deletedIds: ['record-81'],
+      nextCursor: 'latest',
+    });
+  });
+
+  test('reads the history again after the token has expired', async () => {
+    mockChangeLog({ expired: { changesTokenExpired: true, nextChangesToken: '' } });
+    native.readRecords.mockResolvedValue({ records: [createWeightRecord(80)] });
+    expect(await readChanges('expired')).toMatchObject({
+      readings: [{ kg: 80 }],
+      deletedIds: [],
+      nextCursor: 'latest',
+    });
+  });
+
   test('reads every page', async () => {
     native.readRecords.mockImplementation(async (_, { pageToken }) =>
       pageToken
         ? { records: [createWeightRecord(80)] }
         : { records: [createWeightRecord(81)], pageToken: 'next' },
     );
-    expect(await healthConnect.readWeight(0)).toEqual([
-      { at, kg: 81 },
-      { at, kg: 80 },
+    expect(await readHistory()).toEqual([
+      { id: 'record-81', at, kg: 81 },
+      { id: 'record-80', at, kg: 80 },
     ]);
   });
 
@@ -106,7 +146,7 @@ describe('readWeight', () => {
     [null, undefined],
   ])('maps the zone offset %j to the date %s', async (zoneOffset, expectedDate) => {
     native.readRecords.mockResolvedValue({ records: [{ ...createWeightRecord(80), zoneOffset }] });
-    expect(await healthConnect.readWeight(0)).toEqual([{ at, kg: 80, date: expectedDate }]);
+    expect(await readHistory()).toEqual([{ id: 'record-80', at, kg: 80, date: expectedDate }]);
   });
 
   test("excludes the app's own records", async () => {
@@ -114,13 +154,13 @@ describe('readWeight', () => {
     native.readRecords.mockResolvedValue({
       records: [createWeightRecord(80, getInsertedRecord().metadata)],
     });
-    expect(await healthConnect.readWeight(0)).toEqual([]);
+    expect(await readHistory()).toEqual([]);
   });
 
   test('returns no readings without the read permission', async () => {
     native.getGrantedPermissions.mockResolvedValue([WRITE_NUTRITION, WRITE_WEIGHT]);
     native.readRecords.mockRejectedValue(new Error('SecurityException'));
-    expect(await healthConnect.readWeight(0)).toEqual([]);
+    expect(await readHistory()).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { dayOf, type Instant } from '@mesura/core/days';
 import {
   deleteRecordsByUuids,
+  getChanges,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -15,7 +16,13 @@ import {
   type ReadRecordsOptions,
   type RecordResult,
 } from 'react-native-health-connect';
-import type { HealthAccess, HealthStore, SampleRef } from '@/ports/healthStore';
+import type {
+  HealthAccess,
+  HealthStore,
+  SampleRef,
+  WeightChanges,
+  WeightReading,
+} from '@/ports/healthStore';
 import { isOwnId, ownId } from './ownId';
 
 const RECORD_TYPES = { nutrition: 'Nutrition', weight: 'Weight' } as const;
@@ -72,6 +79,47 @@ async function isStored({ id, kind, at }: SampleRef) {
   return records.some(({ metadata }) => metadata?.clientRecordId === ownId(id));
 }
 
+/** Returns no reading for one of the app's own records. */
+function parseWeightRecord({
+  time,
+  weight,
+  zoneOffset,
+  metadata,
+}: RecordResult<'Weight'>): WeightReading[] {
+  if (!metadata?.id || isOwnId(metadata.clientRecordId)) return [];
+  const at = Date.parse(time);
+  const date = zoneOffset ? dayOf(at + zoneOffset.totalSeconds * 1000, 'UTC') : undefined;
+  return [{ id: metadata.id, at, kg: weight.inKilograms, date }];
+}
+
+async function readWeightHistory(since: Instant): Promise<WeightChanges> {
+  // The token is requested first, so that a change made during the read is not missed.
+  const { nextChangesToken } = await getChanges({ recordTypes: ['Weight'] });
+  const records = await readAll('Weight', { operator: 'after', startTime: iso(since) });
+  return {
+    readings: records.flatMap(parseWeightRecord),
+    deletedIds: [],
+    nextCursor: nextChangesToken,
+  };
+}
+
+/** Returns undefined if `changesToken` has expired. */
+async function readChangeLog(changesToken: string) {
+  const changes: WeightChanges = { readings: [], deletedIds: [], nextCursor: changesToken };
+  let hasMore = true;
+  while (hasMore) {
+    const page = await getChanges({ changesToken: changes.nextCursor });
+    if (page.changesTokenExpired) return undefined;
+    for (const { record } of page.upsertionChanges) {
+      if (record.recordType === 'Weight') changes.readings.push(...parseWeightRecord(record));
+    }
+    changes.deletedIds.push(...page.deletionChanges.map(({ recordId }) => recordId));
+    changes.nextCursor = page.nextChangesToken;
+    hasMore = page.hasMore;
+  }
+  return changes;
+}
+
 export const healthConnect: HealthStore = {
   provider: 'healthConnect',
   access,
@@ -108,16 +156,10 @@ export const healthConnect: HealthStore = {
     ]);
   },
 
-  async readWeight(since) {
-    if (!(await isAllowed(READING))) return [];
-    const records = await readAll('Weight', { operator: 'after', startTime: iso(since) });
-    return records
-      .filter(({ metadata }) => !isOwnId(metadata?.clientRecordId))
-      .map(({ time, weight, zoneOffset }) => {
-        const at = Date.parse(time);
-        const date = zoneOffset ? dayOf(at + zoneOffset.totalSeconds * 1000, 'UTC') : undefined;
-        return { at, kg: weight.inKilograms, date };
-      });
+  async readWeightChanges({ cursor, since }) {
+    if (!(await isAllowed(READING))) return { readings: [], deletedIds: [], nextCursor: cursor };
+    const changes = cursor ? await readChangeLog(cursor) : undefined;
+    return changes ?? readWeightHistory(since);
   },
 
   async deleteSample(sample) {

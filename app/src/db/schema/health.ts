@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { foodEntries } from './diary';
 import { weightEntries } from './habits';
 
@@ -27,4 +27,19 @@ export const healthSamples = sqliteTable(
 /** Device-only: timestamps of processed weight readings, so that none is imported twice. */
 export const healthWeightImports = sqliteTable('health_weight_imports', {
   at: integer().primaryKey(),
+});
+
+/** Device-only: a copy of the health store's readings, because it reports a deletion by id alone. */
+export const healthReadings = sqliteTable('health_readings', {
+  id: text().primaryKey(),
+  at: integer().notNull(),
+  date: text().notNull(),
+  kg: real().notNull(),
+});
+export type HealthReading = typeof healthReadings.$inferSelect;
+
+/** Device-only: the position in the health store's change log that `healthReadings` reflects. */
+export const healthCursors = sqliteTable('health_cursors', {
+  provider: text().primaryKey(),
+  cursor: text().notNull(),
 });

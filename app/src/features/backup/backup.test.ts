@@ -40,6 +40,8 @@ describe('export', () => {
     expect(rows.flat().filter((name) => !exportedNames.includes(name))).toEqual([
       'ai_notifications',
       'day_totals',
+      'health_cursors',
+      'health_readings',
       'health_samples',
       'health_weight_imports',
       'onboarding_drafts',

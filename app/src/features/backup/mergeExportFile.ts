@@ -6,6 +6,7 @@ import { dietaryRestrictions } from '@/db/schema/coach';
 import { onboardingDrafts } from '@/db/schema/onboarding';
 import { profiles } from '@/db/schema/profile';
 import { rebuildDerived } from '../diary/totals';
+import { registerImportedSamples } from '../health/sampleQueue';
 import { recordCurrentTargets } from '../profile';
 import {
   applySectionPlan,
@@ -80,6 +81,7 @@ export async function mergeExportFile(
     await insertMissingRows(sql, table, records[name]);
   }
 
+  await registerImportedSamples(sql);
   await recordCurrentTargets(sql, today);
   await rebuildDerived(sql);
 }

@@ -6,20 +6,9 @@ import {
   RICE,
   startTestRuntime,
 } from '../../../../tests/support/startedRuntime';
+import { listSamples, startWithSync } from './testing/syncedRuntime';
 
 const STORE_ERROR = new Error('The health store is locked');
-
-async function startWithSync() {
-  const context = await startTestRuntime();
-  await context.runtime.health.enableSync();
-  await flushPromises();
-  return context;
-}
-
-async function listSamples(healthStore) {
-  await flushPromises();
-  return healthStore.records.getState().samples;
-}
 
 /** Blocks the next `writeNutrition` call until the returned function is called. */
 function blockNextWrite(healthStore) {
@@ -172,87 +161,30 @@ describe('the queue', () => {
   });
 });
 
-describe('weight', () => {
-  test("replacing a day's weight leaves one sample", async () => {
-    const { runtime, healthStore } = await startWithSync();
-    await runtime.weight.record({ kg: 81 });
+describe('after an import on a new install', () => {
+  async function reinstallFromExport({ backup }) {
     await flushPromises();
-    await runtime.weight.record({ kg: 80 });
-    expect(await listSamples(healthStore)).toMatchObject([{ kg: 80 }]);
-  });
+    const { file } = parseExportFile(await backup.buildExportText('everything'));
+    await backup.wipe();
+    await backup.importFile(file);
+  }
 
-  test('editing a weight replaces its sample', async () => {
+  test('a meal deleted before sync is enabled loses its sample', async () => {
     const { runtime, healthStore } = await startWithSync();
-    const entry = await runtime.weight.record({ kg: 81 });
-    await flushPromises();
-    await runtime.weight.record({ ...entry, kg: 80 });
-    expect(await listSamples(healthStore)).toMatchObject([{ id: entry.id, kg: 80 }]);
-  });
-
-  test('a scale reading synced three times is imported once and not written back', async () => {
-    const { runtime, clock, healthStore } = await startWithSync();
-    healthStore.stepOnScale({ kg: 80, at: clock.now() });
-    for (let count = 0; count < 3; count += 1) await runtime.health.syncSamples();
-    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: 80, source: 'health' }]);
+    const { id } = await logFood(runtime);
+    await reinstallFromExport(runtime);
+    await runtime.diary.remove(id);
+    await runtime.health.enableSync();
     expect(await listSamples(healthStore)).toEqual([]);
   });
 
-  test('a deleted imported weight stays deleted', async () => {
-    const { runtime, clock, healthStore, restartRuntime } = await startWithSync();
-    healthStore.stepOnScale({ kg: 81, at: clock.now() - HOUR_MS });
-    healthStore.stepOnScale({ kg: 80, at: clock.now() });
-    await runtime.health.syncSamples();
-    await runtime.weight.remove(runtime.weight.store.getState().latest.id);
-    const restarted = await restartRuntime();
-    expect(await restarted.weight.entries(10)).toEqual([]);
-  });
-
-  test.each([
-    ['an earlier reading does not replace', -HOUR_MS, 82],
-    ['a later reading replaces', HOUR_MS, 80],
-  ])("%s that day's manual entry", async (_, offsetMs, expectedKg) => {
-    const { runtime, clock, healthStore } = await startWithSync();
-    await runtime.weight.record({ kg: 82 });
-    healthStore.stepOnScale({ kg: 80, at: clock.now() + offsetMs });
-    clock.advance(2 * HOUR_MS);
-    await flushPromises();
-    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: expectedKg }]);
-  });
-
-  test("a reading synced after a westward flight does not replace the previous day's weight", async () => {
-    const { runtime, clock, healthStore } = await startWithSync();
-    await runtime.weight.record({ kg: 81 });
-    clock.advance(DAY_MS);
-    await flushPromises();
-    healthStore.stepOnScale({
-      kg: 80,
-      at: Date.parse('2027-01-08T07:00:00+01:00'),
-      date: '2027-01-08',
-    });
-    clock.travel('America/Los_Angeles');
-    await runtime.health.syncSamples();
-    expect(await runtime.weight.entries(10)).toMatchObject([
-      { date: '2027-01-08', kg: 80 },
-      { date: '2027-01-07', kg: 81 },
-    ]);
-  });
-
-  test.each([4.2, 400])('a reading of %d kg is ignored', async (kg) => {
-    const { runtime, clock, healthStore } = await startWithSync();
-    healthStore.stepOnScale({ kg: 80, at: clock.now() - HOUR_MS });
-    healthStore.stepOnScale({ kg, at: clock.now() });
-    await runtime.health.syncSamples();
-    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: 80 }]);
-  });
-
-  test('readings from an absence longer than 30 days are imported', async () => {
-    const { runtime, clock, healthStore } = await startWithSync();
-    healthStore.stepOnScale({ kg: 81, at: clock.now() });
-    await runtime.health.syncSamples();
-    healthStore.stepOnScale({ kg: 80, at: clock.now() + 5 * DAY_MS });
-    clock.advance(60 * DAY_MS);
-    await flushPromises();
-    expect(await runtime.weight.entries(10)).toMatchObject([{ kg: 80 }, { kg: 81 }]);
+  test('a weight deleted before sync is enabled loses its sample', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    const { id } = await runtime.weight.record({ kg: 80 });
+    await reinstallFromExport(runtime);
+    await runtime.weight.remove(id);
+    await runtime.health.enableSync();
+    expect(await listSamples(healthStore)).toEqual([]);
   });
 });
 

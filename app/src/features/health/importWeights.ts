@@ -1,39 +1,46 @@
-import { DAY_MS, dayOf, type Instant } from '@mesura/core/days';
-import { isWithin } from '@mesura/core/numbers';
-import { WEIGHT_KG_RANGE } from '@mesura/core/units';
-import { gte, max } from 'drizzle-orm';
+import type { Day, Instant } from '@mesura/core/days';
+import { and, lte, notInArray } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
-import { healthWeightImports } from '@/db/schema/health';
+import { insertMissingRows } from '@/db/insertMissingRows';
+import { healthReadings, healthWeightImports, type HealthReading } from '@/db/schema/health';
 import type { WeightFeature } from '@/features/weight';
 import type { Foundation } from '@/runtime/foundation';
 
-/** Health Connect serves 30 days of history. Re-reading them finds readings that were synced late. */
-const LOOKBACK_MS = 30 * DAY_MS;
+/** Bounds each transaction, so that a long history never delays the user's own writes. */
+const BATCH_SIZE = 30;
 
-async function readImportState(sql: Sql, now: Instant) {
-  const { at } = healthWeightImports;
-  const [latest] = await sql.select({ at: max(at) }).from(healthWeightImports);
-  const since = Math.min(now - LOOKBACK_MS, latest?.at ?? now);
-  const processed = await sql.select().from(healthWeightImports).where(gte(at, since));
-  return { since, processedTimes: new Set(processed.map((row) => row.at)) };
+function readUnprocessedReadings(sql: Sql, now: Instant) {
+  const { at } = healthReadings;
+  return sql
+    .select()
+    .from(healthReadings)
+    .where(and(lte(at, now), notInArray(at, sql.select().from(healthWeightImports))))
+    .orderBy(at);
 }
+
+/**
+ * Orders ascending `readings` away from `origin`, the day of a known weigh-in. The shared-scale
+ * check then compares each reading with an adjacent one, and not with a weight from a year later.
+ */
+const orderFromOrigin = (readings: HealthReading[], origin: Day) => [
+  ...readings.filter(({ date }) => date >= origin),
+  ...readings.filter(({ date }) => date < origin).reverse(),
+];
 
 /** Processes each reading once, so an imported weight that the user deletes stays deleted. */
 export async function importWeights(
-  { clock, db, services, weight }: Foundation & { weight: WeightFeature },
+  { calendar, clock, db, weight }: Foundation & { weight: WeightFeature },
   isEnabled: () => boolean,
 ) {
-  const { since, processedTimes } = await db.read((sql) => readImportState(sql, clock.now()));
-  const readings = await services.healthStore.readWeight(since);
-  const newReadings = readings
-    .filter(
-      ({ at, kg }) => !processedTimes.has(at) && at <= clock.now() && isWithin(kg, WEIGHT_KG_RANGE),
-    )
-    .sort((a, b) => a.at - b.at);
+  const unprocessed = await db.read((sql) => readUnprocessedReadings(sql, clock.now()));
+  const readings = orderFromOrigin(
+    unprocessed,
+    weight.store.getState().latest?.date ?? calendar.today(),
+  );
 
-  for (const { at, kg, date = dayOf(at, clock.timeZone()) } of newReadings) {
-    if (!isEnabled()) return;
-    await weight.importReading({ date, kg, loggedAt: at });
-    await db.write((sql) => sql.insert(healthWeightImports).values({ at }).onConflictDoNothing());
+  for (let offset = 0; offset < readings.length && isEnabled(); offset += BATCH_SIZE) {
+    const batch = readings.slice(offset, offset + BATCH_SIZE);
+    await weight.importReadings(batch.map(({ at, date, kg }) => ({ date, kg, loggedAt: at })));
+    await db.write((sql) => insertMissingRows(sql, healthWeightImports, batch));
   }
 }

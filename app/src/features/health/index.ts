@@ -7,6 +7,7 @@ import { coalesceCalls } from '@/runtime/coalesceCalls';
 import type { Foundation } from '@/runtime/foundation';
 import { exportSamples } from './exportSamples';
 import { importWeights } from './importWeights';
+import { pullWeightChanges } from './pullWeightChanges';
 
 /** `accessLost`: sync was turned off because the OS no longer grants access. */
 type SyncError = 'accessLost' | 'syncFailed';
@@ -25,6 +26,7 @@ export function createHealth(
       return 'accessLost';
     }
     const isExportComplete = await exportSamples(deps, isEnabled);
+    await pullWeightChanges(deps, isEnabled);
     await importWeights(deps, isEnabled);
     return isExportComplete ? null : 'syncFailed';
   }

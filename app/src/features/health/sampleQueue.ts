@@ -67,6 +67,21 @@ export async function registerSample(sql: Sql, sample: SampleRef, now: Instant) 
     .get();
 }
 
+/**
+ * Tracks a sample for each entry that has none. An earlier install may have written the entries of
+ * an export file, so deleting one must queue the deletion of its sample.
+ */
+export async function registerImportedSamples(sql: Sql) {
+  await sql.run(raw`
+    INSERT OR IGNORE INTO ${healthSamples}
+      (id, kind, at, version, is_written, food_entry_id, weight_entry_id)
+    SELECT id, 'nutrition', coalesce(eaten_at, logged_at), 0, false, id, NULL FROM ${foodEntries}
+    WHERE NOT synced_to_health
+    UNION ALL
+    SELECT id, 'weight', logged_at, 0, false, NULL, id FROM ${weightEntries}
+    WHERE source = 'manual'`);
+}
+
 /** An entry edited since `registerSample` has lost its foreign key, and so stays queued. */
 export async function markSampleWritten(sql: Sql, sampleId: string) {
   const isSample = eq(healthSamples.id, sampleId);

@@ -69,17 +69,24 @@ export function createWeight({
       id = newId(),
       date = calendar.today(),
       kg,
-      source = 'manual',
+      source,
       loggedAt = clock.now(),
     }: WeightDraft): Promise<WeightEntry> {
       if (!isWithin(kg, WEIGHT_KG_RANGE) || !isDay(date)) {
         throw new RangeError('A weigh-in needs a real date and a weight in the accepted range.');
       }
-      const entry = { id, date, kg, source, loggedAt };
+      const entry = { id, date, kg, source: source ?? 'manual', loggedAt };
       await change(async (sql) => {
-        await sql
+        const replacedEntries = await sql
           .delete(weightEntries)
-          .where(or(eq(weightEntries.id, id), eq(weightEntries.date, date)));
+          .where(or(eq(weightEntries.id, id), eq(weightEntries.date, date)))
+          .returning();
+        const isCorrectedReading = replacedEntries.some(
+          (replaced) =>
+            replaced.source === 'health' && (replaced.id === id || date < calendar.today()),
+        );
+        // A scale's sample cannot be replaced, so syncing its correction would add a second one.
+        if (!source && isCorrectedReading) entry.source = 'health';
         await sql.insert(weightEntries).values(entry);
       });
       return entry;

@@ -1,9 +1,10 @@
+import type { Day, Instant } from '@mesura/core/days';
 import {
   COMPARED_WEIGH_IN_COUNT,
   isPlausibleChange,
   isSuspiciousReading,
 } from '@mesura/core/progress/weighIns';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { unconfirmedReadings, weightEntries, type UnconfirmedReading } from '@/db/schema/habits';
 import type { Foundation } from '@/runtime/foundation';
@@ -19,6 +20,16 @@ async function saveAsEntry(sql: Sql, reading: UnconfirmedReading) {
   await sql.insert(weightEntries).values({ ...reading, source: 'health' });
 }
 
+async function importReading(sql: Sql, reading: UnconfirmedReading) {
+  if (await isSuperseded(sql, reading)) return;
+  const weighIns = await readWeighInsAround(sql, reading.date, COMPARED_WEIGH_IN_COUNT);
+  if (isSuspiciousReading(reading, weighIns)) {
+    await sql.insert(unconfirmedReadings).values(reading).onConflictDoNothing();
+  } else {
+    await saveAsEntry(sql, reading);
+  }
+}
+
 const deleteReading = (sql: Sql, { id }: UnconfirmedReading) =>
   sql.delete(unconfirmedReadings).where(eq(unconfirmedReadings.id, id));
 
@@ -28,18 +39,27 @@ export function createScaleReadings(
   commitChange: (write: (sql: Sql) => PromiseLike<unknown>) => Promise<void>,
 ) {
   return {
-    /** Saves the reading as its day's weigh-in, or as unconfirmed if it may be another person's. */
-    importReading: (values: Omit<UnconfirmedReading, 'id'>) =>
+    /** Saves each reading as its day's weigh-in, or as unconfirmed if it may be another person's. */
+    importReadings: (readings: Omit<UnconfirmedReading, 'id'>[]) =>
       commitChange(async (sql) => {
-        const reading = { ...values, id: newId() };
-        if (await isSuperseded(sql, reading)) return;
-        const weighIns = await readWeighInsAround(sql, reading.date, COMPARED_WEIGH_IN_COUNT);
-        if (isSuspiciousReading(reading, weighIns)) {
-          await sql.insert(unconfirmedReadings).values(reading).onConflictDoNothing();
-        } else {
-          await saveAsEntry(sql, reading);
-        }
+        for (const reading of readings) await importReading(sql, { ...reading, id: newId() });
       }),
+
+    /** Removes the readings measured at `times`. Returns the days that lost their weigh-in. */
+    async removeReadings(times: Instant[]) {
+      const emptiedDays: Day[] = [];
+      await commitChange(async (sql) => {
+        for (const time of times) {
+          await sql.delete(unconfirmedReadings).where(eq(unconfirmedReadings.loggedAt, time));
+          const entries = await sql
+            .delete(weightEntries)
+            .where(and(eq(weightEntries.source, 'health'), eq(weightEntries.loggedAt, time)))
+            .returning();
+          emptiedDays.push(...entries.map(({ date }) => date));
+        }
+      });
+      return emptiedDays;
+    },
 
     /** The newest unconfirmed reading, then those similar to it, so that one answer covers all. */
     async loadUnconfirmedReadings() {

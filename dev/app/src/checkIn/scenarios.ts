@@ -31,6 +31,6 @@ export const checkInScenarios = {
     const ownKg = weight.store.getState().latest?.kg ?? profile.current()!.weightKg;
     await weight.record({ kg: ownKg, loggedAt: clock.now() - 1 });
     const kg = ownKg > 70 ? 58 : 85;
-    await weight.importReading({ date: calendar.today(), kg, loggedAt: clock.now() });
+    await weight.importReadings([{ date: calendar.today(), kg, loggedAt: clock.now() }]);
   },
 };

@@ -23,7 +23,7 @@ const grams = (value: number | null) => (value === null ? '?' : roundTo(value, 1
 
 function describe(record: NutritionSample | WeightSample | WeightReading) {
   if ('kg' in record)
-    return `${roundTo(record.kg, 1)} kg from ${'id' in record ? 'Mesura' : 'a scale'}`;
+    return `${roundTo(record.kg, 1)} kg from ${'version' in record ? 'Mesura' : 'a scale'}`;
   const { name, kcal, proteinG, carbsG, fatG } = record;
   return `${name}: ${kcal} kcal, P ${grams(proteinG)} C ${grams(carbsG)} F ${grams(fatG)}`;
 }
@@ -39,6 +39,17 @@ function Records({ healthStore }: { healthStore: MemoryHealthStore }) {
   const timeZone = useTimeZone();
   const { permission, samples, readings } = useStore(healthStore.records);
   const stored = [...samples, ...readings].sort((a, b) => b.at - a.at);
+
+  function addYearOfReadings() {
+    for (let daysAgo = 365; daysAgo > 0; daysAgo--) {
+      healthStore.stepOnScale({ kg: 80 + daysAgo / 50, at: clock.now() - daysAgo * DAY_MS });
+    }
+  }
+
+  function deleteLastReading() {
+    const reading = readings.at(-1);
+    if (reading) healthStore.deleteReading(reading.id);
+  }
 
   const outsideTheApp = (change: () => void) => () => {
     change();
@@ -63,6 +74,8 @@ function Records({ healthStore }: { healthStore: MemoryHealthStore }) {
             onPress={outsideTheApp(() => healthStore.stepOnScale({ kg, at: clock.now() - agoMs }))}
           />
         ))}
+        <Action label="Scale: a year of readings" onPress={outsideTheApp(addYearOfReadings)} />
+        <Action label="Scale: remove the last reading" onPress={outsideTheApp(deleteLastReading)} />
       </Actions>
       <Note>{`${stored.length} stored`}</Note>
       {stored.slice(0, LISTED).map((record, index) => (

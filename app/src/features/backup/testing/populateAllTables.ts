@@ -40,7 +40,7 @@ export async function populateAllTables({
     recipe: { ingredients: mealItems, servingCount: 2, cookedG: 240 },
   });
   await weight.record({ kg: 84.3 });
-  await weight.importReading({ date: '2027-01-07', kg: 58, loggedAt: clock.now() + 1 });
+  await weight.importReadings([{ date: '2027-01-07', kg: 58, loggedAt: clock.now() + 1 }]);
   await checkIn.declineTarget(await checkIn.loadCurrent());
   await fasting.choosePlan({ schedule: '18_6', targetHours: 18 });
   await fasting.begin(clock.now() - 45 * HOUR_MS);
