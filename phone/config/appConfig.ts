@@ -3,7 +3,7 @@ import { APP_ID } from '@mesura/core/subscription/plans';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import { BLOCKED_PERMISSIONS, HEALTH_PERMISSIONS } from './androidPermissions';
-import { withDatabaseOutOfICloud, withoutDeviceTransfer } from './backupPlugins';
+import { withDatabaseOutOfICloud, withDiaryDeviceTransfer } from './backupPlugins';
 import { withoutBackgroundFetch, withoutRemotePush } from './capabilityPlugins';
 import { permissionTexts } from './permissionTexts';
 import { privacyManifest } from './privacyManifest';
@@ -83,7 +83,7 @@ export function createAppConfig({
   };
   const localPlugins = [
     withDatabaseOutOfICloud,
-    withoutDeviceTransfer,
+    withDiaryDeviceTransfer,
     withoutRemotePush,
     withoutBackgroundFetch,
   ];

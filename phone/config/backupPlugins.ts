@@ -40,16 +40,17 @@ const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
 ${EXCLUDE_ALL_DOMAINS}
   </cloud-backup>
   <device-transfer>
-${EXCLUDE_ALL_DOMAINS}
+    <include domain="file" path="SQLite/mesura.db" />
+    <include domain="file" path="SQLite/mesura.db-wal" />
   </device-transfer>
 </data-extraction-rules>
 `;
 
 /**
- * From Android 12, `allowBackup: false` does not disable device-to-device transfer. The rules of
+ * From Android 12, device-to-device transfer has its own rules. Only the diary moves: the rules of
  * expo-secure-store would transfer shared preferences, which hold scheduled notification texts.
  */
-export const withoutDeviceTransfer: ConfigPlugin = (config) => {
+export const withDiaryDeviceTransfer: ConfigPlugin = (config) => {
   const configWithRules = withAndroidFile(config, {
     relativePath: 'res/xml/data_extraction_rules.xml',
     contents: DATA_EXTRACTION_RULES,

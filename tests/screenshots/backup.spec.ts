@@ -34,3 +34,22 @@ test('import from another app', async ({ app, page, t, captureScreen }) => {
   await pickFile(page, importButton, Buffer.from('Date,kg\n2026-05-04,79'));
   await captureScreen('import-conflict');
 });
+
+test('backup prompt', async ({ app, page, t, captureScreen }) => {
+  await app.open();
+  await page.evaluate(async () => {
+    const { backup } = mesuraDev.runtime;
+    const lines = [1, 2, 3, 4, 5, 6, 7].map((day) => `2026-05-0${day},1900`);
+    const { source } = backup.parseImportText(['Date,kcal', ...lines].join('\n'));
+    await backup.importHistory(source.history);
+    const file = JSON.parse(await backup.buildExportText('everything'));
+    file.profile.createdAt = Date.UTC(2026, 4, 1);
+    await backup.importFile(file);
+  });
+  const saveButton = app.button(t('backup:prompt.save'));
+  await saveButton.evaluate((button) => button.scrollIntoView());
+  await captureScreen('backup-prompt');
+
+  await downloadFile(page, saveButton);
+  await saveButton.waitFor({ state: 'hidden' });
+});

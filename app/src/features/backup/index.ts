@@ -1,5 +1,7 @@
 import type { SectionName } from '@mesura/core/backup/exportFile';
 import { serializeExportFile } from '@mesura/core/backup/parseExportFile';
+import type { Day } from '@mesura/core/days';
+import { dayTotals } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
 import { splitIntoChunks } from './chunks';
 import { buildDiaryCsv, buildWeightCsv } from './csv';
@@ -19,7 +21,8 @@ const EXPORT_FILE_TYPES = {
 };
 
 export function createBackup(deps: Foundation & { reload: () => Promise<void> }) {
-  const { calendar, i18n, services } = deps;
+  const { calendar, db, i18n, services, settings } = deps;
+  const backedUpOn = settings.define<Day | null>('backedUpOn', null);
 
   async function buildExport(kind: ExportKind) {
     if (kind === 'diary') return { text: await buildDiaryCsv(deps) };
@@ -31,6 +34,9 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
   return {
     ...createWipe(deps),
     ...createImporter(deps),
+    backedUpOn,
+    postponedOn: settings.define<Day | null>('backupPostponedOn', null),
+    countLoggedDays: () => db.read((sql) => sql.$count(dayTotals)),
     buildExportText: async (kind: ExportKind) => (await buildExport(kind)).text,
 
     async shareExport(
@@ -43,6 +49,7 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
       const name = `${i18n.t(`backup:export.${kind}.fileName`)}-${calendar.today()}.${extension}`;
       const chunks = splitIntoChunks(text);
       await services.files.share({ name, mimeType, chunks });
+      if (kind === 'everything') await backedUpOn.set(calendar.today());
     },
   };
 }

@@ -1,6 +1,14 @@
 export const backup = {
   title: 'Export and import',
   intro: 'It is left out of cloud backups. Export it now and then, and before you change phones.',
+  lastBackup: 'Last backup',
+  noBackup: 'None yet',
+  prompt: {
+    title: 'Back up your diary',
+    message: 'It exists only on this phone. Save a file somewhere private in case you lose it.',
+    save: 'Make a backup',
+    postpone: 'In a month',
+  },
   export: {
     title: 'Export',
     everything: {

@@ -4,6 +4,15 @@ export const backup: typeof english = {
   title: 'Exportar e importar',
   intro:
     'No se incluye en las copias de seguridad en la nube. Expórtalo de vez en cuando y antes de cambiar de teléfono.',
+  lastBackup: 'Última copia',
+  noBackup: 'Ninguna aún',
+  prompt: {
+    title: 'Haz una copia de tu diario',
+    message:
+      'Solo existe en este teléfono. Guarda un archivo en un lugar privado por si lo pierdes.',
+    save: 'Hacer una copia',
+    postpone: 'En un mes',
+  },
   export: {
     title: 'Exportar',
     everything: {

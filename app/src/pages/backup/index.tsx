@@ -10,6 +10,7 @@ import { LocalDiaryNotice } from '@/features/account/components/LocalDiaryNotice
 import { space } from '@/styles/tokens';
 import { ExportRow } from './components/ExportRow';
 import { ImportGroup } from './components/ImportGroup';
+import { LastBackupRow } from './components/LastBackupRow';
 
 export function BackupPage() {
   const { t } = useTranslation('backup');
@@ -20,6 +21,7 @@ export function BackupPage() {
         <ExportRow kind="everything" icon={Archive} tone="green" />
         <ExportRow kind="diary" icon={Utensils} tone="fat" />
         <ExportRow kind="weights" icon={Weight} tone="protein" />
+        <LastBackupRow />
       </ListGroup>
       <Text variant="caption" color="secondary">
         {t('export.notice')}

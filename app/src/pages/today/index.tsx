@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { space } from '@/styles/tokens';
+import { BackupPrompt } from './components/BackupPrompt';
 import { DayMeals } from './components/DayMeals';
 import { DaySummary } from './components/DaySummary';
 import { FastingTile } from './components/FastingTile';
@@ -20,6 +21,7 @@ export function TodayPage() {
       </View>
       <Notices />
       <DayMeals />
+      <BackupPrompt />
     </Screen>
   );
 }
