@@ -78,7 +78,7 @@ test('coach safety', async ({ app, page, t, captureScreen }) => {
   await captureScreen('coach-advice');
   await app.tap(t('help:title'));
   await captureScreen('get-help');
-  await app.text('Teléfono de la Esperanza').scrollIntoViewIfNeeded();
+  await app.text(t('help:elsewhere.message')).scrollIntoViewIfNeeded();
   await captureScreen('get-help-end');
   await app.tap(t('back'));
 

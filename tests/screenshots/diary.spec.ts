@@ -53,6 +53,8 @@ test('Manual entry and the editors', async ({ app, page, captureScreen, t }) => 
 
   await openDiaryRow(page, 'Lager');
   await captureScreen('entry-editor');
+  await app.text(t('addFood:placement.time')).scrollIntoViewIfNeeded();
+  await captureScreen('entry-editor-time');
   await app.tap(t('back'));
   await openDiaryRow(page, 'Salm');
   await app.tap(t('today:meal.repeat'));

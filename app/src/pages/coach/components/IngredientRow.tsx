@@ -48,6 +48,12 @@ export function IngredientRow({ ingredient, isEditable, onChange, onDelete }: In
       {draft && (
         <Sheet
           title={name}
+          trailing={
+            <KcalText
+              kcal={nutrientsIn({ ...ingredient, grams: draft.grams }).kcal}
+              variant="body"
+            />
+          }
           footer={<EditorButtons onSave={saveAmount} onDelete={onDelete && deleteIngredient} />}
           onClose={() => setDraft(null)}
         >
