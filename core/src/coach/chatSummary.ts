@@ -20,7 +20,6 @@ export type ChatSummary = CoachSummary & {
   usualFast: { start: ClockTime; end: ClockTime } | null;
   /** Oldest first. */
   pantry: string[];
-  water?: { drunkMl: number; targetMl: number };
   /** How many list items exceeded `CHAT_SUMMARY_MAX_BYTES`. */
   omitted?: { foods: number; pantry: number };
 };

@@ -112,7 +112,6 @@ export const coach = {
     age: '{{age}} years',
     goalWeight: 'Goal weight',
     foods: "Today's foods",
-    water: 'Water',
     lastMeal: 'Last meal',
     activeFast: 'Current fast',
     usualFast: 'Usual fast',

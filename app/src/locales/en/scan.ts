@@ -146,11 +146,11 @@ export const scan = {
     },
     summary: {
       title: 'Coach, ideas and nudges',
-      text: "We send your messages; age, sex, height and activity; goals and goal weight; today's log; meal and fast times; pantry; diet and allergies; and weight trend, including weights from your health app.",
+      text: "We send your messages; local time; age, sex, height and activity; goals and goal weight; today's log; meal and fast times; fasting streak; pantry; diet and allergies; and weight trend, including weights from your health app.",
     },
     pro: {
       title: 'With Pro, also',
-      text: 'Your last 14 days of totals, fasts and weights; weekly averages by day and meal; what you burn; your most frequent foods; and your notes.',
+      text: "Your last 14 days of totals, fasts and weights; what you burn; your most frequent foods; and your notes. The weekly check-in sends the week's targets, averages by day and meal, fasts and weight change.",
     },
     recipient: {
       title: 'Who receives your data',

@@ -114,7 +114,6 @@ export const coach: typeof english = {
     age: '{{age}} años',
     goalWeight: 'Peso meta',
     foods: 'Alimentos de hoy',
-    water: 'Agua',
     lastMeal: 'Última comida',
     activeFast: 'Ayuno en curso',
     usualFast: 'Ayuno habitual',

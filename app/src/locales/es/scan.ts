@@ -150,11 +150,11 @@ export const scan: typeof english = {
     },
     summary: {
       title: 'Coach, ideas y avisos',
-      text: 'Enviamos tus mensajes; edad, sexo, estatura y actividad; objetivos y peso meta; registro de hoy; horas de comida y ayuno; despensa; dieta y alergias; y tendencia de peso, con los pesos de tu app de salud.',
+      text: 'Enviamos tus mensajes; hora local; edad, sexo, estatura y actividad; objetivos y peso meta; registro de hoy; horas de comida y ayuno; racha de ayunos; despensa; dieta y alergias; y tendencia de peso, con los pesos de tu app de salud.',
     },
     pro: {
       title: 'Con Pro, también',
-      text: 'Tus últimos 14 días de totales, ayunos y pesos; medias semanales por día y comida; lo que gastas; tus alimentos más frecuentes; y tus notas.',
+      text: 'Tus últimos 14 días de totales, ayunos y pesos; lo que gastas; tus alimentos más frecuentes; y tus notas. El balance semanal envía los objetivos, las medias por día y comida, los ayunos y el cambio de peso de la semana.',
     },
     recipient: {
       title: 'Quién recibe tus datos',

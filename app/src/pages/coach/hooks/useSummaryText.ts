@@ -61,7 +61,7 @@ export function useSummaryText() {
 
   /** The return type makes a field added to the summary fail to compile until it is displayed. */
   function formatFields(summary: ChatSummary): Record<keyof ChatSummary, FieldText> {
-    const { profile, lastMeal, fasting, activeFast, usualFast, weight, water, omitted } = summary;
+    const { profile, lastMeal, fasting, activeFast, usualFast, weight, omitted } = summary;
     return {
       localTime: formatLocalTime(summary.localTime),
       profile: joinParts([
@@ -78,7 +78,6 @@ export function useSummaryText() {
       remaining: formatNutrients(summary.remaining),
       loggedMeals: joinParts(summary.loggedMeals.map((slot) => t(`common:slots.${slot}`))),
       foods: summary.foods.map(formatFood).join('\n'),
-      water: water && `${format.number(water.drunkMl)} / ${format.number(water.targetMl)} ml`,
       lastMeal: lastMeal && formatLocalTime(lastMeal),
       fasting: joinParts([
         fasting.elapsedHours === null

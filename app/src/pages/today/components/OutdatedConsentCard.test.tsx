@@ -25,3 +25,9 @@ test.each([
   const { enabled } = reminders.store.getState().reminders.find(({ kind }) => kind === 'ai');
   expect([consent.isGranted(), enabled]).toEqual([expected, expected]);
 });
+
+test("the sheet lists the weekly check-in's data", async () => {
+  await renderToday();
+  await pressButton('See what is shared');
+  expect(await screen.findByText(/weekly check-in sends .*weight change/)).toBeOnTheScreen();
+});
