@@ -2,7 +2,8 @@
 export const meters = ['scans', 'coach'] as const;
 export type Meter = (typeof meters)[number];
 /** Label photos have an allowance of their own, which the app shows on no meter. */
-export type Allowance = Meter | 'labels';
+export const allowances = [...meters, 'labels'] as const;
+export type Allowance = (typeof allowances)[number];
 
 export const FREE_DAILY = { scans: 3, coach: 5 } as const;
 export const FREE_DAILY_LABELS = 10;

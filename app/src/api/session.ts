@@ -13,7 +13,7 @@ export interface Credentials {
 }
 
 /** The free allowance that this phone used under a token that it no longer has. */
-type CarriedUsage = Record<Meter, number> & { resetsAt: Instant };
+type CarriedUsage = Record<Meter, number> & { labels?: number; resetsAt: Instant };
 
 export type Session = Awaited<ReturnType<typeof openSession>>;
 

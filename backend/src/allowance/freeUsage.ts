@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { meters, type Meter } from '@mesura/core/limits';
+import { allowances, type Allowance } from '@mesura/core/limits';
 import { lte } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
@@ -9,9 +9,9 @@ import { listRecentCalls } from './ledger';
 import { selectDay } from './queries';
 
 /** How much of one day's free allowance is used. */
-type FreeUsage = AllowanceDay & Record<Meter, number>;
+type FreeUsage = AllowanceDay & Record<Allowance, number>;
 
-const FEATURE_BY_METER = { scans: 'scan', coach: 'coach' } as const;
+const FEATURE_BY_ALLOWANCE = { scans: 'scan', coach: 'coach', labels: 'label' } as const;
 
 /** Undefined if `accountId` has used none of today's free allowance. */
 export async function readFreeUsage(
@@ -23,9 +23,10 @@ export async function readFreeUsage(
   const freeCalls = calls.filter(({ purchaseKey }) => purchaseKey === null);
   const scans = usedToday('scans', freeCalls, now);
   const coach = usedToday('coach', freeCalls, now);
-  if (scans + coach === 0) return undefined;
+  const labels = usedToday('labels', freeCalls, now);
+  if (scans + coach + labels === 0) return undefined;
   const [today] = await selectDay(sql).execute({ accountId });
-  return today && { day: today.day, endsAt: today.endsAt, scans, coach };
+  return today && { day: today.day, endsAt: today.endsAt, scans, coach, labels };
 }
 
 /** Charges `accountId` until it has used at least `usage`, so one usage is never counted twice. */
@@ -46,13 +47,13 @@ export async function raiseFreeUsage(
     });
 
   const current = await readFreeUsage(sql, accountId, now);
-  for (const meter of meters) {
-    for (let count = current?.[meter] ?? 0; count < usage[meter]; count += 1) {
+  for (const allowance of allowances) {
+    for (let count = current?.[allowance] ?? 0; count < usage[allowance]; count += 1) {
       const id = randomUUID();
       await sql.insert(aiCalls).values({
         id,
         accountId,
-        feature: FEATURE_BY_METER[meter],
+        feature: FEATURE_BY_ALLOWANCE[allowance],
         chargeId: id,
         requestKey: id,
         isFreeFix: false,

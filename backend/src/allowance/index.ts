@@ -1,5 +1,5 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
-import { dailyLimit, type Meter } from '@mesura/core/limits';
+import { dailyLimit, type Allowance } from '@mesura/core/limits';
 import type { Context } from '../context';
 import { findProPurchaseKey } from '../subscription/loadEntitlement';
 import { usedToday } from './admission';
@@ -17,13 +17,14 @@ export function serveAllowance(context: Context) {
       listRecentCalls(db, { accountId, purchaseKey }, now),
       selectDay(db).execute({ accountId }),
     ]);
-    const read = (meter: Meter) => ({
+    const read = (meter: Allowance) => ({
       used: usedToday(meter, calls, now),
       limit: dailyLimit(meter, purchaseKey !== null),
     });
     return {
       scans: read('scans'),
       coach: read('coach'),
+      labels: read('labels'),
       resetsAt: currentDay(last, now, timeZone).endsAt.getTime(),
     };
   });

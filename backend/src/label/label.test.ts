@@ -1,6 +1,6 @@
 import { FREE_DAILY_LABELS } from '@mesura/core/limits';
 import { createImage } from '../scan/testing/images';
-import { setUpBackend } from '../testing/fixtures';
+import { createEmail, setUpBackend } from '../testing/fixtures';
 
 const OATS_PER_100G = { kcal: 379, proteinG: 13, carbsG: 68, fatG: 6.5 };
 const OATS_LABEL = {
@@ -105,6 +105,21 @@ test('a retry with the same request id is free', async () => {
 test('responds with free_limit once the free labels are used', async () => {
   for (let count = 0; count < FREE_DAILY_LABELS; count++) await postLabel();
   expect((await postLabel()).json().reason).toBe('free_limit');
+});
+
+test('deleting an account and signing in again keeps the used labels', async () => {
+  const email = createEmail();
+  user = await backend.signIn(email);
+  await postLabel();
+  await user.delete('/account');
+  user = await backend.signIn(email);
+  expect(await countRemainingLabels()).toBe(9);
+});
+
+test('a new guest starts with the used labels that the phone reports', async () => {
+  const usedToday = { scans: 0, coach: 0, labels: 8 };
+  user = backend.as((await backend.as().post('/auth/device', { usedToday })).json().token);
+  expect(await countRemainingLabels()).toBe(2);
 });
 
 test('responds 415 to a file that is not an image', async () => {

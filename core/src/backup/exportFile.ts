@@ -100,6 +100,7 @@ const foodEntry = z.object({
   mealName: name.nullable(),
   position: z.int().min(0),
   leftoverG: amount.nullable(),
+  uneatenFoods: z.array(ingredient).nullable().default(null),
   leftoversOf: id.nullable(),
 });
 

@@ -17,12 +17,13 @@ const meter = z.object({
 export const getAllowance = defineEndpoint({
   method: 'GET',
   path: '/allowance',
-  summary: "Reports today's photo scans and coach messages.",
+  summary: "Reports today's photo scans, coach messages and label photos.",
   auth: 'required',
   input: z.object({}),
   reply: z.object({
     scans: meter,
     coach: meter,
+    labels: meter.optional(),
     resetsAt: z.number().describe('Milliseconds since the epoch.'),
   }),
 });

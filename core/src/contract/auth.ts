@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FREE_DAILY } from '../limits';
+import { FREE_DAILY, FREE_DAILY_LABELS } from '../limits';
 import { CODE_LENGTH, normalizeCode } from '../signInCode';
 import { defineEndpoint } from './endpoint';
 
@@ -33,6 +33,7 @@ export const authDevice = defineEndpoint({
       .object({
         scans: z.int().min(0).max(FREE_DAILY.scans),
         coach: z.int().min(0).max(FREE_DAILY.coach),
+        labels: z.int().min(0).max(FREE_DAILY_LABELS).default(0),
       })
       .optional()
       .describe('The free allowance that this phone used under a token that it no longer has.'),

@@ -38,6 +38,8 @@ export interface FoodEntry extends Placement, PortionColumns, LoggedNutrients {
   position: number;
   /** Grams that were served but not eaten. */
   leftoverG: number | null;
+  /** The meal's foods that were kept whole as leftovers. Only its first entry holds them. */
+  uneatenFoods?: Portion[] | null;
   /** The diary row whose leftovers this entry ate. */
   leftoversOf: string | null;
 }

@@ -81,11 +81,12 @@ function listLeftovers({ rows }: FoodHistory, now: Instant): Suggestion[] {
     .filter(({ id, loggedAt }) => now - loggedAt < LEFTOVERS_MAX_AGE_MS && !consumedRowIds.has(id))
     .reverse()
     .flatMap(({ id, name, kind, entries }) => {
-      const items = entries.flatMap((entry) =>
+      const remainders = entries.flatMap((entry) =>
         entry.leftoverG
           ? { ...portionOfEntry(entry), grams: clamp(entry.leftoverG, GRAMS_RANGE) }
           : [],
       );
+      const items = [...remainders, ...(entries[0].uneatenFoods ?? [])];
       return items.length > 0 ? { key: `leftovers:${id}`, name, kind, items, leftoversOf: id } : [];
     });
 }

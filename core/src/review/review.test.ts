@@ -104,13 +104,13 @@ describe('shares', () => {
     expect(summarizePlate(setMealShare(0.5)).leftoverKcal).toBe(0);
   });
 
-  test('leftovers count only the items that are saved', () => {
+  test('leftovers include an item that was not eaten', () => {
     const edits = [
       setItemShare(RICE_ID, 0.5),
       setItemShare(BROCCOLI_ID, 0),
       setMealLeftovers(true),
     ];
-    expect(summarizePlate(...edits).leftoverKcal).toBe(130);
+    expect(summarizePlate(...edits).leftoverKcal).toBe(130 + 35);
   });
 
   test('an item that was not eaten is not saved', () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { computeQuantity } from '../diary/amounts';
 import { GRAM } from '../diary/amountUnits';
 import { portionColumns } from '../diary/entry';
@@ -19,7 +20,7 @@ const buildEntries = ({ eatenItems }) =>
 
 const reopenMeal = (summary, edit = (review) => review) =>
   summarizeReview(
-    edit(createReviewFromMeal({ name: summary.name, entries: buildEntries(summary) })),
+    edit(createReviewFromMeal({ name: summary.name, entries: buildEntries(summary) }, randomUUID)),
   );
 
 const HALF_EATEN_PLATE = summarizePlate(setMealShare(0.5), setMealLeftovers(true));

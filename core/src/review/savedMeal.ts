@@ -3,6 +3,7 @@ import { measures } from '../catalogue/measures';
 import { isHouseholdUnit } from '../diary/amountUnits';
 import { portionOfEntry, type FoodEntry } from '../diary/entry';
 import { getFoodMeasures } from '../diary/measures';
+import type { Portion } from '../diary/portion';
 import type { DiaryRow } from '../diary/rows';
 import { markCatalogueValues } from '../diary/searchResult';
 import { clamp, roundTo } from '../numbers';
@@ -28,30 +29,36 @@ function restoreScanUnit(item: ReviewItem, food?: LibraryFood): ReviewItem['scan
   return measure && { measure, grams: unit.grams };
 }
 
-function createItemFromEntry(entry: FoodEntry, libraryFoods: LibraryFood[]): ReviewItem {
-  const food = libraryFoods.find(({ id }) => id === entry.catalogueId);
-  const item = createItemFromPortion(markCatalogueValues(portionOfEntry(entry), food), entry.id);
+function restoreItem(portion: Portion, itemId: string, libraryFoods: LibraryFood[]): ReviewItem {
+  const food = libraryFoods.find(({ id }) => id === portion.catalogueId);
+  const item = createItemFromPortion(markCatalogueValues(portion, food), itemId);
   // An entry does not store the origin of its values or its amount, so both count as estimates.
-  const hasKnownSource = item.nutrientSource === 'catalogue' || !!entry.foodId;
+  const hasKnownSource = item.nutrientSource === 'catalogue' || !!portion.foodId;
   return {
     ...item,
-    ...restoreServedAmount(entry),
     scanUnit: restoreScanUnit(item, food),
     nutrientSource: hasKnownSource ? item.nutrientSource : 'estimate',
     amountSource: 'scan',
   };
 }
 
-/** Reopens a saved meal. Each item has the id of its entry. `libraryFoods` are those that the entries link to. */
+/** Reopens a saved meal. Each eaten item has the id of its entry. `libraryFoods` are those that the entries link to. */
 export function createReviewFromMeal(
   { name, entries }: Pick<DiaryRow, 'name' | 'entries'>,
+  generateId: () => string,
   libraryFoods: LibraryFood[] = [],
 ): Review {
   const oilNames = Object.values(COOKING_OIL_NAMES);
   const oilEntry = entries.slice(1).findLast((entry) => oilNames.includes(entry.name));
   const items = entries.map((entry) => ({
-    ...createItemFromEntry(entry, libraryFoods),
+    ...restoreItem(portionOfEntry(entry), entry.id, libraryFoods),
+    ...restoreServedAmount(entry),
     isCookingOil: entry === oilEntry,
   }));
-  return { items, suggestedName: name };
+  const uneatenItems = (entries[0].uneatenFoods ?? []).map((portion) => ({
+    ...restoreItem(portion, generateId(), libraryFoods),
+    share: 0,
+    keepsLeftovers: true,
+  }));
+  return { items: [...items, ...uneatenItems], suggestedName: name };
 }

@@ -32,13 +32,15 @@ export function summarizeReview(review: Review) {
     isWeighed: weighedGrams.has(item.id) || item.amountSource === 'user',
   }));
   const itemsToSave = servedItems.filter((item) => item.share > 0);
+  const uneatenItems = servedItems.filter((item) => item.share === 0 && item.keepsLeftovers);
   // A single item is saved as an entry without a meal, so it takes the name typed for the meal.
-  const entryName = itemsToSave.length === 1 ? review.customName : undefined;
+  const entryName = itemsToSave.length + uneatenItems.length === 1 ? review.customName : undefined;
   const eatenItems = itemsToSave.map(applyShare).map((item) => ({
     ...item,
     name: entryName ?? item.name,
     leftoverG: item.keepsLeftovers ? item.leftoverG : 0,
   }));
+  const remainders = eatenItems.map((item) => ({ ...item, grams: item.leftoverG }));
   const totals = totalIn(eatenItems);
   const weighedKcal = totalIn(eatenItems.filter((item) => item.isWeighed)).kcal;
 
@@ -54,10 +56,12 @@ export function summarizeReview(review: Review) {
     scaleQuestionItem: findScaleQuestionItem(review),
     share: getMealShare(servedItems),
     eatenItems,
+    /** The items that are kept whole as leftovers. They get no entry. */
+    uneatenItems,
     canSave: eatenItems.some((item) => !item.isCookingOil),
     totals,
-    /** What Quick add will offer. An item that was not eaten has no entry to hold leftovers. */
-    leftoverKcal: totalIn(eatenItems.map((item) => ({ ...item, grams: item.leftoverG }))).kcal,
+    /** What Quick add will offer. */
+    leftoverKcal: totalIn([...remainders, ...uneatenItems]).kcal,
     kcalRange: computeKcalRange(totals.kcal, weighedKcal),
     isMostlyWeighed: weighedKcal > totals.kcal / 2,
   };

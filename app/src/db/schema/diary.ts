@@ -1,5 +1,6 @@
 import { unitMeasures } from '@mesura/core/diary/amountUnits';
 import type { Recipe } from '@mesura/core/diary/food';
+import type { Portion } from '@mesura/core/diary/portion';
 import { foodKinds } from '@mesura/core/foodKinds';
 import { entrySources, slots } from '@mesura/core/nutrition';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -60,6 +61,7 @@ export const foodEntries = sqliteTable(
     mealName: text(),
     position: integer().notNull().default(0),
     leftoverG: real(),
+    uneatenFoods: text({ mode: 'json' }).$type<Portion[]>(),
     leftoversOf: text(),
   },
   (table) => [

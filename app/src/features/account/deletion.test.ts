@@ -130,6 +130,7 @@ describe("today's free usage", () => {
     api.routes['GET /allowance'] = () => ({
       scans: { used: 3, limit: 3 },
       coach: { used: 1, limit: 5 },
+      labels: { used: 2, limit: 10 },
       resetsAt,
     });
     delete api.routes['POST /auth/sign-out'];
@@ -149,7 +150,7 @@ describe("today's free usage", () => {
   ])('reaches the next device token after %s, signed in: %s', async (method, isSignedIn) => {
     const fixture = await setUpUsage(isSignedIn);
     await fixture.account[method]();
-    expect(await readReportedUsage(fixture)).toMatchObject({ scans: 3, coach: 1 });
+    expect(await readReportedUsage(fixture)).toMatchObject({ scans: 3, coach: 1, labels: 2 });
   });
 
   test('survives a second deletion', async () => {

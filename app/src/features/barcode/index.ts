@@ -4,6 +4,7 @@ import { servingOfFood } from '@mesura/core/diary/food';
 import type { Portion } from '@mesura/core/diary/portion';
 import type { FoodsFeature } from '@/features/foods';
 import { createScanSession, type ScanRequest } from '@/features/scan/session';
+import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
 
 export interface BarcodeMatch {
@@ -13,14 +14,24 @@ export interface BarcodeMatch {
   product?: Product;
 }
 
-type BarcodesDeps = Foundation & { foods: FoodsFeature };
+type BarcodesDeps = Foundation & { foods: FoodsFeature; subscription: SubscriptionFeature };
 
-export function createBarcodes({ api, foods, library, newId, services }: BarcodesDeps) {
+export function createBarcodes({
+  api,
+  foods,
+  library,
+  newId,
+  services,
+  subscription,
+}: BarcodesDeps) {
   const { files } = services;
 
   async function readLabel({ uri, requestId }: ScanRequest, signal: AbortSignal) {
     const photo = await files.read(uri);
-    return api.callWithModelTimeout(scanLabel, { requestId }, { signal, files: [photo] });
+    const options = { signal, files: [photo] };
+    const result = await api.callWithModelTimeout(scanLabel, { requestId }, options);
+    if (result.ok) void subscription.refreshAllowance();
+    return result;
   }
 
   return {

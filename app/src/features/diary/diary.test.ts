@@ -46,7 +46,7 @@ describe('a mixed meal', () => {
 
   test('moves with all its items', async () => {
     const { diary, meal } = await openDiaryWithMeal();
-    await diary.move(meal.id, { date: YESTERDAY, slot: 'dinner' });
+    await diary.moveEntries(meal.entries, { date: YESTERDAY, slot: 'dinner' });
     expect(await diary.totalsBetween(YESTERDAY, TODAY)).toMatchObject([
       { date: YESTERDAY, kcal: 496 },
     ]);
@@ -131,7 +131,11 @@ describe('day totals', () => {
       const operations = {
         log: () => diary.log({ ...mixedMeal, date }),
         edit: () => diary.edit(entry.id, { ...oats, grams }),
-        move: () => diary.move(entry.mealId, { date, slot: 'snack' }),
+        move: () =>
+          diary.moveEntries(
+            entries.filter(({ mealId }) => mealId === entry.mealId),
+            { date, slot: 'snack' },
+          ),
         remove: () => diary.remove(entry.id),
       };
       const change = await operations[entry ? operation : 'log']();
@@ -173,7 +177,7 @@ test('moving an entry to the year 2207 is refused', async () => {
     source: 'manual',
     items: [oats],
   });
-  await expect(diary.move(entries[0].id, { date: '2207-01-07', slot: 'lunch' })).rejects.toThrow(
+  await expect(diary.moveEntries(entries, { date: '2207-01-07', slot: 'lunch' })).rejects.toThrow(
     'day 2207-01-07 is outside',
   );
 });

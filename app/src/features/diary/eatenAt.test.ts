@@ -1,3 +1,4 @@
+import { portionOfEntry } from '@mesura/core/diary/entry';
 import {
   flushPromises,
   logFood,
@@ -31,8 +32,8 @@ test('an edited time is sent to the health store', async () => {
   const { runtime, healthStore } = await startInTheEvening();
   const writeNutrition = jest.spyOn(healthStore, 'writeNutrition');
   await runtime.health.enableSync();
-  const { id, date, slot } = await logFood(runtime, { slot: 'breakfast' });
-  await runtime.diary.move(id, { date, slot, time: '07:45' });
+  const entry = await logFood(runtime, { slot: 'breakfast' });
+  await runtime.diary.edit(entry.id, portionOfEntry(entry), { ...entry, time: '07:45' });
   await flushPromises();
   expect(writeNutrition.mock.lastCall[0].at).toBe(parseTime('07:45'));
 });

@@ -24,6 +24,8 @@ export interface Logging extends Destination {
   source: EntrySource;
   /** `leftoverG` is what was served but not eaten; Quick add offers it. */
   items: (Portion & { leftoverG?: number })[];
+  /** Foods of the meal that were not eaten at all; Quick add offers them too. */
+  uneatenFoods?: Portion[];
   /** Ties several items into one meal. Without it, each is a row of its own. */
   mealName?: string;
   leftoversOf?: string;
@@ -31,7 +33,7 @@ export interface Logging extends Destination {
   alongside?: (sql: Sql, entries: FoodEntry[]) => PromiseLike<unknown>;
 }
 
-interface MealRewrite extends Pick<Logging, 'alongside'> {
+interface MealRewrite extends Pick<Logging, 'alongside' | 'uneatenFoods'> {
   mealName: string;
   items: (Logging['items'][number] & { id: string })[];
   /** If undefined, the meal keeps its day, slot and time. */
@@ -39,6 +41,10 @@ interface MealRewrite extends Pick<Logging, 'alongside'> {
 }
 
 const entryOrMeal = (id: string) => or(eq(foodEntries.id, id), eq(foodEntries.mealId, id));
+
+const buildUneatenColumn = (position: number, uneatenFoods: Portion[] = []) => ({
+  uneatenFoods: position === 0 && uneatenFoods.length > 0 ? uneatenFoods : null,
+});
 
 export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(deps: Deps) {
   const { clock, foods, language, newId } = deps;
@@ -52,13 +58,15 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
   }
 
   function buildEntries(logging: Logging): FoodEntry[] {
-    const { source, items, mealName, leftoversOf } = logging;
-    const meal = mealName && items.length > 1 && { mealId: newId(), mealName };
+    const { source, items, mealName, leftoversOf, uneatenFoods = [] } = logging;
+    const foodCount = items.length + uneatenFoods.length;
+    const meal = mealName && foodCount > 1 && { mealId: newId(), mealName };
     const loggedAt = clock.now();
     return items.map((item, position) => ({
       ...portionColumns(item),
       ...(meal || { mealId: null, mealName: null }),
       ...buildPlacementColumns(logging),
+      ...buildUneatenColumn(position, uneatenFoods),
       id: newId(),
       source,
       loggedAt,
@@ -80,12 +88,6 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     });
 
   const log = async (logging: Logging) => insertEntries(buildEntries(logging), logging);
-
-  const update = (id: string, values: Partial<FoodEntry>) =>
-    commit({
-      replace: entryOrMeal(id),
-      by: (entries) => entries.map((entry) => ({ ...entry, ...values })),
-    });
 
   return {
     ...createQueries(deps),
@@ -127,7 +129,10 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
     },
 
     /** Replaces a meal's entries with `items`. An item keeps the entry that has its id. */
-    rewriteMeal: (mealId: string, { mealName, items, destination, alongside }: MealRewrite) =>
+    rewriteMeal: (
+      mealId: string,
+      { mealName, items, uneatenFoods, destination, alongside }: MealRewrite,
+    ) =>
       commit({
         replace: eq(foodEntries.mealId, mealId),
         async by(entries, sql) {
@@ -137,6 +142,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
             ...(entries.find(({ id }) => id === item.id) ?? firstEntry),
             ...portionColumns(item),
             ...(destination && buildPlacementColumns(destination)),
+            ...buildUneatenColumn(position, uneatenFoods),
             id: item.id,
             mealName,
             position,
@@ -158,9 +164,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
             leftoverG: recomputeLeftoverG(entry, portion.grams),
           })),
       }),
-    /** These two take the id of an entry or of a whole meal. */
-    move: async (id: string, destination: Destination) =>
-      update(id, buildPlacementColumns(destination)),
+    /** Takes the id of an entry or of a whole meal. */
     remove: (id: string) => commit({ replace: entryOrMeal(id), by: () => [] }),
   };
 }

@@ -42,6 +42,7 @@ export function createTransfers(
       position,
       eatenAt: null,
       leftoverG: null,
+      uneatenFoods: null,
       leftoversOf: null,
     }));
     return commit({

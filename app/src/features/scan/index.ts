@@ -1,9 +1,9 @@
 import { scanDescribe } from '@mesura/core/contract/scan';
 import { portionColumns, portionOfEntry, type TimedPlacement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
-import { assignItemUnits } from '@mesura/core/review/itemUnits';
-import { createReview, type Review } from '@mesura/core/review/review';
-import { summarizeReview } from '@mesura/core/review/summary';
+import { assignItemUnits, chooseItemUnit } from '@mesura/core/review/itemUnits';
+import { createReview, type Review, type ReviewItem } from '@mesura/core/review/review';
+import { summarizeReview, type ReviewSummary } from '@mesura/core/review/summary';
 import { logError } from '@/errors/logError';
 import type { ConsentFeature } from '@/features/consent';
 import type { DiaryFeature } from '@/features/diary';
@@ -21,6 +21,8 @@ type ScanDeps = Foundation & {
   subscription: SubscriptionFeature;
 };
 
+const extractPortion = (item: ReviewItem) => portionOfEntry(portionColumns(item));
+
 export function createScan(deps: ScanDeps) {
   const { api, db, diary, events, newId, profile } = deps;
   const { files } = deps.services;
@@ -29,6 +31,17 @@ export function createScan(deps: ScanDeps) {
   // A failure is retried at the next launch.
   const clearTemporaryFiles = () =>
     void files.clearTemporaryFiles().catch((error) => logError('scan.clearTemporaryFiles', error));
+
+  function buildMealContents({ eatenItems, uneatenItems, name }: ReviewSummary) {
+    const unitSystem = getUnitSystem();
+    return {
+      items: assignItemUnits(eatenItems, unitSystem),
+      uneatenFoods: uneatenItems.map((item) =>
+        extractPortion({ ...item, unit: chooseItemUnit(item, unitSystem) }),
+      ),
+      mealName: name,
+    };
+  }
 
   return {
     drafts,
@@ -41,8 +54,7 @@ export function createScan(deps: ScanDeps) {
       const change = await diary.log({
         ...placement,
         source: kind === 'photo' ? 'photo' : 'manual',
-        items: assignItemUnits(summary.eatenItems, getUnitSystem()),
-        mealName: summary.name,
+        ...buildMealContents(summary),
         async alongside(sql) {
           await writeCorrections(sql, extractCorrections(summary));
           await deleteDraftRow(sql, id);
@@ -57,9 +69,7 @@ export function createScan(deps: ScanDeps) {
       const result = await api.callWithModelTimeout(scanDescribe, { text }, { signal });
       if (!result.ok) return result;
       const { eatenItems } = summarizeReview(createReview(result.value, newId));
-      const portions = assignItemUnits(eatenItems, getUnitSystem()).map((item) =>
-        portionOfEntry(portionColumns(item)),
-      );
+      const portions = assignItemUnits(eatenItems, getUnitSystem()).map(extractPortion);
       return { ...result, value: portions };
     },
 
@@ -67,8 +77,7 @@ export function createScan(deps: ScanDeps) {
     saveMealEdits(mealId: string, review: Review, destination?: TimedPlacement) {
       const summary = summarizeReview(review);
       return diary.rewriteMeal(mealId, {
-        items: assignItemUnits(summary.eatenItems, getUnitSystem()),
-        mealName: summary.name,
+        ...buildMealContents(summary),
         destination,
         alongside: (sql) => writeCorrections(sql, extractCorrections(summary)),
       });

@@ -1,7 +1,9 @@
+import { listSuggestions } from '@mesura/core/diary/quickAdd';
+import { buildHistory } from '@mesura/core/diary/testing/entries';
 import { getUsualTareG, TARE_KEY } from '@mesura/core/review/corrections';
 import { addItems, removeItem, setGrams, setMealName, swapFood } from '@mesura/core/review/edits';
 import { createReviewFromMeal } from '@mesura/core/review/savedMeal';
-import { setMealLeftovers, setMealShare } from '@mesura/core/review/shares';
+import { setItemShare, setMealLeftovers, setMealShare } from '@mesura/core/review/shares';
 import {
   PLATE_ITEMS,
   buildPortion,
@@ -79,6 +81,48 @@ test("saveDraft remembers the plate's weight", async () => {
   expect(getUsualTareG(await runtime.scan.loadCorrections([TARE_KEY]))).toBe(320);
 });
 
+describe('a food that is kept whole as leftovers', () => {
+  let runtime;
+  let meal;
+
+  beforeEach(async () => {
+    ({ runtime } = await openTestRuntime());
+    const edits = [setItemShare(RICE_ID, 0), setMealLeftovers(true)];
+    const { entries } = await saveReview(runtime, buildReview(PLATE_ITEMS.slice(0, 2), ...edits));
+    meal = await runtime.diary.meal(entries[0].mealId);
+  });
+
+  const listLeftoverFoods = ({ entries }) =>
+    listSuggestions(buildHistory(entries), { now: runtime.clock.now(), slot: 'dinner' })
+      .filter(({ leftoversOf }) => leftoversOf)
+      .flatMap(({ items }) => items);
+
+  function finishMeal() {
+    const review = setMealShare(1)(createReviewFromMeal(meal, runtime.newId));
+    return runtime.scan.saveMealEdits(meal.id, review);
+  }
+
+  test('is offered by Quick add', () => {
+    expect(listLeftoverFoods(meal)).toMatchObject([{ name: 'Rice', grams: 200 }]);
+  });
+
+  test('adds no calories', () => {
+    expect(meal.total.kcal).toBe(248);
+  });
+
+  test('is not copied with its meal', async () => {
+    expect(listLeftoverFoods(await runtime.diary.copyEntries(meal.entries, LUNCH))).toEqual([]);
+  });
+
+  test('becomes an entry once it is eaten in the reopened meal', async () => {
+    expect((await finishMeal()).entries).toMatchObject([{ kcal: 248 }, { kcal: 260 }]);
+  });
+
+  test('is not offered once it is eaten in the reopened meal', async () => {
+    expect(listLeftoverFoods(await finishMeal())).toEqual([]);
+  });
+});
+
 describe('saveMealEdits', () => {
   /** Saves half of the plate with its leftovers, reopens it, and saves `edit`. */
   async function editSavedPlate(edit, destination) {
@@ -86,7 +130,7 @@ describe('saveMealEdits', () => {
     const { entries } = await savePlate(runtime, setMealShare(0.5), setMealLeftovers(true));
     const readMeal = () => runtime.diary.meal(entries[0].mealId);
     const original = await readMeal();
-    const review = edit(createReviewFromMeal(original));
+    const review = edit(createReviewFromMeal(original, runtime.newId));
     const { undo } = await runtime.scan.saveMealEdits(original.id, review, destination);
     return { original, edited: await readMeal(), readMeal, undo };
   }

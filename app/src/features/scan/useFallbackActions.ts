@@ -8,19 +8,26 @@ import { useNavigator } from '@/navigation/useNavigator';
 export function useFallbackActions(
   { date, slot }: Placement,
   method: 'replace' | 'push' = 'replace',
+  onOpen?: () => void,
 ) {
   const { t } = useTranslation('scan');
   const navigation = useNavigator();
+
+  function openPage(name: 'ManualEntry' | 'Search') {
+    onOpen?.();
+    navigation[method](name, { date, slot });
+  }
+
   return {
     manualAction: {
       label: t('actions.addManually'),
       icon: PencilLine,
-      onPress: () => navigation[method]('ManualEntry', { date, slot }),
+      onPress: () => openPage('ManualEntry'),
     },
     searchAction: {
       label: t('actions.search'),
       icon: Search,
-      onPress: () => navigation[method]('Search', { date, slot }),
+      onPress: () => openPage('Search'),
     },
   };
 }

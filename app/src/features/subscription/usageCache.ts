@@ -1,12 +1,14 @@
 import { getAllowance } from '@mesura/core/contract/allowance';
 import { DAY_MS, type Instant } from '@mesura/core/days';
-import { FREE_DAILY, type Meter } from '@mesura/core/limits';
+import { FREE_DAILY, FREE_DAILY_LABELS, type Meter } from '@mesura/core/limits';
 import { createStore } from 'zustand';
 import { usage, type Usage } from '@/db/schema/usage';
 import { logError } from '@/errors/logError';
 import type { Foundation } from '@/runtime/foundation';
 
 interface UsageState extends Record<Meter, number> {
+  /** Not stored, because no meter shows it. */
+  labels?: number;
   /** Null until the server has reported the current allowance day. */
   resetsAt: Instant | null;
 }
@@ -15,7 +17,7 @@ interface UsageState extends Record<Meter, number> {
 export function createUsageCache({ api, calendar, clock, db, session }: Foundation) {
   const store = createStore<UsageState>(() => ({ scans: 0, coach: 0, resetsAt: null }));
   const hasToken = () => session.store.getState().credentials !== null;
-  let counted: Usage | undefined;
+  let counted: (Usage & Pick<UsageState, 'labels'>) | undefined;
   let questionsAsked = 0;
   let lastAnswered = 0;
 
@@ -26,6 +28,7 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
     store.setState({
       scans: current?.photoScans ?? 0,
       coach: current?.coachMessages ?? 0,
+      labels: current?.labels,
       resetsAt: current?.resetsAt ?? null,
     });
   }
@@ -43,10 +46,10 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
     if (!result.ok || question < lastAnswered || !hasToken()) return;
     lastAnswered = question;
 
-    const { scans, coach, resetsAt } = result.value;
+    const { scans, coach, labels, resetsAt } = result.value;
     const date = calendar.today();
     const row = { date, photoScans: scans.used, coachMessages: coach.used, resetsAt };
-    counted = row;
+    counted = { ...row, labels: labels?.used };
     publish();
     await db
       .write(async (sql) => {
@@ -72,11 +75,12 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
   }
 
   /** Makes the next device token start with this usage. */
-  async function carryUsage({ scans, coach, resetsAt }: UsageState) {
-    if (resetsAt === null || scans + coach === 0) return;
+  async function carryUsage({ scans, coach, labels = 0, resetsAt }: UsageState) {
+    if (resetsAt === null || scans + coach + labels === 0) return;
     await session.setCarriedUsage({
       scans: Math.min(scans, FREE_DAILY.scans),
       coach: Math.min(coach, FREE_DAILY.coach),
+      labels: Math.min(labels, FREE_DAILY_LABELS),
       resetsAt,
     });
     publish();

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
-import { useDraft } from '@/features/scan/drafts/hooks';
+import { useDraft, usePauseRetriesWhileEditing } from '@/features/scan/drafts/hooks';
 import { MealReview } from '@/features/scan/review/MealReview';
 import { ScanProgress } from '@/features/scan/review/ScanProgress';
 import type { PageProps } from '@/navigation/params';
@@ -16,6 +16,7 @@ export function ScanDraftPage({ navigation, route }: PageProps<'ScanDraft'>) {
   const isRemoved = !storedDraft;
   const offerUpgrade = useUpgradeOffer(route.params.id);
   useDoubleTapGuard(draft?.status);
+  usePauseRetriesWhileEditing(route.params.id);
 
   // Logging the meal by hand, on a page above this one, removes the draft.
   useEffect(

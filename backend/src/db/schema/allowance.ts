@@ -62,4 +62,5 @@ export const retainedUsage = pgTable('retained_usage', {
   endsAt: timestamp({ withTimezone: true }).notNull(),
   scans: integer().notNull(),
   coach: integer().notNull(),
+  labels: integer().notNull().default(0),
 });

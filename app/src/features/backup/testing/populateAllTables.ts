@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@mesura/core/days';
+import { portionColumns, portionOfEntry } from '@mesura/core/diary/entry';
 import { NO_RESTRICTIONS } from '@mesura/core/diet/restrictions';
 import { createIdea } from '@mesura/core/ideas/testing/createIdea';
 import { chatMessages } from '@/db/schema/chat';
@@ -34,6 +35,7 @@ export async function populateAllTables({
     source: 'photo',
     mealName: 'Fruit salad',
     items: mealItems,
+    uneatenFoods: [portionOfEntry(portionColumns(PINEAPPLE))],
   });
   await foods.saveRecipe({
     name: 'Compote',

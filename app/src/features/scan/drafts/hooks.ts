@@ -83,7 +83,7 @@ export function useDraftActions(draft: ScanDraft) {
   return { retry, leave, retake: retake.run, discard: discard.run };
 }
 
-/** An automatic retry would unmount the review, and lose the input of a sheet or page above it. */
+/** An automatic retry replaces the draft's view, which loses the input of a sheet or page above it. */
 export function usePauseRetriesWhileEditing(id: string) {
   const { pauseRetries } = useRuntime().scan.drafts;
   const isCovered = useIsCovered();

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { layout } from '@/styles/layout';
 import { IncompleteBanner } from '../components/IncompleteBanner';
 import type { ScanDraft } from '../drafts/draft';
-import { useAddPhoto, useDraftActions, usePauseRetriesWhileEditing } from '../drafts/hooks';
+import { useAddPhoto, useDraftActions } from '../drafts/hooks';
 import { FixSheet } from './FixSheet';
 import { MealEditor } from './MealEditor';
 import { RemainingCard } from './RemainingCard';
@@ -23,7 +23,6 @@ export function MealReview({ draft }: { draft: ScanDraft }) {
   const fix = useMealFix(draft);
   const addPhoto = useAddPhoto(draft);
   const { discard, leave, retake } = useDraftActions(draft);
-  usePauseRetriesWhileEditing(draft.id);
 
   return (
     <MealEditor

@@ -16,10 +16,10 @@ import { useRuntime } from '@/runtime/context';
 /** The editor state of a saved meal. Save writes all of its edits as one undoable change. */
 export function useSavedMeal(meal: DiaryRow, libraryFoods: LibraryFood[]) {
   const { t } = useTranslation('today');
-  const { diary, scan } = useRuntime();
+  const { diary, newId, scan } = useRuntime();
   const navigation = useNavigator();
   const formatPlacement = usePlacementText();
-  const [initialReview] = useState(() => createReviewFromMeal(meal, libraryFoods));
+  const [initialReview] = useState(() => createReviewFromMeal(meal, newId, libraryFoods));
   const [review, setReview] = useState(initialReview);
   const [newPlacement, setPlacement] = useState<TimedPlacement>();
   const placement = newPlacement ?? diary.getEntryPlacement(meal.entries[0]);

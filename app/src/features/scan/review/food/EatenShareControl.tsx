@@ -45,7 +45,7 @@ export function EatenShareControl({ item, onEdit }: EatenShareControlProps) {
       </View>
       <LeftoversToggle
         value={keepsLeftovers}
-        isAvailable={share > 0 && share < 1}
+        isAvailable={share < 1}
         onChange={(value) => onEdit(setItemLeftovers(id, value))}
       />
     </View>

@@ -1,0 +1,1 @@
+ALTER TABLE "retained_usage" ADD COLUMN "labels" integer DEFAULT 0 NOT NULL;
