@@ -81,6 +81,7 @@ export const paywall = {
     heading: 'What you get',
     perDay: '{{limit}} a day',
     basics: 'Diary, barcodes, fasting and weight',
+    labels: 'Label photos',
     included: 'Included',
     excluded: 'Not included',
     rowLabel: '{{benefit}}. Free: {{free}}. Pro: {{pro}}.',

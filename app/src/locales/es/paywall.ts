@@ -86,6 +86,7 @@ export const paywall: typeof english = {
     heading: 'Qué incluye',
     perDay: '{{limit}} al día',
     basics: 'Diario, códigos de barras, ayuno y peso',
+    labels: 'Fotos de etiquetas',
     included: 'Incluido',
     excluded: 'No incluido',
     rowLabel: '{{benefit}}. Gratis: {{free}}. Pro: {{pro}}.',

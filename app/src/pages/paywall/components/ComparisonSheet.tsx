@@ -1,4 +1,4 @@
-import { FREE_DAILY, PRO_DAILY_COACH } from '@mesura/core/limits';
+import { FREE_DAILY, FREE_DAILY_LABELS, PRO_DAILY_COACH } from '@mesura/core/limits';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
@@ -89,6 +89,11 @@ export function ComparisonSheet({ visible, onClose }: { visible: boolean; onClos
         </View>
         <View role="list" aria-label={t('comparison.heading')}>
           <ComparisonRow benefit={t('comparison.basics')} free />
+          <ComparisonRow
+            benefit={t('comparison.labels')}
+            free={formatLimit(FREE_DAILY_LABELS)}
+            pro={t('subscription:unlimited')}
+          />
           {benefits.map(({ id }) => (
             <ComparisonRow
               key={id}
