@@ -12,10 +12,10 @@ export type QueryAmount = Amount | { count: number; measures?: Measure[] };
 /** Keyed by regular expression: the unit that the amount is shown in, and how many of it. */
 const STANDARD_UNITS = Object.entries<[AmountUnit, number]>({
   'g|grs?|gram(?:me|o)?s?': [GRAM, 1],
-  'kg|kilos?': [GRAM, 1000],
-  'ml|mill?ilit(?:er|re|ro)s?': [MILLILITRE, 1],
+  'kgs?|kilo(?:gramo?)?s?': [GRAM, 1000],
+  'mls?|mill?ilit(?:er|re|ro)s?': [MILLILITRE, 1],
   cl: [MILLILITRE, 10],
-  'l|lit(?:er|re|ro)s?': [MILLILITRE, 1000],
+  'l|lts?|lit(?:er|re|ro)s?': [MILLILITRE, 1000],
   'fl\\.? ?oz': [FLUID_OUNCE, 1],
   'oz|ounces?|onzas?': [OUNCE, 1],
   'lbs?|libras?': [OUNCE, 16],
@@ -50,6 +50,11 @@ const COUNT_BY_WORD = Object.entries({
   'four|cuatro': 4,
   'five|cinco': 5,
   'six|seis': 6,
+  'seven|siete': 7,
+  'eight|ocho': 8,
+  'nine|nueve': 9,
+  'ten|diez': 10,
+  'twelve|doce': 12,
 });
 const MILLILITRES: Partial<Record<Measure, number>> = {
   cup: 240,

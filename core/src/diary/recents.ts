@@ -36,6 +36,7 @@ export function applyOwnFood(portion: Portion, ownFoods: Food[]): Portion | null
   const { grams, unit } = portion;
   if (food.unweighed !== !!portion.unweighed) return serving;
   if (unit?.measure !== 'serving') return { ...serving, grams, unit };
+  if (!food.servingG) return { ...serving, grams };
   // Two servings stay two servings after the serving size is corrected.
   const servingsGrams = clamp((grams / unit.grams) * serving.grams, GRAMS_RANGE);
   return { ...serving, grams: servingsGrams, unit: { ...unit, grams: serving.grams } };

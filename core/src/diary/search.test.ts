@@ -160,3 +160,30 @@ test('a query with few matches also lists similar foods', async () => {
   const groups = await searchFoods('3 tacos al pastor', 'all');
   expect(groups.map(({ source }) => source)).toEqual(['catalogue', 'similar']);
 });
+
+test('matches are reported before the search for related foods', async () => {
+  const findNames = jest.fn(library.findNames);
+  const search = createFoodSearch({ ...library, findNames }, history, { language: 'en' });
+  let searchCountAtMatches;
+  await search('tacos al pastor', 'all', () => {
+    searchCountAtMatches = findNames.mock.calls.length;
+  });
+  expect(searchCountAtMatches).toBeLessThan(findNames.mock.calls.length);
+});
+
+test('a corrected product is listed once, with its corrected values', async () => {
+  const [{ portion: product }] = await listResults('serpis', 'all');
+  const corrected = buildOwnFood({ ...product, per100g: { ...product.per100g, kcal: 99 } }, 'own');
+  const results = await listResults('serpis', 'all', buildHistory([], [corrected]));
+  expect(results.filter(({ portion }) => portion.barcode === product.barcode)).toMatchObject([
+    { isEdited: true, portion: { per100g: { kcal: 99 } } },
+  ]);
+});
+
+test('a recent serving keeps its weight after its food loses the serving size', async () => {
+  const serving = { ...rice, grams: 450, unit: { measure: 'serving', grams: 450 }, foodId: 'own' };
+  const entries = [buildEntry(serving, '2027-01-06T13:00')];
+  const ownFoods = [buildOwnFood({ ...rice, servingG: null }, 'own')];
+  const [{ portion }] = await listResults('', 'all', buildHistory(entries, ownFoods));
+  expect(portion).toMatchObject({ grams: 450, unit: { measure: 'g' } });
+});

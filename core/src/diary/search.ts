@@ -9,7 +9,7 @@ import type { UnitSystem } from '../units';
 import { servingOfFood } from './food';
 import { getLibraryId } from './measures';
 import type { Portion } from './portion';
-import { getVariantKey, listRecentFoods, type FoodHistory } from './recents';
+import { applyOwnFood, getVariantKey, listRecentFoods, type FoodHistory } from './recents';
 import { listRecipeServings } from './recipe';
 import { buildLibraryPortion, buildSearchResult, type SearchResult } from './searchResult';
 
@@ -66,6 +66,8 @@ function removeDuplicates(groups: SearchGroup[]): SearchGroup[] {
   return groups.map(({ source, results }) => ({ source, results: results.filter(isFirstResult) }));
 }
 
+const hasResults = ({ results }: SearchGroup) => results.length > 0;
+
 /** Returns a search over the user's foods and the library that lists each food once. */
 export function createFoodSearch(
   library: FoodLibrary,
@@ -93,33 +95,30 @@ export function createFoodSearch(
     matches: Pick<FoodMatch, 'food' | 'matchedName'>[],
     amount?: QueryAmount,
   ) =>
-    matches.map(({ food, matchedName }) => ({
-      ...buildSearchResult(buildLibraryPortion(food, locale), { unitSystem, food, amount }),
-      matchedName,
-    }));
+    matches.map(({ food, matchedName }) => {
+      const libraryPortion = buildLibraryPortion(food, locale);
+      // As in a barcode scan, the user's correction of a product replaces it.
+      const portion = applyOwnFood(libraryPortion, userFoods.ownFoods) ?? libraryPortion;
+      return { ...buildSearchResult(portion, { unitSystem, food, amount }), matchedName };
+    });
 
   async function buildCommonGroup(): Promise<SearchGroup> {
     const foods = await library.findFoods(COMMON_FOOD_IDS);
     return { source: 'common', results: buildLibraryResults(foods.map((food) => ({ food }))) };
   }
 
-  async function buildLibraryGroups(libraryResults: LibraryResults): Promise<SearchGroup[]> {
-    const { matches, isSimilar, amount } = libraryResults;
-    const similarMatches = isSimilar
-      ? matches
-      : await findRelatedFoods(library, libraryResults, locale);
-    return [
-      { source: 'catalogue', results: buildLibraryResults(isSimilar ? [] : matches, amount) },
-      {
-        source: 'similar',
-        results: buildLibraryResults(similarMatches.slice(0, RESULT_LIMITS.similar), amount),
-      },
-    ];
-  }
+  const buildSimilarGroup = (matches: FoodMatch[], amount?: QueryAmount): SearchGroup => ({
+    source: 'similar',
+    results: buildLibraryResults(matches.slice(0, RESULT_LIMITS.similar), amount),
+  });
 
-  async function findGroups(query: string, scope: SearchScope): Promise<SearchGroup[]> {
-    const libraryResults = await searchLibrary(library, query, locale, RESULT_LIMITS.catalogue);
-    const buildUserGroup = async (source: UserSource, limit?: number) => ({
+  const buildLibraryGroup = ({ matches, isSimilar, amount }: LibraryResults): SearchGroup =>
+    isSimilar
+      ? buildSimilarGroup(matches, amount)
+      : { source: 'catalogue', results: buildLibraryResults(matches, amount) };
+
+  async function buildGroups(query: string, scope: SearchScope, libraryResults: LibraryResults) {
+    const buildUserGroup = async (source: UserSource, limit?: number): Promise<SearchGroup> => ({
       source,
       results: await buildUserResults(filters[source](query, libraryResults), limit),
     });
@@ -127,12 +126,24 @@ export function createFoodSearch(
     const userGroups = await Promise.all(
       userSources.map((source) => buildUserGroup(source, RESULT_LIMITS.preview)),
     );
-    const libraryGroups = query
-      ? await buildLibraryGroups(libraryResults)
-      : [await buildCommonGroup()];
-    return removeDuplicates([...userGroups, ...libraryGroups]);
+    const libraryGroup = query ? buildLibraryGroup(libraryResults) : await buildCommonGroup();
+    return removeDuplicates([...userGroups, libraryGroup]);
   }
 
-  return async (query: string, scope: SearchScope) =>
-    (await findGroups(query.trim(), scope)).filter(({ results }) => results.length > 0);
+  /** `onMatches` receives the matches before the extra library searches for related foods start. */
+  return async function searchFoods(
+    query: string,
+    scope: SearchScope,
+    onMatches?: (groups: SearchGroup[]) => void,
+  ) {
+    const text = query.trim();
+    const libraryResults = await searchLibrary(library, text, locale, RESULT_LIMITS.catalogue);
+    const groups = (await buildGroups(text, scope, libraryResults)).filter(hasResults);
+    onMatches?.(groups);
+    if (scope !== 'all' || libraryResults.isSimilar) return groups;
+
+    const relatedFoods = await findRelatedFoods(library, libraryResults, locale);
+    const relatedGroup = buildSimilarGroup(relatedFoods, libraryResults.amount);
+    return removeDuplicates([...groups, relatedGroup]).filter(hasResults);
+  };
 }

@@ -4,12 +4,14 @@ import { eq } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { chatMessages, type ChatMessage } from '@/db/schema/chat';
 import type { ChatThread } from '../chat/thread';
+import { assignUnits } from '../foods/assignUnits';
 import type { CoachDeps } from './deps';
 
 const updateMessage = (sql: Sql, id: string, values: Partial<ChatMessage>) =>
   sql.update(chatMessages).set(values).where(eq(chatMessages.id, id));
 
-export function createMealCards({ calendar, db, diary }: CoachDeps, thread: ChatThread) {
+export function createMealCards(deps: CoachDeps, thread: ChatThread) {
+  const { calendar, db, diary } = deps;
   return {
     async saveMealCard(messageId: string, card: MealCard) {
       await db.write((sql) => updateMessage(sql, messageId, { card }));
@@ -22,7 +24,7 @@ export function createMealCards({ calendar, db, diary }: CoachDeps, thread: Chat
         slot,
         source: 'idea',
         mealName: name,
-        items: ingredients,
+        items: await assignUnits(deps, ingredients),
         alongside: (sql, [entry]) => updateMessage(sql, messageId, { loggedEntryId: entry?.id }),
       });
       await thread.refresh();

@@ -10,9 +10,15 @@ import { ideaBatches, type StoredIdea } from '@/db/schema/coach';
 import type { Foundation } from '@/runtime/foundation';
 import type { CoachFeature } from '../coach';
 import type { DiaryFeature } from '../diary';
+import { assignUnits } from '../foods/assignUnits';
+import type { ProfileFeature } from '../profile';
 import { selectPantryItems } from './items';
 
-export type MealIdeasDeps = Foundation & { coach: CoachFeature; diary: DiaryFeature };
+export type MealIdeasDeps = Foundation & {
+  coach: CoachFeature;
+  diary: DiaryFeature;
+  profile: ProfileFeature;
+};
 
 export interface CurrentIdeas extends Placement {
   items: { idea: MealIdea; isLogged: boolean; isResized: boolean }[];
@@ -30,7 +36,8 @@ async function replaceIdea(sql: Sql, date: string, idea: StoredIdea) {
   await sql.update(ideaBatches).set({ ideas }).where(eq(ideaBatches.date, date));
 }
 
-export function createMealIdeas({ api, coach, db, diary, events, newId }: MealIdeasDeps) {
+export function createMealIdeas(deps: MealIdeasDeps) {
+  const { api, coach, db, diary, events, newId } = deps;
   let pendingRequest: AbortController | undefined;
 
   async function requestIdeas() {
@@ -75,13 +82,13 @@ export function createMealIdeas({ api, coach, db, diary, events, newId }: MealId
   return {
     requestIdeas,
     readIdeas,
-    logIdea: (idea: MealIdea, { date, slot }: Placement) =>
+    logIdea: async (idea: MealIdea, { date, slot }: Placement) =>
       diary.log({
         date,
         slot,
         source: 'idea',
         mealName: idea.name,
-        items: idea.ingredients,
+        items: await assignUnits(deps, idea.ingredients),
         alongside: (sql, [entry]) => replaceIdea(sql, date, { ...idea, loggedEntryId: entry?.id }),
       }),
     /** Runs after a wipe or an import, so that a late reply stores nothing. */

@@ -35,6 +35,17 @@ test('logs an idea with the source "idea"', async () => {
   expect(entries).toMatchObject([{ source: 'idea' }]);
 });
 
+test.each([
+  ['oz', { grams: 150, catalogueId: null }],
+  ['cup', { grams: 158, catalogueId: '20045' }],
+])("logs an imperial user's idea in the unit %s", async (expectedUnit, values) => {
+  const { pantry, profile } = (await openTestRuntime()).runtime;
+  await profile.update({ units: 'imperial' });
+  const idea = { name: 'Rice bowl', ingredients: [{ ...rice, ...values }] };
+  const { entries } = await pantry.logIdea(idea, { date: '2027-01-07', slot: 'dinner' });
+  expect(entries).toMatchObject([{ unit: expectedUnit, grams: values.grams }]);
+});
+
 describe('stored ideas', () => {
   /** Leaves 500 of a 1,400 kcal target. */
   async function logFirstOfTwoIdeas() {

@@ -43,7 +43,7 @@ export const pantry = {
     loading: 'Finding meals that fit your day',
     introTitle: 'Three meals that fit your day',
     introMessage: 'Made from your pantry, and sized to the calories and macros you have left.',
-    emptyPantry: 'Add at least one food to your pantry first. Three or more give better ideas.',
+    emptyPantry: 'Add at least one food to your pantry first.',
     allExcluded: 'Your diet and allergies rule out everything in your pantry. Add another food.',
     targetReachedTitle: "You've reached today's target",
     targetReachedMessage:

@@ -18,6 +18,7 @@ export const search = {
   },
   matchedName: 'Matches “{{name}}”',
   edited: 'Edited',
+  productCredit: 'Includes products from Open Food Facts, under the Open Database License.',
   noMatch: { title: 'Nothing found for “{{query}}”', message: 'Only {{scope}} was searched.' },
   searchAll: 'Search all foods',
   empty: {

@@ -22,7 +22,7 @@ export const account: typeof english = {
     email: 'Continuar con correo',
     apple: 'Continuar con Apple',
     signingIn: 'Iniciando sesión…',
-    appleFailed: 'No se pudo iniciar sesión con Apple. Inténtalo de nuevo o usa tu correo.',
+    appleFailed: 'No se pudo entrar con Apple. Reinténtalo o usa tu correo.',
   },
   localDiary: {
     title: 'Tu diario solo está en este teléfono',

@@ -73,7 +73,7 @@ export const common: typeof english = {
   },
   failures: {
     offline: 'Estás sin conexión',
-    unreachable: 'No se pudo conectar con Mesura. Revisa tu conexión e inténtalo de nuevo.',
+    unreachable: 'No se pudo conectar con Mesura. Revisa tu conexión.',
     timeout: 'Tardó demasiado. Inténtalo de nuevo.',
     cancelled: 'Cancelado.',
     unauthorized: 'Tu sesión terminó. Vuelve a iniciarla; tu diario está a salvo.',
@@ -84,10 +84,10 @@ export const common: typeof english = {
     budgetSpent: 'La IA gratuita de Mesura llegó a su tope de hoy. Vuelve {{resetTime}}.',
     free_limit: 'Ya usaste tu cupo gratis de hoy. Se renueva {{resetTime}}.',
     fair_use: 'Llegaste al límite de uso razonable de hoy. Se renueva {{resetTime}}.',
-    rate: 'Demasiadas solicitudes. Espera un momento e inténtalo de nuevo.',
-    waitMinutes_one: 'Demasiadas solicitudes. Espera un minuto e inténtalo de nuevo.',
-    waitMinutes_other: 'Demasiadas solicitudes. Espera {{count}} minutos e inténtalo de nuevo.',
-    waitHours: 'Demasiadas solicitudes. Espera {{hours}} horas e inténtalo de nuevo.',
+    rate: 'Demasiadas solicitudes. Reinténtalo en un momento.',
+    waitMinutes_one: 'Demasiadas solicitudes. Reinténtalo en un minuto.',
+    waitMinutes_other: 'Demasiadas solicitudes. Reinténtalo en {{count}} minutos.',
+    waitHours: 'Demasiadas solicitudes. Reinténtalo en {{hours}} horas.',
   },
   recovery: {
     crashTitle: 'Algo salió mal',

@@ -14,7 +14,7 @@ export const health: typeof english = {
     name: 'Health Connect',
     denied:
       'En Health Connect, abre los permisos de aplicaciones, elige Mesura y permite la nutrición y el peso. Después activa aquí la sincronización.',
-    unavailable: 'Instala o actualiza Health Connect desde Google Play e inténtalo de nuevo.',
+    unavailable: 'Instala o actualiza Health Connect desde Google Play.',
   },
   errors: {
     accessLost: 'Se desactivó porque {{provider}} ya no permite el acceso.',

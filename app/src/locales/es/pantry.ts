@@ -45,8 +45,7 @@ export const pantry: typeof english = {
     loading: 'Buscando comidas que encajen en tu día',
     introTitle: 'Tres comidas que encajan en tu día',
     introMessage: 'Hechas con tu despensa y ajustadas a las calorías y los macros que te quedan.',
-    emptyPantry:
-      'Primero añade al menos un alimento a tu despensa. Con tres o más, las ideas son mejores.',
+    emptyPantry: 'Primero añade al menos un alimento a tu despensa.',
     allExcluded:
       'Tu dieta y tus alergias descartan todo lo que hay en tu despensa. Añade otro alimento.',
     targetReachedTitle: 'Ya alcanzaste el objetivo de hoy',

@@ -20,6 +20,7 @@ export const search: typeof english = {
   },
   matchedName: 'Coincide con «{{name}}»',
   edited: 'Editado',
+  productCredit: 'Incluye productos de Open Food Facts, bajo la Open Database License.',
   noMatch: { title: 'Sin resultados para «{{query}}»', message: 'Solo se buscó en «{{scope}}».' },
   searchAll: 'Buscar en todos los alimentos',
   empty: {

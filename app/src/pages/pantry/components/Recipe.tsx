@@ -1,5 +1,6 @@
 import type { MealIdea } from '@mesura/core/contract/ideas';
-import { nutrientsIn } from '@mesura/core/diary/portion';
+import { chooseUnit } from '@mesura/core/diary/amounts';
+import { nutrientsIn, type Portion } from '@mesura/core/diary/portion';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
@@ -9,9 +10,17 @@ import { Text } from '@/components/Text';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
+import { formatAmount } from '@/features/foods/formatAmount';
+import { useFoodMeasures } from '@/features/foods/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
+
+function IngredientAmount({ ingredient }: { ingredient: Portion }) {
+  const format = useFormat();
+  const unit = chooseUnit(ingredient, useFoodMeasures(ingredient), format.units);
+  return <Text weight="semibold">{formatAmount({ ...ingredient, unit }, format)}</Text>;
+}
 
 export function Recipe({ idea }: { idea: MealIdea }) {
   const { t } = useTranslation('pantry');
@@ -32,7 +41,7 @@ export function Recipe({ idea }: { idea: MealIdea }) {
             badge={
               ingredient.values === 'estimate' && <Tag tone="neutral" label={t('ideas.estimate')} />
             }
-            trailing={<Text weight="semibold">{format.grams(ingredient.grams)}</Text>}
+            trailing={<IngredientAmount ingredient={ingredient} />}
           />
         ))}
       </ListGroup>

@@ -5,15 +5,20 @@ import { createWrapper } from '../../../../../tests/support/createWrapper';
 import { useSelection } from '../hooks/useSelection';
 import { FoodSearch } from './FoodSearch';
 
-/** The catalogue returns 12 results for this query. */
-const RiceSearch = () => (
+const TestSearch = ({ query }) => (
   <NavigationContainer>
-    <FoodSearch header={null} initialQuery="rice" selection={useSelection()} onSubmit={jest.fn()} />
+    <FoodSearch
+      header={null}
+      initialQuery={query}
+      selection={useSelection()}
+      onSubmit={jest.fn()}
+    />
   </NavigationContainer>
 );
 
-async function renderResults() {
-  render(<RiceSearch />, { wrapper: await createWrapper() });
+/** The default query has more than a screenful of results. */
+async function renderResults(query = 'rice') {
+  render(<TestSearch query={query} />, { wrapper: await createWrapper() });
   return screen.findAllByRole('checkbox', {}, { timeout: 20_000 });
 }
 
@@ -26,4 +31,12 @@ test('dragging the results dismisses the keyboard', async () => {
   const [firstRow] = await renderResults();
   fireEvent(firstRow, 'scrollBeginDrag');
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['serpis', 1],
+  ['', 0],
+])('query "%s" shows %d Open Food Facts credit', async (query, expectedCount) => {
+  await renderResults(query);
+  expect(screen.queryAllByText(/Open Food Facts/)).toHaveLength(expectedCount);
 });

@@ -12,6 +12,7 @@ import { useFoodSearch } from '../hooks/useFoodSearch';
 import { useOtherSources } from '../hooks/useOtherSources';
 import type { Selection } from '../hooks/useSelection';
 import { MissOptions } from './MissOptions';
+import { ProductCredit } from './ProductCredit';
 import { ScopeChips } from './ScopeChips';
 import { ScopeFooter } from './ScopeFooter';
 import { SearchField, type SearchFieldHandle } from './SearchField';
@@ -132,7 +133,12 @@ export function FoodSearch({
           isBusy={search.isBusy}
           selection={selection}
           header={<ScopeChips scope={scope} onChange={setScope} />}
-          footer={renderListFooter()}
+          footer={
+            <>
+              <ProductCredit groups={groups} />
+              {renderListFooter()}
+            </>
+          }
           listProps={listProps}
           isSingleChoice={isSingleChoice}
           onSelect={selectResult}

@@ -1,4 +1,4 @@
-import { createFoodSearch, type SearchScope } from '@mesura/core/diary/search';
+import { createFoodSearch, type SearchGroup, type SearchScope } from '@mesura/core/diary/search';
 import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useFoodHistory } from '@/features/diary/hooks';
@@ -32,7 +32,11 @@ export function useFoodSearch(query: string, scope: SearchScope) {
       favorites.dataUpdatedAt,
     ],
     queryFn: searchFoods
-      ? async () => ({ query, groups: await searchFoods(query, scope) })
+      ? async ({ client, queryKey }) => {
+          const showMatches = (groups: SearchGroup[]) =>
+            client.setQueryData(queryKey, { query, groups });
+          return { query, groups: await searchFoods(query, scope, showMatches) };
+        }
       : skipToken,
     placeholderData: keepPreviousData,
   });
