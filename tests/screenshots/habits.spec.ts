@@ -1,6 +1,14 @@
 import { HOUR_MS, MINUTE_MS } from '@mesura/core/days';
+import { seedDiary } from '../support/diary';
 import { becomePro } from '../support/pro';
 import { expect, test } from '../support/screenshots';
+
+const MUESLI = {
+  name: 'Muesli',
+  kind: 'dish',
+  grams: 60,
+  per100g: { kcal: 360, proteinG: 10, carbsG: 66, fatG: 6 },
+};
 
 const loadHistory = (page, dayCount) =>
   page.evaluate((count) => mesuraDev.loadSampleHistory(mesuraDev.runtime, count), dayCount);
@@ -28,7 +36,8 @@ test('fasting', async ({ app, page, t, captureScreen }) => {
   await expect(app.button(t('fasting:end'))).toBeVisible();
   await app.advanceClock(12 * HOUR_MS + 24 * MINUTE_MS);
   await captureScreen('fasting-tile-active');
-  await page.evaluate(() => mesuraDev.sampleDiary.exceedTarget(mesuraDev.runtime));
+  await seedDiary(page, { slot: 'breakfast', items: [MUESLI] });
+  await app.button(t('fasting:keepFasting')).waitFor();
   await captureScreen('fasting-end-offer');
   await app.tap(t('fasting:keepFasting'));
 

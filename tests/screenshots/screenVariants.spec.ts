@@ -69,13 +69,14 @@ test("a yearly subscriber's sheets in Settings", async ({ app, page, t, captureS
   await captureSheet('subscription-change-to-monthly');
 });
 
-test("the coach's professional advice", async ({ app, page, context, t, captureScreen }) => {
+test("the coach's offline advice", async ({ app, page, context, t, captureScreen }) => {
   await context.setOffline(true);
   await page.getByRole('tab', { name: t('tabs.Coach') }).tap();
   await page.getByRole('textbox').fill('Anorexia');
   await app.tap(t('chat:send'));
-  await app.button(t('coach:report.action')).waitFor();
-  await captureScreen('coach-advice');
+  await app.button(t('chat:retry')).waitFor();
+  await app.button(t('help:title')).waitFor();
+  await captureScreen('coach-advice-offline');
 });
 
 test("a guest's deletion, then an import on Welcome", async ({ app, page, t, captureScreen }) => {
