@@ -4,6 +4,7 @@ import { createInstance, type PostProcessorModule } from 'i18next';
 import 'intl-pluralrules';
 import { en } from './en';
 import { es } from './es';
+import { esMX } from './esMX';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,13 +22,13 @@ const spanishTimeGrammar: PostProcessorModule = {
 };
 
 /** The Spanish is model-labelled. Its types come from the English, so a missing key fails to compile. */
-export function createTranslator(language: Language) {
+export function createTranslator(language: Language, regionCode?: string | null) {
   const i18n = createInstance().use(spanishTimeGrammar);
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en, es },
+    resources: { en, es: regionCode === 'MX' ? esMX : es },
     initAsync: false,
     postProcess: spanishTimeGrammar.name,
     // React Native draws text, never markup.

@@ -36,7 +36,10 @@ export async function openFoundation(services: Services) {
   const db = await openDatabase();
   const settings = await openSettings();
   const session = await openSession(secureStorage, settings);
-  const i18n = createTranslator(preferredLanguage(getLocales().map((each) => each.languageTag)));
+  const i18n = createTranslator(
+    preferredLanguage(getLocales().map((each) => each.languageTag)),
+    system.readRegion().code,
+  );
   const language = () => preferredLanguage([i18n.language]);
   const events = createEvents();
   const network = createNetwork();

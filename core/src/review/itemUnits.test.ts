@@ -35,3 +35,12 @@ test('an uncounted drink is a volume', () => {
 test("the user's unit overrides the scan's", () => {
   expect(describeAmount(FILLET, setUnit('0', OUNCE))).toBe('4.9 oz');
 });
+
+test("an item with no count of its own gets its library food's measure", () => {
+  const { items } = buildReview([buildScanItem('Egg', 100, 155, { catalogueId: 'egg' })]);
+  const getFood = () => ({ portions: [{ measure: 'large', grams: 50 }] });
+  expect(assignItemUnits(items, 'metric', getFood)[0].unit).toEqual({
+    measure: 'large',
+    grams: 50,
+  });
+});

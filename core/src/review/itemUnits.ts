@@ -39,8 +39,10 @@ export function chooseItemUnit(
 export const assignItemUnits = <Item extends ReviewItem>(
   eatenItems: Item[],
   unitSystem: UnitSystem,
+  getFood?: (catalogueId: string) => LibraryFood | undefined,
 ) =>
   eatenItems.map((item) => {
     const servedItem = { ...item, grams: item.grams / item.share };
-    return { ...item, unit: chooseItemUnit(servedItem, unitSystem) };
+    const food = item.catalogueId ? getFood?.(item.catalogueId) : undefined;
+    return { ...item, unit: chooseItemUnit(servedItem, unitSystem, food) };
   });

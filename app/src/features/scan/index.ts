@@ -24,7 +24,7 @@ type ScanDeps = Foundation & {
 const extractPortion = (item: ReviewItem) => portionOfEntry(portionColumns(item));
 
 export function createScan(deps: ScanDeps) {
-  const { api, db, diary, events, newId, profile } = deps;
+  const { api, db, diary, events, library, newId, profile } = deps;
   const { files } = deps.services;
   const { reloadDrafts, resumeDrafts, startResuming, ...drafts } = createDrafts(deps);
   const getUnitSystem = () => profile.current()?.units ?? 'metric';
@@ -35,7 +35,8 @@ export function createScan(deps: ScanDeps) {
   function buildMealContents({ eatenItems, uneatenItems, name }: ReviewSummary) {
     const unitSystem = getUnitSystem();
     return {
-      items: assignItemUnits(eatenItems, unitSystem),
+      // The review has cached the foods whose measures it showed.
+      items: assignItemUnits(eatenItems, unitSystem, library.getCachedFood),
       uneatenFoods: uneatenItems.map((item) =>
         extractPortion({ ...item, unit: chooseItemUnit(item, unitSystem) }),
       ),

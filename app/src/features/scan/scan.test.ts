@@ -8,6 +8,7 @@ import {
   PLATE_ITEMS,
   buildPortion,
   buildReview,
+  buildScanItem,
   CHICKEN_ID,
   RICE_ID,
   TOFU,
@@ -37,6 +38,14 @@ test('saveDraft stores a single item under the meal name that the user typed', a
   const review = buildReview(PLATE_ITEMS.slice(0, 1), setMealName('Lunch at work'));
   await saveReview(runtime, review);
   expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Lunch at work' }]);
+});
+
+test('saveDraft stores a count that the review took from the library', async () => {
+  const { runtime } = await openTestRuntime();
+  await runtime.library.findFood('01129');
+  const review = buildReview([buildScanItem('Boiled egg', 100, 155, { catalogueId: '01129' })]);
+  const { entries } = await saveReview(runtime, review);
+  expect(entries).toMatchObject([{ grams: 100, unitG: 50 }]);
 });
 
 test('saveDraft stores the leftovers that the user keeps', async () => {

@@ -48,7 +48,7 @@ export const scan: typeof english = {
     photoDeleted: 'Su foto se borró',
     review: 'Revisar',
     open: 'Abrir',
-    savedForLater: 'Tu comida te espera en Hoy y se escaneará cuando vuelva la conexión.',
+    savedForLater: 'Guardada en Hoy. Se escaneará cuando vuelva la conexión.',
   },
   incomplete: {
     title: 'Pueden faltar alimentos',
