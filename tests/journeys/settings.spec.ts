@@ -8,6 +8,12 @@ async function selectOption({ app, page }, rowTitle, optionLabel) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
+/** A logged meal's name is the user's data, and keeps the language in which it was logged. */
+const LOGGED_MEAL_NAME = 'Salmon, rice and broccoli';
+
+const readInterfaceTexts = async (page) =>
+  (await readVisibleTexts(page)).map((text) => text.replace(LOGGED_MEAL_NAME, ''));
+
 test.beforeEach(async ({ app }) => {
   await app.open();
   await app.tap('Settings');
@@ -17,7 +23,7 @@ test('acceptance check 12: switching to Spanish translates the pages already ope
   app,
   page,
 }) => {
-  const findEnglishTexts = async () => findUntranslatedTexts(await readVisibleTexts(page), 'es');
+  const findEnglishTexts = async () => findUntranslatedTexts(await readInterfaceTexts(page), 'es');
   await app.tap('Back');
   await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 7));
   for (const name of ['Fasting', 'Coach', 'Progress', 'Today']) {
