@@ -62,7 +62,7 @@ test.describe('with AI consent', () => {
     await app.tap('Done');
     await pressShutter(page);
     await expect(getReviewItem(page, 'White rice')).toContainText('180 g');
-    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '50%');
+    await expect(app.button('Share eaten: 50%')).toBeVisible();
   });
 
   test('acceptance check 10: offline, the scan shows the offline message and manual logging works', async ({
@@ -184,8 +184,10 @@ test.describe('in Spanish', () => {
     await app.open();
     await grantConsent(page);
     await scanWithCamera(page);
-    await app.tap(/^Postre de la casa .*kcal$/);
+    await getReviewItem(page, 'Postre de la casa').tap();
+    await app.tap(/consumidas/);
     await expect(page.getByRole('textbox', { name: 'Grasas' })).toHaveValue('2,4');
+    await app.tap('Guardar');
     await app.tap('Listo');
     await getSaveButton(page).tap();
 
