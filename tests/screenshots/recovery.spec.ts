@@ -5,11 +5,14 @@ import {
 } from '../support/recovery';
 import { test } from '../support/screenshots';
 
-test('recovery', async ({ app, page, t, captureScreen }) => {
-  // The app logs both injected faults, and captureScreen fails on any console error.
+test.beforeEach(async ({ app, page, t }) => {
+  // The app logs the injected faults, and captureScreen fails on any console error.
   await page.addInitScript(() => (console.error = () => undefined));
   await app.open();
   await app.button(t('settings:title')).waitFor();
+});
+
+test('a crashed page and an outdated app', async ({ app, page, t, captureScreen }) => {
   await injectRenderFault(page);
   await app.tap(t('settings:title'));
   await captureScreen('recovery-crash');
@@ -18,7 +21,9 @@ test('recovery', async ({ app, page, t, captureScreen }) => {
   await page.reload();
   await app.text(t('recovery.outdatedAppTitle')).waitFor();
   await captureScreen('recovery-outdated-app');
+});
 
+test('a failed launch', async ({ app, page, t, captureScreen }) => {
   await injectLaunchFault(page);
   await page.reload();
   await app.text(t('recovery.launchTitle')).waitFor();
