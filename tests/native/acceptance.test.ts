@@ -183,9 +183,10 @@ test("11: adding 80 kg replaces today's entry and its chart point", async () => 
 });
 
 test('12: switching to Spanish translates the pages already open', async () => {
+  // A logged meal's name is user data, and keeps the language in which it was logged.
   const findEnglishTexts = () =>
     findUntranslatedTexts(
-      listControls().map(({ name }) => name),
+      listControls().map(({ name }) => name.replace('Salmon, rice and broccoli', '')),
       'es',
     );
   await loadSampleHistory(await openRuntime(), 7);

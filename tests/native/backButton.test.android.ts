@@ -40,12 +40,12 @@ describe('after onboarding', () => {
     await expectValue('textbox', 'Name', 'Oats');
   });
 
-  test('back asks before it discards a scanned meal', async () => {
+  test('back leaves a scanned meal waiting on Today', async () => {
     await openAddFoodOption(/^Scan photo/);
     await takeFirstPhoto();
     pressAndroidBack();
 
-    await find('button', 'Keep editing');
+    await find('button', 'Your scan is ready, 4 foods · 650 kcal');
   });
 
   test('back leaves the app only from Today', async () => {

@@ -1,5 +1,6 @@
+import { getNativeSelection } from './fakes/textInput';
 import { launchOnboardedApp } from './support/app';
-import { find, tap, typeText } from './support/controls';
+import { tap, typeText, waitFor } from './support/controls';
 import { expectEatenKcal, openAddFoodOption } from './support/steps';
 
 beforeEach(async () => {
@@ -10,8 +11,7 @@ beforeEach(async () => {
 });
 
 test('selecting a food selects the query, so that typing replaces it', async () => {
-  const { element } = await find('textbox', 'Search foods');
-  expect(element.props.selection).toEqual({ start: 0, end: '2 bananas'.length });
+  await waitFor(() => expect(getNativeSelection()).toEqual({ start: 0, end: '2 bananas'.length }));
 });
 
 test('an amount typed in ounces is logged', async () => {

@@ -11,13 +11,18 @@ const NATIVE_VIEW_NAMES = [
 ];
 
 let overwrites: string[];
+let nativeSelection: { start: number; end: number } | undefined;
 
 beforeEach(() => {
   overwrites = [];
+  nativeSelection = undefined;
 });
 
 /** The texts that React Native has written over what the user typed. */
 export const listTextOverwrites = () => overwrites;
+
+/** The last selection that React Native sent to a native input. */
+export const getNativeSelection = () => nativeSelection;
 
 export const isTextInput = ({ type }) => NATIVE_VIEW_NAMES.includes(type);
 
@@ -29,7 +34,9 @@ export function emitTextChange(input, text: string) {
 jest.doMock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
   findNodeHandle: (view) => view && (view._nativeTag ?? -1),
-  dispatchCommand(_view, commandName, [, text]) {
-    if (commandName === 'setTextAndSelection') overwrites.push(text);
+  dispatchCommand(_view, commandName, [, text, start, end]) {
+    if (commandName !== 'setTextAndSelection') return;
+    overwrites.push(text);
+    nativeSelection = { start, end };
   },
 }));
