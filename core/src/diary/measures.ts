@@ -15,4 +15,13 @@ export function getFoodMeasures(
   };
 }
 
+/** The library lists milk as dairy, so dairy that is served by the glass is a drink too. */
+export function isDrinkPortion({ kind, unit }: Portion, libraryFood?: LibraryFood) {
+  const units = [unit, ...(libraryFood?.portions ?? [])];
+  return (
+    isDrinkKind(kind) ||
+    (kind === 'dairy' && units.some((candidate) => candidate?.measure === 'glass'))
+  );
+}
+
 export const getLibraryId = ({ catalogueId, barcode }: Portion) => catalogueId ?? barcode;

@@ -1,10 +1,10 @@
 import type { HouseholdMeasure } from '../catalogue/measures';
 import type { ScanFood, ScanItem, ScanReply } from '../contract/scan';
+import { isDrinkPortion } from '../diary/measures';
 import type { Portion } from '../diary/portion';
 import type { MarkedPortion } from '../diary/searchResult';
 import { scaleNutrients } from '../nutrition';
 import { DOUBTFUL_BELOW } from '../recognition/limits';
-import { isDrinkKind } from '../recognition/mealItem';
 import { limitFlags } from './flags';
 
 export type NutrientSource = ScanFood['values'] | 'user';
@@ -131,7 +131,7 @@ export const createItemFromPortion = (portion: MarkedPortion, id: string): Revie
   grams: portion.grams,
   amountSource: 'user',
   share: 1,
-  isDrink: isDrinkKind(portion.kind),
+  isDrink: isDrinkPortion(portion),
   isFoodEdited: true,
   isRemoved: false,
   isFlagged: false,

@@ -47,6 +47,27 @@ test('a weighed total rescales a reopened meal', () => {
   expect(reopenMeal(summarizePlate(), setWeighedTotal(900)).servedG).toBe(900);
 });
 
+test.each([
+  ['its own unit', { unit: { measure: 'glass', grams: 250 } }],
+  ['its library food', { catalogueId: 'milk' }],
+])('the share of a reopened meal skips milk that is a drink by %s', (_, milkFields) => {
+  const libraryMilk = {
+    id: 'milk',
+    per100g: { kcal: 61 },
+    portions: [{ measure: 'glass', grams: 250 }],
+  };
+  const milk = { name: 'Milk', kind: 'dairy', grams: 250, per100g: { kcal: 61 }, ...milkFields };
+  const entries = [
+    ...buildEntries(summarizePlate()),
+    { ...portionColumns(milk), id: 'milk-entry' },
+  ];
+  const review = createReviewFromMeal({ name: 'Lunch', entries }, randomUUID, [libraryMilk]);
+
+  const { items } = setMealShare(0.5)(review);
+
+  expect(items.map(({ share }) => share)).toEqual([0.5, 0.5, 0.5, 1]);
+});
+
 describe('a scanned count', () => {
   const TACOS = buildScanItem('Tacos', 300, 200, { count: 3, unit: 'piece' });
   const summarizeTacos = (...edits) => summarizeReview(buildReview([TACOS], ...edits));

@@ -2,7 +2,7 @@ import type { LibraryFood } from '../catalogue/food';
 import { measures } from '../catalogue/measures';
 import { isHouseholdUnit } from '../diary/amountUnits';
 import { portionOfEntry, type FoodEntry } from '../diary/entry';
-import { getFoodMeasures } from '../diary/measures';
+import { getFoodMeasures, isDrinkPortion } from '../diary/measures';
 import type { Portion } from '../diary/portion';
 import type { DiaryRow } from '../diary/rows';
 import { markCatalogueValues } from '../diary/searchResult';
@@ -37,6 +37,7 @@ function restoreItem(portion: Portion, itemId: string, libraryFoods: LibraryFood
   return {
     ...item,
     scanUnit: restoreScanUnit(item, food),
+    isDrink: isDrinkPortion(portion, food),
     nutrientSource: hasKnownSource ? item.nutrientSource : 'estimate',
     amountSource: 'scan',
   };
