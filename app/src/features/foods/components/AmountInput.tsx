@@ -10,17 +10,16 @@ import {
 import { listUnits } from '@mesura/core/diary/amountUnits';
 import type { Portion } from '@mesura/core/diary/portion';
 import { getUnitName } from '@mesura/core/diary/unitNames';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldError } from '@/components/FieldError';
 import { Stepper } from '@/components/Stepper';
-import { TextInput } from '@/components/TextInput';
 import { useFormat } from '@/hooks/useFormat';
 import { useNumberMessage } from '@/hooks/useNumberInput';
 import { layout } from '@/styles/layout';
-import { makeStyles, useTheme } from '@/styles/theme';
+import { makeStyles } from '@/styles/theme';
 import { fonts, radius, size, space } from '@/styles/tokens';
 import { useFoodMeasures } from '../hooks';
+import { QuantityTextInput } from './QuantityTextInput';
 import { UnitChips } from './UnitChips';
 
 interface AmountInputProps {
@@ -32,11 +31,9 @@ interface AmountInputProps {
 
 /** Edits an amount inline, by stepper or by typing, in any of the food's units. */
 export function AmountInput({ food, value, onChange }: AmountInputProps) {
-  const { t } = useTranslation(['addFood', 'common']);
   const format = useFormat();
   const formatProblem = useNumberMessage();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const units = listUnits(food, useFoodMeasures(food), format.units);
   const { grams, unit, typedText, problem } = value;
   const quantity = computeQuantity(value);
@@ -52,17 +49,11 @@ export function AmountInput({ food, value, onChange }: AmountInputProps) {
           onChange={(steppedGrams) => onChange(applySteppedGrams(value, steppedGrams))}
           style={styles.stepper}
         >
-          <TextInput
-            aria-label={t('amount.ofFood', { name: food.name })}
-            accessibilityHint={getUnitName(unit, food.name, format.language, quantity)}
+          <QuantityTextInput
+            foodName={food.name}
+            unitName={getUnitName(unit, food.name, format.language, quantity)}
             value={typedText ?? format.input(quantity, 2)}
             onChangeText={(text) => onChange(applyTypedAmount(value, text))}
-            inputMode="decimal"
-            returnKeyType="done"
-            inputAccessoryViewButtonLabel={t('common:done')}
-            selectTextOnFocus
-            selectionColor={colors.mint}
-            keyboardAppearance={scheme}
             maxFontSizeMultiplier={1.3}
             style={styles.input}
           />

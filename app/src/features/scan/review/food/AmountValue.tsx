@@ -1,13 +1,12 @@
 import { computeQuantity, type AmountDraft } from '@mesura/core/diary/amounts';
 import { isHouseholdUnit } from '@mesura/core/diary/amountUnits';
 import { getUnitName } from '@mesura/core/diary/unitNames';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LimitedFontScale, Text } from '@/components/Text';
-import { TextInput } from '@/components/TextInput';
+import { QuantityTextInput } from '@/features/foods/components/QuantityTextInput';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
-import { makeStyles, useTheme } from '@/styles/theme';
+import { makeStyles } from '@/styles/theme';
 import { fonts, size, space } from '@/styles/tokens';
 
 const FONT_SIZE = 34;
@@ -25,10 +24,8 @@ export function AmountValue({
   draft: { grams, unit, typedText },
   onChangeText,
 }: AmountValueProps) {
-  const { t } = useTranslation(['addFood', 'common']);
   const format = useFormat();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const quantity = computeQuantity({ grams, unit });
   const text = typedText ?? format.input(quantity, 2);
   const unitName = getUnitName(unit, name, format.language, quantity);
@@ -37,17 +34,11 @@ export function AmountValue({
     <View style={[layout.fill, layout.centre]}>
       <LimitedFontScale>
         <View style={styles.valueRow}>
-          <TextInput
-            aria-label={t('amount.ofFood', { name })}
-            accessibilityHint={unitName}
+          <QuantityTextInput
+            foodName={name}
+            unitName={unitName}
             value={text}
             onChangeText={onChangeText}
-            inputMode="decimal"
-            returnKeyType="done"
-            inputAccessoryViewButtonLabel={t('common:done')}
-            selectTextOnFocus
-            selectionColor={colors.mint}
-            keyboardAppearance={scheme}
             maxFontSizeMultiplier={1}
             style={[styles.input, { width: text.length * DIGIT_WIDTH }]}
           />
