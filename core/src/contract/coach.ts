@@ -138,7 +138,7 @@ export type CoachMessageInput = z.input<typeof coachMessage.input>;
 export const coachReview = defineEndpoint({
   method: 'POST',
   path: '/coach/review',
-  summary: 'Reviews the last seven days against the seven before. Needs Pro.',
+  summary: 'For app 1.0.0: reviews the last seven days against the seven before. Needs Pro.',
   auth: 'required',
   input: coachContext.extend({
     recentDays: recentDays.min(1).describe('The 14 days before today, oldest first.'),
