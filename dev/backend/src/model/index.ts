@@ -8,6 +8,7 @@ import {
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { loadCatalogue } from '@mesura/backend/foodLibrary';
 import { checkInScripts } from './checkInScripts';
 import { coachScripts } from './coachScripts';
 import { ideaScripts } from './ideaScripts';
@@ -70,6 +71,8 @@ export async function runScripts(request: ScriptedRequest) {
  * `findRecordedReply`, otherwise from the scripts.
  */
 export async function startScriptedModel(findRecordedReply?: Script, tokensPerSecond?: number) {
+  // The scripts check diets by catalogue name, and the backend may run in another process.
+  await loadCatalogue();
   const queued: QueuedReply[] = [];
   const requests: Received[] = [];
   const arrivals = new EventEmitter();
