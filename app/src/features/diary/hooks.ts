@@ -11,14 +11,6 @@ import type { Change } from './commit';
 /** The day shown on Today, which new entries take. */
 export const useShownDay = () => useScreenStore(useRuntime().diary.store, (state) => state.day);
 
-export function useDayEntries(day: Day) {
-  const { diary } = useRuntime();
-  return useScreenQuery({
-    queryKey: ['diary', 'entries', day],
-    queryFn: () => diary.entriesOn(day),
-  });
-}
-
 /** The entries of the day before `day`, with the values that a copy of them gets. */
 export function usePreviousDayEntries(day: Day) {
   const { diary } = useRuntime();
