@@ -1,6 +1,6 @@
 import { buildProductFood, type Product } from '@mesura/core/barcode/products';
 import type { CatalogueFood, LibraryFood } from '@mesura/core/catalogue/food';
-import type { FoodKind } from '@mesura/core/foodKinds';
+import { isDrinkKind } from '@mesura/core/recognition/mealItem';
 import { buildBrandedFoods } from './brandedFoods';
 import { readBrandEstimates } from './brandEstimates';
 import { cleanLegacyBrandName } from './brandNames';
@@ -14,13 +14,12 @@ import { selectBrandedFoods, selectGenericFoods } from './selectUsdaFoods';
 import { translateName } from './translateName';
 import { readUsdaFoods } from './usda';
 
-const DRINK_KINDS: FoodKind[] = ['drink', 'coffee', 'alcohol'];
 const DRY_FORM = /\b(powder|dry|dried|mix|concentrate|granules)\b(?!.*\bprepared with)/i;
 const OTHER_LIQUID = /^((butter|soy)?milk|kefir)(,|$)|\bbroth$/i;
 
 function markLiquid(food: CatalogueFood): CatalogueFood {
   const { kind, name, portions } = food;
-  const isDrink = DRINK_KINDS.includes(kind) || portions.some(({ measure }) => measure === 'glass');
+  const isDrink = isDrinkKind(kind) || portions.some(({ measure }) => measure === 'glass');
   return { ...food, isLiquid: (isDrink || OTHER_LIQUID.test(name.en)) && !DRY_FORM.test(name.en) };
 }
 
