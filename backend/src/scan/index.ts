@@ -1,6 +1,6 @@
 import { scanDescribe, scanPhoto } from '@mesura/core/contract/scan';
-import { hasChanges } from '@mesura/core/recognition/buildFixReply';
 import type { MealInput } from '@mesura/core/recognition/buildScanReply';
+import { hasChanges } from '@mesura/core/recognition/hasChanges';
 import type { AiFeature } from '../ai/features';
 import type { Context } from '../context';
 import type { Call } from '../http/serve';

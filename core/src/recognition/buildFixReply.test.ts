@@ -1,5 +1,6 @@
 import { loadCatalogue } from '@mesura/backend/foodLibrary';
-import { buildFixReply, hasChanges } from './buildFixReply';
+import { buildFixReply } from './buildFixReply';
+import { hasChanges } from './hasChanges';
 import { ImplausibleReplyError } from './mealItem';
 import { modelFixReply } from './modelReply';
 import { CHICKEN, createItem, UNLISTED_DISH } from './testing/fixtures';

@@ -125,8 +125,3 @@ export function buildFixReply(reply: ModelFixReply, fix: ScanFix, language: Lang
     .map((item) => resolveItem(item, language));
   return formatMeal([...currentItems, ...mergeDuplicates(addedItems)], edits);
 }
-
-/** True if `reply` changes, adds or removes any item of `fix`. */
-export const hasChanges = (reply: ScanReply, fix: ScanFix) =>
-  reply.items.length !== fix.items.length ||
-  reply.items.some(({ id, changed }) => !id || Boolean(changed?.length));

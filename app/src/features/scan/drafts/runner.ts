@@ -1,6 +1,6 @@
 import type { ScanItem, ScanReply, StreamedItem } from '@mesura/core/contract/scan';
 import { ADDED_PHOTOS_WORDS } from '@mesura/core/recognition/addedPhotos';
-import { hasChanges } from '@mesura/core/recognition/buildFixReply';
+import { hasChanges } from '@mesura/core/recognition/hasChanges';
 import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
 import { createReview } from '@mesura/core/review/review';
 import { getSettledState, type ScanDraft } from './draft';
