@@ -10,6 +10,7 @@ import type { CheckIn } from '@/db/schema/checkIns';
 import type { WeightEntry } from '@/db/schema/habits';
 import type { StepName } from '@/db/schema/onboarding';
 import type { FastDraft } from '@/features/fasting';
+import type { SourceTopic } from '@/features/sources/topics';
 
 /** Where in the diary a scanned meal will go. A retake also passes its time and its note or description. */
 export type ScanTarget = { date: Day; slot: Slot; time?: ClockTime; text?: string };
@@ -93,6 +94,7 @@ export type RouteParams = {
   Settings: undefined;
   Goals: undefined;
   About: undefined;
+  Sources: { topic: SourceTopic };
 
   Backup: undefined;
 };

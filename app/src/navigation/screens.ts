@@ -36,6 +36,7 @@ import { PickFoodPage, SearchPage } from '@/pages/search';
 import { SettingsPage } from '@/pages/settings';
 import { SignInPage } from '@/pages/signIn';
 import { SignInCodePage } from '@/pages/signInCode';
+import { SourcesPage } from '@/pages/sources';
 import { SubscriptionPage } from '@/pages/subscription';
 import { SupportPage } from '@/pages/support';
 import { WeightEntriesPage } from '@/pages/weightEntries';
@@ -115,6 +116,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
   Settings: { page: () => SettingsPage },
   Goals: { page: () => GoalsPage },
   About: { page: () => AboutPage },
+  Sources: { page: () => SourcesPage, beforeOnboarding: true },
 
   Backup: { page: () => BackupPage },
 };

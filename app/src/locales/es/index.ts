@@ -19,6 +19,7 @@ import { review } from './review';
 import { scan } from './scan';
 import { search } from './search';
 import { settings } from './settings';
+import { sources } from './sources';
 import { subscription } from './subscription';
 import { support } from './support';
 import { today } from './today';
@@ -46,6 +47,7 @@ export const es = {
   chat,
   coach,
   help,
+  sources,
   pantry,
   support,
 };

@@ -1,0 +1,4 @@
+export const sources = {
+  title: 'Health sources',
+  link: 'Health sources and citations',
+};
