@@ -17,6 +17,7 @@ import { entrySources, GRAMS_RANGE, slots } from '../nutrition';
 import { reminderKinds } from '../reminders/reminder';
 import { activityLevels, goals, KCAL_TARGET_RANGE, sexes } from '../targets';
 import { HEIGHT_CM_RANGE, unitSystems, WEIGHT_KG_RANGE } from '../units';
+import { volumeUnits, WATER_AMOUNT_ML_RANGE, WATER_GOAL_ML_RANGE } from '../water/volume';
 
 export const EXPORT_FORMAT = 'mesura-export';
 /** A change to `exportFile` needs a new version. A new field needs a default for older files. */
@@ -39,6 +40,7 @@ const clockTime = z.iso.time({ precision: -1 });
 const amount = z.number().min(0).max(10_000_000);
 const kcalTarget = createBoundedNumber(KCAL_TARGET_RANGE);
 const weightKg = createBoundedNumber(WEIGHT_KG_RANGE);
+const waterMl = createBoundedNumber(WATER_AMOUNT_ML_RANGE);
 const macroTargets = { proteinG: amount, carbsG: amount, fatG: amount };
 
 const foodValues = {
@@ -157,6 +159,14 @@ const restrictions = z.object({
   avoidedFoods: z.array(z.string().max(AVOIDED_FOOD_MAX_LENGTH)),
 });
 
+const waterSettings = z.object({
+  id,
+  unit: z.enum(volumeUnits).nullable(),
+  goalMl: createBoundedNumber(WATER_GOAL_ML_RANGE).nullable(),
+  glassMl: waterMl.nullable(),
+  isHidden: z.boolean(),
+});
+
 /** One array per database table. */
 export const exportRecords = z.object({
   targetPeriods: z.array(z.object({ since: day, kcal: kcalTarget, ...macroTargets })),
@@ -195,6 +205,8 @@ export const exportRecords = z.object({
   ),
   fastSessions: z.array(fastSession).refine(hasNoOverlap),
   fastingPlans: z.array(z.object(fastingPlan)).max(1),
+  waterEntries: z.array(z.object({ id, date: day, ml: waterMl, loggedAt: timestamp })),
+  waterSettings: z.array(waterSettings).max(1),
   pantryItems: z.array(z.object({ id, name, quantity: name.nullable(), addedAt: timestamp })),
   dietaryRestrictions: z.array(restrictions.extend({ id })).max(1),
   coachNotes: z.array(z.object({ id, text: name.max(COACH_NOTE_MAX_LENGTH), addedAt: timestamp })),
@@ -253,5 +265,7 @@ export const exportFile = z.object({
   favoriteFoods: exportRecords.shape.favoriteFoods.default([]),
   coachNotes: exportRecords.shape.coachNotes.default([]),
   ideaBatches: exportRecords.shape.ideaBatches.default([]),
+  waterEntries: exportRecords.shape.waterEntries.default([]),
+  waterSettings: exportRecords.shape.waterSettings.default([]),
 });
 export type ExportFile = z.infer<typeof exportFile>;

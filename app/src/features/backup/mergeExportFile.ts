@@ -20,6 +20,7 @@ import { exportedTables, sectionNames } from './tables';
 /** The file's rows replace the device's in these sections, if the file has any. */
 const SETTINGS_SECTIONS: SectionName[] = [
   'fastingPlans',
+  'waterSettings',
   'dietaryRestrictions',
   'reminders',
   'quietHours',

@@ -8,6 +8,7 @@ import { fastingPlans, fastSessions, unconfirmedReadings, weightEntries } from '
 import { targetPeriods } from '@/db/schema/profile';
 import { quietHours, reminders } from '@/db/schema/reminders';
 import { usualAmounts, usualFoods } from '@/db/schema/scan';
+import { waterEntries, waterSettings } from '@/db/schema/water';
 
 export const exportedTables = {
   targetPeriods,
@@ -21,6 +22,8 @@ export const exportedTables = {
   checkIns,
   fastSessions,
   fastingPlans,
+  waterEntries,
+  waterSettings,
   pantryItems,
   dietaryRestrictions,
   coachNotes,

@@ -6,6 +6,7 @@ import { chatMessages } from '@/db/schema/chat';
 import { ideaBatches } from '@/db/schema/coach';
 import { quietHours, reminders } from '@/db/schema/reminders';
 import { usualAmounts, usualFoods } from '@/db/schema/scan';
+import { waterEntries, waterSettings } from '@/db/schema/water';
 
 const PER_100G = { kcal: 50, proteinG: 0.5, carbsG: 13.1, fatG: null };
 export const PINEAPPLE = { name: 'Piña, "light"', kind: 'fruit', grams: 150, per100g: PER_100G };
@@ -81,6 +82,10 @@ export async function populateAllTables({
     await sql
       .insert(quietHours)
       .values({ id: 'quiet', startTime: '22:00', endTime: '07:00', enabled: true });
+    await sql
+      .insert(waterEntries)
+      .values({ id: 'glass', date: '2027-01-07', ml: 236.5882365, loggedAt: clock.now() });
+    await sql.insert(waterSettings).values({ id: 'water', unit: 'flOz', goalMl: 2500 });
     await sql.insert(usualAmounts).values({ foodKey: 'rice', grams: 180 });
     await sql.insert(usualFoods).values({
       foodKey: 'chicken',
