@@ -44,6 +44,7 @@ describe('export', () => {
       'health_readings',
       'health_samples',
       'health_weight_imports',
+      'import_batches',
       'onboarding_drafts',
       'scan_drafts',
       'tombstones',

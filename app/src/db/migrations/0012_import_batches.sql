@@ -1,0 +1,4 @@
+CREATE TABLE `import_batches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`records` text NOT NULL
+);
