@@ -3,6 +3,7 @@ import { createPhoneAppleSignIn } from './appleSignIn';
 import { phoneClock } from './clock';
 import { phoneFiles } from './files';
 import { createPhoneHealthStore } from './health';
+import { phoneLibraryDatabase } from './libraryDatabase';
 import { phonePhotoStore } from './photoStore';
 import { phonePickers } from './pickers';
 import { phoneSecureStorage } from './secureStorage';
@@ -17,6 +18,7 @@ export const createDeviceServices = (): Omit<
   clock: phoneClock,
   files: phoneFiles,
   healthStore: createPhoneHealthStore(),
+  libraryDatabase: phoneLibraryDatabase,
   photoStore: phonePhotoStore,
   pickers: phonePickers,
   secureStorage: phoneSecureStorage,

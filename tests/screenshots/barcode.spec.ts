@@ -1,4 +1,9 @@
-import { openBarcodePage, scanSampleBarcode, selectCameraFrame } from '../support/barcode';
+import {
+  openBarcodePage,
+  scanSampleBarcode,
+  selectCameraFrame,
+  spendFreeLabels,
+} from '../support/barcode';
 import { grantConsent } from '../support/coach';
 import { getField } from '../support/diary';
 import { pressShutter } from '../support/scan';
@@ -72,4 +77,15 @@ test('unknown barcode and label photo', async ({
   await pressShutter(page);
   await app.text(t('barcode:label.filled')).waitFor();
   await captureScreen('label-filled');
+});
+
+test('the Paywall at the label photo limit', async ({ app, page, captureScreen, t }) => {
+  await app.open();
+  await grantConsent(page);
+  await scanSampleBarcode(app, 'Unknown product');
+  await app.text(t('barcode:label.open')).tap();
+  await spendFreeLabels(page);
+  await pressShutter(page);
+  await app.text(t('subscription:plans.yearly.name')).waitFor();
+  await captureScreen('paywall-labels');
 });

@@ -4,6 +4,7 @@ import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createErrorLog } from '@/errors/createErrorLog';
 import { createRuntime } from '@/runtime/createRuntime';
+import { phoneLibraryDatabase } from '../../phone/src/libraryDatabase';
 import { openDatabaseAsync, switchPhone } from './sqliteInMemory';
 
 function createTestClock(startsAt: string, startZone: string) {
@@ -69,6 +70,7 @@ export async function openTestRuntime({
     errorLog: createErrorLog(createMemoryStorage(), clock),
     files: idlePort(),
     healthStore: idlePort(),
+    libraryDatabase: phoneLibraryDatabase,
     photoStore: createMemoryPhotoStore(),
     pickers: { DayPicker: () => null, TimePicker: () => null },
     push: idlePort(),

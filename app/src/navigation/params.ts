@@ -16,7 +16,14 @@ import type { SourceTopic } from '@/features/sources/topics';
 export type ScanTarget = { date: Day; slot: Slot; time?: ClockTime; text?: string };
 
 export type PaywallReason =
-  'scans' | 'coach' | 'weeklyReview' | 'ideas' | 'aiNotifications' | 'earlyAccess' | 'settings';
+  | 'scans'
+  | 'labels'
+  | 'coach'
+  | 'weeklyReview'
+  | 'ideas'
+  | 'aiNotifications'
+  | 'earlyAccess'
+  | 'settings';
 
 /** What each page that is opened with `useRequestResult` returns. */
 export type RouteResults = {

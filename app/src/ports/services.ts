@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { ErrorLog } from './errorLog';
 import type { Files } from './files';
 import type { HealthStore } from './healthStore';
+import type { LibraryDatabase } from './libraryDatabase';
 import type { PhotoStore } from './photoStore';
 import type { Pickers } from './pickers';
 import type { Push } from './push';
@@ -16,11 +17,10 @@ export interface Services {
   appleSignIn: AppleSignIn;
   billing: Billing;
   clock: Clock;
-  /** For an entry that bundles no assets. The food library is then opened in memory. */
-  downloadLibrary?: () => Promise<Uint8Array>;
   errorLog: ErrorLog;
   files: Files;
   healthStore: HealthStore;
+  libraryDatabase: LibraryDatabase;
   photoStore: PhotoStore;
   pickers: Pickers;
   push: Push;

@@ -1,7 +1,7 @@
 /** The Paywall that each AI feature opens when the server refuses a request that Pro would allow. */
 export const PAYWALL_REASONS = {
   scan: { freeLimit: 'scans', proRequired: 'earlyAccess' },
-  label: { freeLimit: 'settings', proRequired: 'settings' },
+  label: { freeLimit: 'labels', proRequired: 'settings' },
   coach: { freeLimit: 'coach', proRequired: 'coach' },
   ideas: { freeLimit: 'ideas', proRequired: 'ideas' },
 } as const;

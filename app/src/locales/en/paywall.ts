@@ -5,9 +5,12 @@ export const paywall = {
   eatenToday: 'Eaten today',
   foods: {
     broccoli: 'Broccoli',
+    cheese: 'Cheese',
     chicken: 'Chicken',
     coffee: 'Coffee',
+    cookies: 'Cookies',
     eggs: 'Eggs',
+    milk: 'Milk',
     rice: 'Rice',
     salmon: 'Salmon',
     toast: 'Toast',
@@ -34,6 +37,15 @@ export const paywall = {
     fromPhoto: 'From one photo',
     exampleMeal: 'Salmon with rice',
     locked: 'Every meal, with no daily limit',
+  },
+  labels: {
+    benefit: 'Unlimited label photos',
+    usedUpTitle: "You've used today's {{limit}}\u00a0label\u00a0photos",
+    usedUpMessage: 'Go unlimited now, or get {{limit}} more {{resetTime}}.',
+    fromLabels: 'From their labels',
+    exampleText: 'Saved to My foods',
+    photoCount: 'Photos',
+    locked: 'Every label, with no daily limit',
   },
   coach: {
     benefit: '{{limit}} coach messages a day',

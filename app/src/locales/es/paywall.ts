@@ -7,9 +7,12 @@ export const paywall: typeof english = {
   eatenToday: 'Hoy llevas',
   foods: {
     broccoli: 'Brócoli',
+    cheese: 'Queso',
     chicken: 'Pollo',
     coffee: 'Café',
+    cookies: 'Galletas',
     eggs: 'Huevos',
+    milk: 'Leche',
     rice: 'Arroz',
     salmon: 'Salmón',
     toast: 'Pan',
@@ -36,6 +39,15 @@ export const paywall: typeof english = {
     fromPhoto: 'Con una sola foto',
     exampleMeal: 'Salmón con arroz',
     locked: 'Cada comida, sin límite diario',
+  },
+  labels: {
+    benefit: 'Etiquetas sin límite',
+    usedUpTitle: 'Ya usaste tus {{limit}} fotos de\u00a0etiquetas\u00a0de\u00a0hoy',
+    usedUpMessage: 'Sigue sin límite o recibe {{limit}} más {{resetTime}}.',
+    fromLabels: 'Con su etiqueta',
+    exampleText: 'En Mis alimentos',
+    photoCount: 'Fotos',
+    locked: 'Cada etiqueta, sin límite diario',
   },
   coach: {
     benefit: '{{limit}} mensajes al coach por día',

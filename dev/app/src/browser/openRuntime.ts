@@ -9,9 +9,9 @@ import { apiUrl } from '../devApi';
 import { createLocalHealthStore } from '../health';
 import { createBrowserPush } from '../push/browserPush';
 import { exposeDevHandle } from './devHandle';
-import { downloadLibrary } from './downloadLibrary';
 import { browserErrorLog } from './errorLog';
 import { browserFiles } from './files';
+import { browserLibraryDatabase, downloadLibrary } from './libraryDatabase';
 import { loadFonts } from './loadFonts';
 import { browserPhotoStore } from './photoStore';
 import { browserPickers } from './pickers';
@@ -33,10 +33,10 @@ export const openRuntime = openOnce(async () => {
     appleSignIn: createLocalAppleSignIn(),
     billing: createLocalBilling(),
     clock: devClock,
-    downloadLibrary,
     errorLog: browserErrorLog,
     files: browserFiles,
     healthStore: createLocalHealthStore(),
+    libraryDatabase: browserLibraryDatabase,
     photoStore: browserPhotoStore,
     pickers: browserPickers,
     push: createBrowserPush(),

@@ -11,6 +11,7 @@ import type { PreviewId } from '../previews';
 const PICTURES: Record<PreviewId, PictureName> = {
   checkIn: 'target',
   scans: 'camera',
+  labels: 'can',
   coach: 'speechBalloon',
   ideas: 'salad',
   aiNotifications: 'bell',

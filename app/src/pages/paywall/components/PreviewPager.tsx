@@ -12,6 +12,7 @@ import { CheckInPreview } from './previews/CheckInPreview';
 import { CoachPreview } from './previews/CoachPreview';
 import { DescribePreview } from './previews/DescribePreview';
 import { IdeasPreview } from './previews/IdeasPreview';
+import { LabelsPreview } from './previews/LabelsPreview';
 import { NotificationsPreview } from './previews/NotificationsPreview';
 import { ScansPreview } from './previews/ScansPreview';
 
@@ -19,6 +20,7 @@ import { ScansPreview } from './previews/ScansPreview';
 const PREVIEWS: Record<PreviewId, ReactNode> = {
   checkIn: <CheckInPreview />,
   scans: <ScansPreview />,
+  labels: <LabelsPreview />,
   coach: <CoachPreview />,
   ideas: <IdeasPreview />,
   aiNotifications: <NotificationsPreview />,

@@ -1,7 +1,8 @@
 import libraryAsset from '@mesura/core/assets/foods.db';
+import { deserializeDatabaseAsync } from 'expo-sqlite';
+import type { LibraryDatabase } from '@/ports/libraryDatabase';
 import { openOnce } from '@/runtime/openOnce';
 
-/** Copying the library into a browser's storage, as a phone does, takes seconds. */
 export const downloadLibrary = openOnce(async () => {
   // Metro resolves this asset to its URL in a web build.
   const url = String(libraryAsset);
@@ -9,3 +10,8 @@ export const downloadLibrary = openOnce(async () => {
   if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
 });
+
+/** In memory: copying the library into a browser's storage, as a phone does, takes seconds. */
+export const browserLibraryDatabase: LibraryDatabase = {
+  open: async () => deserializeDatabaseAsync(await downloadLibrary()),
+};

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { openTestRuntime } from '../../../tests/support/runtime';
-import { switchPhone } from '../../../tests/support/sqliteInMemory';
-import { openLibraryDatabase } from './libraryDatabase';
+import { openTestRuntime } from '../../tests/support/runtime';
+import { switchPhone } from '../../tests/support/sqliteInMemory';
+import { phoneLibraryDatabase } from './libraryDatabase';
 
 const hasTable = async (connection, name) =>
   !!(await connection.getFirstAsync(`SELECT 1 FROM sqlite_schema WHERE name = '${name}'`));
@@ -15,15 +15,15 @@ test('launch does not copy the asset', async () => {
 });
 
 test('the first use copies the asset', async () => {
-  expect(await hasTable(await openLibraryDatabase(), 'foods')).toBe(true);
+  expect(await hasTable(await phoneLibraryDatabase.open(), 'foods')).toBe(true);
 });
 
 test('a copy of the same asset is reused', async () => {
-  await (await openLibraryDatabase()).execAsync('CREATE TABLE marker (id)');
-  expect(await hasTable(await openLibraryDatabase(), 'marker')).toBe(true);
+  await (await phoneLibraryDatabase.open()).execAsync('CREATE TABLE marker (id)');
+  expect(await hasTable(await phoneLibraryDatabase.open(), 'marker')).toBe(true);
 });
 
 test('a copy from another app version is replaced', async () => {
-  await (await openLibraryDatabase()).execAsync('DROP TABLE foods; PRAGMA user_version = 1');
-  expect(await hasTable(await openLibraryDatabase(), 'foods')).toBe(true);
+  await (await phoneLibraryDatabase.open()).execAsync('DROP TABLE foods; PRAGMA user_version = 1');
+  expect(await hasTable(await phoneLibraryDatabase.open(), 'foods')).toBe(true);
 });

@@ -2,11 +2,12 @@ import libraryAsset from '@mesura/core/assets/foods.db';
 import { checksum } from '@mesura/core/assets/foods.db.json';
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 import { logError } from '@/errors/logError';
+import type { LibraryDatabase } from '@/ports/libraryDatabase';
 
 const FILE_NAME = 'foods.db';
 
 /** Opens the copy of the library asset, and first replaces it if it is of another app version. */
-export async function openLibraryDatabase() {
+async function openAssetCopy() {
   const existingCopy = await openDatabaseAsync(FILE_NAME);
   const header = await existingCopy
     .getFirstAsync<{ user_version: number }>('PRAGMA user_version')
@@ -22,3 +23,5 @@ export async function openLibraryDatabase() {
   await newCopy.execAsync(`PRAGMA user_version = ${checksum}`);
   return newCopy;
 }
+
+export const phoneLibraryDatabase: LibraryDatabase = { open: openAssetCopy };
