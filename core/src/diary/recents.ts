@@ -23,6 +23,18 @@ export const getNutrientsKey = ({ kcal, proteinG, carbsG, fatG }: LoggedNutrient
 export const getVariantKey = (portion: Portion) =>
   portion.foodId ?? `${getFoodKey(portion)}/${getNutrientsKey(portion.per100g)}`;
 
+/** Lists each food once, with the sum of its amounts. */
+export function mergeIdenticalFoods(portions: Portion[]): Portion[] {
+  const portionsByKey = new Map<string, Portion>();
+  for (const portion of portions) {
+    const key = getVariantKey(portion);
+    const earlier = portionsByKey.get(key);
+    const grams = clamp((earlier?.grams ?? 0) + portion.grams, GRAMS_RANGE);
+    portionsByKey.set(key, { ...(earlier ?? portion), grams });
+  }
+  return [...portionsByKey.values()];
+}
+
 const isCaloriesOnly = ({ unweighed, source, foodId }: FoodEntry) =>
   source === 'importedTotal' || (unweighed && source === 'manual' && !foodId);
 

@@ -75,6 +75,15 @@ test('a purchase on the Paywall continues to the estimate', async () => {
   expect(await screen.findByRole('checkbox', { checked: true }, WAIT_OPTIONS)).toBeTruthy();
 });
 
+test('identical foods in an estimate are selected with the sum of their amounts', async () => {
+  const { isPro, estimateFoods } = await renderSearch();
+  const portion = { ...rice, grams: 100, per100g: { ...rice.per100g, kcal: 130 } };
+  isPro.mockReturnValue(true);
+  estimateFoods.mockResolvedValue({ ok: true, value: [portion, { ...portion, grams: 50 }] });
+  await pressText('Estimate it');
+  expect(await findText(/^Add · 195.kcal$/)).toBeTruthy();
+});
+
 test('a failed estimate shows its cause', async () => {
   const { isPro, estimateFoods } = await renderSearch();
   isPro.mockReturnValue(true);

@@ -1,4 +1,5 @@
 import type { Portion } from '@mesura/core/diary/portion';
+import { mergeIdenticalFoods } from '@mesura/core/diary/recents';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ApiFailure } from '@/api/failure';
@@ -34,8 +35,9 @@ export function useFoodEstimate(query: string, onEstimate: (portions: Portion[])
     const result = await sendWithPaywall(() => scan.estimateFoods(query, signal));
     if (signal.aborted) return;
     if (!result.ok) return setError({ query, failure: result.failure });
-    setEstimate({ query, portions: result.value });
-    onEstimate(result.value);
+    const portions = mergeIdenticalFoods(result.value);
+    setEstimate({ query, portions });
+    onEstimate(portions);
   });
 
   return {
