@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Dimensions, Keyboard, Platform } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { createWrapper } from '../../../../tests/support/createWrapper';
@@ -6,9 +6,9 @@ import { Sheet } from '.';
 
 const keyboardListeners = Object.fromEntries(KeyboardEvents.addListener.mock.calls);
 
-async function renderSheet() {
+async function renderSheet(props) {
   const onClose = jest.fn();
-  render(<Sheet title="Units" onClose={onClose} />, { wrapper: await createWrapper() });
+  render(<Sheet title="Units" onClose={onClose} {...props} />, { wrapper: await createWrapper() });
   return onClose;
 }
 
@@ -34,6 +34,21 @@ test('calls onClose on the Android back button', async () => {
   const [, handleBackPress] = addEventListener.mock.lastCall;
   act(() => void handleBackPress());
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe('with unsaved edits', () => {
+  const pressButton = (name) =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: {} }));
+
+  test.each([
+    ['Discard', 1],
+    ['Keep editing', 0],
+  ])('Close and then %s calls onClose %d times', async (answer, expectedCount) => {
+    const onClose = await renderSheet({ isDirty: true });
+    await pressButton('Close');
+    await pressButton(answer);
+    expect(onClose).toHaveBeenCalledTimes(expectedCount);
+  });
 });
 
 test('fits between the status bar and an open keyboard', async () => {

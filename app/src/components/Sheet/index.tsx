@@ -1,12 +1,19 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { durations, useReducedMotion } from '@/styles/motion';
 import { Layer } from '../Layer';
 import { hideToast } from '../Toast';
 import { SheetCard, type SheetProps } from './SheetCard';
 
+interface GuardedSheetProps extends SheetProps {
+  /** The sheet holds unsaved edits, so `onClose` is called only if the user agrees to discard them. */
+  isDirty?: boolean;
+}
+
 /** A floating card over the page. An `overlay` route leaves `visible` out and goes back on close. */
-export function Sheet({ visible = true, ...props }: SheetProps) {
+export function Sheet({ visible = true, isDirty, onClose, ...props }: GuardedSheetProps) {
+  const confirmDiscard = useConfirmDiscard();
   const reduced = useReducedMotion();
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
@@ -25,10 +32,14 @@ export function Sheet({ visible = true, ...props }: SheetProps) {
     return () => clearTimeout(timer);
   }, [isClosing]);
 
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) await onClose();
+  }
+
   if (!visible && (reduced || !isMounted)) return null;
   return (
     <Layer modal={visible}>
-      <SheetCard visible={visible} {...props} />
+      <SheetCard visible={visible} onClose={requestClose} {...props} />
     </Layer>
   );
 }

@@ -8,7 +8,6 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/features/profile/useProfile';
 import { useFormat } from '@/hooks/useFormat';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import type { PageProps } from '@/navigation/params';
 import { useToday } from '@/runtime/context';
 import { useWeightEditor } from './hooks/useWeightEditor';
@@ -19,16 +18,12 @@ export function AddWeightPage({ navigation, route }: PageProps<'AddWeight'>) {
   const { units } = useProfile();
   const entry = route.params?.entry;
   const editor = useWeightEditor(entry);
-  const confirmDiscard = useConfirmDiscard();
-
-  async function requestClose() {
-    if (!editor.isDirty || (await confirmDiscard())) navigation.goBack();
-  }
 
   return (
     <Sheet
       title={t(entry ? 'editor.editTitle' : 'addWeight')}
-      onClose={requestClose}
+      isDirty={editor.isDirty}
+      onClose={navigation.goBack}
       footer={
         <EditorButtons
           deleteLabel={t('editor.delete')}

@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import type { MeasurementFieldProps } from '@/components/RulerField';
 import { Sheet } from '@/components/Sheet';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 
 interface MeasurementSheetProps {
   title: string;
@@ -25,7 +24,6 @@ export function MeasurementSheet({
   onClose,
 }: MeasurementSheetProps) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const initialValue = isDefaultValid ? defaultValue : null;
   const [value, setValue] = useState(initialValue);
   const [showError, setShowError] = useState(false);
@@ -36,14 +34,11 @@ export function MeasurementSheet({
     onClose();
   });
 
-  async function requestClose() {
-    if (value === initialValue || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={requestClose}
+      isDirty={value !== initialValue}
+      onClose={onClose}
       footer={<Button label={t('save')} busy={saveValue.busy} onPress={saveValue.run} />}
     >
       {renderField({ defaultValue, showError, onChange: setValue })}

@@ -12,7 +12,6 @@ import { Text } from '@/components/Text';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import { layout } from '@/styles/layout';
 
@@ -31,7 +30,6 @@ function isBelowMinimumKcal(text: string) {
 export function TargetSheet({ name, targets, onSave, onClose }: TargetSheetProps) {
   const { t } = useTranslation(['onboarding', 'common']);
   const format = useFormat();
-  const confirmDiscard = useConfirmDiscard();
   const input = useNumberInput(targets[name], {
     unit: name === 'kcal' ? 'kcal' : 'g',
     range: getTargetRange(targets, name),
@@ -46,14 +44,11 @@ export function TargetSheet({ name, targets, onSave, onClose }: TargetSheetProps
     onClose();
   });
 
-  async function requestClose() {
-    if (!input.dirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t('targets.title')}
-      onClose={requestClose}
+      isDirty={input.dirty}
+      onClose={onClose}
       footer={<Button label={t('common:save')} busy={saveTarget.busy} onPress={saveTarget.run} />}
     >
       <NumberField

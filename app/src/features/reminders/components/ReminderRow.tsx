@@ -7,14 +7,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { useAction } from '@/hooks/useAction';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useRuntime } from '@/runtime/context';
 import type { Tone } from '@/styles/theme';
 import { useRemindersState, useScheduleLabel } from '../hooks';
-import { ReminderForm } from './ReminderForm';
+import { ReminderSheet } from './ReminderSheet';
 import { RowToggle } from './RowToggle';
 
 interface ReminderRowProps {
@@ -66,9 +65,14 @@ export function ReminderRow({ reminder, title, icon, tone }: ReminderRowProps) {
         onPress={() => setIsEditing(true)}
         action={<RowToggle label={title} value={reminder.enabled} onChange={toggle.run} />}
       />
-      <Sheet visible={isEditing} title={title} onClose={() => setIsEditing(false)}>
-        <ReminderForm reminder={reminder} onSubmit={submitForm} />
-      </Sheet>
+      {isEditing && (
+        <ReminderSheet
+          title={title}
+          reminder={reminder}
+          onSubmit={submitForm}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }

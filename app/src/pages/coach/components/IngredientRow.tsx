@@ -55,6 +55,7 @@ export function IngredientRow({ ingredient, isEditable, onChange, onDelete }: In
             />
           }
           footer={<EditorButtons onSave={saveAmount} onDelete={onDelete && deleteIngredient} />}
+          isDirty={draft.grams !== grams || !!draft.problem}
           onClose={() => setDraft(null)}
         >
           <AmountInput food={ingredient} value={draft} onChange={setDraft} />

@@ -7,13 +7,11 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
 import type { NoteDraft } from '@/features/coach/notes';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/runtime/context';
 
 export function NoteSheet({ note, onClose }: { note: NoteDraft; onClose: () => void }) {
   const { t } = useTranslation('coach');
   const { coach } = useRuntime();
-  const confirmDiscard = useConfirmDiscard();
   const [text, setText] = useState(note.text);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isBlank = text.trim() === '';
@@ -32,10 +30,6 @@ export function NoteSheet({ note, onClose }: { note: NoteDraft; onClose: () => v
     showToast({ message: t('notes.deleted'), undo: () => coach.saveNote(note) });
   });
 
-  async function handleClose() {
-    if (text === note.text || (await confirmDiscard())) onClose();
-  }
-
   const footer = (
     <EditorButtons
       isSaving={saving.busy}
@@ -44,7 +38,12 @@ export function NoteSheet({ note, onClose }: { note: NoteDraft; onClose: () => v
     />
   );
   return (
-    <Sheet title={t(id ? 'notes.edit' : 'notes.add')} footer={footer} onClose={handleClose}>
+    <Sheet
+      title={t(id ? 'notes.edit' : 'notes.add')}
+      footer={footer}
+      isDirty={text !== note.text}
+      onClose={onClose}
+    >
       <Field
         autoFocus
         multiline

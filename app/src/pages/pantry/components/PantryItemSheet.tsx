@@ -12,14 +12,12 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
 import type { PantryItem } from '@/db/schema/coach';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/runtime/context';
 
 /** Edits `item`, or adds a new item when it is omitted. */
 export function PantryItemSheet({ item, onClose }: { item?: PantryItem; onClose: () => void }) {
   const { t } = useTranslation('pantry');
   const { pantry } = useRuntime();
-  const confirmDiscard = useConfirmDiscard();
   const quantityRef = useRef<TextInput>(null);
   const savedName = item?.name ?? '';
   const savedQuantity = item?.quantity ?? '';
@@ -42,11 +40,6 @@ export function PantryItemSheet({ item, onClose }: { item?: PantryItem; onClose:
     });
   });
 
-  async function handleClose() {
-    const isDirty = name !== savedName || quantity !== savedQuantity;
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   function handleNameChange(text: string) {
     setName(text);
     setError(null);
@@ -61,7 +54,12 @@ export function PantryItemSheet({ item, onClose }: { item?: PantryItem; onClose:
   );
 
   return (
-    <Sheet title={t(item ? 'items.edit' : 'items.add')} footer={footer} onClose={handleClose}>
+    <Sheet
+      title={t(item ? 'items.edit' : 'items.add')}
+      footer={footer}
+      isDirty={name !== savedName || quantity !== savedQuantity}
+      onClose={onClose}
+    >
       <Field
         autoFocus={!item}
         label={t('items.name')}

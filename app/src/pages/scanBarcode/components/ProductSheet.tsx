@@ -48,11 +48,17 @@ export function ProductSheet({ visible, match, destination, onEdit, onClose }: P
   const portion = applyAmount(serving, amount);
   const save = useAction(() => destination.onSubmit(portion));
 
+  function discardAndClose() {
+    setEditedAmounts({});
+    onClose();
+  }
+
   return (
     <Sheet
       visible={visible}
       title={serving.name}
-      onClose={onClose}
+      isDirty={amount.grams !== serving.grams || !!amount.problem}
+      onClose={discardAndClose}
       footer={
         <Button
           label={destination.submitLabel}

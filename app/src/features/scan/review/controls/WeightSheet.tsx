@@ -30,9 +30,11 @@ export function WeightSheet({ editor, usualTareG, startsWithPlate, onClose }: We
     weighing ? weighing.totalG + (weighing.tareG ?? 0) : review.scaleG,
   );
   const plate = useWeightInput(weighing?.tareG ?? usualTareG);
-  const [includesPlate, setIncludesPlate] = useState(startsWithPlate || !!weighing?.tareG);
+  const initiallyIncludesPlate = startsWithPlate || !!weighing?.tareG;
+  const [includesPlate, setIncludesPlate] = useState(initiallyIncludesPlate);
   const [hasSubmitted, setSubmitted] = useState(false);
   const tareG = includesPlate ? plate.grams : undefined;
+  const isDirty = reading.dirty || plate.dirty || includesPlate !== initiallyIncludesPlate;
 
   function getConflictMessage(readingG: number) {
     if (tareG && tareG >= readingG) return t('weight.plateTooHeavy');
@@ -65,7 +67,7 @@ export function WeightSheet({ editor, usualTareG, startsWithPlate, onClose }: We
     </View>
   );
   return (
-    <Sheet title={t('weight.title')} footer={footer} onClose={onClose}>
+    <Sheet title={t('weight.title')} footer={footer} isDirty={isDirty} onClose={onClose}>
       <NumberField
         label={t('weight.reading')}
         hint={t('weight.hint')}

@@ -11,7 +11,6 @@ import { Text } from '@/components/Text';
 import { FoodNameField } from '@/features/foods/components/FoodFormFields';
 import { NutrientFields } from '@/features/foods/components/NutrientFields';
 import { useNutrientInputs } from '@/features/foods/useNutrientInputs';
-import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useItemText } from '../useItemText';
 import { SwapOptionRow } from './SwapOptionRow';
 import { useRenamedFood } from './useRenamedFood';
@@ -26,7 +25,6 @@ interface FoodDetailsSheetProps {
 export function FoodDetailsSheet({ item, onEdit, onClose }: FoodDetailsSheetProps) {
   const { t } = useTranslation(['review', 'addFood', 'common']);
   const { formatServing } = useItemText(item.catalogueId);
-  const confirmDiscard = useConfirmDiscard();
   const [name, setName] = useState(item.name);
   const nutrientInputs = useNutrientInputs(nutrientsIn(item));
   const trimmedName = name.trim();
@@ -45,15 +43,12 @@ export function FoodDetailsSheet({ item, onEdit, onClose }: FoodDetailsSheetProp
     applyAndClose(setItemDetails(item.id, { name: trimmedName, per100g }));
   }
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t('item.editTitle')}
       footer={<Button label={t('common:save')} onPress={submitForm} />}
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
     >
       <FoodNameField
         value={name}

@@ -4,9 +4,11 @@ import type { Reminder } from '@mesura/core/reminders/reminder';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TimeField } from '@/components/TimeField';
 import { useAction } from '@/hooks/useAction';
@@ -14,12 +16,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRemindersState } from '../hooks';
 import { WeekdayPicker } from './WeekdayPicker';
 
-interface ReminderFormProps {
+interface ReminderSheetProps {
+  title: string;
   reminder: Reminder;
   onSubmit: (reminder: Reminder) => Promise<void>;
+  onClose: () => void;
 }
 
-export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
+export function ReminderSheet({ title, reminder, onSubmit, onClose }: ReminderSheetProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const { quietHours } = useRemindersState();
   const format = useFormat();
@@ -31,9 +35,10 @@ export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
   const isFastEnd = reminder.kind === 'fast_end';
   const isGoalOnly = days.length === 0 && isFastEnd;
   const isMissingDays = days.length === 0 && !isFastEnd;
+  const isDirty = time !== reminder.time || !shallow(new Set(days), new Set(reminder.days));
 
   return (
-    <>
+    <Sheet title={title} isDirty={isDirty} onClose={onClose}>
       <Text variant="secondary" color="secondary">
         {t(`editor.hints.${reminder.kind}`)}
       </Text>
@@ -52,6 +57,6 @@ export function ReminderForm({ reminder, onSubmit }: ReminderFormProps) {
         busy={submit.busy}
         onPress={submit.run}
       />
-    </>
+    </Sheet>
   );
 }
