@@ -1,5 +1,6 @@
 import { isWithin, roundTo, type Range } from './numbers';
 import { CM_PER_INCH, INCHES_PER_FOOT, KG_PER_LB, KJ_PER_KCAL } from './units';
+import { VOLUME_UNITS } from './water/volume';
 
 const MAX_LENGTH = 32;
 
@@ -17,6 +18,13 @@ const UNITS = {
     measures: 'length',
     size: CM_PER_INCH * INCHES_PER_FOOT,
     spelling: /^(ft|f(oo|ee)t|pies?|['’])$/,
+  },
+  ml: { measures: 'volume', size: 1, spelling: /^(ml|mill?ilit(re|er|ro)s?)$/ },
+  l: { measures: 'volume', size: 1000, spelling: /^(l|lit(re|er|ro)s?)$/ },
+  'fl oz': {
+    measures: 'volume',
+    size: VOLUME_UNITS.flOz.ml,
+    spelling: /^(fl\.? ?)?(oz|ounces?|onzas?)$/,
   },
   h: { measures: 'time', size: 1, spelling: /^(h|hrs?|hours?|horas?)$/ },
 };
@@ -41,8 +49,8 @@ function parseDigits(digits: string, unit?: NumberUnit): number | NumberProblem 
   const fraction = FRACTION.exec(digits);
   if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
   if (THOUSANDS_OR_DECIMALS.test(digits)) {
-    // Energy values never have three decimals, so the separator marks thousands.
-    return unit && UNITS[unit].measures === 'energy'
+    // Energy and millilitres never have three decimals, so the separator marks thousands.
+    return unit && (UNITS[unit].measures === 'energy' || unit === 'ml')
       ? Number(digits.replace(/\D/, ''))
       : 'ambiguous';
   }
@@ -54,9 +62,11 @@ function parseDigits(digits: string, unit?: NumberUnit): number | NumberProblem 
 /** The factor from the `typed` unit to `unit`; `undefined` if their dimensions differ. */
 function getConversionFactor(typed: string, unit?: NumberUnit): number | undefined {
   if (!typed) return 1;
-  const from = Object.values(UNITS).find(({ spelling }) => spelling.test(typed));
   const to = unit && UNITS[unit];
-  return from && from.measures === to?.measures ? from.size / to.size : undefined;
+  const from = Object.values(UNITS).find(
+    ({ measures, spelling }) => measures === to?.measures && spelling.test(typed),
+  );
+  return from && to && from.size / to.size;
 }
 
 const normalizeText = (text: string) =>

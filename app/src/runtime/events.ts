@@ -19,6 +19,7 @@ type AppEvents = {
   ideasChanged: undefined;
   coachNotesChanged: undefined;
   weightChanged: undefined;
+  waterChanged: undefined;
   fastChanged: undefined;
   checkInChanged: undefined;
   /** Sign-in or sign-out. */

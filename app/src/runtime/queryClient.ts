@@ -18,6 +18,7 @@ const INVALIDATED_QUERIES = {
   ownFoodsChanged: ['ownFood', 'previousDay', 'foodHistory', 'favorites'],
   favoritesChanged: ['favorites'],
   weightChanged: ['weights', 'progress', 'coachSummary', 'checkIn'],
+  waterChanged: ['water', 'coachSummary'],
   fastChanged: ['fasts', 'fastingStreak', 'backdatedFastStart', 'coachSummary', 'checkIn'],
   profileChanged: ['progress', 'coachSummary', 'checkIn'],
   restrictionsChanged: ['restrictions', 'coachSummary', 'checkIn', 'ideas'],

@@ -10,7 +10,7 @@ const en: LegalDocument = {
       id: 'device',
       heading: 'What stays on your phone',
       paragraphs: [
-        'Your profile, meals, fasts, weight, weekly check-ins, pantry, meal ideas, coach notes and coach conversation are stored only on your phone, and are left out of cloud backups. We hold no copy.',
+        'Your profile, meals, water, fasts, weight, weekly check-ins, pantry, meal ideas, coach notes and coach conversation are stored only on your phone, and are left out of cloud backups. We hold no copy.',
         'The photos of an unsaved scan wait on your phone, also outside backups. They are deleted when you save or discard the scan, when you delete your data, or the first time the app runs after 48 hours.',
       ],
     },
@@ -20,7 +20,7 @@ const en: LegalDocument = {
       paragraphs: [
         'Nothing, until you agree. We ask first and name who runs the AI model. You can withdraw your consent in Settings and keep logging by hand.',
         'A scan sends its photos, without their location data, and any note or description you add.',
-        'The coach sends your message, recent messages and a summary: the local time; your age, sex, height and activity; your goal, goal weight, targets and weight trend; today’s log, with each food and its figures; the times of your last meal and your fasts; and your pantry. With Pro it also sends your last 14 days of totals, fasts and weights, weekly averages, your estimated expenditure, your most frequent foods and your notes.',
+        'The coach sends your message, recent messages and a summary: the local time; your age, sex, height and activity; your goal, goal weight, targets and weight trend; today’s log, with each food and its figures; today’s water and your water goal, if you track it; the times of your last meal and your fasts; and your pantry. With Pro it also sends your last 14 days of totals, fasts and weights, weekly averages, your estimated expenditure, your most frequent foods and your notes.',
         'AI notifications send your goal, targets, today’s totals, fasting and weight trend, with their delivery times and recent wording. The weekly check-in sends your goal and the week’s targets, average calories and protein per day and per meal, fasts and weight change. Meal ideas send your pantry and remaining macros. Your diet and allergies are included if you set them.',
         'Our server passes this to the model and stores neither it nor the answer. The model never receives your email address or account.',
       ],
@@ -77,7 +77,7 @@ const es: LegalDocument = {
       id: 'device',
       heading: 'Qué se queda en tu teléfono',
       paragraphs: [
-        'Tu perfil, tus comidas, ayunos, peso, balances semanales, despensa, ideas de comidas, notas y conversación con el coach se guardan solo en tu teléfono y quedan fuera de las copias en la nube. No tenemos ninguna copia.',
+        'Tu perfil, tus comidas, agua, ayunos, peso, balances semanales, despensa, ideas de comidas, notas y conversación con el coach se guardan solo en tu teléfono y quedan fuera de las copias en la nube. No tenemos ninguna copia.',
         'Las fotos de un escaneo sin guardar esperan en tu teléfono, también fuera de las copias. Se borran cuando guardas o descartas el escaneo, cuando eliminas tus datos o la primera vez que la app se ejecuta pasadas 48 horas.',
       ],
     },
@@ -87,7 +87,7 @@ const es: LegalDocument = {
       paragraphs: [
         'Nada, hasta que aceptes. Antes te preguntamos y te decimos quién opera el modelo de IA. Puedes retirar tu consentimiento en Ajustes y seguir registrando a mano.',
         'Un escaneo envía sus fotos, sin datos de ubicación, y la nota o descripción que añadas.',
-        'El coach envía tu mensaje, los mensajes recientes y un resumen: la hora local; tu edad, sexo, estatura y actividad; tu meta, peso meta, objetivos y tendencia de peso; el registro de hoy, con cada alimento y sus cifras; las horas de tu última comida y de tus ayunos; y tu despensa. Con Pro también envía tus últimos 14 días de totales, ayunos y pesos, tus medias semanales, tu gasto estimado, tus alimentos más frecuentes y tus notas.',
+        'El coach envía tu mensaje, los mensajes recientes y un resumen: la hora local; tu edad, sexo, estatura y actividad; tu meta, peso meta, objetivos y tendencia de peso; el registro de hoy, con cada alimento y sus cifras; el agua de hoy y tu meta de agua, si la registras; las horas de tu última comida y de tus ayunos; y tu despensa. Con Pro también envía tus últimos 14 días de totales, ayunos y pesos, tus medias semanales, tu gasto estimado, tus alimentos más frecuentes y tus notas.',
         'Las notificaciones con IA envían tu meta, tus objetivos, los totales de hoy, tu ayuno y tu tendencia de peso, junto con sus horas de entrega y sus textos recientes. El balance semanal envía tu meta y, de esa semana, tus objetivos, tus promedios de calorías y proteína por día y por comida, tus ayunos y tu cambio de peso. Las ideas de comidas envían tu despensa y los macros que te quedan. Tu dieta y tus alergias se incluyen si las indicas.',
         'Nuestro servidor se lo pasa al modelo y no guarda ni eso ni la respuesta. El modelo nunca recibe tu correo ni tu cuenta.',
       ],

@@ -33,3 +33,9 @@ export function getVolumeRule(unit: VolumeUnit, mlRange: Range) {
     },
   };
 }
+
+/** Compares displayed values, so that a total that reads as the goal leaves exactly 0. */
+export function computeRemainingMl(unit: VolumeUnit, totalMl: number, goalMl: number) {
+  const remaining = convertFromMl(unit, goalMl) - convertFromMl(unit, totalMl);
+  return convertToMl(unit, Math.max(0, remaining));
+}

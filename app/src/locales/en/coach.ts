@@ -135,6 +135,7 @@ export const coach = {
     loggedMeals: 'Meals logged',
     fasting: 'Fasting',
     weight: 'Weight trend',
+    water: 'Water today',
     restrictions: 'Diet and allergies',
     none: 'None',
     fastGoal: '{{hours}} h goal',

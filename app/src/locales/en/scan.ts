@@ -146,7 +146,7 @@ export const scan = {
     },
     summary: {
       title: 'Coach, ideas and nudges',
-      text: "We send your messages; local time; age, sex, height and activity; goals and goal weight; today's log; meal and fast times; fasting streak; pantry; diet and allergies; and weight trend, including weights from your health app.",
+      text: "We send your messages; local time; age, sex, height and activity; goals and goal weight; today's food and water; meal and fast times; fasting streak; pantry; diet and allergies; and weight trend, including weights from your health app.",
     },
     pro: {
       title: 'With Pro, also',

@@ -137,6 +137,7 @@ export const coach: typeof english = {
     loggedMeals: 'Comidas registradas',
     fasting: 'Ayuno',
     weight: 'Tendencia de peso',
+    water: 'Agua de hoy',
     restrictions: 'Dieta y alergias',
     none: 'Sin datos',
     fastGoal: 'Meta de {{hours}} h',

@@ -23,6 +23,7 @@ import { sources } from './sources';
 import { subscription } from './subscription';
 import { support } from './support';
 import { today } from './today';
+import { water } from './water';
 
 export const es = {
   common,
@@ -41,6 +42,7 @@ export const es = {
   backup,
   fasting,
   progress,
+  water,
   checkIn,
   reminders,
   health,

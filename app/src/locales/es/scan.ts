@@ -150,7 +150,7 @@ export const scan: typeof english = {
     },
     summary: {
       title: 'Coach, ideas y avisos',
-      text: 'Enviamos tus mensajes; hora local; edad, sexo, estatura y actividad; objetivos y peso meta; registro de hoy; horas de comida y ayuno; racha de ayunos; despensa; dieta y alergias; y tendencia de peso, con los pesos de tu app de salud.',
+      text: 'Enviamos tus mensajes; hora local; edad, sexo, estatura y actividad; objetivos y peso meta; comida y agua de hoy; horas de comida y ayuno; racha de ayunos; despensa; dieta y alergias; y tendencia de peso, con los pesos de tu app de salud.',
     },
     pro: {
       title: 'Con Pro, también',

@@ -8,6 +8,7 @@ import {
   weightUnit,
   type UnitSystem,
 } from '@mesura/core/units';
+import { convertFromMl, VOLUME_UNITS, type VolumeUnit } from '@mesura/core/water/volume';
 
 // Building a formatter costs far more than using one.
 const formatters: Record<string, Intl.NumberFormat> = {};
@@ -51,6 +52,7 @@ export function createNumberFormats({ language, region, units }: NumberFormatOpt
   const signed = (value: number, decimals = 0) =>
     (roundTo(value, decimals) > 0 ? '+' : '') + fixed(value, decimals);
   const weightValue = (kg: number) => fixed(weightIn(units, kg), 1);
+  const volumeValue = (ml: number, unit: VolumeUnit) => number(convertFromMl(unit, ml), 1);
 
   return {
     number,
@@ -71,6 +73,9 @@ export function createNumberFormats({ language, region, units }: NumberFormatOpt
     weightValue,
     weight: (kg: number) => `${weightValue(kg)} ${weightUnit(units)}`,
     weightChange: (kg: number) => `${signed(weightIn(units, kg), 1)} ${weightUnit(units)}`,
+    volumeValue,
+    volume: (ml: number, unit: VolumeUnit) =>
+      `${volumeValue(ml, unit)} ${VOLUME_UNITS[unit].symbol}`,
     height(cm: number) {
       if (units === 'metric') return `${number(cm, 1)} cm`;
       const { feet, inches } = feetAndInches(cm);

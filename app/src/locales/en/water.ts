@@ -1,0 +1,43 @@
+export const water = {
+  title: 'Water',
+  totalOfGoal: '{{total}} of {{goal}}',
+  remaining: '{{amount}} to go',
+  reached: 'Goal reached',
+  addGlass: 'Add a glass · {{amount}}',
+  addAmount: 'Add {{amount}}',
+  added: 'Added {{amount}} · {{total}} in all',
+  amount: 'Amount',
+  tile: {
+    caption: 'Tap to add {{amount}}',
+    label: 'Water, {{reading}}. Add {{amount}}',
+    open: 'Water log and goal',
+  },
+  other: { action: 'Other', title: 'Other amount' },
+  goalMl: {
+    title: 'Daily goal',
+    hint: 'You need more in the heat or when you train. If a doctor limits your fluids, follow their figure.',
+  },
+  glassMl: { title: 'Glass size', hint: 'What one tap on Today adds.' },
+  unit: 'Unit',
+  unitNames: { ml: 'Milliliters', flOz: 'US fluid ounces' },
+  visibility: {
+    title: 'Show water on Today',
+    hidden: 'Also left out of Progress and the coach. Your log is kept.',
+  },
+  entries: {
+    title: 'Logged',
+    empty: 'No water on this day yet. Add a glass and it appears here.',
+    remove: 'Remove {{amount}}',
+    removed: 'Removed {{amount}}',
+  },
+  progress: {
+    average: 'Average water',
+    today: 'Water today',
+    chart: 'Daily water chart',
+    goal: 'Goal',
+    dayCount_one: 'From 1 day with water logged. Today is left out.',
+    dayCount_other: 'From {{formattedCount}} days with water logged. Today is left out.',
+    emptyTitle: 'No water in this period',
+    emptyMessage: 'Tap Water on Today to add a glass.',
+  },
+};
