@@ -106,6 +106,57 @@ describe('access', () => {
   });
 });
 
+describe('sign-in from a thread URL', () => {
+  const readHiddenFields = (body: string) =>
+    Object.fromEntries(
+      [...body.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g)].map(([, name, value]) => [
+        name,
+        value,
+      ]),
+    );
+  const submitPage = (page, path: string, fields) =>
+    postForm(path, { ...readHiddenFields(page.body), ...fields });
+  const submitEmailedCode = (page, fields = {}) =>
+    submitPage(page, '/inbox/sign-in', {
+      code: getBackend().mailbox.codeFor(DEV_TEAM_EMAIL),
+      ...fields,
+    });
+  const threadPath = `/inbox/threads/${randomUUID()}`;
+  const openEmailPage = () => getBackend().as().get(threadPath);
+  const requestCode = (page) => submitPage(page, '/inbox/code', { email: DEV_TEAM_EMAIL });
+
+  test('redirects to the thread', async () => {
+    const response = await submitEmailedCode(await requestCode(await openEmailPage()));
+    expect(response.headers.location).toBe(threadPath);
+  });
+
+  test('keeps the thread after an invalid address and an invalid code', async () => {
+    const emailPage = await submitPage(await openEmailPage(), '/inbox/code', { email: 'team' });
+    const codePage = await submitPage(await requestCode(emailPage), '/inbox/sign-in', {
+      code: '1',
+    });
+    expect((await submitEmailedCode(codePage)).headers.location).toBe(threadPath);
+  });
+
+  test('the link for a new code keeps the thread', async () => {
+    const { body } = await requestCode(await openEmailPage());
+    expect(body).toContain(`href="${threadPath}"`);
+  });
+
+  test('the expired-session page links to the thread', async () => {
+    const { body } = await postForm(threadPath, { text: 'My draft' });
+    expect(body).toContain(`href="${threadPath}"`);
+  });
+
+  test.each(['https://example.test', '//example.test', '../../account'])(
+    'the threadId %s redirects to the inbox',
+    async (threadId) => {
+      const codePage = await requestCode(await openEmailPage());
+      expect((await submitEmailedCode(codePage, { threadId })).headers.location).toBe('/inbox');
+    },
+  );
+});
+
 describe('threads', () => {
   test('lists unanswered threads first, longest wait first', async () => {
     const { member, threadPath } = await openThread();

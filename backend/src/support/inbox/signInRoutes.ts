@@ -6,7 +6,14 @@ import { HttpError } from '../../http/HttpError';
 import { sendPage } from '../../http/page';
 import { readForm } from '../../http/readForm';
 import { composeCodeEmail } from '../../mail/codeEmail';
-import { INBOX_PATH, REQUEST_CODE_PATH, SIGN_IN_PATH, SIGN_OUT_PATH } from './paths';
+import {
+  getReturnPath,
+  INBOX_PATH,
+  parseThreadId,
+  REQUEST_CODE_PATH,
+  SIGN_IN_PATH,
+  SIGN_OUT_PATH,
+} from './paths';
 import type { InboxSessions } from './sessions';
 import { renderCodePage, renderEmailPage } from './views/dialogPages';
 
@@ -28,9 +35,12 @@ export function addSignInRoutes(app: FastifyInstance, context: Context, sessions
 
   app.post(REQUEST_CODE_PATH, async (request, reply) => {
     const form = readForm(request);
+    const threadId = parseThreadId(form);
     const email = emailAddress.safeParse(form.email).data;
-    if (!email)
-      return sendPage(reply.status(400), renderEmailPage(form.email, INVALID_EMAIL_MESSAGE));
+    if (!email) {
+      const page = renderEmailPage({ email: form.email, error: INVALID_EMAIL_MESSAGE, threadId });
+      return sendPage(reply.status(400), page);
+    }
 
     try {
       // Every address gets the same page and rate limits, but only a team address gets the email.
@@ -38,26 +48,30 @@ export function addSignInRoutes(app: FastifyInstance, context: Context, sessions
       if (isTeamMember(email)) await context.mail.send(composeCodeEmail(email, code, 'en'));
     } catch (error) {
       const { status, message } = describeFailure(error);
-      return sendPage(reply.status(status), renderEmailPage(email, message));
+      return sendPage(reply.status(status), renderEmailPage({ email, error: message, threadId }));
     }
-    return sendPage(reply, renderCodePage(email));
+    return sendPage(reply, renderCodePage({ email, threadId }));
   });
 
   app.post(SIGN_IN_PATH, async (request, reply) => {
     const form = readForm(request);
+    const threadId = parseThreadId(form);
     const email = emailAddress.safeParse(form.email).data;
     const code = signInCode.safeParse(form.code).data;
-    if (!email) return reply.redirect(INBOX_PATH, 303);
-    if (!code) return sendPage(reply.status(400), renderCodePage(email, INVALID_CODE_MESSAGE));
+    if (!email) return reply.redirect(getReturnPath(threadId), 303);
+    if (!code) {
+      const page = renderCodePage({ email, error: INVALID_CODE_MESSAGE, threadId });
+      return sendPage(reply.status(400), page);
+    }
 
     try {
       await verifyEmailCode(context, { purpose: 'inbox', email, request }, code);
     } catch (error) {
       const { status, message } = describeFailure(error);
-      return sendPage(reply.status(status), renderCodePage(email, message));
+      return sendPage(reply.status(status), renderCodePage({ email, error: message, threadId }));
     }
     if (isTeamMember(email)) await sessions.startSession(reply, email);
-    return reply.redirect(INBOX_PATH, 303);
+    return reply.redirect(getReturnPath(threadId), 303);
   });
 
   app.post(SIGN_OUT_PATH, async (request, reply) => {

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { sendPage } from '../../http/page';
 import { readForm } from '../../http/readForm';
 import { storeTeamReply } from '../messages';
-import { getThreadPath, INBOX_PATH } from './paths';
+import { getThreadPath, INBOX_PATH, parseThreadId } from './paths';
 import { findConversation, listThreads } from './queries';
 import type { InboxSessions } from './sessions';
 import type { RejectedReply } from './views/conversation';
@@ -23,7 +23,6 @@ const EXPIRED_SESSION_NOTICE = {
   message: 'Copy your reply, then sign in again to send it.',
 };
 
-const threadParams = z.object({ threadId: z.uuid().optional() });
 const listQuery = z.object({ page: z.coerce.number().int().min(1).max(100_000).catch(1) });
 const replyForm = z.object({ id: z.uuid(), text: supportText });
 
@@ -37,10 +36,10 @@ export function addThreadRoutes(
     reply: FastifyReply,
     rejectedReply?: RejectedReply,
   ) {
+    const threadId = parseThreadId(request.params);
     const session = await sessions.findSession(request);
-    if (!session) return sendPage(reply, renderEmailPage());
+    if (!session) return sendPage(reply, renderEmailPage({ threadId }));
 
-    const threadId = threadParams.safeParse(request.params).data?.threadId;
     const conversation = threadId ? await findConversation(db, threadId) : undefined;
     if (request.routeOptions.url === THREAD_ROUTE && !conversation) {
       return sendPage(
@@ -59,12 +58,13 @@ export function addThreadRoutes(
   app.get(THREAD_ROUTE, (request, reply) => sendInbox(request, reply));
 
   app.post(THREAD_ROUTE, async (request, reply) => {
+    const threadId = parseThreadId(request.params);
     const { csrfToken, id, text = '' } = readForm(request);
     if (!(await sessions.authenticateForm(request, csrfToken))) {
-      return sendPage(reply.status(403), renderNoticePage(EXPIRED_SESSION_NOTICE, text));
+      const page = renderNoticePage({ ...EXPIRED_SESSION_NOTICE, threadId }, text);
+      return sendPage(reply.status(403), page);
     }
 
-    const threadId = threadParams.safeParse(request.params).data?.threadId;
     const message = replyForm.safeParse({ id, text }).data;
     if (threadId && message && (await storeTeamReply(db, threadId, message, now()))) {
       return reply.redirect(getThreadPath(threadId), 303);

@@ -1,7 +1,7 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@mesura/core/signInCode';
 import { html, type SafeHtml } from '../../../http/html';
 import { LOGO, type Page } from '../../../http/page';
-import { INBOX_PATH, REQUEST_CODE_PATH, SIGN_IN_PATH } from '../paths';
+import { getReturnPath, REQUEST_CODE_PATH, SIGN_IN_PATH } from '../paths';
 import { renderError } from './fragments';
 import { INBOX_STYLES } from './styles';
 
@@ -18,11 +18,22 @@ function renderDialogPage(title: string, message: string, content?: SafeHtml): P
   };
 }
 
-export const renderEmailPage = (email = '', error?: string) =>
+interface SignInForm {
+  email?: string;
+  error?: string;
+  /** The thread to open after sign-in. */
+  threadId?: string;
+}
+
+const renderThreadField = (threadId?: string) =>
+  threadId && html`<input type="hidden" name="threadId" value="${threadId}" />`;
+
+export const renderEmailPage = ({ email, error, threadId }: SignInForm) =>
   renderDialogPage(
     'Support inbox',
     "For the Mesura team. We'll email you a code to sign in.",
     html`<form method="post" action="${REQUEST_CODE_PATH}">
+      ${renderThreadField(threadId)}
       <label for="email">Team email</label>
       <input
         id="email"
@@ -38,12 +49,13 @@ export const renderEmailPage = (email = '', error?: string) =>
     </form>`,
   );
 
-export const renderCodePage = (email: string, error?: string) =>
+export const renderCodePage = ({ email, error, threadId }: SignInForm & { email: string }) =>
   renderDialogPage(
     'Check your email',
     `If ${email} is on the team, it has a code that works for ${CODE_LIFETIME_MINUTES} minutes.`,
     html`<form method="post" action="${SIGN_IN_PATH}">
         <input type="hidden" name="email" value="${email}" />
+        ${renderThreadField(threadId)}
         <label for="code">${CODE_LENGTH}-digit code</label>
         <input
           id="code"
@@ -56,18 +68,21 @@ export const renderCodePage = (email: string, error?: string) =>
         ${renderError(error)}
         <button class="primary">Sign in</button>
       </form>
-      <a class="link" href="${INBOX_PATH}">Ask for a new code</a>`,
+      <a class="link" href="${getReturnPath(threadId)}">Ask for a new code</a>`,
   );
 
-export const renderNoticePage = (notice: { title: string; message: string }, unsentText?: string) =>
+export const renderNoticePage = (
+  { title, message, threadId }: { title: string; message: string; threadId?: string },
+  unsentText?: string,
+) =>
   renderDialogPage(
-    notice.title,
-    notice.message,
+    title,
+    message,
     html`${
         unsentText &&
         html`<label for="unsent">Your reply was not sent</label>
           <textarea id="unsent" rows="6" readonly>${unsentText}</textarea>`
-      } <a class="link" href="${INBOX_PATH}">Go to the inbox</a>`,
+      } <a class="link" href="${getReturnPath(threadId)}">Go to the inbox</a>`,
   );
 
 export const renderClosedPage = () =>
