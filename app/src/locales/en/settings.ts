@@ -26,24 +26,10 @@ export const settings = {
     version: 'Version {{version}}',
     disclaimer:
       'Mesura gives estimates and general guidance, not medical advice. Ask a doctor or dietitian before you change how you eat if you are pregnant or have a health condition.',
-    formulas: 'Formulas',
     foodData: 'Food data',
     artwork: 'Artwork',
     legal: 'Legal',
     sources: {
-      resting: {
-        title: 'Resting energy',
-        credit: 'Mifflin, St Jeor and others, American Journal of Clinical Nutrition 51(2), 1990.',
-      },
-      energy: {
-        title: 'Calories in macros',
-        credit: 'Atwater general factors: 4 kcal per gram of protein or carbs, 9 per gram of fat.',
-      },
-      bmi: {
-        title: 'Underweight warning',
-        credit:
-          "A body mass index under {{bmi}}, the World Health Organization's threshold for adults.",
-      },
       usda: {
         title: 'Everyday foods',
         credit:

@@ -28,25 +28,10 @@ export const settings: typeof english = {
     version: 'Versión {{version}}',
     disclaimer:
       'Mesura ofrece estimaciones y orientación general, no consejo médico. Si estás embarazada o tienes algún problema de salud, consulta a un profesional antes de cambiar tu alimentación.',
-    formulas: 'Fórmulas',
     foodData: 'Datos de alimentos',
     artwork: 'Ilustraciones',
     legal: 'Información legal',
     sources: {
-      resting: {
-        title: 'Energía en reposo',
-        credit: 'Mifflin, St Jeor y otros, American Journal of Clinical Nutrition 51(2), 1990.',
-      },
-      energy: {
-        title: 'Calorías de los macros',
-        credit:
-          'Factores generales de Atwater: 4 kcal por gramo de proteína o carbohidratos y 9 por gramo de grasa.',
-      },
-      bmi: {
-        title: 'Aviso de bajo peso',
-        credit:
-          'Índice de masa corporal inferior a {{bmi}}, el umbral de la Organización Mundial de la Salud para adultos.',
-      },
       usda: {
         title: 'Alimentos comunes',
         credit:

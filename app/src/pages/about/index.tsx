@@ -1,4 +1,3 @@
-import { UNDERWEIGHT_BMI } from '@mesura/core/targets';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,20 +8,18 @@ import { Logo } from '@/components/Logo';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/useFormat';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 const SOURCE_GROUPS = [
-  { name: 'formulas', sources: ['resting', 'energy', 'bmi'] },
   { name: 'foodData', sources: ['usda', 'openFoodFacts'] },
   { name: 'artwork', sources: ['fluentEmoji'] },
 ] as const;
 
 export function AboutPage() {
   const { t } = useTranslation(['settings', 'common']);
-  const bmi = useFormat().number(UNDERWEIGHT_BMI, 1);
   const navigation = useNavigator();
   return (
     <Screen header={<PageHeader title={t('about.title')} />} gap={space.md}>
@@ -41,7 +38,7 @@ export function AboutPage() {
             <ListRow
               key={source}
               title={t(`about.sources.${source}.title`)}
-              subtitle={t(`about.sources.${source}.credit`, { bmi })}
+              subtitle={t(`about.sources.${source}.credit`)}
             />
           ))}
         </ListGroup>
@@ -57,6 +54,7 @@ export function AboutPage() {
         />
       </ListGroup>
       <Banner tone="green" message={t('about.disclaimer')} />
+      <SourcesLink topic="targets" />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
@@ -23,7 +24,7 @@ import { SubscriptionRows } from './components/SubscriptionRows';
 import { SupportRow } from './components/SupportRow';
 
 export function SettingsPage({ navigation }: PageProps<'Settings'>) {
-  const { t } = useTranslation(['settings', 'backup']);
+  const { t } = useTranslation(['settings', 'backup', 'sources']);
   return (
     <Screen header={<PageHeader title={t('title')} />} gap={space.md}>
       <AccountHeader />
@@ -42,6 +43,11 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>) {
         <SubscriptionRows />
         <SupportRow />
         <GetHelpRow />
+        <ListRow
+          icon={BookOpen}
+          title={t('sources:link')}
+          onPress={() => navigation.navigate('Sources', { topic: 'targets' })}
+        />
         <ListRow
           icon={Info}
           tone="protein"
