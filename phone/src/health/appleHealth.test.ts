@@ -84,6 +84,12 @@ describe('writeNutrition', () => {
     expect(native.saveCorrelationSample).toHaveBeenCalledTimes(1);
   });
 
+  test('saves a meal with an unknown macro, then rejects, if the deletion failed', async () => {
+    native.deleteObjects.mockRejectedValue(new Error('Error Domain=com.apple.healthkit Code=3'));
+    await expect(appleHealth.writeNutrition({ ...meal, fatG: null })).rejects.toThrow('Code=3');
+    expect(native.saveCorrelationSample).toHaveBeenCalledTimes(1);
+  });
+
   test('deletes the four nutrient samples when deleting the correlation fails', async () => {
     native.deleteObjects.mockRejectedValueOnce(
       new Error('Error Domain=com.apple.healthkit Code=5'),

@@ -90,9 +90,13 @@ export const appleHealth: HealthStore = {
     });
     // The deletion is needed only for a macro that an edit made unknown. The sync identifiers
     // replace all other samples, so a failed deletion must not block the write.
-    await removeFood(id).catch((error) => logError('appleHealth.deleteBeforeWrite', error));
+    const deletion = removeFood(id);
+    await deletion.catch((error) => logError('appleHealth.deleteBeforeWrite', error));
     const metadata = { ...identity(id, version), HKFoodType: name };
     requireSaved(await saveCorrelationSample(FOOD, samples, date, date, metadata));
+    // Rejecting keeps the meal queued, so the next sync deletes that macro's outdated sample.
+    const hasUnknownMacro = samples.length < NUTRIENTS.length;
+    if (hasUnknownMacro) await deletion;
   },
 
   async writeWeight({ id, version, at, kg }) {
