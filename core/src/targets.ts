@@ -15,7 +15,9 @@ export const AGE_YEARS_RANGE: Range = { min: 18, max: 110 };
 /** The World Health Organization's threshold for adults. */
 export const UNDERWEIGHT_BMI = 18.5;
 export const PROTEIN_G_PER_KG = 1.8;
-const FAT_SHARE = 0.25;
+export const FAT_SHARE = 0.25;
+/** Mifflin, St Jeor et al., American Journal of Clinical Nutrition 51(2), 1990. */
+export const RESTING_KCAL_TERMS = { perKg: 10, perCm: 6.25, perYear: -5, male: 5, female: -161 };
 
 export interface Person {
   goal: Goal;
@@ -28,9 +30,10 @@ export interface Person {
   expenditureOffsetKcal?: number;
 }
 
-/** Mifflin, St Jeor et al., American Journal of Clinical Nutrition 51(2), 1990. */
-export const restingKcal = ({ sex, ageYears, heightCm, weightKg }: Person) =>
-  10 * weightKg + 6.25 * heightCm - 5 * ageYears + (sex === 'male' ? 5 : -161);
+export function restingKcal({ sex, ageYears, heightCm, weightKg }: Person) {
+  const { perKg, perCm, perYear } = RESTING_KCAL_TERMS;
+  return perKg * weightKg + perCm * heightCm + perYear * ageYears + RESTING_KCAL_TERMS[sex];
+}
 
 export const maintenanceKcal = (person: Person) =>
   restingKcal(person) * ACTIVITY_FACTOR[person.activity];

@@ -50,6 +50,9 @@ test('welcome and onboarding', async ({ app, page, t, captureScreen }) => {
   await goForward();
   await goForward();
   await captureScreen('onboarding-7-targets');
+  await app.tap(t('sources:link'));
+  await captureScreen('sources-targets');
+  await app.tap(t('back'));
   await app.tap(t('onboarding:targets.confirm'));
   await captureScreen('onboarding-8-permissions');
 });

@@ -1,12 +1,18 @@
 import type { Language } from '@mesura/core/language';
 import { en } from '../../app/src/locales/en';
 import { es } from '../../app/src/locales/es';
+import { CITATIONS } from '../../app/src/pages/sources/citations';
 
 const PLACEHOLDER = /{{.*?}}/;
 const RAW_KEY = /^([a-z]\w*[:.])+[a-z]\w*$/i;
 const UNFILLED_VALUE = /{{|}}|\$t\(|\b(undefined|null|NaN)\b|\[object |Invalid date/;
 /** Components join several strings into one label with these. */
 const SEGMENT_SEPARATOR = /[,.:] | · /;
+
+/** A citation stays in the language of the cited page. */
+const CITATION_TEXTS = new Set(
+  Object.values(CITATIONS).flatMap(({ title, publisher }) => [title, publisher]),
+);
 
 const listTemplates = (resource: object | string): string[] =>
   typeof resource === 'string' ? [resource] : Object.values(resource).flatMap(listTemplates);
@@ -45,5 +51,5 @@ export const findUntranslatedTexts = (texts: string[], language: Language) =>
     (text) =>
       RAW_KEY.test(text) ||
       UNFILLED_VALUE.test(text) ||
-      (language !== 'en' && hasEnglishString(text)),
+      (language !== 'en' && !CITATION_TEXTS.has(text) && hasEnglishString(text)),
   );

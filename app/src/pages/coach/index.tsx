@@ -12,6 +12,7 @@ import { MessageInput } from '@/features/chat/components/MessageInput';
 import { MessageList } from '@/features/chat/components/MessageList';
 import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { ReportButton } from '@/features/coach/components/ReportButton';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
@@ -93,9 +94,13 @@ export function CoachPage() {
       <MessageList
         thread={thread}
         emptyState={
-          <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')} />
+          <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')}>
+            <SourcesLink topic="coach" />
+          </EmptyState>
         }
-        footer={newestMessage?.status === 'sending' ? <TypingIndicator /> : null}
+        footer={
+          newestMessage?.status === 'sending' ? <TypingIndicator /> : <SourcesLink topic="coach" />
+        }
         renderAction={({ role, text }) => role === 'assistant' && <ReportButton replyText={text} />}
         renderBelowMessage={(message) => (
           <>

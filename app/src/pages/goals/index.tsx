@@ -12,6 +12,7 @@ import { TargetsCard } from '@/features/profile/components/TargetsCard';
 import { toPerson } from '@/features/profile/personalDetails';
 import { useProfile } from '@/features/profile/useProfile';
 import { useSuggestedTargets } from '@/features/profile/useSuggestedTargets';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useRuntime, useToday } from '@/runtime/context';
 import { space } from '@/styles/tokens';
 import { DetailsSection } from './components/DetailsSection';
@@ -35,6 +36,7 @@ export function GoalsPage() {
         onChange={(targets) => setCustomTargets(targets, weightKg)}
       />
       {suggestionSource === 'reset' && <ResetTargets />}
+      <SourcesLink topic="targets" />
       <GoalWeightRow
         person={{ ...profile, weightKg }}
         units={profile.units}

@@ -11,6 +11,7 @@ import { formatWeek } from '@/features/checkIn/formatWeek';
 import { useCurrentCheckIn } from '@/features/checkIn/hooks';
 import { useSuggestionSource } from '@/features/checkIn/useSuggestionSource';
 import { GoalReachedCard } from '@/features/profile/components/GoalReachedCard';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useIsPro, usePaywall } from '@/features/subscription/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -59,6 +60,7 @@ export function CurrentCheckIn() {
         {focusKey !== null && (
           <FocusCard text={focusText} placeholder={<FocusRequest focusKey={focusKey} />} />
         )}
+        <SourcesLink topic="weight" />
       </>
     );
   }

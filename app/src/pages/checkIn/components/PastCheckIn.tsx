@@ -4,6 +4,7 @@ import { Screen } from '@/components/Screen';
 import type { CheckIn } from '@/db/schema/checkIns';
 import { formatWeek } from '@/features/checkIn/formatWeek';
 import { useNeedsGoalChange } from '@/features/checkIn/useNeedsGoalChange';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useFormat } from '@/hooks/useFormat';
 import { FocusCard } from './FocusCard';
 import { ReportCards } from './ReportCards';
@@ -25,6 +26,7 @@ export function PastCheckIn({ checkIn }: { checkIn: CheckIn }) {
     >
       <ReportCards report={report} />
       {focusText !== null && <FocusCard text={focusText} />}
+      <SourcesLink topic="weight" />
     </Screen>
   );
 }

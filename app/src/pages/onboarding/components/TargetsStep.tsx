@@ -9,6 +9,7 @@ import { TargetBreakdown } from '@/features/profile/components/TargetBreakdown';
 import { TargetsCard } from '@/features/profile/components/TargetsCard';
 import { UnderweightWarning } from '@/features/profile/components/UnderweightWarning';
 import { toPerson } from '@/features/profile/personalDetails';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/runtime/context';
 import type { StepProps } from '../hooks/useOnboarding';
@@ -37,6 +38,7 @@ export function TargetsStep({ onboarding: { answers, editTargets, updateAnswers 
           onPress={() => updateAnswers(UNEDITED_TARGETS)}
         />
       )}
+      <SourcesLink topic="targets" />
       <GoalWeightRow
         person={person}
         units={answers.units}
