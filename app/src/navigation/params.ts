@@ -73,6 +73,7 @@ export type RouteParams = {
   /** With `entry`, the sheet edits that entry. */
   AddWeight: { entry: WeightEntry } | undefined;
   WeightEntries: undefined;
+  Water: undefined;
   CheckIn: { pastCheckIn: CheckIn } | undefined;
   CheckInHistory: undefined;
   /** Without `fast`, the sheet adds a past fast. */

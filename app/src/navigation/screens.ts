@@ -39,6 +39,7 @@ import { SignInCodePage } from '@/pages/signInCode';
 import { SourcesPage } from '@/pages/sources';
 import { SubscriptionPage } from '@/pages/subscription';
 import { SupportPage } from '@/pages/support';
+import { WaterPage } from '@/pages/water';
 import { WeightEntriesPage } from '@/pages/weightEntries';
 import type { PageProps, RouteParams } from './params';
 
@@ -82,6 +83,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
 
   AddWeight: { page: () => AddWeightPage, options: overlay },
   WeightEntries: { page: () => WeightEntriesPage },
+  Water: { page: () => WaterPage },
   CheckIn: { page: () => CheckInPage },
   CheckInHistory: { page: () => CheckInHistoryPage },
   EditFast: { page: () => EditFastPage, options: overlay },

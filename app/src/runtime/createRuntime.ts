@@ -18,6 +18,7 @@ import { createReminders } from '@/features/reminders';
 import { createScan } from '@/features/scan';
 import { createSubscription } from '@/features/subscription';
 import { createSupport } from '@/features/support';
+import { createWater } from '@/features/water';
 import { createWeight } from '@/features/weight';
 import type { Services } from '@/ports/services';
 import { openFoundation, type Foundation, type Lifecycle } from './foundation';
@@ -31,7 +32,8 @@ function createFeatures(base: Foundation, reload: () => Promise<void>) {
   const diary = createDiary({ ...base, profile, foods });
   const weight = createWeight({ ...base, profile });
   const fasting = createFasting({ ...base, diary });
-  const records = { profile, foods, diary, weight, fasting };
+  const water = createWater(base);
+  const records = { profile, foods, diary, weight, fasting, water };
 
   const subscription = createSubscription({ ...base, profile });
   const consent = createConsent(base);

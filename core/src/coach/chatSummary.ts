@@ -18,6 +18,8 @@ export type ChatSummary = CoachSummary & {
   lastMeal: LocalTime | null;
   activeFast: { start: LocalTime; goal: LocalTime } | null;
   usualFast: { start: ClockTime; end: ClockTime } | null;
+  /** Absent if the water tile is hidden, or if no water was logged in the last 14 days. */
+  water?: { unit: 'ml' | 'fl oz'; drunkToday: number; dailyGoal: number };
   /** Oldest first. */
   pantry: string[];
   /** How many list items exceeded `CHAT_SUMMARY_MAX_BYTES`. */

@@ -19,6 +19,7 @@ import { toPerson } from '../profile/personalDetails';
 import type { CoachDeps } from './deps';
 import { readNotes } from './notes';
 import { buildRecentDays, buildSummary, convertWeight, requireProfile } from './summary';
+import { buildWaterSummary } from './waterSummary';
 
 const roundMacro = (grams: number | null) => (grams === null ? null : Math.round(grams));
 
@@ -37,11 +38,12 @@ export async function buildChatSummary(deps: CoachDeps): Promise<ChatSummary> {
   const profile = requireProfile(deps);
   const summary = await buildSummary(deps);
   const today = summary.localTime.date;
-  const [entries, lastMealAt, fasts, pantryItems] = await Promise.all([
+  const [entries, lastMealAt, fasts, pantryItems, water] = await Promise.all([
     diary.entriesOn(today),
     fasting.findLastMealTime(),
     fasting.history(RECENT_DAY_COUNT),
     db.read(selectPantryItems),
+    buildWaterSummary(deps, today),
   ]);
   const { active } = fasting.store.getState();
 
@@ -66,6 +68,7 @@ export async function buildChatSummary(deps: CoachDeps): Promise<ChatSummary> {
       goal: convertToLocalTime(goalAt(active)),
     },
     usualFast: findUsualFastTimes(fasts),
+    ...(water && { water }),
     pantry: pantryItems
       .slice(-MAX_PANTRY_ITEMS)
       .map(({ name, quantity }) => (quantity ? `${name} (${quantity})` : name)),

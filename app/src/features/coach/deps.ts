@@ -3,6 +3,7 @@ import type { DiaryFeature } from '../diary';
 import type { FastingFeature } from '../fasting';
 import type { ProfileFeature } from '../profile';
 import type { SubscriptionFeature } from '../subscription';
+import type { WaterFeature } from '../water';
 import type { WeightFeature } from '../weight';
 
 export interface CoachDeps extends Foundation {
@@ -10,5 +11,6 @@ export interface CoachDeps extends Foundation {
   fasting: FastingFeature;
   profile: ProfileFeature;
   subscription: SubscriptionFeature;
+  water: WaterFeature;
   weight: WeightFeature;
 }

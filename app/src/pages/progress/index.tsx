@@ -14,6 +14,7 @@ import { PastCheckInsLink } from './components/PastCheckInsLink';
 import { ProgressHeader } from './components/ProgressHeader';
 import { RecentWeights } from './components/RecentWeights';
 import { TrendCard } from './components/TrendCard';
+import { WaterCard } from './components/WaterCard';
 import { useProgress } from './hooks/useProgress';
 
 export function ProgressPage() {
@@ -40,6 +41,7 @@ export function ProgressPage() {
           <CheckInCard />
           <PastCheckInsLink />
           <IntakeCard progress={progress} />
+          <WaterCard range={range} />
           <RecentWeights />
         </>
       ) : (

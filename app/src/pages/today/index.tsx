@@ -7,6 +7,7 @@ import { DaySummary } from './components/DaySummary';
 import { FastingTile } from './components/FastingTile';
 import { Notices } from './components/Notices';
 import { TodayHeader } from './components/TodayHeader';
+import { WaterTile } from './components/WaterTile';
 import { WeekStrip } from './components/WeekStrip';
 import { WeightTile } from './components/WeightTile';
 
@@ -18,6 +19,7 @@ export function TodayPage() {
       <View style={styles.tiles}>
         <FastingTile />
         <WeightTile />
+        <WaterTile />
       </View>
       <Notices />
       <DayMeals />
@@ -27,5 +29,5 @@ export function TodayPage() {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

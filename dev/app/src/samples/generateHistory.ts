@@ -15,11 +15,26 @@ import { stateOf } from '@mesura/core/fasting/fast';
 import { DEFAULT_PLAN } from '@mesura/core/fasting/plan';
 import type { Language } from '@mesura/core/language';
 import { roundTo } from '@mesura/core/numbers';
+import { resolveWaterSettings } from '@mesura/core/water/settings';
 import type { foodEntries } from '@/db/schema/diary';
 import type { FastSession, WeightEntry } from '@/db/schema/habits';
 import type { Profile } from '@/db/schema/profile';
+import type { WaterEntry } from '@/db/schema/water';
 import type { Runtime } from '@/runtime/createRuntime';
 import { CATALOGUE_IDS, MENU, type FoodKey, type MenuMeal } from './menu';
+
+const GLASS_TIMES = [
+  '07:45',
+  '09:30',
+  '11:00',
+  '13:15',
+  '15:00',
+  '16:30',
+  '18:15',
+  '20:00',
+  '21:30',
+];
+const GLASS_COUNTS = [8, 7, 9, 8, 5, 8, 6, 9, 7, 8, 6];
 
 /** Park–Miller generator with a fixed seed. The returned function samples [min, max). */
 function createSampler() {
@@ -42,7 +57,7 @@ function buildMeal({ name, gramsByFood }: MenuMeal, foods: LibraryFood[], langua
 
 /** Generates rows for the `dayCount` days that end today. No timestamp is in the future. */
 export async function generateHistory(
-  { calendar, clock, library }: Runtime,
+  { calendar, clock, library, water }: Runtime,
   profile: Profile,
   dayCount: number,
 ) {
@@ -99,6 +114,19 @@ export async function generateHistory(
     return { ...fast, id: `sample-fast-${date}`, state: stateOf(fast), timeZone };
   }
 
+  function generateGlasses(date: Day, daysAgo: number): WaterEntry[] {
+    const ml = resolveWaterSettings(water.store.getState(), profile.units).glassMl;
+    const glassCount = GLASS_COUNTS[daysAgo % GLASS_COUNTS.length];
+    return GLASS_TIMES.slice(0, glassCount)
+      .map((time) => ({
+        id: `sample-water-${date}-${time}`,
+        date,
+        ml,
+        loggedAt: toInstant(date, time),
+      }))
+      .filter(({ loggedAt }) => loggedAt <= now);
+  }
+
   // Newest first, so that the recent days are identical for every `dayCount`.
   const days = Array.from({ length: dayCount }, (_, daysAgo) => {
     const date = addDays(today, -daysAgo);
@@ -106,11 +134,13 @@ export async function generateHistory(
       entries: generateEntries(date, daysAgo),
       weighIn: generateWeighIn(date, daysAgo),
       fast: generateFast(date, daysAgo),
+      glasses: generateGlasses(date, daysAgo),
     };
   });
   return {
     entries: days.flatMap(({ entries }) => entries),
     weighIns: days.map(({ weighIn }) => weighIn),
+    glasses: days.flatMap(({ glasses }) => glasses),
     fasts: days.map(({ fast }) => fast).filter(({ startAt }) => startAt <= now),
   };
 }

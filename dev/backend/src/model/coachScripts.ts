@@ -1,3 +1,4 @@
+import type { ChatSummary } from '@mesura/core/coach/chatSummary';
 import { detectConcern } from '@mesura/core/coach/safety';
 import type { CoachSummary } from '@mesura/core/coach/summary';
 import type { WeeklyStats } from '@mesura/core/coach/weeklyStats';
@@ -34,6 +35,17 @@ function describeToday({ eaten, target, remaining }: CoachSummary): Translations
   };
 }
 
+function describeWater({ water }: Partial<ChatSummary>): Translations {
+  if (!water) {
+    return { en: 'I see no water logged.', es: 'No veo agua registrada.' };
+  }
+  const { drunkToday, dailyGoal, unit } = water;
+  return {
+    en: `You've had **${drunkToday} ${unit}** of water today, out of your ${dailyGoal} ${unit}.`,
+    es: `Hoy llevas **${drunkToday} ${unit}** de agua, de tus ${dailyGoal} ${unit}.`,
+  };
+}
+
 function suggestNextStep(message: string, { fasting, target }: CoachSummary): Translations {
   if (/\bfast|\bayun/.test(foldText(message))) {
     const elapsedHours = Math.floor(fasting.elapsedHours ?? 0);
@@ -67,6 +79,9 @@ function writeParagraphs(message: string, summary: CoachSummary): Translations[]
   if (!(summary.eaten && summary.target && summary.remaining && summary.fasting)) {
     const summaryJson = JSON.stringify(summary);
     return [{ en: `Your day so far: ${summaryJson}`, es: `Tu día hasta ahora: ${summaryJson}` }];
+  }
+  if (/\b(water|agua)\b|\bhydrat|\bhidrat(ad|ar|acion)/.test(foldText(message))) {
+    return [describeWater(summary)];
   }
   const advice = findTopicAdvice(message, summary);
   return advice ? [advice] : [describeToday(summary), suggestNextStep(message, summary)];

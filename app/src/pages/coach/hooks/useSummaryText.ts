@@ -17,7 +17,7 @@ const joinParts = (parts: (string | false | null)[]) =>
   joinUnits(parts.filter(Boolean).join(' · '));
 
 export function useSummaryText() {
-  const { t } = useTranslation(['coach', 'common', 'fasting', 'onboarding']);
+  const { t } = useTranslation(['coach', 'common', 'fasting', 'onboarding', 'water']);
   const format = useFormat();
 
   const formatNutrients = (nutrients: LoggedNutrients) =>
@@ -53,6 +53,12 @@ export function useSummaryText() {
         t('summary.dayTarget', { kcal: format.kcal(week.averageTargetKcal) }),
       t('summary.fasts', { count: week.fastCount }),
     ]);
+  const formatWater = ({ water }: ChatSummary) =>
+    water &&
+    t('water:totalOfGoal', {
+      total: format.number(water.drunkToday, 1),
+      goal: `${format.number(water.dailyGoal, 1)} ${water.unit}`,
+    });
   const listRestrictionNames = ({ diet, allergens, avoidedFoods }: DietaryRestrictions) => [
     ...(diet === 'unrestricted' ? [] : [t(`diet.diets.${diet}`)]),
     ...allergens.map((allergen) => t(`diet.allergens.${allergen}`)),
@@ -91,6 +97,7 @@ export function useSummaryText() {
         : undefined,
       usualFast:
         usualFast && `${format.clockTime(usualFast.start)} – ${format.clockTime(usualFast.end)}`,
+      water: formatWater(summary),
       restrictions: joinParts(listRestrictionNames(summary.restrictions)),
       pantry: summary.pantry.join(', '),
       omitted: omitted && t('summary.omittedCounts', omitted),

@@ -1,11 +1,8 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components/Chip';
 import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
-import { IconButton } from '@/components/IconButton';
 import { useEndFast, useFastingStatus, useStartFast } from '@/features/fasting/hooks';
-import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { HabitTile } from './HabitTile';
@@ -17,7 +14,6 @@ export function FastingTile() {
   const navigation = useNavigator();
   const format = useFormat();
   const { plan, active, latest, now, phase } = useFastingStatus(TICK_INTERVAL_MS);
-  const isNarrowWindow = useIsNarrowWindow();
   const startFast = useStartFast();
   const endFast = useEndFast();
   useDoubleTapGuard(active?.id);
@@ -37,7 +33,10 @@ export function FastingTile() {
     }
     return {
       value: format.timer(now - phase.from, false),
-      caption: t('tile.ofHours', { hours: plan.targetHours }),
+      caption:
+        phase.kind === 'pastGoal'
+          ? t('tile.goalReached')
+          : t('tile.ofHours', { hours: (active ?? plan).targetHours }),
     };
   }
 
@@ -45,13 +44,6 @@ export function FastingTile() {
     phase.kind === 'ready'
       ? undefined
       : Math.min(1, (now - phase.from) / (phase.until - phase.from));
-  const activeLabel = t(phase.kind === 'pastGoal' ? 'tile.goalReached' : 'states.active');
-  const tag = active
-    ? ({ label: activeLabel, tone: 'green' } as const)
-    : ({ label: t(`schedules.${plan.schedule}`), tone: 'neutral' } as const);
-  const { icon, label, shortLabel, onPress } = active
-    ? { icon: CircleStop, label: t('end'), shortLabel: t('tile.end'), onPress: endFast }
-    : { icon: Play, label: t('start'), shortLabel: t('tile.start'), onPress: startFast };
 
   return (
     <HabitTile
@@ -59,22 +51,11 @@ export function FastingTile() {
       progress={progress}
       picture="hourglass"
       title={t('title')}
-      tag={isNarrowWindow ? undefined : tag}
       onPress={() => navigation.navigate('Tabs', { screen: 'Fasting' })}
       action={
-        // The keys prevent a press that began on End from being released on Start.
-        isNarrowWindow ? (
-          <IconButton
-            key={label}
-            icon={icon}
-            label={label}
-            variant="tint"
-            size={32}
-            onPress={onPress}
-          />
-        ) : (
-          <Chip key={label} tone="green" label={shortLabel} aria-label={label} onPress={onPress} />
-        )
+        active
+          ? { icon: Square, label: t('end'), onPress: endFast }
+          : { icon: Play, label: t('start'), onPress: startFast }
       }
     />
   );

@@ -1,103 +1,115 @@
-import type { ReactNode } from 'react';
+import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Bar } from '@/components/Bar';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Picture, type PictureName } from '@/components/Picture';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
-import { makeStyles, type Tone } from '@/styles/theme';
-import { radius, space } from '@/styles/tokens';
+import { makeStyles, useTheme, type Tone } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
 
-/** The caption wraps first; `action` moves to its own line only if the value would not fit. */
-const MIN_READING_WIDTH = 64;
+/** Three tiles fit a window of 320. It scales with the font, so large text wraps the row. */
+const MIN_TILE_WIDTH = 88;
+const PADDING = 10;
+const ACTION_DIAMETER = 22;
 
 interface HabitTileProps {
   picture: PictureName;
   title: string;
-  tag?: { label: string; tone: Tone };
   value: string;
   unit?: string;
   caption: string;
   /** From 0 to 1. */
   progress?: number;
-  /** A button with its own press handler. */
-  action: ReactNode;
-  onPress: () => void;
+  tone?: Tone;
+  /** Replaces the visible texts for screen readers. */
+  label?: string;
+  /** The button in the corner. */
+  action: { icon: LucideIcon; label: string; onPress: () => unknown };
+  onPress: () => unknown;
 }
 
 /** The press target is a sibling of `action`, because screen readers cannot reach nested buttons. */
 export function HabitTile({
   picture,
   title,
-  tag,
   value,
   unit,
   caption,
   progress,
+  tone = 'green',
+  label = [title, unit ? `${value} ${unit}` : value, caption].join(', '),
   action,
   onPress,
 }: HabitTileProps) {
   const styles = useStyles();
+  const { tones } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
-  const reading = unit ? `${value} ${unit}` : value;
   return (
-    <Card padding={space.md} gap={2} style={styles.card}>
+    <Card padding={PADDING} style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}>
       <Pressable
         role="button"
-        aria-label={[title, reading, caption, tag?.label].filter(Boolean).join(', ')}
-        onPress={onPress}
+        aria-label={label}
+        onPress={() => onPress()}
         style={({ pressed }) => [layout.cover, styles.target, pressed && styles.pressed]}
       />
-      <View aria-hidden style={[layout.wrap, layout.untouchable, styles.row]}>
-        <View style={[layout.row, styles.title]}>
-          {!isNarrowWindow && <Picture name={picture} size={18} />}
-          <Text variant="secondary" weight="semibold">
+      <View aria-hidden style={[layout.untouchable, styles.content]}>
+        <View style={styles.title}>
+          {!isNarrowWindow && fontScale <= 1 && <Picture name={picture} size={16} />}
+          <Text variant="secondary" weight="semibold" style={layout.shrink}>
             {title}
           </Text>
         </View>
-        {tag && <Tag {...tag} />}
-      </View>
-      <View style={[layout.wrap, layout.passThrough, styles.row]}>
-        <View
-          aria-hidden
-          style={[layout.untouchable, styles.reading, { flexBasis: MIN_READING_WIDTH * fontScale }]}
+        <Text
+          variant={isNarrowWindow ? 'heading' : 'title'}
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
-          <View style={styles.value}>
-            <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
-              {value}
-            </Text>
-            {!!unit && (
-              <Text variant="secondary" color="secondary">
-                {unit}
-              </Text>
-            )}
-          </View>
-          <Text variant="caption" color="secondary">
-            {caption}
-          </Text>
+          {value}
+          {!!unit && <Text variant="caption" color="secondary">{` ${unit}`}</Text>}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+        <View style={styles.bar}>
+          <Bar progress={progress ?? 0} tone={tone} height={5} />
         </View>
-        {action}
       </View>
-      {progress !== undefined && (
-        <View style={[layout.untouchable, styles.bar]}>
-          <Bar progress={progress} height={4} />
+      {/* The key prevents a press that began on one action from being released on the next. */}
+      <Touchable
+        key={action.label}
+        aria-label={action.label}
+        onPress={action.onPress}
+        style={styles.action}
+      >
+        <View style={[layout.centre, styles.actionCircle, { backgroundColor: tones[tone].tint }]}>
+          <Icon icon={action.icon} size={14} tone={tone} />
         </View>
-      )}
+      </Touchable>
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { flex: 1, paddingRight: space.sm, paddingVertical: 10 },
   target: { borderRadius: radius.card },
   pressed: { backgroundColor: colors.track },
-  row: { justifyContent: 'space-between', columnGap: 0, rowGap: space.xs },
-  // As tall as a Tag, so that the values of tiles with and without one share a baseline.
-  title: { gap: 6, minHeight: 20 },
-  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
-  bar: { marginTop: 'auto', paddingTop: space.xs, marginRight: space.xs },
-  reading: { flexGrow: 1, alignSelf: 'flex-start' },
+  content: { flexGrow: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: 2 },
+  bar: { marginTop: 'auto', paddingTop: 6 },
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'flex-end',
+    padding: space.sm,
+    borderRadius: radius.card,
+  },
+  actionCircle: { width: ACTION_DIAMETER, height: ACTION_DIAMETER, borderRadius: radius.pill },
 }));
