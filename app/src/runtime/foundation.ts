@@ -7,7 +7,7 @@ import { openSession } from '@/api/session';
 import { openDatabase } from '@/db/database';
 import { openSettings } from '@/db/settings';
 import { setErrorLog } from '@/errors/logError';
-import { createTranslator } from '@/locales/createTranslator';
+import { createTranslator, setTranslatorRegion } from '@/locales/createTranslator';
 import type { Services } from '@/ports/services';
 import { createCalendar } from './calendar';
 import { createEvents } from './events';
@@ -44,6 +44,8 @@ export async function openFoundation(services: Services) {
   const events = createEvents();
   const network = createNetwork();
   const calendar = createCalendar(clock, events);
+  const regionStore = createRegionStore(system, events);
+  regionStore.subscribe(({ code }) => setTranslatorRegion(i18n, code));
 
   return {
     services,
@@ -57,7 +59,7 @@ export async function openFoundation(services: Services) {
     events,
     network,
     calendar,
-    regionStore: createRegionStore(system, events),
+    regionStore,
     api: createApiClient({
       apiUrl,
       network,
