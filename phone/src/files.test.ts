@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { writeAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
-import { joinChunks } from '@/features/backup/chunks';
 import { phoneFiles } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -64,6 +63,12 @@ test.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
     expect(photo.exists).toBe(false);
   },
 );
+
+async function joinChunks(chunks) {
+  let text = '';
+  for await (const chunk of chunks) text += chunk;
+  return text;
+}
 
 test("reading a picked file deletes the picker's copy", async () => {
   const copy = createCacheFile('DocumentPicker');

@@ -39,12 +39,15 @@ test('backup prompt', async ({ app, page, t, captureScreen }) => {
   await app.open();
   await page.evaluate(async () => {
     const { backup } = mesuraDev.runtime;
+    async function importText(text) {
+      const pickedFile = { sizeBytes: text.length, readChunks: () => [text] };
+      await backup.applyImport((await backup.parseImportFile(pickedFile)).source);
+    }
     const lines = [1, 2, 3, 4, 5, 6, 7].map((day) => `2026-05-0${day},1900`);
-    const { source } = backup.parseImportText(['Date,kcal', ...lines].join('\n'));
-    await backup.importHistory(source.history);
+    await importText(['Date,kcal', ...lines].join('\n'));
     const file = JSON.parse(await backup.buildExportText('everything'));
     file.profile.createdAt = Date.UTC(2026, 4, 1);
-    await backup.importFile(file);
+    await importText(JSON.stringify(file));
   });
   const saveButton = app.button(t('backup:prompt.save'));
   await saveButton.evaluate((button) => button.scrollIntoView());

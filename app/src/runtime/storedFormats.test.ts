@@ -1,6 +1,6 @@
-import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { sql as statement } from 'drizzle-orm';
 import { dayTotals } from '@/db/schema/diary';
+import { importText } from '../../../tests/support/importText';
 import { openTestRuntime } from '../../../tests/support/runtime';
 import { countDumpedRows, readFixture } from '../../../tests/support/storedFormats';
 
@@ -15,7 +15,7 @@ async function openDatabaseFixture() {
 
 async function importExportFixture() {
   const { runtime } = await openTestRuntime({ person: null });
-  await runtime.backup.importFile(parseExportFile(exportText).file);
+  await importText(runtime, exportText);
   return runtime;
 }
 

@@ -257,7 +257,8 @@ export const exportFile = z.object({
   version: z.int().min(1).max(EXPORT_VERSION),
   exportedAt: timestamp,
   appearance: z.enum(['system', 'light', 'dark']),
-  profile,
+  /** Null if it was on a damaged page. */
+  profile: profile.nullable(),
   ...exportRecords.shape,
   // Version 1 files lack these sections.
   unconfirmedReadings: exportRecords.shape.unconfirmedReadings.default([]),

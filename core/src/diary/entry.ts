@@ -76,3 +76,7 @@ export function portionOfEntry(entry: PortionColumns): Portion {
   const unit = entry.unit && entry.unitG ? { measure: entry.unit, grams: entry.unitG } : undefined;
   return { name, kind, grams, unit, per100g, unweighed, servingG, catalogueId, foodId, barcode };
 }
+
+/** True for history from another app or a CSV, which that app may have written to the health store. */
+export const isImportedEntry = ({ source }: Pick<FoodEntry, 'source'>) =>
+  source === 'imported' || source === 'importedTotal';

@@ -10,7 +10,7 @@ import { scaleNutrients, type Slot } from '../nutrition';
 import { foldText } from '../text';
 import type { History, HistoryFood, WithRow } from './history';
 
-export interface RecordContext {
+interface RecordContext {
   now: Instant;
   timeZone: string;
   language: Language;
@@ -42,7 +42,7 @@ function resolveSlot({ meal, eatenAt }: HistoryFood, { language, timeZone }: Rec
 }
 
 /** Ids derive from the content, so a later export of the same rows yields the same ids. */
-export function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<FoodEntry>[] {
+function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<FoodEntry>[] {
   const { now, timeZone, totalNames } = context;
   const occurrences = new Map<string, number>();
   return foods.map((food) => {
@@ -78,7 +78,7 @@ export function buildFoodEntries({ foods }: History, context: RecordContext): Wi
   });
 }
 
-export const buildWeightEntries = ({ weights }: History, { timeZone }: RecordContext) =>
+const buildWeightEntries = ({ weights }: History, { timeZone }: RecordContext) =>
   weights.map(({ row, date, kg, measuredAt }) => ({
     row,
     id: `import:weight:${date}`,
@@ -88,9 +88,21 @@ export const buildWeightEntries = ({ weights }: History, { timeZone }: RecordCon
     loggedAt: measuredAt ?? instantOf(date, 0, timeZone),
   }));
 
-export const buildFastSessions = ({ fasts }: History, { timeZone }: RecordContext) =>
+const buildFastSessions = ({ fasts }: History, { timeZone }: RecordContext) =>
   fasts.map(({ row, startAt, endAt, goalHours }) => {
     const targetHours = clamp(Math.round(goalHours ?? DEFAULT_PLAN.targetHours), FAST_HOURS_RANGE);
     const fast = { ...findPlanByHours(targetHours), startAt, endAt };
     return { ...fast, row, id: `import:fast:${startAt}`, state: stateOf(fast), timeZone };
   });
+
+export type HistoryRecords = ReturnType<typeof buildHistoryRecords>;
+
+/** Converts what the reader found to the rows that an import stores. */
+export const buildHistoryRecords = (history: History, context: RecordContext) => ({
+  foods: buildFoodEntries(history, context),
+  weights: buildWeightEntries(history, context),
+  fasts: buildFastSessions(history, context),
+  skipped: history.skipped,
+  /** False if no row names its meal, so that each total is a day's. */
+  hasMeals: history.foods.some(({ meal }) => meal),
+});

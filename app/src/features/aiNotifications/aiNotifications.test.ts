@@ -2,6 +2,7 @@ import { buildNotificationsRequest } from '@mesura/backend/notifications/prompt'
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { maskFigures } from '@mesura/core/reminders/aiText';
 import { notificationScripts } from '@mesura/dev-backend/model/notificationScripts';
+import { importText } from '../../../../tests/support/importText';
 import { setCachedPro } from '../../../../tests/support/pro';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
 
@@ -274,9 +275,9 @@ test('consent after a wipe and an import is not a renewal of the outdated one', 
   await flushPromises();
   await runtime.aiNotifications.setEnabled(true);
   const { backup, consent, reminders } = await restartRuntime();
-  const file = JSON.parse(await backup.buildExportText('everything'));
+  const text = await backup.buildExportText('everything');
   await backup.wipe();
-  await backup.importFile(file);
+  await importText({ backup }, text);
 
   await consent.grant();
   await flushPromises();

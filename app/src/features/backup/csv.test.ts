@@ -1,3 +1,5 @@
+import { daysFrom } from '@mesura/core/days';
+import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { serializeCsv } from './csv';
 import { PINEAPPLE, TODAY_LUNCH } from './testing/populateAllTables';
@@ -21,6 +23,15 @@ test.each([
   expect(csv.split(',').at(-1)).toBe(expectedTime);
 });
 
+test('the diary CSV keeps every row in order across batches', async () => {
+  const { runtime } = await openTestRuntime();
+  const dates = daysFrom('2025-01-01', 350).flatMap((date) => [date, date, date]);
+  const lines = dates.map((date) => `${date},Soup,90`).reverse();
+  await importText(runtime, ['Date,Food,kcal', ...lines].join('\n'));
+  const [, ...rows] = (await runtime.backup.buildExportText('diary')).split('\r\n');
+  expect(rows.map((row) => row.split(',')[0])).toEqual(dates);
+});
+
 test("the weight CSV has both units and headers in the user's language", async () => {
   const { runtime } = await openTestRuntime({ person: { language: 'es' } });
   await runtime.weight.record({ kg: 80 });
@@ -41,8 +52,6 @@ test.each([
   'Rice;"=1"',
   '＝1',
 ])('no delimiter turns %j into a formula cell', (name) => {
-  const cells = serializeCsv([[name]])
-    .slice(1)
-    .split(/[,;\t\r\n]/);
+  const cells = serializeCsv([[name]]).split(/[,;\t\r\n]/);
   expect(cells.filter((cell) => /^[ "]*[=+\-@＝]/.test(cell))).toEqual([]);
 });

@@ -3,10 +3,16 @@ import { findEatenAt, type EntryTimes } from '@mesura/core/diary/eatenAt';
 import { roundTo } from '@mesura/core/numbers';
 import { macros } from '@mesura/core/nutrition';
 import { weightIn } from '@mesura/core/units';
+import { and, getTableColumns, gt, lte, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { unparse } from 'papaparse';
+import type { Database, Sql } from '@/db/database';
+import { decodeRows } from '@/db/decodeRows';
 import { foodEntries } from '@/db/schema/diary';
 import { weightEntries } from '@/db/schema/habits';
+import { streamRead } from '@/db/streamRead';
 import type { Foundation } from '@/runtime/foundation';
+import { BATCH_ROW_COUNT } from './readTableBatches';
 
 type Cell = string | number | null;
 
@@ -20,38 +26,57 @@ function formatCell(cell: Cell): Cell {
   return cell === null ? null : roundTo(cell, 2);
 }
 
-export const serializeCsv = (rows: Cell[][]) =>
-  BYTE_ORDER_MARK + unparse(rows.map((row) => row.map(formatCell)));
+export const serializeCsv = (rows: Cell[][]) => unparse(rows.map((row) => row.map(formatCell)));
+
+/** Yields the CSV of a table in chunks of whole days, oldest first. `readRows` gets their range. */
+const writeCsv = (
+  db: Database,
+  date: SQLiteColumn,
+  header: Cell[],
+  readRows: (sql: Sql, isInRange: SQL | undefined) => Promise<Cell[][]>,
+) =>
+  streamRead(db, async function* (sql) {
+    yield BYTE_ORDER_MARK + serializeCsv([header]);
+    let previousDate: unknown = '';
+    while (previousDate !== undefined) {
+      const isLater: SQL = gt(date, previousDate);
+      const laterDates = sql.select({ date }).from(date.table).where(isLater).orderBy(date);
+      const [last] = await laterDates.limit(1).offset(BATCH_ROW_COUNT);
+      const rows = await readRows(sql, and(isLater, last && lte(date, last.date)));
+      if (rows.length > 0) yield `\r\n${serializeCsv(rows)}`;
+      previousDate = last?.date;
+    }
+  });
 
 function formatEatenTime(entry: EntryTimes, timeZone: string): Cell {
   const eatenAt = findEatenAt(entry, timeZone);
   return eatenAt === null ? null : clockTimeOf(wallClock(eatenAt, timeZone).minutes);
 }
 
-export async function buildDiaryCsv({ clock, db, i18n: { t } }: Foundation) {
-  const entries = await db.read((sql) =>
-    sql
-      .select()
-      .from(foodEntries)
-      .orderBy(foodEntries.date, foodEntries.loggedAt, foodEntries.position),
-  );
+export function writeDiaryCsv({ clock, db, i18n: { t } }: Foundation) {
   const timeZone = clock.timeZone();
-  const columns = t('backup:columns', { returnObjects: true });
+  const titles = t('backup:columns', { returnObjects: true });
   const slotNames = t('slots', { returnObjects: true });
-  const macroColumns = macros.map((macro) => `${t(`macros.${macro}`)} (g)`);
-  return serializeCsv([
-    [
-      columns.date,
-      columns.slot,
-      columns.dish,
-      columns.food,
-      columns.grams,
-      'kcal',
-      ...macroColumns,
-      // New columns go last, because users' spreadsheets refer to columns by position.
-      columns.time,
-    ],
-    ...entries.map((entry) => [
+  const header = [
+    titles.date,
+    titles.slot,
+    titles.dish,
+    titles.food,
+    titles.grams,
+    'kcal',
+    ...macros.map((macro) => `${t(`macros.${macro}`)} (g)`),
+    // New columns go last, because users' spreadsheets refer to columns by position.
+    titles.time,
+  ];
+  const columns = getTableColumns(foodEntries);
+  return writeCsv(db, foodEntries.date, header, async (sql, isInRange) => {
+    const rows = await sql
+      .select(columns)
+      .from(foodEntries)
+      .where(isInRange)
+      .orderBy(foodEntries.date, foodEntries.loggedAt, foodEntries.position)
+      .values();
+    return decodeRows(columns, rows).map((entry) => [
       entry.date,
       slotNames[entry.slot],
       entry.mealName,
@@ -60,16 +85,21 @@ export async function buildDiaryCsv({ clock, db, i18n: { t } }: Foundation) {
       entry.kcal,
       ...macros.map((macro) => entry[macro]),
       formatEatenTime(entry, timeZone),
-    ]),
-  ]);
+    ]);
+  });
 }
 
-export async function buildWeightCsv({ db, i18n: { t } }: Foundation) {
-  const entries = await db.read((sql) =>
-    sql.select().from(weightEntries).orderBy(weightEntries.date),
-  );
-  return serializeCsv([
+export const writeWeightCsv = ({ db, i18n: { t } }: Foundation) =>
+  writeCsv(
+    db,
+    weightEntries.date,
     [t('backup:columns.date'), 'kg', 'lb'],
-    ...entries.map(({ date, kg }) => [date, kg, weightIn('imperial', kg)]),
-  ]);
-}
+    async (sql, isInRange) => {
+      const entries = await sql
+        .select()
+        .from(weightEntries)
+        .where(isInRange)
+        .orderBy(weightEntries.date);
+      return entries.map(({ date, kg }) => [date, kg, weightIn('imperial', kg)]);
+    },
+  );

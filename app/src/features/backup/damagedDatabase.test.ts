@@ -1,5 +1,5 @@
-import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { daysFrom } from '@mesura/core/days';
+import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { zeroPagesContaining } from '../../../../tests/support/sqliteInMemory';
 
@@ -7,13 +7,17 @@ const ENTRY_COUNT = 300;
 /** An entry takes over 100 bytes of a 4,096-byte page. */
 const MAX_ENTRIES_PER_PAGE = 40;
 
+/** Reads the chunks before the share sheet would open, as the real port does. */
+async function shareFile({ chunks }) {
+  for await (const chunk of chunks) expect(chunk).not.toBe('');
+}
+
 async function openDamagedRuntime(damagedIndex = 150) {
-  const { runtime } = await openTestRuntime();
+  const { runtime } = await openTestRuntime({ services: { files: { share: shareFile } } });
   const lines = daysFrom('2026-01-01', ENTRY_COUNT).map(
     (date, index) => `${date},Soup ${index}.,90`,
   );
-  const { source } = runtime.backup.parseImportText(['Date,Food,kcal', ...lines].join('\n'));
-  await runtime.backup.importHistory(source.history);
+  await importText(runtime, ['Date,Food,kcal', ...lines].join('\n'));
   await zeroPagesContaining('mesura.db', `Soup ${damagedIndex}.`);
   return runtime;
 }
@@ -22,7 +26,7 @@ test.each([0, 150, ENTRY_COUNT - 1])(
   'an export loses only the damaged page of entry %d',
   async (index) => {
     const { backup } = await openDamagedRuntime(index);
-    const { file } = parseExportFile(await backup.buildExportText('everything'));
+    const file = JSON.parse(await backup.buildExportText('everything'));
     expect(file.foodEntries.length).toBeGreaterThan(ENTRY_COUNT - MAX_ENTRIES_PER_PAGE);
   },
 );
@@ -34,10 +38,26 @@ test('an export reports the damaged section before it is shared', async () => {
   expect(confirmPartialExport).toHaveBeenCalledWith(['foodEntries']);
 });
 
+test('a declined partial export is not a backup', async () => {
+  const { backup } = await openDamagedRuntime();
+  await backup.shareExport('everything', async () => false);
+  expect(backup.backedUpOn.get()).toBeNull();
+});
+
+test('an export without its damaged profile restores the entries', async () => {
+  const { runtime } = await openTestRuntime();
+  await importText(runtime, 'Date,Food,kcal\n2026-01-01,Soup,90');
+  await zeroPagesContaining('mesura.db', runtime.profile.current().id);
+  const text = await runtime.backup.buildExportText('everything');
+  const { runtime: newPhone } = await openTestRuntime({ person: null });
+  await importText(newPhone, text);
+  expect(await newPhone.diary.entriesOn('2026-01-01')).toHaveLength(1);
+});
+
 test('a wipe leaves a database that imports the salvaged export', async () => {
   const { backup } = await openDamagedRuntime();
   const text = await backup.buildExportText('everything');
   await backup.wipe();
-  await backup.importFile(parseExportFile(text).file);
+  await importText({ backup }, text);
   expect(await backup.buildExportText('everything')).toBe(text);
 });

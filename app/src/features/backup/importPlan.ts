@@ -1,17 +1,17 @@
 import { exportRecords, type SectionName } from '@mesura/core/backup/exportFile';
 import { MINUTE_MS } from '@mesura/core/days';
-import type { FastTimes } from '@mesura/core/fasting/fast';
 import type { RowSkipCause } from '@mesura/core/history/history';
 import { isWithin, roundTo } from '@mesura/core/numbers';
 import { hashKey } from '@tanstack/react-query';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { getTableColumns, or } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Sql } from '@/db/database';
+import { decodeRows } from '@/db/decodeRows';
+import { inJsonArray } from '@/db/inJsonArray';
 import { insertMissingRows } from '@/db/insertMissingRows';
 import { tombstones } from '@/db/schema/deletions';
-import { fastSessions } from '@/db/schema/habits';
 import { profiles } from '@/db/schema/profile';
-import { selectExportedColumns } from './readExportFile';
+import { pickExportedColumns } from './readTableBatches';
 import { exportedTables } from './tables';
 
 export type SkipCause = RowSkipCause | 'duplicate' | 'conflict' | 'deletedHere' | 'alreadyLogged';
@@ -41,15 +41,17 @@ export interface SectionPlan {
 /** Two records that differ only in these columns are duplicates. */
 const BOOKKEEPING_COLUMNS = ['id', 'source', 'loggedAt', 'lastUsedAt', 'addedAt', 'position'];
 
-function hasSameValues(stored: ImportRecord, imported: ImportRecord) {
-  const columns = Object.keys(stored).filter((column) => !BOOKKEEPING_COLUMNS.includes(column));
-  // A CSV export holds two decimals.
-  const normalizeValue = (value: unknown) =>
-    typeof value === 'number' ? roundTo(value, 2) : value;
-  const hashRecord = (record: ImportRecord) =>
-    hashKey(columns.map((column) => normalizeValue(record[column])));
-  return hashRecord(stored) === hashRecord(imported);
-}
+/** A CSV export holds two decimals. */
+const hashValue = (value: unknown) =>
+  hashKey([typeof value === 'number' ? roundTo(value, 2) : value]);
+
+const hasSameValues = (stored: ImportRecord, imported: ImportRecord) =>
+  Object.keys(stored).every(
+    (column) =>
+      stored[column] === imported[column] ||
+      BOOKKEEPING_COLUMNS.includes(column) ||
+      hashValue(stored[column]) === hashValue(imported[column]),
+  );
 
 /** A weigh-in supersedes the weight from Onboarding, and a food its less recently used version. */
 function isSuperseded(
@@ -67,10 +69,35 @@ function isSuperseded(
 const listColumns = (name: SectionName) =>
   Object.entries(getTableColumns<SQLiteTable>(exportedTables[name]));
 
-/** Undefined for a table with a composite primary key. */
-export function findPrimaryKey(name: SectionName) {
+function getPrimaryKey(name: SectionName) {
   const [property, column] = listColumns(name).find(([, { primary }]) => primary) ?? [];
-  return property && column ? { property, column } : undefined;
+  if (!property || !column) throw new TypeError(`Section ${name} has no single-column primary key`);
+  return { property, column };
+}
+
+/** Returns one index per primary or unique key, of the stored rows that share it with `records`. */
+async function indexStoredRows(sql: Sql, name: SectionName, records: ImportRecord[]) {
+  const table = exportedTables[name];
+  const columns = pickExportedColumns(table, exportRecords.shape[name].element);
+  const keys = listColumns(name).filter(([, column]) => column.primary || column.isUnique);
+  const conditions = keys.map(([key, column]) =>
+    inJsonArray(
+      column,
+      records.map((record) => record[key]),
+    ),
+  );
+  const query = sql.select(columns).from(table);
+  const storedRows = decodeRows(columns, await query.where(or(...conditions)).values());
+  return keys.map(([key]) => ({
+    key,
+    rows: new Map<unknown, ImportRecord>(storedRows.map((stored) => [stored[key], stored])),
+  }));
+}
+
+async function readDeletedIds(sql: Sql, records: ImportRecord[]) {
+  const ids = records.map(({ id }) => id);
+  const rows = await sql.select().from(tombstones).where(inJsonArray(tombstones.id, ids)).values();
+  return new Set<unknown>(rows.flat());
 }
 
 /** Compares `records` with the stored rows that share a primary or unique key with them. */
@@ -83,17 +110,10 @@ export async function planSection(
   const plan: SectionPlan = { name, added: [], changed: [], replacedKeys: [], skipped: [] };
   if (records.length === 0) return plan;
 
-  const storedRows = await selectExportedColumns(
-    sql,
-    exportedTables[name],
-    exportRecords.shape[name].element,
-  );
-  const deletedIds = new Set<unknown>((await sql.select().from(tombstones)).map(({ id }) => id));
-  const [profile] = await sql.select().from(profiles);
-  const keyProperty = findPrimaryKey(name)?.property ?? 'id';
-  const indexes = listColumns(name)
-    .filter(([, column]) => column.primary || column.isUnique)
-    .map(([key]) => ({ key, rows: new Map(storedRows.map((stored) => [stored[key], stored])) }));
+  const indexes = await indexStoredRows(sql, name, records);
+  const deletedIds = await readDeletedIds(sql, records);
+  const [profile] = await sql.select({ createdAt: profiles.createdAt }).from(profiles);
+  const keyProperty = getPrimaryKey(name).property;
 
   for (const record of records) {
     const skipRecord = (cause: SkipCause) => plan.skipped.push({ cause, row: record.row });
@@ -118,38 +138,13 @@ export async function planSection(
   return plan;
 }
 
-const areOverlapping = (first: FastTimes, second: FastTimes) =>
-  first.startAt < (second.endAt ?? Infinity) && second.startAt < (first.endAt ?? Infinity);
-
-/** Like `planSection`, but never overlaps a stored fast or reopens one that has ended. */
-export async function planFasts(
-  sql: Sql,
-  fasts: (ImportRecord & FastTimes)[],
-  choices: ImportChoices,
-) {
-  const storedFasts = await sql.select().from(fastSessions);
-  const accepted: ImportRecord[] = [];
-  const skipped: SkippedRecord[] = [];
-  for (const fast of fasts) {
-    const hasOverlap = storedFasts.some((stored) =>
-      stored.id === fast.id
-        ? fast.endAt === null && stored.endAt !== null
-        : areOverlapping(fast, stored),
-    );
-    if (hasOverlap) skipped.push({ cause: 'overlap', row: fast.row });
-    else accepted.push(fast);
-  }
-  const plan = await planSection(sql, 'fastSessions', accepted, choices);
-  return { ...plan, skipped: [...plan.skipped, ...skipped] };
-}
-
 export async function applySectionPlan(
   sql: Sql,
   { name, added, changed, replacedKeys }: SectionPlan,
 ) {
   const table: SQLiteTable = exportedTables[name];
-  const primaryKey = findPrimaryKey(name);
-  if (!primaryKey) throw new TypeError(`Section ${name} has no single-column primary key`);
-  for (const key of replacedKeys) await sql.delete(table).where(eq(primaryKey.column, key));
+  if (replacedKeys.length > 0) {
+    await sql.delete(table).where(inJsonArray(getPrimaryKey(name).column, replacedKeys));
+  }
   await insertMissingRows(sql, table, [...changed, ...added]);
 }

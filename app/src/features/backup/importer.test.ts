@@ -1,5 +1,6 @@
 import { listRecentFoods } from '@mesura/core/diary/recents';
 import { readUnsyncedFoodEntries, readUnsyncedWeightEntries } from '@/features/health/sampleQueue';
+import { importText, parseText, previewText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { exportedTables } from './tables';
 import { PINEAPPLE, populateAllTables, TODAY_LUNCH } from './testing/populateAllTables';
@@ -9,17 +10,8 @@ const FOODS_CSV = `Date,Meal,Food,Calories\n${DATE},Lunch,Taco,200\n${DATE},Lunc
 const TOTALS_CSV = `Date,Calories,Weight (kg)\n${DATE},1900,81.5`;
 const FASTS_CSV = `Date,Start,End,Hours\n${DATE},20:00,12:30,16`;
 
-const parseSource = ({ backup }, text) => backup.parseImportText(text).source;
-const previewText = (runtime, text) => runtime.backup.previewImport(parseSource(runtime, text));
 const exportAll = ({ backup }) => backup.buildExportText('everything');
 const readKcal = async ({ diary }, date = DATE) => (await diary.totalOn(date)).kcal;
-
-function importText(runtime, text, choices) {
-  const { file, history } = parseSource(runtime, text);
-  return file
-    ? runtime.backup.importFile(file, choices)
-    : runtime.backup.importHistory(history, choices);
-}
 
 async function openWithImports(...texts) {
   const { runtime } = await openTestRuntime();
@@ -65,11 +57,8 @@ describe("another app's history", () => {
   });
 
   test('asks each open question in turn', async () => {
-    const { backup } = await openWithImports();
-    const { source } = backup
-      .parseImportText('Date,Weight\n05/01/2027,80')
-      .applyAnswer({ dateOrder: 'dmy' })
-      .applyAnswer({ weightUnit: 'kg' });
+    const parsed = await parseText(await openWithImports(), 'Date,Weight\n05/01/2027,80');
+    const { source } = parsed.applyAnswer({ dateOrder: 'dmy' }).applyAnswer({ weightUnit: 'kg' });
     expect(source.history.weights).toMatchObject([{ date: DATE, kg: 80 }]);
   });
 });

@@ -1,24 +1,21 @@
-import type { ExportFile } from '@mesura/core/backup/exportFile';
-import {
-  MAX_EXPORT_MEGABYTES,
-  parseExportFile,
-  type ImportError,
-} from '@mesura/core/backup/parseExportFile';
-import type { History, HistoryAnswers, HistoryQuestion } from '@mesura/core/history/history';
+import { buildHistoryRecords, type HistoryRecords } from '@mesura/core/history/buildRecords';
+import type { HistoryAnswers, HistoryQuestion } from '@mesura/core/history/history';
 import { readHistory } from '@mesura/core/history/readHistory';
+import { logError } from '@/errors/logError';
+import type { PickedFile } from '@/ports/files';
 import type { Foundation } from '@/runtime/foundation';
 import { appearanceSetting } from '@/styles/appearance';
-import { rebuildDerived } from '../diary/totals';
-import { joinChunks } from './chunks';
-import { applySectionPlan, type ImportChoices } from './importPlan';
+import type { ImportChoices } from './importPlan';
 import { summarizePlans } from './importPreview';
 import { mergeExportFile, planExportFile } from './mergeExportFile';
-import { planHistory } from './planHistory';
+import { mergeHistory, planHistory } from './planHistory';
+import { readImportFile, type ImportError, type StagedExportFile } from './readImportFile';
+import { deleteAllStagedBatches } from './stagedBatches';
 
-export type ImportSource = { file: ExportFile } | { history: History };
+export type ImportSource = StagedExportFile | { history: HistoryRecords };
 
 export type ParsedImport =
-  | { status: 'refused'; error: ImportError | { kind: 'noRecords' } }
+  | { status: 'refused'; error: ImportError }
   | {
       status: 'question';
       question: HistoryQuestion;
@@ -28,68 +25,82 @@ export type ParsedImport =
 
 export function createImporter(deps: Foundation & { reload: () => Promise<void> }) {
   const { calendar, clock, db, i18n, language, reload, services, session, settings } = deps;
+  const hasStagedImport = settings.define('hasStagedImport', false);
 
-  const getRecordContext = () => ({
-    now: clock.now(),
-    timeZone: clock.timeZone(),
-    language: language(),
-    totalNames: i18n.t('backup:import.totalNames', { returnObjects: true }),
-  });
-
-  function parseImportText(text: string, answers: HistoryAnswers = {}): ParsedImport {
-    const parsed = parseExportFile(text);
-    if (parsed.ok) return { status: 'parsed', source: { file: parsed.file } };
-    if (parsed.error.kind !== 'notAnExport') return { status: 'refused', error: parsed.error };
-
-    const result = readHistory(text, { ...answers, now: clock.now(), timeZone: clock.timeZone() });
-    if (result.status === 'unknownFormat') return { status: 'refused', error: parsed.error };
-    if (result.status === 'question') {
-      return {
-        ...result,
-        applyAnswer: (answer) => parseImportText(text, { ...answers, ...answer }),
-      };
+  function parseHistory(text: string, answers: HistoryAnswers = {}): ParsedImport {
+    const time = { now: clock.now(), timeZone: clock.timeZone() };
+    const result = readHistory(text, { ...answers, ...time });
+    if (result.status === 'unknownFormat') {
+      return { status: 'refused', error: { kind: 'notAnExport' } };
     }
-    const { history } = result;
-    const isEmpty = Object.values(history).every((records) => records.length === 0);
-    return isEmpty
-      ? { status: 'refused', error: { kind: 'noRecords' } }
-      : { status: 'parsed', source: { history } };
+    if (result.status === 'question') {
+      return { ...result, applyAnswer: (answer) => parseHistory(text, { ...answers, ...answer }) };
+    }
+    if (Object.values(result.history).every((records) => records.length === 0)) {
+      return { status: 'refused', error: { kind: 'noRecords' } };
+    }
+    const history = buildHistoryRecords(result.history, {
+      ...time,
+      language: language(),
+      totalNames: i18n.t('backup:import.totalNames', { returnObjects: true }),
+    });
+    return { status: 'parsed', source: { history } };
+  }
+
+  /** Deletes the staged records of the last file, after which it can no longer be imported. */
+  async function discardImport() {
+    if (!hasStagedImport.get()) return;
+    await db.write(deleteAllStagedBatches);
+    await hasStagedImport.set(false);
+  }
+
+  async function parseImportFile(pickedFile: PickedFile): Promise<ParsedImport> {
+    await discardImport();
+    await hasStagedImport.set(true);
+    const result = await readImportFile(deps, pickedFile).catch(async (error: unknown) => {
+      await discardImport();
+      throw error;
+    });
+    if (result.status === 'staged') return { status: 'parsed', source: result.source };
+    await discardImport();
+    return result.status === 'otherFormat' ? parseHistory(result.text) : result;
   }
 
   return {
-    parseImportText,
+    parseImportFile,
+    discardImport,
+
+    /** Discards an import that was open when the app last closed. */
+    start() {
+      discardImport().catch((error) => logError('backup.discardImport', error));
+      return () => undefined;
+    },
 
     /** Returns `null` if the user cancels the picker. */
-    async pickImportFile(): Promise<ParsedImport | null> {
+    async pickImportFile() {
       const pickedFile = await services.files.pick();
-      if (!pickedFile) return null;
-      if (pickedFile.sizeBytes > MAX_EXPORT_MEGABYTES * 1024 * 1024)
-        return { status: 'refused', error: { kind: 'tooLarge' } };
-      return parseImportText(await joinChunks(pickedFile.readChunks()));
+      return pickedFile && parseImportFile(pickedFile);
     },
 
     previewImport: (source: ImportSource, choices: ImportChoices = {}) =>
-      db.read(async (sql) => {
-        if ('file' in source)
-          return summarizePlans(await planExportFile(sql, source.file, choices));
-        const plans = await planHistory(sql, source.history, getRecordContext(), choices);
-        return summarizePlans(plans, source.history.skipped);
-      }),
+      db.read(async (sql) =>
+        'file' in source
+          ? summarizePlans(planExportFile(sql, source, choices))
+          : summarizePlans(await planHistory(sql, source.history, choices), source.history.skipped),
+      ),
 
-    async importFile(file: ExportFile, choices: ImportChoices = {}) {
-      await db.write((sql) => mergeExportFile(sql, file, calendar.today(), choices));
+    async applyImport(source: ImportSource, choices: ImportChoices = {}) {
+      await db.write((sql) =>
+        'file' in source
+          ? mergeExportFile(sql, source, calendar.today(), choices)
+          : mergeHistory(sql, source.history, choices),
+      );
       await reload();
-      await appearanceSetting(settings).set(file.appearance);
-      await session.pastWelcome.set(true);
-    },
-
-    async importHistory(history: History, choices: ImportChoices = {}) {
-      await db.write(async (sql) => {
-        const plans = await planHistory(sql, history, getRecordContext(), choices);
-        for (const plan of plans) await applySectionPlan(sql, plan);
-        await rebuildDerived(sql);
-      });
-      await reload();
+      if ('file' in source) {
+        await hasStagedImport.set(false);
+        await appearanceSetting(settings).set(source.file.appearance);
+        await session.pastWelcome.set(true);
+      }
     },
   };
 }

@@ -1,35 +1,36 @@
-import type { SectionName } from '@mesura/core/backup/exportFile';
-import { serializeExportFile } from '@mesura/core/backup/parseExportFile';
 import type { Day } from '@mesura/core/days';
 import { dayTotals } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
-import { splitIntoChunks } from './chunks';
-import { buildDiaryCsv, buildWeightCsv } from './csv';
+import { writeDiaryCsv, writeWeightCsv } from './csv';
 import { createImporter } from './importer';
-import { readExportFile } from './readExportFile';
 import { createWipe } from './wipe';
+import { writeExportFile, type ExportPart } from './writeExportFile';
 
 export type Backup = ReturnType<typeof createBackup>;
 
 export type ExportKind = 'everything' | 'diary' | 'weights';
 
+interface ExportFormat {
+  extension: string;
+  mimeType: string;
+  writeChunks(deps: Foundation, onDamage?: (part: ExportPart) => void): AsyncIterable<string>;
+}
+
 const CSV = { extension: 'csv', mimeType: 'text/csv' };
-const EXPORT_FILE_TYPES = {
-  everything: { extension: 'json', mimeType: 'application/json' },
-  diary: CSV,
-  weights: CSV,
+const EXPORT_FORMATS: Record<ExportKind, ExportFormat> = {
+  everything: { extension: 'json', mimeType: 'application/json', writeChunks: writeExportFile },
+  diary: { ...CSV, writeChunks: writeDiaryCsv },
+  weights: { ...CSV, writeChunks: writeWeightCsv },
 };
+
+class ExportDeclinedError extends Error {}
 
 export function createBackup(deps: Foundation & { reload: () => Promise<void> }) {
   const { calendar, db, i18n, services, settings } = deps;
   const backedUpOn = settings.define<Day | null>('backedUpOn', null);
 
-  async function buildExport(kind: ExportKind) {
-    if (kind === 'diary') return { text: await buildDiaryCsv(deps) };
-    if (kind === 'weights') return { text: await buildWeightCsv(deps) };
-    const { file, damagedSections } = await readExportFile(deps);
-    return { text: serializeExportFile(file), damagedSections };
-  }
+  const writeExport = (kind: ExportKind, onDamage?: (part: ExportPart) => void) =>
+    EXPORT_FORMATS[kind].writeChunks(deps, onDamage);
 
   return {
     ...createWipe(deps),
@@ -37,19 +38,34 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
     backedUpOn,
     postponedOn: settings.define<Day | null>('backupPostponedOn', null),
     countLoggedDays: () => db.read((sql) => sql.$count(dayTotals)),
-    buildExportText: async (kind: ExportKind) => (await buildExport(kind)).text,
+
+    async buildExportText(kind: ExportKind) {
+      let text = '';
+      for await (const chunk of writeExport(kind)) text += chunk;
+      return text;
+    },
 
     async shareExport(
       kind: ExportKind,
-      confirmPartialExport: (damagedSections: SectionName[]) => Promise<boolean>,
+      confirmPartialExport: (damagedParts: ExportPart[]) => Promise<boolean>,
     ) {
-      const { text, damagedSections = [] } = await buildExport(kind);
-      if (damagedSections.length > 0 && !(await confirmPartialExport(damagedSections))) return;
-      const { extension, mimeType } = EXPORT_FILE_TYPES[kind];
+      // Damage is known only after the last chunk. The share sheet opens when the iteration ends.
+      async function* writeConfirmedExport() {
+        const damagedParts = new Set<ExportPart>();
+        yield* writeExport(kind, (part) => damagedParts.add(part));
+        if (damagedParts.size > 0 && !(await confirmPartialExport([...damagedParts]))) {
+          throw new ExportDeclinedError();
+        }
+      }
+
+      const { extension, mimeType } = EXPORT_FORMATS[kind];
       const name = `${i18n.t(`backup:export.${kind}.fileName`)}-${calendar.today()}.${extension}`;
-      const chunks = splitIntoChunks(text);
-      await services.files.share({ name, mimeType, chunks });
-      if (kind === 'everything') await backedUpOn.set(calendar.today());
+      try {
+        await services.files.share({ name, mimeType, chunks: writeConfirmedExport() });
+        if (kind === 'everything') await backedUpOn.set(calendar.today());
+      } catch (error) {
+        if (!(error instanceof ExportDeclinedError)) throw error;
+      }
     },
   };
 }

@@ -1,88 +1,66 @@
-import type { ExportFile, ExportRecords, SectionName } from '@mesura/core/backup/exportFile';
+import type { ExportFile } from '@mesura/core/backup/exportFile';
+import { SETTINGS_SECTIONS } from '@mesura/core/backup/sections';
 import type { Day } from '@mesura/core/days';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Sql } from '@/db/database';
 import { insertMissingRows } from '@/db/insertMissingRows';
-import { dietaryRestrictions } from '@/db/schema/coach';
 import { onboardingDrafts } from '@/db/schema/onboarding';
 import { profiles } from '@/db/schema/profile';
-import { rebuildDerived } from '../diary/totals';
-import { registerImportedSamples } from '../health/sampleQueue';
 import { recordCurrentTargets } from '../profile';
-import {
-  applySectionPlan,
-  findPrimaryKey,
-  planFasts,
-  planSection,
-  type ImportChoices,
-} from './importPlan';
-import { exportedTables, sectionNames } from './tables';
+import type { ImportChoices } from './importPlan';
+import { finishMerge, mergeBatch, mergeRestrictions, planBatch } from './mergeBatch';
+import { planFasts } from './planFasts';
+import type { StagedExportFile } from './readImportFile';
+import { deleteStagedBatch, readStagedBatch } from './stagedBatches';
+import { exportedTables } from './tables';
 
-/** The file's rows replace the device's in these sections, if the file has any. */
-const SETTINGS_SECTIONS: SectionName[] = [
-  'fastingPlans',
-  'waterSettings',
-  'dietaryRestrictions',
-  'reminders',
-  'quietHours',
-];
-
-/** The sections that are compared record by record. Past targets follow the profile. */
-const RECORD_SECTIONS = sectionNames.filter(
-  (name) => !SETTINGS_SECTIONS.includes(name) && name !== 'targetPeriods' && findPrimaryKey(name),
-);
-
-/** History from other apps is never written to the health store. */
-const markImportedAsSynced = (entries: ExportRecords['foodEntries']) =>
-  entries.map((entry) =>
-    entry.source === 'imported' || entry.source === 'importedTotal'
-      ? { ...entry, syncedToHealth: true }
-      : entry,
-  );
-
-export async function planExportFile(sql: Sql, file: ExportFile, choices: ImportChoices) {
-  const records = { ...file, foodEntries: markImportedAsSynced(file.foodEntries) };
-  const plans = [await planFasts(sql, file.fastSessions, choices)];
-  for (const name of RECORD_SECTIONS) {
-    if (name !== 'fastSessions') plans.push(await planSection(sql, name, records[name], choices));
+/** Past targets follow the profile, so they have no plan. */
+export async function* planExportFile(
+  sql: Sql,
+  { file, stagedBatches }: StagedExportFile,
+  choices: ImportChoices,
+) {
+  yield await planFasts(sql, file.fastSessions, choices);
+  for (const staged of stagedBatches.filter(({ name }) => name !== 'targetPeriods')) {
+    yield await planBatch(sql, await readStagedBatch(sql, staged), choices);
   }
-  return plans;
 }
 
-/** An older file must not remove an allergy that the user has added since. */
-async function combineRestrictions(sql: Sql, importedRows: ExportRecords['dietaryRestrictions']) {
-  const [imported] = importedRows;
-  const [current] = await sql.select().from(dietaryRestrictions);
-  if (!imported || !current) return importedRows;
-  const allergens = [...new Set([...current.allergens, ...imported.allergens])];
-  const avoidedFoods = [...new Set([...current.avoidedFoods, ...imported.avoidedFoods])];
-  const diet = current.diet === 'unrestricted' ? imported.diet : current.diet;
-  return [{ ...current, diet, allergens, avoidedFoods }];
+async function replaceSettings(sql: Sql, file: ExportFile) {
+  if (file.profile) {
+    const [deviceProfile] = await sql.delete(profiles).returning();
+    await sql.insert(profiles).values({ ...deviceProfile, ...file.profile });
+    await sql.delete(onboardingDrafts);
+  }
+  for (const name of SETTINGS_SECTIONS) {
+    if (name === 'dietaryRestrictions') {
+      await mergeRestrictions(sql, file[name]);
+    } else if (file[name].length > 0) {
+      await sql.delete(exportedTables[name]);
+      await insertMissingRows(sql, exportedTables[name], file[name]);
+    }
+  }
 }
 
-/** Applies `planExportFile` and the file's settings. Run it in a transaction. */
+/** Writes what `planExportFile` plans, and the file's settings. Run it in a transaction. */
 export async function mergeExportFile(
   sql: Sql,
-  file: ExportFile,
+  { file, stagedBatches }: StagedExportFile,
   today: Day,
   choices: ImportChoices,
 ) {
-  for (const plan of await planExportFile(sql, file, choices)) await applySectionPlan(sql, plan);
-
-  const [deviceProfile] = await sql.delete(profiles).returning();
-  await sql.insert(profiles).values({ ...deviceProfile, ...file.profile });
-  await sql.delete(onboardingDrafts);
-
-  const records: ExportRecords = {
-    ...file,
-    dietaryRestrictions: await combineRestrictions(sql, file.dietaryRestrictions),
-  };
-  for (const name of sectionNames.filter((section) => !RECORD_SECTIONS.includes(section))) {
-    const table = exportedTables[name];
-    if (SETTINGS_SECTIONS.includes(name) && records[name].length > 0) await sql.delete(table);
-    await insertMissingRows(sql, table, records[name]);
+  await mergeBatch(sql, { name: 'fastSessions', records: file.fastSessions }, choices);
+  for (const staged of stagedBatches) {
+    const batch = await readStagedBatch(sql, staged);
+    // Deleted first, so that the inserts reuse its pages.
+    await deleteStagedBatch(sql, staged);
+    if (batch.name === 'targetPeriods') {
+      await insertMissingRows<SQLiteTable>(sql, exportedTables[batch.name], batch.records);
+    } else {
+      await mergeBatch(sql, batch, choices);
+    }
   }
-
-  await registerImportedSamples(sql);
+  await replaceSettings(sql, file);
   await recordCurrentTargets(sql, today);
-  await rebuildDerived(sql);
+  await finishMerge(sql);
 }

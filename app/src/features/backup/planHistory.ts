@@ -1,21 +1,20 @@
 import type { FoodEntry } from '@mesura/core/diary/entry';
-import {
-  buildFastSessions,
-  buildFoodEntries,
-  buildWeightEntries,
-  type RecordContext,
-} from '@mesura/core/history/buildRecords';
-import type { History, WithRow } from '@mesura/core/history/history';
+import type { HistoryRecords } from '@mesura/core/history/buildRecords';
+import type { WithRow } from '@mesura/core/history/history';
 import { foldText } from '@mesura/core/text';
 import type { Sql } from '@/db/database';
+import { decodeRows } from '@/db/decodeRows';
+import { inJsonArray } from '@/db/inJsonArray';
 import { foodEntries } from '@/db/schema/diary';
+import { rebuildDerived } from '../diary/totals';
 import {
-  planFasts,
+  applySectionPlan,
   planSection,
   type ImportChoices,
   type SectionPlan,
   type SkippedRecord,
 } from './importPlan';
+import { planFasts } from './planFasts';
 
 type StoredEntry = Pick<FoodEntry, 'id' | 'date' | 'slot' | 'name' | 'kcal' | 'source'>;
 
@@ -26,7 +25,10 @@ async function readOtherEntries(sql: Sql, entries: FoodEntry[]) {
   const { id, date, slot, name, kcal, source } = foodEntries;
   const importedIds = new Set(entries.map((entry) => entry.id));
   const entriesByDate = new Map(entries.map((entry) => [entry.date, [] as StoredEntry[]]));
-  for (const stored of await sql.select({ id, date, slot, name, kcal, source }).from(foodEntries)) {
+  const columns = { id, date, slot, name, kcal, source };
+  const isOnImportedDate = inJsonArray(date, [...entriesByDate.keys()]);
+  const rows = await sql.select(columns).from(foodEntries).where(isOnImportedDate).values();
+  for (const stored of decodeRows(columns, rows)) {
     if (!importedIds.has(stored.id)) entriesByDate.get(stored.date)?.push(stored);
   }
   return entriesByDate;
@@ -41,7 +43,7 @@ async function planFoodEntries(
 ): Promise<SectionPlan> {
   const otherEntries = await readOtherEntries(sql, entries);
   const matchedIds = new Set<string>();
-  const accepted = [];
+  const accepted: Pick<WithRow<FoodEntry>, 'id' | 'row'>[] = [];
   const skipped: SkippedRecord[] = [];
   for (const entry of entries) {
     const dayEntries = otherEntries.get(entry.date) ?? [];
@@ -58,7 +60,7 @@ async function planFoodEntries(
     } else if (isTotal(entry) && isLogged) {
       skipped.push({ cause: 'alreadyLogged', row: entry.row });
     } else {
-      accepted.push({ ...entry });
+      accepted.push(entry);
     }
   }
 
@@ -77,16 +79,16 @@ async function planFoodEntries(
   };
 }
 
-export async function planHistory(
-  sql: Sql,
-  history: History,
-  context: RecordContext,
-  choices: ImportChoices,
-) {
-  const hasMeals = history.foods.some(({ meal }) => meal);
+export async function planHistory(sql: Sql, history: HistoryRecords, choices: ImportChoices) {
   return [
-    await planFoodEntries(sql, buildFoodEntries(history, context), hasMeals, choices),
-    await planSection(sql, 'weightEntries', buildWeightEntries(history, context), choices),
-    await planFasts(sql, buildFastSessions(history, context), choices),
+    await planFoodEntries(sql, history.foods, history.hasMeals, choices),
+    await planSection(sql, 'weightEntries', history.weights, choices),
+    await planFasts(sql, history.fasts, choices),
   ];
+}
+
+/** Writes what `planHistory` plans. Run it in a transaction. */
+export async function mergeHistory(sql: Sql, history: HistoryRecords, choices: ImportChoices) {
+  for (const plan of await planHistory(sql, history, choices)) await applySectionPlan(sql, plan);
+  await rebuildDerived(sql);
 }

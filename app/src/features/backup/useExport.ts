@@ -1,4 +1,3 @@
-import type { SectionName } from '@mesura/core/backup/exportFile';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { isCorruptionError } from '@/db/corruption';
@@ -7,14 +6,15 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useRuntime } from '@/runtime/context';
 import type { ExportKind } from '.';
 import { getRecordKind } from './importPreview';
+import type { ExportPart } from './writeExportFile';
 
 export function useExport(kind: ExportKind) {
   const { t } = useTranslation('backup');
   const { backup } = useRuntime();
   const confirm = useConfirm();
 
-  function confirmPartialExport(damagedSections: SectionName[]) {
-    const names = new Set(damagedSections.map((name) => t(`import.kinds.${getRecordKind(name)}`)));
+  function confirmPartialExport(damagedParts: ExportPart[]) {
+    const names = new Set(damagedParts.map((name) => t(`import.kinds.${getRecordKind(name)}`)));
     return confirm({
       title: t('export.damaged.title'),
       message: t('export.damaged.message', { names: [...names].join('; ').toLowerCase() }),

@@ -1,13 +1,14 @@
-import { MAX_EXPORT_MEGABYTES } from '@mesura/core/backup/parseExportFile';
 import type { HistoryAnswers } from '@mesura/core/history/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
+import { logError } from '@/errors/logError';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime/context';
 import type { ImportSource, ParsedImport } from './importer';
 import type { ImportChoices } from './importPlan';
 import type { ImportPreview } from './importPreview';
+import { MAX_HISTORY_MEGABYTES } from './readImportFile';
 
 export type ImportFlow = ReturnType<typeof useImport>;
 
@@ -43,7 +44,7 @@ export function useImport() {
     const { error } = parsed;
     const path = error.kind === 'invalidValue' ? error.path : '';
     setStep(null);
-    setErrorMessage(t(`import.errors.${error.kind}`, { path, max: MAX_EXPORT_MEGABYTES }));
+    setErrorMessage(t(`import.errors.${error.kind}`, { path, max: MAX_HISTORY_MEGABYTES }));
   }
 
   async function pickFile() {
@@ -65,12 +66,15 @@ export function useImport() {
 
   async function confirmImport() {
     if (step?.status !== 'preview') return;
-    const { source, choices } = step;
-    if ('file' in source) await backup.importFile(source.file, choices);
-    else await backup.importHistory(source.history, choices);
+    await backup.applyImport(step.source, step.choices);
     setStep(null);
     // `t` is bound to the language from before the import.
     showToast(i18n.t('backup:import.done'));
+  }
+
+  function cancelImport() {
+    setStep(null);
+    backup.discardImport().catch((error) => logError('backup.discardImport', error));
   }
 
   return {
@@ -81,6 +85,6 @@ export function useImport() {
     answerQuestion: (answer: HistoryAnswers) => action.run(() => answerQuestion(answer)),
     changeChoices: (changes: ImportChoices) => action.run(() => changeChoices(changes)),
     confirmImport: () => action.run(confirmImport),
-    cancelImport: () => setStep(null),
+    cancelImport,
   };
 }

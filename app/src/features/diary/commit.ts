@@ -1,4 +1,4 @@
-import type { FoodEntry } from '@mesura/core/diary/entry';
+import { isImportedEntry, type FoodEntry } from '@mesura/core/diary/entry';
 import { inArray, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { foodEntries } from '@/db/schema/diary';
@@ -29,7 +29,11 @@ export function createCommit({ db, events }: Foundation, shown: ShownDay) {
   return async function commit({ replace, by, revert, logged = false }: Rewrite): Promise<Change> {
     const { before, after, days, state } = await db.write(async (sql) => {
       const before = replace ? await readEntries(sql, replace) : [];
-      const after = (await by(before, sql)).map((entry) => ({ ...entry, syncedToHealth: false }));
+      const after = (await by(before, sql)).map((entry) => ({
+        ...entry,
+        // Imported history is never queued for the health store, even after an edit.
+        syncedToHealth: isImportedEntry(entry),
+      }));
       if (replace) await sql.delete(foodEntries).where(replace);
       if (after.length > 0) await sql.insert(foodEntries).values(after);
       const days = [...new Set([...before, ...after].map(({ date }) => date))];

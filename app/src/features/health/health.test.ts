@@ -1,5 +1,5 @@
-import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { importText } from '../../../../tests/support/importText';
 import {
   flushPromises,
   logFood,
@@ -152,10 +152,10 @@ describe('the queue', () => {
   test('syncing an imported entry after a wipe replaces its earlier sample', async () => {
     const { runtime, clock, healthStore } = await startWithSync();
     const { id } = await logFood(runtime);
-    const { file } = parseExportFile(await runtime.backup.buildExportText('everything'));
+    const text = await runtime.backup.buildExportText('everything');
     await runtime.backup.wipe();
     clock.advance(HOUR_MS);
-    await runtime.backup.importFile(file);
+    await importText(runtime, text);
     await runtime.health.enableSync();
     expect(await listSamples(healthStore)).toMatchObject([{ id, version: clock.now() }]);
   });
@@ -164,9 +164,9 @@ describe('the queue', () => {
 describe('after an import on a new install', () => {
   async function reinstallFromExport({ backup }) {
     await flushPromises();
-    const { file } = parseExportFile(await backup.buildExportText('everything'));
+    const text = await backup.buildExportText('everything');
     await backup.wipe();
-    await backup.importFile(file);
+    await importText({ backup }, text);
   }
 
   test('a meal deleted before sync is enabled loses its sample', async () => {
@@ -184,6 +184,26 @@ describe('after an import on a new install', () => {
     await reinstallFromExport(runtime);
     await runtime.weight.remove(id);
     await runtime.health.enableSync();
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+});
+
+describe('imported history', () => {
+  const CSV = 'Date,Food,Calories\n2027-01-05,Rice,100';
+
+  test('an edited entry is not written', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    await importText(runtime, CSV);
+    const [{ id }] = await runtime.diary.entriesOn('2027-01-05');
+    await runtime.diary.edit(id, { ...RICE, grams: 50 });
+    expect(await listSamples(healthStore)).toEqual([]);
+  });
+
+  test('an edited weigh-in is not written', async () => {
+    const { runtime, healthStore } = await startWithSync();
+    await importText(runtime, 'Date,kg\n2027-01-05,80');
+    const { id, date } = await runtime.weight.findEntry('2027-01-05');
+    await runtime.weight.record({ id, date, kg: 81 });
     expect(await listSamples(healthStore)).toEqual([]);
   });
 });

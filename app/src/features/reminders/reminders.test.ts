@@ -1,8 +1,8 @@
-import { parseExportFile } from '@mesura/core/backup/parseExportFile';
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { presetPlan } from '@mesura/core/fasting/plan';
 import { EVERY_DAY, getReminder } from '@mesura/core/reminders/reminder';
 import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
+import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
 
@@ -157,10 +157,10 @@ test('reminders and quiet hours survive a restart', async () => {
 test('an import schedules the imported reminders', async () => {
   const { runtime: source } = await openTestRuntime();
   await source.reminders.setEnabled(['dinner', 'fast_end'], true);
-  const { file } = parseExportFile(await source.backup.buildExportText('everything'));
+  const text = await source.backup.buildExportText('everything');
   const { runtime, push } = await startTestRuntime({ person: null });
   await runtime.reminders.requestPermission();
-  await runtime.backup.importFile(file);
+  await importText(runtime, text);
   expect((await listPendingTimes(push))[0]).toBe(parseMadridTime('07T19:30'));
 });
 

@@ -81,12 +81,12 @@ export function createWeight({
           .delete(weightEntries)
           .where(or(eq(weightEntries.id, id), eq(weightEntries.date, date)))
           .returning();
-        const isCorrectedReading = replacedEntries.some(
+        const correctedEntry = replacedEntries.find(
           (replaced) =>
-            replaced.source === 'health' && (replaced.id === id || date < calendar.today()),
+            replaced.source !== 'manual' && (replaced.id === id || date < calendar.today()),
         );
-        // A scale's sample cannot be replaced, so syncing its correction would add a second one.
-        if (!source && isCorrectedReading) entry.source = 'health';
+        // Another app's sample cannot be replaced, so syncing its correction would add a second one.
+        if (!source && correctedEntry) entry.source = correctedEntry.source;
         await sql.insert(weightEntries).values(entry);
       });
       return entry;

@@ -1,0 +1,60 @@
+import {
+  EXPORT_FORMAT,
+  EXPORT_VERSION,
+  exportFile,
+  exportRecords,
+  type SectionName,
+} from '@mesura/core/backup/exportFile';
+import type { Sql } from '@/db/database';
+import { profiles } from '@/db/schema/profile';
+import { streamRead } from '@/db/streamRead';
+import type { Foundation } from '@/runtime/foundation';
+import { appearanceSetting } from '@/styles/appearance';
+import { readTableBatches } from './readTableBatches';
+import { exportedTables, sectionNames } from './tables';
+
+export type ExportPart = SectionName | 'profile';
+
+/** Escapes non-ASCII characters, so the file survives an editor that saves in a legacy encoding. */
+const stringifyAscii = (value: unknown) =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
+async function* writeSection(sql: Sql, name: SectionName, onDamage: () => void) {
+  const rowSchema = exportRecords.shape[name].element;
+  let separator = '';
+  yield `,"${name}":[`;
+  for await (const records of readTableBatches(sql, exportedTables[name], rowSchema, onDamage)) {
+    yield separator + stringifyAscii(records).slice(1, -1);
+    separator = ',';
+  }
+  yield ']';
+}
+
+/**
+ * Yields the text of the export file in chunks, and calls `onDamage` for a part with unreadable
+ * rows. Stored rows are not validated here: one bad row must never block an export.
+ */
+export const writeExportFile = (
+  { clock, db, settings }: Pick<Foundation, 'clock' | 'db' | 'settings'>,
+  onDamage?: (part: ExportPart) => void,
+) =>
+  streamRead(db, async function* (sql) {
+    const profileSchema = exportFile.shape.profile.unwrap();
+    const profileBatches = readTableBatches(sql, profiles, profileSchema, () =>
+      onDamage?.('profile'),
+    );
+    const header = {
+      format: EXPORT_FORMAT,
+      version: EXPORT_VERSION,
+      exportedAt: clock.now(),
+      appearance: appearanceSetting(settings).get(),
+      profile: (await profileBatches.next()).value?.[0] ?? null,
+    };
+    // The closing brace follows the sections.
+    yield stringifyAscii(header).slice(0, -1);
+    for (const name of sectionNames) yield* writeSection(sql, name, () => onDamage?.(name));
+    yield '}';
+  });
