@@ -29,8 +29,10 @@ test.describe('on the Fasting tab', () => {
     await app.advanceClock(16 * HOUR_MS + MINUTE_MS);
     await app.tap('End fast');
 
-    await expect(app.button(/^16 h 0\d min.*Completed$/)).toBeVisible();
+    await expect(app.button('Log first meal')).toBeVisible();
     await expect(app.text('1-day streak')).toBeVisible();
+    await app.tap('History');
+    await expect(app.button(/^16 h 0\d min.*Completed$/)).toBeVisible();
   });
 
   test('acceptance check 8: a fast ended at 10 h is broken and leaves the streak unchanged', async ({
@@ -47,8 +49,20 @@ test.describe('on the Fasting tab', () => {
     await app.tap('End fast');
     await app.tap('End early');
 
-    await expect(app.button(/^10 h.*Ended early$/)).toBeVisible();
+    await expect(app.text('Ended early')).toBeVisible();
     await expect(app.text('1-day streak')).toBeVisible();
+    await app.tap('History');
+    await expect(app.button(/^10 h.*Ended early$/)).toBeVisible();
+  });
+
+  test('a fast that was ended by mistake is resumed', async ({ app }) => {
+    await startFirstFast(app);
+    await app.advanceClock(10 * HOUR_MS);
+    await app.tap('End fast');
+    await app.tap('End early');
+    await app.tap('Ended by mistake? Resume');
+
+    await expect(app.text(/^10 h.*elapsed$/)).toBeVisible();
   });
 
   test('declining the first safety note starts no fast', async ({ app, page }) => {
@@ -67,8 +81,9 @@ test.describe('on the Fasting tab', () => {
     await app.tap('Got it, start');
     await page.getByRole('radio', { name: 'Custom' }).tap();
     await app.tap('Decrease Fasting goal');
+    await app.tap(/^For this fast too/);
 
-    await expect(app.button('Goal Today 23:00')).toBeVisible();
+    await expect(app.text('15:9 · goal at 23:00')).toBeVisible();
   });
 
   test('every stepper tap counts while a save is pending', async ({ app, page }) => {
@@ -85,11 +100,11 @@ test.describe('on the Fasting tab', () => {
     await startFirstFast(app);
     await app.advanceClock(120 * HOUR_MS);
     await app.tap('End fast');
-    await app.tap('I ate at my goal time');
     await app.tap('Save');
 
-    await expect(app.button(/^16 h Fri 8 Jan.*Completed$/)).toBeVisible();
     await expect(app.text('No streak yet')).toBeVisible();
+    await app.tap('History');
+    await expect(app.button(/^16 h, Fri 8 Jan.*Completed$/)).toBeVisible();
   });
 
   test('ending a forgotten timer from the food offer asks when the fast ended', async ({
@@ -99,15 +114,15 @@ test.describe('on the Fasting tab', () => {
     await startFirstFast(app);
     await app.advanceClock(120 * HOUR_MS);
     await logFood(page);
-    await app.tap(/^End at/);
 
-    await expect(app.button('I ate at my goal time')).toBeVisible();
+    await expect(page.getByRole('radio', { name: /^At my goal time/ })).toBeChecked();
   });
 
   test('undoing the deletion of a forgotten timer restores it as active', async ({ app }) => {
     await startFirstFast(app);
     await app.advanceClock(120 * HOUR_MS);
     await app.tap('End fast');
+    await app.tap('At another time');
     await app.tap('Delete fast');
     await expect(app.button('Start fast')).toBeVisible();
     await app.tap('Undo');
@@ -118,7 +133,7 @@ test.describe('on the Fasting tab', () => {
   test('a fast starts from the last meal', async ({ app, page }) => {
     await logFood(page);
     await app.advanceClock(2 * HOUR_MS);
-    await app.tap(/^Since my last meal/);
+    await app.tap(/^Start from my last meal/);
     await app.tap('Got it, start');
 
     await expect(app.text(/^2 h.*elapsed$/)).toBeVisible();
@@ -126,19 +141,20 @@ test.describe('on the Fasting tab', () => {
 
   test('a last meal logged yesterday is labelled with its day', async ({ app, page }) => {
     await logFood(page);
-    await app.advanceClock(25 * HOUR_MS);
+    await app.advanceClock(15 * HOUR_MS);
 
-    await expect(app.button(/^Since my last meal \(yesterday\s14:2\d\)$/)).toBeVisible();
+    await expect(app.button(/^Start from my last meal \(yesterday\s14:2\d\)$/)).toBeVisible();
   });
 
   test('the end of an active fast can be backdated', async ({ app, page }) => {
     await startFirstFast(app);
     await app.advanceClock(20 * HOUR_MS);
-    await app.tap(/^Started/);
+    await app.tap('Edit times');
     await page.getByLabel('Start time').fill('14:00');
     await page.getByRole('switch', { name: "I'm still fasting" }).tap();
     await page.getByLabel('End time').fill('07:30');
     await app.tap('Save');
+    await app.tap('History');
 
     await expect(app.button(/^17 h 30 min.*Completed$/)).toBeVisible();
   });
@@ -147,8 +163,10 @@ test.describe('on the Fasting tab', () => {
     await app.tap('Add a past fast');
     await app.tap('Save');
     await expect(app.text('1-day streak')).toBeVisible();
+    await app.tap('History');
     await app.tap(/Completed$/);
     await app.tap('Delete fast');
+    await app.tap('Back');
 
     await expect(app.text('No streak yet')).toBeVisible();
   });

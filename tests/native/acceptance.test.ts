@@ -118,8 +118,9 @@ test('7: a 16:8 fast ended at 16 h 1 min is completed, with a streak of 1', asyn
   spendTimeInBackground(16 * HOUR_MS + MINUTE_MS);
   await tap('End fast');
 
-  await find('button', /^16 h 01 min.*Completed$/);
   await findText('1-day streak');
+  await tap('History');
+  await find('button', /^16 h 01 min.*Completed$/);
 });
 
 test('8: a fast ended at 10 h is broken and leaves the streak unchanged', async () => {
@@ -135,8 +136,10 @@ test('8: a fast ended at 10 h is broken and leaves the streak unchanged', async 
   await tap('End fast');
   await tap('End early');
 
-  await find('button', /^10 h.*Ended early$/);
+  await findText('Ended early');
   await findText('1-day streak');
+  await tap('History');
+  await find('button', /^10 h.*Ended early$/);
 });
 
 test('9: a meal reminder at 23:00 does not fire in quiet hours 22:00–07:00', async () => {

@@ -46,7 +46,7 @@ test('fasting', async ({ app, page, t, captureScreen }) => {
   await app.tap(t('fasting:end'));
   await captureScreen('fasting-end-early');
   await app.tap(t('fasting:keepFasting'));
-  await app.tap(new RegExp(`^${t('fasting:times.started')}`));
+  await app.tap(t('fasting:editTimes'));
   await page.getByLabel(t('fasting:editor.start.time')).fill('09:00');
   await app.tap(t('save'));
   await captureScreen('fasting-editor-overlap');
@@ -56,11 +56,34 @@ test('fasting', async ({ app, page, t, captureScreen }) => {
 
   await app.advanceClock(4 * HOUR_MS);
   await captureScreen('fasting-goal-reached');
-  await app.advanceClock(200 * HOUR_MS);
+  await page.getByRole('radio', { name: '18:6' }).tap();
+  await captureScreen('fasting-plan-change');
+  await app.tap(new RegExp(`^${t('fasting:planChange.next')}`));
+  await page.getByRole('radio', { name: '16:8' }).tap();
   await app.tap(t('fasting:end'));
+  await app.button(t('fasting:resume')).scrollIntoViewIfNeeded();
+  await captureScreen('fasting-completed');
+
+  await app.advanceClock(9 * HOUR_MS);
+  await captureScreen('fasting-ready');
+  await app.tap(t('fasting:start'));
+  await app.button(t('fasting:end')).waitFor();
+  await app.advanceClock(10 * HOUR_MS);
+  await app.tap(t('fasting:end'));
+  await app.tap(t('fasting:endEarly.confirm'));
+  await captureScreen('fasting-ended-early');
+  await app.tap(t('fasting:resume'));
+  await app.button(t('fasting:end')).waitFor();
+
+  await app.advanceClock(27 * HOUR_MS);
   await captureScreen('fasting-forgotten');
-  await app.tap(t('close'));
-  await app.tap(t('seeAll'));
+  await openTab('Today');
+  await captureScreen('fasting-tile-forgotten');
+  await app.tap(t('fasting:end'));
+  await captureScreen('fasting-end-question');
+  await app.tap(t('save'));
+  await openTab('Fasting');
+  await app.tap(t('fasting:history.title'));
   await captureScreen('fasting-history');
   await app.tap(t('fasting:history.add'));
   await captureScreen('fasting-editor');

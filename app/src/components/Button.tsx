@@ -15,6 +15,7 @@ const LABEL_COLORS = {
   tint: 'green',
   text: 'green',
   danger: 'danger',
+  accent: 'forestDeep',
   glass: 'white',
   overlay: 'white',
 } as const;
@@ -88,6 +89,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   tint: { backgroundColor: colors.greenTint },
   text: { paddingHorizontal: space.sm },
   danger: { backgroundColor: colors.dangerTint },
+  accent: { backgroundColor: colors.forestAccent },
   glass: { backgroundColor: colors.glassLight, borderWidth: 1, borderColor: colors.glassLine },
   overlay: { backgroundColor: colors.photoScrim },
 }));

@@ -7,7 +7,7 @@ import type { Slot } from '@mesura/core/nutrition';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CheckIn } from '@/db/schema/checkIns';
-import type { WeightEntry } from '@/db/schema/habits';
+import type { FastSession, WeightEntry } from '@/db/schema/habits';
 import type { StepName } from '@/db/schema/onboarding';
 import type { FastDraft } from '@/features/fasting';
 import type { SourceTopic } from '@/features/sources/topics';
@@ -78,6 +78,8 @@ export type RouteParams = {
   CheckInHistory: undefined;
   /** Without `fast`, the sheet adds a past fast. */
   EditFast: { fast: FastDraft } | undefined;
+  /** `fast` is the active fast, whose timer was probably left running. */
+  EndFast: { fast: FastSession };
   FastHistory: undefined;
 
   Diet: undefined;

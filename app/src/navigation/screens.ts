@@ -15,6 +15,7 @@ import { DescribeMealPage } from '@/pages/describeMeal';
 import { DietPage } from '@/pages/diet';
 import { EditEntryPage } from '@/pages/editEntry';
 import { EditFastPage } from '@/pages/editFast';
+import { EndFastPage } from '@/pages/endFast';
 import { FastHistoryPage } from '@/pages/fastHistory';
 import { GetHelpPage } from '@/pages/getHelp';
 import { GoalsPage } from '@/pages/goals';
@@ -87,6 +88,7 @@ export const screens: { [Name in PushedRouteName]: ScreenEntry<PageProps<Name>> 
   CheckIn: { page: () => CheckInPage },
   CheckInHistory: { page: () => CheckInHistoryPage },
   EditFast: { page: () => EditFastPage, options: overlay },
+  EndFast: { page: () => EndFastPage, options: overlay },
   FastHistory: { page: () => FastHistoryPage },
 
   Diet: { page: () => DietPage },

@@ -1,24 +1,33 @@
-import { addDays, dayOf, daysBetween, type Day, type Instant } from '../days';
-import type { FastTimes } from './fast';
+import { dayOf, daysBetween, type Instant } from '../days';
+import { goalAt } from './fast';
+import { getCountedEnd, listFastDays, type EndedFast, type ZonedFast } from './fastDays';
 
-export interface CountedFast extends FastTimes {
-  /** The zone in which the fast ended. Later travel does not change its dates. */
+/** The instants between which a fast keeps the streak alive, and the zone that dates them. */
+interface Coverage {
+  from: Instant;
+  until: Instant;
   timeZone: string;
 }
 
-/** The dates from the first one fully inside the fast to the one on which it ends. */
-function getCoveredDays({ startAt, endAt }: FastTimes, now: Instant, timeZone: string) {
-  const lastDay = dayOf(endAt ?? now, timeZone);
-  const firstFullDay = addDays(dayOf(startAt - 1, timeZone), 1);
-  return { firstDay: firstFullDay < lastDay ? firstFullDay : lastDay, lastDay };
+const isEnded = (fast: ZonedFast): fast is EndedFast => fast.endAt !== null;
+
+const getEndedCoverage = (fast: EndedFast): Coverage => ({
+  from: goalAt(fast),
+  until: getCountedEnd(fast),
+  timeZone: fast.timeZone,
+});
+
+/** An active fast covers nothing past its goal, because its timer may have been forgotten. */
+function getCoverage(fast: ZonedFast, now: Instant): Coverage {
+  if (isEnded(fast)) return getEndedCoverage(fast);
+  const at = Math.min(now, goalAt(fast));
+  return { from: at, until: at, timeZone: fast.timeZone };
 }
 
 /** A change of zone can skip a date, so a gap counts only if it also exists within each zone. */
-function hasMissedDay(earlier: CountedFast, later: CountedFast, now: Instant) {
-  function hasGap(earlierZone: string, laterZone: string) {
-    const { lastDay } = getCoveredDays(earlier, now, earlierZone);
-    return daysBetween(lastDay, getCoveredDays(later, now, laterZone).firstDay) > 1;
-  }
+function hasMissedDay(earlier: Coverage, later: Coverage) {
+  const hasGap = (earlierZone: string, laterZone: string) =>
+    daysBetween(dayOf(earlier.until, earlierZone), dayOf(later.from, laterZone)) > 1;
   return (
     hasGap(earlier.timeZone, later.timeZone) &&
     hasGap(earlier.timeZone, earlier.timeZone) &&
@@ -26,29 +35,39 @@ function hasMissedDay(earlier: CountedFast, later: CountedFast, now: Instant) {
   );
 }
 
+const countDays = (fasts: readonly ZonedFast[]) =>
+  new Set(fasts.filter(isEnded).flatMap(listFastDays)).size;
+
 /** Returns the prefix of `newestFirst` that reaches today or yesterday without a missed day. */
 export function selectStreakFasts(
-  newestFirst: readonly CountedFast[],
+  newestFirst: readonly ZonedFast[],
   now: Instant,
   timeZone: string,
 ) {
-  const todaySentinel: CountedFast = { startAt: now, endAt: null, timeZone };
-  const gapIndex = newestFirst.findIndex((fast, index) =>
-    hasMissedDay(fast, newestFirst[index - 1] ?? todaySentinel, now),
+  const coverages = newestFirst.map((fast) => getCoverage(fast, now));
+  const today: Coverage = { from: now, until: now, timeZone };
+  const gapIndex = coverages.findIndex((coverage, index) =>
+    hasMissedDay(coverage, coverages[index - 1] ?? today),
   );
   return gapIndex === -1 ? newestFirst : newestFirst.slice(0, gapIndex);
 }
 
 /**
- * Counts consecutive days, up to yesterday or today, on which a completed fast ended or that are
- * fully inside a fast. `newestFirst` holds the completed fasts and the active one.
+ * Counts the days of the completed fasts that follow each other up to yesterday or today.
+ * `newestFirst` holds the completed fasts and the active one, which adds no day until it ends.
  */
-export function computeStreak(newestFirst: readonly CountedFast[], now: Instant, timeZone: string) {
-  const streakDays = new Set<Day>();
-  for (const fast of selectStreakFasts(newestFirst, now, timeZone)) {
-    const { firstDay, lastDay } = getCoveredDays(fast, now, fast.timeZone);
-    for (let day = firstDay; day < lastDay; day = addDays(day, 1)) streakDays.add(day);
-    if (fast.endAt !== null) streakDays.add(lastDay);
-  }
-  return streakDays.size;
+export const computeStreak = (newestFirst: readonly ZonedFast[], now: Instant, timeZone: string) =>
+  countDays(selectStreakFasts(newestFirst, now, timeZone));
+
+/** `newestFirst` holds only completed fasts. */
+export function computeBestStreak(newestFirst: readonly EndedFast[]) {
+  const coverages = newestFirst.map(getEndedCoverage);
+  const runStartIndexes = coverages.flatMap((coverage, index) => {
+    const later = coverages[index - 1];
+    return !later || hasMissedDay(coverage, later) ? [index] : [];
+  });
+  const runs = runStartIndexes.map((start, index) =>
+    newestFirst.slice(start, runStartIndexes[index + 1]),
+  );
+  return Math.max(0, ...runs.map(countDays));
 }

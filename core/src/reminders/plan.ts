@@ -11,7 +11,7 @@ import {
   type Day,
   type Instant,
 } from '../days';
-import { FORGOTTEN_AFTER_MS, goalAt as getGoalTime } from '../fasting/fast';
+import { FAST_DURATION_RANGE_MS, goalAt as getGoalTime } from '../fasting/fast';
 import type { StoreName } from '../subscription/plans';
 import { createQuietWindow, type QuietHours } from './quietHours';
 import {
@@ -20,6 +20,7 @@ import {
   type Habit,
   type NotificationText,
   type Reminder,
+  type ReminderKind,
   type ScheduledReminder,
 } from './reminder';
 
@@ -30,6 +31,8 @@ export const MAX_AI_PER_DAY = 2;
 export const AI_HORIZON_DAYS = 2;
 const REMINDER_HORIZON_DAYS = 28;
 const GOAL_ALERT_ID = 'fast-goal';
+const STILL_FASTING_ID = 'still-fasting';
+const STILL_FASTING_DELAY_MS = 3 * HOUR_MS;
 const TRIAL_REMINDER_ID = 'trial-end';
 const TRIAL_REMINDER_LEAD_MS = 2 * DAY_MS;
 
@@ -56,12 +59,11 @@ export interface PlannerInput extends DeliveryRules {
   /** Notifications of kind `ai` or `support`, which already have their text. */
   composed: readonly ScheduledReminder[];
   /** The notifications that the OS has yet to deliver. */
-  pendingIds: readonly string[];
+  pending: readonly Pick<ScheduledReminder, 'id' | 'at'>[];
 }
 
 export interface TextFormatter {
   formatHabit(habit: Habit): NotificationText;
-  /** Replaces a meal's text while a fast is active past its goal. */
   formatStillFasting(): NotificationText;
   /** `isEarly` is true when the alert can be delivered before `goalAt`. */
   formatFastGoal(goal: { hours: number; goalAt: Instant; isEarly: boolean }): NotificationText;
@@ -92,31 +94,57 @@ const applyDeliveryRules = (notifications: readonly ScheduledReminder[], input: 
 
 const compareByTime = (a: ScheduledReminder, b: ScheduledReminder) => a.at - b.at;
 
-interface FastGoal {
-  hours: number;
-  goalAt: Instant;
-  /** The local day on which the goal alert is delivered. */
-  alertDay: Day;
+interface FastAlert {
+  id: string;
+  /** After this time, an alert that is not pending has been delivered. */
+  dueAt: Instant;
+  /** The delivery time before quiet hours are applied, if later than `dueAt`. */
+  preferredAt?: Instant;
 }
 
-function getFastGoal({ activeFast, quietHours, timeZone }: PlannerInput): FastGoal | null {
-  if (!activeFast) return null;
-  const goalAt = getGoalTime(activeFast);
-  const alertDay = dayOf(createQuietWindow(timeZone, quietHours).findEnd(goalAt), timeZone);
-  return { hours: activeFast.targetHours, goalAt, alertDay };
+/**
+ * Returns the time to schedule a fast-end alert for, or `null` if it was already delivered.
+ * Quiet hours delay it, and a change of quiet hours or zone neither repeats nor drops it.
+ */
+function resolveFastAlertTime({ id, dueAt, preferredAt = dueAt }: FastAlert, input: PlannerInput) {
+  const { now, pending, quietHours, timeZone } = input;
+  const pendingAt = pending.find((notification) => notification.id === id)?.at;
+  if (dueAt < now && pendingAt === undefined) return null;
+  const deliveryAt = resolveDeliveryTime({ kind: 'fast_end', at: preferredAt }, input);
+  if (pendingAt === undefined || (deliveryAt !== null && deliveryAt > now)) return deliveryAt;
+  if (pendingAt <= now) return pendingAt;
+  return createQuietWindow(timeZone, quietHours).findEnd(Math.min(pendingAt, now + MINUTE_MS));
 }
+
+const isKindEnabled = (kind: ReminderKind, { reminders }: PlannerInput) =>
+  reminders.some((reminder) => reminder.kind === kind && reminder.enabled);
 
 function planGoalAlert(input: PlannerInput, formatter: TextFormatter): ScheduledReminder[] {
-  const kind = 'fast_end';
-  const goal = getFastGoal(input);
-  const isEnabled = input.reminders.some((reminder) => reminder.kind === kind && reminder.enabled);
-  if (!goal || !isEnabled) return [];
-  // New quiet hours or a new zone must not delay an alert that was already delivered.
-  if (goal.goalAt < input.now && !input.pendingIds.includes(GOAL_ALERT_ID)) return [];
-  const at = resolveDeliveryTime({ kind, at: goal.goalAt }, input);
+  const { activeFast } = input;
+  if (!activeFast || !isKindEnabled('fast_end', input)) return [];
+  const goalAt = getGoalTime(activeFast);
+  const at = resolveFastAlertTime({ id: GOAL_ALERT_ID, dueAt: goalAt }, input);
   if (!isDeliverable(at, input)) return [];
-  const text = formatter.formatFastGoal({ ...goal, isEarly: at < goal.goalAt });
-  return [{ id: GOAL_ALERT_ID, kind, at, opens: 'fasting', ...text }];
+  const hours = activeFast.targetHours;
+  const text = formatter.formatFastGoal({ hours, goalAt, isEarly: at < goalAt });
+  return [{ id: GOAL_ALERT_ID, kind: 'fast_end', at, opens: 'fasting', ...text }];
+}
+
+/** One notification per fast, in place of the meal reminders that it suppresses past its goal. */
+function planStillFasting(input: PlannerInput, formatter: TextFormatter): ScheduledReminder[] {
+  const { activeFast, quietHours, timeZone } = input;
+  if (!activeFast || !(isKindEnabled('fast_end', input) || isKindEnabled('meal', input))) return [];
+  const goalAt = getGoalTime(activeFast);
+  const alert = {
+    id: STILL_FASTING_ID,
+    dueAt: goalAt + STILL_FASTING_DELAY_MS,
+    // If quiet hours delay the goal alert, the two must not arrive together.
+    preferredAt: createQuietWindow(timeZone, quietHours).findEnd(goalAt) + STILL_FASTING_DELAY_MS,
+  };
+  const at = resolveFastAlertTime(alert, input);
+  if (!isDeliverable(at, input)) return [];
+  const text = formatter.formatStillFasting();
+  return [{ id: STILL_FASTING_ID, kind: 'fast_end', at, opens: 'fasting', ...text }];
 }
 
 /** Two days before `firstChargeAt`. Quiet hours move it earlier or later within that local day. */
@@ -133,10 +161,10 @@ export function computeTrialReminderAt(firstChargeAt: Instant, rules: DeliveryRu
 }
 
 function planTrialReminder(input: PlannerInput, formatter: TextFormatter): ScheduledReminder[] {
-  const { now, pendingIds, quietHours, timeZone, trialCharge } = input;
+  const { now, pending, quietHours, timeZone, trialCharge } = input;
   if (!trialCharge) return [];
   const nominalAt = trialCharge.firstChargeAt - TRIAL_REMINDER_LEAD_MS;
-  const isPending = pendingIds.includes(TRIAL_REMINDER_ID);
+  const isPending = pending.some(({ id }) => id === TRIAL_REMINDER_ID);
   // New quiet hours or a new zone must neither repeat a delivered reminder nor drop a pending one.
   if (nominalAt < now && !isPending) return [];
   let at = computeTrialReminderAt(trialCharge.firstChargeAt, input);
@@ -148,14 +176,11 @@ function planTrialReminder(input: PlannerInput, formatter: TextFormatter): Sched
   return [{ id: TRIAL_REMINDER_ID, kind: 'trial', at, opens: 'subscription', ...text }];
 }
 
-// An active fast suppresses reminders only up to its goal, because users forget to end it.
-function isSuppressedByFast(goal: FastGoal | null, { kind }: Reminder, day: Day, at: Instant) {
-  if (!goal || kind === 'weigh_in') return false;
-  return kind === 'meal' ? at < goal.goalAt : day <= goal.alertDay;
-}
-
-const isMealDuringFast = (goal: FastGoal | null, { kind }: Reminder, at: Instant) =>
-  goal !== null && kind === 'meal' && at < goal.goalAt + FORGOTTEN_AFTER_MS;
+/** Reminders resume once the timer has run for longer than any fast can last. */
+const isSuppressedByFast = ({ kind }: Reminder, at: Instant, { activeFast }: PlannerInput) =>
+  activeFast !== null &&
+  kind !== 'weigh_in' &&
+  at <= activeFast.startAt + FAST_DURATION_RANGE_MS.max;
 
 const getDestination = ({ kind, slot }: Reminder): Destination =>
   slot ?? (kind === 'weigh_in' ? 'weight' : 'fasting');
@@ -167,7 +192,6 @@ export function getOccurrence({ id, time, days, enabled }: Reminder, day: Day, t
 }
 
 function planHabitReminders(today: Day, input: PlannerInput, formatter: TextFormatter) {
-  const goal = getFastGoal(input);
   const isCompleted = (habit: Habit, day: Day) =>
     input.completedHabits.some((completed) => completed.day === day && completed.habit === habit);
 
@@ -177,11 +201,12 @@ function planHabitReminders(today: Day, input: PlannerInput, formatter: TextForm
     const occurrence = getOccurrence(reminder, day, input.timeZone);
     if (!occurrence) return [];
     const { kind } = reminder;
-    const at = resolveDeliveryTime({ kind, at: occurrence.at }, input);
-    if (!isDeliverable(at, input) || isSuppressedByFast(goal, reminder, day, at)) return [];
-    const text = isMealDuringFast(goal, reminder, at)
-      ? formatter.formatStillFasting()
-      : formatter.formatHabit(habit);
+    const at =
+      kind === 'fast_end'
+        ? resolveFastAlertTime({ id: occurrence.id, dueAt: occurrence.at }, input)
+        : resolveDeliveryTime({ kind, at: occurrence.at }, input);
+    if (!isDeliverable(at, input) || isSuppressedByFast(reminder, at, input)) return [];
+    const text = formatter.formatHabit(habit);
     return [{ id: occurrence.id, kind, at, opens: getDestination(reminder), ...text }];
   }
 
@@ -214,6 +239,7 @@ export function planNotifications(
   const supportReplies = input.composed.filter(({ kind }) => kind === 'support');
   const otherNotifications = [
     ...planGoalAlert(input, formatter),
+    ...planStillFasting(input, formatter),
     ...applyDeliveryRules([...supportReplies, ...limitAiNotifications(today, input)], input),
     ...planHabitReminders(today, input, formatter),
   ].sort(compareByTime);

@@ -45,7 +45,7 @@ describe('the trial reminder', () => {
       now: parseMadridWinterTime('2027-01-12T20:30'),
       quietHours: { ...NIGHT, startTime: '20:00' },
       trialCharge: createCharge('2027-01-14T21:00'),
-      pendingIds: ['trial-end'],
+      pending: [{ id: 'trial-end', at: parseMadridWinterTime('2027-01-12T21:00') }],
     });
     expect(times).toEqual(['2027-01-13 07:00']);
   });

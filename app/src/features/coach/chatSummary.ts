@@ -45,7 +45,7 @@ export async function buildChatSummary(deps: CoachDeps): Promise<ChatSummary> {
     db.read(selectPantryItems),
     buildWaterSummary(deps, today),
   ]);
-  const { active } = fasting.store.getState();
+  const active = fasting.getPlausibleActiveFast();
 
   function convertToLocalTime(instant: Instant): LocalTime {
     const { day, minutes } = wallClock(instant, clock.timeZone());

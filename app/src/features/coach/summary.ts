@@ -1,6 +1,6 @@
 import { RECENT_DAY_COUNT } from '@mesura/core/coach/limits';
 import type { CoachSummary, DaySummary } from '@mesura/core/coach/summary';
-import { addDays, clockTimeOf, dayOf, daysFrom, HOUR_MS, wallClock } from '@mesura/core/days';
+import { addDays, clockTimeOf, daysFrom, HOUR_MS, wallClock } from '@mesura/core/days';
 import { elapsedMs } from '@mesura/core/fasting/fast';
 import { roundTo } from '@mesura/core/numbers';
 import { remainingOf, roundNutrients } from '@mesura/core/nutrition';
@@ -9,8 +9,8 @@ import { targetsOf } from '../profile';
 import type { CoachDeps } from './deps';
 import { readRestrictions } from './restrictions';
 
-/** Allows for several broken fasts on one day, and for today's records. */
-const RECENT_RECORD_LIMIT = RECENT_DAY_COUNT * 4;
+/** Allows for today's weigh-in. */
+const RECENT_WEIGH_IN_LIMIT = RECENT_DAY_COUNT + 1;
 
 const convertToHours = (durationMs: number) => roundTo(durationMs / HOUR_MS, 1);
 
@@ -29,7 +29,8 @@ export async function buildSummary(deps: CoachDeps): Promise<CoachSummary> {
   const { day, minutes } = wallClock(clock.now(), clock.timeZone());
   const target = targetsOf(profile);
   const eaten = roundNutrients(await diary.totalOn(day));
-  const { active, plan } = fasting.store.getState();
+  const { plan } = fasting.store.getState();
+  const active = fasting.getPlausibleActiveFast();
   const trend = await weight.trend();
 
   return {
@@ -55,23 +56,21 @@ export async function buildSummary(deps: CoachDeps): Promise<CoachSummary> {
 
 /** The 14 days before today, oldest first. */
 export async function buildRecentDays(deps: CoachDeps): Promise<DaySummary[]> {
-  const { calendar, clock, diary, fasting, profile, weight } = deps;
+  const { calendar, diary, fasting, profile, weight } = deps;
   const { kcalTarget, units } = requireProfile(deps);
   const firstDay = addDays(calendar.today(), -RECENT_DAY_COUNT);
   const totals = await diary.totalsBetween(firstDay, calendar.today());
-  const fasts = await fasting.history(RECENT_RECORD_LIMIT);
-  const weighIns = await weight.entries(RECENT_RECORD_LIMIT);
+  const fastingDays = await fasting.readDays({ from: firstDay, to: calendar.today() });
+  const weighIns = await weight.entries(RECENT_WEIGH_IN_LIMIT);
 
   return daysFrom(firstDay, RECENT_DAY_COUNT).map((date) => {
     const total = totals.find((row) => row.date === date);
-    const fastDurations = fasts
-      .filter(({ endAt, timeZone }) => endAt !== null && dayOf(endAt, timeZone) === date)
-      .map((fast) => elapsedMs(fast, clock.now()));
+    const fastedMs = fastingDays.find((day) => day.date === date)?.durationMs;
     return {
       date,
       targetKcal: profile.targetsOn(date)?.kcal ?? kcalTarget,
       eaten: total ? roundNutrients(total) : null,
-      fastedHours: fastDurations.length > 0 ? convertToHours(Math.max(...fastDurations)) : null,
+      fastedHours: fastedMs ? convertToHours(fastedMs) : null,
       weight: convertWeight(units, weighIns.find((row) => row.date === date)?.kg),
     };
   });

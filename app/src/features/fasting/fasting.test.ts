@@ -11,7 +11,7 @@ async function createFixture(options) {
   async function runFast(durationMs) {
     await fasting.begin();
     clock.advance(durationMs);
-    return fasting.end();
+    return (await fasting.end()).fast;
   }
   function logFood({ kcal = 379, date = calendar.today() } = {}) {
     const per100g = { kcal, proteinG: null, carbsG: null, fatG: null };
@@ -39,7 +39,10 @@ test('a custom 12 h fast ended at 12 h 1 min after a restart is completed', asyn
   clock.advance(12 * HOUR_MS + MINUTE_MS);
 
   const restarted = await restart();
-  expect(await restarted.fasting.end()).toMatchObject({ targetHours: 12, state: 'completed' });
+  expect((await restarted.fasting.end()).fast).toMatchObject({
+    targetHours: 12,
+    state: 'completed',
+  });
 });
 
 test.each([11, 24, 12.5])('a custom plan of %d h is rejected', async (hours) => {
@@ -88,6 +91,8 @@ test.each([
   ['inFuture', (fast) => ({ ...fast, endAt: fast.endAt + MINUTE_MS })],
   ['tooOld', (fast) => ({ ...fast, startAt: Date.parse('1999-12-31T12:00Z') })],
   ['endsBeforeStart', (fast) => ({ ...fast, endAt: fast.startAt - MINUTE_MS })],
+  ['tooShort', (fast) => ({ ...fast, endAt: fast.startAt })],
+  ['tooLong', (fast) => ({ ...fast, startAt: fast.endAt - 829 * HOUR_MS })],
   ['overlaps', (fast) => ({ ...fast, id: 'other' })],
 ])('save rejects invalid times with the problem %s', async (problem, editFast) => {
   const { fasting, runFast } = await createFixture();
@@ -104,9 +109,10 @@ test('editing the times of a broken fast recomputes its state', async () => {
 
 test('a fast can be ended after the clock is set back before its start', async () => {
   const { fasting, clock } = await createFixture();
-  const { startAt } = await fasting.begin();
+  await fasting.begin();
   clock.advance(-HOUR_MS);
-  expect(await fasting.end()).toMatchObject({ endAt: startAt, state: 'broken' });
+  await fasting.end();
+  expect(fasting.store.getState().active).toBeNull();
 });
 
 test('a streak longer than the initial query limit is counted in full', async () => {
@@ -118,24 +124,44 @@ test('a streak longer than the initial query limit is counted in full', async ()
   expect(await fasting.readStreak()).toBe(70);
 });
 
-describe('a timer left running for a week', () => {
-  async function createForgottenFast() {
-    const { fasting, clock } = await createFixture();
-    await fasting.begin();
-    clock.advance(7 * DAY_MS);
-    return fasting;
+describe('18:6 chosen 16 h 30 min into a 16:8 fast', () => {
+  async function changePlan(options) {
+    const fixture = await createFixture();
+    await fixture.fasting.begin();
+    fixture.clock.advance(16.5 * HOUR_MS);
+    await fixture.fasting.choosePlan(presetPlan('18_6'), options);
+    return fixture;
   }
 
-  test('adds only the day of its goal to the streak', async () => {
-    const fasting = await createForgottenFast();
-    expect(await fasting.readStreak()).toBe(1);
+  test('leaves that fast completed', async () => {
+    const { fasting } = await changePlan();
+    expect((await fasting.end()).fast).toMatchObject({ targetHours: 16, state: 'completed' });
   });
 
-  test('adds every day to the streak once its end is saved', async () => {
-    const fasting = await createForgottenFast();
+  test('applies to the next fast, after a restart', async () => {
+    const { fasting } = await (await changePlan()).restart();
     await fasting.end();
-    expect(await fasting.readStreak()).toBe(7);
+    expect(await fasting.begin()).toMatchObject({ schedule: '18_6' });
   });
+
+  test('moves the goal of that fast with includeActive', async () => {
+    const { fasting } = await changePlan({ includeActive: true });
+    expect(fasting.store.getState().active).toMatchObject({ targetHours: 18 });
+  });
+});
+
+test('a fast that is started and ended at once leaves no row', async () => {
+  const { fasting, runFast } = await createFixture();
+  await runFast(MINUTE_MS);
+  expect(await fasting.history(10)).toEqual([]);
+});
+
+test('a fast that was ended by mistake can be resumed after a restart', async () => {
+  const { runFast, restart } = await createFixture();
+  const { id, startAt } = await runFast(10 * HOUR_MS);
+  const { fasting } = await restart();
+  await fasting.restore({ ...fasting.store.getState().latest, endAt: null });
+  expect(fasting.store.getState().active).toMatchObject({ id, startAt, state: 'active' });
 });
 
 describe('findBackdatedStart', () => {
@@ -144,6 +170,13 @@ describe('findBackdatedStart', () => {
     await logFood();
     clock.advance(HOUR_MS);
     expect(await fasting.findBackdatedStart()).toBe(clock.now() - HOUR_MS);
+  });
+
+  test('returns null if a fast from the last meal would already be likely forgotten', async () => {
+    const { fasting, clock, logFood } = await createFixture();
+    await logFood();
+    clock.advance(25 * HOUR_MS);
+    expect(await fasting.findBackdatedStart()).toBeNull();
   });
 
   test('returns null if the last meal precedes the end of the last fast', async () => {

@@ -1,8 +1,8 @@
 import { MINUTE_MS, type Instant } from '@mesura/core/days';
-import { elapsedMs, goalAt, isLikelyForgotten, phaseAt } from '@mesura/core/fasting/fast';
-import { keepPreviousData } from '@tanstack/react-query';
+import { elapsedMs, goalAt, isTooShort, phaseAt } from '@mesura/core/fasting/fast';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
+import type { FastSession } from '@/db/schema/habits';
 import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -16,16 +16,6 @@ export function useFastingStatus(intervalMs: number) {
   // useNow lags by up to `intervalMs`, so it can precede a start or end that was just saved.
   const now = Math.max(useNow(intervalMs), latest?.endAt ?? latest?.startAt ?? 0);
   return { plan: active ?? plan, active, latest, now, phase: phaseAt(now, latest, plan) };
-}
-
-/** The newest `limit` ended fasts. */
-export function useFastHistory(limit: number) {
-  const { fasting } = useRuntime();
-  return useScreenQuery({
-    queryKey: ['fasts', limit],
-    queryFn: () => fasting.history(limit),
-    placeholderData: keepPreviousData,
-  });
 }
 
 export function useFastingStreak() {
@@ -65,38 +55,49 @@ export function useStartFast() {
   }).run;
 }
 
-/**
- * Ends the active fast at `endAt` and offers undo. Long after its goal, it opens the editor
- * instead, so that a forgotten timer does not inflate the streak.
- */
-export function useEndFastAt() {
+interface EndFastOptions {
+  /** False on a screen that shows the ended fast itself. */
+  hasToast?: boolean;
+}
+
+/** Ends the active fast at `endAt`, or asks when it ended if that was probably earlier. */
+export function useEndFastAt({ hasToast = true }: EndFastOptions = {}) {
   const { t } = useTranslation('fasting');
-  const { clock, fasting } = useRuntime();
-  const format = useFormat();
+  const { fasting } = useRuntime();
   const navigation = useNavigator();
+  const showEndedToast = useEndedToast();
   return useAction(async (endAt: Instant) => {
-    const { active } = fasting.store.getState();
-    if (active && isLikelyForgotten(active, endAt)) {
-      const draft = { ...active, endAt, timeZone: clock.timeZone() };
-      return navigation.navigate('EditFast', { fast: draft });
+    const result = await fasting.end(endAt);
+    if (!result) return;
+    const { outcome, fast } = result;
+    if (outcome === 'unconfirmed') navigation.navigate('EndFast', { fast });
+    if (outcome === 'ended' && hasToast) showEndedToast(fast);
+    if (outcome === 'discarded') {
+      showToast({ message: t('endedToast.discarded'), undo: () => fasting.restore(fast) });
     }
-    const fast = await fasting.end(endAt);
-    if (!fast) return;
-    const messageKey = fast.state === 'completed' ? 'endedToast.completed' : 'endedToast.broken';
-    showToast({
-      message: t(messageKey, { duration: format.duration(elapsedMs(fast, endAt)) }),
-      undo: () => fasting.save({ ...fast, endAt: null }),
-    });
   }).run;
 }
 
+export function useEndedToast() {
+  const { t } = useTranslation('fasting');
+  const { clock, fasting } = useRuntime();
+  const format = useFormat();
+  return function showEndedToast(fast: FastSession) {
+    const messageKey = fast.state === 'completed' ? 'endedToast.completed' : 'endedToast.broken';
+    showToast({
+      message: t(messageKey, { duration: format.duration(elapsedMs(fast, clock.now())) }),
+      undo: () => fasting.restore({ ...fast, endAt: null }),
+    });
+  };
+}
+
 /** Ends the active fast now. Before its goal, it asks for confirmation. */
-export function useEndFast() {
+export function useEndFast(options?: EndFastOptions) {
   const { t } = useTranslation('fasting');
   const { clock, fasting } = useRuntime();
   const format = useFormat();
   const confirm = useConfirm();
-  const endFastAt = useEndFastAt();
+  const endFastAt = useEndFastAt(options);
 
   const confirmEarlyEnd = (remainingMs: number) =>
     confirm({
@@ -112,6 +113,7 @@ export function useEndFast() {
     const { active } = fasting.store.getState();
     if (!active) return;
     const remainingMs = goalAt(active) - clock.now();
-    if (remainingMs <= 0 || (await confirmEarlyEnd(remainingMs))) await endFastAt(clock.now());
+    const isEarly = remainingMs > 0 && !isTooShort(active, clock.now());
+    if (!isEarly || (await confirmEarlyEnd(remainingMs))) await endFastAt(clock.now());
   };
 }

@@ -15,12 +15,13 @@ export interface FastingState {
 
 const INITIAL_STREAK_LIMIT = 64;
 
-const { id, startAt, endAt, state, timeZone } = fastSessions;
+const { id, startAt, endAt, state, targetHours, timeZone } = fastSessions;
+const TIME_COLUMNS = { startAt, endAt, targetHours, timeZone };
 
 export async function readState(sql: Sql): Promise<FastingState> {
-  const { schedule, targetHours } = fastingPlans;
+  const plan = { schedule: fastingPlans.schedule, targetHours: fastingPlans.targetHours };
   const [row] = await sql
-    .select({ plan: { schedule, targetHours }, latest: fastSessions })
+    .select({ plan, latest: fastSessions })
     .from(raw`(select 1)`)
     .leftJoin(fastingPlans, raw`true`)
     .leftJoin(fastSessions, eq(startAt, sql.select({ last: max(startAt) }).from(fastSessions)))
@@ -34,9 +35,11 @@ export async function readState(sql: Sql): Promise<FastingState> {
   };
 }
 
-export async function writePlan(sql: Sql, { schedule, targetHours }: FastingPlan) {
+export async function writePlan(sql: Sql, plan: FastingPlan) {
   await sql.delete(fastingPlans);
-  await sql.insert(fastingPlans).values({ id: 'chosen', schedule, targetHours });
+  await sql
+    .insert(fastingPlans)
+    .values({ id: 'chosen', schedule: plan.schedule, targetHours: plan.targetHours });
 }
 
 export async function overlapsAnother(sql: Sql, fast: FastSession) {
@@ -57,11 +60,15 @@ export async function overlapsAnother(sql: Sql, fast: FastSession) {
 export const readHistory = (sql: Sql, limit: number) =>
   sql.select().from(fastSessions).where(isNotNull(endAt)).orderBy(desc(startAt)).limit(limit);
 
+/** The times of the fasts that ended after `from`, newest first. */
+export const readFastTimes = (sql: Sql, from: Instant) =>
+  sql.select(TIME_COLUMNS).from(fastSessions).where(gt(endAt, from)).orderBy(desc(startAt));
+
 /** Widens the query until it includes the start of the streak, so older fasts are not read. */
 export async function readStreak(sql: Sql, now: Instant, currentZone: string) {
   for (let limit = INITIAL_STREAK_LIMIT; ; limit *= 4) {
     const fasts = await sql
-      .select({ startAt, endAt, timeZone })
+      .select(TIME_COLUMNS)
       .from(fastSessions)
       .where(ne(state, 'broken'))
       .orderBy(desc(startAt))

@@ -23,6 +23,9 @@ export function useOfferToEndFast() {
     const { active } = fasting.store.getState();
     if (!active || mealAt === null || mealAt <= lastOfferedMealAt.current) return;
     lastOfferedMealAt.current = mealAt;
+    if (await fasting.isEndUnconfirmed(active, mealAt)) {
+      return navigation.navigate('EndFast', { fast: active });
+    }
 
     const time = format.time(mealAt);
     const duration = format.duration(mealAt - active.startAt);

@@ -92,7 +92,7 @@ export function createReminders(
       trialCharge: trialCharge.get(),
       completedHabits,
       composed: [...aiNotifications, ...pending.filter(({ kind }) => kind === 'support')],
-      pendingIds: pending.map(({ id }) => id),
+      pending,
     };
     const planned = planNotifications(input, formatter);
     // A force-stop clears Android's alarms, but `pending` comes from the library's own storage.

@@ -77,7 +77,10 @@ test.each([
   await flushPromises();
   runtime.services.system.readRegion = () => SAMPLE_REGIONS[code];
   runtime.events.emit('foreground');
-  expect(await listPending(push)).toMatchObject([{ body: expect.stringContaining(text) }]);
+  expect(await listPending(push)).toMatchObject([
+    { body: expect.stringContaining(text) },
+    { id: 'still-fasting' },
+  ]);
 });
 
 test("a weigh-in cancels today's weigh-in reminder", async () => {
@@ -96,6 +99,7 @@ test('a 16:8 fast backdated from 20:00 to 14:00 alerts once, at 07:00', async ()
   clock.set('2027-01-08T21:00:00+01:00');
   expect(listShown(push)).toMatchObject([
     { at: parseMadridTime('08T07:00'), body: expect.stringContaining('16 hours at 06:00') },
+    { at: parseMadridTime('08T10:00'), title: 'Still fasting?' },
   ]);
 });
 
@@ -112,14 +116,18 @@ test.each([
     clock.set(`2027-01-08T${editTime}:00+01:00`);
     await runtime.reminders.saveQuietHours({ endTime: '08:00' });
     const alerts = [...listShown(push), ...(await listPending(push))];
-    expect(alerts).toMatchObject([{ at: parseMadridTime(`08T${expectedTime}`) }]);
+    expect(alerts).toMatchObject([
+      { at: parseMadridTime(`08T${expectedTime}`) },
+      { id: 'still-fasting' },
+    ]);
   },
 );
 
 test('ending a fast early cancels its goal alert', async () => {
-  const { runtime, push } = await startWithReminder('fast_end');
+  const { runtime, clock, push } = await startWithReminder('fast_end');
   await runtime.fasting.begin();
-  expect(await listPending(push)).toHaveLength(1);
+  expect(await listPending(push)).toMatchObject([{ id: 'fast-goal' }, { id: 'still-fasting' }]);
+  clock.advance(HOUR_MS);
   await runtime.fasting.end();
   expect(await listPending(push)).toEqual([]);
 });
@@ -243,13 +251,19 @@ describe('with a lunch reminder and a 23 h fast from 12:40', () => {
     expect(listShown(push)).toEqual([]);
   });
 
-  test('past the goal, the reminder asks about the fast instead of announcing lunch', async () => {
-    const { clock, push } = await startFast();
-    clock.set('2027-01-08T13:00:00+01:00');
-    expect(listShown(push)).toMatchObject([{ title: 'Still fasting?', opens: 'lunch' }]);
+  test('three days of restarts and background runs show one "Still fasting?" and no meal', async () => {
+    const { clock, push, restartRuntime, reopenInBackground } = await startFast();
+    for (let dayIndex = 0; dayIndex < 3; dayIndex++) {
+      clock.advance(DAY_MS);
+      await restartRuntime();
+      await (await reopenInBackground()).reminders.runInBackground();
+    }
+    expect(listShown(push)).toMatchObject([
+      { title: 'Still fasting?', opens: 'fasting', at: parseMadridTime('08T14:40') },
+    ]);
   });
 
-  test('ending the fast restores the usual text', async () => {
+  test('ending the fast restores the meal reminder', async () => {
     const { runtime, clock, push } = await startFast();
     clock.advance(23 * HOUR_MS);
     await runtime.fasting.end();

@@ -18,6 +18,13 @@ const DAY_PERIODS = { en: { am: 'AM', pm: 'PM' }, es: { am: 'a.m.', pm: 'p.m.' }
 
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
+function formatDuration(ms: number, minutesSuffix: string) {
+  const total = Math.floor(Math.max(0, ms) / MINUTE_MS);
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${padTwoDigits(minutes)}${minutesSuffix}`;
+}
+
 export function createDateFormats(options: DayFormatOptions & { timeZone: string }) {
   const { language, region, timeZone, today } = options;
   const labels = { en: english, es: spanish }[language];
@@ -48,12 +55,9 @@ export function createDateFormats(options: DayFormatOptions & { timeZone: string
     dayAndTime: (instant: Instant, style?: DayStyle) =>
       `${relativeDay(dayOf(instant, timeZone), style)} ${time(instant)}`,
     /** "16 h 05 min", "16 h" or "45 min". */
-    duration(ms: number) {
-      const total = Math.floor(Math.max(0, ms) / MINUTE_MS);
-      const [hours, minutes] = [Math.floor(total / 60), total % 60];
-      if (hours === 0) return `${minutes} min`;
-      return minutes === 0 ? `${hours} h` : `${hours} h ${padTwoDigits(minutes)} min`;
-    },
+    duration: (ms: number) => formatDuration(ms, ' min'),
+    /** "16 h 05", "16 h" or "45 min". */
+    shortDuration: (ms: number) => formatDuration(ms, ''),
     /** "3:36:00", or "3:36" without the seconds. From 100 hours, only the hours: "120 h". */
     timer(ms: number, withSeconds = true) {
       const seconds = Math.floor(Math.max(0, ms) / 1000);

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
 import type { PageProps } from '@/navigation/params';
-import { useRuntime } from '@/runtime/context';
+import { useRuntime, useTimeZone } from '@/runtime/context';
 import { DraftSummary } from './components/DraftSummary';
 import { InstantField } from './components/InstantField';
 import { useFastEditor } from './hooks/useFastEditor';
@@ -16,9 +16,13 @@ import { useFastEditor } from './hooks/useFastEditor';
 export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
   const { t } = useTranslation('fasting');
   const { clock } = useRuntime();
-  const { draft, problem, updateDraft, saveFast, deleteFast } = useFastEditor(route.params?.fast);
+  const { draft, problem, canBeActive, updateDraft, setIsActive, saveFast, deleteFast } =
+    useFastEditor(route.params?.fast);
   const { id, startAt, endAt } = draft;
-  const wasActive = route.params?.fast.endAt === null;
+  const currentZone = useTimeZone();
+  // History shows an ended fast in the zone where it ended.
+  const endedZone = route.params?.fast.endAt ? draft.timeZone : undefined;
+  const timeZone = endedZone ?? currentZone;
 
   const footer = (
     <>
@@ -50,12 +54,14 @@ export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
       <InstantField
         boundary="start"
         value={startAt}
+        timeZone={timeZone}
         onChange={(pickedAt) => updateDraft({ startAt: pickedAt })}
       />
       {endAt !== null && (
         <InstantField
           boundary="end"
           value={endAt}
+          timeZone={timeZone}
           onChange={(pickedAt) =>
             updateDraft({ endAt: alignEndWithStart(pickedAt, startAt, clock.now()) })
           }
@@ -65,12 +71,12 @@ export function EditFastPage({ navigation, route }: PageProps<'EditFast'>) {
         hours={draft.targetHours}
         onChange={(hours) => updateDraft(findPlanByHours(hours))}
       />
-      {wasActive && (
+      {canBeActive && (
         <ListRow
           title={t('editor.stillFasting')}
           toggle={{
             value: endAt === null,
-            onChange: (isActive) => updateDraft({ endAt: isActive ? null : clock.now() }),
+            onChange: setIsActive,
           }}
         />
       )}

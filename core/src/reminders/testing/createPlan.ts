@@ -17,6 +17,12 @@ export const createReminder = (habit, time, days = EVERY_DAY) => ({
   enabled: true,
 });
 
+export const createFast = (localTime) => ({
+  startAt: parseMadridWinterTime(localTime),
+  targetHours: 16,
+});
+export const GOAL_ALERT = createReminder('fast_end', '12:00', []);
+
 export const createPlan = (overrides) =>
   planNotifications(
     {
@@ -29,7 +35,7 @@ export const createPlan = (overrides) =>
       activeFast: null,
       trialCharge: null,
       composed: [],
-      pendingIds: [],
+      pending: [],
       ...overrides,
     },
     formatter,

@@ -7,6 +7,7 @@ import { CheckInSection } from '../checkIn/CheckInSection';
 import { ClockSection } from '../clock/ClockSection';
 import { CoachSection } from '../coach/CoachSection';
 import { DiarySection } from '../diary/DiarySection';
+import { FastingSection } from '../fasting/FastingSection';
 import { HealthSection } from '../health/HealthSection';
 import { NetworkSection } from '../network/NetworkSection';
 import { PlatesSection } from '../plates/PlatesSection';
@@ -34,6 +35,7 @@ export function DevPanel() {
       <PlatesSection />
       <BarcodesSection />
       <DiarySection />
+      <FastingSection />
       <CheckInSection />
       <CoachSection />
       <StoreSection />

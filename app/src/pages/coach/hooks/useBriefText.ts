@@ -13,7 +13,7 @@ export function useBriefText() {
   function formatHeadline({ kind, amount }: BriefFocus) {
     const status = t(`brief.status.${kind}`, { count: amount, amount: format.number(amount) });
     const continuation =
-      phase.kind === 'ready'
+      phase.kind === 'ready' || phase.kind === 'forgotten'
         ? t(`brief.nextStep.${kind}`)
         : t(`brief.fast.${phase.kind}`, { time: format.time(phase.until) });
     return joinUnits(`${status}, ${continuation}`);

@@ -4,19 +4,19 @@ import { View } from 'react-native';
 import { DayField } from '@/components/DayField';
 import { PickerRow } from '@/components/PickerRow';
 import { TimeField } from '@/components/TimeField';
-import { useTimeZone, useToday } from '@/runtime/context';
+import { useToday } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 
 interface InstantFieldProps {
   boundary: 'start' | 'end';
   value: Instant;
+  timeZone: string;
   onChange: (value: Instant) => void;
 }
 
-export function InstantField({ boundary, value, onChange }: InstantFieldProps) {
+export function InstantField({ boundary, value, timeZone, onChange }: InstantFieldProps) {
   const { t } = useTranslation('fasting');
   const today = useToday();
-  const timeZone = useTimeZone();
   const { day, minutes } = wallClock(value, timeZone);
   return (
     <PickerRow label={t(`editor.${boundary}.label`)}>

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
-import type { FastProblem } from '@mesura/core/fasting/fast';
+import { goalAt, isLikelyForgotten, type FastProblem } from '@mesura/core/fasting/fast';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
@@ -26,12 +26,21 @@ export function useFastEditor(fast?: FastDraft) {
 
   const [initialDraft] = useState(fast ?? createPastFast);
   const [draft, setDraft] = useState(initialDraft);
+  const [canBeActive] = useState(() => {
+    const { latest } = fasting.store.getState();
+    return initialDraft.endAt === null || (latest !== null && initialDraft.id === latest.id);
+  });
   const [problem, setProblem] = useState<FastProblem | null>(null);
   const allowLeaving = useLeaveGuard(!shallow(draft, initialDraft));
 
   function updateDraft(changes: Partial<FastDraft>) {
     setDraft({ ...draft, ...changes });
     setProblem(null);
+  }
+
+  function setIsActive(isActive: boolean) {
+    const likelyEndAt = isLikelyForgotten(draft, clock.now()) ? goalAt(draft) : clock.now();
+    updateDraft({ endAt: isActive ? null : (initialDraft.endAt ?? likelyEndAt) });
   }
 
   function closeEditor() {
@@ -41,11 +50,8 @@ export function useFastEditor(fast?: FastDraft) {
 
   const { run: saveFast } = useAction(async () => {
     if (draft.endAt === null && !draft.id && !(await confirmSafetyNote())) return;
-    // The stored zone is where the fast ended, so it is set when an active fast gets its end.
-    const timeZone =
-      initialDraft.endAt === null ? clock.timeZone() : (draft.timeZone ?? clock.timeZone());
     try {
-      await fasting.save({ ...draft, timeZone });
+      await fasting.save(draft);
       closeEditor();
     } catch (error) {
       if (!(error instanceof FastRefused)) throw error;
@@ -56,10 +62,10 @@ export function useFastEditor(fast?: FastDraft) {
   const { run: deleteFast } = useAction(async (id: string) => {
     const deletedFast = await fasting.remove(id);
     if (deletedFast) {
-      showToast({ message: t('editor.deleted'), undo: () => fasting.save(deletedFast) });
+      showToast({ message: t('editor.deleted'), undo: () => fasting.restore(deletedFast) });
     }
     closeEditor();
   });
 
-  return { draft, problem, updateDraft, saveFast, deleteFast };
+  return { draft, problem, canBeActive, updateDraft, setIsActive, saveFast, deleteFast };
 }

@@ -1,28 +1,36 @@
+import { MINUTE_MS } from '@mesura/core/days';
 import { eatingHours } from '@mesura/core/fasting/plan';
-import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Picture } from '@/components/Picture';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
-import { useFastingStreak } from '@/features/fasting/hooks';
-import { useScreenStore } from '@/hooks/screenVisibility';
+import { useFastingStatus, useFastingStreak } from '@/features/fasting/hooks';
+import { useFastText } from '@/features/fasting/useFastText';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
-import { useRuntime } from '@/runtime/context';
+import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 export function FastingHeader() {
   const { t } = useTranslation('fasting');
-  const { fasting } = useRuntime();
-  const plan = useScreenStore(fasting.store, (state) => state.active ?? state.plan);
+  const format = useFormat();
+  const { formatSchedule } = useFastText();
+  const { phase, plan } = useFastingStatus(MINUTE_MS);
   const { data: streakDays } = useFastingStreak();
   const isNarrowWindow = useIsNarrowWindow();
-  const subtitle =
-    plan.schedule === 'omad'
-      ? t('omadSummary')
-      : t('planSummary', { fasting: plan.targetHours, eating: eatingHours(plan) });
+
+  function formatSubtitle() {
+    if (phase.kind === 'eating' || phase.kind === 'fasting') {
+      return t(phase.kind === 'eating' ? 'nextFastSummary' : 'goalSummary', {
+        schedule: formatSchedule(plan),
+        time: format.time(phase.until),
+      });
+    }
+    if (plan.schedule === 'omad') return t('omadSummary');
+    return t('planSummary', { fasting: plan.targetHours, eating: eatingHours(plan) });
+  }
 
   const streakBadge = streakDays !== undefined && (
     <Card
@@ -32,13 +40,13 @@ export function FastingHeader() {
       padding={space.sm}
       style={[layout.row, styles.badge]}
     >
-      <Icon icon={Flame} size={16} tone={streakDays > 0 ? 'fat' : 'neutral'} />
+      <Picture name="fire" size={18} />
       <Text variant="secondary" weight="semibold" style={layout.shrink}>
         {isNarrowWindow ? streakDays : t('streak', { count: streakDays })}
       </Text>
     </Card>
   );
-  return <TabHeader title={t('title')} subtitle={subtitle} trailing={streakBadge} />;
+  return <TabHeader title={t('title')} subtitle={formatSubtitle()} trailing={streakBadge} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,23 +5,27 @@ import {
   type FastingPlan,
   type Schedule,
 } from '@mesura/core/fasting/plan';
-import { startTransition, useOptimistic } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { logError } from '@/errors/logError';
 import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
+import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
+import { PlanChangeSheet } from './PlanChangeSheet';
 
 export function SchedulePicker() {
   const { t } = useTranslation(['fasting', 'common']);
   const { fasting } = useRuntime();
-  const storedPlan = useScreenStore(fasting.store, (state) => state.active ?? state.plan);
+  const { active, plan: storedPlan } = useScreenStore(fasting.store);
+  const [proposedPlan, setProposedPlan] = useState<FastingPlan | null>(null);
   // A stepper tap made while the previous one is being saved must count from that one's value.
   const [plan, setOptimisticPlan] = useOptimistic<FastingPlan>(storedPlan);
 
@@ -33,11 +37,23 @@ export function SchedulePicker() {
         showToast(t('common:saveFailed'));
       });
     });
-  const selectSchedule = (schedule: Schedule) =>
-    choosePlan(schedule === 'custom' ? customPlan(plan.targetHours) : presetPlan(schedule));
+
+  function selectSchedule(schedule: Schedule) {
+    const nextPlan = schedule === 'custom' ? customPlan(plan.targetHours) : presetPlan(schedule);
+    const mayChangeActiveGoal =
+      active !== null && (schedule === 'custom' || nextPlan.targetHours !== active.targetHours);
+    if (mayChangeActiveGoal) setProposedPlan(nextPlan);
+    else choosePlan(nextPlan);
+  }
 
   return (
     <>
+      <View style={[layout.spread, styles.header]}>
+        <Text role="heading" weight="semibold" style={layout.shrink}>
+          {t('schedule')}
+        </Text>
+        <SourcesLink topic="fasting" />
+      </View>
       <View role="radiogroup" aria-label={t('schedule')} style={[layout.wrap, styles.chips]}>
         {schedules.map((schedule) => (
           <Chip
@@ -51,7 +67,19 @@ export function SchedulePicker() {
           />
         ))}
       </View>
-      {plan.schedule === 'custom' && (
+      {active && active.targetHours !== plan.targetHours && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('planChange.pending', { hours: active.targetHours })}
+        </Text>
+      )}
+      {active && proposedPlan && (
+        <PlanChangeSheet
+          activeFast={active}
+          initialPlan={proposedPlan}
+          onClose={() => setProposedPlan(null)}
+        />
+      )}
+      {!active && plan.schedule === 'custom' && (
         <Card padding={space.xs} style={styles.hours}>
           <FastingHoursField
             hours={plan.targetHours}
@@ -64,6 +92,7 @@ export function SchedulePicker() {
 }
 
 const styles = StyleSheet.create({
+  header: { marginVertical: -space.sm, paddingLeft: space.xs },
   chips: { rowGap: space.sm },
   chip: { flexGrow: 1 },
   hours: { paddingLeft: space.lg, paddingRight: space.sm },

@@ -26,6 +26,7 @@ export function FastingTile() {
         caption: t(latest ? 'tile.ready' : 'tile.firstFast'),
       };
     }
+    if (phase.kind === 'forgotten') return { value: '–:––', caption: t('tile.forgotten') };
     if (phase.kind === 'eating') {
       // "PM" fits the tile only in the smaller size of a unit.
       const [value = '', unit] = format.time(phase.until).split('\u00a0');
@@ -41,7 +42,7 @@ export function FastingTile() {
   }
 
   const progress =
-    phase.kind === 'ready'
+    phase.kind === 'ready' || phase.kind === 'forgotten'
       ? undefined
       : Math.min(1, (now - phase.from) / (phase.until - phase.from));
 

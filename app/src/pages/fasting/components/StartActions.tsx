@@ -1,16 +1,14 @@
 import { dayOf, type Instant } from '@mesura/core/days';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
 import { useBackdatedFastStart, useStartFast } from '@/features/fasting/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime, useTimeZone, useToday } from '@/runtime/context';
-import { layout } from '@/styles/layout';
-import { space } from '@/styles/tokens';
+import { HeroActions } from './HeroActions';
+import { HeroLink } from './HeroLink';
 
-export function StartButtons() {
+export function StartActions() {
   const { t } = useTranslation('fasting');
   const { clock, fasting } = useRuntime();
   const navigation = useNavigator();
@@ -32,17 +30,17 @@ export function StartButtons() {
   }
 
   return (
-    <View style={[layout.stack, { marginBottom: -space.sm }]}>
-      <Button label={t('start')} icon={CirclePlay} onPress={startFast} />
+    <>
+      <HeroActions
+        secondary={{ label: t('startedEarlier'), onPress: openStartEditor }}
+        primary={{ label: t('start'), icon: CirclePlay, onPress: () => startFast() }}
+      />
       {!!lastMealAt && (
-        <Button
+        <HeroLink
           label={t('sinceLastMeal', { time: formatMealTime(lastMealAt) })}
-          variant="tint"
-          size="medium"
           onPress={() => startFast(lastMealAt)}
         />
       )}
-      <Button label={t('startedEarlier')} variant="text" onPress={openStartEditor} />
-    </View>
+    </>
   );
 }
