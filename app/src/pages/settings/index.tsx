@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { DeleteAccountRow } from '@/features/account/components/DeleteAccountRow';
 import { MembershipSummary } from '@/features/subscription/components/MembershipSummary';
+import { WaterVisibilityRow } from '@/features/water/components/WaterVisibilityRow';
 import type { PageProps } from '@/navigation/params';
 import { space } from '@/styles/tokens';
 import { AccountHeader } from './components/AccountHeader';
@@ -33,6 +34,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>) {
         <GoalsRow />
         <DietRow />
         <PreferenceRows />
+        <WaterVisibilityRow />
         <HealthSyncRow />
       </ListGroup>
       <ListGroup>
