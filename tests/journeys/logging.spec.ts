@@ -105,7 +105,8 @@ test.describe('Quick add', () => {
 
   test('loading the suggestions does not move the options above them', async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    await seedDiary(page, { items: [salmon, rice, broccoli, oats] });
+    const otherFoods = ['Barley', 'Millet'].map((name) => ({ ...oats, name }));
+    await seedDiary(page, { items: [salmon, rice, broccoli, oats, ...otherFoods] });
     const unblockDatabase = await blockDatabase(page);
     await app.tap('Add food');
     await app.button('Search').tap({ trial: true });

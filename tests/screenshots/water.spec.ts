@@ -6,7 +6,7 @@ test('water', async ({ app, page, t, captureScreen }) => {
   await expect(app.text(t('water:entries.empty'))).toBeVisible();
   await captureScreen('water-empty');
   await app.tap(new RegExp(`^${t('water:goalMl.title')}`));
-  await page.getByLabel(t('water:amount')).fill('90000');
+  await page.getByRole('textbox', { name: t('water:amount') }).fill('90000');
   await app.tap(t('save'));
   await captureScreen('water-goal-invalid');
   await app.tap(t('close'));

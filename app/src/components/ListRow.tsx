@@ -12,9 +12,6 @@ import { Text } from './Text';
 import { ToggleMark } from './Toggle';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** The minimum height of a row that has an icon tile. */
-export const TILE_ROW_HEIGHT = size.tile + 2 * space.sm;
-
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
+import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
-import { makeStyles, useTheme, type Tone } from '@/styles/theme';
-import { radius, size, space } from '@/styles/tokens';
+import { useTheme, type Tone } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
 
 interface OptionTileProps {
   icon: LucideIcon;
@@ -17,42 +17,43 @@ interface OptionTileProps {
 }
 
 export function OptionTile({ icon, tone, title, hint, onPress }: OptionTileProps) {
-  const styles = useStyles();
-  const titleVariant = useIsNarrowWindow() ? 'secondary' : 'body';
-  const { text, tint } = useTheme().tones[tone];
+  const { colors, scheme, tones } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isStacked = useIsLargeText() || isNarrowWindow;
+  const align = isStacked ? 'center' : 'left';
+  // Dark tints look brown over a large area, so only the icon keeps its tone there.
+  const isDark = scheme === 'dark';
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={hint}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: tint }]}
+      style={[
+        styles.tile,
+        isStacked ? styles.stacked : styles.inline,
+        { backgroundColor: isDark ? colors.inset : tones[tone].tint },
+      ]}
     >
-      <View style={[layout.centre, styles.iconCircle]}>
-        <Icon icon={icon} size={22} tone={tone} />
+      <Icon icon={icon} size={24} tone={tone} />
+      <View style={layout.shrink}>
+        <Text
+          variant={isNarrowWindow ? 'secondary' : 'body'}
+          weight="semibold"
+          align={align}
+          style={{ color: isDark ? colors.text : tones[tone].text }}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" color="secondary" align={align}>
+          {hint}
+        </Text>
       </View>
-      <Text variant={titleVariant} weight="semibold" align="center" style={{ color: text }}>
-        {title}
-      </Text>
-      <Text variant="caption" color="secondary" align="center">
-        {hint}
-      </Text>
     </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
-    borderRadius: radius.card,
-  },
-  iconCircle: {
-    width: size.touch,
-    height: size.touch,
-    marginBottom: space.sm,
-    borderRadius: size.touch / 2,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignItems: 'center', paddingVertical: 10, borderRadius: radius.card },
+  inline: { flexDirection: 'row', gap: space.sm, paddingLeft: space.md, paddingRight: space.xs },
+  stacked: { gap: 2, paddingHorizontal: space.xs },
+});

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ListGroup } from '@/components/ListGroup';
-import { TILE_ROW_HEIGHT } from '@/components/ListRow';
 import { LoadError } from '@/components/LoadError';
+import { SkeletonRow } from '@/components/SkeletonRow';
 import { Text } from '@/components/Text';
 import { useFoodHistory } from '@/features/diary/hooks';
 import { useRuntime } from '@/runtime/context';
@@ -15,11 +15,21 @@ import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
 import { SuggestionRow } from './SuggestionRow';
 
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 8;
-/** The initial rows, their dividers and "Show more". */
-const INITIAL_LIST_HEIGHT =
-  INITIAL_ROW_COUNT * TILE_ROW_HEIGHT + (INITIAL_ROW_COUNT - 1) + size.touch;
+
+/** As tall as the initial rows and "Show more". */
+function ListSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <ListGroup plain>
+        {Array.from({ length: INITIAL_ROW_COUNT }, (_, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
 
 export function QuickAdd({ placement }: { placement: Placement }) {
   const { t } = useTranslation(['addFood', 'recipes']);
@@ -70,7 +80,7 @@ export function QuickAdd({ placement }: { placement: Placement }) {
       </View>
       {isError && <LoadError onRetry={refetch} />}
       {/* The sheet grows upwards, so late rows would move its options from under a tap. */}
-      {areRowsPending && <View style={styles.placeholder} />}
+      {areRowsPending && <ListSkeleton />}
       {history && suggestions.length === 0 && (
         <Text variant="secondary" color="secondary">
           {t('quickAdd.empty')}
@@ -94,6 +104,11 @@ export function QuickAdd({ placement }: { placement: Placement }) {
 
 const styles = StyleSheet.create({
   // As tall as the chips, so that the sheet does not move when they load.
-  header: { justifyContent: 'space-between', minHeight: size.touch, marginTop: -space.sm },
-  placeholder: { height: INITIAL_LIST_HEIGHT },
+  header: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    minHeight: size.touch,
+    marginVertical: -space.xs,
+  },
+  skeleton: { paddingBottom: size.touch },
 });
