@@ -29,7 +29,8 @@ function ThemedNavigation() {
 
 export function App({ runtime }: { runtime: Runtime }) {
   useEffect(() => runtime.start(), [runtime]);
-  // A toast's Undo is stale after a wipe, an import or a later diary change.
+  // A toast belongs to its diary, and its Undo is stale after a wipe, an import or a later change.
+  useEffect(() => void runtime.lifetime.ended.then(hideToast), [runtime]);
   useEffect(() => runtime.events.on(['reloaded', 'diaryChanged'], hideToast), [runtime]);
   return (
     <RuntimeProvider runtime={runtime}>

@@ -4,18 +4,18 @@ import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 import { App } from './App';
 import { Recovery, type RecoveryCause } from './components/Recovery';
 import { useSystemTheme } from './components/ThemeProvider';
 import { NewerDatabaseError } from './db/migrate';
-import { logError } from './errors/logError';
 import { createTranslator } from './locales/createTranslator';
-import type { Runtime } from './runtime/createRuntime';
+import type { RuntimeHost } from './runtime/host';
 import { watchReducedMotion } from './styles/motion';
 import { ThemeContext } from './styles/theme';
 
 interface LaunchProps {
-  openRuntime: () => Promise<Runtime>;
+  host: RuntimeHost;
   /** Called once there is something to show, so that the entry point can hide its splash. */
   onReady?: () => void;
 }
@@ -35,27 +35,23 @@ function FailedLaunch({ cause, onRetry }: { cause: RecoveryCause; onRetry: () =>
 }
 
 /** What an entry point mounts, inside its `SafeAreaProvider`. */
-export function Launch({ openRuntime, onReady }: LaunchProps) {
-  const [state, setState] = useState<Runtime | 'opening' | RecoveryCause>('opening');
+export function Launch({ host, onReady }: LaunchProps) {
+  const state = useStore(host.store);
   useEffect(() => watchReducedMotion(), []);
-  useEffect(() => {
-    if (state !== 'opening') return;
-    void openRuntime()
-      .then(setState, (error: unknown) => {
-        logError('launch', error);
-        setState(error instanceof NewerDatabaseError ? 'outdatedApp' : 'launch');
-      })
-      .then(onReady);
-  }, [openRuntime, onReady, state]);
+  useEffect(() => void host.launch().then(onReady), [host, onReady]);
 
-  if (state === 'opening') return null;
+  if (state.status === 'opening') return null;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        {typeof state === 'string' ? (
-          <FailedLaunch cause={state} onRetry={() => setState('opening')} />
+        {state.status === 'failed' ? (
+          <FailedLaunch
+            cause={state.error instanceof NewerDatabaseError ? 'outdatedApp' : 'launch'}
+            onRetry={host.launch}
+          />
         ) : (
-          <App runtime={state} />
+          // The key discards the screens, and all that was typed in them, with their diary.
+          <App key={state.launchCount} runtime={state.runtime} />
         )}
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -40,14 +40,14 @@ const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
 ${EXCLUDE_ALL_DOMAINS}
   </cloud-backup>
   <device-transfer>
-    <include domain="file" path="SQLite/mesura.db" />
-    <include domain="file" path="SQLite/mesura.db-wal" />
+    <include domain="file" path="SQLite" />
+    <exclude domain="file" path="SQLite/foods.db" />
   </device-transfer>
 </data-extraction-rules>
 `;
 
 /**
- * From Android 12, device-to-device transfer has its own rules. Only the diary moves: the rules of
+ * From Android 12, device-to-device transfer has its own rules. Only the diaries move: the rules of
  * expo-secure-store would transfer shared preferences, which hold scheduled notification texts.
  */
 export const withDiaryDeviceTransfer: ConfigPlugin = (config) => {

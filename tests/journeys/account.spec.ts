@@ -64,7 +64,7 @@ test('sign-out revokes the token', async ({ app, page, backend }) => {
   await app.tap('Settings');
   await app.tap(/^ana@/);
   await app.tap('Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+  await app.tap(/^Sign out and lock my diary/);
 
   await expect(app.button('Continue without account')).toBeVisible();
   expect((await backend.as(token).get('/allowance')).statusCode).toBe(401);
@@ -84,21 +84,32 @@ test('a 401 returns to Welcome with the diary untouched', async ({ app, page, ba
   expect(await readProfile(page)).toEqual(expectedProfile);
 });
 
-test('signing in as someone else asks about the diary, also after a restart', async ({
+test('a guest who signs in to an account with a locked diary can merge the two', async ({
   app,
   page,
   backend,
 }) => {
-  await app.open();
+  const countLoggedDays = () => page.evaluate(() => mesuraDev.runtime.diary.loggedDayCount());
+  await app.open({ heightCm: 165 });
   await signInWithoutUi(page, backend, EMAIL);
   await page.evaluate(() => mesuraDev.runtime.account.signOut());
+  await app.tap('Continue without account');
+  expect(await readProfile(page)).toBeNull();
+  await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 3));
+  const expectedCount = await countLoggedDays();
 
-  await signIn({ app, page, backend }, 'ben@mesura.test');
-  await expect(app.text('Is this your diary?')).toBeVisible();
+  await app.tap('Settings');
+  await app.tap(/^Guest/);
+  await signIn({ app, page, backend }, EMAIL);
+  await expect(app.text('Merge your two diaries?')).toBeVisible();
   await app.restart();
-  await app.tap('Keep this diary');
+  await app.tap('Merge diaries');
 
-  await expect(getTodayTab(page)).toBeVisible();
+  await expect(app.text('Your diaries are merged.')).toBeVisible();
+  expect([(await readProfile(page)).heightCm, await countLoggedDays()]).toEqual([
+    165,
+    expectedCount,
+  ]);
 });
 
 test('Delete account removes the server record and wipes the phone', async ({
@@ -138,6 +149,7 @@ test('Delete data wipes the phone while offline', async ({ app, page, backend, c
 
 test("the dev panel's Pro login is Pro on the server", async ({ app, page, backend }) => {
   await app.install();
+  await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Free user' }).tap());
   await app.inDevPanel((panel) => panel.getByRole('button', { name: 'Pro user' }).tap());
   await expect(getTodayTab(page)).toBeVisible();
 

@@ -70,7 +70,7 @@ test.describe('a trial', () => {
     await expect(app.text('We remind you on 12 January')).toBeVisible();
     await app.tap('Continue');
     await page.evaluate(() => mesuraDev.runtime.account.signOut());
-    await app.tap(/^Continue without/);
+    await page.evaluate(() => mesuraDev.skipOnboarding(mesuraDev.runtime));
 
     await app.advanceClock(5 * DAY_MS + HOUR_MS);
     await page.getByText('Your free trial ends on 14 January').tap();

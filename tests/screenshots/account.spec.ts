@@ -1,3 +1,4 @@
+import { sessions } from '@mesura/backend/db/schema/accounts';
 import { signInWithoutUi } from '../support/account';
 import { expect, test } from '../support/screenshots';
 
@@ -32,17 +33,19 @@ test('sign-in and account', async ({ app, page, backend, t, captureScreen }) => 
   await captureScreen('account-signed-in');
   await app.tap(t('account:signOut.label'));
   await captureScreen('account-sign-out');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('account:signOut.label') })
-    .tap();
-  await expect(app.text(t('account:signedOutNotice'))).toBeVisible();
+  await app.tap(new RegExp(`^${t('account:signOut.lock.title')}`));
+  await expect(app.text(t('account:signOut.lock.done'))).toBeVisible();
   await captureScreen('account-signed-out');
 
-  await signInWithoutUi(page, backend, 'sam@example.com');
-  await captureScreen('account-diary-conflict');
-  await app.tap(t('account:conflict.erase'));
-  await captureScreen('account-diary-erase');
+  await page.evaluate(() => mesuraDev.skipOnboarding(mesuraDev.runtime));
+  await signInWithoutUi(page, backend, EMAIL);
+  await expect(app.text(t('account:merge.title'))).toBeVisible();
+  await captureScreen('account-merge');
+
+  await backend.db.delete(sessions);
+  await app.restart();
+  await expect(app.text(t('account:signedOutNotice'))).toBeVisible();
+  await captureScreen('account-session-ended');
 });
 
 test('account deletion', async ({ app, page, backend, context, t, captureScreen }) => {

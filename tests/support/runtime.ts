@@ -3,7 +3,7 @@ import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import { skipOnboarding } from '@mesura/dev-app/src/samples/person';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createErrorLog } from '@/errors/createErrorLog';
-import { createRuntime } from '@/runtime/createRuntime';
+import { createRuntimeHost } from '@/runtime/host';
 import { phoneLibraryDatabase } from '../../phone/src/libraryDatabase';
 import { openDatabaseAsync, switchPhone } from './sqliteInMemory';
 
@@ -51,6 +51,9 @@ const idlePort = () =>
     },
   );
 
+const serializeValues = (values: object) =>
+  Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]);
+
 /** A fresh install on real SQLite with a stopped clock. `person: null` leaves Onboarding undone. */
 export async function openTestRuntime({
   now = '2027-01-07T14:20:00+01:00',
@@ -58,9 +61,12 @@ export async function openTestRuntime({
   person = {},
   services: overrides = {},
   databaseDump = '',
+  storedValues = {},
+  storedSecrets = {},
 } = {}) {
   await AsyncStorage.clear();
-  const secrets = new Map();
+  await AsyncStorage.multiSet(serializeValues(storedValues));
+  const secrets = new Map(serializeValues(storedSecrets));
   const clock = createTestClock(now, timeZone);
   const services = {
     apiUrl: 'http://127.0.0.1:0',
@@ -85,11 +91,15 @@ export async function openTestRuntime({
   const phone = randomUUID();
   switchPhone(phone);
   await (await openDatabaseAsync('mesura.db')).execAsync(databaseDump);
+  let host;
   const launch = () => {
     switchPhone(phone);
-    return createRuntime(services);
+    host = createRuntimeHost(() => services);
+    return host.openRuntime();
   };
   const runtime = await launch();
   if (person) await skipOnboarding(runtime, person);
-  return { runtime, clock, restart: launch };
+  /** The runtime of the open diary, which a restart or a switch of diary replaces. */
+  const getRuntime = () => host.store.getState().runtime;
+  return { runtime, clock, services, getRuntime, restart: launch };
 }

@@ -17,11 +17,11 @@ type CarriedUsage = Record<Meter, number> & { labels?: number; resetsAt: Instant
 
 export type Session = Awaited<ReturnType<typeof openSession>>;
 
-export async function openSession(storage: SecureStorage, settings: Settings) {
-  const pastWelcome = settings.define('pastWelcome', false);
-  const carriedUsage = settings.define<CarriedUsage | null>('carriedUsage', null);
-  const hasSavedCredentials = settings.define('hasSavedCredentials', false);
-  const wasAccountDeleted = settings.define('wasAccountDeleted', false);
+export async function openSession(storage: SecureStorage, phoneSettings: Settings) {
+  const pastWelcome = phoneSettings.define('pastWelcome', false);
+  const carriedUsage = phoneSettings.define<CarriedUsage | null>('carriedUsage', null);
+  const hasSavedCredentials = phoneSettings.define('hasSavedCredentials', false);
+  const wasAccountDeleted = phoneSettings.define('wasAccountDeleted', false);
 
   async function readCredentials() {
     const json = await storage.read(STORAGE_KEY);
@@ -36,13 +36,17 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
 
   const initialCredentials = await readCredentials();
   const store = createStore(() => ({ credentials: initialCredentials }));
-  let pendingSignInCount = 0;
+  let pendingChangeCount = 0;
 
-  /** Forgets the token and returns to Welcome. The diary stays. */
-  async function end({ isAccountDeleted = false } = {}) {
+  async function discardCredentials({ isAccountDeleted = false } = {}) {
     store.setState({ credentials: null });
     await wasAccountDeleted.set(isAccountDeleted);
     await storage.remove(STORAGE_KEY);
+  }
+
+  /** Discards the token and returns to Welcome. The diary stays open. */
+  async function end(options?: { isAccountDeleted?: boolean }) {
+    await discardCredentials(options);
     await pastWelcome.set(false);
   }
 
@@ -67,15 +71,16 @@ export async function openSession(storage: SecureStorage, settings: Settings) {
       await storage.write(STORAGE_KEY, JSON.stringify(credentials));
       store.setState({ credentials });
     },
+    discardCredentials,
     end,
-    /** The server revokes the current token before `signIn` has saved the new one. */
-    async runSignIn<Result>(signIn: () => Promise<Result>) {
-      pendingSignInCount++;
-      return signIn().finally(() => pendingSignInCount--);
+    /** The server revokes the current token before `change` has stored the one that replaces it. */
+    async runTokenChange<Result>(change: () => Promise<Result>) {
+      pendingChangeCount++;
+      return change().finally(() => pendingChangeCount--);
     },
-    /** Ends the session, unless a sign-in has replaced `token` or is replacing it. */
+    /** Ends the session, unless a sign-in or a sign-out has replaced `token` or is replacing it. */
     async handleRejectedToken(token: string, isAccountDeleted?: boolean) {
-      if (pendingSignInCount === 0 && token === store.getState().credentials?.token)
+      if (pendingChangeCount === 0 && token === store.getState().credentials?.token)
         await end({ isAccountDeleted });
     },
   };

@@ -5,7 +5,6 @@ import { migrate } from './migrate';
 import { readRows } from './readRows';
 import { createReadWriteQueue } from './readWriteQueue';
 
-const FILE_NAME = 'mesura.db';
 /** Tombstones come last, because deleting from the other tables creates them. */
 const TABLE_NAMES_QUERY =
   "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name = 'tombstones'";
@@ -22,6 +21,8 @@ export interface Database {
   write<Result>(work: (sql: Sql) => PromiseLike<Result>): Promise<Result>;
   /** Deletes every row and leaves no copy in the database's files. Replaces a corrupt file. */
   clear(): Promise<void>;
+  /** Waits for the queued work first. */
+  close(): Promise<void>;
 }
 
 async function deleteAllRows(connection: SQLiteDatabase) {
@@ -35,17 +36,28 @@ async function deleteAllRows(connection: SQLiteDatabase) {
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-async function openConnection() {
-  const connection = await openDatabaseAsync(FILE_NAME);
-  // secure_delete overwrites deleted health records instead of leaving them in free pages.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
-  await migrate(connection);
-  await connection.execAsync('PRAGMA foreign_keys = ON');
-  return connection;
+async function openConnection(fileName: string) {
+  const connection = await openDatabaseAsync(fileName);
+  try {
+    // secure_delete overwrites deleted health records instead of leaving them in free pages.
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
+    await migrate(connection);
+    await connection.execAsync('PRAGMA foreign_keys = ON');
+    return connection;
+  } catch (error) {
+    // An open file cannot be deleted.
+    await connection.closeAsync();
+    throw error;
+  }
 }
 
-export async function openDatabase(): Promise<Database> {
-  let connection = await openConnection();
+async function replaceFile(fileName: string) {
+  await deleteDatabaseAsync(fileName);
+  return openConnection(fileName);
+}
+
+export async function openDatabase(fileName: string): Promise<Database> {
+  let connection = await openConnection(fileName);
 
   async function clearDatabase() {
     try {
@@ -53,8 +65,7 @@ export async function openDatabase(): Promise<Database> {
     } catch (error) {
       if (!isCorruptionError(error)) throw error;
       await connection.closeAsync();
-      await deleteDatabaseAsync(FILE_NAME);
-      connection = await openConnection();
+      connection = await replaceFile(fileName);
     }
   }
 
@@ -80,5 +91,11 @@ export async function openDatabase(): Promise<Database> {
         return result;
       }),
     clear: () => queue.enqueueWrite(clearDatabase),
+    close: () => queue.enqueueWrite(() => connection.closeAsync()),
   };
+}
+
+/** Replaces a closed database, corrupt or not, with an empty one. */
+export async function resetDatabase(fileName: string) {
+  await (await replaceFile(fileName)).closeAsync();
 }

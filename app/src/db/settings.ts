@@ -15,10 +15,10 @@ export interface Settings {
   clear(): Promise<void>;
 }
 
-export async function openSettings(): Promise<Settings> {
+export async function openSettings(storageKey: string): Promise<Settings> {
   const saved = createStore<Record<string, unknown>>()(
     persist(() => ({}), {
-      name: 'mesura.settings',
+      name: storageKey,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
     }),

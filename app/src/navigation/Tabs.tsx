@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { hideToast } from '@/components/Toast';
+import { GuestMergeSheet } from '@/features/account/components/GuestMergeSheet';
 import { useOfferToEndFast } from '@/features/fasting/useOfferToEndFast';
 import { ScreenVisibilityContext } from '@/hooks/screenVisibility';
 import { TabBarInset } from '@/hooks/useBottomInset';
@@ -42,6 +43,7 @@ export function Tabs() {
         <Tab.Screen name="Coach" getComponent={() => CoachPage} />
         <Tab.Screen name="Progress" getComponent={() => ProgressPage} />
       </Tab.Navigator>
+      <GuestMergeSheet />
     </TabBarInset>
   );
 }

@@ -21,7 +21,7 @@ import { createSupport } from '@/features/support';
 import { createWater } from '@/features/water';
 import { createWeight } from '@/features/weight';
 import type { Services } from '@/ports/services';
-import { openFoundation, type Foundation, type Lifecycle } from './foundation';
+import { openFoundation, type Foundation, type LaunchOptions, type Lifecycle } from './foundation';
 import { createQueryClient } from './queryClient';
 
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
@@ -57,14 +57,14 @@ function createFeatures(base: Foundation, reload: () => Promise<void>) {
     pantry: createPantry({ ...shared, coach }),
     aiNotifications: createAiNotifications({ ...shared, coach }),
     support: createSupport(shared),
-    account: createAccount({ ...shared, backup }),
+    account: createAccount({ ...shared, backup, reload }),
   };
 }
 
-/** The whole app without its screens, which background tasks never mount. */
-export async function createRuntime(services: Services) {
-  const base = await openFoundation(services);
-  const { calendar, events, network } = base;
+/** The whole app for one diary, without its screens, which background tasks never mount. */
+export async function createRuntime(services: Services, options: LaunchOptions) {
+  const base = await openFoundation(services, options);
+  const { calendar, closeStorage, events, lifetime, network } = base;
   const features = createFeatures(base, async () => {
     await load();
     events.emit('reloaded');
@@ -75,8 +75,25 @@ export async function createRuntime(services: Services) {
     await Promise.all(parts.map(async (part) => part.load?.()));
     await features.onboarding.restoreDraft();
   }
-  await load();
-  await features.backup.finishInterruptedWipe();
+
+  try {
+    await load();
+    await features.backup.finishInterruptedWipe();
+  } catch (error) {
+    await closeStorage();
+    throw error;
+  }
+
+  async function runBackgroundWork() {
+    await network.load();
+    const outcomes = await Promise.allSettled(parts.map(async (part) => part.runInBackground?.()));
+    const failures = outcomes.filter((outcome) => outcome.status === 'rejected');
+    for (const { reason } of failures) logError('background.run', reason);
+    return failures.length === 0;
+  }
+
+  const stopCallbacks: ((() => void) | undefined)[] = [];
+  const stopFeatures = () => stopCallbacks.splice(0).forEach((stop) => stop?.());
 
   return {
     ...base,
@@ -86,25 +103,22 @@ export async function createRuntime(services: Services) {
       const appState = AppState.addEventListener('change', (state) => {
         if (state === 'active') events.emit('foreground');
       });
-      const stops = [
+      stopCallbacks.push(
         () => appState.remove(),
         events.on(['foreground'], () => void network.load()),
         network.store.subscribe(({ online }, before) => {
           if (online && !before.online) events.emit('online');
         }),
         ...parts.map((part) => part.start?.()),
-      ];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    /** False if any feature's work failed; the others still get their turn. */
-    async runInBackground() {
-      await network.load();
-      const outcomes = await Promise.allSettled(
-        parts.map(async (part) => part.runInBackground?.()),
       );
-      const failures = outcomes.filter((outcome) => outcome.status === 'rejected');
-      for (const { reason } of failures) logError('background.run', reason);
-      return failures.length === 0;
+      return stopFeatures;
+    },
+    /** False if any feature's work failed, or the runtime closed; the others still get their turn. */
+    runInBackground: () => Promise.race([runBackgroundWork(), lifetime.ended.then(() => false)]),
+    /** Afterwards this runtime can no longer read, store, schedule or send anything. */
+    async close() {
+      stopFeatures();
+      await closeStorage();
     },
   };
 }

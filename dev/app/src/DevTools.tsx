@@ -1,33 +1,31 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
-import type { Runtime } from '@/runtime/createRuntime';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { RuntimeHost } from '@/runtime/host';
 import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 import { PurchaseSheet } from './billing/PurchaseSheet';
+import { HostContext } from './hostContext';
 import { ScriptedAnswerNotice } from './plates/ScriptedAnswerNotice';
 import { NotificationBanner } from './push/NotificationBanner';
 
 interface DevToolsProps {
-  openRuntime: () => Promise<Runtime>;
+  host: RuntimeHost;
   panel: ReactNode;
 }
 
 /** All that dev/ draws around the app: the panel, and what the phone's system would show. */
-export function DevTools({ openRuntime, panel }: DevToolsProps) {
-  const [runtime, setRuntime] = useState<Runtime>();
-  useEffect(() => {
-    // The transition lets the app render first. The app shows a failed launch itself.
-    openRuntime().then(
-      (openedRuntime) => startTransition(() => setRuntime(openedRuntime)),
-      () => undefined,
-    );
-  }, [openRuntime]);
+export function DevTools({ host, panel }: DevToolsProps) {
+  // Deferring lets the app render first. The app shows a failed launch itself.
+  const state = useDeferredValue(useStore(host.store), { status: 'opening' });
 
-  if (!runtime) return null;
+  if (state.status !== 'ready') return null;
   return (
-    <RuntimeProvider runtime={runtime}>
-      {panel}
-      <ScriptedAnswerNotice />
-      <NotificationBanner />
-      <PurchaseSheet />
-    </RuntimeProvider>
+    <HostContext value={host}>
+      <RuntimeProvider runtime={state.runtime}>
+        {panel}
+        <ScriptedAnswerNotice />
+        <NotificationBanner />
+        <PurchaseSheet />
+      </RuntimeProvider>
+    </HostContext>
   );
 }

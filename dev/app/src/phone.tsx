@@ -3,8 +3,7 @@ import { createDeviceServices } from '@mesura/phone/src/deviceServices';
 import { createPhoneErrorLog, recordUncaughtErrors } from '@mesura/phone/src/errorLog';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Launch } from '@/Launch';
-import { createRuntime } from '@/runtime/createRuntime';
-import { openOnce } from '@/runtime/openOnce';
+import { createRuntimeHost } from '@/runtime/host';
 import { createLocalBilling } from './billing';
 import { devClock } from './clock/devClock';
 import { apiUrl } from './devApi';
@@ -16,25 +15,25 @@ import { createNotifeePush } from './push/notifeePush';
 const errorLog = addConsoleOutput(createPhoneErrorLog());
 recordUncaughtErrors(errorLog);
 
-const openRuntime = openOnce(async () => {
+const host = createRuntimeHost(async () => {
   await devClock.load();
-  return createRuntime({
+  return {
     ...createDeviceServices(),
     apiUrl,
     billing: createLocalBilling(),
     clock: devClock,
     errorLog,
     push: createNotifeePush(),
-  });
+  };
 });
 
-registerBackgroundWork(openRuntime, errorLog);
+registerBackgroundWork(host.openRuntime, errorLog);
 
 export function Root() {
   return (
     <SafeAreaProvider>
-      <Launch openRuntime={openRuntime} />
-      <DevTools openRuntime={openRuntime} panel={<PanelDrawer />} />
+      <Launch host={host} />
+      <DevTools host={host} panel={<PanelDrawer />} />
     </SafeAreaProvider>
   );
 }

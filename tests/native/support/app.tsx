@@ -5,7 +5,7 @@ import { act, cleanupAsync, render } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Launch } from '@/Launch';
-import { createRuntime } from '@/runtime/createRuntime';
+import { createRuntimeHost } from '@/runtime/host';
 import { createStoreBilling } from '../../../phone/src/billing';
 import { createDeviceServices } from '../../../phone/src/deviceServices';
 import { createPhonePush } from '../../../phone/src/push';
@@ -34,26 +34,28 @@ afterEach(async () => {
   await backend.close();
 });
 
-/** The runtime of the store build, with the same adapters as in phone/index.tsx. */
-export const openRuntime = () =>
-  createRuntime({
+/** The host of the store build, with the same adapters as in phone/index.tsx. */
+const createHost = () =>
+  createRuntimeHost(() => ({
     ...createDeviceServices(),
     apiUrl: backend.url,
     billing: createStoreBilling(),
     errorLog,
     push: createPhonePush(),
-  });
+  }));
+
+export const openRuntime = () => createHost().openRuntime();
 
 /** Launches the app on the data that this test has stored so far. Resolves to its runtime. */
 export function launchApp(renderOptions = {}) {
-  const runtimePromise = openRuntime();
+  const host = createHost();
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
-      <Launch openRuntime={() => runtimePromise} />
+      <Launch host={host} />
     </SafeAreaProvider>,
     renderOptions,
   );
-  return runtimePromise;
+  return host.openRuntime();
 }
 
 /** Launches at Today, as a guest who answered Onboarding as the sample person. */

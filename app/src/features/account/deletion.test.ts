@@ -59,10 +59,10 @@ describe('an account deleted on another phone', () => {
   });
 
   test('is not reported again after a later sign-out', async () => {
-    const { account, runtime, signIn } = await setUpDeletedAccount();
+    const { account, getRuntime, signIn } = await setUpDeletedAccount();
     await signIn(ANA);
     await account.signOut();
-    expect(runtime.session.wasAccountDeleted.get()).toBe(false);
+    expect(getRuntime().session.wasAccountDeleted.get()).toBe(false);
   });
 });
 
@@ -138,8 +138,8 @@ describe("today's free usage", () => {
     return fixture;
   }
 
-  async function readReportedUsage({ api, runtime }) {
-    await runtime.api.call(getAllowance, {});
+  async function readReportedUsage({ api, getRuntime }) {
+    await getRuntime().api.call(getAllowance, {});
     return api.requests.find(({ route }) => route === 'POST /auth/device').body.usedToday;
   }
 
@@ -147,6 +147,8 @@ describe("today's free usage", () => {
     ['deleteAccount', false],
     ['deleteAccount', true],
     ['deleteLocalData', true],
+    ['signOut', true],
+    ['signOutKeepingDiary', true],
   ])('reaches the next device token after %s, signed in: %s', async (method, isSignedIn) => {
     const fixture = await setUpUsage(isSignedIn);
     await fixture.account[method]();

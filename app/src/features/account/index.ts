@@ -12,65 +12,48 @@ import type { Backup } from '@/features/backup';
 import type { ProfileFeature } from '@/features/profile';
 import type { SubscriptionFeature } from '@/features/subscription';
 import type { Foundation } from '@/runtime/foundation';
+import { createGuestMerge } from './guestMerge';
 import { createRevocationQueue } from './revocationQueue';
 
 const SUCCESS: ApiResult<null> = { ok: true, value: null };
 /** For actions that work offline, which wait only briefly for the server. */
 const REVOCATION_TIMEOUT_MS = 3_000;
 
-/** True if the phone's diary was last used with an account other than the signed-in one. */
-export const hasDiaryConflict = (diaryOwnerId?: string | null, accountId?: string) =>
-  !!diaryOwnerId && !!accountId && diaryOwnerId !== accountId;
+type AccountDeps = Foundation & {
+  backup: Backup;
+  profile: ProfileFeature;
+  subscription: SubscriptionFeature;
+  reload: () => Promise<void>;
+};
 
-export function createAccount({
-  api,
-  backup,
-  events,
-  profile,
-  services,
-  session,
-  subscription,
-}: Foundation & { backup: Backup; profile: ProfileFeature; subscription: SubscriptionFeature }) {
+export function createAccount(deps: AccountDeps) {
+  const { api, backup, diaries, diaryPhotos, events, isSigningOut, profile, services } = deps;
+  const { session, subscription, switchRuntime } = deps;
   const getCredentials = () => session.store.getState().credentials;
-  const revocationQueue = createRevocationQueue({ api, services });
+  const revocationQueue = createRevocationQueue(deps);
 
+  /** A phone-to-phone transfer moves only the databases, so each also names its owner. */
   async function recordDiaryOwner() {
-    const accountId = getCredentials()?.account?.id;
     const current = profile.current();
-    if (accountId && current && current.authUid !== accountId) {
-      await profile.update({ authUid: accountId });
-    }
+    const authUid = diaries.getOwnerId();
+    if (current && current.authUid !== authUid) await profile.update({ authUid });
   }
 
-  async function activateAccount() {
+  async function releaseDiary() {
+    await diaries.releaseOpenDiary();
     await recordDiaryOwner();
-    await session.pastWelcome.set(true);
-    events.emit('accountChanged');
   }
 
   async function completeSignIn(credentials: SignInReply) {
-    if (hasDiaryConflict(profile.current()?.authUid, credentials.account.id)) {
-      // Welcome derives its question from the stored state, so the question survives a restart.
-      await session.pastWelcome.set(false);
-      await session.save(credentials);
-    } else {
-      await session.save(credentials);
-      await activateAccount();
+    if (!(await diaries.canUseOpenDiary(credentials.account))) {
+      await switchRuntime({ kind: 'signIn', credentials });
+      return SUCCESS;
     }
-    return SUCCESS;
-  }
-
-  async function switchToGuest(deviceToken: string | undefined) {
-    await session.end();
-    if (deviceToken) await session.save({ token: deviceToken });
+    await session.save(credentials);
+    await diaries.assignOpenDiary(credentials.account);
+    await recordDiaryOwner();
+    await session.pastWelcome.set(true);
     events.emit('accountChanged');
-  }
-
-  /** Keeps the session if the server could not revoke the token. */
-  async function signOut(): Promise<ApiResult<null>> {
-    const result = await api.call(authSignOut, {});
-    if (!result.ok && result.failure.kind !== 'unauthorized') return result;
-    await switchToGuest(result.ok ? result.value.token : undefined);
     return SUCCESS;
   }
 
@@ -78,22 +61,30 @@ export function createAccount({
   async function revokeAccountToken() {
     const credentials = getCredentials();
     if (!credentials?.account) return undefined;
-    const result = await api.call(authSignOut, {}, { timeoutMs: REVOCATION_TIMEOUT_MS });
+    const result = await session.runTokenChange(() =>
+      api.call(authSignOut, {}, { timeoutMs: REVOCATION_TIMEOUT_MS }),
+    );
     if (result.ok) return result.value.token;
     await revocationQueue.enqueueToken(credentials.token);
     return undefined;
   }
 
-  async function wipePhone() {
-    await backup.wipe();
-    await services.push.clear();
+  /** The open diary stays open, as a guest's. */
+  async function signOutKeepingDiary() {
+    await subscription.preserveFreeUsage(async () => {
+      const deviceToken = await revokeAccountToken();
+      await session.discardCredentials();
+      if (deviceToken) await session.save({ token: deviceToken });
+    });
+    await releaseDiary();
+    events.emit('accountChanged');
   }
 
   return {
     requestCode: (email: string) => api.call(authEmail, { email }),
 
     async signInWithCode(email: string, code: string): Promise<ApiResult<null>> {
-      return session.runSignIn(async () => {
+      return session.runTokenChange(async () => {
         const result = await api.call(authEmail, { email, code });
         if (!result.ok) return result;
         if (!('token' in result.value)) return failed({ kind: 'invalidReply' });
@@ -107,59 +98,71 @@ export function createAccount({
       const { nonce } = nonceResult.value;
       const credential = await services.appleSignIn.requestCredential(nonce);
       if (!credential) return failed({ kind: 'cancelled' });
-      return session.runSignIn(async () => {
+      return session.runTokenChange(async () => {
         const result = await api.call(authApple, { ...credential, nonce });
         return result.ok ? completeSignIn(result.value) : result;
       });
     },
 
-    /** Resolves a diary conflict by assigning the diary to the signed-in account. */
-    keepDiary: activateAccount,
-
-    /** Resolves a diary conflict by deleting all local data except the new session. */
-    async eraseDiary() {
-      const credentials = getCredentials();
-      await wipePhone();
-      if (credentials) await session.save(credentials);
-      await activateAccount();
-    },
-
-    /** Resolves a diary conflict by discarding the new session, also offline. */
-    cancelSignIn: async () => switchToGuest(await revokeAccountToken()),
+    ...createGuestMerge(deps),
 
     /** Leaves Welcome, where a user who went back from Onboarding may still be signed in. */
     async continueAsGuest() {
-      if (session.getAccountId()) await switchToGuest(await revokeAccountToken());
-      await session.pastWelcome.set(true);
+      const hasProfile = profile.current() !== null;
+      if (session.getAccountId()) await signOutKeepingDiary();
+      // After any other 401, the diary stays its owner's, so the next account cannot take it.
+      else if (!hasProfile || session.wasAccountDeleted.get()) await releaseDiary();
+
+      if (!hasProfile && diaries.hasClosedGuestDiary()) {
+        await switchRuntime({ kind: 'continueAsGuest' });
+      } else {
+        await session.pastWelcome.set(true);
+      }
     },
 
-    signOut,
+    /** Locks the diary and opens an empty one, also offline. */
+    async signOut() {
+      // Stored first, so that the next launch locks the diary if the app is killed meanwhile.
+      await isSigningOut.set(true);
+      const deviceToken = await subscription.preserveFreeUsage(revokeAccountToken);
+      await switchRuntime({ kind: 'signOut', deviceToken });
+    },
+
+    signOutKeepingDiary,
 
     /** Deletes local data only after the server has confirmed the deletion. */
     async deleteAccount(): Promise<ApiResult<null>> {
       // A guest without a token has no record on the server.
       const result = getCredentials() ? await api.call(deleteAccount, {}) : SUCCESS;
       if (!result.ok) return result;
-      await subscription.preserveFreeUsage(() => wipePhone().then(() => session.end()));
+      await subscription.preserveFreeUsage(() => backup.wipe().then(() => session.end()));
       return SUCCESS;
     },
 
-    /** Wipes the phone. A guest keeps their token; an account's is exchanged for a device token. */
+    /** Wipes the open diary. A guest keeps their token; an account's is exchanged for a device token. */
     async deleteLocalData() {
       const deviceToken = await revokeAccountToken();
-      await subscription.preserveFreeUsage(wipePhone);
+      await subscription.preserveFreeUsage(backup.wipe);
       if (deviceToken) await session.save({ token: deviceToken });
     },
 
+    runInBackground: diaryPhotos.expireClosedDiaryPhotos,
+
     start() {
+      const syncOwner = () =>
+        void recordDiaryOwner().catch((error) => logError('account.recordDiaryOwner', error));
+      const expirePhotos = () =>
+        void diaryPhotos
+          .expireClosedDiaryPhotos()
+          .catch((error) => logError('account.expirePhotos', error));
       void revocationQueue.flushQueue();
+      syncOwner();
+      expirePhotos();
       const subscriptions = [
         events.on(['online', 'foreground'], () => void revocationQueue.flushQueue()),
         // Onboarding or an import can create the profile after sign-in.
-        events.on(['profileChanged', 'reloaded'], () => {
-          if (session.pastWelcome.get())
-            recordDiaryOwner().catch((error) => logError('account.recordDiaryOwner', error));
-        }),
+        events.on(['profileChanged', 'reloaded'], syncOwner),
+        events.on(['foreground', 'timeChanged'], expirePhotos),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },

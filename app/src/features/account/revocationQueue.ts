@@ -1,31 +1,23 @@
 import { authSignOut } from '@mesura/core/contract/auth';
+import { createPendingRevocations } from '@/api/pendingRevocations';
 import { logError } from '@/errors/logError';
 import { coalesceCalls } from '@/runtime/coalesceCalls';
 import type { Foundation } from '@/runtime/foundation';
 
-const STORAGE_KEY = 'mesura.pendingRevocations';
-
-/** Tokens that were discarded while the server was unreachable. The queue survives a wipe. */
+/** Revokes the tokens that were discarded while the server was unreachable. */
 export function createRevocationQueue({ api, services }: Pick<Foundation, 'api' | 'services'>) {
-  const { secureStorage } = services;
-
-  const readTokens = async () =>
-    JSON.parse((await secureStorage.read(STORAGE_KEY)) ?? '[]') as string[];
-
-  async function updateTokens(update: (tokens: string[]) => string[]) {
-    await secureStorage.write(STORAGE_KEY, JSON.stringify(update(await readTokens())));
-  }
+  const { addToken, listTokens, removeToken } = createPendingRevocations(services.secureStorage);
 
   async function revokeTokens() {
-    for (const token of await readTokens()) {
+    for (const token of await listTokens()) {
       const result = await api.call(authSignOut, {}, { token });
       if (!result.ok && result.failure.kind !== 'unauthorized') return;
-      await updateTokens((tokens) => tokens.filter((queuedToken) => queuedToken !== token));
+      await removeToken(token);
     }
   }
 
   return {
-    enqueueToken: (token: string) => updateTokens((tokens) => [...tokens, token]),
+    enqueueToken: addToken,
     flushQueue: coalesceCalls(() =>
       revokeTokens().catch((error) => logError('account.revokeTokens', error)),
     ),

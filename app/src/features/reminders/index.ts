@@ -50,7 +50,7 @@ export function createReminders(
   const { calendar, clock, db, events, fasting, language, profile } = deps;
   const { push } = deps.services;
   const formatter = createTextFormatter(deps);
-  const trialCharge = defineTrialChargeSetting(deps.settings);
+  const trialCharge = defineTrialChargeSetting(deps.phoneSettings);
   const store = createStore<RemindersState>(() => ({
     reminders: [],
     quietHours: DEFAULT_QUIET_HOURS,
@@ -77,7 +77,7 @@ export function createReminders(
   async function syncSchedule() {
     const permission = await push.permission();
     store.setState({ permission });
-    if (permission !== 'granted' || !profile.current()) {
+    if (permission !== 'granted' || (!profile.current() && !trialCharge.get())) {
       await push.clear();
       return [];
     }

@@ -18,9 +18,15 @@ export interface SubscriptionState {
 export type EntitlementCache = ReturnType<typeof createEntitlementCache>;
 
 /** Caches the server's entitlement, which is valid offline until `getAccessEnd`. */
-export function createEntitlementCache({ api, clock, session, settings }: Foundation) {
+export function createEntitlementCache({
+  api,
+  clock,
+  phoneSettings,
+  session,
+  settings,
+}: Foundation) {
   const saved = settings.define<Entitlement | null>('entitlement', null);
-  const trialCharge = defineTrialChargeSetting(settings);
+  const trialCharge = defineTrialChargeSetting(phoneSettings);
   const store = createStore<SubscriptionState>(() => ({
     isPro: false,
     isRenewalOverdue: false,

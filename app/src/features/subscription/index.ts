@@ -68,11 +68,13 @@ export function createSubscription(deps: Foundation & { profile: ProfileFeature 
     refreshAllowance: usage.refresh,
     /** Asks the server about Pro and the allowance. It never rejects. */
     refresh,
-    /** Runs `wipe`, which may discard the token, without resetting today's free allowance. */
-    async preserveFreeUsage(wipe: () => Promise<void>) {
-      const freeUsage = isPro() ? undefined : usage.store.getState();
-      await wipe();
-      if (freeUsage) await usage.carryUsage(freeUsage);
+    /** Runs `action`, which may discard the token, without resetting today's free allowance. */
+    async preserveFreeUsage<Result>(action: () => Promise<Result>) {
+      // Stored first, because `action` may close the runtime or be interrupted.
+      if (!isPro()) await usage.carryUsage();
+      const result = await action();
+      usage.publish();
+      return result;
     },
     async load() {
       cache.load();

@@ -22,8 +22,8 @@ export interface OrderState {
 }
 
 /** The purchase that this phone started and the server has not verified. It survives a restart. */
-export function createOpenOrder({ clock, session, settings }: Foundation) {
-  const savedOrder = settings.define<Order | null>('openOrder', null);
+export function createOpenOrder({ clock, phoneSettings, session }: Foundation) {
+  const savedOrder = phoneSettings.define<Order | null>('openOrder', null);
   const store = createStore<OrderState>(() => ({ pendingFor: null }));
 
   function getOrder() {

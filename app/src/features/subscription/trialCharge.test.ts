@@ -6,7 +6,11 @@ const FIRST_CHARGE_AT = Date.parse(NOW) + 7 * DAY_MS;
 const PURCHASE = { store: 'app_store', plan: 'yearly', nextPlan: null, sandbox: false };
 const TRIAL = { status: 'trial', until: FIRST_CHARGE_AT, firstChargeAt: FIRST_CHARGE_AT };
 
-const signIn = (runtime, id) => runtime.session.save({ token: id, account: { id, email: null } });
+async function signIn({ diaries, session }, id) {
+  const account = { id, email: null };
+  await session.save({ token: id, account });
+  await diaries.assignOpenDiary(account);
+}
 
 async function reportEntitlement(runtime, state) {
   globalThis.fetch = async (url) => {
@@ -38,7 +42,7 @@ test('a trial schedules a reminder that names the date of the first charge', asy
 
 test('the reminder stays after sign-out and a restart', async () => {
   const { runtime, push, restartRuntime } = await startTrial();
-  await runtime.session.end();
+  await runtime.account.signOut();
   await restartRuntime();
   expect(await push.pending()).toHaveLength(1);
 });
@@ -74,5 +78,13 @@ test.each([
 test('a wipe removes the saved charge', async () => {
   const { runtime } = await startTrial();
   await runtime.backup.wipe();
-  expect(runtime.settings.define('trialCharge', null).get()).toBeNull();
+  expect(runtime.phoneSettings.define('trialCharge', null).get()).toBeNull();
+});
+
+test("a wipe of another person's diary leaves the reminder", async () => {
+  const { runtime, push, restartRuntime } = await startTrial();
+  await runtime.account.signOut();
+  await (await restartRuntime()).backup.wipe();
+  await flushPromises();
+  expect(await push.pending()).toHaveLength(1);
 });

@@ -10,8 +10,14 @@ interface SavedTrialCharge extends TrialCharge {
 }
 
 /** Separate from the cached entitlement, which sign-out clears although the store still charges. */
-export const defineTrialChargeSetting = (settings: Settings) =>
-  settings.define<SavedTrialCharge | null>('trialCharge', null);
+export const defineTrialChargeSetting = (phoneSettings: Settings) =>
+  phoneSettings.define<SavedTrialCharge | null>('trialCharge', null);
+
+/** Keeps the charge of any account other than `accountId`. */
+export async function removeTrialCharge(phoneSettings: Settings, accountId: string | null) {
+  const trialCharge = defineTrialChargeSetting(phoneSettings);
+  if (trialCharge.get()?.accountId === accountId) await trialCharge.set(null);
+}
 
 /** Returns the charge to keep once the server has reported `entitlement` for `accountId`. */
 export function resolveTrialCharge(

@@ -74,8 +74,9 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
     };
   }
 
-  /** Makes the next device token start with this usage. */
-  async function carryUsage({ scans, coach, labels = 0, resetsAt }: UsageState) {
+  /** Makes the next device token start with the current usage. */
+  async function carryUsage() {
+    const { scans, coach, labels = 0, resetsAt } = store.getState();
     if (resetsAt === null || scans + coach + labels === 0) return;
     await session.setCarriedUsage({
       scans: Math.min(scans, FREE_DAILY.scans),
@@ -83,8 +84,7 @@ export function createUsageCache({ api, calendar, clock, db, session }: Foundati
       labels: Math.min(labels, FREE_DAILY_LABELS),
       resetsAt,
     });
-    publish();
   }
 
-  return { store, carryUsage, load, refresh, start };
+  return { store, carryUsage, load, publish, refresh, start };
 }

@@ -55,23 +55,31 @@ export const account = {
     resendIn: 'No email? Check spam, or resend in {{seconds}}\u00a0s.',
     resent: 'We sent you a new code.',
   },
-  conflict: {
-    title: 'Is this your diary?',
+  merge: {
+    title: 'Merge your two diaries?',
     message:
-      'The diary on this phone was last used with a different account. You can keep it for {{name}}, or erase it and start fresh.',
-    appleAccount: 'your Apple account',
-    keep: 'Keep this diary',
-    erase: 'Erase and start fresh',
-    eraseTitle: 'Erase this diary?',
-    eraseMessage: "Its meals, weights and fasts exist only on this phone. This can't be undone.",
-    eraseConfirm: 'Erase diary',
+      "This account already has a diary on this phone. Add what you logged as a guest to it? The account's goals and settings stay as they are.",
+    declineNote:
+      'If you keep them apart, nothing is lost. The guest diary opens when you sign out and continue without an account.',
+    confirm: 'Merge diaries',
+    decline: 'Keep them apart',
+    done: 'Your diaries are merged.',
+    failed: "Couldn't merge the diaries. Nothing was lost. Please try again.",
   },
   signOut: {
     label: 'Sign out',
     title: 'Sign out of Mesura?',
-    message:
-      'Your diary stays on this phone. Your plan and support chat return when you sign in again.',
-    offline: "You're offline. Connect to sign out.",
+    message: 'Your plan and support chat return when you sign in again.',
+    lock: {
+      title: 'Sign out and lock my diary',
+      detail: 'It stays on this phone and opens again when you sign in. Reminders pause.',
+      done: "You're signed out, and your diary is locked.",
+    },
+    keep: {
+      title: 'Keep using it without an account',
+      detail: 'Your diary stays open to anyone who uses this phone.',
+      done: "You're signed out. Your diary stays open.",
+    },
   },
   deletion: {
     title: 'Delete account and data',

@@ -58,23 +58,32 @@ export const account: typeof english = {
     resendIn: '¿No llega? Revisa el spam o pide otro en {{seconds}}\u00a0s.',
     resent: 'Te enviamos otro código.',
   },
-  conflict: {
-    title: '¿Este diario es tuyo?',
+  merge: {
+    title: '¿Unir tus dos diarios?',
     message:
-      'El diario de este teléfono se usó por última vez con otra cuenta. Puedes conservarlo para {{name}} o borrarlo y empezar de cero.',
-    appleAccount: 'tu cuenta de Apple',
-    keep: 'Conservar el diario',
-    erase: 'Borrar y empezar de cero',
-    eraseTitle: '¿Borrar este diario?',
-    eraseMessage: 'Sus comidas, pesos y ayunos solo están en este teléfono. No se puede deshacer.',
-    eraseConfirm: 'Borrar el diario',
+      'Esta cuenta ya tiene un diario en este teléfono. ¿Quieres añadirle lo que registraste sin cuenta? Sus objetivos y ajustes no cambian.',
+    declineNote:
+      'Si los dejas separados, no se pierde nada. El otro diario se abre al cerrar sesión y continuar sin cuenta.',
+    confirm: 'Unir los diarios',
+    decline: 'Dejarlos separados',
+    done: 'Tus diarios ya están unidos.',
+    failed: 'No se pudieron unir los diarios. No se ha perdido nada. Inténtalo de nuevo.',
   },
   signOut: {
     label: 'Cerrar sesión',
     title: '¿Cerrar sesión en Mesura?',
-    message:
-      'Tu diario se queda en este teléfono. Tu plan y tu chat de ayuda volverán cuando inicies sesión.',
-    offline: 'Estás sin conexión. Conéctate para cerrar sesión.',
+    message: 'Tu plan y tu chat de ayuda volverán cuando inicies sesión.',
+    lock: {
+      title: 'Salir y bloquear mi diario',
+      detail:
+        'Se queda en este teléfono y se abre cuando vuelvas a iniciar sesión. Los recordatorios se pausan.',
+      done: 'Cerraste sesión y tu diario está bloqueado.',
+    },
+    keep: {
+      title: 'Seguir usándolo sin cuenta',
+      detail: 'Tu diario queda abierto para quien use este teléfono.',
+      done: 'Cerraste sesión. Tu diario sigue abierto.',
+    },
   },
   deletion: {
     title: 'Eliminar cuenta y datos',

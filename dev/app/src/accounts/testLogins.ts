@@ -1,5 +1,5 @@
 import type { ApiResult } from '@/api/failure';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { RuntimeHost } from '@/runtime/host';
 import { devApi } from '../devApi';
 import { skipOnboarding } from '../samples/person';
 import { fetchEmails } from './mailbox';
@@ -11,8 +11,8 @@ function assertSuccess(result: ApiResult<unknown>) {
 }
 
 /** Signs in through the real route, with the random code that the dev mailbox received. */
-export async function signInAsTestUser(runtime: Runtime, plan: keyof typeof TEST_EMAILS) {
-  const { account, profile, session, subscription } = runtime;
+export async function signInAsTestUser(host: RuntimeHost, plan: keyof typeof TEST_EMAILS) {
+  const { account } = await host.openRuntime();
   const email = TEST_EMAILS[plan];
   await devApi('/logins/reset-rate-limits', {});
   assertSuccess(await account.requestCode(email));
@@ -20,6 +20,9 @@ export async function signInAsTestUser(runtime: Runtime, plan: keyof typeof TEST
   if (!code) throw new Error(`The dev mailbox has no code for ${email}. Unset SMTP_URL to use it.`);
   assertSuccess(await account.signInWithCode(email, code));
 
+  // Signing in may have opened another diary, which has its own runtime.
+  const runtime = await host.openRuntime();
+  const { profile, session, subscription } = runtime;
   const { credentials } = session.store.getState();
   await subscription.refresh();
   if (plan === 'pro' && !subscription.isPro()) {

@@ -1,4 +1,5 @@
 import type { Runtime } from '@/runtime/createRuntime';
+import type { RuntimeHost } from '@/runtime/host';
 import { checkInScenarios } from '../checkIn/scenarios';
 import { devClock } from '../clock/devClock';
 import { sampleDiary } from '../diary/sampleDiary';
@@ -21,6 +22,11 @@ declare global {
   var mesuraDev: typeof tools & { runtime: Runtime };
 }
 
-export function exposeDevHandle(runtime: Runtime) {
-  globalThis.mesuraDev = { ...tools, runtime };
+export function exposeDevHandle(host: RuntimeHost) {
+  function updateHandle() {
+    const state = host.store.getState();
+    if (state.status === 'ready') globalThis.mesuraDev = { ...tools, runtime: state.runtime };
+  }
+  updateHandle();
+  host.store.subscribe(updateHandle);
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -5,7 +6,7 @@ import { Launch } from '@/Launch';
 import { DevTools } from '../DevTools';
 import { DevPanel } from '../panel/DevPanel';
 import { PanelDrawer } from '../panel/PanelDrawer';
-import { openRuntime } from './openRuntime';
+import { host, prepareApp } from './host';
 
 /** From this width on, public/index.html draws the body as a phone. */
 const FRAMED_FROM_WIDTH = 820;
@@ -18,13 +19,17 @@ panelHost.id = 'dev-panel';
 
 export function Root() {
   const framed = useWindowDimensions().width >= FRAMED_FROM_WIDTH;
+  const [isPrepared, setIsPrepared] = useState(false);
+  useEffect(() => void prepareApp().finally(() => setIsPrepared(true)), []);
+
+  if (!isPrepared) return null;
   return (
     <SafeAreaProvider>
       <SafeAreaInsetsContext value={PHONE_INSETS}>
-        <Launch openRuntime={openRuntime} />
+        <Launch host={host} />
       </SafeAreaInsetsContext>
       <DevTools
-        openRuntime={openRuntime}
+        host={host}
         panel={framed ? createPortal(<DevPanel />, panelHost) : <PanelDrawer />}
       />
     </SafeAreaProvider>

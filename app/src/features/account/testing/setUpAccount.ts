@@ -5,7 +5,8 @@ import { openTestRuntime } from '../../../../../tests/support/runtime';
 export const ANA = 'ana@mesura.test';
 export const BEN = 'ben@mesura.test';
 
-export async function setUpAccount({ person = {}, appleCredential = null } = {}) {
+/** `runtime` and `account` are those of the first launch. A switch of diary replaces them. */
+export async function setUpAccount({ appleCredential = null, services = {}, ...options } = {}) {
   const api = mockApi({
     'POST /auth/email': ({ body: { email } }) => ({
       token: `token-${email}`,
@@ -18,18 +19,22 @@ export async function setUpAccount({ person = {}, appleCredential = null } = {})
   });
   const push = createLocalPush({ now: () => 0, onJump: () => () => undefined });
   const appleSignIn = { requestCredential: async () => appleCredential };
-  const { runtime } = await openTestRuntime({ person, services: { push, appleSignIn } });
+  const opened = await openTestRuntime({
+    ...options,
+    services: { push, appleSignIn, ...services },
+  });
+  const { getRuntime } = opened;
   return {
+    ...opened,
     api,
     push,
-    runtime,
-    account: runtime.account,
-    signIn: (email: string) => runtime.account.signInWithCode(email, '123456'),
+    account: opened.runtime.account,
+    signIn: (email: string) => getRuntime().account.signInWithCode(email, '123456'),
     getState: () => ({
-      token: runtime.session.store.getState().credentials?.token,
-      hasDiary: runtime.profile.current() !== null,
-      diaryOwnerId: runtime.profile.current()?.authUid,
-      isAtWelcome: !runtime.session.pastWelcome.get(),
+      token: getRuntime().session.store.getState().credentials?.token,
+      hasDiary: getRuntime().profile.current() !== null,
+      diaryOwnerId: getRuntime().profile.current()?.authUid,
+      isAtWelcome: !getRuntime().session.pastWelcome.get(),
     }),
   };
 }

@@ -8,7 +8,7 @@ import { useRuntime } from '@/runtime/context';
 
 export function useCodeForm(email: string) {
   const { t } = useTranslation('account');
-  const { account, session } = useRuntime();
+  const { account, lifetime, session } = useRuntime();
   const navigation = useNavigator();
   const getFailureMessage = useFailureMessage();
   const [code, setCode] = useState('');
@@ -30,9 +30,9 @@ export function useCodeForm(email: string) {
     const wasPastWelcome = session.pastWelcome.get();
     const result = await account.signInWithCode(email, submittedCode);
     if (result.ok) {
-      // When `pastWelcome` changes, the root navigator removes the sign-in pages itself.
-      if (session.pastWelcome.get() !== wasPastWelcome) return;
-      navigation.popTo(wasPastWelcome ? 'Account' : 'Welcome');
+      // A change of diary or of `pastWelcome` removes the sign-in pages by itself.
+      if (lifetime.hasEnded() || session.pastWelcome.get() !== wasPastWelcome) return;
+      navigation.popTo('Account');
     } else if (result.failure.kind === 'rejected') {
       setCode('');
       setError(describeRejectedCode(result.failure.retryAfterSeconds));

@@ -2,7 +2,6 @@ import { SignInOptions } from '@/features/account/components/SignInOptions';
 import { useSignedInAccount } from '@/features/account/hooks';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useRuntime } from '@/runtime/context';
-import { DiaryConflictSheet } from './DiaryConflictSheet';
 import { SignedOutNotice } from './SignedOutNotice';
 
 export function SignInButtons() {
@@ -12,7 +11,6 @@ export function SignInButtons() {
     <>
       {hasDiary && !isSignedIn && <SignedOutNotice />}
       <SignInOptions />
-      <DiaryConflictSheet />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { logError } from '@/errors/logError';
-import { createRuntime } from '@/runtime/createRuntime';
+import { createRuntimeHost } from '@/runtime/host';
 import { openOnce } from '@/runtime/openOnce';
 import { createLocalAppleSignIn } from '../accounts/appleSignIn';
 import { serveBarcodeReader } from '../barcodes/serveBarcodeReader';
@@ -26,9 +26,9 @@ const prepareBrowser = openOnce(async () => {
   await Promise.all([untilOnlyTab(), devClock.load()]);
 });
 
-export const openRuntime = openOnce(async () => {
+export const host = createRuntimeHost(async () => {
   await prepareBrowser();
-  const runtimePromise = createRuntime({
+  return {
     apiUrl,
     appleSignIn: createLocalAppleSignIn(),
     billing: createLocalBilling(),
@@ -42,17 +42,20 @@ export const openRuntime = openOnce(async () => {
     push: createBrowserPush(),
     secureStorage: browserSecureStorage,
     system: browserSystem,
-  });
-  const [runtime] = await Promise.all([runtimePromise, loadFonts()]);
+  };
+});
+
+/** Resolves once the app can be drawn. The runtime opens while the fonts load. */
+export const prepareApp = openOnce(async () => {
+  await Promise.all([host.launch(), loadFonts()]);
   // Dev tools start after the first screen, so that they do not count towards launch time.
   requestIdleCallback(
     async () => {
       serveBarcodeReader();
       // A phone has the library in its bundle. A browser must download it before it goes offline.
       await downloadLibrary().catch((error) => logError('library.download', error));
-      exposeDevHandle(runtime);
+      exposeDevHandle(host);
     },
     { timeout: IDLE_TIMEOUT_MS },
   );
-  return runtime;
 });
