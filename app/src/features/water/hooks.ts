@@ -9,6 +9,7 @@ import { logError } from '@/errors/logError';
 import { useProfile } from '@/features/profile/useProfile';
 import { useScreenQuery, useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { useRuntime, useToday } from '@/runtime/context';
 import { tick } from '@/styles/motion';
 
@@ -51,7 +52,7 @@ export function useAddWater(date: Day) {
       const { id, dayTotalMl } = await water.addEntry({ date, ml });
       const amounts = { amount: format.volume(ml, unit), total: format.volume(dayTotalMl, unit) };
       tick();
-      showToast({ message: t('added', amounts), undo: () => water.removeEntry(id) });
+      showToast({ message: joinUnits(t('added', amounts)), undo: () => water.removeEntry(id) });
       return true;
     } catch (error) {
       logError('water.add', error);

@@ -18,6 +18,7 @@ export const backup = {
     },
     diary: { title: 'Food diary', subtitle: 'CSV, for a spreadsheet', fileName: 'mesura-diary' },
     weights: { title: 'Weigh-ins', subtitle: 'CSV, for a spreadsheet', fileName: 'mesura-weight' },
+    water: { title: 'Water', subtitle: 'CSV, for a spreadsheet', fileName: 'mesura-water' },
     notice: 'Exports hold your health data and are not encrypted. Keep them somewhere private.',
     failed: "Couldn't export. Free up some storage and try again.",
     damaged: {
@@ -57,6 +58,7 @@ export const backup = {
     },
     kinds: {
       foodEntries: 'Diary entries',
+      waterEntries: 'Water entries',
       weightEntries: 'Weigh-ins',
       fastSessions: 'Fasts',
       foods: 'Your foods',
@@ -95,8 +97,8 @@ export const backup = {
     errors: {
       tooLarge: 'That file is over {{max}} MB, too large to import.',
       notAnExport:
-        "Mesura can't read that file. Choose a Mesura export, or a UTF-8 CSV with dates and calories, weights or fasts. Unzip a .zip first, and save a spreadsheet as CSV.",
-      noRecords: 'That file has no foods, weights or fasts.',
+        "Mesura can't read that file. Choose a Mesura export, or a UTF-8 CSV with dates and calories, water, weights or fasts. Unzip a .zip first, and save a spreadsheet as CSV.",
+      noRecords: 'That file has no foods, water, weights or fasts.',
       malformedJson:
         'That export is incomplete or was changed. Export it again from your other phone.',
       newerVersion: 'That export comes from a newer Mesura. Update the app, then try again.',

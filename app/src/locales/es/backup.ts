@@ -30,6 +30,7 @@ export const backup: typeof english = {
       subtitle: 'CSV, para una hoja de cálculo',
       fileName: 'mesura-peso',
     },
+    water: { title: 'Agua', subtitle: 'CSV, para una hoja de cálculo', fileName: 'mesura-agua' },
     notice:
       'Los archivos contienen tus datos de salud y no están cifrados. Guárdalos en un lugar privado.',
     failed: 'No se pudo exportar. Libera espacio e inténtalo de nuevo.',
@@ -68,6 +69,7 @@ export const backup: typeof english = {
     outcomes: { added: 'Se añadirá', changed: 'Sustituirá lo que hay', skipped: 'Se omitirá' },
     kinds: {
       foodEntries: 'Registros del diario',
+      waterEntries: 'Registros de agua',
       weightEntries: 'Registros de peso',
       fastSessions: 'Ayunos',
       foods: 'Tus alimentos',
@@ -106,8 +108,8 @@ export const backup: typeof english = {
     errors: {
       tooLarge: 'El archivo supera los {{max}} MB: es demasiado grande para importarlo.',
       notAnExport:
-        'Mesura no puede leer ese archivo. Elige uno exportado de Mesura, o un CSV en UTF-8 con fechas y calorías, pesos o ayunos. Si es un .zip, descomprímelo; si es una hoja de cálculo, guárdala como CSV.',
-      noRecords: 'Ese archivo no tiene alimentos, pesos ni ayunos.',
+        'Mesura no puede leer ese archivo. Elige uno exportado de Mesura, o un CSV en UTF-8 con fechas y calorías, agua, pesos o ayunos. Si es un .zip, descomprímelo; si es una hoja de cálculo, guárdala como CSV.',
+      noRecords: 'Ese archivo no tiene alimentos, agua, pesos ni ayunos.',
       malformedJson:
         'El archivo está incompleto o se modificó. Vuelve a exportarlo desde tu otro teléfono.',
       newerVersion:

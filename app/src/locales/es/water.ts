@@ -5,7 +5,7 @@ export const water: typeof english = {
   totalOfGoal: '{{total}} de {{goal}}',
   remaining: 'Faltan {{amount}}',
   reached: 'Meta cumplida',
-  addGlass: 'Añadir un vaso · {{amount}}',
+  addGlass: 'Un vaso · {{amount}}',
   addAmount: 'Añadir {{amount}}',
   added: 'Añadiste {{amount}} · {{total}} en total',
   amount: 'Cantidad',

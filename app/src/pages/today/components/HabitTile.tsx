@@ -64,21 +64,24 @@ export function HabitTile({
             {title}
           </Text>
         </View>
-        <Text
-          variant={isNarrowWindow ? 'heading' : 'title'}
-          tabular
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {value}
-          {!!unit && <Text variant="caption" color="secondary">{` ${unit}`}</Text>}
-        </Text>
+        <View style={styles.reading}>
+          <Text variant={isNarrowWindow ? 'heading' : 'title'} tabular>
+            {value}
+          </Text>
+          {!!unit && (
+            <Text variant="caption" color="secondary">
+              {unit}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color="secondary">
           {caption}
         </Text>
-        <View style={styles.bar}>
-          <Bar progress={progress ?? 0} tone={tone} height={5} />
-        </View>
+        {progress !== undefined && (
+          <View style={styles.bar}>
+            <Bar progress={progress} tone={tone} height={5} />
+          </View>
+        )}
       </View>
       {/* The key prevents a press that began on one action from being released on the next. */}
       <Touchable
@@ -100,6 +103,7 @@ const useStyles = makeStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.track },
   content: { flexGrow: 1 },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: 2 },
+  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
   bar: { marginTop: 'auto', paddingTop: 6 },
   action: {
     position: 'absolute',
