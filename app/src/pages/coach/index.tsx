@@ -45,6 +45,7 @@ export function CoachPage() {
   const hasBanner = !isOnline || chat.errorMessage !== null;
   const isBriefVisible = !isShowingAdvice && !isKeyboardOpen && !(isShortWindow && hasBanner);
 
+  const sourcesLink = isKeyboardOpen ? null : <SourcesLink topic="coach" />;
   const header = (
     <>
       <TabHeader
@@ -94,13 +95,15 @@ export function CoachPage() {
       <MessageList
         thread={thread}
         emptyState={
-          <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')}>
+          <EmptyState
+            icon={isShortWindow ? undefined : MessageCircle}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          >
             <SourcesLink topic="coach" />
           </EmptyState>
         }
-        footer={
-          newestMessage?.status === 'sending' ? <TypingIndicator /> : <SourcesLink topic="coach" />
-        }
+        footer={newestMessage?.status === 'sending' ? <TypingIndicator /> : sourcesLink}
         renderAction={({ role, text }) => role === 'assistant' && <ReportButton replyText={text} />}
         renderBelowMessage={(message) => (
           <>
