@@ -1,10 +1,11 @@
-import { addDays, instantOf, wallClock, type Instant } from '../days';
+import { addDays, instantOf, wallClock, type Day, type Instant } from '../days';
 import { portionColumns, type FoodEntry } from '../diary/entry';
 import { slotAt } from '../diary/mealTimes';
 import { UNWEIGHED_GRAMS } from '../diary/portion';
 import { stateOf } from '../fasting/fast';
 import { DEFAULT_PLAN, FAST_HOURS_RANGE, findPlanByHours } from '../fasting/plan';
 import type { Language } from '../language';
+import { memoize } from '../memoize';
 import { clamp } from '../numbers';
 import { scaleNutrients, type Slot } from '../nutrition';
 import { foldText } from '../text';
@@ -20,19 +21,22 @@ interface RecordContext {
 
 /** Snack is first, so that "After-dinner snack" is one. */
 const SLOT_PATTERNS: [Slot, RegExp][] = [
-  ['snack', /snack|tentempie|merienda|aperitivo|bocadillo/],
-  ['breakfast', /breakfast|desayuno/],
-  ['lunch', /lunch|almuerzo|^comida$/],
-  ['dinner', /dinner|supper|cena/],
+  ['snack', /snack|tentempie|merienda|aperitivo|bocadillo|collation|zwischen/],
+  ['breakfast', /breakfast|desayuno|fruhstuck|petit.dejeuner/],
+  ['lunch', /lunch|almuerzo|^comida$|mittag|dejeuner/],
+  ['dinner', /dinner|supper|cena|abendessen|diner/],
 ];
 /** Keeps an id within the export file's limit. */
 const ID_NAME_LENGTH = 120;
 
-const encodeName = (name: string) => encodeURIComponent(foldText(name)).slice(0, ID_NAME_LENGTH);
+const encodeLabel = (label: string) => encodeURIComponent(label).slice(0, ID_NAME_LENGTH);
 
-/** Uses the meal's name, then the row's time, then an hour in the name, as in "Meal 2 1pm". */
-function resolveSlot({ meal, eatenAt }: HistoryFood, { language, timeZone }: RecordContext): Slot {
-  const label = foldText(meal);
+/** Uses the meal's folded name, then the row's time, then an hour in the name, as in "Meal 2 1pm". */
+function resolveSlot(
+  label: string,
+  { eatenAt }: HistoryFood,
+  { language, timeZone }: RecordContext,
+): Slot {
   const namedSlot = SLOT_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
   if (namedSlot) return namedSlot;
   if (eatenAt !== null) return slotAt(wallClock(eatenAt, timeZone).minutes, language);
@@ -45,13 +49,15 @@ function resolveSlot({ meal, eatenAt }: HistoryFood, { language, timeZone }: Rec
 function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<FoodEntry>[] {
   const { now, timeZone, totalNames } = context;
   const occurrences = new Map<string, number>();
+  const foldName = memoize(foldText);
+  const getEndOfDay = memoize((date: Day) => instantOf(addDays(date, 1), 0, timeZone));
   return foods.map((food) => {
     const { row, date, eatenAt, meal, dish, name } = food;
-    const key = `import:${date}:${encodeName(name || meal)}:${Math.round(food.kcal)}`;
+    const key = `import:${date}:${encodeLabel(foldName(name || meal))}:${Math.round(food.kcal)}`;
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);
     const grams = food.grams ?? UNWEIGHED_GRAMS;
-    const slot = resolveSlot(food, context);
+    const slot = resolveSlot(foldName(meal), food, context);
     return {
       ...portionColumns({
         name: name || (meal ? totalNames.meal : totalNames.day),
@@ -67,9 +73,9 @@ function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<F
       source: name ? 'imported' : 'importedTotal',
       eatenAt,
       // `findEatenAt` would take an instant within the day for the time of the meal.
-      loggedAt: Math.min(now, eatenAt ?? instantOf(addDays(date, 1), 0, timeZone)),
+      loggedAt: Math.min(now, eatenAt ?? getEndOfDay(date)),
       syncedToHealth: true,
-      mealId: dish ? `import:${date}:${slot}:${encodeName(dish)}` : null,
+      mealId: dish ? `import:${date}:${slot}:${encodeLabel(foldName(dish))}` : null,
       mealName: dish || null,
       position: row,
       leftoverG: null,

@@ -2,24 +2,26 @@ import { foldText } from '../text';
 
 /** Header names without case, accents, punctuation or unit. Waistline translates its headers. */
 const COLUMN_NAMES = {
-  date: /^(date|day|datetime|timestamp|timeofmeasurement|measuretime|logdtm|fecha|dia|datum|data|(hora|tiempo|fecha)de(la)?medicion)$/,
+  date: /^(date|day|datetime|timestamp|timeofmeasurement|measuretime|messzeit|heuredelamesure|logdtm|fecha|dia|datum|data|(hora|tiempo|fecha)de(la)?medicion)$/,
   time: /^(time|hora|zeit|uhrzeit|heure)$/,
-  meal: /^(meal|mealname|mealtype|group|type|comida|grupo)$/,
+  meal: /^(meal|mealname|mealtype|group|type|comida|grupo|mahlzeit|repas)$/,
   dish: /^(dish|plato)$/,
   name: /^(food|foodname|name|alimento|nombre)$/,
-  energy: /^(calories|energy|kcal|kilojoules|calorias|energia|kalorien|energie|calorie)$/,
+  energy:
+    /^(calories|foodcals|energy|kcal|kilojoules?|kj|calorias|energia|kalorien|energie|calorie)$/,
   proteinG: /^(proteins?|proteinas?|proteines?|eiwei(ss)?)$/,
-  carbsG: /^((total)?(carbs|carbohydrates?)|carbohidratos|kohlenhydrate|glucides)$/,
-  fatG: /^((total)?fats?|grasas?|fett|lipides)$/,
+  carbsG: /^((total)?(carbs|carbohydrates?)|carbohidratos|kohlenhydrate|glucides|carboidrati)$/,
+  fatG: /^((total)?fats?|grasas?|fett|lipides|grassi)$/,
   amount: /^(amount|quantity|servingqty|value|cantidad)$/,
   unit: /^(units?|servingsize|unidad(es)?)$/,
   servingWeight: /^servingweight$/,
   metric: /^(metric|measurement)$/,
   weight: /^((body|scale)?weight|peso|gewicht|poids|kg|lbs?)$/,
-  start: /^(start(dtm|time|date)?|inicio)$/,
-  end: /^(end(dtm|time|date)?|fin)$/,
+  start: /^((actual)?start(dtm|time|date)?|inicio)$/,
+  end: /^((actual)?end(dtm|time|date)?|fin)$/,
   hours: /^(hours|duration|horas)$/,
   goalHours: /^goalhours$/,
+  repetitions: /^(reps|repsperset|sets|settype)$/,
   deleted: /^deleted$/,
 };
 
@@ -30,13 +32,19 @@ export type Columns = Partial<Record<ColumnKey, { index: number; unit: string }>
 const COLUMN_KEYS = Object.keys(COLUMN_NAMES) as ColumnKey[];
 const UNIT_SUFFIX = /[([]([^()[\]]*)[)\]]$|(kg|lbs?|kcal|kj)$|[ _](g)$/;
 /** Columns that identify Lose It! and Zero, which write the month first. */
-const MONTH_FIRST_HEADERS = [['name', 'quantity', 'units'], ['lastupdated'], ['nighteating']];
+const MONTH_FIRST_HEADERS = [
+  ['name', 'quantity', 'units'],
+  ['foodcals'],
+  ['lastupdated'],
+  ['nighteating'],
+];
 
 function parseHeaderCell(cell: string) {
   const text = foldText(cell);
   const suffix = UNIT_SUFFIX.exec(text);
   const unit = suffix?.slice(1).find(Boolean)?.trim() ?? '';
-  return { name: text.slice(0, suffix?.index).replace(/[^a-z0-9%]/g, '') || unit, unit };
+  const name = text.slice(0, suffix?.index).replace(/[^a-z0-9%]/g, '') || unit;
+  return { name, unit: unit || (/^kilojoules?$/.test(name) ? 'kj' : '') };
 }
 
 /** The first of two columns with the same meaning is used. */
@@ -51,9 +59,9 @@ export function mapColumns(header: string[]): Columns {
 
 export const hasFoods = ({ date, energy }: Columns) => Boolean(date && energy);
 export const hasFasts = ({ start, end }: Columns) => Boolean(start && end);
-/** Beside a food's name and energy, a weight column is the weight of that food. */
-export const hasWeights = ({ date, weight, name, energy, metric, amount }: Columns) =>
-  Boolean(date && ((weight && !(name && energy)) || (metric && amount)));
+/** Beside a food's name and energy, or beside repetitions, a weight is not the body's. */
+export const hasWeights = ({ date, weight, name, energy, metric, amount, repetitions }: Columns) =>
+  Boolean(date && !repetitions && ((weight && !(name && energy)) || (metric && amount)));
 
 export function isKnownHeader(header: string[]) {
   const columns = mapColumns(header);

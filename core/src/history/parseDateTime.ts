@@ -12,9 +12,21 @@ export interface DateTime {
 /** An earlier day is a mistyped year or a scale whose clock was never set. */
 const FIRST_DAY = '1980-01-01';
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
-const MONTH_NAMES = 'jan|ene feb mar(?!tes) apr|abr may jun jul aug|ago sep oct nov dec|dic'
-  .split(' ')
-  .map((prefixes) => new RegExp(`\\b(${prefixes})`));
+/** In English, Spanish, German and French. "Martes" and "mardi" are weekdays. */
+const MONTH_NAMES = [
+  'jan|ene',
+  'feb|fev',
+  'mar(?!tes|di)',
+  'apr|abr|avr',
+  'may|mai',
+  'jun|juin',
+  'jul|juil',
+  'aug|ago|aou',
+  'sep',
+  'oct|okt',
+  'nov',
+  'dec|dic|dez',
+].map((prefixes) => new RegExp(`\\b(${prefixes})`));
 const TIME =
   /(\d{1,2}):(\d{2})(?::(\d{2})(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt)?(?:([+-])(\d{2}):?(\d{2})?)?/;
 const YEAR_LAST_DATE = /^\D*(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+\d{2,4}(?![\d:])/;

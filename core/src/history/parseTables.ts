@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 import { z } from 'zod';
 import { foldText } from '../text';
-import { isKnownHeader, mapColumns, type ColumnKey, type Columns } from './columns';
+import { hasFasts, isKnownHeader, mapColumns, type ColumnKey, type Columns } from './columns';
 
 export interface TableRow {
   number: number;
@@ -73,8 +73,11 @@ export function parseTables(text: string): Table[] {
   } catch {
     return parseCsvTables(text);
   }
-  const sections = Array.isArray(json) ? [json] : Object.values(json ?? {});
-  return sections
-    .map((section) => convertToTable(jsonRecords.safeParse(section).data ?? []))
-    .filter(({ header }) => isKnownHeader(header));
+  const sections = Array.isArray(json) ? [['', json] as const] : Object.entries(json ?? {});
+  return sections.flatMap(([name, records]) => {
+    const table = convertToTable(jsonRecords.safeParse(records).data ?? []);
+    // Sleep and activity have a start and an end too.
+    const isOtherInterval = name && hasFasts(table.columns) && !/fast/i.test(name);
+    return isKnownHeader(table.header) && !isOtherInterval ? [table] : [];
+  });
 }

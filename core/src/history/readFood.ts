@@ -13,7 +13,9 @@ const FORMULA_ESCAPE = /(^|[,;\t\n])'(?=[ "]*[=+\-@＝＋－＠])/g;
 
 function cleanName(text: string) {
   const name = text.replace(FORMULA_ESCAPE, '$1').replace(/\s+/g, ' ').normalize();
-  return [...name].slice(0, NAME_MAX_LENGTH).join('').trim();
+  return (
+    name.length > NAME_MAX_LENGTH ? [...name].slice(0, NAME_MAX_LENGTH).join('') : name
+  ).trim();
 }
 
 function readGrams({ table, readNumber, readText }: RowReader) {
@@ -31,7 +33,8 @@ export function readFood(row: RowReader, { date, instant }: DateTime): HistoryFo
   if (/^totals?$/i.test(meal)) return 'subtotal';
 
   const kcal = readNumber('energy', 'kcal');
-  if (kcal === null) return 'blankEnergy';
+  // Daily summaries write 0 for a day on which nothing was logged.
+  if (kcal === null || (kcal === 0 && !readText('name'))) return 'blankEnergy';
   if (kcal === 0 && /^0([.,]0+)?(\s|$)/.test(readText('amount'))) return 'zeroAmount';
   const macroGrams = {
     proteinG: readNumber('proteinG', 'g'),

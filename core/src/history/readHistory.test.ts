@@ -21,10 +21,13 @@ describe('layout', () => {
     expect(readKcal(transform(LINES.join('\n')))).toEqual([120.5]);
   });
 
-  test.each(['', 'null', '{"version":1}', 'Day,Exercise,Calories Burned\n2026-05-04,Run,300'])(
-    'rejects %j',
-    (text) => expect(readLines([text])).toEqual({ status: 'unknownFormat' }),
-  );
+  test.each([
+    '',
+    'null',
+    '{"version":1}',
+    'Date,Exercise,Weight (kg),Reps\n2026-05-04,Squat,100,5',
+    'Day,Exercise,Calories Burned\n2026-05-04,Run,300',
+  ])('rejects %j', (text) => expect(readLines([text])).toEqual({ status: 'unknownFormat' }));
 });
 
 describe('dates', () => {
@@ -34,6 +37,7 @@ describe('dates', () => {
     '5/24/26 7:05 PM',
     '"May 24, 2026 7:05:01 AM"',
     '24 de mayo de 2026',
+    '24. Mai 2026',
     '2026-05-25T02:00:00.000Z',
     '46166',
     '46166.825',
@@ -86,6 +90,17 @@ describe('foods', () => {
     );
   });
 
+  test.each([
+    ['Date,Meal,Kilojoules', '2026-05-04,Lunch,836.8'],
+    ['Date,Food cals,Exercise cals,Budget cals', '05/04/2026,200.0,120,1700'],
+  ])('reads the energy under %s', (header, line) => {
+    expect(readRecords(header, line).foods).toMatchObject([{ date: '2026-05-04', kcal: 200 }]);
+  });
+
+  test('skips a daily total of zero', () => {
+    expect(readRecords('Date,Calories', '2026-05-04,0.0').skipped[0].cause).toBe('blankEnergy');
+  });
+
   test('keeps a missing macro unknown', () => {
     expect(readRecords(HEADER, '05/04/2026,Soup,Lunch,1,Each,90,0,n/a').foods[0].fatG).toBeNull();
   });
@@ -131,6 +146,20 @@ describe('fasts', () => {
   test('dates the end by the duration', () => {
     const { fasts } = readRecords('Date,Start,End,Hours', '5/24/26,14:00,8:30,42');
     expect(fasts[0].endAt).toBe(Date.parse('2026-05-26T08:30-04:00'));
+  });
+
+  test('uses the actual times, not the scheduled ones', () => {
+    const { fasts } = readRecords(
+      'Scheduled start,Actual start,Actual end',
+      '2026-05-04T20:00:00Z,2026-05-04T20:10:00Z,2026-05-05T12:30:00Z',
+    );
+    expect(fasts[0].startAt).toBe(Date.parse('2026-05-04T20:10:00Z'));
+  });
+
+  test('ignores the other intervals in a JSON file', () => {
+    const interval = { StartDTM: '2026-05-04T20:00:00Z', EndDTM: '2026-05-04T20:30:00Z' };
+    const text = JSON.stringify({ active_minutes_data: [interval], fast_data: [interval] });
+    expect(readRecords(text)).toMatchObject({ fasts: [{ row: 1 }], skipped: [] });
   });
 
   test('skips the later of two overlapping fasts', () => {

@@ -1,5 +1,6 @@
 import { dayOf, type Day, type Instant } from '../days';
 import { getLastEntryDay } from '../diary/entryDates';
+import { memoize } from '../memoize';
 import { hasFasts, hasFoods, hasWeights, isMonthFirstHeader } from './columns';
 import type {
   DateOrder,
@@ -9,7 +10,7 @@ import type {
   RowSkipCause,
   WithRow,
 } from './history';
-import { joinDateAndTime, listDateOrders } from './parseDateTime';
+import { joinDateAndTime, listDateOrders, parseDateTime } from './parseDateTime';
 import { parseTables, readCell, type Table, type TableRow } from './parseTables';
 import { readFast } from './readFast';
 import { readFood } from './readFood';
@@ -20,6 +21,8 @@ interface ReadOptions extends HistoryAnswers {
   timeZone: string;
   now: Instant;
 }
+
+type RowOptions = ReadOptions & { today: Day; lastEntryDay: Day };
 
 export type HistoryResult =
   | { status: 'unknownFormat' }
@@ -32,9 +35,8 @@ const TRUE_VALUE = /^(1([.,]0+)?|true|yes|y|verdadero|s[ií])$/i;
 function resolveDateOrder(table: Table, answer?: DateOrder): DateOrder | HistoryQuestion {
   const provenOrders = new Set<DateOrder>();
   let example: string | undefined;
-  for (const cell of table.rows.flatMap((row) =>
-    DATE_COLUMNS.map((key) => readCell(table, row, key)),
-  )) {
+  const cells = table.rows.flatMap((row) => DATE_COLUMNS.map((key) => readCell(table, row, key)));
+  for (const cell of new Set(cells)) {
     const [order, otherOrder] = listDateOrders(cell);
     if (order && !otherOrder) provenOrders.add(order);
     if (order) example ??= cell;
@@ -51,7 +53,7 @@ function appendRow(
   history: History,
   { number, cells }: TableRow,
   row: RowReader,
-  options: ReadOptions,
+  options: RowOptions,
 ) {
   const { columns, header } = row.table;
   const skipRow = (cause: RowSkipCause) => void history.skipped.push({ row: number, cause });
@@ -70,8 +72,8 @@ function appendRow(
 
   const dateTime = row.parseDateTime(joinDateAndTime(row.readText('date'), row.readText('time')));
   if (!dateTime) return skipRow('invalidDate');
-  const today = dayOf(options.now, options.timeZone);
-  if (dateTime.date > getLastEntryDay(today)) return skipRow('futureDate');
+  const { today, lastEntryDay } = options;
+  if (dateTime.date > lastEntryDay) return skipRow('futureDate');
 
   const weight = hasWeights(columns) && readWeight(row, dateTime, options.weightUnit);
   if (weight) appendResult(history.weights, dateTime.date > today ? 'futureDate' : weight);
@@ -107,13 +109,14 @@ export function readHistory(text: string, options: ReadOptions): HistoryResult {
   if (tables.length === 0) return { status: 'unknownFormat' };
 
   const history: History = { foods: [], weights: [], fasts: [], skipped: [] };
+  const today = dayOf(options.now, options.timeZone);
+  const rowOptions = { ...options, today, lastEntryDay: getLastEntryDay(today) };
   for (const table of tables) {
     const dateOrder = resolveDateOrder(table, options.dateOrder);
     if (typeof dateOrder !== 'string') return { status: 'question', question: dateOrder };
     const notation = {
-      dateOrder,
       decimalMark: detectDecimalMark(table),
-      timeZone: options.timeZone,
+      parseDateTime: memoize((cell: string) => parseDateTime(cell, dateOrder, options.timeZone)),
     };
 
     for (const tableRow of table.rows) {
@@ -122,7 +125,7 @@ export function readHistory(text: string, options: ReadOptions): HistoryResult {
       if (weightCell && !weightCell.unit && !options.weightUnit) {
         return { status: 'question', question: { kind: 'weightUnit', example: weightCell.text } };
       }
-      appendRow(history, tableRow, row, options);
+      appendRow(history, tableRow, row, rowOptions);
     }
   }
   keepLatestWeights(history);

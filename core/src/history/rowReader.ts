@@ -1,20 +1,20 @@
 import { parseNumber, type NumberUnit } from '../parseNumber';
 import type { ColumnKey } from './columns';
-import type { DateOrder } from './history';
-import { parseDateTime } from './parseDateTime';
+import type { DateTime } from './parseDateTime';
 import { readCell, type Table, type TableRow } from './parseTables';
 
 export type RowReader = ReturnType<typeof createRowReader>;
 
 interface Notation {
-  dateOrder: DateOrder;
   decimalMark: string | undefined;
-  timeZone: string;
+  parseDateTime: (text: string) => DateTime | null;
 }
 
 const NUMBER_COLUMNS = ['energy', 'proteinG', 'carbsG', 'fatG', 'weight', 'amount'] as const;
 const MISSING_VALUE = /^(|#?n\/?a|nan|null|none|[-–—]+)$/i;
 const UNAMBIGUOUS_DECIMAL = /^\d+([.,])(\d{1,2}|\d{4,})$/;
+/** Most cells are of this form, which has one reading and needs no normalisation. */
+const PLAIN_NUMBER = /^\d{1,9}(\.\d{1,2})?$/;
 const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})([.,])(\d{3})(?![\d.,])/;
 
 const expandExponent = (text: string) =>
@@ -22,18 +22,18 @@ const expandExponent = (text: string) =>
 
 /** Undefined if the table's numbers show neither mark, or both. */
 export function detectDecimalMark(table: Table) {
-  const marks = new Set(
-    table.rows.flatMap((row) =>
-      NUMBER_COLUMNS.flatMap(
-        (key) => UNAMBIGUOUS_DECIMAL.exec(readCell(table, row, key))?.[1] ?? [],
-      ),
-    ),
-  );
+  const marks = new Set<string>();
+  for (const row of table.rows) {
+    for (const key of NUMBER_COLUMNS) {
+      const mark = UNAMBIGUOUS_DECIMAL.exec(readCell(table, row, key))?.[1];
+      if (mark) marks.add(mark);
+    }
+  }
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
 export function createRowReader(table: Table, row: TableRow, notation: Notation) {
-  const { dateOrder, decimalMark, timeZone } = notation;
+  const { decimalMark, parseDateTime } = notation;
 
   /** Rewrites "1,234" as "1234" or "1.2340". A body weight never has thousands. */
   const disambiguateNumber = (text: string, unit?: NumberUnit) =>
@@ -53,8 +53,10 @@ export function createRowReader(table: Table, row: TableRow, notation: Notation)
    * Returns null for an empty cell and NaN for an invalid one.
    */
   function readNumber(key: ColumnKey, unit?: NumberUnit, sourceUnit = table.columns[key]?.unit) {
-    const text = disambiguateNumber(expandExponent(readText(key).normalize('NFKC')), unit);
-    if (!text) return null;
+    const cell = readText(key);
+    if (!cell) return null;
+    if ((!sourceUnit || sourceUnit === unit) && PLAIN_NUMBER.test(cell)) return Number(cell);
+    const text = disambiguateNumber(expandExponent(cell.normalize('NFKC')), unit);
     const suffix = unit && sourceUnit && !/[a-z]/i.test(text) ? ` ${sourceUnit}` : '';
     const parsed = parseNumber(text + suffix, { unit });
     return parsed.ok ? parsed.value : NaN;
@@ -64,6 +66,6 @@ export function createRowReader(table: Table, row: TableRow, notation: Notation)
     table,
     readText,
     readNumber,
-    parseDateTime: (text: string) => parseDateTime(text, dateOrder, timeZone),
+    parseDateTime,
   };
 }
