@@ -141,6 +141,7 @@ describe('Android', () => {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.VIBRATE',
+      'android.permission.health.READ_HEALTH_DATA_HISTORY',
       'android.permission.health.READ_WEIGHT',
       'android.permission.health.WRITE_NUTRITION',
       'android.permission.health.WRITE_WEIGHT',

@@ -1,5 +1,6 @@
 /** Libraries declare the other permissions that the app uses. */
 export const HEALTH_PERMISSIONS = [
+  'android.permission.health.READ_HEALTH_DATA_HISTORY',
   'android.permission.health.READ_WEIGHT',
   'android.permission.health.WRITE_WEIGHT',
   'android.permission.health.WRITE_NUTRITION',

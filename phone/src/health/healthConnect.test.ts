@@ -55,6 +55,14 @@ describe('access', () => {
     expect(await healthConnect.requestAccess()).toBe(expected);
   });
 
+  test('includes a request for history', async () => {
+    await healthConnect.requestAccess();
+    expect(native.requestPermission.mock.lastCall[0]).toContainEqual({
+      accessType: 'read',
+      recordType: 'ReadHealthDataHistory',
+    });
+  });
+
   test('is unavailable without Health Connect', async () => {
     native.getSdkStatus.mockResolvedValue(SdkAvailabilityStatus.SDK_UNAVAILABLE);
     expect(await healthConnect.requestAccess()).toBe('unavailable');
@@ -127,6 +135,19 @@ describe('readWeightChanges', () => {
       deletedIds: [],
       nextCursor: 'latest',
     });
+  });
+
+  test.each([
+    ['from the epoch', 0, [79, 80]],
+    ['from `since` if older reads are refused', at, [80]],
+  ])('reads the history %s', async (_, earliestAllowed, expectedKg) => {
+    native.readRecords.mockImplementation(async (_type, { timeRangeFilter }) => {
+      const startAt = Date.parse(timeRangeFilter.startTime);
+      if (startAt < earliestAllowed) throw new Error('Missing the history permission');
+      return { records: (startAt < at ? [79, 80] : [80]).map((kg) => createWeightRecord(kg)) };
+    });
+    const { readings } = await healthConnect.readWeightChanges({ since: at });
+    expect(readings.map(({ kg }) => kg)).toEqual(expectedKg);
   });
 
   test('reads every page', async () => {

@@ -13,9 +13,11 @@ import {
   requestPermission,
   SdkAvailabilityStatus,
   type Permission,
+  type ReadHealthDataHistoryPermission,
   type ReadRecordsOptions,
   type RecordResult,
 } from 'react-native-health-connect';
+import { logError } from '@/errors/logError';
 import type {
   HealthAccess,
   HealthStore,
@@ -32,6 +34,11 @@ const WRITING: Permission[] = [
   { accessType: 'write', recordType: 'Weight' },
 ];
 const READING: Permission[] = [{ accessType: 'read', recordType: 'Weight' }];
+/** Optional. Without it, reads reach back 30 days from when access was granted. */
+const HISTORY: ReadHealthDataHistoryPermission = {
+  accessType: 'read',
+  recordType: 'ReadHealthDataHistory',
+};
 /** A record or a range must start strictly before it ends. */
 const MOMENT_MS = 1000;
 
@@ -95,7 +102,13 @@ function parseWeightRecord({
 async function readWeightHistory(since: Instant): Promise<WeightChanges> {
   // The token is requested first, so that a change made during the read is not missed.
   const { nextChangesToken } = await getChanges({ recordTypes: ['Weight'] });
-  const records = await readAll('Weight', { operator: 'after', startTime: iso(since) });
+  const readFrom = (start: Instant) =>
+    readAll('Weight', { operator: 'after', startTime: iso(start) });
+  // The library never lists HISTORY as granted, so only a refused read shows that it is missing.
+  const records = await readFrom(0).catch((error) => {
+    logError('healthConnect.readWeightHistory', error);
+    return readFrom(since);
+  });
   return {
     readings: records.flatMap(parseWeightRecord),
     deletedIds: [],
@@ -124,7 +137,7 @@ export const healthConnect: HealthStore = {
   provider: 'healthConnect',
   access,
   async requestAccess() {
-    if (await connect()) await requestPermission([...WRITING, ...READING]);
+    if (await connect()) await requestPermission([...WRITING, ...READING, HISTORY]);
     return access();
   },
   openSettings: async () => openHealthConnectSettings(),

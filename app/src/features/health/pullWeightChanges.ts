@@ -15,7 +15,7 @@ import type { Foundation } from '@/runtime/foundation';
 
 type Dependencies = Foundation & { weight: WeightFeature };
 
-/** Health Connect serves this much history from before access was granted. */
+/** Without its history permission, Health Connect serves this much from before access was granted. */
 const LOOKBACK_MS = 30 * DAY_MS;
 
 const getMeasurementKey = ({ at, kg }: HealthReading) => `${at}:${kg}`;
