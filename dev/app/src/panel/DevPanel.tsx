@@ -9,6 +9,7 @@ import { CoachSection } from '../coach/CoachSection';
 import { DiarySection } from '../diary/DiarySection';
 import { FastingSection } from '../fasting/FastingSection';
 import { HealthSection } from '../health/HealthSection';
+import { ImportsSection } from '../imports/ImportsSection';
 import { NetworkSection } from '../network/NetworkSection';
 import { PlatesSection } from '../plates/PlatesSection';
 import { NotificationsSection } from '../push/NotificationsSection';
@@ -42,6 +43,7 @@ export function DevPanel() {
       <SupportSection />
       <NotificationsSection />
       <HealthSection />
+      <ImportsSection />
     </ScrollView>
   );
 }
