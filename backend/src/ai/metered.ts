@@ -1,7 +1,8 @@
-import { createHmac, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { PRO_REQUIRED } from '@mesura/core/contract/problem';
 import pLimit from 'p-limit';
 import { reserve, settleCall, type CallOutcome } from '../allowance/ledger';
+import type { StorageContext } from '../db/StorageContext';
 import { getClientAddress } from '../http/clientAddress';
 import { HttpError } from '../http/HttpError';
 import type { Visit } from '../http/serve';
@@ -14,6 +15,7 @@ import type { Ask, Model } from './model';
 /** How long a reservation outlives its call's deadline, for the charge to be written. */
 const SETTLING_MS = 5000;
 
+type MeteringContext = BudgetContext & SubscriptionContext & StorageContext & { model: Model };
 type AiVisit = Visit & { input: object & { requestId?: string }; files?: Buffer[] };
 
 interface Admission {
@@ -30,19 +32,26 @@ export type Metered = <Result>(
   isChargeable?: (result: Result) => boolean,
 ) => Promise<Result>;
 
-/** Keyed with the caller's token, which is never stored, so the database cannot confirm a guess. */
-function keysOf({ caller, input, files = [] }: AiVisit, feature: AiFeature) {
-  const keyed = (data: string | Buffer) =>
-    createHmac('sha256', caller.token).update(data).digest('base64url');
+/**
+ * Keyed with the server's secret, so that the database cannot confirm a guess. The caller is not
+ * part of a key, so a retry still matches after a sign-in or a sign-out.
+ */
+function buildCallKeys(
+  { hashIdentifier }: MeteringContext,
+  { input, files = [] }: AiVisit,
+  feature: AiFeature,
+) {
+  const hashPhoto = (photo: Buffer) =>
+    hashIdentifier(createHash('sha256').update(photo).digest('base64url'));
   // The first photo identifies the scan, so a fix that adds a photo is still included in it.
-  const [photoKey = null, ...otherPhotoKeys] = files.map(keyed);
-  const body = JSON.stringify([feature, input, photoKey, ...otherPhotoKeys]);
-  return { photoKey, requestKey: input.requestId ? keyed(body) : randomUUID() };
+  const [photoKey = null, ...otherPhotoKeys] = files.map(hashPhoto);
+  const requestKey = input.requestId
+    ? hashIdentifier(JSON.stringify([feature, input, photoKey, ...otherPhotoKeys]))
+    : randomUUID();
+  return { photoKey, requestKey };
 }
 
-export function createMetered(
-  context: BudgetContext & SubscriptionContext & { model: Model },
-): Metered {
+export function createMetered(context: MeteringContext): Metered {
   const { db, model, now, settings } = context;
   // A burst of AI calls gets a quarter of the pool, so other routes never queue behind it.
   const limitQueries = pLimit(Math.max(1, Math.floor(settings.databasePoolSize / 4)));
@@ -55,10 +64,10 @@ export function createMetered(
     if (aiFeatures[feature].needsPro && !pro) {
       throw new HttpError(403, PRO_REQUIRED, 'This needs Mesura Pro.');
     }
-    const attempt = { feature, purchaseKey, ...keysOf(call, feature) };
+    const attempt = { accountId, feature, purchaseKey, ...buildCallKeys(context, call, feature) };
     const holdMs = timeoutMs + SETTLING_MS;
     const id = await limitQueries(() =>
-      reserve(db, { accountId, timeZone: call.timeZone, attempt, holdMs }, now()),
+      reserve(db, { timeZone: call.timeZone, attempt, holdMs }, now()),
     );
     return { id, pro };
   }

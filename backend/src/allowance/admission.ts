@@ -7,7 +7,9 @@ import { HttpError, tooSoon } from '../http/HttpError';
 /** Failures cost the user nothing but still cost model time. */
 export const FAILURES = { perHour: 30, perDay: 100 };
 
-export type Attempt = Pick<AiCall, 'feature' | 'requestKey' | 'photoKey' | 'purchaseKey'>;
+export type Attempt = Pick<AiCall, 'feature' | 'requestKey' | 'photoKey' | 'purchaseKey'> & {
+  accountId: string;
+};
 type Charge = Pick<AiCall, 'chargeId' | 'countsUntil' | 'isFreeFix'>;
 
 const hasSucceeded = (call: AiCall) => call.state === 'succeeded';
@@ -71,7 +73,9 @@ function requireModerateUse({ feature }: Attempt, calls: AiCall[], now: Date) {
     if (ends.length >= limit) throw waitForFirstOf(ends, now);
   }
   const anHour = (call: AiCall) => call.startedAt.getTime() + HOUR_MS;
-  const alike = calls.filter((call) => call.feature === feature);
+  // A guest who restores the purchase sees a Pro call and the copy that sign-out made of it.
+  const callsById = new Map(calls.map((call) => [call.id, call]));
+  const alike = [...callsById.values()].filter((call) => call.feature === feature);
   const failed = alike.filter((call) => !stands(call, now));
 
   cap(FAILURES.perDay, failed, (call) => call.countsUntil.getTime());
@@ -85,7 +89,9 @@ function requireModerateUse({ feature }: Attempt, calls: AiCall[], now: Date) {
  */
 export function admit(attempt: Attempt, calls: AiCall[], now: Date): Charge | undefined {
   const standing = calls.filter((call) => stands(call, now));
-  const charge = earlierCharge(attempt, standing);
+  // Accounts that share a purchase share its limits, but not each other's retries and fixes.
+  const ownCalls = standing.filter((call) => call.accountId === attempt.accountId);
+  const charge = earlierCharge(attempt, ownCalls);
   if (!charge) requireAllowance(attempt, standing, now);
   requireModerateUse(attempt, calls, now);
   return charge;

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, isNull, or, sql as statement } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql as statement } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../db/database';
 import { aiCalls, allowanceDays } from '../db/schema/allowance';
 import { ledgerHorizon } from './ledger';
@@ -24,21 +24,34 @@ const copyDay = definePreparedQuery((sql) => {
 });
 
 const copyCalls = definePreparedQuery((sql) => {
-  const isRecent = gt(aiCalls.countsUntil, placeholder('horizon'));
-  const isIncluded = or(isNull(aiCalls.purchaseKey), statement`${placeholder('includePro')}`);
+  const { purchaseKey, countsUntil } = aiCalls;
+  const isCounted = statement`${purchaseKey} IS NULL OR ${placeholder('countsProCalls')}`;
+  const endedAt = statement`LEAST(${countsUntil}, ${placeholder('now')})`;
   const sourceCalls = sql
-    .select({ ...getTableColumns(aiCalls), accountId: targetAccountId })
+    .select({
+      ...getTableColumns(aiCalls),
+      accountId: targetAccountId,
+      purchaseKey: statement`CASE WHEN ${isCounted} THEN ${purchaseKey} END`.as('purchase_key'),
+      countsUntil: statement`CASE WHEN ${isCounted} THEN ${countsUntil} ELSE ${endedAt} END`.as(
+        'counts_until',
+      ),
+    })
     .from(aiCalls)
-    .where(and(eq(aiCalls.accountId, placeholder('sourceId')), isRecent, isIncluded));
+    .where(
+      and(eq(aiCalls.accountId, placeholder('sourceId')), gt(countsUntil, placeholder('horizon'))),
+    );
   return sql.insert(aiCalls).select(sourceCalls).onConflictDoNothing().prepare('copy_ai_calls');
 });
 
-/** Adds the current usage of `sourceId` to `targetId`. A call that both already have counts once. */
+/**
+ * Adds the current usage of `sourceId` to `targetId`. A call that both already have counts once.
+ * Without `countsProCalls`, a Pro call uses no allowance there, but keeps its free retries and fixes.
+ */
 export async function copyUsage(
   sql: Transaction,
-  copy: { sourceId: string; targetId: string; includePro: boolean },
+  copy: { sourceId: string; targetId: string; countsProCalls: boolean },
   now: Date,
 ) {
   await copyDay(sql).execute(copy);
-  await copyCalls(sql).execute({ ...copy, horizon: ledgerHorizon(now) });
+  await copyCalls(sql).execute({ ...copy, now, horizon: ledgerHorizon(now) });
 }

@@ -1,8 +1,11 @@
 import { DAY_MS } from '@mesura/core/days';
+import { FREE_RETRIES } from '@mesura/core/limits';
 import { purgeExpiredRows } from '../db/purge';
 import { retainedUsage } from '../db/schema/allowance';
 import { createEmail, setUpBackend } from '../testing/fixtures';
 import { fetchUsedScans, MEAL_REPLY, requestScan, requestScans } from '../testing/meteredCalls';
+
+const RICE_PER_100G = { kcal: 130, proteinG: 2.7, carbsG: 28, fatG: 0.3 };
 
 const getBackend = setUpBackend();
 let email, user;
@@ -85,4 +88,60 @@ test("a subscriber's scans are not charged to the next account on the phone", as
   await getBackend().store.subscribe(getBackend().app, user.token);
   await requestScans(user, 4);
   expect(await fetchUsedScans(await getBackend().signIn(createEmail(), await signOut()))).toBe(0);
+});
+
+describe('a retry', () => {
+  const REQUEST = { requestId: 'request-1' };
+  const signIn = () => getBackend().signIn(email, user);
+
+  test('is free after signing in', async () => {
+    user = await createGuest();
+    await requestScan(user, REQUEST);
+    user = await signIn();
+    await requestScan(user, REQUEST);
+    expect(await fetchUsedScans(user)).toBe(1);
+  });
+
+  test.each([
+    [FREE_RETRIES, 1],
+    [FREE_RETRIES + 1, 2],
+  ])('%i times, each under another identity, makes %i scans', async (retryCount, expectedCount) => {
+    await requestScan(user, REQUEST);
+    for (let index = 0; index < retryCount; index += 1) {
+      user = await (index % 2 === 0 ? signOut() : signIn());
+      await requestScan(user, REQUEST);
+    }
+    expect(await fetchUsedScans(user)).toBe(expectedCount);
+  });
+
+  test.each([
+    [FREE_RETRIES, 0],
+    [FREE_RETRIES + 1, 1],
+  ])(
+    'of a Pro scan %i times after signing out uses %i free scans',
+    async (retryCount, expectedCount) => {
+      await getBackend().store.subscribe(getBackend().app, user.token);
+      await requestScan(user, REQUEST);
+      user = await signOut();
+      await requestScans(user, retryCount, REQUEST);
+      expect(await fetchUsedScans(user)).toBe(expectedCount);
+    },
+  );
+
+  test("is not used up by another account's identical requests", async () => {
+    await requestScan(user, REQUEST);
+    await requestScans(await createGuest(), FREE_RETRIES, REQUEST);
+    await requestScans(user, FREE_RETRIES, REQUEST);
+    expect(await fetchUsedScans(user)).toBe(1);
+  });
+});
+
+test('a fix is still included in its scan after signing out', async () => {
+  await requestScan(user);
+  user = await signOut();
+  getBackend().model.queue(JSON.stringify({ setShare: [{ id: 1, share: 0.5 }] }));
+  const item = { id: 'rice', name: 'Rice', grams: 100, per100g: RICE_PER_100G };
+  const fix = JSON.stringify({ words: 'I ate half', items: [item] });
+  expect((await requestScan(user, { fix })).json().share).toBe(0.5);
+  expect(await fetchUsedScans(user)).toBe(1);
 });

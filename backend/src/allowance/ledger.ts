@@ -5,7 +5,13 @@ import { runTransaction, type Database, type Sql } from '../db/database';
 import { aiCalls, allowanceDays, type AiCall } from '../db/schema/allowance';
 import { admit, type Attempt } from './admission';
 import { currentDay } from './day';
-import { insertOrLockDay, insertReservation, lockAccountKey, selectCalls } from './queries';
+import {
+  insertOrLockDay,
+  insertReservation,
+  lockAccountKey,
+  selectCalls,
+  updateCallState,
+} from './queries';
 
 /** Calls outlast their day, so that a draft keeps its free retries and fixes until it expires. */
 export const ledgerHorizon = (now: Date) => new Date(now.getTime() - PHOTO_LIFETIME_MS);
@@ -30,20 +36,15 @@ async function lockDay(sql: Sql, accountId: string, timeZone: string, now: Date)
 }
 
 interface Reservation {
-  accountId: string;
   timeZone: string;
   attempt: Attempt;
   holdMs: number;
 }
 
 /** Holds a place in the allowance, or throws a 429. Returns the id to settle. */
-export const reserve = (
-  db: Database,
-  { accountId, timeZone, attempt, holdMs }: Reservation,
-  now: Date,
-) =>
+export const reserve = (db: Database, { timeZone, attempt, holdMs }: Reservation, now: Date) =>
   runTransaction(db, async (sql): Promise<string> => {
-    const { purchaseKey } = attempt;
+    const { accountId, purchaseKey } = attempt;
     const today = await lockDay(sql, accountId, timeZone, now);
     if (purchaseKey) {
       // Serializes the reservations of all accounts that share the purchase.
@@ -57,7 +58,6 @@ export const reserve = (
     await insertReservation(sql).execute({
       ...attempt,
       id,
-      accountId,
       chargeId: earlier?.chargeId ?? id,
       countsUntil: earlier?.countsUntil ?? today.endsAt,
       isFreeFix: earlier?.isFreeFix ?? false,
@@ -72,5 +72,5 @@ export type CallOutcome = 'succeeded' | 'failed' | 'refused';
 
 export async function settleCall(db: Database, id: string, outcome: CallOutcome) {
   if (outcome === 'refused') await db.delete(aiCalls).where(eq(aiCalls.id, id));
-  else await db.update(aiCalls).set({ state: outcome }).where(eq(aiCalls.id, id));
+  else await updateCallState(db).execute({ id, state: outcome });
 }

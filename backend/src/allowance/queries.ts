@@ -70,3 +70,11 @@ export const insertReservation = definePreparedQuery((sql) =>
     })
     .prepare('insert_reservation'),
 );
+
+export const updateCallState = definePreparedQuery((sql) =>
+  sql
+    .update(aiCalls)
+    .set({ state: statement`${placeholder('state')}` })
+    .where(eq(aiCalls.id, placeholder('id')))
+    .prepare('update_ai_call_state'),
+);

@@ -19,7 +19,7 @@ async function mergeGuest(
   const now = context.now();
   // The lock blocks inserts that reference the guest, which the final delete would cascade to.
   await sql.select().from(accounts).where(eq(accounts.id, guestId)).for('update');
-  await copyUsage(sql, { sourceId: guestId, targetId: accountId, includePro: true }, now);
+  await copyUsage(sql, { sourceId: guestId, targetId: accountId, countsProCalls: true }, now);
   await carryOverSubscription(sql, guestId, accountId, now);
   await carryOverSupport(sql, guestId, accountId);
   await deleteAccountRows(context, sql, guestId);

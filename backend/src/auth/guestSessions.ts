@@ -58,7 +58,7 @@ export function serveGuestSessions({ serve, db, rateLimits, now }: Context) {
       const guest = await insertAccount(sql, { createdAt: now() });
       await copyUsage(
         sql,
-        { sourceId: caller.accountId, targetId: guest.id, includePro: false },
+        { sourceId: caller.accountId, targetId: guest.id, countsProCalls: false },
         now(),
       );
       return { token: await startSession(sql, guest.id, now()) };
