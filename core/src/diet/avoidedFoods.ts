@@ -18,8 +18,10 @@ const parsedFamilies = FOOD_FAMILIES.map(({ groupNames, members, exceptions }) =
   exceptions: parseKeywords(exceptions),
 }));
 
-const findFamiliesByName = (name: string) =>
-  parsedFamilies.filter(({ groupNames }) => groupNames.includes(normalizePhrase(name)));
+function findFamiliesByName(name: string) {
+  const normalizedName = normalizePhrase(name);
+  return parsedFamilies.filter(({ groupNames }) => groupNames.includes(normalizedName));
+}
 
 const findCatalogueFoods = (name: string) =>
   languages.flatMap((language) => findFoodsByName(name, language).slice(0, 1));

@@ -38,10 +38,12 @@ export const getGroupKeywords = (group: FoodGroup) =>
   (keywordCache[group] ??= parseGroupKeywords(group));
 
 /** "lactose" yields `milk`, and "seafood" yields `fish` and `shellfish`. */
-export const findGroupsByName = (name: string) =>
-  (Object.keys(GROUP_KEYWORDS) as FoodGroup[]).filter((group) =>
-    getGroupKeywords(group).groupNames.includes(normalizePhrase(name)),
+export function findGroupsByName(name: string) {
+  const normalizedName = normalizePhrase(name);
+  return (Object.keys(GROUP_KEYWORDS) as FoodGroup[]).filter((group) =>
+    getGroupKeywords(group).groupNames.includes(normalizedName),
   );
+}
 
 const hasFreeFromLabel = (normalizedText: string, { freeFromLabels }: Keywords) =>
   freeFromLabels.some(

@@ -40,26 +40,30 @@ function resolveRestrictions({ diet, allergens, avoidedFoods }: DietaryRestricti
 }
 
 /** Clauses are checked separately, or "almonds, milk" would match the exception "almond milk". */
-function isMentioned(text: string, keywords: Keywords, language: Language) {
+function isMentioned(text: string, keywordSets: Keywords[], language: Language) {
   const clauses = normalizePhrases(
     text.replace(SEASONING, 'salt, black pepper').split(CLAUSE_SEPARATOR),
   );
-  return clauses.some((clause, index) => {
-    const hasTrailingLabel = keywords.freeFromLabels.includes(clauses[index + 1] ?? '');
-    return !hasTrailingLabel && containsKeyword(clause, keywords, language);
-  });
+  return keywordSets.some((keywords) =>
+    clauses.some((clause, index) => {
+      const hasTrailingLabel = keywords.freeFromLabels.includes(clauses[index + 1] ?? '');
+      return !hasTrailingLabel && containsKeyword(clause, keywords, language);
+    }),
+  );
 }
 
 /** Checks the English name and USDA category: "dorada" yields "Sea bream" and "Fish". */
-function isInCatalogueGroup(foodName: string, keywords: Keywords, language: Language) {
+function isInCatalogueGroup(foodName: string, groupKeywords: Keywords[], language: Language) {
+  if (groupKeywords.length === 0) return false;
   const [food] = findFoodsByName(foodName, language);
-  if (!food || isSubstitute(normalizePhrase(foodName), keywords)) return false;
-  const [name = '', category = ''] = [food.name.en, ...food.description.split(',')].map(
-    normalizePhrase,
-  );
-  return (
-    !isSubstitute(name, keywords) &&
-    [name, category].some((phrase) => containsKeyword(phrase, keywords, 'en'))
+  if (!food) return false;
+  const givenName = normalizePhrase(foodName);
+  const name = normalizePhrase(food.name.en);
+  const category = normalizePhrase(food.description.split(',')[0] ?? '');
+  return groupKeywords.some(
+    (keywords) =>
+      ![givenName, name].some((phrase) => isSubstitute(phrase, keywords)) &&
+      [name, category].some((phrase) => containsKeyword(phrase, keywords, 'en')),
   );
 }
 
@@ -68,8 +72,8 @@ const matchesKeywords = (
   { groupKeywords, foodKeywords }: Record<'groupKeywords' | 'foodKeywords', Keywords[]>,
   language: Language,
 ) =>
-  [...groupKeywords, ...foodKeywords].some((keywords) => isMentioned(text, keywords, language)) ||
-  groupKeywords.some((keywords) => isInCatalogueGroup(text, keywords, language));
+  isMentioned(text, [...groupKeywords, ...foodKeywords], language) ||
+  isInCatalogueGroup(text, groupKeywords, language);
 
 /** Returns a predicate that is true for text that names a food excluded by `restrictions`. */
 export function createRestrictionCheck(restrictions: DietaryRestrictions) {
@@ -93,8 +97,9 @@ export function createIngredientCheck(restrictions: DietaryRestrictions, languag
 
   /** The generic name of "gluten-free pasta" may be just "pasta, cooked". */
   function hasExcludedGeneric({ name, generic = '' }: DeclaredIngredient) {
+    const normalizedName = normalizePhrase(name);
     const groupKeywords = excluded.groupKeywords.filter(
-      (keywords) => !isSubstitute(normalizePhrase(name), keywords),
+      (keywords) => !isSubstitute(normalizedName, keywords),
     );
     return matchesKeywords(generic, { ...excluded, groupKeywords }, 'en');
   }
