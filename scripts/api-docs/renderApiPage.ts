@@ -45,11 +45,11 @@ A route that lists an item event answers \`accept: text/event-stream\` with serv
 
 | Event | Data |
 | --- | --- |
-| \`item\` | One validated item, as soon as the model has completed it. A fix sends none. |
+| \`item\` | One validated item, as soon as its figures are complete. It is sent again if its alternatives follow. A fix sends none. |
 | \`reply\` | The whole response, which replaces the items. It ends the stream. |
 | \`error\` | The error body, and its \`status\`. It ends the stream, and the items sent remain valid. |
 
-The first item uses the allowance, even if the stream then breaks. Two repeats of the same request with the same \`requestId\` are free.`;
+The first item uses the allowance, even if the stream then breaks. Two repeats of the same request with the same \`requestId\` are free, also after a sign-in or a sign-out.`;
 
 function describeUpload({ field, maxBytes, maxCount }: NonNullable<Endpoint['file']>) {
   const repeatNote = maxCount

@@ -3,11 +3,16 @@ import { sum } from '@mesura/core/numbers';
 import type OpenAI from 'openai';
 import type { ModelRequest } from '../ai/model';
 import { removeUnsupportedKeywords } from '../ai/portableSchema';
+import { memoizeByObject } from '../memoizeByObject';
 import type { ModelSettings } from '../settings';
 
 const PHOTO_URL_PREFIX = 'data:image/jpeg;base64,';
 /** Message text cannot contain this, because JSON escapes its quotes. */
 const PHOTO_URL_JSON = `"url":"${PHOTO_URL_PREFIX}`;
+
+const getPortableSchema = memoizeByObject(
+  (json: Record<string, unknown>) => removeUnsupportedKeywords(json) as typeof json,
+);
 
 function buildMessages({
   system,
@@ -30,7 +35,7 @@ function buildMessages({
 function buildResponseFormat(mode: ModelSettings['schemaMode'], schema: ModelRequest['schema']) {
   if (!schema || mode === 'none') return undefined;
   if (mode === 'json_object') return { type: mode };
-  const portableSchema = removeUnsupportedKeywords(schema.json) as typeof schema.json;
+  const portableSchema = getPortableSchema(schema.json);
   return { type: mode, json_schema: { name: schema.name, strict: true, schema: portableSchema } };
 }
 

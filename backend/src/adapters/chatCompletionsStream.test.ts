@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { startScriptedModel } from '@mesura/dev-backend/model/index';
 import { readModelSettings } from '../settings';
 import { createChatModel } from './chatCompletions';
@@ -61,7 +62,7 @@ test('keeps streaming after a request that is rejected either way', async () => 
 
 describe('readCompletionStream', () => {
   const readChunks = (chunks, maxTextLength = 100) =>
-    readCompletionStream(chunks, maxTextLength, () => undefined);
+    readCompletionStream(Readable.from(chunks), maxTextLength, () => undefined);
   const PINEAPPLE = { choices: [{ delta: { content: 'Piña' } }] };
 
   test('decodes a character that is split across network chunks', async () => {

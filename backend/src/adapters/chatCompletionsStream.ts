@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { createParser } from 'eventsource-parser';
 import { errors } from 'undici';
 import { z } from 'zod';
@@ -22,7 +24,7 @@ const completionChunk = z.object({
 
 /** Passes each text delta to `onText`, and resolves to the body of the equivalent unstreamed response. */
 export async function readCompletionStream(
-  body: AsyncIterable<Buffer>,
+  body: Readable,
   maxTextLength: number,
   onText: TextListener,
 ) {
@@ -44,6 +46,14 @@ export async function readCompletionStream(
     },
   });
   const decoder = new TextDecoder();
-  for await (const bytes of body) parser.feed(decoder.decode(bytes, { stream: true }));
+  // Every token is a chunk of its own, and async iteration costs more per chunk than parsing it.
+  body.on('data', (bytes: Buffer) => {
+    try {
+      if (!body.errored) parser.feed(decoder.decode(bytes, { stream: true }));
+    } catch (error) {
+      body.destroy(error as Error);
+    }
+  });
+  await finished(body);
   return { choices: [{ finish_reason: finishReason, message }] };
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, type PoolClient } from 'pg';
+import { memoizeByObject } from '../memoizeByObject';
 import { DatabaseConnectionError, isTransientDatabaseError } from './errors';
 
 /** For obtaining a connection, and for each statement outside migrations. */
@@ -16,15 +17,6 @@ export type Sql = Database | Transaction;
 
 // A dropped connection fails its own query. Without a listener, it would also end the process.
 const ignoreConnectionError = () => undefined;
-
-function memoizeByObject<Key extends object, Value>(createValue: (key: Key) => Value) {
-  const values = new WeakMap<Key, Value>();
-  return (key: Key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
-}
 
 /**
  * Runs `prepareQuery` once per pool or transaction client. Use it for frequent statements: Drizzle

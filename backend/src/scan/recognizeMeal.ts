@@ -1,6 +1,10 @@
 import type { ScanReply } from '@mesura/core/contract/scan';
 import { buildFixReply } from '@mesura/core/recognition/buildFixReply';
-import { buildScanReply, type MealInput } from '@mesura/core/recognition/buildScanReply';
+import {
+  buildScanReply,
+  type ItemResolver,
+  type MealInput,
+} from '@mesura/core/recognition/buildScanReply';
 import { scanFailures } from '@mesura/core/recognition/limits';
 import { ImplausibleReplyError } from '@mesura/core/recognition/mealItem';
 import { modelFixReply, modelReply } from '@mesura/core/recognition/modelReply';
@@ -10,12 +14,16 @@ import { HttpError } from '../http/HttpError';
 import { buildMealRequest } from './prompt';
 
 /** Validates the text of a model reply. Throws a 502 if it is unusable, and a 422 for no food. */
-export function parseMeal(replyText: string, input: MealInput): ScanReply {
+export function parseMeal(
+  replyText: string,
+  input: MealInput,
+  resolveItem?: ItemResolver,
+): ScanReply {
   let meal: ScanReply;
   try {
     meal = input.fix
       ? buildFixReply(readJsonReply(replyText, modelFixReply), input.fix, input.language)
-      : buildScanReply(readJsonReply(replyText, modelReply), input);
+      : buildScanReply(readJsonReply(replyText, modelReply), input, resolveItem);
   } catch (error) {
     throw error instanceof ImplausibleReplyError ? new ModelError('unusable', error) : error;
   }

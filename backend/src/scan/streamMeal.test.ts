@@ -83,6 +83,34 @@ describe('events', () => {
   });
 });
 
+describe('an item with alternatives', () => {
+  const EXTRA = { inedibleG: 0, share: 0.5, amountStated: false, nutrientsStated: false };
+  const alternatives = [{ name: 'Couscous', kcal: 224, proteinG: 8, carbsG: 46, fatG: 0.3 }];
+  const buildReply = (extra) => {
+    const fields = { generic: null, kind: 'grain', point: null, count: null, unit: null };
+    return JSON.stringify({ items: [{ ...RICE, ...fields, addedFatG: 0, extra }] });
+  };
+
+  test('is sent with its final figures before them, and again with them', async () => {
+    backend.model.queue(buildReply({ ...EXTRA, alternatives }));
+    const [early, complete, reply] = parseEvents(await postScan({ note: 'I ate half' }));
+    expect(complete.item).toMatchObject({ share: 0.5, alternatives: [{ name: 'Couscous' }] });
+    expect(early).toEqual({ ...complete, item: { ...complete.item, alternatives: undefined } });
+    expect(reply.items).toEqual([complete.item]);
+  });
+
+  test('is sent once if they are empty', async () => {
+    backend.model.queue(buildReply({ ...EXTRA, alternatives: [] }));
+    expect(listEventNames(await postScan())).toEqual(['item', 'reply']);
+  });
+
+  test('is not sent while its share is still to come', async () => {
+    const text = buildReply({ alternatives, ...EXTRA });
+    backend.model.queue({ text: text.slice(0, text.indexOf('"share"')), cutOff: true });
+    expect(await postScan({ note: 'I ate half' })).toMatchObject({ statusCode: 502 });
+  });
+});
+
 describe('allowance', () => {
   test('is used when the first item is sent, while the model is still writing', async () => {
     backend.model.queue({ text: TEXT_WITH_ONE_ITEM, streamEnd: 'hang' });

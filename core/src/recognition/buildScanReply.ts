@@ -27,7 +27,7 @@ const isBlankEstimate = ({ food, drink, nutrientsStated }: MealItem) =>
 const truncateGrams = (grams: number) => Math.floor(roundTo(grams * 100, 6)) / 100;
 
 /** Computes the item's nutrients, and omits the fields that have their default value. */
-function formatItem({ food, ...item }: MealItem): ScanItem {
+export function formatItem({ food, ...item }: MealItem): ScanItem {
   const grams = roundTo(item.grams, 1);
   assertGramsInRange(grams);
   const portion = portionOf(food.per100g, grams);
@@ -67,10 +67,21 @@ const removeUnsupportedClaims = (item: ModelItem, { note, description }: MealInp
   note || description ? item : { ...item, amountStated: false, share: 1 };
 
 /** Returns undefined for a trace amount. Throws `ImplausibleReplyError` for values that cannot be repaired. */
-export const resolveScannedItem = (item: ModelItem, input: MealInput) =>
-  isTraceAmount(item)
-    ? undefined
-    : resolveItem(removeUnsupportedClaims(item, input), input.language);
+export type ItemResolver = (item: ModelItem) => MealItem | undefined;
+
+/** Caches its results, because a stream resolves each item and then the whole reply. */
+export function createItemResolver(input: MealInput): ItemResolver {
+  const mealItemsByJson = new Map<string, MealItem>();
+  return (item) => {
+    if (isTraceAmount(item)) return undefined;
+    const json = JSON.stringify(item);
+    const mealItem =
+      mealItemsByJson.get(json) ??
+      resolveItem(removeUnsupportedClaims(item, input), input.language);
+    mealItemsByJson.set(json, mealItem);
+    return mealItem;
+  };
+}
 
 /** True if the model estimated 0 kcal for every item. */
 export const isBlankMeal = (items: MealItem[]) => items.length > 0 && items.every(isBlankEstimate);
@@ -79,8 +90,12 @@ export const isBlankMeal = (items: MealItem[]) => items.length > 0 && items.ever
  * Turns the parsed reply to a scan into the API response. `items` is empty when there is no food.
  * Throws `ImplausibleReplyError` for values that cannot be repaired.
  */
-export function buildScanReply(reply: ModelReply, input: MealInput): ScanReply {
-  const items = reply.items.flatMap((item) => resolveScannedItem(item, input) ?? []);
+export function buildScanReply(
+  reply: ModelReply,
+  input: MealInput,
+  resolveScannedItem = createItemResolver(input),
+): ScanReply {
+  const items = reply.items.flatMap((item) => resolveScannedItem(item) ?? []);
   if (isBlankMeal(items))
     throw new ImplausibleReplyError('Expected kcal above 0 for at least one item');
   return formatMeal(mergeDuplicates(items), reply);

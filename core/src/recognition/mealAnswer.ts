@@ -50,6 +50,14 @@ const answerItem = z.object({
 });
 export type AnswerItem = z.infer<typeof answerItem>;
 
+const itemBeforeAlternatives = answerItem.extend({
+  extra: answerExtra.omit({ alternatives: true }).strict(),
+});
+
+/** True for an unfinished item that has every other field, whatever their order. */
+export const lacksOnlyAlternatives = (item: unknown) =>
+  itemBeforeAlternatives.safeParse(item).success;
+
 /** The requested reply to a scan. `items` is early, so that a partial reply is already usable. */
 export const mealAnswer = z.object({
   /** Makes the model estimate the whole meal before its parts. Totals are computed from `items`. */

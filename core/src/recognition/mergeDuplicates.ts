@@ -36,7 +36,8 @@ const buildMergeKey = ({ food, drink, share = 1, stated, nutrientsStated }: Meal
 
 /** True for the same food in another photo, unless its count or weight shows a second dish. */
 function isSecondView(first: MealItem, second: MealItem) {
-  if (!first.point || !second.point || buildMergeKey(first) !== buildMergeKey(second)) return false;
+  if (!first.point || !second.point || first.point.photo === second.point.photo) return false;
+  if (buildMergeKey(first) !== buildMergeKey(second)) return false;
   const hasOtherCount = first.unit === second.unit && first.count !== second.count;
   const maxDifferenceG = SECOND_VIEW_TOLERANCE * Math.max(first.grams, second.grams);
   return !hasOtherCount && Math.abs(first.grams - second.grams) <= maxDifferenceG;
