@@ -77,6 +77,11 @@ test('changes a share that the user had set', () => {
   expect(summarizePlate(setMealShare(0.5), setAllShares(1)).totals.kcal).toBe(543);
 });
 
+test("sets the oil's share without changing the foods", () => {
+  const fix = applyModelFix({ setShare: [{ id: 4, share: 0 }] });
+  expect(summarizePlate(setOilLevel('light', NEW_OIL), fix).totals.kcal).toBe(543);
+});
+
 test('changes an oil level that the user had set', () => {
   const fix = changeItem(4, createItem('Cooking oil', 28, [248, 0, 0, 28]));
   expect(summarizePlate(setOilLevel('light', NEW_OIL), fix).totals.kcal).toBe(543 + 248);

@@ -62,6 +62,18 @@ function applyItemChanges(item: ReviewItem, scanItem: ScanItem | undefined): Rev
   };
 }
 
+/** A fix that changes the oil's share alone is about the oil. Otherwise it follows the foods again. */
+function markOwnOilShare(items: ReviewItem[], reply: ScanReply) {
+  const changedIds = reply.items.flatMap(({ id, changed }) =>
+    changed?.includes('share') ? [id] : [],
+  );
+  return items.map((item) =>
+    item.isCookingOil && changedIds.includes(item.id)
+      ? { ...item, hasOwnShare: changedIds.length === 1 }
+      : item,
+  );
+}
+
 /** A food that the user had removed takes that item's id, so that Undo cannot list it twice. */
 function addScanItem(items: ReviewItem[], scanItem: ScanItem, generateId: () => string) {
   const removedItem = items.find(
@@ -83,14 +95,13 @@ function createSnapshots(review: Review) {
   );
 }
 
-/** Lists the edited items, and those that a weighed total rescaled as a result. */
+/** Lists the edited items, and those whose grams or share follow from them. */
 function listChanges(previous: Review, next: Review): FixChange[] {
   const [before, after] = [createSnapshots(previous), createSnapshots(next)];
+  const hasOtherAmount = (id: string) =>
+    (['grams', 'share'] as const).some((key) => before.get(id)?.[key] !== after.get(id)?.[key]);
   return next.items
-    .filter(
-      (item) =>
-        !previous.items.includes(item) || before.get(item.id)?.grams !== after.get(item.id)?.grams,
-    )
+    .filter((item) => !previous.items.includes(item) || hasOtherAmount(item.id))
     .map(({ id }) => ({ id, before: before.get(id), after: after.get(id) }));
 }
 
@@ -100,6 +111,7 @@ export const applyFix =
   (review) => {
     const scanItemsById = new Map(reply.items.map((scanItem) => [scanItem.id, scanItem]));
     let items = review.items.map((item) => applyItemChanges(item, scanItemsById.get(item.id)));
+    items = markOwnOilShare(items, reply);
     for (const scanItem of reply.items.filter(({ id }) => !id)) {
       items = addScanItem(items, scanItem, generateId);
     }

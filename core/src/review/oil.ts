@@ -1,8 +1,8 @@
-import { sum } from '../numbers';
+import { nutrientsIn } from '../diary/portion';
+import { roundTo, sum } from '../numbers';
 import { OIL_PER_100G } from '../recognition/cookingOil';
 import type { ReviewEdit } from './edits';
 import { createItemFromPortion, type ReviewFood, type ReviewItem } from './review';
-import { getMealShare } from './shares';
 
 export const oilLevels = ['none', 'light', 'regular', 'heavy'] as const;
 export type OilLevel = (typeof oilLevels)[number];
@@ -45,6 +45,23 @@ const removeItemFat = (item: ReviewItem): ReviewItem => ({
   recognizedFood: item.recognizedFood && removeAddedFat(item.recognizedFood),
 });
 
+/** In order of preference: the foods' added fat, the weights of an earlier level, their calories. */
+const OIL_WEIGHT_RULES: ((food: ReviewItem) => number)[] = [
+  (food) => food.grams * getAddedFatRatio(food),
+  (food) => food.oilWeight ?? 0,
+  (food) => nutrientsIn(food).kcal,
+];
+
+/** Spreads the cooking oil over the foods among `items`, by the first rule that gives one a weight. */
+export function assignOilWeights(items: ReviewItem[]): ReviewItem[] {
+  const foods = items.filter((item) => !item.isCookingOil && !item.isDrink && !item.isRemoved);
+  const getWeight = OIL_WEIGHT_RULES.find((rule) => foods.some((food) => rule(food) > 0));
+  return items.map((item) => ({
+    ...item,
+    oilWeight: foods.includes(item) ? getWeight?.(item) : undefined,
+  }));
+}
+
 /**
  * Replaces the foods' estimated added fat with one cooking oil item. The foods keep their grams,
  * so a weighed total still holds.
@@ -52,13 +69,28 @@ const removeItemFat = (item: ReviewItem): ReviewItem => ({
 export const setOilLevel =
   (level: OilLevel, newOil: Pick<ReviewItem, 'id' | 'name'>): ReviewEdit =>
   (review) => {
-    const foods = review.items.filter((item) => !item.isCookingOil).map(removeItemFat);
+    const foods = assignOilWeights(review.items.filter((item) => !item.isCookingOil)).map(
+      removeItemFat,
+    );
     if (level === 'none') return { ...review, items: foods };
     const { id } = review.items.find((item) => item.isCookingOil) ?? newOil;
     const oil = createItemFromPortion(
       { name: newOil.name, kind: 'fat', grams: OIL_GRAMS[level], per100g: OIL_PER_100G },
       id,
     );
-    const oilItem = { ...oil, share: getMealShare(foods), isCookingOil: true };
-    return { ...review, items: [...foods, oilItem] };
+    return { ...review, items: [...foods, { ...oil, isCookingOil: true }] };
   };
+
+/** Gives the cooking oil the share of the foods that it is on, and keeps it with their leftovers. */
+export function deriveOilShare(items: ReviewItem[]): ReviewItem[] {
+  const oil = items.find((item) => item.isCookingOil && !item.hasOwnShare);
+  const totalWeight = sum(items.map(({ oilWeight = 0 }) => oilWeight));
+  if (!oil || totalWeight === 0) return items;
+  const sumUneatenWeight = (foods: ReviewItem[]) =>
+    sum(foods.map(({ oilWeight = 0, share }) => oilWeight * (1 - share)));
+  const uneatenWeight = sumUneatenWeight(items);
+  const keptWeight = sumUneatenWeight(items.filter((item) => item.keepsLeftovers));
+  const share = roundTo(1 - uneatenWeight / totalWeight, 3);
+  const keepsLeftovers = keptWeight > uneatenWeight / 2;
+  return items.map((item) => (item === oil ? { ...item, share, keepsLeftovers } : item));
+}

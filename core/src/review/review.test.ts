@@ -12,7 +12,7 @@ import {
   swapFood,
 } from './edits';
 import { setOilLevel } from './oil';
-import { setItemShare, setMealLeftovers, setMealShare } from './shares';
+import { setItemLeftovers, setItemShare, setMealLeftovers, setMealShare } from './shares';
 import { summarizeReview } from './summary';
 import {
   BROCCOLI_ID,
@@ -75,6 +75,25 @@ describe('cooking oil', () => {
   test('a level takes the meal’s share', () => {
     const { oilItem } = summarizePlate(setMealShare(0.5), setOilLevel('heavy', NEW_OIL));
     expect(oilItem.share).toBe(0.5);
+  });
+
+  test.each([
+    ['the food that was cooked in it', CHICKEN_ID, 0.5],
+    ['a food without added fat', RICE_ID, 1],
+  ])('a later half share of %s gives the oil a share of its own fat', (_, id, expectedShare) => {
+    const edits = [setOilLevel('heavy', NEW_OIL), setItemShare(id, 0.5)];
+    expect(summarizeOiledPlate(...edits).oilItem.share).toBe(expectedShare);
+  });
+
+  test('follows the calories eaten if no food had added fat', () => {
+    const { oilItem } = summarizePlate(setOilLevel('heavy', NEW_OIL), setItemShare(RICE_ID, 0));
+    expect(oilItem.share).toBeCloseTo(283 / 543);
+  });
+
+  test('is kept with the leftovers of its food', () => {
+    const edits = [setItemShare(CHICKEN_ID, 0.5), setItemLeftovers(CHICKEN_ID, true)];
+    const { eatenItems } = summarizeOiledPlate(setOilLevel('heavy', NEW_OIL), ...edits);
+    expect(eatenItems.at(-1)).toMatchObject({ grams: 14, leftoverG: 14 });
   });
 
   test('an oil added from search is additional', () => {

@@ -38,6 +38,10 @@ export interface ReviewItem extends ReviewFood {
   isRemoved: boolean;
   isFlagged: boolean;
   isCookingOil: boolean;
+  /** How much of the cooking oil item is on this food, relative to the other foods. */
+  oilWeight?: number;
+  /** A fix set the share of this cooking oil item, so it no longer follows the foods. */
+  hasOwnShare?: boolean;
   alternatives: ReviewFood[];
   /** The food that the scan first reported. Undefined for an item that was added later. */
   recognizedFood?: ReviewFood;

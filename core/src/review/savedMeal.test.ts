@@ -2,13 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { computeQuantity } from '../diary/amounts';
 import { GRAM } from '../diary/amountUnits';
 import { portionColumns } from '../diary/entry';
-import { setUnit } from './edits';
+import { setUnit, swapFood } from './edits';
 import { assignItemUnits, getItemMeasures } from './itemUnits';
 import { setOilLevel } from './oil';
 import { createReviewFromMeal } from './savedMeal';
 import { setMealLeftovers, setMealShare } from './shares';
 import { summarizeReview } from './summary';
-import { buildReview, buildScanItem, NEW_OIL, summarizePlate } from './testing/fixtures';
+import {
+  buildReview,
+  buildScanItem,
+  CHICKEN_ID,
+  NEW_OIL,
+  PLATE_ITEMS,
+  summarizePlate,
+  TOFU,
+} from './testing/fixtures';
 import { setWeighedTotal } from './weighing';
 
 const buildEntries = ({ eatenItems }) =>
@@ -41,6 +49,19 @@ test('eating all of a reopened meal leaves no leftovers', () => {
 test('an oil level replaces the saved cooking oil', () => {
   const summary = summarizePlate(setOilLevel('heavy', NEW_OIL));
   expect(reopenMeal(summary, setOilLevel('light', NEW_OIL)).totals.kcal).toBe(543 + 44);
+});
+
+test.each([
+  ['kept', true],
+  ['not kept', false],
+])('a half-eaten meal whose leftovers were %s reopens with the same oil eaten', (_, isKept) => {
+  const edits = [setOilLevel('heavy', NEW_OIL), setMealShare(0.5), setMealLeftovers(isKept)];
+  expect(reopenMeal(summarizePlate(...edits)).eatenItems.at(-1).grams).toBe(14);
+});
+
+test('a reopened single food takes the name of the food that replaces it', () => {
+  const summary = summarizeReview(buildReview(PLATE_ITEMS.slice(0, 1)));
+  expect(reopenMeal(summary, swapFood(CHICKEN_ID, TOFU)).name).toBe('Tofu');
 });
 
 test('a weighed total rescales a reopened meal', () => {

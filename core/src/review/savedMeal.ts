@@ -9,6 +9,7 @@ import { markCatalogueValues } from '../diary/searchResult';
 import { clamp, roundTo } from '../numbers';
 import { GRAMS_RANGE } from '../nutrition';
 import { COOKING_OIL_NAMES } from '../recognition/cookingOil';
+import { assignOilWeights, deriveOilShare } from './oil';
 import { createItemFromPortion, type Review, type ReviewItem } from './review';
 
 function restoreServedAmount({ grams, leftoverG }: FoodEntry): Partial<ReviewItem> {
@@ -16,6 +17,14 @@ function restoreServedAmount({ grams, leftoverG }: FoodEntry): Partial<ReviewIte
   const servedG = clamp(roundTo(grams + leftoverG, 2), GRAMS_RANGE);
   return { grams: servedG, share: grams / servedG, keepsLeftovers: true };
 }
+
+/** The oil's share follows the foods, so its served grams are those that give the saved amount. */
+const restoreServedOil = (items: ReviewItem[], eatenG: number) =>
+  deriveOilShare(assignOilWeights(items)).map((item) =>
+    item.isCookingOil && item.share > 0
+      ? { ...item, grams: clamp(roundTo(eatenG / item.share, 2), GRAMS_RANGE) }
+      : item,
+  );
 
 /** A household unit that is not among the food's own portions came from the scan. */
 function restoreScanUnit(item: ReviewItem, food?: LibraryFood): ReviewItem['scanUnit'] {
@@ -61,5 +70,10 @@ export function createReviewFromMeal(
     share: 0,
     keepsLeftovers: true,
   }));
-  return { items: [...items, ...uneatenItems], suggestedName: name };
+  const servedItems = [...items, ...uneatenItems];
+  return {
+    items: oilEntry ? restoreServedOil(servedItems, oilEntry.grams) : servedItems,
+    // The name of a single food would be stale after a swap or an addition.
+    suggestedName: servedItems.length > 1 ? name : undefined,
+  };
 }

@@ -17,7 +17,7 @@ function listSharedItems(items: ReviewItem[]) {
 export const getMealShare = (items: ReviewItem[]) =>
   computeMealShare(
     listSharedItems(items)
-      .filter((item) => !item.isRemoved)
+      .filter((item) => !item.isRemoved && !item.isCookingOil)
       .map((item) => ({ kcal: nutrientsIn(item).kcal, share: item.share })),
   );
 

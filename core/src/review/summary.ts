@@ -2,7 +2,7 @@ import { totalIn } from '../diary/portion';
 import type { Range } from '../numbers';
 import { computeLikelyRange } from '../recognition/likelyRange';
 import { getMealName } from './mealName';
-import { sumOilGrams } from './oil';
+import { deriveOilShare, sumOilGrams } from './oil';
 import { getActiveItems, type Review } from './review';
 import { applyShare, getMealShare } from './shares';
 import { distributeWeight, findScaleQuestionItem, sumGrams } from './weighing';
@@ -25,16 +25,19 @@ function computeKcalRange(totalKcal: number, weighedKcal: number): Range {
 export function summarizeReview(review: Review) {
   const distribution = distributeWeight(review);
   const weighedGrams = distribution?.ok ? distribution.gramsById : new Map<string, number>();
-  const servedItems = getActiveItems(review).map((item) => ({
-    ...item,
-    grams: weighedGrams.get(item.id) ?? item.grams,
-    /** Its amount comes from the scale or from the user. */
-    isWeighed: weighedGrams.has(item.id) || item.amountSource === 'user',
-  }));
+  const servedItems = getActiveItems({ ...review, items: deriveOilShare(review.items) }).map(
+    (item) => ({
+      ...item,
+      grams: weighedGrams.get(item.id) ?? item.grams,
+      /** Its amount comes from the scale or from the user. */
+      isWeighed: weighedGrams.has(item.id) || item.amountSource === 'user',
+    }),
+  );
   const itemsToSave = servedItems.filter((item) => item.share > 0);
   const uneatenItems = servedItems.filter((item) => item.share === 0 && item.keepsLeftovers);
-  // A single item is saved as an entry without a meal, so it takes the name typed for the meal.
-  const entryName = itemsToSave.length + uneatenItems.length === 1 ? review.customName : undefined;
+  // A meal of one food is listed under that food's name, so the food takes the name typed for the meal.
+  const isSingleFood = itemsToSave.length + uneatenItems.length === 1;
+  const entryName = isSingleFood ? review.customName : undefined;
   const eatenItems = itemsToSave.map(applyShare).map((item) => ({
     ...item,
     name: entryName ?? item.name,
@@ -46,6 +49,8 @@ export function summarizeReview(review: Review) {
 
   return {
     name: getMealName(review),
+    /** The name under which the diary lists it. */
+    savedName: (isSingleFood && eatenItems[0]?.name) || getMealName(review),
     servedItems,
     servedG: sumGrams(servedItems),
     foodItems: servedItems.filter((item) => !item.isCookingOil),

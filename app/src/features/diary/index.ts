@@ -28,6 +28,8 @@ export interface Logging extends Destination {
   uneatenFoods?: Portion[];
   /** Ties several items into one meal. Without it, each is a row of its own. */
   mealName?: string;
+  /** Makes even a single item a meal, which reopens in the meal editor. */
+  isAlwaysMeal?: boolean;
   leftoversOf?: string;
   /** More writes that succeed or fail together with the entries. */
   alongside?: (sql: Sql, entries: FoodEntry[]) => PromiseLike<unknown>;
@@ -58,9 +60,9 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
   }
 
   function buildEntries(logging: Logging): FoodEntry[] {
-    const { source, items, mealName, leftoversOf, uneatenFoods = [] } = logging;
+    const { source, items, mealName, isAlwaysMeal, leftoversOf, uneatenFoods = [] } = logging;
     const foodCount = items.length + uneatenFoods.length;
-    const meal = mealName && foodCount > 1 && { mealId: newId(), mealName };
+    const meal = mealName && (isAlwaysMeal || foodCount > 1) && { mealId: newId(), mealName };
     const loggedAt = clock.now();
     return items.map((item, position) => ({
       ...portionColumns(item),

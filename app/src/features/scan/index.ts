@@ -32,7 +32,7 @@ export function createScan(deps: ScanDeps) {
   const clearTemporaryFiles = () =>
     void files.clearTemporaryFiles().catch((error) => logError('scan.clearTemporaryFiles', error));
 
-  function buildMealContents({ eatenItems, uneatenItems, name }: ReviewSummary) {
+  function buildMealContents({ eatenItems, uneatenItems, savedName }: ReviewSummary) {
     const unitSystem = getUnitSystem();
     return {
       // The review has cached the foods whose measures it showed.
@@ -40,7 +40,7 @@ export function createScan(deps: ScanDeps) {
       uneatenFoods: uneatenItems.map((item) =>
         extractPortion({ ...item, unit: chooseItemUnit(item, unitSystem) }),
       ),
-      mealName: name,
+      mealName: savedName,
     };
   }
 
@@ -55,6 +55,7 @@ export function createScan(deps: ScanDeps) {
       const change = await diary.log({
         ...placement,
         source: kind === 'photo' ? 'photo' : 'manual',
+        isAlwaysMeal: true,
         ...buildMealContents(summary),
         async alongside(sql) {
           await writeCorrections(sql, extractCorrections(summary));

@@ -40,6 +40,12 @@ test('saveDraft stores a single item under the meal name that the user typed', a
   expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Lunch at work' }]);
 });
 
+test('saveDraft stores a single food as a meal under its own name', async () => {
+  const { runtime } = await openTestRuntime();
+  await saveReview(runtime, buildReview(PLATE_ITEMS.slice(0, 1)));
+  expect(runtime.diary.store.getState().rows).toMatchObject([{ name: 'Chicken', isMeal: true }]);
+});
+
 test('saveDraft stores a count that the review took from the library', async () => {
   const { runtime } = await openTestRuntime();
   await runtime.library.findFood('01129');

@@ -30,7 +30,7 @@ export function EntryRow({ row }: { row: DiaryRow }) {
   const hasAmount = !portion.unweighed || portion.grams !== UNWEIGHED_GRAMS;
 
   const details: string[] = [];
-  if (isMeal) details.push(t('itemCount', { count: entries.length }));
+  if (entries.length > 1) details.push(t('itemCount', { count: entries.length }));
   else if (hasAmount) details.push(formatAmount(portion, format));
   if (eatenAt !== null) details.push(format.time(eatenAt));
 
