@@ -3,6 +3,7 @@ import { grantConsent } from '../support/coach';
 import { expectEatenKcal } from '../support/diary';
 import { expect, test } from '../support/journey';
 import {
+  getReviewItem,
   getSaveButton,
   openScanPage,
   pickFromGallery,
@@ -30,6 +31,21 @@ test('a scan interrupted by a restart resumes and waits on Today', async ({
   await app.tap(/^Your scan is ready, 4 foods/);
   await getSaveButton(page).tap();
   await expectEatenKcal(page, 650);
+});
+
+test('a food that is opened while others arrive stays open and keeps its edit', async ({
+  app,
+  backend,
+  page,
+}) => {
+  backend.model.queue({ tokensPerSecond: 150 });
+  await scanWithCamera(page);
+  await getReviewItem(page, 'Grilled salmon').tap();
+  await expect.poll(() => listDrafts(page)).toMatchObject([{ status: 'ready' }]);
+  await page.getByRole('radio', { name: 'None' }).tap();
+  await app.tap('Done');
+  await getSaveButton(page).tap();
+  await expectEatenKcal(page, 362);
 });
 
 test('cancelling a pending scan discards it and returns to the camera', async ({

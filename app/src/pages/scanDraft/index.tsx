@@ -15,7 +15,13 @@ export function ScanDraftPage({ navigation, route }: PageProps<'ScanDraft'>) {
   if (storedDraft && storedDraft !== draft) setDraft(storedDraft);
   const isRemoved = !storedDraft;
   const offerUpgrade = useUpgradeOffer(route.params.id);
-  useDoubleTapGuard(draft?.status);
+  const [selectedId, setSelectedId] = useState<string>();
+  // The progress view outlasts the scan while a food's sheet is open, so no typed text is lost.
+  const isFoodOpen = draft?.review.items.some(
+    ({ id, isRemoved }) => id === selectedId && !isRemoved,
+  );
+  const status = isFoodOpen ? 'scanning' : draft?.status;
+  useDoubleTapGuard(status);
   usePauseRetriesWhileEditing(route.params.id);
 
   // Logging the meal by hand, on a page above this one, removes the draft.
@@ -25,8 +31,8 @@ export function ScanDraftPage({ navigation, route }: PageProps<'ScanDraft'>) {
   );
 
   if (!draft) return null;
-  if (draft.status === 'ready') return <MealReview draft={draft} />;
-  if (draft.failure)
+  if (status === 'ready') return <MealReview draft={draft} />;
+  if (draft.failure && !isFoodOpen)
     return <DraftFailure draft={draft} failure={draft.failure} onUpgrade={offerUpgrade} />;
-  return <ScanProgress draft={draft} />;
+  return <ScanProgress draft={draft} selectedId={selectedId} onSelectFood={setSelectedId} />;
 }

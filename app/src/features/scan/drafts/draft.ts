@@ -15,6 +15,10 @@ export const getPhotoExpiry = ({ createdAt }: StoredDraft) => createdAt + PHOTO_
 
 export const hasFoods = ({ review }: StoredDraft) => review.items.length > 0;
 
+/** A stream's foods can be edited as they arrive. An added photo's fix needs them unchanged. */
+export const isEditable = ({ status, addedPhotoCount }: StoredDraft) =>
+  status === 'ready' || (status === 'scanning' && addedPhotoCount === 0);
+
 /** The state of `draft` once its request has ended, with or without a `failure`. */
 export const getSettledState = (draft: StoredDraft, failure: ScanFailure | null) =>
   ({ status: hasFoods(draft) ? 'ready' : 'failed', failure }) as const;

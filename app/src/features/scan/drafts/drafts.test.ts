@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { HOUR_MS } from '@mesura/core/days';
 import { FREE_RETRIES } from '@mesura/core/limits';
-import { setMealName } from '@mesura/core/review/edits';
+import { setGrams, setMealName } from '@mesura/core/review/edits';
 import { PLATE_ITEMS } from '@mesura/core/review/testing/fixtures';
 import { openTestRuntime } from '../../../../../tests/support/runtime';
 
@@ -101,6 +101,21 @@ describe('a stream', () => {
       .mockImplementationOnce(createStream(1, UNREACHABLE));
     await runtime.scan.drafts.runScan(await startScan());
     expect(listItems()).toHaveLength(2);
+  });
+
+  test.each([
+    ['in the same order', PLATE_ITEMS],
+    ['in another order', [...PLATE_ITEMS].reverse()],
+  ])('keeps an edit of an arrived food when the reply lists the foods %s', async (_, items) => {
+    let resolveReply;
+    sendRequest.mockImplementation(
+      createStream(1, new Promise((resolve) => (resolveReply = resolve))),
+    );
+    runtime.scan.drafts.editReview(await startScan(), setGrams(listItems()[0].id, 90));
+    resolveReply({ ok: true, value: { items } });
+    await flushPromises();
+    const gramsByName = Object.fromEntries(listItems().map(({ name, grams }) => [name, grams]));
+    expect(gramsByName).toEqual({ Chicken: 90, Rice: 200, Broccoli: 100 });
   });
 
   test('is aborted by a discard', async () => {

@@ -1,7 +1,6 @@
 import type { ClockTime } from '@mesura/core/days';
 import type { Placement, TimedPlacement } from '@mesura/core/diary/entry';
 import { addDefaultTime, findPhotoPlacement } from '@mesura/core/diary/scanPlacement';
-import type { ReviewEdit } from '@mesura/core/review/edits';
 import { deletePhotos, preparePhoto, type CapturedPhoto } from '../photos';
 import type { ScanDraft } from './draft';
 import { createDraftRepository } from './repository';
@@ -69,6 +68,7 @@ export function createDrafts(deps: RequestDeps) {
     findDraft,
     requireDraft,
     runScan: runner.runScan,
+    editReview: runner.editReview,
 
     /** Takes ownership of `photos`, and resolves to the id of a draft that is still `collecting`. */
     async createDraft({ target, text = '', photos = [] }: DraftInput) {
@@ -118,12 +118,6 @@ export function createDrafts(deps: RequestDeps) {
 
     setNote: (id: string, note: string) => void updateDraft(id, { text: note.trim() }),
     setPlacement: (id: string, placement: TimedPlacement) => void updateDraft(id, { placement }),
-
-    editReview(id: string, edit: ReviewEdit) {
-      const draft = findDraft(id);
-      if (draft?.status === 'ready')
-        void updateDraft(id, { review: edit(draft.review), isEdited: true });
-    },
 
     fix: async (id: string, words: string, signal: AbortSignal) =>
       runner.fixMeal(requireDraft(id), words, signal),

@@ -1,31 +1,25 @@
-import type { ScanItem, ScanReply, StreamedItem } from '@mesura/core/contract/scan';
+import type { ScanItem, StreamedItem } from '@mesura/core/contract/scan';
 import { ADDED_PHOTOS_WORDS } from '@mesura/core/recognition/addedPhotos';
 import { hasChanges } from '@mesura/core/recognition/hasChanges';
+import type { ReviewEdit } from '@mesura/core/review/edits';
 import { applyFix, buildFixRequest } from '@mesura/core/review/fix';
-import { createReview } from '@mesura/core/review/review';
-import { getSettledState, type ScanDraft } from './draft';
+import { getSettledState, isEditable, type ScanDraft } from './draft';
 import type { DraftRepository } from './repository';
 import { requestMeal, type RequestDeps, type ScanResult } from './requestMeal';
+import { createStreamedReview, type StreamedReview } from './streamedReview';
 
 export type DraftRunner = ReturnType<typeof createDraftRunner>;
-
-/** Ids come from the index, so that a food keeps its id from its `item` event to the reply. */
-function createIndexedReview(reply: ScanReply) {
-  let index = 0;
-  return createReview(reply, () => `scanned-${index++}`);
-}
 
 /** Sends a draft's requests and stores their results. A scan outlives the page that started it. */
 export function createDraftRunner(deps: RequestDeps, { findDraft, updateDraft }: DraftRepository) {
   const controllersById = new Map<string, AbortController>();
+  const streamedReviewsById = new Map<string, StreamedReview>();
 
   async function streamMeal(draft: ScanDraft, signal: AbortSignal) {
     const items: ScanItem[] = [];
     const deliveryCount = draft.deliveryCount + 1;
-    const buildReviewState = (reply: ScanReply) => ({
-      review: createIndexedReview(reply),
-      isEdited: false,
-    });
+    const streamedReview = createStreamedReview(draft.review, deps.newId);
+    streamedReviewsById.set(draft.id, streamedReview);
 
     function storeItem({ index, item }: StreamedItem) {
       items[index] = item;
@@ -34,13 +28,13 @@ export function createDraftRunner(deps: RequestDeps, { findDraft, updateDraft }:
       void updateDraft(draft.id, {
         deliveryCount,
         isIncomplete: true,
-        ...(isAhead && buildReviewState({ items })),
+        ...(isAhead && streamedReview.buildState({ items })),
       });
     }
 
     const result = await requestMeal(deps, draft, { signal, onItem: storeItem });
     if (!result.ok) return { failure: result.failure };
-    return { ...buildReviewState(result.value), isIncomplete: false, failure: null };
+    return { ...streamedReview.buildState(result.value), isIncomplete: false, failure: null };
   }
 
   /** On success, `value` holds the draft's changes, or null if the words changed nothing. */
@@ -75,8 +69,16 @@ export function createDraftRunner(deps: RequestDeps, { findDraft, updateDraft }:
       const sendScan = draft.addedPhotoCount > 0 ? scanAddedPhotos : streamMeal;
       const changes = await sendScan(draft, controller.signal);
       controllersById.delete(id);
+      streamedReviewsById.delete(id);
       const scanned = { ...draft, ...findDraft(id), ...changes };
       await updateDraft(id, { ...changes, ...getSettledState(scanned, changes.failure) });
+    },
+
+    editReview(id: string, edit: ReviewEdit) {
+      const draft = findDraft(id);
+      if (!draft || !isEditable(draft)) return;
+      streamedReviewsById.get(id)?.recordEdit(edit);
+      void updateDraft(id, { review: edit(draft.review), isEdited: true });
     },
 
     async fixMeal(

@@ -1,20 +1,20 @@
-import { getSuggestions, getUsualTareG } from '@mesura/core/review/corrections';
+import { getUsualTareG } from '@mesura/core/review/corrections';
 import { listPinnedFoods } from '@mesura/core/review/pinnedFoods';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import type { ButtonProps } from '@/components/Button';
+import { useIsLargeText, useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { MealControls } from './controls/MealControls';
 import { MealSheet, type MealSheetName } from './controls/MealSheet';
 import { FixChangesCard } from './FixChangesCard';
-import { FoodSheet } from './food/FoodSheet';
+import { PinnedFoodSheet } from './food/PinnedFoodSheet';
 import { FoodList } from './list/FoodList';
 import { FOOD_ROW_HEIGHT, VISIBLE_ROW_COUNT } from './list/FoodRow';
 import { MealHeading } from './MealHeading';
 import { MealHero } from './photo/MealHero';
-import { PinnedPhoto } from './photo/PinnedPhoto';
 import { useHeroHeight } from './photo/useHeroHeight';
 import type { ReviewEditor } from './reviewEditor';
 import { ReviewFooter } from './ReviewFooter';
@@ -57,19 +57,20 @@ export function MealEditor({
   const { t } = useTranslation('review');
   const format = useFormat();
   const corrections = useCorrections(review.items);
-  // The photo gives up one more row, so that a fifth food does not hide the controls.
+  // The photo gives up one more row, so that a fifth food shows too.
   const rowCount = VISIBLE_ROW_COUNT + (review.items.length > VISIBLE_ROW_COUNT ? 1 : 0);
   const sheetHeight = FIXED_CONTENT_HEIGHT + rowCount * FOOD_ROW_HEIGHT;
   const heroHeight = useHeroHeight(sheetHeight, photoUris.length > 0);
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const areControlsPinned = !isShortWindow && !isLargeText;
   const scrollRef = useRef<ScrollView>(null);
   const [openSheet, setOpenSheet] = useState<MealSheetName>();
   const [selectedId, setSelectedId] = useState<string>();
 
   const usualTareG = corrections && getUsualTareG(corrections);
   const pinnedFoods = listPinnedFoods(review, photoUris.length);
-  const selectedItem = summary.foodItems.find(({ id }) => id === selectedId);
-  const selectedPin = pinnedFoods.find(({ id }) => id === selectedId);
-  const photoProps = { photoUris, visibleHeight: heroHeight };
+  const controls = <MealControls editor={editor} onOpen={setOpenSheet} />;
 
   useEffect(() => {
     if (review.lastFix) scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -81,7 +82,8 @@ export function MealEditor({
         scrollRef={scrollRef}
         hero={
           <MealHero
-            {...photoProps}
+            photoUris={photoUris}
+            visibleHeight={heroHeight}
             review={review}
             description={description}
             onSelectFood={setSelectedId}
@@ -90,6 +92,7 @@ export function MealEditor({
         heroHeight={heroHeight}
         title={summary.name}
         headerAction={headerAction}
+        toolbar={areControlsPinned && controls}
         footer={
           <ReviewFooter
             editor={editor}
@@ -119,30 +122,18 @@ export function MealEditor({
           onSelectFood={setSelectedId}
           onSelectOil={() => setOpenSheet('oil')}
         />
-        <MealControls editor={editor} onOpen={setOpenSheet} />
+        {!areControlsPinned && controls}
         {children}
       </ReviewLayout>
 
-      {selectedItem && (
-        <FoodSheet
-          item={selectedItem}
-          suggestions={
-            corrections && !editor.isSavedMeal ? getSuggestions(selectedItem, corrections) : {}
-          }
-          backdrop={
-            selectedPin && (
-              <PinnedPhoto
-                {...photoProps}
-                photoIndex={selectedPin.point.photo}
-                foods={pinnedFoods}
-                highlightedId={selectedPin.id}
-              />
-            )
-          }
-          onEdit={applyEdit}
-          onClose={() => setSelectedId(undefined)}
-        />
-      )}
+      <PinnedFoodSheet
+        foodId={selectedId}
+        editor={editor}
+        corrections={corrections}
+        photoUris={photoUris}
+        heroHeight={heroHeight}
+        onClose={() => setSelectedId(undefined)}
+      />
       {openSheet && (
         <MealSheet
           name={openSheet}

@@ -24,6 +24,8 @@ interface ReviewLayoutProps {
   title: string;
   headerAction?: ReactNode;
   onClose: () => void;
+  /** Stays above the footer while the page scrolls. */
+  toolbar?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -36,6 +38,7 @@ export function ReviewLayout({
   title,
   headerAction,
   onClose,
+  toolbar,
   footer,
   children,
 }: ReviewLayoutProps) {
@@ -87,6 +90,12 @@ export function ReviewLayout({
         </LinearGradient>
         <View style={styles.sheet}>{children}</View>
       </Animated.ScrollView>
+      {toolbar && (
+        <View style={styles.toolbar}>
+          <LinearGradient colors={[`${colors.page}00`, colors.page]} style={styles.toolbarFade} />
+          {toolbar}
+        </View>
+      )}
       {footer}
     </View>
   );
@@ -104,6 +113,15 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.gutter,
   },
   headerBackground: { ...layout.cover, ...layout.untouchable, backgroundColor: colors.forestDeep },
+  toolbar: { paddingTop: space.xs, paddingBottom: space.sm, paddingHorizontal: space.gutter },
+  toolbarFade: {
+    ...layout.untouchable,
+    position: 'absolute',
+    top: -space.sm,
+    right: 0,
+    left: 0,
+    height: space.sm,
+  },
   sheet: {
     gap: space.sm,
     marginTop: -radius.sheet,

@@ -1,5 +1,4 @@
 import { listPinnedFoods } from '@mesura/core/review/pinnedFoods';
-import { summarizeReview } from '@mesura/core/review/summary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
@@ -10,26 +9,38 @@ import { KcalText } from '@/features/foods/components/KcalText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { layout } from '@/styles/layout';
 import { radius } from '@/styles/tokens';
-import type { ScanDraft } from '../drafts/draft';
+import { isEditable, type ScanDraft } from '../drafts/draft';
 import { useDraftActions } from '../drafts/hooks';
+import { PinnedFoodSheet } from './food/PinnedFoodSheet';
 import { FoodListCard } from './list/FoodListCard';
 import { FOOD_ROW_HEIGHT, FoodRow, VISIBLE_ROW_COUNT } from './list/FoodRow';
 import { PendingFoodRow } from './list/PendingFoodRow';
 import { MealHero } from './photo/MealHero';
 import { useHeroHeight } from './photo/useHeroHeight';
 import { ReviewLayout } from './ReviewLayout';
+import { useCorrections } from './useCorrections';
+import { useMealReview } from './useMealReview';
 
 /** The heading and the footer. */
 const FIXED_CONTENT_HEIGHT = 178;
 const SHEET_HEIGHT = FIXED_CONTENT_HEIGHT + VISIBLE_ROW_COUNT * FOOD_ROW_HEIGHT;
 
+interface ScanProgressProps {
+  draft: ScanDraft;
+  selectedId?: string;
+  onSelectFood: (id: string | undefined) => void;
+}
+
 /** Shows each food as a row and a pin as soon as the scan reports it. */
-export function ScanProgress({ draft }: { draft: ScanDraft }) {
+export function ScanProgress({ draft, selectedId, onSelectFood }: ScanProgressProps) {
   const { kind, photoUris, review } = draft;
   const { t } = useTranslation(['review', 'scan', 'common']);
   const { leave, retake } = useDraftActions(draft);
   const heroHeight = useHeroHeight(SHEET_HEIGHT, photoUris.length > 0);
-  const { foodItems, totals } = summarizeReview(review);
+  const editor = useMealReview(draft);
+  const corrections = useCorrections(review.items);
+  const { foodItems, totals } = editor.summary;
+  const selectFood = isEditable(draft) ? onSelectFood : undefined;
   const pinnedFoods = listPinnedFoods(review, photoUris.length);
   const hasFoods = foodItems.length > 0;
   const title = t(`scan:progress.title.${kind}`);
@@ -45,6 +56,7 @@ export function ScanProgress({ draft }: { draft: ScanDraft }) {
         photoUris={photoUris}
         description={kind === 'description' ? draft.text : undefined}
         visibleHeight={heroHeight}
+        onSelectFood={selectFood}
         defaultPhotoIndex={
           draft.addedPhotoCount > 0 ? photoUris.length - 1 : pinnedFoods.at(-1)?.point.photo
         }
@@ -68,38 +80,49 @@ export function ScanProgress({ draft }: { draft: ScanDraft }) {
   );
 
   return (
-    <ReviewLayout
-      hero={hero}
-      heroHeight={heroHeight}
-      title={title}
-      headerAction={
-        <Button label={t('common:cancel')} variant="overlay" size="small" onPress={retake} />
-      }
-      footer={footer}
-      onClose={leave}
-    >
-      <View style={layout.spread}>
-        <View style={layout.fill}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text variant="secondary" color="secondary">
-            {status}
-          </Text>
+    <>
+      <ReviewLayout
+        hero={hero}
+        heroHeight={heroHeight}
+        title={title}
+        headerAction={
+          <Button label={t('common:cancel')} variant="overlay" size="small" onPress={retake} />
+        }
+        footer={footer}
+        onClose={leave}
+      >
+        <View style={layout.spread}>
+          <View style={layout.fill}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text variant="secondary" color="secondary">
+              {status}
+            </Text>
+          </View>
+          {hasFoods && <KcalText kcal={totals.kcal} variant="display" color="secondary" />}
         </View>
-        {hasFoods && <KcalText kcal={totals.kcal} variant="display" color="secondary" />}
-      </View>
-      <FoodListCard>
-        {foodItems.map((item) => (
-          <FoodRow
-            key={item.id}
-            item={item}
-            pinNumber={pinnedFoods.find(({ id }) => id === item.id)?.number}
-          />
-        ))}
-        <PendingFoodRow label={title} />
-      </FoodListCard>
-    </ReviewLayout>
+        <FoodListCard>
+          {foodItems.map((item) => (
+            <FoodRow
+              key={item.id}
+              item={item}
+              pinNumber={pinnedFoods.find(({ id }) => id === item.id)?.number}
+              onPress={selectFood && (() => selectFood(item.id))}
+            />
+          ))}
+          <PendingFoodRow label={title} />
+        </FoodListCard>
+      </ReviewLayout>
+      <PinnedFoodSheet
+        foodId={selectedId}
+        editor={editor}
+        corrections={corrections}
+        photoUris={photoUris}
+        heroHeight={heroHeight}
+        onClose={() => onSelectFood(undefined)}
+      />
+    </>
   );
 }
 
