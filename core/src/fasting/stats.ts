@@ -23,9 +23,7 @@ const getDurationMs = ({ startAt, endAt }: EndedFast) => endAt - startAt;
 const findLongestMs = (fasts: EndedFast[]) =>
   fasts.reduce((longestMs, fast) => Math.max(longestMs, getDurationMs(fast)), 0);
 
-/** Returns `null` if none of `fasts` counts. */
-export function computeFastTotals(fasts: readonly ZonedFast[]): FastTotals | null {
-  const counted = selectCountedFasts(fasts);
+function summarizeFasts(counted: EndedFast[]): FastTotals | null {
   if (counted.length === 0) return null;
   return {
     count: counted.length,
@@ -35,10 +33,14 @@ export function computeFastTotals(fasts: readonly ZonedFast[]): FastTotals | nul
   };
 }
 
+/** Returns `null` if none of `fasts` counts. */
+export const computeFastTotals = (fasts: readonly ZonedFast[]) =>
+  summarizeFasts(selectCountedFasts(fasts));
+
 export function computeFastStats(newestFirst: readonly ZonedFast[]): FastStats | null {
-  const totals = computeFastTotals(newestFirst);
-  const completed = selectCountedFasts(newestFirst).filter(isCompleted);
-  return totals && { ...totals, bestStreak: computeBestStreak(completed) };
+  const counted = selectCountedFasts(newestFirst);
+  const totals = summarizeFasts(counted);
+  return totals && { ...totals, bestStreak: computeBestStreak(counted.filter(isCompleted)) };
 }
 
 export function buildFastingDays(fasts: readonly ZonedFast[], dates: readonly Day[]): FastingDay[] {

@@ -81,6 +81,7 @@ test('flags the deliveries that fall inside an active fast', async () => {
   await flushPromises();
   expect(request.mock.lastCall[1].deliveries).toEqual([
     { day: 'today', time: '18:30', isFasting: true },
+    { day: 'tomorrow', time: '09:00', isFasting: true },
   ]);
 });
 

@@ -1,7 +1,7 @@
 import { omitClockFields, type CoachSummary } from '@mesura/core/coach/summary';
 import type { Delivery } from '@mesura/core/contract/notifications';
 import { daysFrom, type Instant } from '@mesura/core/days';
-import { goalAt } from '@mesura/core/fasting/fast';
+import { isLikelyForgotten } from '@mesura/core/fasting/fast';
 import {
   AI_HORIZON_DAYS,
   getOccurrence,
@@ -58,7 +58,7 @@ function listDeliveries(deps: AiNotificationsDeps): ScheduledDelivery[] {
       const at = resolveDeliveryTime({ kind: 'ai', at: occurrence.at }, rules);
       if (at === null || !grantsPro(entitlement, at)) return [];
       const day = date === today ? 'today' : 'tomorrow';
-      const isFasting = active !== null && at < goalAt(active);
+      const isFasting = active !== null && !isLikelyForgotten(active, at);
       return [{ id: occurrence.id, at, day, time: reminder.time, isFasting }];
     }),
   );

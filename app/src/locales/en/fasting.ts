@@ -4,7 +4,7 @@ export const fasting = {
   streak_zero: 'No streak yet',
   streak_one: '1-day streak',
   streak_other: '{{count}}-day streak',
-  schedule: 'Fasting schedule',
+  schedule: 'Schedule',
   schedules: { '16_8': '16:8', '18_6': '18:6', omad: 'OMAD', custom: 'Custom' },
   omadSpoken: 'OMAD, one meal a day',
   omadSummary: 'One meal a day: 23 h fast',
@@ -32,7 +32,8 @@ export const fasting = {
     remaining: 'left to eat',
     wouldEndAt: 'Start now to reach your goal at {{time}}',
     lastFast: 'Your last fast: {{duration}}',
-    runningSince: "The timer has run since {{time}}. It won't count until you say when you ate.",
+    runningSince:
+      'The timer has run for {{duration}}, since {{time}}. This fast counts once you say when you ate.',
   },
   chart: {
     title: 'Last {{count}} days',
@@ -52,7 +53,7 @@ export const fasting = {
     nextDetail: 'This fast keeps its {{hours}} h goal',
     active: 'For this fast too',
     activeDetail: 'Its goal moves to {{time}}',
-    reachedDetail: 'Its goal moves to {{time}}. Before then, it ends early.',
+    reachedDetail: "Its goal moves to {{time}}. Stop sooner and it won't count.",
     pending: 'Starts with your next fast. This one keeps its {{hours}} h goal.',
   },
   endQuestion: {

@@ -6,7 +6,7 @@ export const fasting: typeof english = {
   streak_zero: 'Aún sin racha',
   streak_one: 'Racha de 1 día',
   streak_other: 'Racha de {{count}} días',
-  schedule: 'Horario de ayuno',
+  schedule: 'Horario',
   schedules: { '16_8': '16:8', '18_6': '18:6', omad: 'OMAD', custom: 'A medida' },
   omadSpoken: 'OMAD, una comida al día',
   omadSummary: 'Una comida al día: 23 h de ayuno',
@@ -34,7 +34,8 @@ export const fasting: typeof english = {
     remaining: 'hasta el ayuno',
     wouldEndAt: 'Si empiezas ahora, terminas a las {{time}}',
     lastFast: 'Tu último ayuno: {{duration}}',
-    runningSince: 'Este ayuno ({{time}}) no contará hasta que indiques cuándo comiste.',
+    runningSince:
+      'El temporizador lleva {{duration}} (inicio: {{time}}). Este ayuno contará cuando indiques a qué hora comiste.',
   },
   chart: {
     title: 'Últimos {{count}} días',

@@ -30,7 +30,8 @@ export const FastRow = memo(function FastRow({ fast }: { fast: FastSession }) {
   const day = getFastDay(fast);
   const endAt = fast.endAt ?? fast.startAt;
   const duration = format.duration(endAt - fast.startAt);
-  const details = `${formatTime(fast.startAt)} – ${formatTime(endAt)} · ${formatSchedule(fast)}`;
+  const times = `${formatTime(fast.startAt)} – ${formatTime(endAt)}`;
+  const schedule = formatSchedule(fast);
   const isImplausible = isTooLong(fast, endAt);
   const isCompleted = fast.state === 'completed' && !isImplausible;
   const status = t(isImplausible ? 'history.checkEnd' : `states.${fast.state}`);
@@ -47,11 +48,13 @@ export const FastRow = memo(function FastRow({ fast }: { fast: FastSession }) {
   );
   return (
     <ListRow
-      aria-label={[duration, format.day(day), details, status].join(', ')}
+      aria-label={[duration, format.day(day), times, schedule, status].join(', ')}
       leading={dateTile}
       title={duration}
-      subtitle={details}
-      value={!isCompleted && <Tag label={status} tone={isImplausible ? 'warning' : 'neutral'} />}
+      subtitle={times}
+      value={
+        isCompleted ? schedule : <Tag label={status} tone={isImplausible ? 'warning' : 'neutral'} />
+      }
       trailing={isCompleted && <Icon icon={Check} size={18} tone="green" />}
       chevron={false}
       onPress={() => navigation.navigate('EditFast', { fast })}

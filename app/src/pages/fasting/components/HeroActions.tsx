@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
@@ -10,10 +11,11 @@ interface HeroActionsProps {
 
 /** Two buttons that share a row, or take one each if their labels do not fit. */
 export function HeroActions({ secondary, primary }: HeroActionsProps) {
+  const icon = useIsNarrowWindow() ? undefined : primary.icon;
   return (
     <View style={[layout.wrap, layout.stack]}>
       <Button {...secondary} variant="glass" size="small" style={styles.button} />
-      <Button {...primary} variant="accent" size="small" style={styles.button} />
+      <Button {...primary} icon={icon} variant="accent" size="small" style={styles.button} />
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { logError } from '@/errors/logError';
 import { FastingHoursField } from '@/features/fasting/components/FastingHoursField';
 import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useScreenStore } from '@/hooks/screenVisibility';
+import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -25,6 +26,8 @@ export function SchedulePicker() {
   const { t } = useTranslation(['fasting', 'common']);
   const { fasting } = useRuntime();
   const { active, plan: storedPlan } = useScreenStore(fasting.store);
+  const isNarrowWindow = useIsNarrowWindow();
+  const isCompact = useIsLargeText() || isNarrowWindow;
   const [proposedPlan, setProposedPlan] = useState<FastingPlan | null>(null);
   // A stepper tap made while the previous one is being saved must count from that one's value.
   const [plan, setOptimisticPlan] = useOptimistic<FastingPlan>(storedPlan);
@@ -49,10 +52,12 @@ export function SchedulePicker() {
   return (
     <>
       <View style={[layout.spread, styles.header]}>
-        <Text role="heading" weight="semibold" style={layout.shrink}>
-          {t('schedule')}
-        </Text>
-        <SourcesLink topic="fasting" />
+        {!isCompact && (
+          <Text role="heading" weight="semibold">
+            {t('schedule')}
+          </Text>
+        )}
+        <SourcesLink topic="fasting" style={isCompact ? layout.fill : layout.shrink} />
       </View>
       <View role="radiogroup" aria-label={t('schedule')} style={[layout.wrap, styles.chips]}>
         {schedules.map((schedule) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FastSession } from '@/db/schema/habits';
 import { useFastText } from '@/features/fasting/useFastText';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import type { RingReading } from '../components/HeroRing';
 import type { useTimerState } from './useTimerState';
 
@@ -64,7 +65,10 @@ export function useRingReading(state: ReturnType<typeof useTimerState>): RingRea
         tone: 'green',
         picture: 'bell',
         caption: t('timer.forgotten'),
-        detail: t('timer.runningSince', { time: formatInstant(from) }),
+        detail: t('timer.runningSince', {
+          duration: joinUnits(format.duration(now - from)),
+          time: formatInstant(from),
+        }),
       };
     case 'eating':
       return {

@@ -26,7 +26,7 @@ export function FastingTile() {
         caption: t(latest ? 'tile.ready' : 'tile.firstFast'),
       };
     }
-    if (phase.kind === 'forgotten') return { value: '–:––', caption: t('tile.forgotten') };
+    if (phase.kind === 'forgotten') return { value: '?', unit: 'h', caption: t('tile.forgotten') };
     if (phase.kind === 'eating') {
       // "PM" fits the tile only in the smaller size of a unit.
       const [value = '', unit] = format.time(phase.until).split('\u00a0');
