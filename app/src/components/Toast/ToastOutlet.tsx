@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -69,6 +70,13 @@ function ToastCard({ message, undo, action }: ToastOptions) {
 /** Mounted by the page in front, so a toast outlives the page that raised it. */
 export function ToastOutlet() {
   const toast = useStore(toastStore, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.expiresAt - performance.now());
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
     toast && (
       <LimitedFontScale>

@@ -11,18 +11,20 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => unknown };
 }
 
-export const toastStore = createStore<{ toast: ToastOptions | null }>(() => ({ toast: null }));
-let timer: ReturnType<typeof setTimeout> | undefined;
+interface Toast extends ToastOptions {
+  /** On the `performance.now()` clock. The mounted `ToastOutlet` hides the toast at this time. */
+  expiresAt: number;
+}
+
+export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function hideToast() {
-  clearTimeout(timer);
   toastStore.setState({ toast: null });
 }
 
 export function showToast(content: ToastOptions | string) {
-  const toast = typeof content === 'string' ? { message: content } : content;
-  clearTimeout(timer);
-  timer = setTimeout(hideToast, toast.undo || toast.action ? DECIDING_MS : READING_MS);
-  toastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  const options = typeof content === 'string' ? { message: content } : content;
+  const durationMs = options.undo || options.action ? DECIDING_MS : READING_MS;
+  toastStore.setState({ toast: { ...options, expiresAt: performance.now() + durationMs } });
+  AccessibilityInfo.announceForAccessibility(options.message);
 }
