@@ -7,9 +7,13 @@ const BACKEND_DIRECTORY = path.join(__dirname, '../../backend');
 const PRODUCTION_ENTRY = 'src/main.ts';
 const LISTENING_LOG = /Server listening at (http:[^"]+)/;
 
-const children: ChildProcess[] = [];
+const servers: { child: ChildProcess; exitCode: Promise<number | null> }[] = [];
 
-export const killServerProcesses = () => children.forEach((child) => child.kill('SIGKILL'));
+/** Resolves once every process has exited and its pipes are closed. */
+export async function killServerProcesses() {
+  servers.forEach(({ child }) => child.kill('SIGKILL'));
+  await Promise.all(servers.map(({ exitCode }) => exitCode));
+}
 
 /** Runs `entryPath` as `npm start` does, with only the variables in `env`. */
 export function spawnServerProcess(env: Record<string, string>, entryPath = PRODUCTION_ENTRY) {
@@ -17,8 +21,8 @@ export function spawnServerProcess(env: Record<string, string>, entryPath = PROD
     cwd: BACKEND_DIRECTORY,
     env: { PATH: process.env.PATH, ...env },
   });
-  children.push(child);
   const server = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  servers.push(server);
   child.stdout.on('data', (chunk) => (server.output += chunk));
   child.stderr.on('data', (chunk) => (server.output += chunk));
   return server;
