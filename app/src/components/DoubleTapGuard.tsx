@@ -19,9 +19,10 @@ function clearTap() {
 }
 
 export function recordTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-  // A press from a keyboard or a screen reader has no coordinates.
-  recentTapPosition = pageY ? { left: pageX, top: pageY } : null;
   clearTimeout(timer);
+  // A press from a keyboard or a screen reader has no coordinates.
+  if (!pageY) return clearTap();
+  recentTapPosition = { left: pageX, top: pageY };
   timer = setTimeout(clearTap, DOUBLE_TAP_TIMEOUT_MS);
 }
 
