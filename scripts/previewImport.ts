@@ -46,11 +46,12 @@ function formatInstant(instant: Instant, isUtc: boolean) {
   return `${day}T${clockTimeOf(minutes)}`;
 }
 
-const summarizeHistory = ({ foods, weights, fasts, skipped }: History) => ({
+const summarizeHistory = ({ foods, weights, water, fasts, skipped }: History) => ({
   foodEntries: foods.length,
   kcalByDate: sumByKey(foods.map(({ date, kcal }) => [date, kcal])),
   weighIns: weights.length,
   kgByDate: sumByKey(weights.map(({ date, kg }) => [date, kg])),
+  waterMlByDate: water.length > 0 ? sumByKey(water.map(({ date, ml }) => [date, ml])) : undefined,
   fasts: fasts.map(({ startAt, endAt, goalHours, hasUtcOffset }) => ({
     start: formatInstant(startAt, hasUtcOffset),
     end: formatInstant(endAt, hasUtcOffset),
@@ -68,7 +69,7 @@ runCommand(async () => {
   const result = readHistory(text, { ...answers, timeZone, now: Date.now() });
   if (result.status === 'unknownFormat') {
     throw new Error(
-      `${path} is not a UTF-8 CSV or JSON file with columns for a date and calories, a date and weight, or a start and end.`,
+      `${path} is not a UTF-8 CSV or JSON file with columns for a date and calories, a date and weight, a date and water, or a start and end.`,
     );
   }
   if (result.status === 'question') {

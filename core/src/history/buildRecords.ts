@@ -9,6 +9,7 @@ import { memoize } from '../memoize';
 import { clamp } from '../numbers';
 import { scaleNutrients, type Slot } from '../nutrition';
 import { foldText } from '../text';
+import { getWaterKey } from '../water/entry';
 import type { History, HistoryFood, WithRow } from './history';
 
 interface RecordContext {
@@ -94,6 +95,18 @@ const buildWeightEntries = ({ weights }: History, { timeZone }: RecordContext) =
     loggedAt: measuredAt ?? instantOf(date, 0, timeZone),
   }));
 
+function buildWaterEntries({ water }: History, { timeZone }: RecordContext) {
+  const occurrences = new Map<string, number>();
+  return water.map(({ row, date, ml, drunkAt }) => {
+    const key = getWaterKey({ date, ml });
+    const occurrence = (occurrences.get(key) ?? 0) + 1;
+    occurrences.set(key, occurrence);
+    // `findDrunkAt` would take an instant within the day for the time of the drink.
+    const loggedAt = drunkAt ?? instantOf(addDays(date, 1), 0, timeZone);
+    return { row, id: `${key}:${occurrence}`, date, ml, loggedAt };
+  });
+}
+
 const buildFastSessions = ({ fasts }: History, { timeZone }: RecordContext) =>
   fasts.map(({ row, startAt, endAt, goalHours }) => {
     const targetHours = clamp(Math.round(goalHours ?? DEFAULT_PLAN.targetHours), FAST_HOURS_RANGE);
@@ -107,6 +120,7 @@ export type HistoryRecords = ReturnType<typeof buildHistoryRecords>;
 export const buildHistoryRecords = (history: History, context: RecordContext) => ({
   foods: buildFoodEntries(history, context),
   weights: buildWeightEntries(history, context),
+  water: buildWaterEntries(history, context),
   fasts: buildFastSessions(history, context),
   skipped: history.skipped,
   /** False if no row names its meal, so that each total is a day's. */

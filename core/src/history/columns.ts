@@ -17,6 +17,7 @@ const COLUMN_NAMES = {
   servingWeight: /^servingweight$/,
   metric: /^(metric|measurement)$/,
   weight: /^((body|scale)?weight|peso|gewicht|poids|kg|lbs?)$/,
+  water: /^(water|agua)$/,
   start: /^((actual)?start(dtm|time|date)?|inicio)$/,
   end: /^((actual)?end(dtm|time|date)?|fin)$/,
   hours: /^(hours|duration|horas)$/,
@@ -31,6 +32,7 @@ export type Columns = Partial<Record<ColumnKey, { index: number; unit: string }>
 
 const COLUMN_KEYS = Object.keys(COLUMN_NAMES) as ColumnKey[];
 const UNIT_SUFFIX = /[([]([^()[\]]*)[)\]]$|(kg|lbs?|kcal|kj)$|[ _](g)$/;
+const VOLUME_UNIT = /^(ml|l|(fl ?)?oz)$/;
 /** Columns that identify Lose It! and Zero, which write the month first. */
 const MONTH_FIRST_HEADERS = [
   ['name', 'quantity', 'units'],
@@ -63,9 +65,13 @@ export const hasFasts = ({ start, end }: Columns) => Boolean(start && end);
 export const hasWeights = ({ date, weight, name, energy, metric, amount, repetitions }: Columns) =>
   Boolean(date && !repetitions && ((weight && !(name && energy)) || (metric && amount)));
 
+/** Beside energy or a weight, a water column is the water in that food or in the body. */
+export const hasWater = ({ date, water, energy, weight }: Columns) =>
+  Boolean(date && water && VOLUME_UNIT.test(water.unit) && !energy && !weight);
+
 export function isKnownHeader(header: string[]) {
   const columns = mapColumns(header);
-  return hasFoods(columns) || hasWeights(columns) || hasFasts(columns);
+  return hasFoods(columns) || hasWeights(columns) || hasFasts(columns) || hasWater(columns);
 }
 
 export function isMonthFirstHeader(header: string[]) {

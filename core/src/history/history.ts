@@ -55,6 +55,12 @@ export interface HistoryWeight {
   kg: number;
 }
 
+export interface HistoryWater {
+  date: Day;
+  drunkAt: Instant | null;
+  ml: number;
+}
+
 export interface HistoryFast {
   startAt: Instant;
   endAt: Instant;
@@ -69,6 +75,7 @@ export type WithRow<Value> = Value & Pick<SkippedRow, 'row'>;
 export interface History {
   foods: WithRow<HistoryFood>[];
   weights: WithRow<HistoryWeight>[];
+  water: WithRow<HistoryWater>[];
   fasts: WithRow<HistoryFast>[];
   skipped: SkippedRow[];
 }

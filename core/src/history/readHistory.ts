@@ -1,7 +1,7 @@
 import { dayOf, type Day, type Instant } from '../days';
 import { getLastEntryDay } from '../diary/entryDates';
 import { memoize } from '../memoize';
-import { hasFasts, hasFoods, hasWeights, isMonthFirstHeader } from './columns';
+import { hasFasts, hasFoods, hasWater, hasWeights, isMonthFirstHeader } from './columns';
 import type {
   DateOrder,
   History,
@@ -14,6 +14,7 @@ import { joinDateAndTime, listDateOrders, parseDateTime } from './parseDateTime'
 import { parseTables, readCell, type Table, type TableRow } from './parseTables';
 import { readFast } from './readFast';
 import { readFood } from './readFood';
+import { readWater } from './readWater';
 import { findWeightCell, readWeight } from './readWeight';
 import { createRowReader, detectDecimalMark, type RowReader } from './rowReader';
 
@@ -75,6 +76,8 @@ function appendRow(
   const { today, lastEntryDay } = options;
   if (dateTime.date > lastEntryDay) return skipRow('futureDate');
 
+  if (hasWater(columns)) return appendResult(history.water, readWater(row, dateTime));
+
   const weight = hasWeights(columns) && readWeight(row, dateTime, options.weightUnit);
   if (weight) appendResult(history.weights, dateTime.date > today ? 'futureDate' : weight);
   const isWeightOnly = weight && !row.readText('energy');
@@ -103,12 +106,12 @@ function removeOverlappingFasts(history: History) {
   }
 }
 
-/** Reads foods, weights and fasts by column name. After a question, call again with its answer. */
+/** Reads foods, water, weights and fasts by column name. After a question, call again with its answer. */
 export function readHistory(text: string, options: ReadOptions): HistoryResult {
   const tables = parseTables(text);
   if (tables.length === 0) return { status: 'unknownFormat' };
 
-  const history: History = { foods: [], weights: [], fasts: [], skipped: [] };
+  const history: History = { foods: [], weights: [], water: [], fasts: [], skipped: [] };
   const today = dayOf(options.now, options.timeZone);
   const rowOptions = { ...options, today, lastEntryDay: getLastEntryDay(today) };
   for (const table of tables) {

@@ -10,7 +10,15 @@ interface Notation {
   parseDateTime: (text: string) => DateTime | null;
 }
 
-const NUMBER_COLUMNS = ['energy', 'proteinG', 'carbsG', 'fatG', 'weight', 'amount'] as const;
+const NUMBER_COLUMNS = [
+  'energy',
+  'proteinG',
+  'carbsG',
+  'fatG',
+  'weight',
+  'water',
+  'amount',
+] as const;
 const MISSING_VALUE = /^(|#?n\/?a|nan|null|none|[-–—]+)$/i;
 const UNAMBIGUOUS_DECIMAL = /^\d+([.,])(\d{1,2}|\d{4,})$/;
 /** Most cells are of this form, which has one reading and needs no normalisation. */

@@ -1,8 +1,10 @@
-import { clockTimeOf, wallClock } from '@mesura/core/days';
-import { findEatenAt, type EntryTimes } from '@mesura/core/diary/eatenAt';
+import { clockTimeOf, wallClock, type Instant } from '@mesura/core/days';
+import { findEatenAt } from '@mesura/core/diary/eatenAt';
 import { roundTo } from '@mesura/core/numbers';
 import { macros } from '@mesura/core/nutrition';
 import { weightIn } from '@mesura/core/units';
+import { findDrunkAt } from '@mesura/core/water/entry';
+import { VOLUME_UNITS } from '@mesura/core/water/volume';
 import { and, getTableColumns, gt, lte, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { unparse } from 'papaparse';
@@ -10,6 +12,7 @@ import type { Database, Sql } from '@/db/database';
 import { decodeRows } from '@/db/decodeRows';
 import { foodEntries } from '@/db/schema/diary';
 import { weightEntries } from '@/db/schema/habits';
+import { waterEntries } from '@/db/schema/water';
 import { streamRead } from '@/db/streamRead';
 import type { Foundation } from '@/runtime/foundation';
 import { BATCH_ROW_COUNT } from './readTableBatches';
@@ -48,10 +51,8 @@ const writeCsv = (
     }
   });
 
-function formatEatenTime(entry: EntryTimes, timeZone: string): Cell {
-  const eatenAt = findEatenAt(entry, timeZone);
-  return eatenAt === null ? null : clockTimeOf(wallClock(eatenAt, timeZone).minutes);
-}
+const formatTime = (instant: Instant | null, timeZone: string): Cell =>
+  instant === null ? null : clockTimeOf(wallClock(instant, timeZone).minutes);
 
 export function writeDiaryCsv({ clock, db, i18n: { t } }: Foundation) {
   const timeZone = clock.timeZone();
@@ -84,7 +85,7 @@ export function writeDiaryCsv({ clock, db, i18n: { t } }: Foundation) {
       entry.unweighed ? null : entry.grams,
       entry.kcal,
       ...macros.map((macro) => entry[macro]),
-      formatEatenTime(entry, timeZone),
+      formatTime(findEatenAt(entry, timeZone), timeZone),
     ]);
   });
 }
@@ -103,3 +104,27 @@ export const writeWeightCsv = ({ db, i18n: { t } }: Foundation) =>
       return entries.map(({ date, kg }) => [date, kg, weightIn('imperial', kg)]);
     },
   );
+
+export function writeWaterCsv({ clock, db, i18n: { t } }: Foundation) {
+  const timeZone = clock.timeZone();
+  const units = Object.values(VOLUME_UNITS);
+  const header = [
+    t('backup:columns.date'),
+    t('backup:columns.time'),
+    ...units.map(({ symbol }) => `${t('water:title')} (${symbol})`),
+  ];
+  const columns = getTableColumns(waterEntries);
+  return writeCsv(db, waterEntries.date, header, async (sql, isInRange) => {
+    const rows = await sql
+      .select(columns)
+      .from(waterEntries)
+      .where(isInRange)
+      .orderBy(waterEntries.date, waterEntries.loggedAt)
+      .values();
+    return decodeRows(columns, rows).map((entry) => [
+      entry.date,
+      formatTime(findDrunkAt(entry, timeZone), timeZone),
+      ...units.map((unit) => entry.ml / unit.ml),
+    ]);
+  });
+}

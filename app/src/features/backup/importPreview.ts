@@ -3,7 +3,14 @@ import type { ExportPart } from './writeExportFile';
 
 export type ImportPreview = Awaited<ReturnType<typeof summarizePlans>>;
 
-const RECORD_KINDS = ['foodEntries', 'weightEntries', 'fastSessions', 'foods', 'other'] as const;
+const RECORD_KINDS = [
+  'foodEntries',
+  'waterEntries',
+  'weightEntries',
+  'fastSessions',
+  'foods',
+  'other',
+] as const;
 
 export const getRecordKind = (name: ExportPart) =>
   RECORD_KINDS.find((kind) => kind === name) ?? 'other';

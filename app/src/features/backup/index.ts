@@ -1,14 +1,14 @@
 import type { Day } from '@mesura/core/days';
 import { dayTotals } from '@/db/schema/diary';
 import type { Foundation } from '@/runtime/foundation';
-import { writeDiaryCsv, writeWeightCsv } from './csv';
+import { writeDiaryCsv, writeWaterCsv, writeWeightCsv } from './csv';
 import { createImporter } from './importer';
 import { createWipe } from './wipe';
 import { writeExportFile, type ExportPart } from './writeExportFile';
 
 export type Backup = ReturnType<typeof createBackup>;
 
-export type ExportKind = 'everything' | 'diary' | 'weights';
+export type ExportKind = 'everything' | 'diary' | 'weights' | 'water';
 
 interface ExportFormat {
   extension: string;
@@ -21,6 +21,7 @@ const EXPORT_FORMATS: Record<ExportKind, ExportFormat> = {
   everything: { extension: 'json', mimeType: 'application/json', writeChunks: writeExportFile },
   diary: { ...CSV, writeChunks: writeDiaryCsv },
   weights: { ...CSV, writeChunks: writeWeightCsv },
+  water: { ...CSV, writeChunks: writeWaterCsv },
 };
 
 class ExportDeclinedError extends Error {}

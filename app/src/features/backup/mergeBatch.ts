@@ -8,10 +8,14 @@ import { rebuildDerived } from '../diary/totals';
 import { registerImportedSamples } from '../health/sampleQueue';
 import { applySectionPlan, planSection, type ImportChoices } from './importPlan';
 import { planFasts } from './planFasts';
+import { planWater } from './planWater';
 
 export function planBatch(sql: Sql, { name, records }: RecordBatch, choices: ImportChoices) {
   if (name === 'fastSessions') {
     return planFasts(sql, records as ExportRecords['fastSessions'], choices);
+  }
+  if (name === 'waterEntries') {
+    return planWater(sql, records as ExportRecords['waterEntries'], choices);
   }
   if (name !== 'foodEntries') return planSection(sql, name, records, choices);
   const entries = (records as ExportRecords['foodEntries']).map((entry) =>

@@ -15,6 +15,7 @@ import {
   type SkippedRecord,
 } from './importPlan';
 import { planFasts } from './planFasts';
+import { planWater } from './planWater';
 
 type StoredEntry = Pick<FoodEntry, 'id' | 'date' | 'slot' | 'name' | 'kcal' | 'source'>;
 
@@ -83,6 +84,7 @@ export async function planHistory(sql: Sql, history: HistoryRecords, choices: Im
   return [
     await planFoodEntries(sql, history.foods, history.hasMeals, choices),
     await planSection(sql, 'weightEntries', history.weights, choices),
+    await planWater(sql, history.water, choices),
     await planFasts(sql, history.fasts, choices),
   ];
 }

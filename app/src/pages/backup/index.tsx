@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,8 @@ export function BackupPage() {
       <ListGroup title={t('export.title')}>
         <ExportRow kind="everything" icon={Archive} tone="green" />
         <ExportRow kind="diary" icon={Utensils} tone="fat" />
-        <ExportRow kind="weights" icon={Weight} tone="protein" />
+        <ExportRow kind="weights" icon={Weight} tone="carbs" />
+        <ExportRow kind="water" icon={Droplet} tone="protein" />
         <LastBackupRow />
       </ListGroup>
       <Text variant="caption" color="secondary">
