@@ -34,8 +34,8 @@ const screenshotProjects = languages.flatMap((language) =>
 export default defineConfig<ScreenshotOptions>({
   globalSetup: './tests/support/serveWebApp.ts',
   fullyParallel: true,
-  // Each worker's backend opens up to 11 connections; PostgreSQL's default is 100.
-  workers: Math.min(6, Math.ceil(availableParallelism() / 2)),
+  // A worker uses about one core and up to 11 connections; PostgreSQL's default is 100.
+  workers: Math.min(6, availableParallelism()),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -49,8 +49,9 @@ export default defineConfig<ScreenshotOptions>({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journeys', testDir: 'tests/journeys' },
+    // The longest tests start first, so that no worker is idle at the end of the run.
     ...screenshotProjects,
+    { name: 'journeys', testDir: 'tests/journeys' },
     {
       name: 'acceptance check 12: route coverage',
       testDir: 'tests/routeCoverage',

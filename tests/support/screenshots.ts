@@ -28,7 +28,12 @@ interface ScreenshotFixtures {
 }
 
 async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).include('body').setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    // Otherwise axe also builds a selector for every node that passes a rule.
+    .options({ resultTypes: ['violations'] })
+    .include('body')
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

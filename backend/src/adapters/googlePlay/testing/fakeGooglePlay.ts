@@ -7,9 +7,11 @@ const PURCHASES_PATH = '/androidpublisher/v3/applications/app.mesura/purchases';
 const ACCOUNT_EMAIL = 'billing@mesura.test';
 const ACCESS_TOKEN = 'test-access-token';
 
+// RSA key generation is slow, so all fakes in a process share one pair.
+const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
 /** A loopback OAuth token endpoint and Play Developer API. Tests edit `state` directly. */
 export async function startFakeGooglePlay() {
-  const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const state = { subscriptions: new Map(), voidedPurchases: [], failingPath: null };
   const server = Fastify({ forceCloseConnections: true });
   await server.register(formbody);
