@@ -7,8 +7,8 @@ import { HttpError } from './HttpError';
 const MEGABYTE = 1024 * 1024;
 const FIELD_LIMITS = { fields: 16, fieldSize: 32 * 1024 };
 const ROOM_FOR_FIELDS = FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
-/** Keeps a burst of uploads from filling the pool's queue and the event loop. */
-const MAX_CONCURRENT_ADMISSIONS = 2;
+/** Admissions slow down as the event loop lags, so a burst leaves it and the pool to other routes. */
+const MAX_CONCURRENT_ADMISSIONS = 1;
 /** Bounds decoder memory, and leaves two of libuv's four threads to the other routes. */
 export const MAX_CONCURRENT_SHRINKS = 2;
 const MAX_CONCURRENT_LARGE_UPLOADS = 6;
