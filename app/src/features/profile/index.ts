@@ -2,7 +2,7 @@ import type { Day } from '@mesura/core/days';
 import type { Nutrients } from '@mesura/core/nutrition';
 import { applyTargetEdits, NO_TARGET_EDITS, recordTargetEdit } from '@mesura/core/targetEditing';
 import { maintenanceKcal } from '@mesura/core/targets';
-import { gte } from 'drizzle-orm';
+import { gte, sql as raw } from 'drizzle-orm';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Sql } from '@/db/database';
@@ -51,11 +51,13 @@ export function targetsOn(periods: TargetPeriod[], day: Day): Nutrients | null {
 }
 
 async function readState(sql: Sql): Promise<ProfileState> {
-  const [[profile = null], periods] = await Promise.all([
-    sql.select().from(profiles).limit(1),
-    sql.select().from(targetPeriods).orderBy(targetPeriods.since),
-  ]);
-  return { profile, periods };
+  // One statement, because it runs at launch.
+  const rows = await sql
+    .select({ profile: profiles, period: targetPeriods })
+    .from(profiles)
+    .leftJoin(targetPeriods, raw`true`)
+    .orderBy(targetPeriods.since);
+  return { profile: rows[0]?.profile ?? null, periods: rows.flatMap(({ period }) => period ?? []) };
 }
 
 /** Starts a target period on `since` if the profile's targets differ from those of that day. */
