@@ -6,9 +6,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { App } from './App';
-import { Recovery, type RecoveryCause } from './components/Recovery';
+import { LayerHost } from './components/Layer';
+import { Recovery } from './components/Recovery';
 import { useSystemTheme } from './components/ThemeProvider';
+import { ToastOutlet } from './components/Toast/ToastOutlet';
+import { isCorruptionError } from './db/corruption';
 import { NewerDatabaseError } from './db/migrate';
+import { DamagedDiaryRecovery } from './features/backup/components/DamagedDiaryRecovery';
 import { createTranslator } from './locales/createTranslator';
 import type { RuntimeHost } from './runtime/host';
 import { watchReducedMotion } from './styles/motion';
@@ -21,14 +25,23 @@ interface LaunchProps {
 }
 
 /** The user's own language and appearance could not be read, so it takes the phone's. */
-function FailedLaunch({ cause, onRetry }: { cause: RecoveryCause; onRetry: () => void }) {
+function FailedLaunch({ error, host }: { error: unknown; host: RuntimeHost }) {
   const [i18n] = useState(() =>
     createTranslator(preferredLanguage(getLocales().map((locale) => locale.languageTag))),
   );
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={useSystemTheme()}>
-        <Recovery cause={cause} onRetry={onRetry} />
+        {isCorruptionError(error) ? (
+          <LayerHost above={<ToastOutlet />}>
+            <DamagedDiaryRecovery host={host} />
+          </LayerHost>
+        ) : (
+          <Recovery
+            cause={error instanceof NewerDatabaseError ? 'outdatedApp' : 'launch'}
+            onRetry={host.launch}
+          />
+        )}
       </ThemeContext>
     </I18nextProvider>
   );
@@ -45,10 +58,7 @@ export function Launch({ host, onReady }: LaunchProps) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         {state.status === 'failed' ? (
-          <FailedLaunch
-            cause={state.error instanceof NewerDatabaseError ? 'outdatedApp' : 'launch'}
-            onRetry={host.launch}
-          />
+          <FailedLaunch error={state.error} host={host} />
         ) : (
           // The key discards the screens, and all that was typed in them, with their diary.
           <App key={state.launchCount} runtime={state.runtime} />

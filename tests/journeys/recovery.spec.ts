@@ -1,5 +1,7 @@
+import { downloadFile } from '../support/backup';
 import { expect, test } from '../support/journey';
 import {
+  injectDamagedProfile,
   injectLaunchFault,
   injectNewerSchemaVersion,
   injectRenderFault,
@@ -38,4 +40,18 @@ test('a database from a newer version asks for an app update', async ({ app, pag
   await injectNewerSchemaVersion(page);
   await page.reload();
   await expect(app.text('Mesura needs an update')).toBeVisible();
+});
+
+test('a diary that is damaged at launch can be exported and replaced', async ({ app, page }) => {
+  await page.evaluate(() => mesuraDev.loadSampleHistory(mesuraDev.runtime, 2));
+  await injectDamagedProfile(page);
+  await page.reload();
+
+  const file = await downloadFile(page, app.button('Export what can be read'));
+  expect(JSON.parse(file.toString()).foodEntries).not.toEqual([]);
+  await expect(app.text(/couldn't be read: your profile\./)).toBeVisible();
+
+  await app.tap('Start fresh');
+  await app.tap('Erase and start fresh');
+  await expect(app.button('New phone? Import your diary')).toBeVisible();
 });

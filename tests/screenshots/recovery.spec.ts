@@ -1,4 +1,5 @@
 import {
+  injectDamagedProfile,
   injectLaunchFault,
   injectNewerSchemaVersion,
   injectRenderFault,
@@ -28,4 +29,14 @@ test('a failed launch', async ({ app, page, t, captureScreen }) => {
   await page.reload();
   await app.text(t('recovery.launchTitle')).waitFor();
   await captureScreen('recovery-launch');
+});
+
+test('a damaged diary', async ({ app, page, t, captureScreen }) => {
+  await injectDamagedProfile(page);
+  await page.reload();
+  await app.tap(t('account:damaged.export'));
+  await page.getByText(t('account:damaged.profile')).waitFor();
+  await captureScreen('recovery-damaged');
+  await app.tap(t('account:damaged.startFresh'));
+  await captureScreen('recovery-damaged-confirm');
 });

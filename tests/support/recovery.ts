@@ -29,3 +29,14 @@ export async function injectLaunchFault(page: Page) {
 /** Gives the database a schema version that this build does not know. */
 export const injectNewerSchemaVersion = (page: Page) =>
   page.evaluate(() => mesuraDev.runtime.db.write((sql) => sql.run('PRAGMA user_version = 999')));
+
+/** Points the profile's table at an index's page, so that reading it fails as corrupt. */
+export const injectDamagedProfile = (page: Page) =>
+  page.evaluate(() =>
+    mesuraDev.runtime.db.write(async (sql) => {
+      await sql.run('PRAGMA writable_schema = ON');
+      await sql.run(`UPDATE sqlite_schema SET rootpage = (
+        SELECT rootpage FROM sqlite_schema WHERE name = 'sqlite_autoindex_profiles_1'
+      ) WHERE name = 'profiles'`);
+    }),
+  );

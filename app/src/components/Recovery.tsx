@@ -5,7 +5,7 @@ import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-export type RecoveryCause = 'crash' | 'launch' | 'outdatedApp';
+type RecoveryCause = 'crash' | 'launch' | 'outdatedApp';
 
 interface RecoveryProps {
   cause: RecoveryCause;
@@ -13,7 +13,7 @@ interface RecoveryProps {
   onLeave?: () => void;
 }
 
-/** It never offers a reset: the diary exists only on this phone. */
+/** It never offers a reset: the diary is intact, and exists only on this phone. */
 export function Recovery({ cause, onRetry, onLeave }: RecoveryProps) {
   const { t } = useTranslation();
   return (

@@ -36,12 +36,12 @@ async function deleteAllRows(connection: SQLiteDatabase) {
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-async function openConnection(fileName: string) {
+async function openConnection(fileName: string, steps?: string[]) {
   const connection = await openDatabaseAsync(fileName);
   try {
     // secure_delete overwrites deleted health records instead of leaving them in free pages.
     await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
-    await migrate(connection);
+    await migrate(connection, steps);
     await connection.execAsync('PRAGMA foreign_keys = ON');
     return connection;
   } catch (error) {
@@ -56,8 +56,9 @@ async function replaceFile(fileName: string) {
   return openConnection(fileName);
 }
 
-export async function openDatabase(fileName: string): Promise<Database> {
-  let connection = await openConnection(fileName);
+/** Applies the migration `steps` that the file lacks: by default, all of this version's. */
+export async function openDatabase(fileName: string, steps?: string[]): Promise<Database> {
+  let connection = await openConnection(fileName, steps);
 
   async function clearDatabase() {
     try {

@@ -10,7 +10,8 @@ afterEach(() => jest.restoreAllMocks());
  * or returns. Resolves to false if `action` finished with fewer writes.
  */
 async function killAtWrite({ secureStorage }, writeIndex: number, action) {
-  const { promise: killed, resolve } = Promise.withResolvers();
+  let reportKill;
+  const killed = new Promise((resolve) => (reportKill = resolve));
   let writeCount = 0;
   const methods = [
     [AsyncStorage, 'setItem'],
@@ -19,7 +20,7 @@ async function killAtWrite({ secureStorage }, writeIndex: number, action) {
   ].map(([target, name]) => ({ target, name, original: target[name] }));
   for (const { target, name, original } of methods) {
     target[name] = (...args) =>
-      writeCount++ < writeIndex ? original(...args) : new Promise(() => resolve(true));
+      writeCount++ < writeIndex ? original(...args) : new Promise(() => reportKill(true));
   }
   const wasKilled = await Promise.race([killed, action().then(() => false)]);
   for (const { target, name, original } of methods) target[name] = original;

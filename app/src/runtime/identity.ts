@@ -3,6 +3,7 @@ import { openSession, type Credentials } from '@/api/session';
 import { openDiaryRegistry } from '@/db/diaries/registry';
 import type { Settings } from '@/db/settings';
 import type { Services } from '@/ports/services';
+import { clearDiaryNotifications } from './clearDiaryNotifications';
 
 /** A change of person. The next runtime applies it before it opens a diary. */
 export type IdentityChange =
@@ -20,7 +21,7 @@ export async function openIdentity(
   change?: IdentityChange,
 ) {
   const session = await openSession(secureStorage, phoneSettings);
-  const diaries = await openDiaryRegistry(phoneSettings, () => push.clear());
+  const diaries = await openDiaryRegistry(phoneSettings, () => clearDiaryNotifications(push));
   const isSigningOut = phoneSettings.define('isSigningOut', false);
 
   async function finishSignOut() {

@@ -2,7 +2,7 @@ import type { LegalDocument } from './document';
 
 const en: LegalDocument = {
   title: 'Privacy Policy',
-  updated: 'Updated 9 January 2027',
+  updated: 'Updated 10 January 2027',
   summary:
     'Your diary stays on your phone. Photos are deleted when you save or discard their scan. Mesura has no ads or trackers, and we never sell your data.',
   sections: [
@@ -11,6 +11,7 @@ const en: LegalDocument = {
       heading: 'What stays on your phone',
       paragraphs: [
         'Your profile, meals, water, fasts, weight, weekly check-ins, pantry, meal ideas, coach notes and coach conversation are stored only on your phone, and are left out of cloud backups. We hold no copy.',
+        'Each person who uses the phone has their own diary. Signing out locks yours, unless you choose to keep using it without an account. To recognise you when you sign in again, the phone keeps your account number and a scrambled code of your email address.',
         'The photos of an unsaved scan wait on your phone, also outside backups. They are deleted when you save or discard the scan, when you delete your data, or the first time the app runs after 48 hours.',
       ],
     },
@@ -51,7 +52,7 @@ const en: LegalDocument = {
       id: 'rights',
       heading: 'Your choices and rights',
       paragraphs: [
-        'In Settings you can correct, export or delete your data. Deleting your account erases the diary on your phone and your records on our server. We keep the store’s purchase record, no longer linked to you, so that restores and refunds still work. That day’s use of Pro stays with the purchase until shortly after the day ends.',
+        'In Settings you can correct, export or delete your data. Deleting your account erases your diary on that phone and your records on our server. We keep the store’s purchase record, no longer linked to you, so that restores and refunds still work. That day’s use of Pro stays with the purchase until shortly after the day ends.',
         'If you used free scans or coach messages that day, we also keep how many until the day ends, under a keyed hash of your email address or Apple identifier: a scrambled code that only our server can match if you sign in again. Your phone keeps the same count. Deleting only the data on your phone leaves a random guest token on it. We never fingerprint your device.',
         'After a deletion, the count of sign-in codes sent to your email stays for up to a day under the same kind of code. A scrambled copy of each session token stays for 90 days, so that your other phones learn of the deletion.',
         'You can also ask us for a copy of what we hold, object to its use, or complain to your data protection authority.',
@@ -69,7 +70,7 @@ const en: LegalDocument = {
 
 const es: LegalDocument = {
   title: 'Política de privacidad',
-  updated: 'Actualizada el 9 de enero de 2027',
+  updated: 'Actualizada el 10 de enero de 2027',
   summary:
     'Tu diario se queda en tu teléfono. Las fotos se borran cuando guardas o descartas su escaneo. Mesura no tiene anuncios ni rastreadores, y nunca vendemos tus datos.',
   sections: [
@@ -78,6 +79,7 @@ const es: LegalDocument = {
       heading: 'Qué se queda en tu teléfono',
       paragraphs: [
         'Tu perfil, tus comidas, agua, ayunos, peso, balances semanales, despensa, ideas de comidas, notas y conversación con el coach se guardan solo en tu teléfono y quedan fuera de las copias en la nube. No tenemos ninguna copia.',
+        'Cada persona que usa el teléfono tiene su propio diario. Al cerrar sesión se bloquea el tuyo, salvo que elijas seguir usándolo sin cuenta. Para reconocerte cuando vuelvas a iniciar sesión, el teléfono guarda tu número de cuenta y un código irreversible de tu correo.',
         'Las fotos de un escaneo sin guardar esperan en tu teléfono, también fuera de las copias. Se borran cuando guardas o descartas el escaneo, cuando eliminas tus datos o la primera vez que la app se ejecuta pasadas 48 horas.',
       ],
     },

@@ -40,6 +40,12 @@ test('a trial schedules a reminder that names the date of the first charge', asy
   ]);
 });
 
+test('the reminder stays scheduled during a sign-out', async () => {
+  const { runtime, push } = await startTrial();
+  await runtime.account.signOut();
+  expect(await push.pending()).toHaveLength(1);
+});
+
 test('the reminder stays after sign-out and a restart', async () => {
   const { runtime, push, restartRuntime } = await startTrial();
   await runtime.account.signOut();

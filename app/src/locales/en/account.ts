@@ -55,6 +55,21 @@ export const account = {
     resendIn: 'No email? Check spam, or resend in {{seconds}}\u00a0s.',
     resent: 'We sent you a new code.',
   },
+  damaged: {
+    title: 'Your diary is damaged',
+    message:
+      "Mesura can't open it, and has deleted nothing. Export what can still be read, start fresh, then import that file.",
+    export: 'Export what can be read',
+    exportedAll: 'All your records could be read.',
+    exportedPart: "Some of these couldn't be read: {{names}}. The export has the rest.",
+    profile: 'Your profile',
+    unreadable:
+      'Nothing in it could be read. After starting fresh, you can import an earlier export.',
+    startFresh: 'Start fresh',
+    confirmTitle: 'Erase the damaged diary?',
+    confirmMessage: "Anything you haven't exported will be lost. This can't be undone.",
+    confirm: 'Erase and start fresh',
+  },
   merge: {
     title: 'Merge your two diaries?',
     message:

@@ -58,6 +58,21 @@ export const account: typeof english = {
     resendIn: '¿No llega? Revisa el spam o pide otro en {{seconds}}\u00a0s.',
     resent: 'Te enviamos otro código.',
   },
+  damaged: {
+    title: 'Tu diario está dañado',
+    message:
+      'Mesura no puede abrirlo y no ha borrado nada. Exporta lo que aún se pueda leer, empieza de cero e importa ese archivo.',
+    export: 'Exportar lo legible',
+    exportedAll: 'Se pudieron leer todos tus registros.',
+    exportedPart: 'No se pudo leer una parte de: {{names}}. La exportación tiene el resto.',
+    profile: 'Tu perfil',
+    unreadable:
+      'No se pudo leer nada. Tras empezar de cero, puedes importar una exportación anterior.',
+    startFresh: 'Empezar de cero',
+    confirmTitle: '¿Borrar el diario dañado?',
+    confirmMessage: 'Se perderá lo que no hayas exportado. No se puede deshacer.',
+    confirm: 'Borrar y empezar de cero',
+  },
   merge: {
     title: '¿Unir tus dos diarios?',
     message:
