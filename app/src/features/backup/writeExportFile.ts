@@ -5,12 +5,13 @@ import {
   exportRecords,
   type SectionName,
 } from '@mesura/core/backup/exportFile';
+import { isCorruptionError } from '@/db/corruption';
 import type { Sql } from '@/db/database';
 import { profiles } from '@/db/schema/profile';
 import { streamRead } from '@/db/streamRead';
 import type { Foundation } from '@/runtime/foundation';
 import { appearanceSetting } from '@/styles/appearance';
-import { readTableBatches } from './readTableBatches';
+import { pickExportedColumns, readTableBatches } from './readTableBatches';
 import { exportedTables, sectionNames } from './tables';
 
 export type ExportPart = SectionName | 'profile';
@@ -21,6 +22,19 @@ const stringifyAscii = (value: unknown) =>
     /[\u0080-\uffff]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
+
+/** The table has one row, so after damage there is no other page to search. */
+async function readProfile(sql: Sql, onDamage: () => void) {
+  const columns = pickExportedColumns(profiles, exportFile.shape.profile.unwrap());
+  try {
+    const [profile = null] = await sql.select(columns).from(profiles);
+    return profile;
+  } catch (error) {
+    if (!isCorruptionError(error)) throw error;
+    onDamage();
+    return null;
+  }
+}
 
 async function* writeSection(sql: Sql, name: SectionName, onDamage: () => void) {
   const rowSchema = exportRecords.shape[name].element;
@@ -42,16 +56,12 @@ export const writeExportFile = (
   onDamage?: (part: ExportPart) => void,
 ) =>
   streamRead(db, async function* (sql) {
-    const profileSchema = exportFile.shape.profile.unwrap();
-    const profileBatches = readTableBatches(sql, profiles, profileSchema, () =>
-      onDamage?.('profile'),
-    );
     const header = {
       format: EXPORT_FORMAT,
       version: EXPORT_VERSION,
       exportedAt: clock.now(),
       appearance: appearanceSetting(settings).get(),
-      profile: (await profileBatches.next()).value?.[0] ?? null,
+      profile: await readProfile(sql, () => onDamage?.('profile')),
     };
     // The closing brace follows the sections.
     yield stringifyAscii(header).slice(0, -1);

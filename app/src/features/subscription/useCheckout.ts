@@ -25,9 +25,9 @@ export function usePlans() {
 
 /** The plan to manage in this phone's store. A trial stays cancellable after sign-out. */
 export function useManageablePlan() {
-  const { services, settings } = useRuntime();
+  const { phoneSettings, services } = useRuntime();
   const entitlement = useEntitlement();
-  const trialCharge = useSetting(defineTrialChargeSetting(settings));
+  const trialCharge = useSetting(defineTrialChargeSetting(phoneSettings));
   return [entitlement, trialCharge].find((purchase) => purchase?.store === services.billing.store)
     ?.plan;
 }

@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { useToastClearance } from '@/components/Toast/useToastClearance';
 import { useAction } from '@/hooks/useAction';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRuntime } from '@/runtime/context';
+import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { Brand } from './components/Brand';
 import { ImportLink } from './components/ImportLink';
@@ -15,15 +19,26 @@ export function WelcomePage() {
   const { t } = useTranslation('onboarding');
   const { account } = useRuntime();
   const continueAsGuest = useAction(account.continueAsGuest);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  useToastClearance(useBottomInset() + space.md + controlsHeight);
   return (
     <Screen gutter={space.xl}>
       <PlateIllustration />
       <Brand />
-      <SignInButtons />
-      <View>
-        <Button label={t('welcome.continueAsGuest')} variant="text" onPress={continueAsGuest.run} />
-        <ImportLink />
-        <LegalFooter />
+      <View
+        style={layout.stack}
+        onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+      >
+        <SignInButtons />
+        <View>
+          <Button
+            label={t('welcome.continueAsGuest')}
+            variant="text"
+            onPress={continueAsGuest.run}
+          />
+          <ImportLink />
+          <LegalFooter />
+        </View>
       </View>
     </Screen>
   );
