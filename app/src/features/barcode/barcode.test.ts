@@ -34,6 +34,12 @@ test('an own Food overrides the bundled product', async () => {
   expect(await findServing(CHEERIOS_BARCODE)).toMatchObject({ per100g: oats.per100g });
 });
 
+test('a corrected product keeps its brand', async () => {
+  await runtime.foods.save({ ...oats, barcode: CHEERIOS_BARCODE });
+  const { product } = await runtime.barcodes.findMatch(CHEERIOS_BARCODE);
+  expect(product.brand).toBe('General Mills');
+});
+
 test('deleting the own Food restores the bundled product', async () => {
   const { foods } = runtime;
   const foodId = await foods.save({ ...oats, barcode: CHEERIOS_BARCODE });

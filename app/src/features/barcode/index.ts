@@ -10,7 +10,7 @@ import type { Foundation } from '@/runtime/foundation';
 export interface BarcodeMatch {
   barcode: string;
   serving: Portion;
-  /** Undefined if the match is the user's own Food. */
+  /** The library's product, also when `serving` is the user's correction of it. */
   product?: Product;
 }
 
@@ -41,8 +41,8 @@ export function createBarcodes({
     /** Takes a key from `parseBarcode`. The user's own Food overrides the bundled product. */
     async findMatch(barcode: string): Promise<BarcodeMatch | undefined> {
       const ownFood = await foods.byBarcode(barcode);
-      if (ownFood) return { barcode, serving: servingOfFood(ownFood) };
       const product = await findProduct(library, barcode);
+      if (ownFood) return { barcode, product, serving: servingOfFood(ownFood) };
       return product && { barcode, product, serving: buildServing(barcode, product) };
     },
   };

@@ -86,7 +86,7 @@ export function ProductSheet({ visible, match, destination, onEdit, onClose }: P
       <NutritionTable portion={portion} isLiquid={product?.isLiquid} />
       <View style={layout.spread}>
         <Text variant="caption" color="secondary" style={layout.fill}>
-          {t(product ? 'product.credit' : 'product.ownFood')}
+          {t(serving.foodId ? 'product.ownFood' : 'product.credit')}
         </Text>
         <Button
           label={t('product.edit')}
