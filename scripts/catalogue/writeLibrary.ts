@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { rename, writeFile } from 'node:fs/promises';
 import { foodSources, type LibraryFood } from '@mesura/core/catalogue/food';
 import { encodeFood } from '@mesura/core/catalogue/foodRow';
+import { computeSignature } from '@mesura/core/catalogue/signature';
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 import { indexNames, listSpellingTerms } from './indexNames';
 
@@ -16,7 +17,8 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY, food_id TEXT NOT NULL, language TEXT, position INTEGER NOT NULL,
     is_displayed INTEGER NOT NULL, terms TEXT NOT NULL);
   CREATE TABLE postings (
-    source INTEGER, term TEXT, name_id INTEGER, PRIMARY KEY (source, term, name_id)) WITHOUT ROWID;
+    source INTEGER, term TEXT, name_id INTEGER, signature INTEGER NOT NULL,
+    PRIMARY KEY (source, term, name_id)) WITHOUT ROWID;
   CREATE TABLE vocabulary (term TEXT PRIMARY KEY, name_count INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE spelling (terms TEXT NOT NULL);`;
 
@@ -37,9 +39,10 @@ function insertSearchIndex(database: Database, foods: LibraryFood[]) {
     Number(isDisplayed),
     ` ${terms.join(' ')} `,
   ]);
-  const postingRows = names.flatMap(({ source, terms }, nameId) =>
-    terms.map((term) => [foodSources.indexOf(source), term, nameId]),
-  );
+  const postingRows = names.flatMap(({ source, terms }, nameId) => {
+    const signature = computeSignature(terms);
+    return terms.map((term) => [foodSources.indexOf(source), term, nameId, signature]);
+  });
   insertRows(database, 'names', nameRows);
   insertRows(database, 'postings', postingRows);
   insertRows(database, 'spelling', [[listSpellingTerms(foods).join(' ')]]);

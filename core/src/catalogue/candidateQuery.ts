@@ -1,5 +1,6 @@
 import { foodSources, type FoodSource } from './food';
 import type { QueryWord } from './matcher';
+import { computeSignature } from './signature';
 
 /** The most names that one source contributes to ranking. */
 const CANDIDATE_LIMITS: Record<FoodSource, number> = {
@@ -22,14 +23,17 @@ function getSharedPrefix({ text, term }: QueryWord) {
 
 /**
  * Builds the SQL that selects names containing every one of `words`. It scans only the postings of
- * the rarest word and stops at each source's limit, so its cost barely grows with the library.
+ * the rarest word and stops at each source's limit. A posting's signature rules out most names
+ * without reading them.
  */
 export function buildCandidateQuery(words: QueryWord[]) {
-  const params = words.flatMap((word) => [
+  const wordParams = words.flatMap((word) => [
     getSharedPrefix(word),
     ` ${word.text}`,
     ` ${word.term} `,
   ]);
+  const params = [...wordParams, computeSignature(words.map(getSharedPrefix))];
+  const querySignature = `?${params.length}`;
   const prefixRows = words.map((_, index) => `(?${3 * index + 1})`).join(', ');
   const containsAllWords = words
     .map((_, index) => `(instr(terms, ?${3 * index + 2}) OR instr(terms, ?${3 * index + 3}))`)
@@ -44,7 +48,8 @@ export function buildCandidateQuery(words: QueryWord[]) {
       SELECT food_id, source, language, position, is_displayed, terms
       FROM rarest CROSS JOIN postings CROSS JOIN names ON names.id = name_id
       WHERE source = ${foodSources.indexOf(source)}
-        AND term BETWEEN prefix AND prefix || ${LAST_CHARACTER} AND ${containsAllWords}
+        AND term BETWEEN prefix AND prefix || ${LAST_CHARACTER}
+        AND signature & ${querySignature} = ${querySignature} AND ${containsAllWords}
       ${source === 'everyday' ? 'ORDER BY name_id' : ''} LIMIT ${CANDIDATE_LIMITS[source]})`,
   );
   const sql = `WITH prefixes(prefix) AS (VALUES ${prefixRows}),
