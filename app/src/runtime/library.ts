@@ -1,10 +1,10 @@
 import { createFoodLibrary } from '@mesura/core/catalogue/library';
-import { readRows } from '@/db/readRows';
+import { createStatementCache } from '@/db/statementCache';
 import type { Services } from '@/ports/services';
 import { openOnce } from './openOnce';
 
 /** The first read opens the database, so launch does not. */
 export function createLibrary({ libraryDatabase }: Services) {
-  const openConnection = openOnce(() => libraryDatabase.open());
-  return createFoodLibrary(async (sql, params) => readRows(await openConnection(), sql, params));
+  const openStatements = openOnce(async () => createStatementCache(await libraryDatabase.open()));
+  return createFoodLibrary(async (sql, params) => (await openStatements()).readRows(sql, params));
 }
