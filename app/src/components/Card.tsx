@@ -11,9 +11,8 @@ export interface CardProps extends ViewProps {
 }
 
 export function Card({ padding = space.lg, gap, onPress, style, ...props }: CardProps) {
-  const look = [useStyles().card, { padding, gap }];
   // Flattened, so that a caller's style wins over the padding above on every platform.
-  const merged = StyleSheet.flatten([look, style]);
+  const merged = [useCardStyles().card, StyleSheet.flatten([{ padding, gap }, style])];
   return onPress ? (
     <Touchable {...props} onPress={onPress} style={merged} />
   ) : (
@@ -21,6 +20,6 @@ export function Card({ padding = space.lg, gap, onPress, style, ...props }: Card
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
+export const useCardStyles = makeStyles(({ colors, shadows }) => ({
   card: { backgroundColor: colors.card, borderRadius: radius.card, boxShadow: shadows.card },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { radius, space } from '@/styles/tokens';
-import { Card } from './Card';
+import { Card, useCardStyles } from './Card';
 import { Text } from './Text';
 
 interface ListGroupProps {
@@ -54,17 +54,15 @@ interface ListGroupSliceProps {
   children: ReactNode;
 }
 
-/** One row's part of a ListGroup, for a virtualised list. */
+/** One row's part of a ListGroup, for a virtualised list. The first row must draw no line. */
 export function ListGroupSlice({ title, isFirst, isLast, children }: ListGroupSliceProps) {
+  const { card } = useCardStyles();
   return (
     <View style={[layout.stack, styles.slice, isLast && styles.lastSlice]}>
-      {isFirst && !!title && <GroupTitle title={title} />}
-      <Card
-        padding={0}
-        style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}
-      >
-        {isFirst ? <ListGroup plain>{children}</ListGroup> : children}
-      </Card>
+      {!!title && <GroupTitle title={title} />}
+      <View style={[card, styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,7 +1,12 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import type { ColorName } from '@/styles/palette';
-import { useTheme } from '@/styles/theme';
+import { makeStyles } from '@/styles/theme';
 import { fonts, typography, type FontWeight, type TextVariant } from '@/styles/tokens';
 
 export interface TextProps extends NativeTextProps {
@@ -20,6 +25,14 @@ const FontScaleLimit = createContext(MAX_FONT_SCALE);
 const InsideText = createContext(false);
 const variants = StyleSheet.create(typography);
 
+function mapToStyles<Name extends string>(values: Record<Name, string>, property: keyof TextStyle) {
+  const entries = Object.entries(values).map(([name, value]) => [name, { [property]: value }]);
+  return Object.fromEntries(entries) as Record<Name, TextStyle>;
+}
+
+const weights = StyleSheet.create(mapToStyles(fonts, 'fontFamily'));
+const useColorStyles = makeStyles(({ colors }) => mapToStyles(colors, 'color'));
+
 /** Small text doubles with the system's font size; text that is already large grows less. */
 const getMaxFontScale = (variant: TextVariant, limit: number) =>
   Math.min(limit, Math.max(1, 36 / typography[variant].fontSize));
@@ -37,7 +50,7 @@ export function getInlineStyle(variant: TextVariant) {
 
 /** Inside another Text it inherits whatever it does not set. */
 export function Text({ variant, weight, color, align, tabular, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const fontScaleLimit = useContext(FontScaleLimit);
   const nested = useContext(InsideText);
   const ownVariant = variant ?? (nested ? undefined : 'body');
@@ -51,8 +64,8 @@ export function Text({ variant, weight, color, align, tabular, style, ...props }
       {...props}
       style={[
         ownVariant && (hasLineHeight ? variants[ownVariant] : getInlineStyle(ownVariant)),
-        ownColor && { color: colors[ownColor] },
-        weight && { fontFamily: fonts[weight] },
+        ownColor && colorStyles[ownColor],
+        weight && weights[weight],
         align && { textAlign: align },
         tabular && { fontVariant: ['tabular-nums'] },
         style,

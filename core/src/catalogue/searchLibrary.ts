@@ -19,6 +19,8 @@ export interface LibraryResults {
 /** With more matches than this, related foods are not searched for. */
 const FEW_MATCHES = 2;
 const RELATED_CANDIDATE_LIMIT = 10;
+/** A typo, so that the spelling terms are loaded too. */
+const WARM_UP_QUERY = 'chiken';
 
 const normalizePhrase = (text: string) => ` ${splitWords(text).join(' ')}`;
 
@@ -124,4 +126,9 @@ export async function findRelatedFoods(
     if (related.length > 0) return related;
   }
   return [];
+}
+
+/** Does the one-time work of a first search, such as preparing its statements, in advance. */
+export async function warmUpSearch(library: FoodLibrary, locale: Locale) {
+  await searchLibrary(library, WARM_UP_QUERY, locale);
 }

@@ -130,16 +130,10 @@ export function createFoodSearch(
     return removeDuplicates([...userGroups, libraryGroup]);
   }
 
-  /** `onMatches` receives the matches before the extra library searches for related foods start. */
-  return async function searchFoods(
-    query: string,
-    scope: SearchScope,
-    onMatches?: (groups: SearchGroup[]) => void,
-  ) {
+  return async function searchFoods(query: string, scope: SearchScope) {
     const text = query.trim();
     const libraryResults = await searchLibrary(library, text, locale, RESULT_LIMITS.catalogue);
     const groups = (await buildGroups(text, scope, libraryResults)).filter(hasResults);
-    onMatches?.(groups);
     if (scope !== 'all' || libraryResults.isSimilar) return groups;
 
     const relatedFoods = await findRelatedFoods(library, libraryResults, locale);

@@ -32,6 +32,7 @@ const keywords = Object.entries(PICTURE_KEYWORDS)
         .map((terms) => ({
           kind,
           picture: picture as FoodPictureName,
+          firstTerm: terms[0],
           phrase: joinTerms(terms),
           termCount: terms.length,
         })),
@@ -39,9 +40,20 @@ const keywords = Object.entries(PICTURE_KEYWORDS)
   )
   .sort((first, second) => second.termCount - first.termCount);
 
+const keywordIndexesByFirstTerm = new Map<string | undefined, number[]>();
+keywords.forEach(({ firstTerm }, index) => {
+  const indexes = keywordIndexesByFirstTerm.get(firstTerm) ?? [];
+  keywordIndexesByFirstTerm.set(firstTerm, [...indexes, index]);
+});
+
 function findKeywordPicture(text: string, kind: FoodKind) {
-  const terms = joinTerms(termsOf(text));
-  const matches = keywords.filter(({ phrase }) => terms.includes(phrase));
+  const terms = termsOf(text);
+  const joinedTerms = joinTerms(terms);
+  const matches = terms
+    .flatMap((term) => keywordIndexesByFirstTerm.get(term) ?? [])
+    .sort((first, second) => first - second)
+    .flatMap((index) => keywords[index] ?? [])
+    .filter(({ phrase }) => joinedTerms.includes(phrase));
   const sameKindMatch = matches.find((match) => match.kind === kind);
   return (PROCESSED_KINDS.includes(kind) ? sameKindMatch : (sameKindMatch ?? matches[0]))?.picture;
 }

@@ -31,13 +31,17 @@ export function createNumberFormats({ language, region, units }: NumberFormatOpt
     maxDecimals: number,
     useGrouping = true,
   ) {
+    const rounded = roundTo(value, maxDecimals);
+    // Most figures need no separator, and on Hermes each Intl call is a native one.
+    if (minDecimals === 0 && Number.isInteger(rounded) && rounded >= 0 && rounded < 1000) {
+      return String(rounded);
+    }
     const formatter = (formatters[[minDecimals, maxDecimals, useGrouping].join()] ??=
       new Intl.NumberFormat('en-US', {
         minimumFractionDigits: minDecimals,
         maximumFractionDigits: maxDecimals,
         useGrouping,
       }));
-    const rounded = roundTo(value, maxDecimals);
     const groupSeparator = Math.abs(rounded) >= minGroupedValue ? region.groupSeparator : '';
     // A locale tag cannot express the user's own separators, or a pair such as English in Mexico.
     const text = formatter

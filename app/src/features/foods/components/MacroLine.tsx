@@ -1,10 +1,10 @@
-import { macros, type Macro } from '@mesura/core/nutrition';
-import { useTranslation } from 'react-i18next';
+import type { Macro } from '@mesura/core/nutrition';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { macroTones } from '@/styles/theme';
+import { useMacroAmounts } from '../useMacroAmounts';
 
 interface MacroLineProps {
   nutrients: Record<Macro, number | null>;
@@ -14,20 +14,15 @@ interface MacroLineProps {
 
 /** "P 31 g  C 0 g  F 18 g". A macro that is not known is left out. */
 export function MacroLine({ nutrients, hideUnit }: MacroLineProps) {
-  const { t } = useTranslation();
   const format = useFormat();
-  const known = macros.flatMap((macro) => {
-    const grams = nutrients[macro];
-    return grams === null ? [] : [{ macro, grams, amount: format.grams(grams, 0) }];
-  });
-  if (known.length === 0) return null;
+  const { amounts, spokenText } = useMacroAmounts(nutrients);
+  if (amounts.length === 0) return null;
 
-  const spoken = known.map(({ macro, amount }) => `${t(`macros.${macro}`)} ${amount}`).join(', ');
   return (
-    <View accessible role="group" aria-label={spoken} style={[layout.wrap, layout.shrink]}>
-      {known.map(({ macro, grams, amount }) => (
+    <View accessible role="group" aria-label={spokenText} style={[layout.wrap, layout.shrink]}>
+      {amounts.map(({ macro, letter, grams }) => (
         <Text key={macro} variant="caption" weight="semibold" color={macroTones[macro]}>
-          {t(`macroLetters.${macro}`)} {hideUnit ? format.number(grams) : amount}
+          {`${letter} ${hideUnit ? format.number(grams) : format.grams(grams, 0)}`}
         </Text>
       ))}
     </View>

@@ -3,7 +3,6 @@ import { nutrientsIn, type Portion } from '@mesura/core/diary/portion';
 import { getVariantKey } from '@mesura/core/diary/recents';
 import type { SearchResult } from '@mesura/core/diary/searchResult';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -15,8 +14,6 @@ import { AddMark } from '@/features/foods/components/AddMark';
 import { AmountInput } from '@/features/foods/components/AmountInput';
 import { FavoriteButton } from '@/features/foods/components/FavoriteButton';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
-import { MacroLine } from '@/features/foods/components/MacroLine';
-import { formatAmount } from '@/features/foods/formatAmount';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
@@ -24,15 +21,33 @@ import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import type { Selection } from '../hooks/useSelection';
+import { AmountLine } from './AmountLine';
+
+function EditedName({ name }: { name: string }) {
+  const { t } = useTranslation('search');
+  return (
+    <View style={layout.wrap}>
+      <Text weight="semibold" style={layout.shrink}>
+        {name}
+      </Text>
+      <Tag tone="carbs" label={t('edited')} />
+    </View>
+  );
+}
+
+function MatchedName({ name }: { name: string }) {
+  const { t } = useTranslation('search');
+  return (
+    <Text variant="caption" color="secondary">
+      {t('matchedName', { name })}
+    </Text>
+  );
+}
 
 function FoodSummary({ portion, matchedName, isEdited }: SearchResult) {
-  const { t } = useTranslation('search');
   const format = useFormat();
   const isLargeText = useIsLargeText();
   const nutrients = nutrientsIn(portion);
-  // "1 serving" alone does not tell two products' sizes apart.
-  const weightSuffix =
-    portion.unit?.measure === 'serving' ? `, ${format.foodWeight(portion.grams)}` : '';
   const kcalText = (
     <Text weight="semibold" accessibilityLabel={format.kcal(nutrients.kcal)}>
       {isLargeText ? format.kcal(nutrients.kcal) : format.number(nutrients.kcal)}
@@ -43,23 +58,13 @@ function FoodSummary({ portion, matchedName, isEdited }: SearchResult) {
     <>
       {!isLargeText && <FoodPicture food={portion} />}
       <View style={layout.fill}>
-        <View style={layout.wrap}>
-          <Text weight="semibold" style={layout.shrink}>
-            {portion.name}
-          </Text>
-          {isEdited && <Tag tone="carbs" label={t('edited')} />}
-        </View>
-        {!!matchedName && (
-          <Text variant="caption" color="secondary">
-            {t('matchedName', { name: matchedName })}
-          </Text>
+        {isEdited ? (
+          <EditedName name={portion.name} />
+        ) : (
+          <Text weight="semibold">{portion.name}</Text>
         )}
-        <View style={layout.wrap}>
-          <Text variant="caption" color="secondary" style={layout.shrink}>
-            {formatAmount(portion, format) + weightSuffix}
-          </Text>
-          <MacroLine nutrients={nutrients} hideUnit />
-        </View>
+        {!!matchedName && <MatchedName name={matchedName} />}
+        <AmountLine portion={portion} />
         {isLargeText && kcalText}
       </View>
       {!isLargeText && kcalText}
@@ -67,27 +72,42 @@ function FoodSummary({ portion, matchedName, isEdited }: SearchResult) {
   );
 }
 
-interface FoodResultProps {
+type EditorRoute = 'OwnFood' | 'Recipe';
+
+function EditButton({ route, id, name }: { route: EditorRoute; id: string; name: string }) {
+  const { t } = useTranslation('search');
+  const navigation = useNavigator();
+  return (
+    <IconButton
+      icon={Pencil}
+      label={t('editFood', { name })}
+      variant="plain"
+      onPress={() => navigation.navigate(route, { id })}
+    />
+  );
+}
+
+export interface FoodResultProps {
   result: SearchResult;
   selection: Selection;
   /** Adds a button that opens the own Food in this editor. */
-  editorRoute?: 'OwnFood' | 'Recipe';
+  editorRoute?: EditorRoute;
+  hideDivider?: boolean;
   /** True if `onSelect` ends the search, which makes the row a button instead of a checkbox. */
   isSingleChoice?: boolean;
   onSelect: (portion: Portion) => void;
 }
 
 /** A food that can be selected. While it is selected, its amount input is shown below it. */
-export const FoodResult = memo(function FoodResult({
+export function FoodResult({
   result,
   selection,
   editorRoute,
+  hideDivider,
   isSingleChoice,
   onSelect,
 }: FoodResultProps) {
-  const { t } = useTranslation('search');
   const styles = useStyles();
-  const navigation = useNavigator();
   const { name, foodId } = result.portion;
   const key = getVariantKey(result.portion);
   const selected = selection.items.find((item) => item.key === key);
@@ -98,20 +118,13 @@ export const FoodResult = memo(function FoodResult({
   function renderAction() {
     if (selected) return <FavoriteButton portion={portion} />;
     if (!editorRoute || !foodId) return null;
-    return (
-      <IconButton
-        icon={Pencil}
-        label={t('editFood', { name })}
-        variant="plain"
-        onPress={() => navigation.navigate(editorRoute, { id: foodId })}
-      />
-    );
+    return <EditButton route={editorRoute} id={foodId} name={name} />;
   }
   const action = renderAction();
 
   return (
-    <View style={styles.container}>
-      <View style={styles.row}>
+    <>
+      <View style={[styles.row, !hideDivider && styles.divider]}>
         <Touchable
           role={isSingleChoice ? 'button' : 'checkbox'}
           aria-checked={isSingleChoice ? undefined : !!selected}
@@ -143,12 +156,12 @@ export const FoodResult = memo(function FoodResult({
           />
         </View>
       )}
-    </View>
+    </>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors }) => ({
-  container: { borderTopWidth: 1, borderColor: colors.line },
+  divider: { borderTopWidth: 1, borderColor: colors.line },
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { gap: 10, paddingVertical: space.sm },
   amount: { paddingBottom: space.sm },

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 import { createWrapper } from '../../../../../tests/support/createWrapper';
 import { useSelection } from '../hooks/useSelection';
 import { FoodSearch } from './FoodSearch';
@@ -16,6 +16,8 @@ const TestSearch = ({ query }) => (
   </NavigationContainer>
 );
 
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+
 /** The default query has more than a screenful of results. */
 async function renderResults(query = 'rice') {
   render(<TestSearch query={query} />, { wrapper: await createWrapper() });
@@ -23,7 +25,24 @@ async function renderResults(query = 'rice') {
 }
 
 test('mounts only the first screenful of results', async () => {
-  expect(await renderResults()).toHaveLength(10);
+  expect(await renderResults()).toHaveLength(12);
+});
+
+test('a keystroke reuses the mounted rows', async () => {
+  const [firstRow] = await renderResults();
+  fireEvent.changeText(screen.getByLabelText('Search foods'), 'banana');
+  await screen.findByText('Banana', {}, { timeout: 20_000 });
+  expect(screen.getAllByRole('checkbox')[0] === firstRow).toBe(true);
+});
+
+test('a slow search does not replace the results of a later query', async () => {
+  await renderResults();
+  const field = screen.getByLabelText('Search foods');
+  // A typo takes more reads of the library than an exact name.
+  fireEvent.changeText(field, 'grilled slamon');
+  fireEvent.changeText(field, 'banana');
+  await screen.findByText('Banana', {}, { timeout: 20_000 });
+  await expect(screen.findByText('Salmon', {}, { timeout: 300 })).rejects.toThrow();
 });
 
 test('dragging the results dismisses the keyboard', async () => {

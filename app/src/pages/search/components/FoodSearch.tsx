@@ -4,6 +4,7 @@ import { getVariantKey } from '@mesura/core/diary/recents';
 import type { SearchGroup, SearchScope } from '@mesura/core/diary/search';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand';
 import { LoadError } from '@/components/LoadError';
 import { Screen } from '@/components/Screen';
 import { useLatest } from '@/hooks/useLatest';
@@ -13,6 +14,7 @@ import { useOtherSources } from '../hooks/useOtherSources';
 import type { Selection } from '../hooks/useSelection';
 import { MissOptions } from './MissOptions';
 import { ProductCredit } from './ProductCredit';
+import { ResultsRegion } from './ResultsRegion';
 import { ScopeChips } from './ScopeChips';
 import { ScopeFooter } from './ScopeFooter';
 import { SearchField, type SearchFieldHandle } from './SearchField';
@@ -43,9 +45,10 @@ export function FoodSearch({
 }: FoodSearchProps) {
   const { t } = useTranslation('search');
   const fieldRef = useRef<SearchFieldHandle>(null);
-  const [query, setQuery] = useState(initialQuery.trim());
+  const [queryStore] = useState(() => createStore(() => initialQuery.trim()));
   const [scope, setScope] = useState<SearchScope>('all');
-  const search = useFoodSearch(query, scope);
+  const search = useFoodSearch(queryStore, scope);
+  const { query } = search;
 
   const addFood = (portion: Portion) =>
     isSingleChoice ? actions.onSubmit([portion]) : selection.addFood(portion);
@@ -55,7 +58,7 @@ export function FoodSearch({
   });
 
   const getLatest = useLatest({ addFood, query });
-  // Stable, so that a keystroke does not render the rows before their results change.
+  // Stable, so that a search renders only the rows that it changes.
   const selectResult = useCallback(
     (portion: Portion) => {
       const { addFood, query } = getLatest();
@@ -70,21 +73,20 @@ export function FoodSearch({
 
   const groups = useMemo((): SearchGroup[] | undefined => {
     const results = estimate.portions?.map((portion) => ({ portion }));
-    return results && scope === 'all'
+    return results && search.scope === 'all'
       ? [{ source: 'estimate', results }, ...(search.groups ?? [])]
       : search.groups;
-  }, [estimate.portions, scope, search.groups]);
+  }, [estimate.portions, search.scope, search.groups]);
 
   function renderListFooter() {
-    if (search.isError) return <LoadError onRetry={search.refetch} />;
+    if (search.isError) return <LoadError onRetry={search.retry} />;
     if (!groups) return null;
-    const { answeredQuery } = search;
     const isEmpty = groups.length === 0;
-    if (scope !== 'all' || !answeredQuery) {
+    if (search.scope !== 'all' || !query) {
       return (
         <ScopeFooter
-          scope={scope}
-          query={answeredQuery}
+          scope={search.scope}
+          query={query}
           isEmpty={isEmpty}
           onSearchAll={() => setScope('all')}
           onCreateFood={otherSources.typeFood}
@@ -94,7 +96,7 @@ export function FoodSearch({
     }
     return (
       <MissOptions
-        title={isEmpty ? t('noMatch.title', { query: answeredQuery }) : t('miss.title')}
+        title={isEmpty ? t('noMatch.title', { query }) : t('miss.title')}
         estimate={estimate}
         onScanLabel={otherSources.scanLabel}
         onTypeFood={otherSources.typeFood}
@@ -111,7 +113,7 @@ export function FoodSearch({
           <SearchField
             ref={fieldRef}
             initialText={initialQuery}
-            onQueryChange={setQuery}
+            onQueryChange={queryStore.setState}
             onScanBarcode={otherSources.scanBarcode}
           />
         </>
@@ -126,23 +128,28 @@ export function FoodSearch({
         )
       }
       renderList={(listProps) => (
-        <SearchResults
-          query={search.answeredQuery}
-          scope={scope}
-          groups={groups}
-          isBusy={search.isBusy}
-          selection={selection}
-          header={<ScopeChips scope={scope} onChange={setScope} />}
-          footer={
-            <>
-              <ProductCredit groups={groups} />
-              {renderListFooter()}
-            </>
-          }
-          listProps={listProps}
-          isSingleChoice={isSingleChoice}
-          onSelect={selectResult}
-        />
+        <ResultsRegion
+          queryStore={queryStore}
+          answeredQuery={query}
+          isScopePending={scope !== search.scope}
+        >
+          <SearchResults
+            query={query}
+            scope={search.scope}
+            groups={groups}
+            selection={selection}
+            header={<ScopeChips scope={scope} onChange={setScope} />}
+            footer={
+              <>
+                <ProductCredit groups={groups} />
+                {renderListFooter()}
+              </>
+            }
+            listProps={listProps}
+            isSingleChoice={isSingleChoice}
+            onSelect={selectResult}
+          />
+        </ResultsRegion>
       )}
     />
   );

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -23,13 +23,21 @@ import type { FoodEstimate } from '../hooks/useFoodEstimate';
 interface OptionTileProps {
   icon: LucideIcon;
   label: string;
-  badge?: ReactNode;
+  hasProTag?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
   onPress: () => unknown;
 }
 
-function OptionTile({ icon, label, badge, isBusy, disabled, onPress }: OptionTileProps) {
+const OptionTile = memo(function OptionTile({
+  icon,
+  label,
+  hasProTag,
+  isBusy,
+  disabled,
+  onPress,
+}: OptionTileProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
@@ -44,11 +52,11 @@ function OptionTile({ icon, label, badge, isBusy, disabled, onPress }: OptionTil
         <Text variant="caption" weight="semibold" align="center" style={layout.shrink}>
           {label}
         </Text>
-        {badge}
+        {hasProTag && <Tag tone="gold" label={t('pro')} />}
       </View>
     </Touchable>
   );
-}
+});
 
 interface MissOptionsProps {
   title: string;
@@ -59,7 +67,7 @@ interface MissOptionsProps {
 
 /** The three ways to add a food that the search did not find. */
 export function MissOptions({ title, estimate, onScanLabel, onTypeFood }: MissOptionsProps) {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isOnline = useOnline();
@@ -74,7 +82,7 @@ export function MissOptions({ title, estimate, onScanLabel, onTypeFood }: MissOp
         <OptionTile
           icon={Sparkles}
           label={t('miss.estimate')}
-          badge={!isPro && <Tag tone="gold" label={t('common:pro')} />}
+          hasProTag={!isPro}
           isBusy={estimate.isPending}
           disabled={!isOnline}
           onPress={estimate.request}

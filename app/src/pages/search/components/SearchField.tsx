@@ -2,11 +2,39 @@ import { NAME_MAX_LENGTH } from '@mesura/core/diary/portion';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
-import { memo, startTransition, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { memo, useCallback, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
+
+interface FieldButtonsProps {
+  canClear: boolean;
+  onClear: () => void;
+  onScanBarcode: () => unknown;
+}
+
+const FieldButtons = memo(function FieldButtons({
+  canClear,
+  onClear,
+  onScanBarcode,
+}: FieldButtonsProps) {
+  const { t } = useTranslation('search');
+  return (
+    <View style={styles.buttons}>
+      {canClear && (
+        <IconButton icon={CircleX} label={t('clear')} variant="plain" onPress={onClear} />
+      )}
+      <IconButton
+        icon={ScanBarcode}
+        label={t('scanBarcode')}
+        variant="plain"
+        color="green"
+        onPress={onScanBarcode}
+      />
+    </View>
+  );
+});
 
 export interface SearchFieldHandle {
   /** Selects the whole query, so that the next keystroke replaces it. */
@@ -17,7 +45,6 @@ export interface SearchFieldHandle {
 interface SearchFieldProps {
   ref: Ref<SearchFieldHandle>;
   initialText: string;
-  /** Called in a transition, so rendering the results never delays the next keystroke. */
   onQueryChange: (query: string) => void;
   onScanBarcode: () => unknown;
 }
@@ -38,16 +65,19 @@ export const SearchField = memo(function SearchField({
     focus: () => inputRef.current?.focus(),
   }));
 
-  function changeText(newText: string) {
-    setText(newText);
-    setTextSelected(false);
-    startTransition(() => onQueryChange(newText.trim()));
-  }
+  const changeText = useCallback(
+    (newText: string) => {
+      setText(newText);
+      setTextSelected(false);
+      onQueryChange(newText.trim());
+    },
+    [onQueryChange],
+  );
 
-  function clearText() {
+  const clearText = useCallback(() => {
     changeText('');
     inputRef.current?.focus();
-  }
+  }, [changeText]);
 
   return (
     <Field
@@ -68,18 +98,7 @@ export const SearchField = memo(function SearchField({
       autoCorrect={false}
       returnKeyType="search"
       trailing={
-        <View style={styles.buttons}>
-          {text !== '' && (
-            <IconButton icon={CircleX} label={t('clear')} variant="plain" onPress={clearText} />
-          )}
-          <IconButton
-            icon={ScanBarcode}
-            label={t('scanBarcode')}
-            variant="plain"
-            color="green"
-            onPress={onScanBarcode}
-          />
-        </View>
+        <FieldButtons canClear={text !== ''} onClear={clearText} onScanBarcode={onScanBarcode} />
       }
     />
   );

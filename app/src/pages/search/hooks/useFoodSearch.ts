@@ -1,52 +1,73 @@
+import { warmUpSearch } from '@mesura/core/catalogue/searchLibrary';
 import { createFoodSearch, type SearchGroup, type SearchScope } from '@mesura/core/diary/search';
-import { keepPreviousData, skipToken } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import type { StoreApi } from 'zustand';
+import { logError } from '@/errors/logError';
 import { useFoodHistory } from '@/features/diary/hooks';
 import { useFavorites } from '@/features/foods/hooks';
-import { useScreenQuery } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
 
-/** While `isBusy`, `groups` are still the results of `answeredQuery`. */
-export function useFoodSearch(query: string, scope: SearchScope) {
+/** The typed query. It is not React state, so a keystroke renders the page only with its results. */
+export type QueryStore = StoreApi<string>;
+
+interface SearchOutcome {
+  query: string;
+  scope: SearchScope;
+  groups?: SearchGroup[];
+  isError?: boolean;
+}
+
+/** Searches whenever `queryStore` or `scope` changes. Returns the last outcome until the next. */
+export function useFoodSearch(queryStore: QueryStore, scope: SearchScope) {
   const { library } = useRuntime();
   const { language, region, units } = useFormat();
   const regionCode = region.code;
   const history = useFoodHistory();
   const favorites = useFavorites();
+  const [outcome, setOutcome] = useState<SearchOutcome>({ query: queryStore.getState(), scope });
+  const [attemptCount, setAttemptCount] = useState(0);
   const searchFoods = useMemo(() => {
     if (!history.data || !favorites.data) return undefined;
     const userFoods = { ...history.data, favorites: favorites.data };
     return createFoodSearch(library, userFoods, { language, regionCode }, units);
   }, [library, history.data, favorites.data, language, regionCode, units]);
-  const search = useScreenQuery({
-    queryKey: [
-      'library',
-      'search',
-      query,
-      scope,
-      language,
-      regionCode,
-      units,
-      history.dataUpdatedAt,
-      favorites.dataUpdatedAt,
-    ],
-    queryFn: searchFoods
-      ? async ({ client, queryKey }) => {
-          const showMatches = (groups: SearchGroup[]) =>
-            client.setQueryData(queryKey, { query, groups });
-          return { query, groups: await searchFoods(query, scope, showMatches) };
-        }
-      : skipToken,
-    placeholderData: keepPreviousData,
-  });
-  const failedQuery = [history, favorites, search].find(({ isError }) => isError);
 
+  useEffect(() => {
+    let isSubscribed = true;
+
+    async function runSearch(query: string) {
+      const result = await searchFoods?.(query, scope).then(
+        (groups) => ({ groups }),
+        (error) => {
+          logError('search', error);
+          return { isError: true };
+        },
+      );
+      const isCurrent = isSubscribed && query === queryStore.getState();
+      if (isCurrent) setOutcome({ query, scope, ...result });
+    }
+
+    if (searchFoods) void runSearch(queryStore.getState());
+    const unsubscribe = queryStore.subscribe(runSearch);
+    return () => {
+      isSubscribed = false;
+      unsubscribe();
+    };
+  }, [attemptCount, queryStore, scope, searchFoods]);
+
+  // Runs while the keyboard opens, so that the first keystroke is as fast as the others.
+  const hasResults = !!outcome.groups;
+  useEffect(() => {
+    if (!hasResults) return;
+    warmUpSearch(library, { language }).catch((error) => logError('search.warmUp', error));
+  }, [hasResults, language, library]);
+
+  const failedQuery = [history, favorites].find(({ isError }) => isError);
+  const repeatSearch = () => setAttemptCount((count) => count + 1);
   return {
-    groups: search.data?.groups,
-    answeredQuery: search.data?.query ?? query,
-    isBusy: search.isPlaceholderData,
-    isError: !!failedQuery,
-    refetch: (failedQuery ?? search).refetch,
+    ...outcome,
+    isError: !!failedQuery || !!outcome.isError,
+    retry: failedQuery?.refetch ?? repeatSearch,
   };
 }
