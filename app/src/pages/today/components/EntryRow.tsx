@@ -2,7 +2,9 @@ import { findEatenAt } from '@mesura/core/diary/eatenAt';
 import { portionOfEntry } from '@mesura/core/diary/entry';
 import { UNWEIGHED_GRAMS } from '@mesura/core/diary/portion';
 import type { DiaryRow } from '@mesura/core/diary/rows';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -18,7 +20,7 @@ import { useTimeZone } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
-export function EntryRow({ row }: { row: DiaryRow }) {
+function EntryRowContent({ row }: { row: DiaryRow }) {
   const { t } = useTranslation('addFood');
   const format = useFormat();
   const navigation = useNavigator();
@@ -59,6 +61,12 @@ export function EntryRow({ row }: { row: DiaryRow }) {
     </Touchable>
   );
 }
+
+/** Every diary write rebuilds the day's rows, so they are compared by value. */
+export const EntryRow = memo(
+  EntryRowContent,
+  (previous, next) => replaceEqualDeep(previous.row, next.row) === previous.row,
+);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm },

@@ -76,8 +76,9 @@ export function SlotSection({
           onPress={() => navigation.navigate('AddFood', { slot })}
         />
       </View>
+      {/* With index keys, a day switch updates the rows instead of mounting new ones. */}
       {rows.map((row, index) => (
-        <Fragment key={row.id}>
+        <Fragment key={index}>
           {index > 0 && <Divider />}
           <EntryRow row={row} />
         </Fragment>
