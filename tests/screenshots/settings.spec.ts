@@ -2,7 +2,11 @@ import { signInWithoutUi } from '../support/account';
 import { test } from '../support/screenshots';
 
 test('settings', async ({ app, page, t, captureScreen }) => {
-  const openRow = (key) => app.tap(new RegExp(`^${t(key)}`));
+  const openRow = (key) =>
+    page
+      .getByRole('button')
+      .filter({ has: page.getByText(t(key), { exact: true }) })
+      .tap();
 
   await app.open();
   await app.tap(t('settings:title'));

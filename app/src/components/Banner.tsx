@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useTheme, type Tone } from '@/styles/theme';
+import { getSurfaceColor, useTheme, type Tone } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
@@ -18,10 +18,14 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'warning', icon, action }: BannerProps) {
-  const { text: color, tint, fill } = useTheme().tones[tone];
+  const theme = useTheme();
+  const { text: color, fill } = theme.tones[tone];
   const urgent = tone === 'warning' || tone === 'danger';
   // The outline separates a green or blue tint from the page's background.
-  const toneStyle = { backgroundColor: tint, boxShadow: `inset 0 0 0 1px ${fill}4d` };
+  const toneStyle = {
+    backgroundColor: getSurfaceColor(theme, tone),
+    boxShadow: `inset 0 0 0 1px ${fill}4d`,
+  };
   useAnnouncement(urgent ? (title ?? message) : null);
   return (
     <View role={urgent ? 'alert' : undefined} style={[styles.banner, toneStyle]}>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { joinUnits } from '@/locales/format/joinUnits';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -24,7 +25,7 @@ const LABEL_VARIANTS = { large: 'heading', medium: 'body', small: 'secondary' } 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof LABEL_COLORS;
-  /** 52 high when large; the others are 44 and differ in their text and padding. */
+  /** 52 high when large, otherwise 44. In a narrow window, large has medium's text and padding. */
   size?: keyof typeof LABEL_VARIANTS;
   icon?: LucideIcon;
   /** A gold tag after the label, such as "Pro". */
@@ -45,6 +46,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
+  const isCompact = useIsNarrowWindow() && size === 'large';
   const iconSize = size === 'large' ? 20 : 18;
   return (
     <Touchable
@@ -52,12 +54,12 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       {...props}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], isCompact && styles.medium, styles[variant], style]}
     >
       {busy && <Spinner size={iconSize} color={color} />}
       {!busy && icon && <Icon icon={icon} size={iconSize} color={color} />}
       <Text
-        variant={LABEL_VARIANTS[size]}
+        variant={LABEL_VARIANTS[isCompact ? 'medium' : size]}
         weight="semibold"
         color={color}
         align="center"

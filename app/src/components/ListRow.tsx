@@ -90,7 +90,7 @@ export function ListRow({
         )}
         {isLargeText && <View style={layout.row}>{valueElement}</View>}
       </View>
-      <View style={styles.end}>
+      <View style={[styles.end, selected !== undefined && styles.radioEnd]}>
         {!isLargeText && valueElement}
         {trailing}
         {toggle && <ToggleMark value={toggle.value} />}
@@ -132,4 +132,5 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.sm,
   },
   end: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '55%' },
+  radioEnd: { gap: space.md },
 }));

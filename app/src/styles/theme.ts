@@ -7,6 +7,7 @@ export type Scheme = keyof typeof palettes;
 
 function createTheme(scheme: Scheme) {
   const colors = palettes[scheme];
+  const isLight = scheme === 'light';
   const carbs = { text: colors.carbs, tint: colors.carbsTint, fill: colors.carbsFill };
   return {
     scheme,
@@ -24,11 +25,13 @@ function createTheme(scheme: Scheme) {
     },
     /** Values for `boxShadow`. */
     shadows: {
-      card: scheme === 'light' ? '0 2px 12px #15231f0d' : '0 0 0 1px #ffffff0f',
-      thumb: '0 1px 4px #15231f26',
+      card: isLight ? '0 2px 12px #15231f0d' : '0 0 0 1px #ffffff0f',
+      thumb: isLight ? '0 1px 4px #15231f26' : '0 0 0 1px #ffffff1f',
       button: '0 6px 16px #1f856138',
-      sheet: '0 10px 30px #15231f33',
-      bottomBar: '0 -4px 20px #15231f1a',
+      sheet: isLight ? '0 10px 30px #15231f33' : '0 4px 24px #00000099',
+      bottomBar: isLight
+        ? '0 -4px 20px #15231f1a'
+        : `0 -1px 0 ${colors.line}, 0 -6px 20px #00000099`,
       centreButton: '0 5px 14px #3fa47f73',
     },
   };
@@ -36,6 +39,10 @@ function createTheme(scheme: Scheme) {
 
 export type Theme = ReturnType<typeof createTheme>;
 export type Tone = keyof Theme['tones'];
+
+/** The background of a tile or banner. Dark tints look brown over so large an area. */
+export const getSurfaceColor = ({ colors, scheme, tones }: Theme, tone: Tone) =>
+  scheme === 'dark' ? colors.inset : tones[tone].tint;
 
 export const themes = { light: createTheme('light'), dark: createTheme('dark') };
 export const macroTones = {

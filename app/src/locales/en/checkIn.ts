@@ -57,7 +57,7 @@ export const checkIn = {
     decline: 'Keep mine',
     applied: 'Your daily target is now {{target}}',
     unchanged: 'Your target stays the same',
-    accepted: 'You moved to {{target}} a day',
+    accepted: 'You switched to {{target}} a day',
     declined: 'You kept {{target}} a day',
     upToDate: 'Your {{target}} a day still fits',
     unanswered: 'Mesura suggested {{target}} a day',

@@ -45,7 +45,7 @@ export const scan = {
     photoDeleted: 'Its photo was deleted',
     review: 'Review',
     open: 'Open',
-    savedForLater: "Your meal waits on Today, and is scanned when you're back online.",
+    savedForLater: "Saved on Today. We'll scan it when you're back online.",
   },
   incomplete: {
     title: 'Some foods may be missing',
@@ -149,7 +149,7 @@ export const scan = {
       text: "We send your messages; local time; age, sex, height and activity; goals and goal weight; today's food and water; meal and fast times; fasting streak; pantry; diet and allergies; and weight trend, including weights from your health app.",
     },
     pro: {
-      title: 'With Pro, also',
+      title: 'Also sent with Pro',
       text: "Your last 14 days of totals, fasts and weights; what you burn; your most frequent foods; and your notes. The weekly check-in sends the week's targets, averages by day and meal, fasts and weight change.",
     },
     recipient: {

@@ -1,7 +1,7 @@
 export const search = {
   title: 'Search',
   fieldLabel: 'Search foods',
-  placeholder: 'Try “2 eggs” or “200 g chicken”',
+  placeholder: 'Try “2 eggs” or “rice”',
   scanBarcode: 'Scan a barcode',
   clear: 'Clear search',
   scopeLabel: 'Search in',

@@ -63,7 +63,7 @@ export const addFood: typeof english = {
     barcodeHint: 'Se guarda en Mis alimentos para el próximo escaneo.',
     serving: 'Tamaño de la ración',
     optional: 'Opcional',
-    gramsRequired: 'Escribe los gramos o, si no los sabes, elige «Esta\u00a0porción».',
+    gramsRequired: 'Escribe la cantidad o, si no la sabes, elige «Esta\u00a0porción».',
     basis: 'Los valores son',
     per100g: 'Por 100 g',
     per100ml: 'Por 100 ml',

@@ -31,10 +31,10 @@ export const checkIn: typeof english = {
     fastDays: '{{count}} de 7',
     expenditure: 'Gastas',
     about: 'unas {{kcal}}',
-    unknown: 'Aún no',
+    unknown: 'Sin datos',
   },
   focus: {
-    title: 'Tu foco esta semana',
+    title: 'Tu prioridad esta semana',
     writing: 'Leyendo tu semana…',
     consent: 'La IA puede añadir un consejo a partir de los promedios de tu semana.',
     request: 'Escribir mi consejo',

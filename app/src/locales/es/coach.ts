@@ -150,7 +150,7 @@ export const coach: typeof english = {
   clear: {
     action: 'Borrar conversación',
     title: '¿Borrar esta conversación?',
-    message: 'Sus mensajes se borran de este teléfono. Tu diario no cambia.',
+    message: 'Los mensajes se borran de este teléfono. Tu diario no cambia.',
     confirm: 'Borrar',
   },
   report: {

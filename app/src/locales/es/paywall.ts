@@ -23,7 +23,7 @@ export const paywall: typeof english = {
     message: 'Registra unas semanas y tu objetivo se adapta',
     readyMessage: 'Con {{loggedDays}} días de comidas y {{weighIns}} registros de peso',
     trend: 'Tu tendencia',
-    exampleTrend: 'Tendencia del peso',
+    exampleTrend: 'Tendencia de peso',
     weeklyChange: '{{change}} por semana',
     goal: 'Meta',
     locked: 'Lo que gastas y tu nuevo objetivo',

@@ -49,7 +49,7 @@ export const progress: typeof english = {
   },
   goal: {
     title: 'Peso meta',
-    optional: 'Opcional. Verás cuánto falta y cuándo podrías llegar.',
+    optional: 'Opcional. Verás cuándo podrías llegar.',
     add: 'Añadir',
     remove: 'Quitar el peso meta',
     tooLow: 'La meta saludable más baja para tu estatura es {{weight}}.',

@@ -134,7 +134,7 @@ export const scan: typeof english = {
     addManually: 'Añadir a mano',
     search: 'Buscar',
     upgrade: 'Hazte Pro',
-    takeNow: 'Foto ahora, escaneo después',
+    takeNow: 'Tomar la foto para después',
     scanLater: 'Más tarde',
     discard: 'Descartar escaneo',
     restart: { photo: 'Repetir foto', description: 'Editar texto' },

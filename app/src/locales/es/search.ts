@@ -3,7 +3,7 @@ import type { search as english } from '../en/search';
 export const search: typeof english = {
   title: 'Buscar',
   fieldLabel: 'Buscar alimentos',
-  placeholder: 'Prueba «2 huevos» o «arroz»',
+  placeholder: 'Prueba «2 huevos»',
   scanBarcode: 'Escanear un código de barras',
   clear: 'Borrar la búsqueda',
   scopeLabel: 'Buscar en',

@@ -145,7 +145,7 @@ export const subscription: typeof english = {
   transfer: {
     title: '¿Pasar Pro a esta cuenta?',
     message:
-      'Otra cuenta de Mesura usa esta suscripción. Esa cuenta perderá Pro y se lo avisaremos.',
+      'Otra cuenta de Mesura usa esta suscripción. Esa cuenta perderá Pro y recibirá un aviso.',
     confirm: 'Pasar Pro aquí',
     cancel: 'Dejarlo donde está',
   },

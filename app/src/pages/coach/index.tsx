@@ -118,7 +118,7 @@ export function CoachPage() {
 }
 
 const styles = StyleSheet.create({
-  headerActions: { flexDirection: 'row', alignItems: 'center', maxWidth: '60%' },
+  headerActions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '60%' },
   content: { paddingHorizontal: 0 },
   footer: { gap: space.xs, marginTop: -space.sm, marginBottom: space.sm },
 });

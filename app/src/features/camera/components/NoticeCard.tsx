@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
+import { useToastClearance } from '@/components/Toast/useToastClearance';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsNarrowWindow, useIsShortWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 import { radius, space } from '@/styles/tokens';
@@ -32,9 +34,15 @@ export function NoticeCard({
   // In a short window, the icon would take the space that the viewfinder needs.
   const showsIcon = !useIsShortWindow();
   const isNarrowWindow = useIsNarrowWindow();
+  const [height, setHeight] = useState(0);
+  useToastClearance(Math.max(useBottomInset(), space.md) + height);
   useAnnouncement(title);
   return (
-    <Card gap={space.lg} style={styles.card}>
+    <Card
+      gap={space.lg}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.card}
+    >
       <View role="alert" style={[layout.centre, layout.stack]}>
         {showsIcon && <IconTile icon={icon} tone="warning" size={52} />}
         <Text role="heading" variant={isNarrowWindow ? 'heading' : 'title'} align="center">

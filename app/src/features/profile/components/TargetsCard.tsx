@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
-import { macroTones, useTheme } from '@/styles/theme';
+import { getSurfaceColor, macroTones, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 import { DONUT_SIZE, MacroDonut } from './MacroDonut';
 import { TargetSheet } from './TargetSheet';
@@ -23,7 +23,7 @@ interface TargetsCardProps {
 
 export function TargetsCard({ targets, onChange }: TargetsCardProps) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const { tones } = useTheme();
+  const theme = useTheme();
   const format = useFormat();
   const isNarrowWindow = useIsNarrowWindow();
   const [editedName, setEditedName] = useState<TargetName | null>(null);
@@ -61,7 +61,7 @@ export function TargetsCard({ targets, onChange }: TargetsCardProps) {
             style={[
               styles.tile,
               !isNarrowWindow && styles.equalTile,
-              { backgroundColor: tones[macroTones[macro]].tint },
+              { backgroundColor: getSurfaceColor(theme, macroTones[macro]) },
             ]}
           >
             <Text variant="caption" weight="semibold" color={macroTones[macro]}>

@@ -41,7 +41,12 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
               aria-label={fullName}
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
-              style={[layout.centre, styles.option, isSelected && styles.selected]}
+              style={[
+                layout.centre,
+                styles.option,
+                !isSingleRow && styles.gridOption,
+                isSelected && styles.selected,
+              ]}
             >
               <Text
                 variant="caption"
@@ -69,5 +74,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.inset,
   },
+  // Four to a row, so that the week splits into four and three.
+  gridOption: { width: '23.5%' },
   selected: { backgroundColor: colors.primary },
 }));

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { TemporaryPhoto } from '@/features/camera/components/TemporaryPhoto';
 import { usePlacementText } from '@/features/diary/usePlacementText';
 import { useIsLargeText } from '@/hooks/useDisplaySize';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -50,7 +51,7 @@ function DraftCard({ draft, showsPlacement }: { draft: ScanDraft; showsPlacement
         <Text weight="semibold">{title}</Text>
         {captions.map((caption) => (
           <Text key={caption} variant="caption" color="secondary" numberOfLines={2}>
-            {caption}
+            {joinUnits(caption)}
           </Text>
         ))}
       </View>

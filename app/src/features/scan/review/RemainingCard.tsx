@@ -54,7 +54,13 @@ export function RemainingCard({ date, mealTotals }: { date: Day; mealTotals: Nut
           variant="heading"
           color={isOver ? OVER_TARGET_TONE : 'text'}
         />
-        <MacroLine nutrients={difference} />
+        <MacroLine
+          nutrients={{
+            proteinG: Math.max(0, difference.proteinG),
+            carbsG: Math.max(0, difference.carbsG),
+            fatG: Math.max(0, difference.fatG),
+          }}
+        />
       </View>
     </Card>
   );

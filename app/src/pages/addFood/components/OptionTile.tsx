@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
-import { useTheme, type Tone } from '@/styles/theme';
+import { getSurfaceColor, useTheme, type Tone } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
 interface OptionTileProps {
@@ -17,12 +17,11 @@ interface OptionTileProps {
 }
 
 export function OptionTile({ icon, tone, title, hint, onPress }: OptionTileProps) {
-  const { colors, scheme, tones } = useTheme();
+  const theme = useTheme();
+  const { colors, scheme, tones } = theme;
   const isNarrowWindow = useIsNarrowWindow();
   const isStacked = useIsLargeText() || isNarrowWindow;
   const align = isStacked ? 'center' : 'left';
-  // Dark tints look brown over a large area, so only the icon keeps its tone there.
-  const isDark = scheme === 'dark';
   return (
     <Touchable
       aria-label={title}
@@ -31,7 +30,7 @@ export function OptionTile({ icon, tone, title, hint, onPress }: OptionTileProps
       style={[
         styles.tile,
         isStacked ? styles.stacked : styles.inline,
-        { backgroundColor: isDark ? colors.inset : tones[tone].tint },
+        { backgroundColor: getSurfaceColor(theme, tone) },
       ]}
     >
       <Icon icon={icon} size={24} tone={tone} />
@@ -40,7 +39,7 @@ export function OptionTile({ icon, tone, title, hint, onPress }: OptionTileProps
           variant={isNarrowWindow ? 'secondary' : 'body'}
           weight="semibold"
           align={align}
-          style={{ color: isDark ? colors.text : tones[tone].text }}
+          style={{ color: scheme === 'dark' ? colors.text : tones[tone].text }}
         >
           {title}
         </Text>

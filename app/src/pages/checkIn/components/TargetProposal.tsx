@@ -10,6 +10,7 @@ import { showToast } from '@/components/Toast';
 import type { CheckIn } from '@/db/schema/checkIns';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
+import { joinUnits } from '@/locales/format/joinUnits';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -31,7 +32,7 @@ export function TargetProposal({
 
   const acceptTarget = useAction(async () => {
     const undo = await runtime.checkIn.acceptTarget(checkIn);
-    showToast({ message: t('target.applied', { target }), undo });
+    showToast({ message: joinUnits(t('target.applied', { target })), undo });
   });
   const declineTarget = useAction(async () => {
     const undo = await runtime.checkIn.declineTarget(checkIn);

@@ -5,6 +5,7 @@ import { Hero } from '@/components/Hero';
 import { Text } from '@/components/Text';
 import { TrendGoalChart } from '@/features/checkIn/components/TrendGoalChart';
 import { useFormatGoal } from '@/features/weight/useFormatGoal';
+import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -13,6 +14,9 @@ export function TrendHero({ report: { weight, goalWeight } }: { report: CheckInR
   const { t } = useTranslation(['checkIn', 'progress']);
   const format = useFormat();
   const formatGoal = useFormatGoal();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isStacked = useIsLargeText() || isNarrowWindow;
+  const align = isStacked ? 'left' : 'right';
   const title = (
     <Text variant="secondary" color="onForest">
       {t('progress:trend.title')}
@@ -41,14 +45,14 @@ export function TrendHero({ report: { weight, goalWeight } }: { report: CheckInR
             <Text variant="body" color="onForest">{` ${format.weightUnit}`}</Text>
           </Text>
         </View>
-        <View accessible style={styles.outlook}>
+        <View accessible style={isStacked ? layout.fullRow : styles.outlook}>
           {changeKg !== null && (
-            <Text weight="semibold" color="white" align="right">
+            <Text weight="semibold" color="white" align={align}>
               {t(changeKey, { change: format.weightChange(changeKg) })}
             </Text>
           )}
           {goalWeight && (
-            <Text variant="secondary" color="onForest" align="right">
+            <Text variant="secondary" color="onForest" align={align}>
               {formatGoal(goalWeight)}
             </Text>
           )}

@@ -22,7 +22,7 @@ export function AllowanceChip({ canOfferUpgrade }: { canOfferUpgrade: boolean })
 
   if (isPro)
     return <Tag tone="gold" label={left > PRO_COUNT_THRESHOLD ? t('common:pro') : visibleLabel} />;
-  if (!canOfferUpgrade) return <Tag label={visibleLabel} />;
+  if (!canOfferUpgrade) return <Tag tone="neutral" label={visibleLabel} />;
   return (
     <Chip
       accent

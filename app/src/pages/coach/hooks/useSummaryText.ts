@@ -37,12 +37,13 @@ export function useSummaryText() {
     t('summary.perWeek', { change: `${format.signed(changePerWeek, 1)} ${unit}` });
   const formatLocalTime = ({ date, time }: LocalTime) =>
     `${format.day(date, 'long')}, ${format.clockTime(time)}`;
-  const formatFood = (food: LoggedFood) =>
-    joinParts([
+  function formatFood(food: LoggedFood) {
+    const portion = joinParts([
       `${t(`common:slots.${food.slot}`)}: ${food.name}`,
       food.grams !== null && format.grams(food.grams),
-      formatNutrients(food),
     ]);
+    return `${portion}\n${formatNutrients(food)}`;
+  }
   const formatWeek = (week: WeeklyStats) =>
     joinParts([
       t('summary.fullDays', { count: week.loggedDayCount }),
@@ -83,7 +84,7 @@ export function useSummaryText() {
       eaten: formatNutrients(summary.eaten),
       remaining: formatNutrients(summary.remaining),
       loggedMeals: joinParts(summary.loggedMeals.map((slot) => t(`common:slots.${slot}`))),
-      foods: summary.foods.map(formatFood).join('\n'),
+      foods: summary.foods.map(formatFood).join('\n\n'),
       lastMeal: lastMeal && formatLocalTime(lastMeal),
       fasting: joinParts([
         fasting.elapsedHours === null

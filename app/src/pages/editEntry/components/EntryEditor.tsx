@@ -89,7 +89,7 @@ export function EntryEditor({ entry, ownFood }: { entry: FoodEntry; ownFood: Foo
           error={form.name.trim() ? undefined : t('addFood:form.nameRequired')}
           trailing={<FavoriteButton portion={form.portion ?? form.savedPortion} />}
         />
-        <View>
+        <View style={{ gap: space.xs }}>
           <Text variant="secondary" weight="medium" color="secondary">
             {t('addFood:amount.label')}
             {isHouseholdUnit(form.amount.unit) && ` · ${format.foodWeight(form.amount.grams)}`}

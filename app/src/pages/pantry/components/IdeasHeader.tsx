@@ -25,7 +25,7 @@ export function IdeasHeader({ summary, slot }: { summary: CoachSummary; slot?: S
         <Text role="heading" variant="heading">
           {t(`ideas.titles.${slot ?? nextSlot}`)}
         </Text>
-        <Tag tone="warning" label={t('common:pro')} />
+        <Tag tone="gold" label={t('common:pro')} />
       </View>
       <View style={[layout.wrap, styles.remaining]}>
         <Text variant="secondary" color="secondary">

@@ -46,7 +46,7 @@ export function PhotoTray({ draft, onSubmit }: { draft: ScanDraft; onSubmit: () 
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  tray: { alignSelf: 'stretch', justifyContent: 'center' },
+  tray: { alignSelf: 'stretch', justifyContent: 'center', rowGap: space.sm },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

@@ -20,7 +20,7 @@ export function AiNotificationsRow() {
       icon={Sparkles}
       tone="fat"
       title={t('ai.title')}
-      badge={!isPro && <Tag tone="carbs" label={t('common:pro')} />}
+      badge={!isPro && <Tag tone="gold" label={t('common:pro')} />}
       chevron={!isNarrowWindow}
       onPress={openPage}
       action={<RowToggle label={t('ai.title')} {...toggle} />}

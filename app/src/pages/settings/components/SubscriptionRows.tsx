@@ -36,7 +36,7 @@ export function SubscriptionRows() {
         tone="protein"
         title={t('details.earlyAccess')}
         subtitle={t('benefits.earlyAccess.detail')}
-        badge={!isPro && <Tag tone="carbs" label={t('common:pro')} />}
+        badge={!isPro && <Tag tone="gold" label={t('common:pro')} />}
         toggle={{ value: hasEarlyAccess, onChange: setEarlyAccess.run }}
       />
     </>

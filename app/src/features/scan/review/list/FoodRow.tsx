@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { KcalText } from '@/features/foods/components/KcalText';
-import { useIsLargeText } from '@/hooks/useDisplaySize';
+import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -32,6 +32,7 @@ export function FoodRow({ item, pinNumber, onPress }: FoodRowProps) {
   const format = useFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const amountText = useItemText(item.catalogueId).formatAmount(item);
   const { kcal } = getEatenNutrients(item);
   const [alternative] = item.alternatives;
@@ -60,7 +61,7 @@ export function FoodRow({ item, pinNumber, onPress }: FoodRowProps) {
         )}
       </View>
       <View style={styles.text}>
-        <Text weight="semibold" numberOfLines={isLargeText ? undefined : 1}>
+        <Text weight="semibold" numberOfLines={isLargeText || isNarrowWindow ? undefined : 1}>
           {item.name}
         </Text>
         <View style={layout.wrap}>
