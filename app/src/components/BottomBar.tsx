@@ -5,6 +5,7 @@ import { TabBarInset, useBottomInset } from '@/hooks/useBottomInset';
 import { layout } from '@/styles/layout';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
+import { LimitedFontScale } from './Text';
 import { useToastClearance } from './Toast/useToastClearance';
 
 /** A page's pinned actions, on a raised card. If `plain`, the content fades out above them instead. */
@@ -28,7 +29,7 @@ export function BottomBar({ plain, style, children, ...props }: ViewProps & { pl
           style={[styles.fade, layout.untouchable]}
         />
       )}
-      {children}
+      <LimitedFontScale>{children}</LimitedFontScale>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useIsNarrowWindow } from '@/hooks/useDisplaySize';
+import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { joinUnits } from '@/locales/format/joinUnits';
 import { layout } from '@/styles/layout';
 import { makeStyles } from '@/styles/theme';
@@ -25,7 +25,7 @@ const LABEL_VARIANTS = { large: 'heading', medium: 'body', small: 'secondary' } 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof LABEL_COLORS;
-  /** 52 high when large, otherwise 44. In a narrow window, large has medium's text and padding. */
+  /** 52 high when large, otherwise 44. Where width is short, large has medium's text and padding. */
   size?: keyof typeof LABEL_VARIANTS;
   icon?: LucideIcon;
   /** A gold tag after the label, such as "Pro". */
@@ -46,7 +46,8 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
-  const isCompact = useIsNarrowWindow() && size === 'large';
+  const isLargeText = useIsLargeText();
+  const isCompact = (useIsNarrowWindow() || isLargeText) && size === 'large';
   const iconSize = size === 'large' ? 20 : 18;
   return (
     <Touchable

@@ -45,7 +45,7 @@ export function Chip({
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       {...props}
-      style={[styles.target, style]}
+      style={[styles.target, !large && styles.inset, style]}
     >
       <View
         style={[
@@ -79,6 +79,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  // Separates wrapped rows of chips when large text makes the pill as high as its target.
+  inset: { paddingVertical: (size.touch - size.chip) / 2 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

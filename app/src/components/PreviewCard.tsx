@@ -20,7 +20,7 @@ export function PreviewCard({ title, onSeeAll, children }: PreviewCardProps) {
   return (
     <Card padding={0} style={styles.card}>
       <View style={[layout.spread, styles.header]}>
-        <Text role="heading" weight="semibold" style={layout.shrink}>
+        <Text role="heading" weight="semibold" style={styles.title}>
           {title}
         </Text>
         <Button label={t('seeAll')} variant="text" size="small" onPress={onSeeAll} />
@@ -32,5 +32,6 @@ export function PreviewCard({ title, onSeeAll, children }: PreviewCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  title: { ...layout.shrink, paddingVertical: space.sm },
   header: { minHeight: size.touch, marginRight: -space.sm },
 });

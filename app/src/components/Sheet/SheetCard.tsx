@@ -17,6 +17,7 @@ import { layout } from '@/styles/layout';
 import { durations, useReducedMotion, useTransition } from '@/styles/motion';
 import { makeStyles } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
+import { LimitedFontScale } from '../Text';
 import { SheetHandle, SheetHeader } from './SheetHeader';
 import { SheetScrollView } from './SheetScrollView';
 import { useSheetPosition } from './useSheetPosition';
@@ -128,7 +129,11 @@ export function SheetCard({
               )}
             </SheetHandle>
             <SheetScrollView>{children}</SheetScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+              <View style={styles.footer}>
+                <LimitedFontScale>{footer}</LimitedFontScale>
+              </View>
+            )}
           </BottomSheetView>
         </BottomSheet>
       </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
-import { LimitedFontScale, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { ScanLine } from '@/features/camera/components/ScanLine';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -70,12 +70,10 @@ export function ScanProgress({ draft, selectedId, onSelectFood }: ScanProgressPr
   );
   const footer = (
     <BottomBar plain style={layout.stack}>
-      <LimitedFontScale>
-        <Button label={t('progress.leave')} variant="secondary" onPress={leave} />
-        <Text variant="caption" color="secondary" align="center">
-          {t('progress.leaveHint')}
-        </Text>
-      </LimitedFontScale>
+      <Button label={t('progress.leave')} variant="secondary" onPress={leave} />
+      <Text variant="caption" color="secondary" align="center">
+        {t('progress.leaveHint')}
+      </Text>
     </BottomBar>
   );
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { LimitedFontScale, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import type { CheckIn } from '@/db/schema/checkIns';
 import { useAction } from '@/hooks/useAction';
@@ -47,7 +47,7 @@ export function TargetProposal({
   }
 
   return (
-    <LimitedFontScale>
+    <>
       <View accessible style={[layout.row, styles.summary]}>
         <View style={layout.fill}>
           <Text weight="semibold">{t('target.title')}</Text>
@@ -75,7 +75,7 @@ export function TargetProposal({
           onPress={acceptTarget.run}
         />
       </View>
-    </LimitedFontScale>
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useFastingStatus, useSafetyNote } from '@/features/fasting/hooks';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
@@ -23,7 +24,11 @@ export function FastCard({ hours }: { hours: number }) {
   const starting = useAction(async () => {
     if (await confirmSafetyNote()) await fasting.begin(clock.now(), findPlanByHours(hours));
   });
+  const isLargeText = useIsLargeText();
   const goalTime = format.dayAndTime(goalAt(active ?? { startAt: now, targetHours: hours }));
+  const startButton = !active && (
+    <Button size="small" label={t('cards.fast.start')} onPress={starting.run} />
+  );
 
   return (
     <ListGroup>
@@ -31,9 +36,8 @@ export function FastCard({ hours }: { hours: number }) {
         leading={<IconTile icon={Timer} />}
         title={active ? t('cards.fast.active') : t('cards.fast.title', { hours })}
         subtitle={t('cards.fast.goal', { time: goalTime })}
-        action={
-          !active && <Button size="small" label={t('cards.fast.start')} onPress={starting.run} />
-        }
+        value={isLargeText && startButton}
+        action={!isLargeText && startButton}
         onPress={active ? () => navigation.navigate('Tabs', { screen: 'Fasting' }) : undefined}
       />
     </ListGroup>

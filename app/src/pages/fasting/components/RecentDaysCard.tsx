@@ -38,7 +38,7 @@ export function RecentDaysCard({ days }: { days: FastingDay[] }) {
   return (
     <Card style={styles.card}>
       <View style={[layout.spread, styles.header]}>
-        <Text role="heading" weight="semibold" style={layout.shrink}>
+        <Text role="heading" weight="semibold" style={styles.title}>
           {t('chart.title', { count: days.length })}
         </Text>
         <Button
@@ -76,6 +76,7 @@ export function RecentDaysCard({ days }: { days: FastingDay[] }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: space.md },
+  title: { ...layout.shrink, paddingVertical: space.sm },
   header: { minHeight: size.touch, marginRight: -space.sm },
   chart: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { computeFirstChargeAt, type Duration } from '@mesura/core/subscription/p
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { LimitedFontScale, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { LegalLinks } from '@/features/subscription/components/LegalLinks';
 import { NoticeBanner } from '@/features/subscription/components/SubscriptionNotice';
 import { usePlanText } from '@/features/subscription/usePlanText';
@@ -42,29 +42,22 @@ export function OfferFooter({ paywall }: { paywall: PaywallState }) {
         <Button {...mainButton} size={buttonSize} style={styles.mainButton} />
         {!blocker && (
           // The footer is pinned; at 200% this text would leave no room for the plans.
-          <Text
-            variant="caption"
-            color="secondary"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-            style={styles.terms}
-          >
+          <Text variant="caption" color="secondary" align="center" style={styles.terms}>
             {selectedPlan?.trial && <FirstChargeText trial={selectedPlan.trial} />}
             {selectedPlan && describePlan(selectedPlan).terms}
           </Text>
         )}
       </View>
-      <LimitedFontScale>
-        <LegalLinks>
-          <Button
-            variant="text"
-            size="small"
-            label={t('actions.restore')}
-            disabled={operation !== null || blocker === 'offline'}
-            onPress={paywall.restorePurchases}
-          />
-        </LegalLinks>
-      </LimitedFontScale>
+
+      <LegalLinks>
+        <Button
+          variant="text"
+          size="small"
+          label={t('actions.restore')}
+          disabled={operation !== null || blocker === 'offline'}
+          onPress={paywall.restorePurchases}
+        />
+      </LegalLinks>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { useProfile } from '@/features/profile/useProfile';
 import type { Progress } from '@/features/weight/progress';
 import { useScreenStore } from '@/hooks/screenVisibility';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
@@ -25,13 +26,14 @@ function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: num
   const { t } = useTranslation('progress');
   const styles = useStyles();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const displayedChange = roundTo(weightIn(format.units, changeKg), 1);
   const slopeIcon = displayedChange < 0 ? TrendingDown : TrendingUp;
   // Over several years, a real change can be under 0.1 a week.
   const formatRate = (rate: number) =>
     `${format.signed(rate, Math.abs(rate) < 0.1 ? 2 : 1)} ${format.weightUnit}`;
   return (
-    <View accessible style={styles.change}>
+    <View accessible style={[styles.change, isLargeText && styles.stackedChange]}>
       <View style={[layout.row, styles.pill]}>
         <Icon icon={displayedChange === 0 ? MoveRight : slopeIcon} size={16} color="forestAccent" />
         <Text variant="secondary" weight="semibold" color="white">
@@ -92,6 +94,7 @@ export const TrendCard = memo(function TrendCard({ progress }: { progress: Progr
 const useStyles = makeStyles(({ colors }) => ({
   header: { justifyContent: 'space-between' },
   change: { flexGrow: 1, alignItems: 'flex-end', gap: 6 },
+  stackedChange: { width: '100%', alignItems: 'flex-start' },
   pill: {
     gap: 6,
     paddingHorizontal: space.md,

@@ -2,7 +2,7 @@ import { nutrientsIn } from '@mesura/core/diary/portion';
 import { sumIngredients } from '@mesura/core/diary/recipe';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LimitedFontScale, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,17 +16,15 @@ export function RecipeTotals({ form: { serving, servings, ingredients } }: { for
   const servingLabel = t(servings.value ? 'totals.serving' : 'totals.per100g');
 
   return (
-    <LimitedFontScale>
-      <View style={layout.spread}>
-        <View style={layout.fill}>
-          <Text variant="secondary" color="secondary">
-            {serving ? servingLabel : t('totals.whole')}
-            {!!serving?.servingG && ` · ${format.foodWeight(serving.servingG)}`}
-          </Text>
-          <MacroLine nutrients={nutrients} />
-        </View>
-        <KcalText kcal={nutrients.kcal} variant="title" />
+    <View style={layout.spread}>
+      <View style={layout.fill}>
+        <Text variant="secondary" color="secondary">
+          {serving ? servingLabel : t('totals.whole')}
+          {!!serving?.servingG && ` · ${format.foodWeight(serving.servingG)}`}
+        </Text>
+        <MacroLine nutrients={nutrients} />
       </View>
-    </LimitedFontScale>
+      <KcalText kcal={nutrients.kcal} variant="title" />
+    </View>
   );
 }

@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { Sheet } from '@/components/Sheet';
-import { LimitedFontScale, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
@@ -85,27 +85,26 @@ export function SelectionBar({ selection, hasSummary, onSubmit, onSaveRecipe }: 
 
   return (
     <View>
-      <LimitedFontScale>
-        {hasSummary && (
-          <Touchable
-            aria-label={`${t('selection.title')}: ${countText}, ${names}`}
-            onPress={openSheet}
-            style={[layout.row, styles.summary]}
-          >
-            <Text variant="secondary" weight="semibold">
-              {countText}
-            </Text>
-            <Text variant="secondary" color="secondary" numberOfLines={1} style={layout.fill}>
-              {names}
-            </Text>
-            <Icon icon={ChevronUp} size={16} color="secondary" />
-          </Touchable>
-        )}
-        <View style={styles.buttons}>
-          {renderRecipeButton()}
-          <Button {...submitProps} style={styles.submitButton} />
-        </View>
-      </LimitedFontScale>
+      {hasSummary && (
+        <Touchable
+          aria-label={`${t('selection.title')}: ${countText}, ${names}`}
+          onPress={openSheet}
+          style={[layout.row, styles.summary]}
+        >
+          <Text variant="secondary" weight="semibold">
+            {countText}
+          </Text>
+          <Text variant="secondary" color="secondary" numberOfLines={1} style={layout.fill}>
+            {names}
+          </Text>
+          <Icon icon={ChevronUp} size={16} color="secondary" />
+        </Touchable>
+      )}
+      <View style={styles.buttons}>
+        {renderRecipeButton()}
+        <Button {...submitProps} style={styles.submitButton} />
+      </View>
+
       <Sheet
         visible={isSheetOpen}
         title={t('selection.title')}

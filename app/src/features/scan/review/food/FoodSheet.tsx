@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { LimitedFontScale, Text } from '@/components/Text';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
@@ -64,18 +64,20 @@ export function FoodSheet({ item, suggestions, backdrop, onEdit, onClose }: Food
     <>
       <Sheet title={item.name} hideHeader backdrop={backdrop} footer={footer} onClose={onClose}>
         <View style={layout.stack}>
-          <View style={[layout.row, { gap: space.md }]}>
-            <FoodPicture food={item} />
-            <View style={layout.fill}>
-              <Text role="heading" variant="heading">
-                {item.name}
-              </Text>
-              <Text variant="caption" color="secondary">
-                {formatSource(item)}
-              </Text>
+          <LimitedFontScale>
+            <View style={[layout.row, { gap: space.md }]}>
+              <FoodPicture food={item} />
+              <View style={layout.fill}>
+                <Text role="heading" variant="heading">
+                  {item.name}
+                </Text>
+                <Text variant="caption" color="secondary">
+                  {formatSource(item)}
+                </Text>
+              </View>
+              <Chip label={t('item.swap')} tone="green" onPress={() => setNestedSheet('swap')} />
             </View>
-            <Chip label={t('item.swap')} tone="green" onPress={() => setNestedSheet('swap')} />
-          </View>
+          </LimitedFontScale>
           <FoodSuggestions item={item} usualFood={suggestions.food} onEdit={onEdit} />
           <AmountControl name={item.name} amount={amount} usualGrams={suggestions.grams} />
           <EatenShareControl item={item} onEdit={onEdit} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { layout } from '@/styles/layout';
 
 interface FoodSuggestionsProps {
@@ -18,14 +19,19 @@ interface FoodSuggestionsProps {
 /** One-tap swaps: the user's earlier correction, and the alternatives of a flagged item. */
 export function FoodSuggestions({ item, usualFood, onEdit }: FoodSuggestionsProps) {
   const { t } = useTranslation('review');
+  const isLargeText = useIsLargeText();
   const { id, name, isFlagged, alternatives } = item;
   if (!isFlagged && !usualFood) return null;
 
   return (
     <View>
       {isFlagged && (
-        <View style={layout.spread}>
-          <Text variant="secondary" color="secondary" style={layout.fill}>
+        <View style={isLargeText ? layout.wrap : layout.spread}>
+          <Text
+            variant="secondary"
+            color="secondary"
+            style={isLargeText ? layout.fullRow : layout.fill}
+          >
             {t(alternatives.length > 0 ? 'item.alternativesPrompt' : 'item.checkPrompt')}
           </Text>
           <Chip
