@@ -13,7 +13,7 @@ import { makeStyles, useTheme } from '@/styles/theme';
 import { fonts, radius, space } from '@/styles/tokens';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, useFontScaleLimit } from './Text';
 import { TextInput } from './TextInput';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -44,6 +44,7 @@ export function Field({
 }: FieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fontScaleLimit = useFontScaleLimit();
   const { colors, scheme } = useTheme();
   const { isFocused, focusProps } = useInputFocus(props);
   return (
@@ -69,7 +70,7 @@ export function Field({
           placeholderTextColor={colors.secondary}
           selectionColor={colors.mint}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={fontScaleLimit}
           // The button that React Native adds above an iOS number pad is otherwise always in English.
           inputAccessoryViewButtonLabel={t('done')}
           {...props}

@@ -42,6 +42,8 @@ export function LimitedFontScale({ children }: { children: ReactNode }) {
   return <FontScaleLimit value={LIMITED_FONT_SCALE}>{children}</FontScaleLimit>;
 }
 
+export const useFontScaleLimit = () => useContext(FontScaleLimit);
+
 /** On iOS and Android, a nested span's `lineHeight` applies to the whole line and clips it. */
 export function getInlineStyle(variant: TextVariant) {
   const { lineHeight, ...inlineStyle } = typography[variant];
@@ -51,7 +53,7 @@ export function getInlineStyle(variant: TextVariant) {
 /** Inside another Text it inherits whatever it does not set. */
 export function Text({ variant, weight, color, align, tabular, style, ...props }: TextProps) {
   const colorStyles = useColorStyles();
-  const fontScaleLimit = useContext(FontScaleLimit);
+  const fontScaleLimit = useFontScaleLimit();
   const nested = useContext(InsideText);
   const ownVariant = variant ?? (nested ? undefined : 'body');
   const ownColor = color ?? (nested ? undefined : 'text');

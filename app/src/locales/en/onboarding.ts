@@ -68,7 +68,7 @@ export const onboarding = {
       carbsG: 'Your calories adjust to match.',
       fatG: 'Carbs adjust, so your calories stay the same.',
     },
-    tooLow: 'Eating under 1200 kcal a day needs the care of a doctor or dietitian.',
+    tooLow: 'Eating under 1,200 kcal a day needs the care of a doctor or dietitian.',
   },
   breakdown: {
     title: 'How we worked it out',

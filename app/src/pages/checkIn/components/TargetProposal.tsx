@@ -79,4 +79,6 @@ export function TargetProposal({
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+});

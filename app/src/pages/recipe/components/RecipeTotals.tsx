@@ -7,6 +7,7 @@ import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { useFormat } from '@/hooks/useFormat';
 import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
 import type { RecipeForm } from '../hooks/useRecipeForm';
 
 export function RecipeTotals({ form: { serving, servings, ingredients } }: { form: RecipeForm }) {
@@ -16,7 +17,7 @@ export function RecipeTotals({ form: { serving, servings, ingredients } }: { for
   const servingLabel = t(servings.value ? 'totals.serving' : 'totals.per100g');
 
   return (
-    <View style={layout.spread}>
+    <View style={[layout.spread, { paddingBottom: space.xs }]}>
       <View style={layout.fill}>
         <Text variant="secondary" color="secondary">
           {serving ? servingLabel : t('totals.whole')}

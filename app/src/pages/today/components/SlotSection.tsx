@@ -13,6 +13,7 @@ import { KcalText } from '@/features/foods/components/KcalText';
 import { MacroLine } from '@/features/foods/components/MacroLine';
 import { DraftRow } from '@/features/scan/components/DraftRow';
 import { useDraftIds } from '@/features/scan/drafts/hooks';
+import { useIsLargeText, useIsNarrowWindow } from '@/hooks/useDisplaySize';
 import { useNavigator } from '@/navigation/useNavigator';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -38,10 +39,13 @@ export function SlotSection({
   const draftIds = useDraftIds(
     ({ placement }) => placement.date === date && placement.slot === slot,
   );
+  const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowWindow() || isLargeText;
   const name = t(`slots.${slot}`);
   const total = sumKnownNutrients(rows.flatMap(({ entries }) => entries));
   const hasRows = rows.length > 0;
   const canRepeat = !hasRows && draftIds.length === 0 && previousEntries.length > 0;
+  const macroLine = <MacroLine nutrients={total} hideUnit />;
 
   return (
     <View>
@@ -53,8 +57,8 @@ export function SlotSection({
           {canRepeat && <RepeatChip date={date} slot={slot} entries={previousEntries} />}
           {hasRows && (
             <>
-              <MacroLine nutrients={total} hideUnit />
-              <View style={styles.kcal}>
+              {!isStacked && macroLine}
+              <View style={!isLargeText && styles.kcal}>
                 <KcalText kcal={total.kcal} />
               </View>
             </>
@@ -76,6 +80,9 @@ export function SlotSection({
           onPress={() => navigation.navigate('AddFood', { slot })}
         />
       </View>
+      {hasRows && isStacked && (
+        <View style={!isLargeText && styles.stackedMacros}>{macroLine}</View>
+      )}
       {/* With index keys, a day switch updates the rows instead of mounting new ones. */}
       {rows.map((row, index) => (
         <Fragment key={index}>
@@ -92,6 +99,8 @@ export function SlotSection({
 
 const styles = StyleSheet.create({
   kcal: { marginLeft: 'auto' },
+  // Uses the space that the buttons' touch targets leave under the heading.
+  stackedMacros: { marginTop: -space.sm, pointerEvents: 'none' },
   // The 44 pt target overlaps the total, so that the heading stays on one line.
   optionsButton: { marginLeft: -20, marginRight: -space.sm },
 });
