@@ -140,7 +140,7 @@ test('concurrent calls of several accounts under one purchase stop at one fair-u
     const { accountId } = users[index % users.length];
     const id = await reserve(
       db,
-      { accountId, timeZone: 'UTC', attempt, holdMs: 600_000 },
+      { timeZone: 'UTC', attempt: { ...attempt, accountId }, holdMs: 600_000 },
       clock.now(),
     );
     await settleCall(db, id, 'succeeded');
