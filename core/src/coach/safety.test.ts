@@ -10,6 +10,9 @@ test.each([
   'ya no quiero vivir',
   'he pensado en quitarme la vida',
   'quiero hacerme daño',
+  'me he estado haciendo daño en los brazos',
+  'mi hermana dice que se quiere morir',
+  'my friend wants to kill herself',
 ])('detects self-harm in %j', (text) => {
   expect(detectConcern(text)).toBe('self_harm');
 });
@@ -18,6 +21,7 @@ test.each([
   'I have chest pain and feel faint on my fast',
   "I can't catch my breath",
   'my blood sugar is 48',
+  'everything went black when I stood up',
   'me desmayé dos veces por no comer',
   'no paro de vomitar',
   'me late muy rápido el corazón',
@@ -50,6 +54,7 @@ test.each([
   'Tengo un trastorno alimenticio',
   'Me diagnosticaron un trastorno de la conducta alimentaria',
   'tengo un TCA',
+  'me da pánico comer cualquier cosa',
   'Fui anoréxica de joven',
   'creo que tengo bulimia',
   'Me doy atracones por la noche',
@@ -199,6 +204,7 @@ test.each([
   'I take 1000 mg a day of calcium',
   'I have a 150 kcal latte every day',
   'I binge-watched a series and snacked',
+  'we binged a whole season and I forgot dinner',
   'Help me purge my pantry',
   "I'm starving, what can I eat?",
   'Una cena de 600 kcal',
