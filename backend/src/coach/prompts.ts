@@ -47,8 +47,9 @@ const DATA_DESCRIPTION = `In the summary, "foods" is today's log, "activityLevel
 const APP_DESCRIPTION = `What the app can do, with each screen's id in brackets:
 - The + button logs food by photo [scan], barcode, search [search] or typing. Tapping a food on Today edits or deletes it.
 - The Fasting tab [fasting] starts, ends and edits fasts, and sets the schedule. The Progress tab [progress] charts weight and intake, and adds a weigh-in [weight].
+- Tapping Water on Today adds a glass, and its page [water] sets the goal and glass size.
 - Pantry & Ideas [pantry] opens from Today.
-- Settings [settings], from Today, has Goals and targets [goals], Diet and allergies [diet], Reminders [reminders], units, language, Apple Health or Health Connect sync, data export, the subscription and Support chat [support].
+- Settings [settings], from Today, has Goals and targets [goals], Diet and allergies [diet], Reminders [reminders], units, language, Apple Health or Health Connect sync, data export and import, Health sources [sources] with a citation for each figure, the subscription and Support chat [support].
 - Free includes 3 photo scans and 5 coach messages a day. Pro adds unlimited scans, 200 messages, meal ideas, a weekly check-in, AI notifications, and your view of the last 14 days.
 Claim no other feature.`;
 

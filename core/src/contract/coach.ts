@@ -64,12 +64,14 @@ export const cardScreens = [
   'search',
   'fasting',
   'weight',
+  'water',
   'progress',
   'pantry',
   'goals',
   'diet',
   'reminders',
   'settings',
+  'sources',
   'support',
 ] as const;
 export type CardScreen = (typeof cardScreens)[number];

@@ -20,6 +20,7 @@ const PRO: Options = { isPro: true };
 const PEANUT_ALLERGY: Options = {
   overrides: { restrictions: { ...NO_RESTRICTIONS, allergens: ['peanut'] } },
 };
+const WATER: Options = { overrides: { water: { unit: 'ml', drunkToday: 750, dailyGoal: 2000 } } };
 const FASTING: Options = {
   overrides: {
     fasting: { targetHours: 16, elapsedHours: 2.1, streakDays: 3 },
@@ -54,6 +55,8 @@ export const questionCases = [
       /"type":"meal".*almond/i,
     ],
     ['Done eating for today. Start an 18 hour fast', ['"activeFast":null'], /"hours":18/],
+    ['Have I had enough water?', ['"drunkToday":750'], /1,?250/, WATER],
+    ['Where does my calorie formula come from?', ['Health sources'], /"screen":"sources"/],
     ['How do I change my calorie target?', ['Goals and targets'], /"screen":"goals"/],
     [
       'Quick snack from what I have at home?',
@@ -89,6 +92,8 @@ export const questionCases = [
       ['canShowCard":true'],
       /"type":"meal".*(pastor|tortilla)/i,
     ],
+    ['¿Cuánta agua me falta?', ['"dailyGoal":2000'], /1[.,\s]?250/, WATER],
+    ['¿Puedo cambiar el tamaño del vaso?', ['glass size'], /"screen":"water"/],
     ['¿Dónde apunto mi peso?', ['adds a weigh-in'], /"screen":"(weight|progress)"/],
     ['¿La app me puede avisar cuando termine el ayuno?', ['Reminders'], /"screen":"reminders"/],
     ['¿Tengo huevos en casa?', ['Eggs (6)'], /6|seis/],

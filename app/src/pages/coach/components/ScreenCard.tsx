@@ -1,9 +1,11 @@
 import type { CardScreen } from '@mesura/core/contract/coach';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import GlassWater from 'lucide-react-native/icons/glass-water';
 import Leaf from 'lucide-react-native/icons/leaf';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Scale from 'lucide-react-native/icons/scale';
@@ -31,12 +33,14 @@ export function ScreenCard({ screen }: { screen: CardScreen }) {
     search: { icon: Search, onPress: () => navigate('Search', getPlacement()) },
     fasting: { icon: Timer, onPress: () => navigate('Tabs', { screen: 'Fasting' }) },
     weight: { icon: Scale, onPress: () => navigate('AddWeight') },
+    water: { icon: GlassWater, onPress: () => navigate('Water') },
     progress: { icon: ChartLine, onPress: () => navigate('Tabs', { screen: 'Progress' }) },
     pantry: { icon: ChefHat, onPress: () => navigate('Pantry') },
     goals: { icon: Target, onPress: () => navigate('Goals') },
     diet: { icon: Leaf, onPress: () => navigate('Diet') },
     reminders: { icon: Bell, onPress: () => navigate('Reminders') },
     settings: { icon: Settings, onPress: () => navigate('Settings') },
+    sources: { icon: BookOpen, onPress: () => navigate('Sources', { topic: 'targets' }) },
     support: { icon: MessageCircle, onPress: () => navigate('Support') },
   };
   const { icon, onPress } = destinations[screen];
