@@ -1,4 +1,5 @@
 // Work that is the same on a phone as here. `npm run bench counts` prints what this file records.
+import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { Profiler } from 'react';
 import { Platform } from 'react-native';
 import { appendCount, clearCounts } from '../bench/counts/results';
@@ -43,7 +44,11 @@ function recordCount(measure: string, count: number, maxCount?: number) {
   else expect(count).toBeLessThanOrEqual(maxCount);
 }
 
-const settleApp = () => jest.advanceTimersByTimeAsync(SETTLE_MS);
+async function settleApp() {
+  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+  // React schedules its renders with the real setImmediate, which fake timers do not run.
+  await waitForNextTask();
+}
 
 /** Includes the calls that follow `action`, such as those after a query or a debounce. */
 async function countCalls(mock: jest.Mock, action: () => unknown) {
