@@ -14,7 +14,7 @@ import { GetHelpLink } from '@/features/coach/components/GetHelpLink';
 import { ReportButton } from '@/features/coach/components/ReportButton';
 import { SourcesLink } from '@/features/sources/components/SourcesLink';
 import { useScreenStore } from '@/hooks/screenVisibility';
-import { useIsShortWindow } from '@/hooks/useDisplaySize';
+import { useIsLargeText, useIsShortWindow } from '@/hooks/useDisplaySize';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useOnline, useRuntime, useTimeZone, useToday } from '@/runtime/context';
 import { space } from '@/styles/tokens';
@@ -43,7 +43,9 @@ export function CoachPage() {
     dayOf(newestMessage.createdAt, timeZone) === today;
   const isShortWindow = useIsShortWindow();
   const hasBanner = !isOnline || chat.errorMessage !== null;
-  const isBriefVisible = !isShowingAdvice && !isKeyboardOpen && !(isShortWindow && hasBanner);
+  const isLargeText = useIsLargeText();
+  const hasSpaceForBrief = !isKeyboardOpen && !(isShortWindow && (hasBanner || isLargeText));
+  const isBriefVisible = !isShowingAdvice && hasSpaceForBrief;
 
   const sourcesLink = isKeyboardOpen ? null : <SourcesLink topic="coach" />;
   const header = (

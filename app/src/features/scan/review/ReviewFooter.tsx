@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 import { Button, type ButtonProps } from '@/components/Button';
-import { LimitedFontScale } from '@/components/Text';
 import { layout } from '@/styles/layout';
 import { size } from '@/styles/tokens';
 import type { MealSheetName } from './controls/MealSheet';
@@ -27,23 +26,19 @@ export function ReviewFooter({
   const { scaleQuestionItem } = editor.summary;
   return (
     <BottomBar>
-      <LimitedFontScale>
-        {scaleQuestionItem && <ScaleQuestion item={scaleQuestionItem} onEdit={editor.applyEdit} />}
-        {scaleG !== undefined && !weighing && (
-          <ScaleOffer
-            editor={editor}
-            readingG={scaleG}
-            usualTareG={usualTareG}
-            onOpenSheet={(includesPlate) =>
-              onOpenSheet(includesPlate ? 'weightWithPlate' : 'weight')
-            }
-          />
-        )}
-        <View style={layout.row}>
-          <Button variant="tint" size="medium" style={styles.secondary} {...secondaryAction} />
-          <SaveButton editor={editor} />
-        </View>
-      </LimitedFontScale>
+      {scaleQuestionItem && <ScaleQuestion item={scaleQuestionItem} onEdit={editor.applyEdit} />}
+      {scaleG !== undefined && !weighing && (
+        <ScaleOffer
+          editor={editor}
+          readingG={scaleG}
+          usualTareG={usualTareG}
+          onOpenSheet={(includesPlate) => onOpenSheet(includesPlate ? 'weightWithPlate' : 'weight')}
+        />
+      )}
+      <View style={layout.row}>
+        <Button variant="tint" size="medium" style={styles.secondary} {...secondaryAction} />
+        <SaveButton editor={editor} />
+      </View>
     </BottomBar>
   );
 }

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/Button';
+import { LimitedFontScale } from '@/components/Text';
 import { useNavigator } from '@/navigation/useNavigator';
 import type { SourceTopic } from '../topics';
 
@@ -13,13 +14,15 @@ export function SourcesLink({ topic, ...props }: SourcesLinkProps) {
   const { t } = useTranslation('sources');
   const navigation = useNavigator();
   return (
-    <Button
-      variant="text"
-      size="small"
-      icon={BookOpen}
-      label={t('link')}
-      {...props}
-      onPress={() => navigation.navigate('Sources', { topic })}
-    />
+    <LimitedFontScale>
+      <Button
+        variant="text"
+        size="small"
+        icon={BookOpen}
+        label={t('link')}
+        {...props}
+        onPress={() => navigation.navigate('Sources', { topic })}
+      />
+    </LimitedFontScale>
   );
 }

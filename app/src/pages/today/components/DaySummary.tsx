@@ -9,8 +9,10 @@ import { Text } from '@/components/Text';
 import { KcalText } from '@/features/foods/components/KcalText';
 import { targetsOn } from '@/features/profile';
 import { useScreenStore } from '@/hooks/screenVisibility';
+import { useIsLargeText } from '@/hooks/useDisplaySize';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime, useToday } from '@/runtime/context';
+import { layout } from '@/styles/layout';
 import { macroTones, OVER_TARGET_TONE } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 
@@ -61,6 +63,7 @@ export function DaySummary() {
   const periods = useScreenStore(profile.store, (state) => state.periods);
   const isToday = day === useToday();
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isStacked = useIsLargeText();
   const targets = targetsOn(periods, day);
   if (!targets) return null;
 
@@ -71,7 +74,11 @@ export function DaySummary() {
   const amounts = { eaten: format.number(eaten.kcal), target: format.kcal(targets.kcal) };
 
   return (
-    <Card padding={space.md} gap={isCompact ? space.sm : space.lg} style={styles.card}>
+    <Card
+      padding={space.md}
+      gap={isCompact ? space.sm : space.lg}
+      style={isStacked ? layout.centre : styles.card}
+    >
       <Ring
         label={t('calories')}
         valueText={t('today:summary.eatenOfTarget', amounts)}
@@ -92,7 +99,7 @@ export function DaySummary() {
           {`/ ${isCompact ? format.number(targets.kcal) : amounts.target}`}
         </Text>
       </Ring>
-      <View style={styles.details}>
+      <View style={[styles.details, isStacked ? layout.fullRow : layout.fill]}>
         <View style={styles.labelRow}>
           <Text variant="secondary" color={isOver ? OVER_TARGET_TONE : 'secondary'}>
             {isOver ? t('today:summary.overTarget') : remainingLabel}
@@ -113,7 +120,7 @@ export function DaySummary() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  details: { flex: 1, gap: space.sm },
+  details: { gap: space.sm },
   macro: { gap: 2 },
   labelRow: {
     flexDirection: 'row',
