@@ -42,6 +42,29 @@ test('a check-in with missing data', async ({ app, backend, context, page, t, ca
   await captureScreen('check-in-offline');
 });
 
+test('days under half of the target', async ({ app, page, t, captureScreen }) => {
+  await runScenario(page, 'loadReadyCheckIn');
+  await page.evaluate(async () => {
+    const { diary } = mesuraDev.runtime;
+    for (const date of ['2026-12-29', '2026-12-31']) {
+      const [, ...otherEntries] = await diary.entriesOn(date);
+      for (const { id } of otherEntries) await diary.remove(id);
+    }
+    await diary.show('2026-12-29');
+  });
+  const confirmation = page.getByRole('switch', { name: t('today:completeDay.title') });
+  await confirmation.waitFor();
+  await captureScreen('day-part-logged');
+  await confirmation.tap();
+  await app.text(t('today:completeDay.counted')).waitFor();
+  await captureScreen('day-complete');
+
+  await becomePro(page);
+  await app.tap(matchPrefix(t('checkIn:card.announcement')));
+  await app.text(t('today:completeDay.excluded')).scrollIntoViewIfNeeded();
+  await captureScreen('check-in-low-days');
+});
+
 test('a goal weight', async ({ app, page, t, captureScreen }) => {
   await runScenario(page, 'loadReadyCheckIn');
   await page.getByRole('tab', { name: t('tabs.Progress') }).tap();

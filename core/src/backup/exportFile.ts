@@ -174,6 +174,7 @@ export const exportRecords = z.object({
     z.object({ ...storedFood, lastUsedAt: timestamp, recipe: recipe.nullable().default(null) }),
   ),
   foodEntries: z.array(foodEntry),
+  dayConfirmations: z.array(z.object({ date: day, isComplete: z.boolean() })),
   favoriteFoods: z.array(z.object({ ...storedPortion, id: name, addedAt: timestamp })),
   usualAmounts: z.array(z.object({ foodKey: name, grams: createBoundedNumber(GRAMS_RANGE) })),
   usualFoods: z.array(
@@ -262,6 +263,7 @@ export const exportFile = z.object({
   ...exportRecords.shape,
   // Version 1 files lack these sections.
   unconfirmedReadings: exportRecords.shape.unconfirmedReadings.default([]),
+  dayConfirmations: exportRecords.shape.dayConfirmations.default([]),
   checkIns: exportRecords.shape.checkIns.default([]),
   favoriteFoods: exportRecords.shape.favoriteFoods.default([]),
   coachNotes: exportRecords.shape.coachNotes.default([]),

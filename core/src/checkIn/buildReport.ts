@@ -25,7 +25,7 @@ export interface CheckInRecords {
   /** The last ESTIMATE_WINDOW_DAYS, by ascending date. */
   weighIns: readonly WeighIn[];
   /** The logged days before `today` in the same window, by ascending date. */
-  dayTotals: readonly (Nutrients & { date: Day })[];
+  dayTotals: readonly (Nutrients & { date: Day; isComplete: boolean })[];
   weekEntries: readonly (LoggedNutrients & { date: Day; slot: Slot })[];
   /** The days on which a completed fast ended. */
   fastDays: readonly Day[];
@@ -90,13 +90,15 @@ export function buildCheckInReport(records: CheckInRecords): CheckInReport {
     date,
     eaten: totalOf(dayTotals.filter((total) => total.date === date)),
     target: getTargets(date),
+    isComplete: dayTotals.some((total) => total.date === date && total.isComplete),
   }));
-  const fullDays = weekDays.filter(({ eaten, target }) =>
-    isFullyLogged({ kcal: eaten.kcal, targetKcal: target.kcal }),
+  const fullDays = weekDays.filter(({ eaten, target, isComplete }) =>
+    isFullyLogged({ kcal: eaten.kcal, targetKcal: target.kcal, isComplete }),
   );
-  const intakes = dayTotals.map(({ date, kcal }) => ({
+  const intakes = dayTotals.map(({ date, kcal, isComplete }) => ({
     date,
     kcal,
+    isComplete,
     targetKcal: getTargets(date).kcal,
   }));
   const weight = summarizeWeight(records);
@@ -104,10 +106,11 @@ export function buildCheckInReport(records: CheckInRecords): CheckInReport {
 
   return {
     week,
-    days: weekDays.map(({ date, eaten, target }) => ({
+    days: weekDays.map(({ date, eaten, target, isComplete }) => ({
       date,
       kcal: eaten.kcal,
       targetKcal: target.kcal,
+      isComplete,
     })),
     averages: computeWeekAverages(fullDays, records.weekEntries),
     fastDayCount: weekDates.filter((date) => fastDays.includes(date)).length,

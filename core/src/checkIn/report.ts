@@ -42,7 +42,14 @@ export type WeekAverages = z.infer<typeof weekAverages>;
 export const checkInReport = z.object({
   week: z.object({ from: day, to: day }),
   days: z
-    .array(z.object({ date: day, kcal: z.number().min(0), targetKcal: z.number().positive() }))
+    .array(
+      z.object({
+        date: day,
+        kcal: z.number().min(0),
+        targetKcal: z.number().positive(),
+        isComplete: z.boolean().optional(),
+      }),
+    )
     .length(7),
   averages: weekAverages.nullable(),
   /** The number of days on which a completed fast ended. */

@@ -27,6 +27,8 @@ export type DaySummary = {
   date: Day;
   targetKcal: number;
   eaten: Nutrients | null;
+  /** Present only if the user confirmed that `eaten` is all that they ate. */
+  isComplete?: boolean;
   fastedHours: number | null;
   weight: number | null;
 };

@@ -9,7 +9,9 @@ const computeRoundedMean = (values: number[]) =>
   values.length > 0 ? Math.round(computeMean(values)) : null;
 
 export const listLoggedDays = (days: DaySummary[]) =>
-  days.flatMap(({ eaten, targetKcal }) => (eaten ? [{ ...eaten, targetKcal }] : []));
+  days.flatMap(({ eaten, targetKcal, isComplete }) =>
+    eaten ? [{ ...eaten, targetKcal, isComplete }] : [],
+  );
 
 /** Averages cover fully logged days only: a day without entries is unknown, not 0 kcal. */
 function computeWeekStats(days: DaySummary[]) {

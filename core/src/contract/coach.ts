@@ -39,6 +39,7 @@ const recentDays = z
       date: z.iso.date(),
       targetKcal: z.number(),
       eaten: signedNutrients.nullable(),
+      isComplete: z.boolean().optional(),
       fastedHours: z.number().nullable(),
       weight: z.number().nullable(),
     }),

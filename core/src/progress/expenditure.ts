@@ -1,14 +1,12 @@
 import { addDays, daysBetween, type Day } from '../days';
 import { computeMean, sum } from '../numbers';
-import { isFullyLogged } from './intake';
+import { isFullyLogged, type DayIntake } from './intake';
 import type { Period } from './period';
 import { countSpanDays, fitWeighIns } from './trend';
 import { excludeOutliers, WATER_SHIFT_DAYS, type WeighIn } from './weighIns';
 
-interface DailyIntake {
+interface DailyIntake extends DayIntake {
   date: Day;
-  kcal: number;
-  targetKcal: number;
 }
 
 /** Both lists are sorted by ascending date. */

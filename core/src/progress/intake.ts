@@ -9,21 +9,33 @@ export interface IntakeSum {
   target: Nutrients;
 }
 
+export interface DayIntake {
+  kcal: number;
+  targetKcal: number;
+  /** True if the user confirmed that the log holds all that they ate that day. */
+  isComplete?: boolean;
+}
+
 /** Food logs are imprecise, so an intake up to this fraction below the target is on target. */
 const TARGET_TOLERANCE = 0.03;
 const MIN_FULL_DAY_RATIO = 0.5;
 
-/** A day with fewer calories is part-logged, and every average and estimate excludes it. */
+/** An unconfirmed day with fewer calories is part-logged: averages and estimates exclude it. */
 export const computeMinFullDayKcal = (targetKcal: number) => targetKcal * MIN_FULL_DAY_RATIO;
 
-export const isFullyLogged = (day: { kcal: number; targetKcal: number }) =>
-  day.kcal >= computeMinFullDayKcal(day.targetKcal);
+/** True for a logged day that counts only if the user confirms it. */
+export const needsConfirmation = ({ kcal, targetKcal }: DayIntake) =>
+  kcal > 0 && kcal < computeMinFullDayKcal(targetKcal);
 
-/** A day well under the lowest allowed target must not count as a success. */
-export const isSafelyWithinTarget = (day: { kcal: number; targetKcal: number }) =>
-  isFullyLogged(day) &&
-  day.kcal >= KCAL_TARGET_RANGE.min * (1 - TARGET_TOLERANCE) &&
-  day.kcal <= day.targetKcal;
+export const isFullyLogged = (day: DayIntake) =>
+  day.kcal > 0 && (day.isComplete === true || !needsConfirmation(day));
+
+/** Under half of the target, or well under the lowest allowed target. It is never a success. */
+export const isVeryLowIntake = (day: DayIntake) =>
+  needsConfirmation(day) || day.kcal < KCAL_TARGET_RANGE.min * (1 - TARGET_TOLERANCE);
+
+export const isSafelyWithinTarget = (day: DayIntake) =>
+  !isVeryLowIntake(day) && day.kcal <= day.targetKcal;
 
 export const addIntakeSums = (sums: readonly IntakeSum[]): IntakeSum => ({
   dayCount: sum(sums.map(({ dayCount }) => dayCount)),

@@ -80,3 +80,9 @@ export const dayTotals = sqliteTable('day_totals', {
   carbsG: real().notNull(),
   fatG: real().notNull(),
 });
+
+/** A revoked confirmation keeps its row, so that importing an older export does not restore it. */
+export const dayConfirmations = sqliteTable('day_confirmations', {
+  date: text().primaryKey(),
+  isComplete: integer({ mode: 'boolean' }).notNull(),
+});

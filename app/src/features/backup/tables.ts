@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chatMessages } from '@/db/schema/chat';
 import { checkIns } from '@/db/schema/checkIns';
 import { coachNotes, dietaryRestrictions, ideaBatches, pantryItems } from '@/db/schema/coach';
-import { favoriteFoods, foodEntries, foods } from '@/db/schema/diary';
+import { dayConfirmations, favoriteFoods, foodEntries, foods } from '@/db/schema/diary';
 import { fastingPlans, fastSessions, unconfirmedReadings, weightEntries } from '@/db/schema/habits';
 import { targetPeriods } from '@/db/schema/profile';
 import { quietHours, reminders } from '@/db/schema/reminders';
@@ -14,6 +14,7 @@ export const exportedTables = {
   targetPeriods,
   foods,
   foodEntries,
+  dayConfirmations,
   favoriteFoods,
   usualAmounts,
   usualFoods,

@@ -70,6 +70,7 @@ export async function buildRecentDays(deps: CoachDeps): Promise<DaySummary[]> {
       date,
       targetKcal: profile.targetsOn(date)?.kcal ?? kcalTarget,
       eaten: total ? roundNutrients(total) : null,
+      ...(total?.isComplete && { isComplete: true }),
       fastedHours: fastedMs ? convertToHours(fastedMs) : null,
       weight: convertWeight(units, weighIns.find((row) => row.date === date)?.kg),
     };

@@ -1,4 +1,4 @@
-import { instantOf, minutesOf, wallClock, type ClockTime } from '@mesura/core/days';
+import { instantOf, minutesOf, wallClock, type ClockTime, type Day } from '@mesura/core/days';
 import { getEntryPlacement, type EntryTimes } from '@mesura/core/diary/eatenAt';
 import { portionColumns, type FoodEntry, type Placement } from '@mesura/core/diary/entry';
 import { assertSupportedDay } from '@mesura/core/diary/entryDates';
@@ -8,7 +8,7 @@ import type { Portion } from '@mesura/core/diary/portion';
 import type { EntrySource } from '@mesura/core/nutrition';
 import { eq, or } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
-import { foodEntries } from '@/db/schema/diary';
+import { dayConfirmations, foodEntries } from '@/db/schema/diary';
 import type { FoodsFeature } from '@/features/foods';
 import type { Foundation } from '@/runtime/foundation';
 import { createCommit, type Change } from './commit';
@@ -49,7 +49,7 @@ const buildUneatenColumn = (position: number, uneatenFoods: Portion[] = []) => (
 });
 
 export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(deps: Deps) {
-  const { clock, foods, language, newId } = deps;
+  const { clock, db, events, foods, language, newId } = deps;
   const shown = createShownDay(deps);
   const commit = createCommit(deps, shown);
 
@@ -127,7 +127,7 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
         },
         revert: (sql) => upserted?.revert(sql),
       });
-      return { entries, undo: () => undo().then(() => deps.events.emit('ownFoodsChanged')) };
+      return { entries, undo: () => undo().then(() => events.emit('ownFoodsChanged')) };
     },
 
     /** Replaces a meal's entries with `items`. An item keeps the entry that has its id. */
@@ -168,5 +168,16 @@ export function createDiary<Deps extends Foundation & { foods: FoodsFeature }>(d
       }),
     /** Takes the id of an entry or of a whole meal. */
     remove: (id: string) => commit({ replace: entryOrMeal(id), by: () => [] }),
+
+    /** Records whether the entries of `date` are all that the user ate. */
+    async setDayComplete(date: Day, isComplete: boolean) {
+      await db.write((sql) =>
+        sql
+          .insert(dayConfirmations)
+          .values({ date, isComplete })
+          .onConflictDoUpdate({ target: dayConfirmations.date, set: { isComplete } }),
+      );
+      events.emit('diaryChanged', { days: [date], logged: false });
+    },
   };
 }

@@ -1,8 +1,8 @@
 import type { Day } from '@mesura/core/days';
 import type { Nutrients } from '@mesura/core/nutrition';
-import { between, inArray, sql as expression } from 'drizzle-orm';
+import { between, eq, getTableColumns, inArray, sql as expression } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
-import { dayTotals, foodEntries } from '@/db/schema/diary';
+import { dayConfirmations, dayTotals, foodEntries } from '@/db/schema/diary';
 
 const eachNutrient = <Value>(valueOf: (key: keyof Nutrients) => Value) => ({
   kcal: valueOf('kcal'),
@@ -28,7 +28,11 @@ export async function rebuildDerived(sql: Sql, days?: Day[]) {
 
 export const readTotals = (sql: Sql, from: Day, to: Day) =>
   sql
-    .select()
+    .select({
+      ...getTableColumns(dayTotals),
+      isComplete: expression`coalesce(${dayConfirmations.isComplete}, 0)`.mapWith(Boolean),
+    })
     .from(dayTotals)
+    .leftJoin(dayConfirmations, eq(dayConfirmations.date, dayTotals.date))
     .where(between(dayTotals.date, from, to))
     .orderBy(dayTotals.date);

@@ -21,9 +21,9 @@ import {
   smoothWeighIns,
   type TrendPoint,
 } from '@mesura/core/progress/trend';
-import { and, count, gte, sql as raw, type Column } from 'drizzle-orm';
+import { and, count, eq, gt, gte, or, sql as raw, type Column } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
-import { dayTotals } from '@/db/schema/diary';
+import { dayConfirmations, dayTotals } from '@/db/schema/diary';
 import { weightEntries } from '@/db/schema/habits';
 import type { TargetPeriod } from '@/db/schema/profile';
 import { targetsOn } from '@/features/profile';
@@ -74,6 +74,12 @@ async function readBucketedTrend(
   ];
 }
 
+/** The SQL equivalent of `isFullyLogged`. */
+const isCountedDay = or(
+  gte(dayTotals.kcal, raw`segment.value ->> 'minKcal'`),
+  and(eq(dayConfirmations.isComplete, true), gt(dayTotals.kcal, 0)),
+);
+
 const readSegmentIntakes = (sql: Sql, segments: (Period & { minKcal: number })[]) =>
   sql
     .select({
@@ -88,7 +94,8 @@ const readSegmentIntakes = (sql: Sql, segments: (Period & { minKcal: number })[]
     })
     .from(buildSegmentTable(segments))
     .crossJoin(dayTotals)
-    .where(and(isInSegment(dayTotals.date), gte(dayTotals.kcal, raw`segment.value ->> 'minKcal'`)))
+    .leftJoin(dayConfirmations, eq(dayConfirmations.date, dayTotals.date))
+    .where(and(isInSegment(dayTotals.date), isCountedDay))
     .groupBy(segmentIndex)
     .orderBy(segmentIndex);
 

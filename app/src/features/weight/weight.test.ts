@@ -23,7 +23,7 @@ async function createFixture() {
     const items = [{ name: 'Food', kind: 'dish', grams: 1000, per100g }];
     return diary.log({ date, slot: 'lunch', source: 'manual', items });
   }
-  return { weight, profile, clock, insertWeighIns, logKcal };
+  return { diary, weight, profile, clock, insertWeighIns, logKcal };
 }
 
 describe('record', () => {
@@ -90,6 +90,18 @@ describe('loadProgress', () => {
     await logKcal('2027-01-05', 380);
     await logKcal('2027-01-06', 2380);
     expect((await weight.loadProgress('7d')).averageIntake.eaten.kcal).toBe(2105);
+  });
+
+  test.each([
+    [[true], 1530],
+    [[true, false], 2105],
+  ])('after the confirmations %j of a low day, averages %d kcal', async (values, expectedKcal) => {
+    const { diary, weight, logKcal } = await createFixture();
+    await logKcal('2027-01-04', 1830);
+    await logKcal('2027-01-05', 380);
+    await logKcal('2027-01-06', 2380);
+    for (const isComplete of values) await diary.setDayComplete('2027-01-05', isComplete);
+    expect((await weight.loadProgress('7d')).averageIntake.eaten.kcal).toBe(expectedKcal);
   });
 
   test('has no average to compare with the target for days of 400 kcal', async () => {

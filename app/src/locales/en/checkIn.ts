@@ -20,7 +20,8 @@ export const checkIn = {
     emptyTitle: 'No full days that week',
     emptyMessage: 'A day counts once you log at least half of your target.',
     partLogged:
-      'Days under half of your target are left out. If that is all you ate, please talk to a doctor or dietitian.',
+      'Days under half of your target are left out until you confirm them. If that is all you ate, please talk to a doctor or dietitian.',
+    confirmTitle: 'Was that all you ate?',
     chartLabel: 'Daily calories. {{days}}',
   },
   stats: {

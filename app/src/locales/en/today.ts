@@ -16,6 +16,12 @@ export const today = {
     left: 'Under target',
     overTarget: 'Over target',
   },
+  completeDay: {
+    title: 'That was all I ate',
+    excluded: 'Under half of your target, so left out of averages',
+    counted: 'Counts in your averages and check-in',
+    advice: 'If you often eat under {{kcal}}, please talk to a doctor or dietitian.',
+  },
   empty: {
     title: 'Nothing logged yet',
     firstMessage: 'One photo is enough. Hold the big + button to open the camera at any time.',

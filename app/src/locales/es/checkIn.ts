@@ -22,7 +22,8 @@ export const checkIn: typeof english = {
     emptyTitle: 'Sin días completos esa semana',
     emptyMessage: 'Un día cuenta cuando registras al menos la mitad de tu objetivo.',
     partLogged:
-      'Los días por debajo de la mitad de tu objetivo no cuentan. Si eso fue todo lo que comiste, habla con un médico o un dietista.',
+      'Los días por debajo de la mitad de tu objetivo no cuentan hasta que los confirmes. Si eso fue todo lo que comiste, habla con un médico o un dietista.',
+    confirmTitle: '¿Eso fue todo lo que comiste?',
     chartLabel: 'Calorías diarias. {{days}}',
   },
   stats: {

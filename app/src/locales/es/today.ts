@@ -18,6 +18,12 @@ export const today: typeof english = {
     left: 'Por debajo',
     overTarget: 'Por encima',
   },
+  completeDay: {
+    title: 'Eso fue todo lo que comí',
+    excluded: 'Menos de la mitad de tu objetivo: no cuenta en los promedios',
+    counted: 'Cuenta en tus promedios y en tu balance semanal',
+    advice: 'Si a menudo comes menos de {{kcal}}, habla con un médico o un dietista.',
+  },
   empty: {
     title: 'Aún no hay registros',
     firstMessage: 'Basta una foto. Mantén pulsado el botón + grande para abrir la cámara.',

@@ -38,6 +38,7 @@ export async function populateAllTables({
     items: mealItems,
     uneatenFoods: [portionOfEntry(portionColumns(PINEAPPLE))],
   });
+  await diary.setDayComplete('2027-01-06', true);
   await foods.saveRecipe({
     name: 'Compote',
     recipe: { ingredients: mealItems, servingCount: 2, cookedG: 240 },

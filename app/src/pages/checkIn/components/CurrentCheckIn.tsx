@@ -18,6 +18,7 @@ import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { FocusCard } from './FocusCard';
 import { FocusRequest } from './FocusRequest';
+import { LowIntakeDays } from './LowIntakeDays';
 import { MissingSamplesCard } from './MissingSamplesCard';
 import { ReportCards } from './ReportCards';
 import { SafetyAdvice } from './SafetyAdvice';
@@ -60,6 +61,7 @@ export function CurrentCheckIn() {
         {focusKey !== null && (
           <FocusCard text={focusText} placeholder={<FocusRequest focusKey={focusKey} />} />
         )}
+        <LowIntakeDays days={report.days} />
         <SourcesLink topic="weight" />
       </>
     );

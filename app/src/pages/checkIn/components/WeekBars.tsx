@@ -1,6 +1,6 @@
 import type { CheckInReport } from '@mesura/core/checkIn/report';
 import { computeMean } from '@mesura/core/numbers';
-import { isFullyLogged } from '@mesura/core/progress/intake';
+import { isFullyLogged, isVeryLowIntake } from '@mesura/core/progress/intake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -28,6 +28,7 @@ export function WeekBars({ days }: { days: ReportDay[] }) {
 
   function getBarColor(day: ReportDay) {
     if (!isFullyLogged(day)) return colors.line;
+    if (isVeryLowIntake(day)) return colors.secondary;
     return day.kcal > day.targetKcal ? tones[OVER_TARGET_TONE].fill : colors.mint;
   }
 

@@ -1,5 +1,5 @@
 import { scaleNutrients } from '@mesura/core/nutrition';
-import { isOverTarget } from '@mesura/core/progress/intake';
+import { isOverTarget, isVeryLowIntake } from '@mesura/core/progress/intake';
 import { useTranslation } from 'react-i18next';
 import type { Progress } from '@/features/weight/progress';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,7 +17,9 @@ export function IntakeChart({ progress }: { progress: Progress }) {
     .map((bucket) => {
       const eaten = scaleNutrients(bucket.eaten, 1 / bucket.dayCount);
       const target = scaleNutrients(bucket.target, 1 / bucket.dayCount);
-      const baseColor = incompleteIntake.includes(bucket) ? colors.switchOff : colors.mint;
+      const isVeryLow = isVeryLowIntake({ kcal: eaten.kcal, targetKcal: target.kcal });
+      const countedColor = isVeryLow ? colors.secondary : colors.mint;
+      const baseColor = incompleteIntake.includes(bucket) ? colors.switchOff : countedColor;
       return {
         bucketIndex: bucket.bucketIndex,
         value: eaten.kcal,
