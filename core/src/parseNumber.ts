@@ -42,6 +42,7 @@ export type ParsedNumber = { ok: true; value: number } | { ok: false; problem: N
 
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const HEIGHT_IN_METRES = /^[12][.,]\d{1,2}$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
@@ -91,7 +92,9 @@ export function parseNumber(text: string, { unit, range, integer }: NumberRule =
   const amount = parseDigits(digits.trim(), unit);
   if (typeof amount === 'string') return createFailure(amount);
   if (!Number.isFinite(amount)) return createFailure('notANumber');
-  const factor = getConversionFactor(typedUnit, unit);
+  // Centimetres are only used for body height, which people state as "1.60".
+  const impliedUnit = unit === 'cm' && HEIGHT_IN_METRES.test(digits) ? 'm' : '';
+  const factor = getConversionFactor(typedUnit || impliedUnit, unit);
   if (!factor) return createFailure('wrongUnit');
 
   const size = factor === 1 ? amount : roundTo(amount * factor, 9);
