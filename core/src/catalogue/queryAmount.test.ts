@@ -7,6 +7,8 @@ const EGG = {
     { measure: 'medium', grams: 44 },
   ],
 };
+const GRAPEFRUIT = { portions: [{ measure: 'half', grams: 120 }] };
+const PEANUTS = { portions: [{ measure: 'handful', grams: 28 }] };
 const MILK = { portions: [{ measure: 'glass', grams: 244 }], isLiquid: true };
 
 const weighQuery = (query, food) => resolveAmount(splitQueryAmount(query).amount, food)?.grams;
@@ -40,6 +42,9 @@ test.each([
   ['1 kilogramo de arroz', 1000, RICE],
   ['egg x3', 150, EGG],
   ['8 fl oz milk', 236.6, MILK],
+  ['media toronja', 120, GRAPEFRUIT],
+  ['2 grapefruits', 480, GRAPEFRUIT],
+  ['dos puños de cacahuates', 56, PEANUTS],
   ['glass of milk', 244, MILK],
 ])('%j weighs %d g', (query, expectedGrams, food) => {
   expect(weighQuery(query, food)).toBe(expectedGrams);

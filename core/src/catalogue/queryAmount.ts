@@ -32,7 +32,7 @@ const MEASURES_BY_UNIT = Object.entries<Measure[]>({
   'bottles?|botellas?': ['bottle'],
   'bowls?|plates?|tazon(?:es)?|bol(?:es)?|platos?': ['bowl', 'plate'],
   'servings?|racion(?:es)?|porcion(?:es)?': ['serving', 'wedge', 'plate', 'bowl'],
-  'handfuls?|punados?': ['handful'],
+  'handfuls?|punados?|punos?': ['handful'],
   'scoops?|bolas?|medidas?': ['scoop', 'ball'],
   'slices?|rebanadas?|lonchas?|rodajas?': ['slice', 'thinSlice', 'round', 'wedge'],
   'packets?|packs?|bags?|paquetes?|bolsas?': ['packet'],
@@ -124,8 +124,11 @@ interface MeasuredFood {
   isLiquid?: boolean;
 }
 
-function findCountableUnit({ portions, isLiquid }: MeasuredFood) {
-  return isLiquid ? portions[0] : portions.find(({ measure }) => !BULK_MEASURES.includes(measure));
+/** Returns one whole food: "2 grapefruits" is 2 pieces even if the food lists only a half. */
+function findCountableUnit({ portions, isLiquid }: MeasuredFood): HouseholdMeasure | undefined {
+  if (isLiquid) return portions[0];
+  const unit = portions.find(({ measure }) => !BULK_MEASURES.includes(measure));
+  return unit?.measure === 'half' ? { measure: 'piece', grams: unit.grams * 2 } : unit;
 }
 
 /** Weighs a volume `measure` that the food lacks, by the density of one that it has. */
