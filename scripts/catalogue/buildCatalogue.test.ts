@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { LIBRARY_PATH, openFoodLibrary } from '@mesura/backend/foodLibrary';
 import { parseBarcode } from '@mesura/core/barcode/barcode';
+import { getDisplayName } from '@mesura/core/catalogue/food';
 import { encodeFood } from '@mesura/core/catalogue/foodRow';
 import { languages } from '@mesura/core/language';
 import { buildCatalogue } from './buildCatalogue';
@@ -37,6 +38,16 @@ test('has at least 600 everyday foods', () => {
 
 test.each(languages)('has unique %s names for everyday foods', (language) => {
   expect(listDuplicates(everydayFoods.map(({ name }) => name[language]))).toEqual([]);
+});
+
+test.each([
+  /\b(zumo|patata(?!s? bravas)|soja|cacahuete|sésamo|bocadillo|gamba|guisante|gofre|anacardo)s?\b/i,
+  /\b(de bote|perrito|batido de|pipas|gominolas|copos de)\b/i,
+])('has no everyday food whose Mexican name matches %s', (pattern) => {
+  const names = everydayFoods.map((food) =>
+    getDisplayName(food, { language: 'es', regionCode: 'MX' }),
+  );
+  expect(names.filter((name) => pattern.test(name))).toEqual([]);
 });
 
 test('has a household portion for every everyday food', () => {

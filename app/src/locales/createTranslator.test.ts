@@ -8,6 +8,23 @@ test.each([
   expect(createTranslator('es', regionCode).t('slots.lunch')).toBe(expectedName);
 });
 
-test('no Mexican string calls lunch "almuerzo"', () => {
-  expect(JSON.stringify(esMX).match(/alm(ue|o)rz\w+/gi)).toBeNull();
+test.each([
+  'almuerzo',
+  'almorzar',
+  'tentempié',
+  'picar',
+  'cacahuete',
+  'soja',
+  'sésamo',
+  'tomate',
+  'patata',
+  'zumo',
+  'ración',
+  'raciones',
+  'coste',
+  'pulsa',
+  'gestiona',
+  'móvil',
+])('no Mexican string has a word that starts with "%s"', (word) => {
+  expect(JSON.stringify(esMX).match(new RegExp(`(?<!\\p{L})${word}.{0,20}`, 'giu'))).toBeNull();
 });

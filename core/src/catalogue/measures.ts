@@ -19,7 +19,7 @@ const measureNames = {
   packet: names('packet', 'packets', 'paquete', 'paquetes'),
   bowl: names('bowl', 'bowls', 'tazón', 'tazones'),
   plate: names('plate', 'plates', 'plato', 'platos'),
-  serving: names('serving', 'servings', 'ración', 'raciones'),
+  serving: names('serving', 'servings', 'porción', 'porciones'),
   handful: names('handful', 'handfuls', 'puñado', 'puñados'),
   scoop: names('scoop', 'scoops', 'medida', 'medidas'),
   ball: names('scoop', 'scoops', 'bola', 'bolas'),
@@ -29,9 +29,9 @@ const measureNames = {
   medium: names('medium', 'medium', 'unidad mediana', 'unidades medianas'),
   large: names('large', 'large', 'unidad grande', 'unidades grandes'),
   half: names('half', 'halves', 'mitad', 'mitades'),
-  // Spanish has one word for a slice of bread, one for ham, one for tomato and one for pizza.
+  // Spanish has one word for a slice of bread or ham, one for tomato and one for pizza.
   slice: names('slice', 'slices', 'rebanada', 'rebanadas'),
-  thinSlice: names('slice', 'slices', 'loncha', 'lonchas'),
+  thinSlice: names('slice', 'slices', 'rebanada', 'rebanadas'),
   round: names('slice', 'slices', 'rodaja', 'rodajas'),
   wedge: names('slice', 'slices', 'porción', 'porciones'),
   square: names('square', 'squares', 'cuadrito', 'cuadritos'),

@@ -21,6 +21,6 @@ export const help: typeof english = {
   elsewhere: {
     title: 'En cualquier país',
     message:
-      'Llama a tu número local de emergencias o ve al hospital más cercano. Cuéntaselo a alguien de confianza y pídele que te acompañe. Si te preocupa tu alimentación, tu médico de familia es un buen primer paso.',
+      'Llama a tu número local de emergencias o ve al hospital más cercano. Cuéntaselo a alguien de confianza y pídele que te acompañe. Si te preocupa tu alimentación, hablar con tu médico es un buen primer paso.',
   },
 };

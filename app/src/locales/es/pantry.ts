@@ -53,7 +53,7 @@ export const pantry: typeof english = {
       'Ya no cabe una comida completa. Si aún tienes hambre, la fruta, las verduras crudas o una infusión suman poco. Mañana tendrás ideas nuevas.',
     lowMacros:
       'Hoy te queda poco o nada de: {{macros}}. Estas ideas llevan lo mínimo para una comida de verdad.',
-    resized: 'Ahora las raciones son menores, para ajustarse a lo que te queda hoy.',
+    resized: 'Ahora las porciones son menores, para ajustarse a lo que te queda hoy.',
     fewer_one:
       'Solo una idea pasó la revisión. Añade alimentos a tu despensa o vuelve a intentarlo.',
     fewer_other:

@@ -76,7 +76,7 @@ export const reminders: typeof english = {
     breakfast: { title: 'Hora de desayunar', body: 'Registra tu desayuno y empieza bien el día.' },
     lunch: { title: 'Hora de almorzar', body: 'Una foto y tu almuerzo queda registrado.' },
     dinner: { title: 'Hora de cenar', body: 'Registra tu cena y mira cómo cierras el día.' },
-    snack: { title: '¿Comiste algo entre horas?', body: 'Se registra en un momento.' },
+    snack: { title: '¿Comiste algo entre comidas?', body: 'Se registra en un momento.' },
     weigh_in: {
       title: 'Hora de pesarte',
       body: 'Registra tu peso para tener tu tendencia al día.',

@@ -108,7 +108,7 @@ export const subscription: typeof english = {
     checkingRestore: {
       title: 'Comprobando tu suscripción',
       message:
-        'Está tardando más de lo normal. Seguiremos intentándolo; restaurar nunca tiene coste.',
+        'Está tardando más de lo normal. Seguiremos intentándolo; restaurar siempre es gratis.',
     },
     unverified: {
       title: 'Pago recibido',

@@ -35,7 +35,7 @@ export const water: typeof english = {
   progress: {
     average: 'Promedio de agua',
     today: 'Agua de hoy',
-    chart: 'Gráfico de agua diaria',
+    chart: 'Gráfica de agua diaria',
     goal: 'Meta',
     dayCount_one: 'De 1 día con agua registrada, sin contar hoy.',
     dayCount_other: 'De {{formattedCount}} días con agua registrada, sin contar hoy.',
