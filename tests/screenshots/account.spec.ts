@@ -46,6 +46,25 @@ test('sign-in and account', async ({ app, page, backend, t, captureScreen }) => 
   await app.restart();
   await expect(app.text(t('account:signedOutNotice'))).toBeVisible();
   await captureScreen('account-session-ended');
+  await expect(app.button(t('backup:import.welcomeAction'))).toBeHidden();
+});
+
+test('two guest diaries', async ({ app, page, backend, t, captureScreen }) => {
+  await app.open();
+  await signInWithoutUi(page, backend, EMAIL);
+  await page.evaluate(async () => {
+    await mesuraDev.runtime.account.signOut();
+    await mesuraDev.skipOnboarding(mesuraDev.runtime);
+  });
+  await signInWithoutUi(page, backend, EMAIL);
+  await app.tap(t('account:merge.decline'));
+  await page.evaluate(() => mesuraDev.runtime.account.signOutKeepingDiary());
+  await app.tap(t('settings:title'));
+  await app.tap(new RegExp(`^${t('account:summary.guest')}`));
+  await captureScreen('account-guest-diaries');
+
+  await app.tap(new RegExp(`^${t('account:guestDiary.title')}`));
+  await expect.poll(() => page.evaluate(() => mesuraDev.runtime.diaries.getOpenId())).toBe(2);
 });
 
 test('account deletion', async ({ app, page, backend, context, t, captureScreen }) => {

@@ -9,7 +9,7 @@ import { clearDiaryNotifications } from './clearDiaryNotifications';
 export type IdentityChange =
   | { kind: 'signIn'; credentials: Credentials }
   | { kind: 'signOut'; deviceToken: string | undefined }
-  | { kind: 'continueAsGuest' };
+  | { kind: 'continueAsGuest' | 'nextGuestDiary' };
 
 /**
  * Opens the session and selects its diary. Every launch and every switch runs this, so a switch
@@ -41,7 +41,8 @@ export async function openIdentity(
   if (isSigningOut.get()) await finishSignOut();
   if (change && change.kind !== 'signOut') await session.pastWelcome.set(true);
   if (change?.kind === 'signIn') await session.save(change.credentials);
-  if (change?.kind === 'continueAsGuest') await diaries.switchToGuestDiary();
+  if (change?.kind === 'continueAsGuest') await diaries.switchToLastGuestDiary();
+  if (change?.kind === 'nextGuestDiary') await diaries.switchToNextGuestDiary();
 
   const account = session.store.getState().credentials?.account;
   if (account) await diaries.switchToAccount(account);

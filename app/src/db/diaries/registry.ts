@@ -31,7 +31,13 @@ export async function openDiaryRegistry(
 
   const getState = () => saved.get() ?? initialState;
   const updateState = (changes: Partial<RegistryState>) => saved.set({ ...getState(), ...changes });
-  const findGuestDiary = () => getState().closedDiaries.findLast(({ owner }) => owner === null);
+  /** In the order in which they were closed. */
+  const listClosedGuestDiaries = () => getState().closedDiaries.filter(({ owner }) => !owner);
+
+  async function hasOpenDiaryData() {
+    const { status } = await inspectDiaryFile(getState().openDiary.id);
+    return status === 'used' || status === 'damaged';
+  }
 
   const setOpenOwner = (owner: DiaryOwner | null) =>
     updateState({ openDiary: { id: getState().openDiary.id, owner }, mergeSourceId: null });
@@ -49,11 +55,10 @@ export async function openDiaryRegistry(
     return ownedDiary ? ownedDiary === openDiary : openDiary.owner === null;
   }
 
-  /** Closes the open diary, or erases it if it has no profile. An undefined `id` is a new diary. */
+  /** Closes the open diary, or erases it if it has no data. An undefined `id` is a new diary. */
   async function switchDiary({ id, owner }: { id?: DiaryId; owner: DiaryRecord['owner'] }) {
     const previous = getState().openDiary;
-    const { status } = await inspectDiaryFile(previous.id);
-    const isKept = status === 'used' || status === 'damaged';
+    const isKept = await hasOpenDiaryData();
     if (!isKept) await eraseDiary(previous.id);
     await beforeSwitch();
 
@@ -73,7 +78,7 @@ export async function openDiaryRegistry(
     /** Null if the open diary is a guest's. */
     getOwnerId: () => getState().openDiary.owner?.accountId ?? null,
     getMergeSourceId: () => getState().mergeSourceId,
-    hasClosedGuestDiary: () => findGuestDiary() !== undefined,
+    hasClosedGuestDiary: () => listClosedGuestDiaries().length > 0,
     canUseOpenDiary: async (account: Account) => canUseOpenDiary(await buildOwner(account)),
 
     assignOpenDiary: async (account: Account) => setOpenOwner(await buildOwner(account)),
@@ -95,7 +100,13 @@ export async function openDiaryRegistry(
       if (canUseOpenDiary(owner)) return setOpenOwner(owner);
       return switchDiary({ id: findOwnedDiary(getState().closedDiaries, owner)?.id, owner });
     },
-    switchToGuestDiary: () => switchDiary({ id: findGuestDiary()?.id, owner: null }),
+    /** Keeps the open diary if it has data. */
+    async switchToLastGuestDiary() {
+      if (await hasOpenDiaryData()) return;
+      await switchDiary({ id: listClosedGuestDiaries().at(-1)?.id, owner: null });
+    },
+    /** Opens the one that was closed first, so repeated calls reach every guest diary. */
+    switchToNextGuestDiary: () => switchDiary({ id: listClosedGuestDiaries()[0]?.id, owner: null }),
     switchToEmptyDiary: () => switchDiary({ owner: null }),
   };
 }

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { isCorruptionError } from '../corruption';
 import { resetDatabase } from '../database';
 import { readRows } from '../readRows';
@@ -22,9 +22,21 @@ export async function eraseDiary(id: DiaryId) {
   await (await openDiarySettings(id)).clear();
 }
 
-/** `empty` is a diary without a profile, which holds at most an unfinished Onboarding. */
+/** `empty` has neither a profile nor imported records: at most an unfinished Onboarding. */
 export type DiaryFile =
   { status: 'missing' | 'empty' | 'damaged' } | { status: 'used'; accountId: string | null };
+
+/** An import at Welcome fills these before a profile exists. An older schema lacks some. */
+const RECORD_TABLES_QUERY = `SELECT name FROM sqlite_schema
+  WHERE name IN ('food_entries', 'weight_entries', 'fast_sessions', 'water_entries')`;
+
+async function hasRecords(connection: SQLiteDatabase) {
+  for (const [name] of await readRows(connection, RECORD_TABLES_QUERY, [])) {
+    const rows = await readRows(connection, `SELECT 1 FROM "${String(name)}" LIMIT 1`, []);
+    if (rows.length > 0) return true;
+  }
+  return false;
+}
 
 /** Reads a database of any schema version without migrating it. */
 export async function inspectDiaryFile(id: DiaryId): Promise<DiaryFile> {
@@ -33,9 +45,8 @@ export async function inspectDiaryFile(id: DiaryId): Promise<DiaryFile> {
     const [header] = await readRows(connection, 'PRAGMA user_version', []);
     if (header?.[0] === 0) return { status: 'missing' };
     const [profile] = await readRows(connection, 'SELECT auth_uid FROM profiles', []);
-    return profile
-      ? { status: 'used', accountId: profile[0] as string | null }
-      : { status: 'empty' };
+    if (!profile && !(await hasRecords(connection))) return { status: 'empty' };
+    return { status: 'used', accountId: (profile?.[0] ?? null) as string | null };
   } catch (error) {
     if (!isCorruptionError(error)) throw error;
     return { status: 'damaged' };

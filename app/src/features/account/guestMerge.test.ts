@@ -1,4 +1,5 @@
 import { scanDrafts } from '@/db/schema/scan';
+import { importText } from '../../../../tests/support/importText';
 import { ANA, BEN } from './testing/setUpAccount';
 import { setUpDiaries } from './testing/setUpDiaries';
 
@@ -116,5 +117,55 @@ describe('a declined merge', () => {
     await phone.getRuntime().account.deleteAccount();
     await phone.continueAsGuest();
     expect(await phone.listFoods()).toEqual(['Guest food']);
+  });
+});
+
+describe('with two guest diaries', () => {
+  const openNextGuestDiary = () => phone.getRuntime().account.openNextGuestDiary();
+
+  beforeEach(async () => {
+    await phone.signIn(ANA);
+    await phone.getRuntime().diaries.declineMerge();
+    await phone.getRuntime().account.signOutKeepingDiary();
+  });
+
+  test('a guest switches to the other one and back', async () => {
+    await openNextGuestDiary();
+    expect(await phone.listFoods()).toEqual(['Guest food']);
+    await openNextGuestDiary();
+    expect(await phone.listFoods()).toEqual(['Ana food']);
+  });
+
+  test('repeated switches also reach a third', async () => {
+    await phone.signIn(BEN);
+    await phone.signOut();
+    await phone.signIn(ANA);
+    await phone.logFood('Third food');
+    await phone.getRuntime().account.signOutKeepingDiary();
+    await phone.signIn(BEN);
+    await phone.getRuntime().account.signOutKeepingDiary();
+    await openNextGuestDiary();
+    const firstFoods = await phone.listFoods();
+    await openNextGuestDiary();
+    expect([firstFoods, await phone.listFoods()]).toEqual([['Guest food'], ['Third food']]);
+  });
+});
+
+describe('records imported at Welcome, before a profile exists,', () => {
+  beforeEach(async () => {
+    await phone.signIn(ANA);
+    await phone.signOut();
+    await importText(phone.getRuntime(), 'Date,Food,kcal\n2026-01-01,Imported food,90');
+  });
+
+  test("are offered for a merge with the account's diary", async () => {
+    await phone.signIn(ANA);
+    await mergeDiaries();
+    expect(await phone.listFoods()).toEqual(['Ana food', 'Imported food']);
+  });
+
+  test("stay open although another guest's diary exists", async () => {
+    await phone.continueAsGuest();
+    expect(await phone.listFoods()).toEqual(['Imported food']);
   });
 });

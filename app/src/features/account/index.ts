@@ -120,6 +120,8 @@ export function createAccount(deps: AccountDeps) {
       }
     },
 
+    openNextGuestDiary: () => switchRuntime({ kind: 'nextGuestDiary' }),
+
     /** Locks the diary and opens an empty one, also offline. */
     async signOut() {
       // Stored first, so that the next launch locks the diary if the app is killed meanwhile.

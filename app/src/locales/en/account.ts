@@ -81,6 +81,10 @@ export const account = {
     done: 'Your diaries are merged.',
     failed: "Couldn't merge the diaries. Nothing was lost. Please try again.",
   },
+  guestDiary: {
+    title: 'Open the other guest diary',
+    detail: 'This one stays on the phone, and you can switch back here.',
+  },
   signOut: {
     label: 'Sign out',
     title: 'Sign out of Mesura?',

@@ -84,6 +84,10 @@ export const account: typeof english = {
     done: 'Tus diarios ya están unidos.',
     failed: 'No se pudieron unir los diarios. No se ha perdido nada. Inténtalo de nuevo.',
   },
+  guestDiary: {
+    title: 'Abrir el otro diario sin cuenta',
+    detail: 'Este se queda en el teléfono y puedes volver a él desde aquí.',
+  },
   signOut: {
     label: 'Cerrar sesión',
     title: '¿Cerrar sesión en Mesura?',

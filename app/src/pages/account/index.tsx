@@ -9,6 +9,7 @@ import { useSignedInAccount } from '@/features/account/hooks';
 import { space } from '@/styles/tokens';
 import { AccountActions } from './components/AccountActions';
 import { AccountBenefits } from './components/AccountBenefits';
+import { GuestDiaryRow } from './components/GuestDiaryRow';
 
 export function AccountPage() {
   const { t } = useTranslation('account');
@@ -22,6 +23,7 @@ export function AccountPage() {
       <Card>
         <AccountSummary />
       </Card>
+      <GuestDiaryRow />
       <AccountBenefits isSignedIn={isSignedIn} />
       <LocalDiaryNotice />
       {isSignedIn && <AccountActions />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useToastClearance } from '@/components/Toast/useToastClearance';
+import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRuntime } from '@/runtime/context';
@@ -17,7 +18,8 @@ import { SignInButtons } from './components/SignInButtons';
 
 export function WelcomePage() {
   const { t } = useTranslation('onboarding');
-  const { account } = useRuntime();
+  const { account, profile } = useRuntime();
+  const hasDiary = useScreenStore(profile.store, (state) => state.profile !== null);
   const continueAsGuest = useAction(account.continueAsGuest);
   const [controlsHeight, setControlsHeight] = useState(0);
   useToastClearance(useBottomInset() + space.md + controlsHeight);
@@ -29,14 +31,15 @@ export function WelcomePage() {
         style={layout.stack}
         onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
       >
-        <SignInButtons />
+        <SignInButtons hasDiary={hasDiary} />
         <View>
           <Button
             label={t('welcome.continueAsGuest')}
             variant="text"
             onPress={continueAsGuest.run}
           />
-          <ImportLink />
+          {/* After a 401, another person's file would replace the profile of the open diary. */}
+          {!hasDiary && <ImportLink />}
           <LegalFooter />
         </View>
       </View>
