@@ -24,6 +24,8 @@ test('a copy of the same asset is reused', async () => {
 });
 
 test('a copy from another app version is replaced', async () => {
-  await (await phoneLibraryDatabase.open()).execAsync('DROP TABLE foods; PRAGMA user_version = 1');
+  const oldCopy = await phoneLibraryDatabase.open();
+  await oldCopy.execAsync('DROP TABLE foods; PRAGMA user_version = 1');
+  await oldCopy.closeAsync();
   expect(await hasTable(await phoneLibraryDatabase.open(), 'foods')).toBe(true);
 });

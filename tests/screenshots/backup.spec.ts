@@ -13,7 +13,10 @@ test('backup', async ({ app, page, t, captureScreen }) => {
   const importButton = page.getByRole('button', { name: t('backup:import.action') });
   await pickFile(page, importButton, Buffer.from('Date,Steps'));
   await captureScreen('backup-refused');
-  await pickFile(page, importButton, await downloadFile(page, exportButton));
+  const exportedFile = await downloadFile(page, exportButton);
+  await captureScreen('backup-saved');
+  await app.tap(t('backup:export.saved.confirm'));
+  await pickFile(page, importButton, exportedFile);
   await captureScreen('backup-confirm');
 });
 
@@ -54,5 +57,8 @@ test('backup prompt', async ({ app, page, t, captureScreen }) => {
   await captureScreen('backup-prompt');
 
   await downloadFile(page, saveButton);
+  await app.tap(t('backup:export.saved.decline'));
+  await downloadFile(page, saveButton);
+  await app.tap(t('backup:export.saved.confirm'));
   await saveButton.waitFor({ state: 'hidden' });
 });

@@ -6,6 +6,7 @@ const PAGE_BYTES = 4096;
 // Real SQLite behind the part of expo-sqlite's API that the app uses. A database outlives its
 // connection, so that opening it again on the same phone is a restart.
 const databases = new Map();
+const openConnections = new Set();
 let phone = '';
 let statementCount = 0;
 
@@ -13,6 +14,7 @@ export const getStatementCount = () => statementCount;
 
 export function switchPhone(id: string) {
   phone = id;
+  openConnections.clear();
 }
 
 /** As in expo-sqlite, executing reads one row and leaves the statement active until the last. */
@@ -34,18 +36,29 @@ function wrapStatement(statement) {
   };
 }
 
-export async function zeroPagesContaining(name, text) {
+async function zeroPages(name, isSelected) {
   const key = `${phone}/${name}`;
   const { Database } = await initSqlJs();
   const bytes = Buffer.from(databases.get(key).export());
   for (let offset = 0; offset < bytes.length; offset += PAGE_BYTES) {
     const page = bytes.subarray(offset, offset + PAGE_BYTES);
-    if (page.includes(text)) page.fill(0);
+    if (isSelected(page, offset / PAGE_BYTES + 1)) page.fill(0);
   }
   databases.set(key, new Database(bytes));
 }
 
+export const zeroPagesContaining = (name, text) => zeroPages(name, (page) => page.includes(text));
+
+export function zeroIndexRootPage(name, indexName) {
+  const query = `SELECT rootpage FROM sqlite_schema WHERE name = '${indexName}'`;
+  const [[rootPageNumber]] = databases.get(`${phone}/${name}`).exec(query)[0].values;
+  return zeroPages(name, (_page, pageNumber) => pageNumber === rootPageNumber);
+}
+
+/** As in expo-sqlite, it fails for an open or a missing database. */
 export async function deleteDatabaseAsync(name) {
+  const isOpen = [...openConnections].some(({ key }) => key === `${phone}/${name}`);
+  if (isOpen) throw new Error(`Database ${name} is open`);
   if (!databases.delete(`${phone}/${name}`)) throw new Error(`Database ${name} not found`);
 }
 
@@ -61,11 +74,21 @@ export async function openDatabaseAsync(name) {
   const key = `${phone}/${name}`;
   const { Database } = await initSqlJs();
   if (!databases.has(key)) databases.set(key, new Database());
-  const getDatabase = () => databases.get(key);
+  const connection = { key, isClosed: false };
+  openConnections.add(connection);
+
+  function getDatabase() {
+    if (connection.isClosed) throw new Error(`The connection to ${name} is closed`);
+    return databases.get(key);
+  }
 
   return {
     execAsync: async (script) => void getDatabase().exec(script),
-    closeAsync: async () => undefined,
+    async closeAsync() {
+      getDatabase();
+      connection.isClosed = true;
+      openConnections.delete(connection);
+    },
     async getFirstAsync(query) {
       const [result] = getDatabase().exec(query);
       return result

@@ -36,6 +36,19 @@ async function deleteAllRows(connection: SQLiteDatabase) {
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
+/** Returns false if the file is corrupt, in which case rows may remain. */
+async function clearIfIntact(connection: SQLiteDatabase) {
+  try {
+    await deleteAllRows(connection);
+    // Deleting does not read every page, such as the index of an empty table.
+    const [result] = await readRows(connection, 'PRAGMA quick_check(1)', []);
+    return result?.[0] === 'ok';
+  } catch (error) {
+    if (!isCorruptionError(error)) throw error;
+    return false;
+  }
+}
+
 async function openConnection(fileName: string, steps?: string[]) {
   const connection = await openDatabaseAsync(fileName);
   try {
@@ -61,13 +74,9 @@ export async function openDatabase(fileName: string, steps?: string[]): Promise<
   let connection = await openConnection(fileName, steps);
 
   async function clearDatabase() {
-    try {
-      await deleteAllRows(connection);
-    } catch (error) {
-      if (!isCorruptionError(error)) throw error;
-      await connection.closeAsync();
-      connection = await replaceFile(fileName);
-    }
+    if (await clearIfIntact(connection)) return;
+    await connection.closeAsync();
+    connection = await replaceFile(fileName);
   }
 
   const sql = drizzle(

@@ -74,7 +74,8 @@ describe.each([
 });
 
 test('a version 1 database whose migration meets the damage exports every record', async () => {
-  const { restart, services } = await openTestRuntime({ person: null });
+  const { restart, runtime, services } = await openTestRuntime({ person: null });
+  await runtime.close();
   await deleteDatabaseAsync('mesura.db');
   const connection = await openDatabaseAsync('mesura.db');
   // A migration that creates a table reads the list of free pages, which the dropped table leaves.

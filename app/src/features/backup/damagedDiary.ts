@@ -19,7 +19,9 @@ const COPY_FILE_NAME = 'salvage.db';
 
 async function deleteCopy() {
   // Deleting a missing file is an error, and opening creates it.
-  await (await openDatabaseAsync(COPY_FILE_NAME)).closeAsync();
+  const connection = await openDatabaseAsync(COPY_FILE_NAME);
+  // Removes a write-ahead log that a kill has left, which `deleteDatabaseAsync` does not.
+  await connection.execAsync('PRAGMA journal_mode = DELETE').finally(() => connection.closeAsync());
   await deleteDatabaseAsync(COPY_FILE_NAME);
 }
 

@@ -37,6 +37,7 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
     ...createWipe(deps),
     ...createImporter(deps),
     backedUpOn,
+    recordBackup: () => backedUpOn.set(calendar.today()),
     postponedOn: settings.define<Day | null>('backupPostponedOn', null),
     countLoggedDays: () => db.read((sql) => sql.$count(dayTotals)),
 
@@ -46,6 +47,7 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
       return text;
     },
 
+    /** Resolves to false if the user declines a partial export. */
     async shareExport(
       kind: ExportKind,
       confirmPartialExport: (damagedParts: ExportPart[]) => Promise<boolean>,
@@ -63,9 +65,10 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
       const name = `${i18n.t(`backup:export.${kind}.fileName`)}-${calendar.today()}.${extension}`;
       try {
         await services.files.share({ name, mimeType, chunks: writeConfirmedExport() });
-        if (kind === 'everything') await backedUpOn.set(calendar.today());
+        return true;
       } catch (error) {
         if (!(error instanceof ExportDeclinedError)) throw error;
+        return false;
       }
     },
   };

@@ -1,4 +1,4 @@
-import { getTableColumns, sql as expression } from 'drizzle-orm';
+import { getTableColumns, gte, sql as expression } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { isCorruptionError } from '@/db/corruption';
 import type { Sql } from '@/db/database';
@@ -6,8 +6,8 @@ import { decodeRows } from '@/db/decodeRows';
 
 export const BATCH_ROW_COUNT = 1000;
 const MAX_ROWID = 2 ** 31;
-/** If a table's last page is damaged, reads fail for every rowid up to `MAX_ROWID`. */
-const MAX_FAILED_READS = 2000;
+/** Each probe for the end of the damage advances by this fraction of the distance so far. */
+const PROBE_GROWTH = 0.25;
 
 /** The columns of `table` that `rowSchema` declares. */
 export const pickExportedColumns = (table: SQLiteTable, rowSchema: { shape: object }) =>
@@ -15,11 +15,29 @@ export const pickExportedColumns = (table: SQLiteTable, rowSchema: { shape: obje
     Object.entries(getTableColumns(table)).filter(([name]) => name in rowSchema.shape),
   );
 
-/**
- * Yields a table's rows in non-empty batches. It skips damaged pages by bisecting each rowid range
- * that fails, and calls `onDamage` for each failure.
- */
-export function readTableBatches(
+/** The lowest rowid above `damagedRowid` at which a read succeeds, or null if none does. */
+async function findDamageEnd(
+  damagedRowid: number,
+  isReadable: (rowid: number) => Promise<boolean>,
+) {
+  let low = damagedRowid;
+  let high = low + 1;
+  while (!(await isReadable(high))) {
+    // If a table's last page is damaged, a read fails at every later rowid.
+    if (high > MAX_ROWID) return null;
+    low = high;
+    high += Math.ceil((high - damagedRowid) * PROBE_GROWTH);
+  }
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (await isReadable(middle)) high = middle;
+    else low = middle;
+  }
+  return high;
+}
+
+/** Yields a table's readable rows in non-empty batches, and calls `onDamage` for each gap. */
+export async function* readTableBatches(
   sql: Sql,
   table: SQLiteTable,
   rowSchema: { shape: object },
@@ -27,40 +45,36 @@ export function readTableBatches(
 ) {
   const columns = pickExportedColumns(table, rowSchema);
   const rowid = expression`rowid`;
-  let failureCount = 0;
 
-  async function selectRange(first: number, last: number): Promise<unknown[][] | null> {
-    // A range scan also reads the row after `last`, which may be on a damaged page.
-    const condition =
-      first === last
-        ? expression`rowid = ${first}`
-        : expression`rowid BETWEEN ${first} AND ${last}`;
+  async function readBatch(firstRowid: number, rowCount: number) {
     try {
       const query = sql.select({ ...columns, rowid }).from(table);
-      return await query.where(condition).orderBy(rowid).limit(BATCH_ROW_COUNT).values();
+      const rows = await query
+        .where(gte(rowid, firstRowid))
+        .orderBy(rowid)
+        .limit(rowCount)
+        .values();
+      return { records: decodeRows(columns, rows), lastRowid: Number(rows.at(-1)?.at(-1)) };
     } catch (error) {
       if (!isCorruptionError(error)) throw error;
-      failureCount += 1;
-      onDamage?.();
       return null;
     }
   }
+  const isReadable = async (firstRowid: number) => (await readBatch(firstRowid, 1)) !== null;
 
-  async function* readBatches() {
-    // A stack, whose last range has the lowest rowids.
-    const ranges: [number, number][] = [[1, MAX_ROWID]];
-    for (let range = ranges.pop(); range; range = ranges.pop()) {
-      const [first, last] = range;
-      const rows = await selectRange(first, last);
-      if (rows?.length) yield decodeRows(columns, rows);
-      if (rows?.length === BATCH_ROW_COUNT) {
-        ranges.push([Number(rows.at(-1)?.at(-1)) + 1, last]);
-      } else if (!rows && first < last && failureCount <= MAX_FAILED_READS) {
-        const middle = Math.floor((first + last) / 2);
-        ranges.push([middle + 1, last], [first, middle]);
-      }
+  let nextRowid: number | null = 1;
+  let rowCount = BATCH_ROW_COUNT;
+  while (nextRowid !== null) {
+    const batch = await readBatch(nextRowid, rowCount);
+    if (batch) {
+      if (batch.records.length > 0) yield batch.records;
+      nextRowid = batch.records.length < rowCount ? null : batch.lastRowid + 1;
+    } else if (rowCount > 1) {
+      rowCount = Math.floor(rowCount / 2);
+    } else {
+      onDamage?.();
+      nextRowid = await findDamageEnd(nextRowid, isReadable);
+      rowCount = BATCH_ROW_COUNT;
     }
   }
-
-  return readBatches();
 }

@@ -22,9 +22,19 @@ export function useExport(kind: ExportKind) {
     });
   }
 
+  /** The share sheet does not report whether it was cancelled. */
+  const confirmSaved = () =>
+    confirm({
+      title: t('export.saved.title'),
+      message: t('export.saved.message'),
+      confirmLabel: t('export.saved.confirm'),
+      cancelLabel: t('export.saved.decline'),
+    });
+
   return useAction(async () => {
     try {
-      await backup.shareExport(kind, confirmPartialExport);
+      const wasShared = await backup.shareExport(kind, confirmPartialExport);
+      if (wasShared && kind === 'everything' && (await confirmSaved())) await backup.recordBackup();
     } catch (error) {
       if (!isCorruptionError(error)) throw error;
       showToast(t('export.damaged.useEverything'));

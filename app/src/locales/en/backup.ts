@@ -21,6 +21,12 @@ export const backup = {
     water: { title: 'Water', subtitle: 'CSV, for a spreadsheet', fileName: 'mesura-water' },
     notice: 'Exports hold your health data and are not encrypted. Keep them somewhere private.',
     failed: "Couldn't export. Free up some storage and try again.",
+    saved: {
+      title: 'Did you save the file?',
+      message: 'It counts as a backup once it is somewhere other than this phone.',
+      confirm: 'Yes, I saved it',
+      decline: 'Not yet',
+    },
     damaged: {
       title: 'Part of your diary is damaged',
       message:

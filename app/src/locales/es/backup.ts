@@ -34,6 +34,12 @@ export const backup: typeof english = {
     notice:
       'Los archivos contienen tus datos de salud y no están cifrados. Guárdalos en un lugar privado.',
     failed: 'No se pudo exportar. Libera espacio e inténtalo de nuevo.',
+    saved: {
+      title: '¿Guardaste el archivo?',
+      message: 'Cuenta como copia de seguridad cuando está fuera de este teléfono.',
+      confirm: 'Sí, lo guardé',
+      decline: 'Todavía no',
+    },
     damaged: {
       title: 'Parte de tu diario está dañada',
       message:
