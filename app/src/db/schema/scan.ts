@@ -23,7 +23,7 @@ export const scanDrafts = sqliteTable('scan_drafts', {
   review: text({ mode: 'json' }).$type<Review>().notNull(),
   /** `review` lacks the end of a stream, or the foods of an added photo. */
   isIncomplete: integer({ mode: 'boolean' }).notNull(),
-  /** The user has edited `review`, so no automatic retry may replace it. */
+  /** The user has edited `review`, so a retry only adds the foods that it lacks. */
   isEdited: integer({ mode: 'boolean' }).notNull(),
   /** How many of the photos were added from the review and have not been scanned. */
   addedPhotoCount: integer().notNull(),

@@ -54,9 +54,6 @@ export const scan = {
     retry: 'The scan stopped early.',
     retryFree: 'The scan stopped early. Trying again uses no scan.',
     retryCharged: 'The scan stopped early. Trying again uses another scan.',
-    confirmTitle: 'Scan again?',
-    confirmMessage: 'The new result replaces the changes you made.',
-    confirm: 'Scan again',
   },
   note: {
     add: 'Add a note',

@@ -57,9 +57,6 @@ export const scan: typeof english = {
     retry: 'El escaneo se interrumpió.',
     retryFree: 'El escaneo se interrumpió. Reintentarlo no gasta otro.',
     retryCharged: 'El escaneo se interrumpió. Reintentarlo gasta otro escaneo.',
-    confirmTitle: '¿Escanear de nuevo?',
-    confirmMessage: 'El nuevo resultado reemplaza los cambios que hiciste.',
-    confirm: 'Escanear de nuevo',
   },
   note: {
     add: 'Añadir una nota',

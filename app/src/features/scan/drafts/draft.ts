@@ -23,19 +23,12 @@ export const isEditable = ({ status, addedPhotoCount }: StoredDraft) =>
 export const getSettledState = (draft: StoredDraft, failure: ScanFailure | null) =>
   ({ status: hasFoods(draft) ? 'ready' : 'failed', failure }) as const;
 
-/** An added photo is scanned as a fix, which keeps the edits. */
-export const wouldRetryLoseEdits = (draft: StoredDraft) =>
-  draft.isEdited && draft.addedPhotoCount === 0;
-
 export const isRetryFree = ({ deliveryCount }: StoredDraft) => deliveryCount <= FREE_RETRIES;
 
 /** A charged fix counts as a new scan, which includes its own free fixes. */
 export const countFreeFixes = ({ fixCount }: StoredDraft) =>
   FREE_FIXES - (fixCount % (FREE_FIXES + 1));
 
-/** An automatic retry never loses an edit or exceeds the free retries. */
+/** An automatic retry never exceeds the free retries. */
 export const isWaitingToResume = (draft: StoredDraft) =>
-  draft.failure !== null &&
-  CONNECTION_FAILURES.includes(draft.failure.kind) &&
-  isRetryFree(draft) &&
-  !wouldRetryLoseEdits(draft);
+  draft.failure !== null && CONNECTION_FAILURES.includes(draft.failure.kind) && isRetryFree(draft);

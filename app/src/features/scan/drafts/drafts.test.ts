@@ -194,12 +194,10 @@ describe('an automatic retry', () => {
     expect(sendRequest).toHaveBeenCalledTimes(1 + FREE_RETRIES);
   });
 
-  test.each([
-    ['an edit', (id) => runtime.scan.drafts.editReview(id, setMealName('Mine'))],
-    ['consent is revoked', () => runtime.consent.revoke()],
-  ])('does not run after %s', async (_, act) => {
+  test('does not run after consent is revoked', async () => {
     sendRequest.mockImplementation(createStream(1, UNREACHABLE));
-    await act(await startScan());
+    await startScan();
+    await runtime.consent.revoke();
     await emitEvent('online');
     expect(sendRequest).toHaveBeenCalledTimes(1);
   });

@@ -8,11 +8,10 @@ import { showToast } from '@/components/Toast';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useAction } from '@/hooks/useAction';
-import { useConfirm } from '@/hooks/useConfirm';
 import { useConfirmDiscard } from '@/hooks/useLeaveGuard';
 import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
-import { hasFoods, wouldRetryLoseEdits, type ScanDraft } from './draft';
+import { hasFoods, type ScanDraft } from './draft';
 
 export const useDraft = (id: string | undefined) =>
   useScreenStore(useRuntime().scan.drafts.store, ({ drafts }) =>
@@ -43,23 +42,12 @@ export function useSubmitDraft() {
 }
 
 export function useDraftActions(draft: ScanDraft) {
-  const { t } = useTranslation(['scan', 'common']);
   const { drafts } = useRuntime().scan;
   const navigation = useNavigator();
-  const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard('meal');
   const requireAiConsent = useRequireAiConsent();
 
-  const confirmRescan = () =>
-    confirm({
-      title: t('incomplete.confirmTitle'),
-      message: t('incomplete.confirmMessage'),
-      confirmLabel: t('incomplete.confirm'),
-      cancelLabel: t('common:discard.cancel'),
-    });
-
   async function retry() {
-    if (wouldRetryLoseEdits(draft) && !(await confirmRescan())) return;
     if (await requireAiConsent()) await drafts.runScan(draft.id);
   }
 

@@ -1,4 +1,4 @@
-import type { ScanItem, StreamedItem } from '@mesura/core/contract/scan';
+import type { ScanItem, ScanReply, StreamedItem } from '@mesura/core/contract/scan';
 import { ADDED_PHOTOS_WORDS } from '@mesura/core/recognition/addedPhotos';
 import { hasChanges } from '@mesura/core/recognition/hasChanges';
 import type { ReviewEdit } from '@mesura/core/review/edits';
@@ -18,8 +18,15 @@ export function createDraftRunner(deps: RequestDeps, { findDraft, updateDraft }:
   async function streamMeal(draft: ScanDraft, signal: AbortSignal) {
     const items: ScanItem[] = [];
     const deliveryCount = draft.deliveryCount + 1;
-    const streamedReview = createStreamedReview(draft.review, deps.newId);
-    streamedReviewsById.set(draft.id, streamedReview);
+
+    function buildReview(reply: ScanReply) {
+      // Created on first use, because the foods of an earlier attempt can be edited until then.
+      const streamedReview =
+        streamedReviewsById.get(draft.id) ??
+        createStreamedReview(findDraft(draft.id) ?? draft, deps.newId);
+      streamedReviewsById.set(draft.id, streamedReview);
+      return streamedReview.buildReview(reply);
+    }
 
     function storeItem({ index, item }: StreamedItem) {
       items[index] = item;
@@ -28,13 +35,13 @@ export function createDraftRunner(deps: RequestDeps, { findDraft, updateDraft }:
       void updateDraft(draft.id, {
         deliveryCount,
         isIncomplete: true,
-        ...(isAhead && streamedReview.buildState({ items })),
+        ...(isAhead && { review: buildReview({ items }) }),
       });
     }
 
     const result = await requestMeal(deps, draft, { signal, onItem: storeItem });
     if (!result.ok) return { failure: result.failure };
-    return { ...streamedReview.buildState(result.value), isIncomplete: false, failure: null };
+    return { review: buildReview(result.value), isIncomplete: false, failure: null };
   }
 
   /** On success, `value` holds the draft's changes, or null if the words changed nothing. */

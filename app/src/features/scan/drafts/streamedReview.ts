@@ -1,13 +1,21 @@
 import type { ScanReply } from '@mesura/core/contract/scan';
+import { addMissingFoods } from '@mesura/core/review/addMissingFoods';
 import type { ReviewEdit } from '@mesura/core/review/edits';
 import { createReview, type Review } from '@mesura/core/review/review';
+import type { StoredDraft } from './draft';
 
 export type StreamedReview = ReturnType<typeof createStreamedReview>;
 
-/** Rebuilds a review from each update of a stream, and replays the edits made since it began. */
-export function createStreamedReview(initialReview: Review, generateId: () => string) {
+/**
+ * Rebuilds a draft's review from each update of a stream, and replays the edits made meanwhile.
+ * A review that was edited beforehand is kept, and gains only the foods that it lacks.
+ */
+export function createStreamedReview(
+  { review: initialReview, isEdited }: StoredDraft,
+  generateId: () => string,
+) {
   const edits: ReviewEdit[] = [];
-  let previousItems = initialReview.items;
+  let previousItems = isEdited ? [] : initialReview.items;
 
   /** A food keeps its id even if its index changes, so that no edit reaches another food. */
   function assignIds({ items }: Review) {
@@ -25,14 +33,12 @@ export function createStreamedReview(initialReview: Review, generateId: () => st
   return {
     recordEdit: (edit: ReviewEdit) => void edits.push(edit),
 
-    buildState(reply: ScanReply) {
+    buildReview(reply: ScanReply) {
       const scanned = createReview(reply, generateId);
       previousItems = assignIds(scanned);
-      const review = edits.reduce<Review>((result, edit) => edit(result), {
-        ...scanned,
-        items: previousItems,
-      });
-      return { review, isEdited: edits.length > 0 };
+      const latest = { ...scanned, items: previousItems };
+      const base = isEdited ? addMissingFoods(initialReview, latest) : latest;
+      return edits.reduce((review, edit) => edit(review), base);
     },
   };
 }
