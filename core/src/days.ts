@@ -71,12 +71,16 @@ function readZoneOffsetMs(instant: Instant, timeZone: string): number {
 
 /** About 5.7 days. No zone changes its offset and changes it back within this interval. */
 const OFFSET_SAMPLE_INTERVAL_MS = 2 ** 13 * MINUTE_MS;
-const sampledOffsets = new Map<string, number>();
+const sampledOffsetsByZone = new Map<string, Map<Instant, number>>();
 
 function sampleZoneOffsetMs(instant: Instant, timeZone: string): number {
-  const key = `${timeZone.toLowerCase()}@${instant}`;
-  const offset = sampledOffsets.get(key) ?? readZoneOffsetMs(instant, timeZone);
-  sampledOffsets.set(key, offset);
+  const key = timeZone.toLowerCase();
+  const offsets = sampledOffsetsByZone.get(key) ?? new Map<Instant, number>();
+  let offset = offsets.get(instant);
+  if (offset === undefined) {
+    offset = readZoneOffsetMs(instant, timeZone);
+    sampledOffsetsByZone.set(key, offsets.set(instant, offset));
+  }
   return offset;
 }
 
@@ -105,6 +109,12 @@ export function wallClock(instant: Instant, timeZone: string): { day: Day; minut
 }
 
 export const dayOf = (instant: Instant, timeZone: string): Day => wallClock(instant, timeZone).day;
+
+/** The local day as a count of days since 1970-01-01. Much cheaper than `dayOf` over a long history. */
+export const getDayNumber = (instant: Instant, timeZone: string) =>
+  Math.floor((instant + getZoneOffsetMs(instant, timeZone)) / DAY_MS);
+
+export const convertDayNumber = (dayNumber: number): Day => utcDay(dayNumber * DAY_MS);
 
 /** When clocks change, a repeated time means its first occurrence and a skipped one moves forward. */
 export function instantOf(day: Day, minutes: number, timeZone: string): Instant {

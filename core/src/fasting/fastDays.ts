@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, daysFrom, HOUR_MS, type Day, type Instant } from '../days';
+import { convertDayNumber, getDayNumber, HOUR_MS, type Day, type Instant } from '../days';
 import { goalAt, isTooLong, isTooShort, type TimedFast } from './fast';
 
 export interface ZonedFast extends TimedFast {
@@ -22,14 +22,19 @@ export const selectCountedFasts = <Stored extends ZonedFast>(fasts: readonly Sto
     return [{ ...fast, endAt: getCountedEnd({ ...fast, endAt }) }];
   });
 
+const getFastDayNumber = (fast: ZonedFast) =>
+  getDayNumber(Math.min(goalAt(fast), fast.endAt ?? Infinity), fast.timeZone);
+
 /** The day on which the fast reached its goal, or on which it ended if that was earlier. */
-export const getFastDay = (fast: ZonedFast): Day =>
-  dayOf(Math.min(goalAt(fast), fast.endAt ?? Infinity), fast.timeZone);
+export const getFastDay = (fast: ZonedFast): Day => convertDayNumber(getFastDayNumber(fast));
 
 /** The days on which the fast counts. Ending shortly after midnight does not add a second one. */
-export function listFastDays(fast: EndedFast): Day[] {
-  const firstDay = getFastDay(fast);
+export function listFastDayNumbers(fast: EndedFast): number[] {
+  const first = getFastDayNumber(fast);
   const endAt = getCountedEnd(fast);
-  if (endAt - goalAt(fast) < EXTENDED_AFTER_MS) return [firstDay];
-  return daysFrom(firstDay, daysBetween(firstDay, dayOf(endAt, fast.timeZone)) + 1);
+  if (endAt - goalAt(fast) < EXTENDED_AFTER_MS) return [first];
+  const dayCount = getDayNumber(endAt, fast.timeZone) - first + 1;
+  return Array.from({ length: dayCount }, (_, index) => first + index);
 }
+
+export const listFastDays = (fast: EndedFast) => listFastDayNumbers(fast).map(convertDayNumber);

@@ -1,6 +1,6 @@
-import { dayOf, daysBetween, type Instant } from '../days';
+import { getDayNumber, type Instant } from '../days';
 import { goalAt } from './fast';
-import { getCountedEnd, listFastDays, type EndedFast, type ZonedFast } from './fastDays';
+import { getCountedEnd, listFastDayNumbers, type EndedFast, type ZonedFast } from './fastDays';
 
 /** The instants between which a fast keeps the streak alive, and the zone that dates them. */
 interface Coverage {
@@ -27,7 +27,7 @@ function getCoverage(fast: ZonedFast, now: Instant): Coverage {
 /** A change of zone can skip a date, so a gap counts only if it also exists within each zone. */
 function hasMissedDay(earlier: Coverage, later: Coverage) {
   const hasGap = (earlierZone: string, laterZone: string) =>
-    daysBetween(dayOf(earlier.until, earlierZone), dayOf(later.from, laterZone)) > 1;
+    getDayNumber(later.from, laterZone) - getDayNumber(earlier.until, earlierZone) > 1;
   return (
     hasGap(earlier.timeZone, later.timeZone) &&
     hasGap(earlier.timeZone, earlier.timeZone) &&
@@ -36,7 +36,7 @@ function hasMissedDay(earlier: Coverage, later: Coverage) {
 }
 
 const countDays = (fasts: readonly ZonedFast[]) =>
-  new Set(fasts.filter(isEnded).flatMap(listFastDays)).size;
+  new Set(fasts.filter(isEnded).flatMap(listFastDayNumbers)).size;
 
 /** Returns the prefix of `newestFirst` that reaches today or yesterday without a missed day. */
 export function selectStreakFasts(

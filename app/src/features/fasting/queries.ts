@@ -3,6 +3,7 @@ import { DEFAULT_PLAN, type FastingPlan } from '@mesura/core/fasting/plan';
 import { selectStreakFasts, computeStreak } from '@mesura/core/fasting/streak';
 import { and, desc, eq, gt, isNotNull, isNull, lt, max, ne, or, sql as raw } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
+import { decodeRows } from '@/db/decodeRows';
 import { fastingPlans, fastSessions, type FastSession } from '@/db/schema/habits';
 
 export interface FastingState {
@@ -61,8 +62,10 @@ export const readHistory = (sql: Sql, limit: number) =>
   sql.select().from(fastSessions).where(isNotNull(endAt)).orderBy(desc(startAt)).limit(limit);
 
 /** The times of the fasts that ended after `from`, newest first. */
-export const readFastTimes = (sql: Sql, from: Instant) =>
-  sql.select(TIME_COLUMNS).from(fastSessions).where(gt(endAt, from)).orderBy(desc(startAt));
+export async function readFastTimes(sql: Sql, from: Instant) {
+  const query = sql.select(TIME_COLUMNS).from(fastSessions).where(gt(endAt, from));
+  return decodeRows(TIME_COLUMNS, await query.orderBy(desc(startAt)).values());
+}
 
 /** Widens the query until it includes the start of the streak, so older fasts are not read. */
 export async function readStreak(sql: Sql, now: Instant, currentZone: string) {
