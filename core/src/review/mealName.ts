@@ -3,6 +3,8 @@ import { NAME_MAX_LENGTH } from '../diary/portion';
 import { getActiveItems, type Review } from './review';
 
 const MAX_NAMES_IN_FALLBACK = 3;
+/** Not a comma, because food names start with a capital and can contain commas. */
+const NAME_SEPARATOR = ' + ';
 
 /** True if `mealName` mentions a recognized food that has since been swapped or removed. */
 function isStaleName(mealName: string, review: Review) {
@@ -22,6 +24,6 @@ export function getMealName(review: Review): string {
     .filter((item) => !item.isCookingOil)
     .slice(0, MAX_NAMES_IN_FALLBACK)
     .map((item) => item.name)
-    .join(', ')
+    .join(NAME_SEPARATOR)
     .slice(0, NAME_MAX_LENGTH);
 }

@@ -210,7 +210,7 @@ test.each([
   [
     'lists the foods when a mentioned food is swapped',
     swapFood(CHICKEN_ID, TOFU),
-    'Tofu, Rice, Broccoli',
+    'Tofu + Rice + Broccoli',
   ],
   ['is the trimmed custom name', setMealName(' Sunday lunch '), 'Sunday lunch'],
 ])('the meal name %s', (_, edit, expected) => {
