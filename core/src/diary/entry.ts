@@ -80,3 +80,6 @@ export function portionOfEntry(entry: PortionColumns): Portion {
 /** True for history from another app or a CSV, which that app may have written to the health store. */
 export const isImportedEntry = ({ source }: Pick<FoodEntry, 'source'>) =>
   source === 'imported' || source === 'importedTotal';
+
+/** Copies only the fields that an entry stores, for example from a review item. */
+export const extractPortion = (portion: Portion) => portionOfEntry(portionColumns(portion));

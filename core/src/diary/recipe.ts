@@ -1,6 +1,6 @@
 import { clamp, isWithin, roundTo, sum, type Range } from '../numbers';
 import { GRAMS_RANGE, KCAL_PER_GRAM, scaleNutrients, sumKnownNutrients } from '../nutrition';
-import { portionColumns, portionOfEntry } from './entry';
+import { extractPortion } from './entry';
 import { DEFAULT_GRAMS, servingOfFood, type Food, type Recipe } from './food';
 import { nutrientsIn, UNWEIGHED_GRAMS, type Portion } from './portion';
 
@@ -13,7 +13,7 @@ type ServingResult = { ok: true; serving: Portion } | { ok: false; problem: Reci
 
 /** Drops the extra fields of a scan item, an idea's ingredient or a search result. */
 export const buildIngredient = (portion: Portion): Portion =>
-  portionOfEntry(portionColumns({ ...portion, grams: clamp(portion.grams, GRAMS_RANGE) }));
+  extractPortion({ ...portion, grams: clamp(portion.grams, GRAMS_RANGE) });
 
 export const sumIngredients = (ingredients: Portion[]) =>
   sumKnownNutrients(ingredients.map(nutrientsIn));

@@ -1,8 +1,8 @@
 import { scanDescribe } from '@mesura/core/contract/scan';
-import { portionColumns, portionOfEntry, type TimedPlacement } from '@mesura/core/diary/entry';
+import { extractPortion, type TimedPlacement } from '@mesura/core/diary/entry';
 import { extractCorrections } from '@mesura/core/review/corrections';
 import { assignItemUnits, chooseItemUnit } from '@mesura/core/review/itemUnits';
-import { createReview, type Review, type ReviewItem } from '@mesura/core/review/review';
+import { createReview, type Review } from '@mesura/core/review/review';
 import { summarizeReview, type ReviewSummary } from '@mesura/core/review/summary';
 import { logError } from '@/errors/logError';
 import type { ConsentFeature } from '@/features/consent';
@@ -20,8 +20,6 @@ type ScanDeps = Foundation & {
   profile: ProfileFeature;
   subscription: SubscriptionFeature;
 };
-
-const extractPortion = (item: ReviewItem) => portionOfEntry(portionColumns(item));
 
 export function createScan(deps: ScanDeps) {
   const { api, db, diary, events, library, newId, profile } = deps;

@@ -1,3 +1,4 @@
+import { extractPortion } from '@mesura/core/diary/entry';
 import type { Suggestions } from '@mesura/core/review/corrections';
 import { removeItem, type ReviewEdit } from '@mesura/core/review/edits';
 import type { ReviewItem } from '@mesura/core/review/review';
@@ -10,6 +11,7 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { LimitedFontScale, Text } from '@/components/Text';
+import { FavoriteButton } from '@/features/foods/components/FavoriteButton';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
@@ -52,6 +54,7 @@ export function FoodSheet({ item, suggestions, backdrop, onEdit, onClose }: Food
         size={size.button}
         onPress={removeFood}
       />
+      <FavoriteButton portion={extractPortion(item)} />
       <Button
         label={t('common:done')}
         disabled={!!amount.error}
