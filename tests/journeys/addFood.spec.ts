@@ -8,6 +8,7 @@ test.beforeEach(({ app }) => app.open());
 
 test('holding the centre button saves a meal in three taps', async ({ app, page }) => {
   await grantConsent(page);
+  await expect(app.text(/Hold the big \+ button to open the camera/)).toBeVisible();
   await pressAndHold(app.button('Add food'));
   await pressShutter(page);
   await getSaveButton(page).tap();

@@ -140,6 +140,7 @@ test.each(['ice cream', 'peanut butter', 'sweet potato'])(
 test.each([
   ['takis', /Takis/],
   ['bud light', /Bud Light/],
+  ['spicy tuna roll', /Spicy tuna roll/],
   ['cheez its', /Cheez-It/],
   ['egg mcmuffin', /Egg McMuffin/],
   ['bibimbap', /Bibimbap/],

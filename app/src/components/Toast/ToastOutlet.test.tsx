@@ -15,6 +15,13 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
+test('limits a message to two lines', () => {
+  showToast('Saved');
+  render(<ToastOutlet />, { wrapper });
+
+  expect(screen.getByText('Saved')).toHaveProp('numberOfLines', 2);
+});
+
 test.each([
   [4000, { message: 'Saved' }],
   [8000, { message: 'Saved', undo: () => undefined }],
