@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { clockTimeOf, wallClock, type Instant } from '@mesura/core/days';
 import { dateOrders, weightUnits, type History } from '@mesura/core/history/history';
-import { readHistory } from '@mesura/core/history/readHistory';
+import { readWholeHistory } from '@mesura/core/history/readHistory';
 import { roundTo } from '@mesura/core/numbers';
 import { z } from 'zod';
 import { resolveArgumentPath, runCommand } from './cli';
@@ -66,7 +66,7 @@ runCommand(async () => {
     ...answers
   } = readArguments();
   const text = await readFile(resolveArgumentPath(path), 'utf8');
-  const result = readHistory(text, { ...answers, timeZone, now: Date.now() });
+  const result = await readWholeHistory(text, { ...answers, timeZone, now: Date.now() });
   if (result.status === 'unknownFormat') {
     throw new Error(
       `${path} is not a UTF-8 CSV or JSON file with columns for a date and calories, a date and weight, a date and water, or a start and end.`,

@@ -12,7 +12,7 @@ import { foldText } from '../text';
 import { getWaterKey } from '../water/entry';
 import type { History, HistoryFood, WithRow } from './history';
 
-interface RecordContext {
+export interface RecordContext {
   now: Instant;
   timeZone: string;
   language: Language;
@@ -60,13 +60,6 @@ function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<F
     const grams = food.grams ?? UNWEIGHED_GRAMS;
     const slot = resolveSlot(foldName(meal), food, context);
     return {
-      ...portionColumns({
-        name: name || (meal ? totalNames.meal : totalNames.day),
-        kind: 'dish',
-        grams,
-        unweighed: food.grams === null,
-        per100g: scaleNutrients(food, 100 / grams),
-      }),
       row,
       id: `${key}:${occurrence}`,
       date,
@@ -81,6 +74,14 @@ function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<F
       position: row,
       leftoverG: null,
       leftoversOf: null,
+      // Last, because properties that follow a leading spread are several times slower to add.
+      ...portionColumns({
+        name: name || (meal ? totalNames.meal : totalNames.day),
+        kind: 'dish',
+        grams,
+        unweighed: food.grams === null,
+        per100g: scaleNutrients(food, 100 / grams),
+      }),
     };
   });
 }
@@ -114,15 +115,11 @@ const buildFastSessions = ({ fasts }: History, { timeZone }: RecordContext) =>
     return { ...fast, row, id: `import:fast:${startAt}`, state: stateOf(fast), timeZone };
   });
 
-export type HistoryRecords = ReturnType<typeof buildHistoryRecords>;
-
-/** Converts what the reader found to the rows that an import stores. */
+/** Converts `history`, which holds every row of its days, to the rows that an import stores. */
 export const buildHistoryRecords = (history: History, context: RecordContext) => ({
   foods: buildFoodEntries(history, context),
   weights: buildWeightEntries(history, context),
   water: buildWaterEntries(history, context),
   fasts: buildFastSessions(history, context),
   skipped: history.skipped,
-  /** False if no row names its meal, so that each total is a day's. */
-  hasMeals: history.foods.some(({ meal }) => meal),
 });

@@ -2,6 +2,7 @@ import { parse } from 'papaparse';
 import { z } from 'zod';
 import { foldText } from '../text';
 import { hasFasts, isKnownHeader, mapColumns, type ColumnKey, type Columns } from './columns';
+import { normalizeCsv, parseCsv, splitQuotedLine, type ReadChunks } from './parseCsv';
 
 export interface TableRow {
   number: number;
@@ -11,13 +12,16 @@ export interface TableRow {
 export interface Table {
   header: string[];
   columns: Columns;
-  rows: TableRow[];
+  /** Yields the rows in batches, from the first on every call. */
+  readRows(): AsyncIterable<TableRow[]> | Iterable<TableRow[]>;
   /** The weight unit that a line above the header states, as in Libra's "#Units:kg". */
   titleUnit?: string;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 50;
+const HEADER_SEARCH_LENGTH = 2 ** 17;
+const JSON_START = /^\s*(\{\s*"|\[\s*\{)/;
 const TITLE_UNIT = /\bunits?\W+(kg|lb|st)/;
 
 const jsonRecords = z.array(z.record(z.string(), z.unknown()));
@@ -27,33 +31,38 @@ export function readCell({ columns }: Table, { cells }: TableRow, key: ColumnKey
   return (column && cells[column.index]?.trim()) ?? '';
 }
 
-/** A spreadsheet that expects another delimiter saves a whole line as one quoted cell. */
-function splitQuotedLine(cells: string[]) {
-  const [line, ...otherCells] = cells;
-  return line && !otherCells.some(Boolean) ? (parse<string[]>(line).data[0] ?? cells) : cells;
-}
-
-function parseCsvRows(text: string) {
+/** Null unless `fileStart` is the start of a CSV with known columns. */
+export function findCsvLayout(fileStart: string) {
+  if (JSON_START.test(fileStart)) return null;
+  const text = normalizeCsv(fileStart.slice(0, HEADER_SEARCH_LENGTH));
+  const parseStart = (delimiter?: string) =>
+    parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS });
   // Title rows and decimal commas mislead Papa Parse's own detection, so the header decides.
-  const delimiter = DELIMITERS.find((candidate) =>
-    parse<string[]>(text, { delimiter: candidate, preview: HEADER_SEARCH_ROWS }).data.some(
-      isKnownHeader,
-    ),
+  const { data, meta } = parseStart(
+    DELIMITERS.find((delimiter) => parseStart(delimiter).data.some(isKnownHeader)),
   );
-  return parse<string[]>(text, { delimiter }).data.map(splitQuotedLine);
+  const rows = data.map(splitQuotedLine);
+  const headerIndex = rows.findIndex(isKnownHeader);
+  const header = rows[headerIndex];
+  if (!header) return null;
+  const titleUnit = TITLE_UNIT.exec(foldText(rows.slice(0, headerIndex).join(' ')))?.[1];
+  return { delimiter: meta.delimiter, header, headerRow: headerIndex + 1, titleUnit };
 }
 
-function parseCsvTables(text: string): Table[] {
-  const rows = parseCsvRows(text.replace(/\r\n?/g, '\n'));
-  const headerIndex = rows.slice(0, HEADER_SEARCH_ROWS).findIndex(isKnownHeader);
-  const header = rows[headerIndex];
-  if (!header) return [];
-  const titleUnit = TITLE_UNIT.exec(foldText(rows.slice(0, headerIndex).join(' ')))?.[1];
-  const dataRows = rows
-    .map((cells, index) => ({ number: index + 1, cells }))
-    .slice(headerIndex + 1)
-    .filter(({ cells }) => cells.some((cell) => cell.trim()));
-  return [{ header, columns: mapColumns(header), rows: dataRows, titleUnit }];
+function createCsvTable(
+  readChunks: ReadChunks,
+  { delimiter, header, headerRow, titleUnit }: NonNullable<ReturnType<typeof findCsvLayout>>,
+): Table {
+  async function* readRows() {
+    let rowCount = 0;
+    for await (const batch of parseCsv(readChunks, delimiter)) {
+      yield batch
+        .map((cells, index) => ({ number: rowCount + index + 1, cells }))
+        .filter(({ number, cells }) => number > headerRow && cells.some((cell) => cell.trim()));
+      rowCount += batch.length;
+    }
+  }
+  return { header, columns: mapColumns(header), titleUnit, readRows };
 }
 
 function convertToTable(records: z.infer<typeof jsonRecords>): Table {
@@ -62,16 +71,15 @@ function convertToTable(records: z.infer<typeof jsonRecords>): Table {
     number: index + 1,
     cells: header.map((key) => String(record[key] ?? '')),
   }));
-  return { header, columns: mapColumns(header), rows };
+  return { header, columns: mapColumns(header), readRows: () => [rows] };
 }
 
-/** Returns the tables with known columns: a CSV's one, or each array of records in a JSON file. */
-export function parseTables(text: string): Table[] {
+function parseJsonTables(text: string): Table[] {
   let json: unknown;
   try {
     json = JSON.parse(text.trim());
   } catch {
-    return parseCsvTables(text);
+    return [];
   }
   const sections = Array.isArray(json) ? [['', json] as const] : Object.entries(json ?? {});
   return sections.flatMap(([name, records]) => {
@@ -80,4 +88,25 @@ export function parseTables(text: string): Table[] {
     const isOtherInterval = name && hasFasts(table.columns) && !/fast/i.test(name);
     return isKnownHeader(table.header) && !isOtherInterval ? [table] : [];
   });
+}
+
+/** Stops after the chunk that reaches `minLength`. */
+async function readText(readChunks: ReadChunks, minLength = Infinity) {
+  let text = '';
+  for await (const chunk of readChunks()) {
+    text += chunk;
+    if (text.length >= minLength) break;
+  }
+  return text;
+}
+
+/**
+ * Returns the tables with known columns: a CSV's one, which is streamed, or each array of records
+ * in a JSON file, which is read into memory.
+ */
+export async function parseTables(readChunks: ReadChunks): Promise<Table[]> {
+  const layout = findCsvLayout(await readText(readChunks, HEADER_SEARCH_LENGTH));
+  return layout
+    ? [createCsvTable(readChunks, layout)]
+    : parseJsonTables(await readText(readChunks));
 }

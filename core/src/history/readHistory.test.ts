@@ -1,13 +1,15 @@
-import { readHistory } from './readHistory';
+import { joinBatches } from './joinBatches';
+import { readHistory, readWholeHistory, surveyFile } from './readHistory';
 
 const OPTIONS = { timeZone: 'America/New_York', now: Date.UTC(2027, 0, 7) };
 const readLines = (lines, answers = {}) =>
-  readHistory(lines.join('\n'), { ...OPTIONS, ...answers });
-const readRecords = (...lines) => readLines(lines).history;
+  readWholeHistory(lines.join('\n'), { ...OPTIONS, ...answers });
+const readRecords = async (...lines) => (await readLines(lines)).history;
 
 describe('layout', () => {
   const LINES = ['Day,Food Name,Energy (kcal)', '2026-05-04,Toast,120.5'];
-  const readKcal = (text) => readHistory(text, OPTIONS).history.foods.map(({ kcal }) => kcal);
+  const readKcal = async (text) =>
+    (await readWholeHistory(text, OPTIONS)).history.foods.map(({ kcal }) => kcal);
 
   test.each([
     ['semicolons and decimal commas', (text) => text.replaceAll(',', ';').replace('.', ',')],
@@ -17,8 +19,8 @@ describe('layout', () => {
     ['empty rows', (text) => `\n${text.replace('\n', '\n,,\n\n')}\n`],
     ['a byte order mark and CRLF', (text) => `\uFEFF${text.replace('\n', '\r\n')}`],
     ['a header in one quoted cell', (text) => text.replace(/.*/, '"$&"')],
-  ])('reads a file with %s', (_, transform) => {
-    expect(readKcal(transform(LINES.join('\n')))).toEqual([120.5]);
+  ])('reads a file with %s', async (_, transform) => {
+    expect(await readKcal(transform(LINES.join('\n')))).toEqual([120.5]);
   });
 
   test.each([
@@ -27,7 +29,28 @@ describe('layout', () => {
     '{"version":1}',
     'Date,Exercise,Weight (kg),Reps\n2026-05-04,Squat,100,5',
     'Day,Exercise,Calories Burned\n2026-05-04,Run,300',
-  ])('rejects %j', (text) => expect(readLines([text])).toEqual({ status: 'unknownFormat' }));
+  ])('rejects %j', async (text) =>
+    expect(await readLines([text])).toEqual({ status: 'unknownFormat' }),
+  );
+});
+
+describe('chunks', () => {
+  const TEXT =
+    '\uFEFFMy diary\r\nDate,Food,Calories\r\n04/05/2026,"Tea,\r\n""hot""",2\r\n\r\nnever,Tea,2\r13/05/2026,Toast,"120"\r';
+
+  test.each([1, 2, 7, TEXT.length])('of %d characters yield the same rows', async (length) => {
+    const chunks = TEXT.match(new RegExp(`.{1,${length}}`, 'gs'));
+    const batches = [];
+    const result = readHistory(await surveyFile(() => chunks), OPTIONS);
+    for await (const batch of result.batches) batches.push(batch);
+    expect(joinBatches(batches)).toMatchObject({
+      foods: [
+        { row: 3, date: '2026-05-04', name: 'Tea, "hot"', kcal: 2 },
+        { row: 6, date: '2026-05-13', name: 'Toast', kcal: 120 },
+      ],
+      skipped: [{ row: 5, cause: 'invalidDate' }],
+    });
+  });
 });
 
 describe('dates', () => {
@@ -41,24 +64,24 @@ describe('dates', () => {
     '2026-05-25T02:00:00.000Z',
     '46166',
     '46166.825',
-  ])('reads %s', (date) => {
-    expect(readRecords('Date,kg', `${date},80`).weights[0].date).toBe('2026-05-24');
+  ])('reads %s', async (date) => {
+    expect((await readRecords('Date,kg', `${date},80`)).weights[0].date).toBe('2026-05-24');
   });
 
-  test('asks for the order if no date shows it', () => {
-    expect(readLines(['Date,kg', '04/05/2026,80']).question).toEqual({
+  test('asks for the order if no date shows it', async () => {
+    expect((await readLines(['Date,kg', '04/05/2026,80'])).question).toEqual({
       kind: 'dateOrder',
       example: '04/05/2026',
     });
   });
 
-  test('applies the answered order', () => {
-    const { history } = readLines(['Date,kg', '04/05/2026,80'], { dateOrder: 'dmy' });
+  test('applies the answered order', async () => {
+    const { history } = await readLines(['Date,kg', '04/05/2026,80'], { dateOrder: 'dmy' });
     expect(history.weights[0].date).toBe('2026-05-04');
   });
 
-  test('takes the order from another row', () => {
-    const { weights } = readRecords('Date,kg', '04/05/2026,80', '13/05/2026,80');
+  test('takes the order from another row', async () => {
+    const { weights } = await readRecords('Date,kg', '04/05/2026,80', '13/05/2026,80');
     expect(weights[0].date).toBe('2026-05-04');
   });
 });
@@ -76,40 +99,51 @@ describe('foods', () => {
     ['futureDate', '05/04/2062,Toast,Lunch,1,Each,120,0,2'],
     ['invalidNumber', '05/04/2026,Toast,Lunch,1,Each,many,0,2'],
     ['extraCells', '05/04/2026,Toast,Lunch,1,Each,1,200,0,2'],
-  ])('skips a row as %s', (cause, line) => {
-    expect(readRecords(HEADER, line)).toMatchObject({ foods: [], skipped: [{ row: 2, cause }] });
+  ])('skips a row as %s', async (cause, line) => {
+    expect(await readRecords(HEADER, line)).toMatchObject({
+      foods: [],
+      skipped: [{ row: 2, cause }],
+    });
   });
 
   test.each([
     ['150,Grams', 150],
     ['2,Each', null],
     ['6,Fluid ounces', null],
-  ])('reads the amount %s as %s g', (amount, grams) => {
-    expect(readRecords(HEADER, `05/04/2026,Soup,Lunch,${amount},90,0,2`).foods[0].grams).toBe(
-      grams,
-    );
+  ])('reads the amount %s as %s g', async (amount, grams) => {
+    expect(
+      (await readRecords(HEADER, `05/04/2026,Soup,Lunch,${amount},90,0,2`)).foods[0].grams,
+    ).toBe(grams);
   });
 
   test.each([
     ['Date,Meal,Kilojoules', '2026-05-04,Lunch,836.8'],
     ['Date,Food cals,Exercise cals,Budget cals', '05/04/2026,200.0,120,1700'],
-  ])('reads the energy under %s', (header, line) => {
-    expect(readRecords(header, line).foods).toMatchObject([{ date: '2026-05-04', kcal: 200 }]);
+  ])('reads the energy under %s', async (header, line) => {
+    expect((await readRecords(header, line)).foods).toMatchObject([
+      { date: '2026-05-04', kcal: 200 },
+    ]);
   });
 
-  test('skips a daily total of zero', () => {
-    expect(readRecords('Date,Calories', '2026-05-04,0.0').skipped[0].cause).toBe('blankEnergy');
+  test('skips a daily total of zero', async () => {
+    expect((await readRecords('Date,Calories', '2026-05-04,0.0')).skipped[0].cause).toBe(
+      'blankEnergy',
+    );
   });
 
-  test('keeps a missing macro unknown', () => {
-    expect(readRecords(HEADER, '05/04/2026,Soup,Lunch,1,Each,90,0,n/a').foods[0].fatG).toBeNull();
+  test('keeps a missing macro unknown', async () => {
+    expect(
+      (await readRecords(HEADER, '05/04/2026,Soup,Lunch,1,Each,90,0,n/a')).foods[0].fatG,
+    ).toBeNull();
   });
 
   test.each([
     ['"1,204"', 1204],
     ['120.456', 120.456],
-  ])("reads %s kcal by the file's decimal mark", (cell, kcal) => {
-    expect(readRecords('Date,Calories,Fat', `2026-05-04,${cell},2.5`).foods[0].kcal).toBe(kcal);
+  ])("reads %s kcal by the file's decimal mark", async (cell, kcal) => {
+    expect((await readRecords('Date,Calories,Fat', `2026-05-04,${cell},2.5`)).foods[0].kcal).toBe(
+      kcal,
+    );
   });
 });
 
@@ -120,20 +154,20 @@ describe('weights', () => {
     ['a column', ['Day,Metric,Unit,Amount', '2026-05-04,Weight (Garmin),lbs,176.4']],
     ['the cell', ['Date,Weight', '2026-05-04,12 st 8.4 lb']],
     ['a JSON key', ['{"weight_data":[{"log_dtm":"2026-05-04T12:00:00Z","weightKG":80.014}]}']],
-  ])('takes the unit from %s', (_, lines) => {
-    expect(readRecords(...lines).weights[0].kg).toBeCloseTo(80.014);
+  ])('takes the unit from %s', async (_, lines) => {
+    expect((await readRecords(...lines)).weights[0].kg).toBeCloseTo(80.014);
   });
 
-  test.each(['１７６.４', '1.764E+02', '176.400'])('converts %s from pounds', (cell) => {
-    expect(readRecords('Date,lb', `2026-05-04,${cell}`).weights[0].kg).toBeCloseTo(80.014);
+  test.each(['１７６.４', '1.764E+02', '176.400'])('converts %s from pounds', async (cell) => {
+    expect((await readRecords('Date,lb', `2026-05-04,${cell}`)).weights[0].kg).toBeCloseTo(80.014);
   });
 
-  test('asks for an unstated unit', () => {
-    expect(readLines(['Date,Weight', '2026-05-04,150']).question.kind).toBe('weightUnit');
+  test('asks for an unstated unit', async () => {
+    expect((await readLines(['Date,Weight', '2026-05-04,150'])).question.kind).toBe('weightUnit');
   });
 
-  test("keeps a day's latest reading", () => {
-    const { weights } = readRecords(
+  test("keeps a day's latest reading", async () => {
+    const { weights } = await readRecords(
       'Date,Time,kg',
       '2026-05-04,7:00 PM,81',
       '2026-05-04,8:00 AM,80',
@@ -143,27 +177,27 @@ describe('weights', () => {
 });
 
 describe('fasts', () => {
-  test('dates the end by the duration', () => {
-    const { fasts } = readRecords('Date,Start,End,Hours', '5/24/26,14:00,8:30,42');
+  test('dates the end by the duration', async () => {
+    const { fasts } = await readRecords('Date,Start,End,Hours', '5/24/26,14:00,8:30,42');
     expect(fasts[0].endAt).toBe(Date.parse('2026-05-26T08:30-04:00'));
   });
 
-  test('uses the actual times, not the scheduled ones', () => {
-    const { fasts } = readRecords(
+  test('uses the actual times, not the scheduled ones', async () => {
+    const { fasts } = await readRecords(
       'Scheduled start,Actual start,Actual end',
       '2026-05-04T20:00:00Z,2026-05-04T20:10:00Z,2026-05-05T12:30:00Z',
     );
     expect(fasts[0].startAt).toBe(Date.parse('2026-05-04T20:10:00Z'));
   });
 
-  test('ignores the other intervals in a JSON file', () => {
+  test('ignores the other intervals in a JSON file', async () => {
     const interval = { StartDTM: '2026-05-04T20:00:00Z', EndDTM: '2026-05-04T20:30:00Z' };
     const text = JSON.stringify({ active_minutes_data: [interval], fast_data: [interval] });
-    expect(readRecords(text)).toMatchObject({ fasts: [{ row: 1 }], skipped: [] });
+    expect(await readRecords(text)).toMatchObject({ fasts: [{ row: 1 }], skipped: [] });
   });
 
-  test('skips the later of two overlapping fasts', () => {
-    const { skipped } = readRecords(
+  test('skips the later of two overlapping fasts', async () => {
+    const { skipped } = await readRecords(
       'Start,End',
       '2026-05-05 10:00,2026-05-06 02:00',
       '2026-05-04 20:00,2026-05-05 12:00',
@@ -171,7 +205,9 @@ describe('fasts', () => {
     expect(skipped).toEqual([{ row: 2, cause: 'overlap' }]);
   });
 
-  test('skips a fast that has not ended', () => {
-    expect(readRecords('Start,End', '2026-05-04 20:00,').skipped[0].cause).toBe('unfinishedFast');
+  test('skips a fast that has not ended', async () => {
+    expect((await readRecords('Start,End', '2026-05-04 20:00,')).skipped[0].cause).toBe(
+      'unfinishedFast',
+    );
   });
 });

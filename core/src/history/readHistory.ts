@@ -1,22 +1,18 @@
 import { dayOf, type Day, type Instant } from '../days';
 import { getLastEntryDay } from '../diary/entryDates';
 import { memoize } from '../memoize';
-import { hasFasts, hasFoods, hasWater, hasWeights, isMonthFirstHeader } from './columns';
-import type {
-  DateOrder,
-  History,
-  HistoryAnswers,
-  HistoryQuestion,
-  RowSkipCause,
-  WithRow,
-} from './history';
-import { joinDateAndTime, listDateOrders, parseDateTime } from './parseDateTime';
-import { parseTables, readCell, type Table, type TableRow } from './parseTables';
+import { hasFasts, hasFoods, hasWater, hasWeights } from './columns';
+import type { History, HistoryAnswers, HistoryQuestion, RowSkipCause, WithRow } from './history';
+import { joinBatches } from './joinBatches';
+import type { ReadChunks } from './parseCsv';
+import { joinDateAndTime, parseDateTime } from './parseDateTime';
+import { parseTables, type TableRow } from './parseTables';
 import { readFast } from './readFast';
 import { readFood } from './readFood';
 import { readWater } from './readWater';
-import { findWeightCell, readWeight } from './readWeight';
-import { createRowReader, detectDecimalMark, type RowReader } from './rowReader';
+import { readWeight } from './readWeight';
+import { createRowReader, type RowReader } from './rowReader';
+import { resolveNotation, surveyTable, type ResolvedTable, type TableSurvey } from './surveyTable';
 
 interface ReadOptions extends HistoryAnswers {
   timeZone: string;
@@ -25,29 +21,12 @@ interface ReadOptions extends HistoryAnswers {
 
 type RowOptions = ReadOptions & { today: Day; lastEntryDay: Day };
 
-export type HistoryResult =
+type HistoryResult =
   | { status: 'unknownFormat' }
   | { status: 'question'; question: HistoryQuestion }
-  | { status: 'read'; history: History };
+  | { status: 'read'; batches: AsyncIterable<History> };
 
-const DATE_COLUMNS = ['date', 'start', 'end'] as const;
 const TRUE_VALUE = /^(1([.,]0+)?|true|yes|y|verdadero|s[ií])$/i;
-
-function resolveDateOrder(table: Table, answer?: DateOrder): DateOrder | HistoryQuestion {
-  const provenOrders = new Set<DateOrder>();
-  let example: string | undefined;
-  const cells = table.rows.flatMap((row) => DATE_COLUMNS.map((key) => readCell(table, row, key)));
-  for (const cell of new Set(cells)) {
-    const [order, otherOrder] = listDateOrders(cell);
-    if (order && !otherOrder) provenOrders.add(order);
-    if (order) example ??= cell;
-  }
-  const [provenOrder, conflictingOrder] = provenOrders;
-  if (provenOrder && !conflictingOrder) return provenOrder;
-  if (answer) return answer;
-  if (!example || (!conflictingOrder && isMonthFirstHeader(table.header))) return 'mdy';
-  return { kind: 'dateOrder', example };
-}
 
 /** Appends the row's records to `history`, or the causes for which they are skipped. */
 function appendRow(
@@ -63,7 +42,7 @@ function appendRow(
     result: Value | RowSkipCause,
   ) {
     if (typeof result === 'string') skipRow(result);
-    else list.push({ ...result, row: number });
+    else list.push({ row: number, ...result });
   }
 
   // An unquoted delimiter shifts the cells after it into the wrong columns.
@@ -84,55 +63,48 @@ function appendRow(
   if (hasFoods(columns) && !isWeightOnly) appendResult(history.foods, readFood(row, dateTime));
 }
 
-/** Keeps each day's latest reading, or its last row if there are no times. */
-function keepLatestWeights(history: History) {
-  const weightsByDate = new Map<Day, History['weights'][number]>();
-  history.weights.sort((first, second) => (first.measuredAt ?? 0) - (second.measuredAt ?? 0));
-  for (const weight of history.weights) {
-    const earlier = weightsByDate.get(weight.date);
-    if (earlier) history.skipped.push({ row: earlier.row, cause: 'earlierWeighIn' });
-    weightsByDate.set(weight.date, weight);
-  }
-  history.weights = [...weightsByDate.values()];
-}
-
-/** Keeps the earlier of two overlapping fasts. */
-function removeOverlappingFasts(history: History) {
-  const sortedFasts = history.fasts.sort((first, second) => first.startAt - second.startAt);
-  history.fasts = [];
-  for (const fast of sortedFasts) {
-    if (fast.startAt >= (history.fasts.at(-1)?.endAt ?? 0)) history.fasts.push(fast);
-    else history.skipped.push({ row: fast.row, cause: 'overlap' });
-  }
-}
-
-/** Reads foods, water, weights and fasts by column name. After a question, call again with its answer. */
-export function readHistory(text: string, options: ReadOptions): HistoryResult {
-  const tables = parseTables(text);
-  if (tables.length === 0) return { status: 'unknownFormat' };
-
-  const history: History = { foods: [], weights: [], water: [], fasts: [], skipped: [] };
+async function* readBatches(tables: ResolvedTable[], options: ReadOptions) {
   const today = dayOf(options.now, options.timeZone);
   const rowOptions = { ...options, today, lastEntryDay: getLastEntryDay(today) };
-  for (const table of tables) {
-    const dateOrder = resolveDateOrder(table, options.dateOrder);
-    if (typeof dateOrder !== 'string') return { status: 'question', question: dateOrder };
-    const notation = {
-      decimalMark: detectDecimalMark(table),
-      parseDateTime: memoize((cell: string) => parseDateTime(cell, dateOrder, options.timeZone)),
-    };
-
-    for (const tableRow of table.rows) {
-      const row = createRowReader(table, tableRow, notation);
-      const weightCell = hasWeights(table.columns) && findWeightCell(row);
-      if (weightCell && !weightCell.unit && !options.weightUnit) {
-        return { status: 'question', question: { kind: 'weightUnit', example: weightCell.text } };
+  for (const { table, dateOrder, decimalMark } of tables) {
+    for await (const rows of table.readRows()) {
+      const batch: History = { foods: [], weights: [], water: [], fasts: [], skipped: [] };
+      const notation = {
+        decimalMark,
+        parseDateTime: memoize((cell: string) => parseDateTime(cell, dateOrder, options.timeZone)),
+      };
+      for (const row of rows) {
+        appendRow(batch, row, createRowReader(table, row, notation), rowOptions);
       }
-      appendRow(history, tableRow, row, rowOptions);
+      yield batch;
     }
   }
-  keepLatestWeights(history);
-  removeOverlappingFasts(history);
-  history.skipped.sort((first, second) => first.row - second.row);
-  return { status: 'read', history };
+}
+
+/** The first pass over a file. Empty if it has no table with known columns. */
+export const surveyFile = async (readChunks: ReadChunks) =>
+  Promise.all((await parseTables(readChunks)).map(surveyTable));
+
+/**
+ * The second pass: reads foods, water, weights and fasts by column name, in batches for
+ * `joinBatches`. After a question, call again with its answer.
+ */
+export function readHistory(surveys: TableSurvey[], options: ReadOptions): HistoryResult {
+  if (surveys.length === 0) return { status: 'unknownFormat' };
+  const tables: ResolvedTable[] = [];
+  for (const survey of surveys) {
+    const resolved = resolveNotation(survey, options);
+    if ('kind' in resolved) return { status: 'question', question: resolved };
+    tables.push(resolved);
+  }
+  return { status: 'read', batches: readBatches(tables, options) };
+}
+
+/** Like `readHistory`, but returns all the records of `text` at once. */
+export async function readWholeHistory(text: string, options: ReadOptions) {
+  const result = readHistory(await surveyFile(() => [text]), options);
+  if (result.status !== 'read') return result;
+  const batches: History[] = [];
+  for await (const batch of result.batches) batches.push(batch);
+  return { status: result.status, history: joinBatches(batches) };
 }

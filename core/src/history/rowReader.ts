@@ -10,35 +10,13 @@ interface Notation {
   parseDateTime: (text: string) => DateTime | null;
 }
 
-const NUMBER_COLUMNS = [
-  'energy',
-  'proteinG',
-  'carbsG',
-  'fatG',
-  'weight',
-  'water',
-  'amount',
-] as const;
 const MISSING_VALUE = /^(|#?n\/?a|nan|null|none|[-–—]+)$/i;
-const UNAMBIGUOUS_DECIMAL = /^\d+([.,])(\d{1,2}|\d{4,})$/;
 /** Most cells are of this form, which has one reading and needs no normalisation. */
 const PLAIN_NUMBER = /^\d{1,9}(\.\d{1,2})?$/;
 const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})([.,])(\d{3})(?![\d.,])/;
 
 const expandExponent = (text: string) =>
   /^[\d.,]+e[+-]?\d+$/i.test(text) ? Number(text.replace(',', '.')).toFixed(6) : text;
-
-/** Undefined if the table's numbers show neither mark, or both. */
-export function detectDecimalMark(table: Table) {
-  const marks = new Set<string>();
-  for (const row of table.rows) {
-    for (const key of NUMBER_COLUMNS) {
-      const mark = UNAMBIGUOUS_DECIMAL.exec(readCell(table, row, key))?.[1];
-      if (mark) marks.add(mark);
-    }
-  }
-  return marks.size === 1 ? [...marks][0] : undefined;
-}
 
 export function createRowReader(table: Table, row: TableRow, notation: Notation) {
   const { decimalMark, parseDateTime } = notation;

@@ -3,6 +3,8 @@ import type { ExportPart } from './writeExportFile';
 
 export type ImportPreview = Awaited<ReturnType<typeof summarizePlans>>;
 
+export const MAX_LISTED_ROWS = 12;
+
 const RECORD_KINDS = [
   'foodEntries',
   'waterEntries',
@@ -20,23 +22,25 @@ type CountsByKind = Partial<Record<(typeof RECORD_KINDS)[number], number>>;
 const listCounts = (counts: CountsByKind) =>
   RECORD_KINDS.map((kind) => ({ kind, count: counts[kind] ?? 0 })).filter(({ count }) => count > 0);
 
-/** Keeps only counts and row numbers. `unreadRows` were skipped before any plan was made. */
-export async function summarizePlans(
-  plans: AsyncIterable<SectionPlan> | SectionPlan[],
-  unreadRows: SkippedRecord[] = [],
-) {
+/** Keeps the lowest row numbers, and one more to show that the list is truncated. */
+function addListedRow(rows: number[], row: number) {
+  if (row >= (rows[MAX_LISTED_ROWS] ?? Infinity) || rows.includes(row)) return rows;
+  return [...rows, row].sort((first, second) => first - second).slice(0, MAX_LISTED_ROWS + 1);
+}
+
+/** Keeps only counts and the first row numbers. */
+export async function summarizePlans(plans: AsyncIterable<SectionPlan>) {
   const added: CountsByKind = {};
   const changed: CountsByKind = {};
-  const skipped = new Map<SkipCause, { count: number; rows: Set<number> }>();
+  const skipped = new Map<SkipCause, { count: number; rows: number[] }>();
 
   function countSkippedRecord({ cause, row }: SkippedRecord) {
-    const group = skipped.get(cause) ?? { count: 0, rows: new Set() };
+    const group = skipped.get(cause) ?? { count: 0, rows: [] };
     group.count += 1;
-    if (row !== undefined) group.rows.add(row);
+    if (row !== undefined) group.rows = addListedRow(group.rows, row);
     skipped.set(cause, group);
   }
 
-  unreadRows.forEach(countSkippedRecord);
   for await (const plan of plans) {
     const kind = getRecordKind(plan.name);
     added[kind] = (added[kind] ?? 0) + plan.added.length;
@@ -46,10 +50,6 @@ export async function summarizePlans(
   return {
     added: listCounts(added),
     changed: listCounts(changed),
-    skipped: [...skipped].map(([cause, { count, rows }]) => ({
-      cause,
-      count,
-      rows: [...rows].sort((first, second) => first - second),
-    })),
+    skipped: [...skipped].map(([cause, group]) => ({ cause, ...group })),
   };
 }

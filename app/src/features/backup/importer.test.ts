@@ -57,9 +57,18 @@ describe("another app's history", () => {
   });
 
   test('asks each open question in turn', async () => {
-    const parsed = await parseText(await openWithImports(), 'Date,Weight\n05/01/2027,80');
-    const { source } = parsed.applyAnswer({ dateOrder: 'dmy' }).applyAnswer({ weightUnit: 'kg' });
-    expect(source.history.weights).toMatchObject([{ date: DATE, kg: 80 }]);
+    const runtime = await openWithImports();
+    const orderQuestion = await parseText(runtime, 'Date,Weight\n05/01/2027,80');
+    const unitQuestion = await orderQuestion.applyAnswer({ dateOrder: 'dmy' });
+    await runtime.backup.applyImport((await unitQuestion.applyAnswer({ weightUnit: 'kg' })).source);
+    expect(await runtime.weight.findEntry(DATE)).toMatchObject({ kg: 80 });
+  });
+
+  test('lists only the first skipped rows, and counts all', async () => {
+    const text = `Date,Calories${'\nnever,100'.repeat(20)}`;
+    expect((await previewText(await openWithImports(), text)).skipped).toEqual([
+      { cause: 'invalidDate', count: 20, rows: [2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14] },
+    ]);
   });
 });
 

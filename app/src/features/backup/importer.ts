@@ -1,6 +1,6 @@
-import { buildHistoryRecords, type HistoryRecords } from '@mesura/core/history/buildRecords';
 import type { HistoryAnswers, HistoryQuestion } from '@mesura/core/history/history';
-import { readHistory } from '@mesura/core/history/readHistory';
+import { readHistory, surveyFile } from '@mesura/core/history/readHistory';
+import type { TableSurvey } from '@mesura/core/history/surveyTable';
 import { logError } from '@/errors/logError';
 import type { PickedFile } from '@/ports/files';
 import type { Foundation } from '@/runtime/foundation';
@@ -11,41 +11,22 @@ import { mergeExportFile, planExportFile } from './mergeExportFile';
 import { mergeHistory, planHistory } from './planHistory';
 import { readImportFile, type ImportError, type StagedExportFile } from './readImportFile';
 import { deleteAllStagedBatches } from './stagedBatches';
+import { stageHistory, type StagedHistory } from './stagedHistory';
 
-export type ImportSource = StagedExportFile | { history: HistoryRecords };
+export type ImportSource = StagedExportFile | { history: StagedHistory };
 
 export type ParsedImport =
   | { status: 'refused'; error: ImportError }
   | {
       status: 'question';
       question: HistoryQuestion;
-      applyAnswer: (answer: HistoryAnswers) => ParsedImport;
+      applyAnswer: (answer: HistoryAnswers) => Promise<ParsedImport>;
     }
   | { status: 'parsed'; source: ImportSource };
 
 export function createImporter(deps: Foundation & { reload: () => Promise<void> }) {
   const { calendar, clock, db, i18n, language, reload, services, session, settings } = deps;
   const hasStagedImport = settings.define('hasStagedImport', false);
-
-  function parseHistory(text: string, answers: HistoryAnswers = {}): ParsedImport {
-    const time = { now: clock.now(), timeZone: clock.timeZone() };
-    const result = readHistory(text, { ...answers, ...time });
-    if (result.status === 'unknownFormat') {
-      return { status: 'refused', error: { kind: 'notAnExport' } };
-    }
-    if (result.status === 'question') {
-      return { ...result, applyAnswer: (answer) => parseHistory(text, { ...answers, ...answer }) };
-    }
-    if (Object.values(result.history).every((records) => records.length === 0)) {
-      return { status: 'refused', error: { kind: 'noRecords' } };
-    }
-    const history = buildHistoryRecords(result.history, {
-      ...time,
-      language: language(),
-      totalNames: i18n.t('backup:import.totalNames', { returnObjects: true }),
-    });
-    return { status: 'parsed', source: { history } };
-  }
 
   /** Deletes the staged records of the last file, after which it can no longer be imported. */
   async function discardImport() {
@@ -54,16 +35,47 @@ export function createImporter(deps: Foundation & { reload: () => Promise<void> 
     await hasStagedImport.set(false);
   }
 
-  async function parseImportFile(pickedFile: PickedFile): Promise<ParsedImport> {
+  async function parseHistory(
+    surveys: TableSurvey[],
+    answers: HistoryAnswers = {},
+  ): Promise<ParsedImport> {
+    const time = { now: clock.now(), timeZone: clock.timeZone() };
+    const result = readHistory(surveys, { ...answers, ...time });
+    if (result.status === 'unknownFormat') {
+      return { status: 'refused', error: { kind: 'notAnExport' } };
+    }
+    if (result.status === 'question') {
+      return {
+        ...result,
+        applyAnswer: (answer) => parseHistory(surveys, { ...answers, ...answer }),
+      };
+    }
+    const history = await stageHistory(deps, result.batches, {
+      ...time,
+      language: language(),
+      totalNames: i18n.t('backup:import.totalNames', { returnObjects: true }),
+    });
+    return history.groups.length > 0
+      ? { status: 'parsed', source: { history } }
+      : { status: 'refused', error: { kind: 'noRecords' } };
+  }
+
+  async function stageFile(pickedFile: PickedFile): Promise<ParsedImport> {
+    const result = await readImportFile(deps, pickedFile);
+    if (result.status === 'refused') return result;
+    if (result.status === 'staged') return { status: 'parsed', source: result.source };
+    return parseHistory(await surveyFile(result.readChunks));
+  }
+
+  async function parseImportFile(pickedFile: PickedFile) {
     await discardImport();
     await hasStagedImport.set(true);
-    const result = await readImportFile(deps, pickedFile).catch(async (error: unknown) => {
+    const parsed = await stageFile(pickedFile).catch(async (error: unknown) => {
       await discardImport();
       throw error;
     });
-    if (result.status === 'staged') return { status: 'parsed', source: result.source };
-    await discardImport();
-    return result.status === 'otherFormat' ? parseHistory(result.text) : result;
+    if (parsed.status === 'refused') await discardImport();
+    return parsed;
   }
 
   return {
@@ -86,7 +98,7 @@ export function createImporter(deps: Foundation & { reload: () => Promise<void> 
       db.read(async (sql) =>
         'file' in source
           ? summarizePlans(planExportFile(sql, source, choices))
-          : summarizePlans(await planHistory(sql, source.history, choices), source.history.skipped),
+          : summarizePlans(planHistory(sql, source.history, choices)),
       ),
 
     async applyImport(source: ImportSource, choices: ImportChoices = {}) {
@@ -96,8 +108,8 @@ export function createImporter(deps: Foundation & { reload: () => Promise<void> 
           : mergeHistory(sql, source.history, choices),
       );
       await reload();
+      await hasStagedImport.set(false);
       if ('file' in source) {
-        await hasStagedImport.set(false);
         await appearanceSetting(settings).set(source.file.appearance);
         await session.pastWelcome.set(true);
       }

@@ -1,5 +1,4 @@
 import type { FoodEntry } from '@mesura/core/diary/entry';
-import type { HistoryRecords } from '@mesura/core/history/buildRecords';
 import type { WithRow } from '@mesura/core/history/history';
 import { foldText } from '@mesura/core/text';
 import type { Sql } from '@/db/database';
@@ -16,6 +15,8 @@ import {
 } from './importPlan';
 import { planFasts } from './planFasts';
 import { planWater } from './planWater';
+import { deleteAllStagedBatches } from './stagedBatches';
+import { readStagedRecords, type StagedHistory } from './stagedHistory';
 
 type StoredEntry = Pick<FoodEntry, 'id' | 'date' | 'slot' | 'name' | 'kcal' | 'source'>;
 
@@ -80,17 +81,25 @@ async function planFoodEntries(
   };
 }
 
-export async function planHistory(sql: Sql, history: HistoryRecords, choices: ImportChoices) {
-  return [
-    await planFoodEntries(sql, history.foods, history.hasMeals, choices),
-    await planSection(sql, 'weightEntries', history.weights, choices),
-    await planWater(sql, history.water, choices),
-    await planFasts(sql, history.fasts, choices),
-  ];
+/** Groups share no day, so applying one plan does not change a later one. */
+export async function* planHistory(
+  sql: Sql,
+  { groups, context, hasMeals }: StagedHistory,
+  choices: ImportChoices,
+): AsyncIterable<SectionPlan> {
+  for (const group of groups) {
+    const { foods, weights, water, fasts, skipped } = await readStagedRecords(sql, group, context);
+    yield { name: 'foodEntries', added: [], changed: [], replacedKeys: [], skipped };
+    if (foods.length > 0) yield await planFoodEntries(sql, foods, hasMeals, choices);
+    if (weights.length > 0) yield await planSection(sql, 'weightEntries', weights, choices);
+    if (water.length > 0) yield await planWater(sql, water, choices);
+    if (fasts.length > 0) yield await planFasts(sql, fasts, choices);
+  }
 }
 
-/** Writes what `planHistory` plans. Run it in a transaction. */
-export async function mergeHistory(sql: Sql, history: HistoryRecords, choices: ImportChoices) {
-  for (const plan of await planHistory(sql, history, choices)) await applySectionPlan(sql, plan);
+/** Writes what `planHistory` plans, and deletes the staged file. Run it in a transaction. */
+export async function mergeHistory(sql: Sql, history: StagedHistory, choices: ImportChoices) {
+  for await (const plan of planHistory(sql, history, choices)) await applySectionPlan(sql, plan);
+  await deleteAllStagedBatches(sql);
   await rebuildDerived(sql);
 }

@@ -67,6 +67,36 @@ describe('streaming', () => {
   });
 });
 
+describe('a CSV that exceeds the text buffer', () => {
+  const FILLER_ROWS = `2026-06-01,Tea,1,${'x'.repeat(100_000)}\n`.repeat(25);
+  const buildCsv = (firstRow, lastRow) =>
+    `Date,Food,Calories,Notes\n${firstRow}\n${FILLER_ROWS}${lastRow}`;
+  const TACOS_CSV = buildCsv('2026-05-04,Taco,200', '2026-05-04,Taco,200');
+
+  async function importCsv(text) {
+    const pickedFile = { ...createPickedFile(text, 2 ** 18), sizeBytes: OVERSIZED_BYTES };
+    await runtime.backup.applyImport((await runtime.backup.parseImportFile(pickedFile)).source);
+  }
+
+  test('keeps identical rows at its two ends as separate entries', async () => {
+    await importCsv(TACOS_CSV);
+    expect(await runtime.diary.totalsBetween('2026-01-01', '2026-12-31')).toMatchObject([
+      { kcal: 400 },
+      { kcal: 25 },
+    ]);
+  });
+
+  test('takes the date order from its last row', async () => {
+    await importCsv(buildCsv('04/05/2026,Taco,200', '13/05/2026,Taco,300'));
+    expect(await runtime.diary.totalOn('2026-05-04')).toMatchObject({ kcal: 200 });
+  });
+
+  test('leaves nothing staged after the import', async () => {
+    await importCsv(TACOS_CSV);
+    expect(await countStagedBatches(runtime)).toBe(0);
+  });
+});
+
 describe('staged records', () => {
   test('are deleted by the import', async () => {
     await importText(runtime, exportText);
@@ -94,8 +124,11 @@ describe('staged records', () => {
     expect(await countStagedBatches(relaunched)).toBe(0);
   });
 
-  test('cannot be imported in part after they are discarded', async () => {
-    const { source } = await parseText(runtime, exportText);
+  test.each([
+    ['an export file', () => exportText],
+    ['a CSV', () => 'Date,Calories\n2026-05-04,200'],
+  ])('of %s cannot be imported after they are discarded', async (_, getText) => {
+    const { source } = await parseText(runtime, getText());
     await runtime.backup.discardImport();
     await expect(runtime.backup.applyImport(source)).rejects.toThrow('has been deleted');
   });

@@ -54,7 +54,10 @@ export function useImport() {
   }
 
   async function answerQuestion(answer: HistoryAnswers) {
-    if (step?.status === 'question') await showNextStep(step.applyAnswer(answer));
+    if (step?.status !== 'question') return;
+    // Closing the sheet while the records are being staged would discard a part of them.
+    setStep(null);
+    await showNextStep(await step.applyAnswer(answer));
   }
 
   async function changeChoices(changes: ImportChoices) {

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
 import type { ImportChoices } from '../importPlan';
+import { MAX_LISTED_ROWS } from '../importPreview';
 import type { PreviewStep } from '../useImport';
 
 interface ImportSummaryProps {
@@ -15,7 +16,6 @@ interface ImportSummaryProps {
   onChangeChoices: (changes: ImportChoices) => unknown;
 }
 
-const MAX_LISTED_ROWS = 12;
 /** Each choice, with the cause of the records that it imports after all. */
 const CHOICES = [
   { choice: 'overwriteConflicts', cause: 'conflict' },
