@@ -53,6 +53,21 @@ describe('chunks', () => {
   });
 });
 
+describe('a quote that is never closed', () => {
+  test.each([
+    ['before the end of the file', 'Tea,2,'],
+    ['before a quoted cell', '"Tea",2,'],
+    ['within the maximum row length', `Tea,2,${'x'.repeat(500_000)}`],
+  ])('%s skips only its own row', async (_, cells) => {
+    const laterLines = Array(3).fill(`2026-05-04,${cells}`);
+    const lines = ['Date,Food,Calories,Notes', '2026-05-04,"Toast,120,', ...laterLines];
+    expect(await readRecords(...lines)).toMatchObject({
+      foods: [{ row: 3 }, { row: 4 }, { row: 5 }],
+      skipped: [{ row: 2 }],
+    });
+  });
+});
+
 describe('dates', () => {
   test.each([
     '2026.05.24',

@@ -1,5 +1,6 @@
 import type { CheckInReport } from '@mesura/core/checkIn/report';
 import { needsConfirmation } from '@mesura/core/progress/intake';
+import { capitalise } from '@mesura/core/text';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { CompleteDayRow } from '@/features/diary/components/CompleteDayRow';
@@ -21,7 +22,7 @@ export function LowIntakeDays({ days }: Pick<CheckInReport, 'days'>) {
             key={date}
             date={date}
             isComplete={isComplete}
-            title={`${format.day(date, 'medium')} · ${format.kcal(kcal)}`}
+            title={`${capitalise(format.day(date, 'medium'))} · ${format.kcal(kcal)}`}
           />
         ))}
       </ListGroup>
