@@ -29,6 +29,11 @@ export interface FoodMatch {
   matchedName?: string;
 }
 
+interface ScoredName {
+  name: IndexedName;
+  score: number;
+}
+
 function scoreCandidate(name: IndexedName, words: QueryWord[], language: Language) {
   const isBrandQuery = name.source === 'branded' && name.terms[0] === words[0]?.term;
   const bonus = SOURCE_BONUS[name.source] + (isBrandQuery ? BRAND_QUERY_BONUS : 0);
@@ -45,15 +50,15 @@ function rankNames(names: IndexedName[], words: QueryWord[], language: Language)
   );
   // A query that no name in `language` matches was typed in the other language.
   const queryLanguage = names.some((name) => name.language === language) ? language : undefined;
-  const bestNames = new Map<string, IndexedName>();
+  const bestNames = new Map<string, ScoredName>();
   const scoredNames = names.map((name) => ({
     name,
-    score:
-      scoreCandidate(name, words, queryLanguage ?? name.language ?? language) +
-      (displayedIds.has(name.foodId) ? DISPLAY_NAME_BONUS : 0),
+    score: scoreCandidate(name, words, queryLanguage ?? name.language ?? language),
   }));
-  for (const { name } of scoredNames.sort((a, b) => b.score - a.score)) {
-    if (!bestNames.has(name.foodId)) bestNames.set(name.foodId, name);
+  const addBonus = ({ name, score }: ScoredName) =>
+    score + (displayedIds.has(name.foodId) ? DISPLAY_NAME_BONUS : 0);
+  for (const { name, score } of scoredNames.sort((a, b) => addBonus(b) - addBonus(a))) {
+    if (!bestNames.has(name.foodId)) bestNames.set(name.foodId, { name, score });
   }
   return bestNames;
 }
@@ -68,11 +73,15 @@ export async function rankFoods(
   const words = parseQueryWords(query);
   const bestNames = rankNames(await library.findNames(words), words, locale.language);
   const foods = await library.findFoods([...bestNames.keys()].slice(0, limit));
-  return foods.map((food) => {
+  // The index flags every dialect's name as displayed, so the bonus is recomputed for `locale`.
+  const scoredMatches = foods.map((food) => {
     const name = getDisplayName(food, locale);
-    if (scoreName(termsOf(name), words) > 0) return { food, name };
-    const { language, position } = bestNames.get(food.id) as IndexedName;
-    const synonym = listNames(food, language ?? locale.language)[position];
-    return { food, name, matchedName: synonym && capitalise(synonym) };
+    const { name: bestName, score } = bestNames.get(food.id) as ScoredName;
+    if (scoreName(termsOf(name), words) > 0) {
+      return { match: { food, name }, score: score + DISPLAY_NAME_BONUS };
+    }
+    const synonym = listNames(food, bestName.language ?? locale.language)[bestName.position];
+    return { match: { food, name, matchedName: synonym && capitalise(synonym) }, score };
   });
+  return scoredMatches.sort((a, b) => b.score - a.score).map(({ match }) => match);
 }
