@@ -1,3 +1,5 @@
+import type { UnitSystem } from './units';
+
 /** The phone's formatting conventions, which are independent of the app's language. */
 export interface Region {
   /** ISO 3166-1 alpha-2, or `null` if the phone's locale has no region. */
@@ -7,4 +9,6 @@ export interface Region {
   firstWeekday: number;
   decimalSeparator: '.' | ',';
   groupSeparator: string;
+  /** The default until the user chooses one in Onboarding. */
+  unitSystem: UnitSystem;
 }

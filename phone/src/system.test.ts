@@ -40,3 +40,11 @@ test('Arabic separators are not used with Latin digits', () => {
   const egypt = { regionCode: 'EG', decimalSeparator: '٫', digitGroupingSeparator: '٬' };
   expect(readRegion([egypt])).toMatchObject({ decimalSeparator: '.', groupSeparator: '' });
 });
+
+test.each([
+  ['us', 'imperial'],
+  ['uk', 'metric'],
+  [null, 'metric'],
+])('the measurement system %s maps to %s units', (measurementSystem, expectedUnits) => {
+  expect(readRegion([{ ...MEXICO, measurementSystem }]).unitSystem).toBe(expectedUnits);
+});

@@ -19,6 +19,7 @@ function readRegion(): Region {
     firstWeekday: firstWeekday === Weekday.SUNDAY ? ISO_SUNDAY : firstWeekday - 1,
     decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
     groupSeparator: locale.digitGroupingSeparator?.match(LATIN_GROUP_SEPARATOR)?.[0] ?? '',
+    unitSystem: locale.measurementSystem === 'us' ? 'imperial' : 'metric',
   };
 }
 

@@ -26,3 +26,13 @@ test('returns the typed value', async () => {
   act(() => input.current.field.onChangeText('12,5'));
   expect(input.current.value).toBe(12.5);
 });
+
+test.each([
+  ['ml', 'Enter between 500 and 6,000 ml.'],
+  ['g', 'Enter between 500 and 6000 g.'],
+])('the range error for %s shows bounds that can be typed', async (unit, expectedError) => {
+  const rule = { unit, range: { min: 500, max: 6000 } };
+  const { result } = renderHook(() => useNumberInput(1, rule), { wrapper: await createWrapper() });
+  act(() => void result.current.check());
+  expect(result.current.field.error).toBe(expectedError);
+});

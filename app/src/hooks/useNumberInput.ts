@@ -7,11 +7,16 @@ import { useFormat } from './useFormat';
 export function useNumberMessage() {
   const { t } = useTranslation();
   const format = useFormat();
+  /** Groups digits only where `parseNumber` accepts them: "5,000" grams is ambiguous. */
+  function formatBound(bound: number, unit: NumberRule['unit']) {
+    const groupedText = format.number(bound, 1);
+    return parseNumber(groupedText, { unit }).ok ? groupedText : format.input(bound);
+  }
   return (problem: NumberProblem, { range, unit }: NumberRule = {}): string =>
     t(`numberProblems.${problem}`, {
       decimalSeparator: format.region.decimalSeparator,
-      min: range && format.input(range.min),
-      max: range && [format.input(range.max), unit].filter(Boolean).join(' '),
+      min: range && formatBound(range.min, unit),
+      max: range && [formatBound(range.max, unit), unit].filter(Boolean).join(' '),
     });
 }
 

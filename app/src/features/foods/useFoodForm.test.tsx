@@ -6,9 +6,9 @@ import { useFoodForm } from './useFoodForm';
 
 const STORED_FOOD = { grams: 400, nutrients: { kcal: 130, proteinG: 7, carbsG: null, fatG: null } };
 
-async function renderForm(initialValues) {
+async function renderForm(initialValues, person = {}) {
   const rules = { isEntry: false, isNameRequired: false };
-  const wrapper = await createWrapper();
+  const wrapper = await createWrapper(person);
   const { result } = renderHook(() => useFoodForm(initialValues, rules), { wrapper });
   // Lets the query for the food's kind settle.
   await act(() => new Promise((resolve) => setTimeout(resolve, 10)));
@@ -44,4 +44,13 @@ test('an amount typed in fluid ounces keeps its unit', async () => {
   act(() => form.current.gramsField.onChangeText('12'));
   act(() => form.current.changeUnit(FLUID_OUNCE));
   expect(form.current.portion).toMatchObject({ grams: 354.88, unit: FLUID_OUNCE });
+});
+
+test.each([
+  ['metric', 476],
+  ['imperial', 140],
+])('in %s units, 140 kcal typed for a new 340 g food logs %d kcal', async (units, expectedKcal) => {
+  const form = await renderForm({ grams: 340 }, { units });
+  act(() => form.current.nutrients.kcal.field.onChangeText('140'));
+  expect(nutrientsIn(form.current.portion).kcal).toBeCloseTo(expectedKcal);
 });

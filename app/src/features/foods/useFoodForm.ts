@@ -6,6 +6,7 @@ import { roundTo } from '@mesura/core/numbers';
 import type { LoggedNutrients } from '@mesura/core/nutrition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import { useGuessedKind } from './hooks';
 import { useNutrientInputs } from './useNutrientInputs';
@@ -28,7 +29,9 @@ interface FoodFormRules {
 /** Form state for FoodFormFields. */
 export function useFoodForm(initial: FoodFormValues, { isNameRequired, isEntry }: FoodFormRules) {
   const { t } = useTranslation('addFood');
-  const { name: initialName = '', basis: initialBasis = 'per100g' } = initial;
+  // US labels list values per serving only.
+  const defaultBasis: NutrientBasis = useFormat().units === 'imperial' ? 'portion' : 'per100g';
+  const { name: initialName = '', basis: initialBasis = defaultBasis } = initial;
   const [name, setName] = useState(initialName);
   const [basis, setBasis] = useState(initialBasis);
   const [labelServingG, setLabelServingG] = useState<number | null>(null);

@@ -1,7 +1,7 @@
 import { yearOf, type Day } from '@mesura/core/days';
 import { computeGoalProgress, getWeightGoal } from '@mesura/core/progress/weightGoal';
 import { applyTargetEdits, NO_TARGET_EDITS } from '@mesura/core/targetEditing';
-import { getLocales } from 'expo-localization';
+import type { UnitSystem } from '@mesura/core/units';
 import type { Answers } from '@/db/schema/onboarding';
 import { computeTargets, type PersonalDetails } from '@/features/profile/personalDetails';
 
@@ -36,8 +36,8 @@ export function resolveWeightGoal(answers: Answers) {
   return goal && !computeGoalProgress(goal, weightKg).isReached ? goal : null;
 }
 
-export const createDefaultAnswers = (today: Day): Answers => ({
-  units: getLocales()[0]?.measurementSystem === 'us' ? 'imperial' : 'metric',
+export const createDefaultAnswers = (today: Day, units: UnitSystem): Answers => ({
+  units,
   goal: null,
   sex: null,
   birthYear: yearOf(today) - DEFAULT_AGE_YEARS,

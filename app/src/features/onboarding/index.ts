@@ -18,10 +18,10 @@ interface OnboardingState {
 export function createOnboarding(
   deps: Foundation & { profile: ProfileFeature; weight: WeightFeature },
 ) {
-  const { calendar, db, i18n, language, profile, weight } = deps;
+  const { calendar, db, i18n, language, profile, regionStore, weight } = deps;
   const createInitialState = (): OnboardingState => ({
     stepName: STEP_NAMES[0],
-    answers: createDefaultAnswers(calendar.today()),
+    answers: createDefaultAnswers(calendar.today(), regionStore.getState().unitSystem),
   });
   const store = createStore(createInitialState);
 

@@ -1,3 +1,4 @@
+import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onboardingDrafts } from '@/db/schema/onboarding';
 import { openTestRuntime } from '../../../../tests/support/runtime';
@@ -78,4 +79,13 @@ describe('the submitted profile', () => {
     );
     expect(profile.goalWeightKg).toBe(expected);
   });
+});
+
+test.each([
+  ['US', 'imperial'],
+  ['MX', 'metric'],
+])('in region %s, the default units are %s', async (regionCode, expectedUnits) => {
+  const system = { readRegion: () => SAMPLE_REGIONS[regionCode] };
+  const { runtime } = await openTestRuntime({ person: null, services: { system } });
+  expect(runtime.onboarding.store.getState().answers.units).toBe(expectedUnits);
 });

@@ -50,7 +50,7 @@ export const addFood = {
   placement: { slot: 'Meal', date: 'Date', time: 'Eaten at' },
   nutrients: {
     mismatch:
-      'These macros add up to {{macroKcal}}, not {{kcal}}. You can still save: alcohol and fibre can explain the gap.',
+      'These macros add up to {{macroKcal}}, not {{kcal}}. You can still save: alcohol and fiber can explain the gap.',
     tooDense: "That's more than {{grams}} of any food holds. Check the numbers before you save.",
   },
   form: {

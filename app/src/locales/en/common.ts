@@ -73,7 +73,7 @@ export const common = {
     offline: "You're offline",
     unreachable: "Couldn't reach Mesura. Check your connection and try again.",
     timeout: 'That took too long. Please try again.',
-    cancelled: 'Cancelled.',
+    cancelled: 'Canceled.',
     unauthorized: 'Your session has ended. Sign in again; your diary is safe.',
     proRequired: 'This is part of Mesura Pro.',
     invalidReply: "Mesura couldn't read the answer. Please try again.",

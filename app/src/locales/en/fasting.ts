@@ -80,7 +80,7 @@ export const fasting = {
   },
   keepFasting: 'Keep fasting',
   endedToast: {
-    discarded: 'Fast cancelled',
+    discarded: 'Fast canceled',
     completed: 'Fast completed: {{duration}}',
     broken: 'Fast ended: {{duration}}',
   },

@@ -81,7 +81,7 @@ export const onboarding = {
     clamp: 'Safe range',
     clampDetail: 'Targets stay between {{min}} and {{max}}',
     total: 'Adds up to',
-    note: 'Protein is {{proteinPerKg}} g per kg, fat is 25% of calories and carbs make up the rest. An estimate, not medical advice.',
+    note: 'Protein is {{protein}} per {{weightUnit}}, fat is 25% of calories and carbs make up the rest. An estimate, not medical advice.',
   },
   underweight: {
     title: 'Fat loss may not be right for you',

@@ -3,7 +3,7 @@ export const settings = {
   storageNotice: 'Your diary lives only on this phone. Export it before you change phones.',
   units: {
     title: 'Units',
-    metric: { name: 'Metric', description: 'Kilograms and centimetres' },
+    metric: { name: 'Metric', description: 'Kilograms and centimeters' },
     imperial: { name: 'Imperial', description: 'Pounds, feet and inches' },
   },
   language: { title: 'Language', en: 'English', es: 'Español' },

@@ -74,7 +74,7 @@ export const subscription = {
       message: 'Nothing was charged. Try again in a few minutes.',
     },
     cancelled: {
-      title: 'Purchase cancelled',
+      title: 'Purchase canceled',
       message: 'Nothing was charged.',
     },
     failed: {

@@ -90,7 +90,7 @@ export const onboarding: typeof english = {
     clamp: 'Rango seguro',
     clampDetail: 'El objetivo queda entre {{min}} y {{max}}',
     total: 'En total',
-    note: 'Proteínas: {{proteinPerKg}} g/kg. Grasas: 25 % de las kcal. El resto, carbohidratos. Es una estimación, no consejo médico.',
+    note: 'Proteínas: {{protein}}/{{weightUnit}}. Grasas: 25 % de las kcal. El resto, carbohidratos. Es una estimación, no consejo médico.',
   },
   underweight: {
     title: 'Quizá no te convenga perder grasa',

@@ -71,7 +71,7 @@ export function createNumberFormats({ language, region, units }: NumberFormatOpt
     foodWeight(grams: number) {
       const unit = FOOD_WEIGHT_UNITS[units];
       const value = grams / unit.grams;
-      return `${number(value, value < 0.1 ? 2 : 1)} ${unit.symbol}`;
+      return `${number(value, value < 0.95 ? 2 : 1)} ${unit.symbol}`;
     },
     weightUnit: weightUnit(units),
     weightValue,

@@ -21,6 +21,7 @@ function readRegion(): Region {
     firstWeekday: locale.getWeekInfo?.().firstDay ?? 1,
     decimalSeparator: findPart('decimal') === ',' ? ',' : '.',
     groupSeparator: findPart('group') ?? '',
+    unitSystem: locale.region === 'US' ? 'imperial' : 'metric',
   };
 }
 

@@ -12,7 +12,7 @@ export function FormatProvider({ children }: { children: ReactNode }) {
   const region = useScreenStore(regionStore);
   const language = preferredLanguage([useTranslation().i18n.language]);
   const { today, timeZone } = useScreenStore(calendar.store);
-  const units = useScreenStore(profile.store, (state) => state.profile?.units);
+  const units = useScreenStore(profile.store, (state) => state.profile?.units) ?? region.unitSystem;
   const format = useMemo(
     () => createFormat({ language, region, units, timeZone, today }),
     [language, region, timeZone, today, units],

@@ -6,7 +6,7 @@ import {
   targetsFor,
   type Person,
 } from '@mesura/core/targets';
-import type { UnitSystem } from '@mesura/core/units';
+import { kgFrom, type UnitSystem } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { ListGroup } from '@/components/ListGroup';
@@ -93,7 +93,10 @@ export function TargetBreakdown({ person, units, currentKcal }: TargetBreakdownP
         )}
       </ListGroup>
       <Text variant="caption" color="secondary">
-        {t('breakdown.note', { proteinPerKg: format.number(PROTEIN_G_PER_KG, 1) })}
+        {t('breakdown.note', {
+          protein: format.grams(PROTEIN_G_PER_KG * kgFrom(units, 1)),
+          weightUnit: format.weightUnit,
+        })}
       </Text>
     </Card>
   );

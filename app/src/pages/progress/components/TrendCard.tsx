@@ -40,7 +40,7 @@ function TrendChange({ changeKg, kgPerWeek }: { changeKg: number; kgPerWeek: num
           {format.weightChange(changeKg)}
         </Text>
       </View>
-      {kgPerWeek !== null && (
+      {kgPerWeek !== null && displayedChange !== 0 && (
         <Text variant="caption" color="onForest">
           {t('trend.perWeek', { change: formatRate(weightIn(format.units, kgPerWeek)) })}
         </Text>
