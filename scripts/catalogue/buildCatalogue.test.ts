@@ -4,6 +4,7 @@ import { parseBarcode } from '@mesura/core/barcode/barcode';
 import { getDisplayName } from '@mesura/core/catalogue/food';
 import { encodeFood } from '@mesura/core/catalogue/foodRow';
 import { languages } from '@mesura/core/language';
+import releasedIds from '../../tests/fixtures/catalogue-ids-v1.json';
 import { buildCatalogue } from './buildCatalogue';
 import { products } from './products.json';
 
@@ -22,6 +23,11 @@ test('foods.db is up to date with every source but FoodData Central', () => {
   const storedRows = new Set(allFoods.map(serializeFood));
   const builtRows = buildCatalogue([], []).map(serializeFood);
   expect(builtRows.filter((row) => !storedRows.has(row))).toEqual([]);
+});
+
+test('has every id that a version 1 diary can store', () => {
+  const ids = new Set(allFoods.map(({ id }) => id));
+  expect(releasedIds.filter((id) => !ids.has(id))).toEqual([]);
 });
 
 test('has at least 20,000 foods', () => {

@@ -51,13 +51,14 @@ test.describe('Manual', () => {
     await expectEatenKcal(page, 0);
   });
 
-  test("the typed macros fill Today's three bars", async ({ app, page }) => {
+  test("the typed macros fill Today's three bars and the meal's heading", async ({ app, page }) => {
     await fillFields(page, { Name: 'Oats', Amount: '200', Calories: '379' });
     await fillFields(page, { Protein: '13', Carbs: '68', Fat: '7' });
     await app.tap(/^Add to lunch/);
     for (const name of [/^Protein: 26 of 153/, /^Carbs: 136 of 264/, /^Fat: 14 of 62/]) {
       await expect(page.getByRole('group', { name })).toBeVisible();
     }
+    await expect(page.getByRole('group', { name: /^Protein 26\sg, Carbs 136\sg/ })).toBeVisible();
   });
 
   test('leaving with typed text asks for confirmation', async ({ app, page }) => {

@@ -1,4 +1,3 @@
-import { extractPortion } from '@mesura/core/diary/entry';
 import type { Suggestions } from '@mesura/core/review/corrections';
 import { removeItem, type ReviewEdit } from '@mesura/core/review/edits';
 import type { ReviewItem } from '@mesura/core/review/review';
@@ -54,7 +53,7 @@ export function FoodSheet({ item, suggestions, backdrop, onEdit, onClose }: Food
         size={size.button}
         onPress={removeFood}
       />
-      <FavoriteButton portion={extractPortion(item)} />
+      <FavoriteButton portion={item} />
       <Button
         label={t('common:done')}
         disabled={!!amount.error}
