@@ -91,7 +91,7 @@ test('a wipe leaves a database that imports the salvaged export', async () => {
 
 test('a wipe also repairs damage that deleting the rows does not read', async () => {
   const { runtime } = await openTestRuntime();
-  await zeroIndexRootPage('mesura.db', 'health_samples_by_food_entry');
+  await zeroIndexRootPage('mesura.db', 'water_entries_date');
   await runtime.backup.wipe();
   const rows = await runtime.db.read((sql) => sql.values('PRAGMA integrity_check'));
   expect(rows).toEqual([['ok']]);
