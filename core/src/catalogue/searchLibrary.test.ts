@@ -180,6 +180,11 @@ test.each([
   ['2% milk', 'en', 'US', '2% milk'],
   ['zumo de naranja', 'es', 'MX', 'Jugo de naranja'],
   ['torta', 'es', 'MX', 'Torta de jamón'],
+  ['2 tostadas', 'es', 'MX', 'Tostada de maíz'],
+  ['2 tostadas', 'es', 'ES', 'Tostada de pan'],
+  ['elote', 'es', 'MX', 'Elote'],
+  ['quesadilla', 'es', 'MX', 'Quesadilla de maíz'],
+  ['milanesa de pollo', 'es', 'MX', 'Milanesa de pollo'],
 ])('%j in %s-%s is named %j', async (query, language, regionCode, expected) => {
   expect((await findFirstMatch(query, language, regionCode)).name).toBe(expected);
 });
