@@ -43,18 +43,22 @@ test('an export skips a damaged last page in a bounded number of statements', as
   expect(getStatementCount() - initialCount).toBeLessThan(200);
 });
 
-test('an export skips only the row whose JSON ends on a damaged overflow page', async () => {
+const LONG_TEXT = `${'#'.repeat(5000)} last word`;
+
+test.each([
+  ['JSON', { conflicts: { diet: 'vegan', allergens: [], avoidedFoods: [LONG_TEXT] } }],
+  ['text', { text: LONG_TEXT }],
+])('an export skips only the row whose %s ends on a damaged overflow page', async (_, values) => {
   const { runtime } = await openTestRuntime();
-  const conflicts = { diet: 'vegan', allergens: [], avoidedFoods: ['#'.repeat(5000), 'last'] };
   const message = { thread: 'coach', role: 'user', text: 'Hi', status: 'sent', createdAt: 0 };
   await runtime.db.write((sql) =>
     sql.insert(chatMessages).values([
       { ...message, id: 'before' },
-      { ...message, id: 'damaged', conflicts },
+      { ...message, id: 'damaged', ...values },
       { ...message, id: 'after' },
     ]),
   );
-  await zeroPagesContaining('mesura.db', '"last"');
+  await zeroPagesContaining('mesura.db', 'last word');
   const file = JSON.parse(await runtime.backup.buildExportText('everything'));
   expect(file.chatMessages.map(({ id }) => id)).toEqual(['before', 'after']);
 });

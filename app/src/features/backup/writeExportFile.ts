@@ -5,6 +5,7 @@ import {
   exportRecords,
   type SectionName,
 } from '@mesura/core/backup/exportFile';
+import type { z } from 'zod';
 import { isCorruptionError } from '@/db/corruption';
 import type { Sql } from '@/db/database';
 import { profiles } from '@/db/schema/profile';
@@ -36,12 +37,23 @@ async function readProfile(sql: Sql, onDamage: () => void) {
   }
 }
 
+/** Depending on the driver, text from a zeroed overflow page is read as empty or as NULs. */
+const isZeroedText = (value: unknown) =>
+  typeof value === 'string' && (value === '' || value.endsWith('\0'));
+
+/** SQLite reports no error for such a record, and an import would refuse the file because of it. */
+const isZeroedRecord = (record: object, rowSchema: z.ZodType) =>
+  Object.values(record).some(isZeroedText) && !rowSchema.safeParse(record).success;
+
 async function* writeSection(sql: Sql, name: SectionName, onDamage: () => void) {
   const rowSchema = exportRecords.shape[name].element;
   let separator = '';
   yield `,"${name}":[`;
   for await (const records of readTableBatches(sql, exportedTables[name], rowSchema, onDamage)) {
-    yield separator + stringifyAscii(records).slice(1, -1);
+    const intactRecords = records.filter((record) => !isZeroedRecord(record, rowSchema));
+    if (intactRecords.length < records.length) onDamage();
+    if (intactRecords.length === 0) continue;
+    yield separator + stringifyAscii(intactRecords).slice(1, -1);
     separator = ',';
   }
   yield ']';
@@ -49,7 +61,7 @@ async function* writeSection(sql: Sql, name: SectionName, onDamage: () => void) 
 
 /**
  * Yields the text of the export file in chunks, and calls `onDamage` for a part with unreadable
- * rows. Stored rows are not validated here: one bad row must never block an export.
+ * rows.
  */
 export const writeExportFile = (
   { clock, db, settings }: Pick<Foundation, 'clock' | 'db' | 'settings'>,
