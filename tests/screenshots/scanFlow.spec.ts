@@ -99,7 +99,7 @@ test('describe a meal', async ({ app, backend, page, captureScreen, t }) => {
   await app.tap(t('addFood:options.describe'));
   await captureScreen('describe-empty');
 
-  await app.tap(t('scan:describe.examples.poultry'));
+  await app.tap(t('scan:describe.examples.poultry', { weight: '180 g' }));
   const releaseReply = queueHeldReply(backend, { refusal: 'No.' });
   await app.tap(t('scan:describe.submit'));
   await backend.model.untilAsked();

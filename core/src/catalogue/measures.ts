@@ -15,7 +15,7 @@ const measureNames = {
   pint: names('pint', 'pints', 'pinta', 'pintas'),
   can: names('can', 'cans', 'lata', 'latas'),
   bottle: names('bottle', 'bottles', 'botella', 'botellas'),
-  pot: names('pot', 'pots', 'envase', 'envases'),
+  pot: names('container', 'containers', 'envase', 'envases'),
   packet: names('packet', 'packets', 'paquete', 'paquetes'),
   bowl: names('bowl', 'bowls', 'tazón', 'tazones'),
   plate: names('plate', 'plates', 'plato', 'platos'),

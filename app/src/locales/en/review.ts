@@ -40,7 +40,7 @@ export const review = {
   },
   item: {
     source: { usda: 'USDA', estimate: 'Estimate', label: 'Product label', user: 'Your values' },
-    kcalPer100g: '{{kcal}} per 100\u00a0g',
+    energyDensity: { metric: '{{kcal}} per 100\u00a0g', imperial: '{{kcal}} per oz' },
     kcalEaten: 'kcal eaten',
     alternative: 'Or {{name}}?',
     check: 'Check this',

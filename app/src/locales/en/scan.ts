@@ -3,7 +3,7 @@ export const scan = {
     hint: 'Fit the whole plate in the frame',
     shutter: 'Take photo',
     gallery: 'Gallery',
-    torch: 'Torch',
+    torch: 'Flashlight',
     privacy: 'Photos are deleted after you save or discard',
     captureFailed: "Couldn't get that photo. Please try again.",
     denied: {
@@ -58,7 +58,7 @@ export const scan = {
   note: {
     add: 'Add a note',
     label: "What can't the photo show?",
-    placeholder: "180 g rice, half is my partner's",
+    placeholder: "{{weight}} rice, half is my partner's",
     hint: 'Any amounts you give are used exactly.',
   },
   describe: {
@@ -71,7 +71,7 @@ export const scan = {
     examplesTitle: 'Try an example',
     examples: {
       egg: 'Two fried eggs on toast with avocado',
-      poultry: 'Chicken with 180 g rice and broccoli',
+      poultry: 'Chicken with {{weight}} rice and broccoli',
       grain: 'Spaghetti bolognese and a glass of wine',
     },
   },
@@ -99,7 +99,7 @@ export const scan = {
     },
     unavailable: "The AI isn't available right now. You can try again in a moment.",
     unreadablePhoto: "That file couldn't be opened as a photo.",
-    offline: 'Recognising a meal needs a connection. Search and manual logging still work.',
+    offline: 'Recognizing a meal needs a connection. Search and manual logging still work.',
     rateLimited: 'Time for a short break',
     budgetSpent: 'Free scans are paused',
     unblocked: {

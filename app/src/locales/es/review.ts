@@ -50,7 +50,7 @@ export const review: typeof english = {
   },
   item: {
     source: { usda: 'USDA', estimate: 'Estimación', label: 'Etiqueta', user: 'Tus valores' },
-    kcalPer100g: '{{kcal}} por 100\u00a0g',
+    energyDensity: { metric: '{{kcal}} por 100\u00a0g', imperial: '{{kcal}} por onza' },
     kcalEaten: 'kcal consumidas',
     alternative: '¿O {{name}}?',
     check: 'Revísalo',

@@ -61,7 +61,7 @@ export const scan: typeof english = {
   note: {
     add: 'Añadir una nota',
     label: '¿Qué no se ve en la foto?',
-    placeholder: '180 g de arroz, la mitad es de mi pareja',
+    placeholder: '{{weight}} de arroz, la mitad es de mi pareja',
     hint: 'Las cantidades que indiques se usan tal cual.',
   },
   describe: {
@@ -74,7 +74,7 @@ export const scan: typeof english = {
     examplesTitle: 'Prueba con un ejemplo',
     examples: {
       egg: 'Dos huevos fritos con tostada y aguacate',
-      poultry: 'Pollo con 180 g de arroz y brócoli',
+      poultry: 'Pollo con {{weight}} de arroz y brócoli',
       grain: 'Espaguetis a la boloñesa y una copa de vino',
     },
   },

@@ -16,6 +16,7 @@ import { Tag } from '@/components/Tag';
 import { useRequireAiConsent } from '@/features/consent/useRequireAiConsent';
 import { FoodPicture } from '@/features/foods/components/FoodPicture';
 import { useSubmitDraft } from '@/features/scan/drafts/hooks';
+import { useExampleWeight } from '@/features/scan/useExampleWeight';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PageProps } from '@/navigation/params';
@@ -31,6 +32,7 @@ export function DescribeMealPage({ route: { params } }: PageProps<'DescribeMeal'
   const isOnline = useOnline();
   const requireAiConsent = useRequireAiConsent();
   const submitDraft = useSubmitDraft();
+  const weight = useExampleWeight();
   const [text, setText] = useState(params.text ?? '');
   const hasText = text.trim() !== '';
   const allowLeave = useLeaveGuard(hasText);
@@ -81,10 +83,12 @@ export function DescribeMealPage({ route: { params } }: PageProps<'DescribeMeal'
           {EXAMPLE_KINDS.map((kind) => (
             <ListRow
               key={kind}
-              leading={<FoodPicture food={{ name: t(`describe.examples.${kind}`), kind }} />}
-              title={t(`describe.examples.${kind}`)}
+              leading={
+                <FoodPicture food={{ name: t(`describe.examples.${kind}`, { weight }), kind }} />
+              }
+              title={t(`describe.examples.${kind}`, { weight })}
               chevron={false}
-              onPress={() => setText(t(`describe.examples.${kind}`))}
+              onPress={() => setText(t(`describe.examples.${kind}`, { weight }))}
             />
           ))}
         </ListGroup>

@@ -2,10 +2,13 @@ import { isHouseholdUnit, listStandardUnits } from '@mesura/core/diary/amountUni
 import { chooseItemUnit, getItemMeasures } from '@mesura/core/review/itemUnits';
 import type { ReviewFood, ReviewItem } from '@mesura/core/review/review';
 import { getSourceTag } from '@mesura/core/review/sources';
+import { GRAMS_PER_OUNCE } from '@mesura/core/units';
 import { useTranslation } from 'react-i18next';
 import { formatAmount as formatPortionAmount } from '@/features/foods/formatAmount';
 import { useLibraryFood } from '@/features/foods/hooks';
 import { useFormat } from '@/hooks/useFormat';
+
+const DENSITY_BASIS_GRAMS = { metric: 100, imperial: GRAMS_PER_OUNCE };
 
 const joinDetails = (...details: (string | false)[]) => details.filter(Boolean).join(' · ');
 
@@ -35,11 +38,16 @@ export function useItemText(catalogueId?: string | null) {
   const formatAmount = (item: ReviewItem) =>
     joinDetails(formatServing(item), item.share < 1 && formatShare(item.share));
 
+  const formatEnergyDensity = ({ per100g }: ReviewFood) =>
+    t(`item.energyDensity.${format.units}`, {
+      kcal: format.kcal((per100g.kcal * DENSITY_BASIS_GRAMS[format.units]) / 100),
+    });
+
   /** "USDA · 206 kcal per 100 g". */
   const formatSource = (food: ReviewFood) =>
     joinDetails(
       t(`item.source.${getSourceTag(food)}`),
-      !food.unweighed && t('item.kcalPer100g', { kcal: format.kcal(food.per100g.kcal) }),
+      !food.unweighed && formatEnergyDensity(food),
     );
 
   return { formatShare, formatServing, formatAmount, formatSource };

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
+import { useExampleWeight } from '@/features/scan/useExampleWeight';
 import { CameraOption } from './CameraOption';
 
 export function NoteButton({ note, onChange }: { note: string; onChange: (note: string) => void }) {
   const { t } = useTranslation(['scan', 'common']);
+  const weight = useExampleWeight();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const closeSheet = () => setSheetOpen(false);
 
@@ -27,7 +29,7 @@ export function NoteButton({ note, onChange }: { note: string; onChange: (note: 
       >
         <Field
           label={t('note.label')}
-          placeholder={t('note.placeholder')}
+          placeholder={t('note.placeholder', { weight })}
           hint={t('note.hint')}
           value={note}
           onChangeText={onChange}
