@@ -65,3 +65,7 @@ test.each([
 ])('removeQueryAmount(%j) returns %j', (query, expected) => {
   expect(removeQueryAmount(query)).toBe(expected);
 });
+
+test.each(['93/7 ground beef', '80/20 beef'])('the lean ratio in %j is not an amount', (query) => {
+  expect(splitQueryAmount(query)).toEqual({ foodQuery: query });
+});

@@ -70,7 +70,8 @@ const joinPatterns = (table: [string, unknown][]) => table.map(([pattern]) => pa
 const findValue = <Value>(table: [string, Value][], word: string) =>
   table.find(([pattern]) => new RegExp(`^(?:${pattern})$`).test(word))?.[1];
 
-const NUMBER = '(?:\\d+ )?\\d+/\\d+|\\d*[.,]?\\d+';
+/** A numerator has one digit, so that the lean ratio in "93/7 ground beef" is not a fraction. */
+const NUMBER = '(?:\\d+ )?\\d/\\d+|\\d*[.,]?\\d+';
 const UNIT = joinPatterns([...STANDARD_UNITS, ...MEASURES_BY_UNIT]);
 const LEADING_AMOUNT = new RegExp(
   `^(?:(${NUMBER})(?: ?x)?|(${joinPatterns(COUNT_BY_WORD)})\\b)?(?: ?(${UNIT})\\.?)? (?:of |de )?(.+)$`,
