@@ -183,6 +183,9 @@ test.each([
   ['2 tostadas', 'es', 'MX', 'Tostada de maíz'],
   ['2 tostadas', 'es', 'ES', 'Tostada de pan'],
   ['elote', 'es', 'MX', 'Elote'],
+  ['te de manzanilla', 'es', 'MX', 'Té de hierbas'],
+  ['barbacoa', 'es', 'MX', 'Barbacoa de borrego'],
+  ['pancita', 'es', 'MX', 'Menudo'],
   ['quesadilla', 'es', 'MX', 'Quesadilla de maíz'],
   ['milanesa de pollo', 'es', 'MX', 'Milanesa de pollo'],
 ])('%j in %s-%s is named %j', async (query, language, regionCode, expected) => {
