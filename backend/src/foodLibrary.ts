@@ -10,7 +10,7 @@ export async function openFoodLibrary(libraryPath = LIBRARY_PATH) {
   const [{ Database }, bytes] = await Promise.all([initSqlJs(), readFile(libraryPath)]);
   const database = new Database(bytes);
   return {
-    ...createFoodLibrary(async (sql, params) => database.exec(sql, params)[0]?.values ?? []),
+    ...createFoodLibrary(async (sql, params) => database.exec(sql, params)[0]?.values[0]?.[0]),
     close: () => database.close(),
   };
 }

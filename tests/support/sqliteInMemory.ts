@@ -25,6 +25,7 @@ function wrapStatement(statement) {
       statement.bind(params);
       let hasRow = statement.step();
       return {
+        getFirstAsync: async () => (hasRow ? statement.get() : null),
         async getAllAsync() {
           const rows = [];
           for (; hasRow; hasRow = statement.step()) rows.push(statement.get());

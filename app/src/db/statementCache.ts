@@ -14,11 +14,13 @@ export function createStatementCache(connection: SQLiteDatabase) {
     const statement = statementsBySql.get(sql) ?? (await connection.prepareAsync(sql));
     statementsBySql.set(sql, statement);
     const result = await statement.executeForRawResultAsync(params);
-    return (await result.getAllAsync()) as unknown[][];
+    const row = (await result.getFirstAsync()) as unknown[] | null;
+    return row?.[0];
   }
 
   return {
-    readRows: (sql: string, params: SQLiteBindValue[]) =>
+    /** Returns the first column of the first row. */
+    readValue: (sql: string, params: SQLiteBindValue[]) =>
       runExclusively(() => executeStatement(sql, params)),
   };
 }

@@ -6,5 +6,5 @@ import { openOnce } from './openOnce';
 /** The first read opens the database, so launch does not. */
 export function createLibrary({ libraryDatabase }: Services) {
   const openStatements = openOnce(async () => createStatementCache(await libraryDatabase.open()));
-  return createFoodLibrary(async (sql, params) => (await openStatements()).readRows(sql, params));
+  return createFoodLibrary(async (sql, params) => (await openStatements()).readValue(sql, params));
 }

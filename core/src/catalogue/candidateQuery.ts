@@ -2,6 +2,8 @@ import { foodSources, type FoodSource } from './food';
 import type { QueryWord } from './matcher';
 import { computeSignature } from './signature';
 
+export const NAME_COLUMNS = 'food_id, source, language, position, is_displayed, terms';
+
 /** The most names that one source contributes to ranking. */
 const CANDIDATE_LIMITS: Record<FoodSource, number> = {
   everyday: 80,
@@ -45,7 +47,7 @@ export function buildCandidateQuery(words: QueryWord[]) {
   // every match, which only the small everyday source can afford.
   const selects = sources.map(
     (source) => `SELECT * FROM (
-      SELECT food_id, source, language, position, is_displayed, terms
+      SELECT ${NAME_COLUMNS}
       FROM rarest CROSS JOIN postings CROSS JOIN names ON names.id = name_id
       WHERE source = ${foodSources.indexOf(source)}
         AND term BETWEEN prefix AND prefix || ${LAST_CHARACTER}

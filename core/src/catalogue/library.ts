@@ -1,11 +1,13 @@
 import type { Language } from '../language';
-import { buildCandidateQuery } from './candidateQuery';
+import { buildCandidateQuery, NAME_COLUMNS } from './candidateQuery';
 import { foodSources, type CatalogueFood, type FoodSource, type LibraryFood } from './food';
 import { decodeFood, FOOD_COLUMNS, type FoodRow } from './foodRow';
 import type { QueryWord } from './matcher';
 
-/** Runs one statement on the library's SQLite file and returns its rows as arrays. */
-export type RowReader = (sql: string, params: (string | number)[]) => Promise<unknown[][]>;
+type SqlParams = (string | number)[];
+
+/** Runs a statement that selects one value on the library's SQLite file, and returns the value. */
+export type ValueReader = (sql: string, params: SqlParams) => Promise<unknown>;
 export type FoodLibrary = ReturnType<typeof createFoodLibrary>;
 
 export interface IndexedName {
@@ -20,6 +22,7 @@ export interface IndexedName {
   terms: string[];
 }
 
+/** A row of `NAME_COLUMNS`. */
 type NameRow = [string, number, Language | null, number, number, string];
 
 function decodeName([foodId, source, language, position, isDisplayed, terms]: NameRow) {
@@ -34,20 +37,28 @@ function decodeName([foodId, source, language, position, isDisplayed, terms]: Na
 }
 
 /** The reads of the food library. Its schema is in `scripts/catalogue/writeLibrary.ts`. */
-export function createFoodLibrary(readRows: RowReader) {
+export function createFoodLibrary(readValue: ValueReader) {
   const cachedFoods = new Map<string, LibraryFood>();
   let spellingTerms: string[] | undefined;
 
-  async function selectFoods(condition: string, params: (string | number)[]) {
-    const rows = await readRows(`SELECT ${FOOD_COLUMNS} FROM foods WHERE ${condition}`, params);
-    return (rows as FoodRow[]).map(decodeFood);
+  /** Reads all rows as one JSON value, which takes fewer native calls than a cursor over them. */
+  async function readRows<Row>(columns: string, select: string, params: SqlParams) {
+    const sql = `SELECT json_group_array(json_array(${columns})) FROM (${select})`;
+    return JSON.parse(String(await readValue(sql, params))) as Row[];
+  }
+
+  async function selectFoods(condition: string, params: SqlParams) {
+    const select = `SELECT * FROM foods WHERE ${condition}`;
+    return (await readRows<FoodRow>(FOOD_COLUMNS, select, params)).map(decodeFood);
   }
 
   /** Returns the known foods among `ids`, in the same order. */
   async function findFoods(ids: string[]): Promise<LibraryFood[]> {
     const missingIds = ids.filter((id) => !cachedFoods.has(id));
     if (missingIds.length > 0) {
-      const foods = await selectFoods(`id IN (${missingIds.map(() => '?').join()})`, missingIds);
+      // One parameter for any number of ids, so that the prepared statement is reused.
+      const idsJson = JSON.stringify(missingIds);
+      const foods = await selectFoods('id IN (SELECT value FROM json_each(?))', [idsJson]);
       for (const food of foods) cachedFoods.set(food.id, food);
     }
     return ids.flatMap((id) => cachedFoods.get(id) ?? []);
@@ -68,14 +79,12 @@ export function createFoodLibrary(readRows: RowReader) {
     async findNames(words: QueryWord[]): Promise<IndexedName[]> {
       if (words.length === 0) return [];
       const { sql, params } = buildCandidateQuery(words);
-      return ((await readRows(sql, params)) as NameRow[]).map(decodeName);
+      return (await readRows<NameRow>(NAME_COLUMNS, sql, params)).map(decodeName);
     },
 
     /** Lists the terms that a typo may be corrected to, the likeliest first. */
     async listSpellingTerms(): Promise<string[]> {
-      if (spellingTerms) return spellingTerms;
-      const [row] = await readRows('SELECT terms FROM spelling', []);
-      spellingTerms = String(row?.[0]).split(' ');
+      spellingTerms ??= String(await readValue('SELECT terms FROM spelling', [])).split(' ');
       return spellingTerms;
     },
   };
