@@ -16,6 +16,8 @@ const TestSearch = ({ query }) => (
   </NavigationContainer>
 );
 
+const HIDDEN_OPTIONS = { includeHiddenElements: true };
+
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 /** The default query has more than a screenful of results. */
@@ -33,6 +35,25 @@ test('a keystroke reuses the mounted rows', async () => {
   fireEvent.changeText(screen.getByLabelText('Search foods'), 'banana');
   await screen.findByText('Banana', {}, { timeout: 20_000 });
   expect(screen.getAllByRole('checkbox')[0] === firstRow).toBe(true);
+});
+
+async function searchWithoutMatch() {
+  fireEvent.changeText(screen.getByLabelText('Search foods'), 'zzqxw');
+  await screen.findByText(/^Nothing found/, {}, { timeout: 20_000 });
+}
+
+test('rows that a query does not need are hidden and stay mounted', async () => {
+  const rows = await renderResults();
+  await searchWithoutMatch();
+  expect(screen.queryAllByRole('checkbox')).toHaveLength(0);
+  expect(screen.getAllByRole('checkbox', HIDDEN_OPTIONS)).toHaveLength(rows.length);
+});
+
+test('a selected row that a query does not need is unmounted', async () => {
+  const [firstRow] = await renderResults();
+  fireEvent.press(firstRow, { nativeEvent: {} });
+  await searchWithoutMatch();
+  expect(screen.queryByRole('checkbox', { ...HIDDEN_OPTIONS, checked: true })).toBeNull();
 });
 
 test('a slow search does not replace the results of a later query', async () => {
