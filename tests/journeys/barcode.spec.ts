@@ -196,7 +196,7 @@ test.describe('label photo', () => {
     await openLabelCamera(app, 'Per serving');
     await spendFreeLabels(page);
     await pressShutter(page);
-    await app.text(/^You've used today's 10.label.photos$/).waitFor();
+    await app.text(/^You've used today's.10.labels$/).waitFor();
     await buyOnPaywall(app);
     await expect(getField(page, 'Calories')).toHaveValue('440');
   });

@@ -40,7 +40,7 @@ export const paywall = {
   },
   labels: {
     benefit: 'Unlimited label photos',
-    usedUpTitle: "You've used today's {{limit}}\u00a0label\u00a0photos",
+    usedUpTitle: "You've used today's\u00a0{{limit}}\u00a0labels",
     usedUpMessage: 'Go unlimited now, or get {{limit}} more {{resetTime}}.',
     fromLabels: 'From their labels',
     exampleText: 'Saved to My foods',

@@ -42,7 +42,7 @@ export const paywall: typeof english = {
   },
   labels: {
     benefit: 'Etiquetas sin límite',
-    usedUpTitle: 'Ya usaste tus {{limit}} fotos de\u00a0etiquetas\u00a0de\u00a0hoy',
+    usedUpTitle: 'Ya usaste tus {{limit}}\u00a0etiquetas',
     usedUpMessage: 'Sigue sin límite o recibe {{limit}} más {{resetTime}}.',
     fromLabels: 'Con su etiqueta',
     exampleText: 'En Mis alimentos',
