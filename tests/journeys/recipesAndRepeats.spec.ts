@@ -93,6 +93,7 @@ test('Undo returns a moved meal to its day', async ({ app, page }) => {
   await seedDiary(page, { items: [salmon, rice] });
   await app.tap('Copy, move or save Lunch');
   await selectRadio(page, 'Move to');
+  await page.getByLabel('Date', { exact: true }).fill(YESTERDAY);
   await app.tap('Move meal');
   await expectEatenKcal(page, 0);
   await app.tap('Undo');

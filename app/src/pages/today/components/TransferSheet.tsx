@@ -1,5 +1,5 @@
-import { addDays } from '@mesura/core/days';
-import { portionOfEntry } from '@mesura/core/diary/entry';
+import { addDays, type Day } from '@mesura/core/days';
+import { portionOfEntry, type Placement } from '@mesura/core/diary/entry';
 import { getLastEntryDay } from '@mesura/core/diary/entryDates';
 import type { DiaryRow } from '@mesura/core/diary/rows';
 import { useState } from 'react';
@@ -37,14 +37,21 @@ export function TransferSheet({
   const formatPlacement = usePlacementText();
   const today = useToday();
   const [mode, setMode] = useState<(typeof TRANSFER_MODES)[number]>('copy');
-  const [target, setTarget] = useState({
-    ...source,
-    date: source.date === today ? addDays(today, 1) : today,
-  });
+  const [slot, setSlot] = useState(source.slot);
+  const [pickedDate, setPickedDate] = useState<Day>();
   const entries = rows.flatMap((row) => row.entries);
   const isMove = mode === 'move';
-  const formatTarget = ({ date, slot }: TransferTarget) =>
-    slot ? formatPlacement({ date, slot }) : format.day(date, 'full');
+  const otherDate = source.date === today ? addDays(today, 1) : today;
+  // Moving a meal usually corrects its slot, so the date must not change unless it is picked.
+  const defaultDate = isMove && slot ? source.date : otherDate;
+  const target = { date: pickedDate ?? defaultDate, slot };
+  const formatTarget = ({ date, slot: targetSlot }: TransferTarget) =>
+    targetSlot ? formatPlacement({ date, slot: targetSlot }) : format.day(date, 'full');
+
+  function changePlacement(placement: Placement) {
+    setSlot(placement.slot);
+    if (placement.date !== target.date) setPickedDate(placement.date);
+  }
 
   const transfer = useAction(async () => {
     const transferEntries = isMove ? diary.moveEntries : diary.copyEntries;
@@ -85,14 +92,14 @@ export function TransferSheet({
       {target.slot ? (
         <PlacementFields
           value={{ date: target.date, slot: target.slot }}
-          onChange={({ date, slot }) => setTarget({ date, slot })}
+          onChange={changePlacement}
         />
       ) : (
         <DayField
           label={t('addFood:placement.date')}
           value={target.date}
           max={getLastEntryDay(today)}
-          onChange={(date) => setTarget({ date })}
+          onChange={setPickedDate}
         />
       )}
     </Sheet>
