@@ -36,7 +36,7 @@ function parseRow(readCell: (column: string) => string): FoodDataRow | undefined
   const [proteinG = 0, carbsG = 0, fatG = 0] = macroCells.map(Number);
   const macroGrams = { proteinG, carbsG, fatG };
   const kcal = readCell('Energy') ? Number(readCell('Energy')) : kcalFromMacros(macroGrams);
-  if (!per100gOfLabel({ ...macroGrams, kcal, basisG: 100, kilojoules: null }).ok) return undefined;
+  if (!per100gOfLabel({ ...macroGrams, kcal, kilojoules: null }, 100).ok) return undefined;
   return {
     description: readCell('foodName'),
     category: readCell('food_category'),

@@ -53,19 +53,22 @@ function per100gOf({ cell }: ExportRow, servingG: number | null) {
   const energyIsKcal = cell('energy_unit').toLowerCase() === 'kcal';
   const kcal = amount('energy-kcal') ?? (energyIsKcal ? amount('energy') : null);
 
-  const reading = per100gOfLabel({
-    basisG: cell('nutrition_data_per') === 'serving' ? servingG : 100,
-    kcal,
-    kilojoules: kcal ? null : (amount('energy-kj') ?? (energyIsKcal ? null : amount('energy'))),
-    proteinG: grams('proteins'),
-    carbsG: grams('carbohydrates'),
-    fatG: grams('fat'),
-  });
+  const basisG = cell('nutrition_data_per') === 'serving' ? servingG : 100;
+  if (!basisG) throw new DroppedRow('values are per serving, and the serving has no weight');
+  const reading = per100gOfLabel(
+    {
+      kcal,
+      kilojoules: kcal ? null : (amount('energy-kj') ?? (energyIsKcal ? null : amount('energy'))),
+      proteinG: grams('proteins'),
+      carbsG: grams('carbohydrates'),
+      fatG: grams('fat'),
+    },
+    basisG,
+  );
   if (reading.ok) return reading.per100g;
   throw new DroppedRow(
     {
       noEnergy: 'no energy value',
-      noWeight: 'values are per serving, and the serving has no weight',
       impossible: 'impossible nutrient values',
     }[reading.problem],
   );

@@ -22,6 +22,8 @@ beforeEach(async () => {
   photo = await createImage().jpeg().toBuffer();
 });
 
+const UNWEIGHED_SERVING = { basis: 'perServing', servingG: null };
+
 function postLabel(labelOverrides = {}, fields = {}) {
   backend.model.always(JSON.stringify({ ...OATS_LABEL, ...labelOverrides }));
   return user.upload('/scan/label', { photo, ...fields });
@@ -40,6 +42,14 @@ test('returns the name, serving size and values of a per-100 g label', async () 
     name: 'Oats',
     servingG: 40,
     per100g: OATS_PER_100G,
+  });
+});
+
+test('keeps the values of a serving whose weight is unknown', async () => {
+  expect((await postLabel(UNWEIGHED_SERVING)).json()).toEqual({
+    name: 'Oats',
+    servingG: null,
+    perServing: OATS_PER_100G,
   });
 });
 
@@ -68,7 +78,18 @@ test.each([
 describe.each([
   ['a photo without a label', { basis: 'none' }, 422, 'no_label'],
   ['a label without energy', { kcal: null, kilojoules: null }, 422, 'no_energy'],
-  ['a serving without a weight', { basis: 'perServing', servingG: null }, 422, 'no_serving_weight'],
+  [
+    'an unweighed serving without energy',
+    { ...UNWEIGHED_SERVING, kcal: null, kilojoules: null },
+    422,
+    'no_energy',
+  ],
+  [
+    'an unweighed serving with a negative macro',
+    { ...UNWEIGHED_SERVING, fatG: -1 },
+    422,
+    'impossible_values',
+  ],
   ['kJ read as kcal', { kcal: 1586, kilojoules: null }, 422, 'impossible_values'],
   ['over 100 g of macros per 100 g', { fatG: 35 }, 422, 'impossible_values'],
   ['a negative macro', { carbsG: -1 }, 422, 'impossible_values'],

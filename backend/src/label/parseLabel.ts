@@ -1,4 +1,4 @@
-import { per100gOfLabel } from '@mesura/core/barcode/label';
+import { per100gOfLabel, readUnweighedServing } from '@mesura/core/barcode/label';
 import { LABEL_ERROR_CODES, type LabelReply } from '@mesura/core/contract/label';
 import { isWithin } from '@mesura/core/numbers';
 import { GRAMS_RANGE } from '@mesura/core/nutrition';
@@ -14,7 +14,6 @@ type LabelProblem = keyof typeof LABEL_ERROR_CODES;
 const ERROR_MESSAGES: Record<LabelProblem, string> = {
   noLabel: 'The photo shows no nutrition label.',
   noEnergy: 'The label has no readable value in kcal or kJ.',
-  noWeight: 'The label is per serving and has no serving size in g or ml.',
   impossible: 'The values read from the label are physically impossible.',
 };
 
@@ -39,7 +38,14 @@ export function parseLabel(replyText: string): LabelReply {
   const { name, basis, servingG, ...nutrients } = readJsonReply(replyText, labelModelReply);
   if (basis === 'none') throw createLabelError('noLabel');
 
-  const reading = per100gOfLabel({ ...nutrients, basisG: basis === 'per100' ? 100 : servingG });
+  const basisG = basis === 'per100' ? 100 : servingG;
+  if (!basisG) {
+    const reading = readUnweighedServing(nutrients);
+    if (!reading.ok) throw createLabelError(reading.problem);
+    return { name, servingG: null, perServing: reading.perServing };
+  }
+
+  const reading = per100gOfLabel(nutrients, basisG);
   if (!reading.ok) throw createLabelError(reading.problem);
 
   const isServingLoggable = servingG !== null && isWithin(servingG, GRAMS_RANGE);

@@ -7,7 +7,7 @@ const LABEL_MAX_TOKENS = 1000;
 
 const printedValue = z.number().nullable();
 
-/** The model only transcribes. All unit conversion and scaling is done in `per100gOfLabel`. */
+/** The model only transcribes. All unit conversion and scaling is done by `parseLabel`. */
 const labelAnswer = z.object({
   name: z.string().nullable(),
   basis: z.enum(LABEL_BASES),
@@ -30,7 +30,7 @@ Read all nutrients from one column, for the product as sold: the one per 100 g o
 
 - name: the product's name as printed, or null if it is not in the photo.
 - basis: "per100" or "perServing" for the column that you read, or "none" if the photo shows no nutrition label.
-- servingG: the size of one serving, if it is printed in g or ml, in the state of the column that you read: the dry amount for values as sold, and the prepared amount for values as prepared. If prepared values are per serving and only the dry amount is printed, give that amount.
+- servingG: the size of one serving, if it is printed in g or ml, in the state of the column that you read: the dry amount for values as sold, and the prepared amount for values as prepared. If prepared values are per serving and only the dry amount is printed, give null.
 - kcal: the energy printed as kcal or Calories.
 - kilojoules: the energy printed as kJ.
 - proteinG, carbsG, fatG: grams of protein, total carbohydrate and total fat, not their "of which" lines.

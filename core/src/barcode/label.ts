@@ -19,22 +19,31 @@ const NEGLIGIBLE_KCAL = 10;
 const ENERGY_TOLERANCE = { ratio: 1.5, kcal: 25 };
 
 /** A nutrition label as printed; `null` is a value that it does not give. */
-export type LabelFacts = Record<'basisG' | 'kcal' | 'kilojoules' | Macro, number | null>;
+export type LabelFacts = Record<'kcal' | 'kilojoules' | Macro, number | null>;
 
 export type LabelReading =
-  | { ok: true; per100g: LoggedNutrients }
-  | { ok: false; problem: 'noEnergy' | 'noWeight' | 'impossible' };
+  { ok: true; per100g: LoggedNutrients } | { ok: false; problem: 'noEnergy' | 'impossible' };
+
+/** Checks what holds for any amount of a food. */
+function isConsistent(nutrients: LoggedNutrients): boolean {
+  const known = totalOf([nutrients]);
+  const leastKcal = kcalFromMacros({ ...known, carbsG: 0 }) * LEAST_SHARE_OF_MACRO_KCAL;
+  return (
+    Object.values(known).every((value) => value >= 0) && known.kcal + NEGLIGIBLE_KCAL >= leastKcal
+  );
+}
 
 function isPossible(per100g: LoggedNutrients): boolean {
   const known = totalOf([per100g]);
-  const leastKcal = kcalFromMacros({ ...known, carbsG: 0 }) * LEAST_SHARE_OF_MACRO_KCAL;
   return (
-    Object.values(known).every((value) => value >= 0) &&
+    isConsistent(per100g) &&
     known.kcal <= MOST_KCAL_PER_100G * ROUNDING_SLACK &&
-    known.kcal + NEGLIGIBLE_KCAL >= leastKcal &&
     sum(macros.map((macro) => known[macro])) <= 100 * ROUNDING_SLACK
   );
 }
+
+const readKcal = (kcal: number | null, kilojoules: number | null) =>
+  kcal || kilojoules === null ? kcal : kilojoules / KILOJOULES_PER_KCAL;
 
 /**
  * True if the energy is far above what the macros and `otherKcal` (alcohol, fibre) explain, as when
@@ -46,10 +55,13 @@ export function hasExcessEnergy(per100g: LoggedNutrients, otherKcal = 0): boolea
   return per100g.kcal > explainedKcal * ENERGY_TOLERANCE.ratio + ENERGY_TOLERANCE.kcal;
 }
 
-export function per100gOfLabel({ basisG, kcal, kilojoules, ...grams }: LabelFacts): LabelReading {
-  const energy = kcal || kilojoules === null ? kcal : kilojoules / KILOJOULES_PER_KCAL;
+/** `basisG` is the positive weight that the label's values refer to. */
+export function per100gOfLabel(
+  { kcal, kilojoules, ...grams }: LabelFacts,
+  basisG: number,
+): LabelReading {
+  const energy = readKcal(kcal, kilojoules);
   if (energy === null) return { ok: false, problem: 'noEnergy' };
-  if (!basisG) return { ok: false, problem: 'noWeight' };
 
   const exact = scaleNutrients({ ...grams, kcal: energy }, 100 / basisG);
   if (!isPossible(exact)) return { ok: false, problem: 'impossible' };
@@ -63,4 +75,15 @@ export function per100gOfLabel({ basisG, kcal, kilojoules, ...grams }: LabelFact
       fatG: tidy(exact.fatG),
     },
   };
+}
+
+/** Reads a per-serving label whose serving has no known weight. */
+export function readUnweighedServing({ kcal, kilojoules, ...grams }: LabelFacts) {
+  const energy = readKcal(kcal, kilojoules);
+  if (energy === null) return { ok: false, problem: 'noEnergy' } as const;
+
+  const perServing = { ...grams, kcal: roundTo(energy, 1) };
+  return isConsistent(perServing)
+    ? ({ ok: true, perServing } as const)
+    : ({ ok: false, problem: 'impossible' } as const);
 }

@@ -8,11 +8,20 @@ import { defineEndpoint } from './endpoint';
 export const LABEL_ERROR_CODES = {
   noLabel: 'no_label',
   noEnergy: 'no_energy',
-  noWeight: 'no_serving_weight',
   impossible: 'impossible_values',
 } as const;
 
+const productName = z
+  .string()
+  .nullable()
+  .describe('Null if the photo does not show the product name.');
 const macroGrams = z.number().nonnegative().nullable().describe('Null if the label omits it.');
+const nutrients = z.object({
+  kcal: z.number().nonnegative(),
+  proteinG: macroGrams,
+  carbsG: macroGrams,
+  fatG: macroGrams,
+});
 
 export const scanLabel = defineEndpoint({
   method: 'POST',
@@ -22,15 +31,17 @@ export const scanLabel = defineEndpoint({
   auth: 'required',
   file: { field: 'photo', maxBytes: PHOTO_MAX_BYTES },
   input: z.object({ requestId }),
-  reply: z.object({
-    name: z.string().nullable().describe('Null if the photo does not show the product name.'),
-    servingG: z.number().min(GRAMS_RANGE.min).max(GRAMS_RANGE.max).nullable(),
-    per100g: z.object({
-      kcal: z.number().nonnegative(),
-      proteinG: macroGrams,
-      carbsG: macroGrams,
-      fatG: macroGrams,
+  reply: z.union([
+    z.object({
+      name: productName,
+      servingG: z.number().min(GRAMS_RANGE.min).max(GRAMS_RANGE.max).nullable(),
+      per100g: nutrients,
     }),
-  }),
+    z.object({
+      name: productName,
+      servingG: z.null(),
+      perServing: nutrients.describe('The values of a serving whose weight is unknown.'),
+    }),
+  ]),
 });
 export type LabelReply = z.infer<typeof scanLabel.reply>;

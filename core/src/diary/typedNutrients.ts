@@ -1,3 +1,4 @@
+import type { LabelReply } from '../contract/label';
 import { sum, type Range } from '../numbers';
 import {
   GRAMS_RANGE,
@@ -18,6 +19,15 @@ const LABEL_ROUNDING_FACTOR = 1.05;
 
 /** The amount of food that typed nutrients refer to. */
 export type NutrientBasis = 'per100g' | 'portion';
+
+export function getLabelNutrients(label: LabelReply): {
+  basis: NutrientBasis;
+  nutrients: LoggedNutrients;
+} {
+  return 'per100g' in label
+    ? { basis: 'per100g', nutrients: label.per100g }
+    : { basis: 'portion', nutrients: label.perServing };
+}
 
 /**
  * Returns the known macros' kcal if it differs from `kcal` by over 20%, else null. A blank macro

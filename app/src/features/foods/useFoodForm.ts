@@ -13,12 +13,11 @@ import { useNutrientInputs } from './useNutrientInputs';
 
 export type FoodForm = ReturnType<typeof useFoodForm>;
 
-export interface FoodFormValues {
-  name?: string;
-  grams?: number | null;
-  basis?: NutrientBasis;
-  nutrients?: LoggedNutrients;
-}
+/** `nutrients` require a `basis`, because the default basis depends on the user's units. */
+export type FoodFormValues = { name?: string; grams?: number | null } & (
+  | { basis: NutrientBasis; nutrients: LoggedNutrients }
+  | { basis?: NutrientBasis; nutrients?: undefined }
+);
 
 interface FoodFormRules {
   isNameRequired: boolean;

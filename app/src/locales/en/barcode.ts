@@ -43,7 +43,6 @@ export const barcode = {
     errors: {
       no_label: 'Get close to the nutrition table, hold it flat and avoid glare.',
       no_energy: "The calories aren't visible in this photo. Fit the whole table in the frame.",
-      no_serving_weight: "These values are per serving, but the serving's weight isn't visible.",
       impossible_values: "The numbers we read don't add up. A sharper photo may help.",
     },
   },

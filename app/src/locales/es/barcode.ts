@@ -45,7 +45,6 @@ export const barcode: typeof english = {
     errors: {
       no_label: 'Acércate a la tabla nutricional, mantenla plana y evita los reflejos.',
       no_energy: 'En esta foto no se ven las calorías. Encuadra la tabla completa.',
-      no_serving_weight: 'Los valores son por porción, pero no se ve cuánto pesa la porción.',
       impossible_values: 'Los valores que leímos no cuadran. Prueba con una foto más nítida.',
     },
   },

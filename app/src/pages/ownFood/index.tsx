@@ -1,6 +1,8 @@
+import { getLabelNutrients } from '@mesura/core/diary/typedNutrients';
 import { useTranslation } from 'react-i18next';
 import { RecordPlaceholder } from '@/features/diary/components/RecordPlaceholder';
 import { useOwnFood, useProduct } from '@/features/foods/hooks';
+import type { FoodFormValues } from '@/features/foods/useFoodForm';
 import type { PageProps } from '@/navigation/params';
 import { returnResult } from '@/navigation/routeResults';
 import { OwnFoodEditor } from './components/OwnFoodEditor';
@@ -17,8 +19,8 @@ function ProductEditor({ barcode }: { barcode: string }) {
   const query = useProduct(barcode);
   if (!query.isSuccess) return <RecordPlaceholder title={t('ownFood.editTitle')} query={query} />;
   const product = query.data;
-  const initialValues = product
-    ? { name: product.name, grams: product.servingG, nutrients: product.per100g }
+  const initialValues: FoodFormValues = product
+    ? { name: product.name, grams: product.servingG, basis: 'per100g', nutrients: product.per100g }
     : {};
   return <OwnFoodEditor initialValues={initialValues} barcode={barcode} />;
 }
@@ -34,11 +36,9 @@ export function OwnFoodPage({ route: { params } }: PageProps<'OwnFood'>) {
 /** Saves a new Food and returns one serving of it to the calling page. */
 export function CreateFoodPage({ route }: PageProps<'CreateFood'>) {
   const { name, label } = route.params;
-  const initialValues = {
-    name: label?.name || name,
-    grams: label?.servingG,
-    nutrients: label?.per100g,
-  };
+  const initialValues = label
+    ? { name: label.name || name, grams: label.servingG, ...getLabelNutrients(label) }
+    : { name };
   return (
     <OwnFoodEditor
       initialValues={initialValues}

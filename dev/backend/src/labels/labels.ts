@@ -39,6 +39,20 @@ export const sampleLabels: SampleLabel[] = [
     },
   },
   {
+    title: 'Serving without a weight',
+    packageRgb: [140, 70, 24],
+    values: {
+      name: 'Chocolate cake mix',
+      basis: 'perServing',
+      servingG: null,
+      kcal: 280,
+      kilojoules: null,
+      proteinG: 4,
+      carbsG: 35,
+      fatG: 14,
+    },
+  },
+  {
     title: 'No energy',
     packageRgb: [20, 104, 72],
     values: {

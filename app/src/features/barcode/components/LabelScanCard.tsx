@@ -1,3 +1,4 @@
+import { getLabelNutrients } from '@mesura/core/diary/typedNutrients';
 import { FREE_DAILY_LABELS } from '@mesura/core/limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -30,7 +31,7 @@ export function LabelScanCard({ form }: { form: FoodForm }) {
     const label = await requestLabel();
     if (!label) return;
 
-    form.setValues({ basis: 'per100g', nutrients: label.per100g });
+    form.setValues(getLabelNutrients(label));
     if (label.name && !form.nameField.value.trim()) form.setValues({ name: label.name });
     if (!form.gramsField.value.trim()) form.setValues({ grams: label.servingG });
     form.setLabelServingG(label.servingG);
