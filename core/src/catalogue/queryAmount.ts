@@ -24,7 +24,7 @@ const PIECE_MEASURES: Measure[] = ['piece', 'medium', 'large', 'small'];
 const MEASURES_BY_UNIT = Object.entries<Measure[]>({
   'cups?|tazas?': ['cup'],
   'tbsp|tablespoons?|cucharadas?|cdas?': ['tbsp'],
-  'tsp|teaspoons?|cucharaditas?': ['tsp'],
+  'tsp|teaspoons?|cucharaditas?|cditas?': ['tsp'],
   'glass(?:es)?|vasos?|copas?': ['glass', 'wineGlass'],
   'pints?|pintas?': ['pint'],
   'shots?|chupitos?|caballitos?': ['shot'],
@@ -37,12 +37,15 @@ const MEASURES_BY_UNIT = Object.entries<Measure[]>({
   'slices?|rebanadas?|lonchas?|rodajas?': ['slice', 'thinSlice', 'round', 'wedge'],
   'packets?|packs?|bags?|paquetes?|bolsas?': ['packet'],
   'cloves?|dientes?': ['clove'],
-  'pieces?|piezas?|unidad(?:es)?|trozos?': [...PIECE_MEASURES, 'wedge', 'slice', 'square'],
+  'pieces?|piezas?|pzas?|unidad(?:es)?|trozos?': [...PIECE_MEASURES, 'wedge', 'slice', 'square'],
   small: ['small', ...PIECE_MEASURES],
   medium: ['medium', ...PIECE_MEASURES],
   large: ['large', ...PIECE_MEASURES],
 });
 const COUNT_BY_WORD = Object.entries({
+  // A phrase that starts with an article must precede the article's own entry.
+  '(?:un )?cuarto(?: de)?|a quarter of(?: an?)?': 0.25,
+  '(?:un )?par de|a couple(?: of)?': 2,
   'half(?: an?)?|medi[oa]': 0.5,
   'an?|one|un[oa]?': 1,
   'two|dos': 2,
@@ -77,6 +80,7 @@ const LEADING_AMOUNT = new RegExp(
   `^(?:(${NUMBER})(?: ?x)?|(${joinPatterns(COUNT_BY_WORD)})\\b)?(?: ?(${UNIT})\\.?)? (?:of |de )?(.+)$`,
 );
 const TRAILING_AMOUNT = new RegExp(`^(.+?),? (?:(${NUMBER}) ?(${UNIT})|x ?(${NUMBER}))$`);
+const HALF_SUFFIX = / (?:y medi[oa]|and a half)(?= (?:de|of) |$)/;
 
 function parseCount(text: string): number | undefined {
   const [, whole = 0, numerator, denominator] = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(text) ?? [];
@@ -85,9 +89,10 @@ function parseCount(text: string): number | undefined {
   return parsed.ok ? parsed.value : findValue(COUNT_BY_WORD, text);
 }
 
-function buildAmount(countText = '1', unitText = ''): QueryAmount | undefined {
-  const count = parseCount(countText);
-  if (count === undefined) return undefined;
+function buildAmount(countText = '1', unitText = '', extraCount = 0): QueryAmount | undefined {
+  const parsedCount = parseCount(countText);
+  if (parsedCount === undefined) return undefined;
+  const count = parsedCount + extraCount;
   const [unit, factor = 1] = findValue(STANDARD_UNITS, unitText) ?? [];
   if (unit) return { grams: count * factor * unit.grams, unit };
   return { count, measures: findValue(MEASURES_BY_UNIT, unitText) };
@@ -101,9 +106,11 @@ export function splitQueryAmount(query: string): { foodQuery: string; amount?: Q
   if (leadingFood) {
     return { foodQuery: leadingFood, amount: buildAmount(quantity ?? multiplier, trailingUnit) };
   }
-  const [, digits, countWord, unit, foodQuery] = LEADING_AMOUNT.exec(text) ?? [];
+  const [, digits, countWord, unit, foodQuery] =
+    LEADING_AMOUNT.exec(text.replace(HALF_SUFFIX, '')) ?? [];
   if (!foodQuery) return { foodQuery: text };
-  return { foodQuery, amount: buildAmount(digits ?? countWord, unit) };
+  const extraCount = HALF_SUFFIX.test(text) ? 0.5 : 0;
+  return { foodQuery, amount: buildAmount(digits ?? countWord, unit, extraCount) };
 }
 
 /** Like the `foodQuery` of `splitQueryAmount`, but with the case and accents that were typed. */
