@@ -61,7 +61,7 @@ export const account: typeof english = {
   damaged: {
     title: 'Tu diario está dañado',
     message:
-      'Mesura no puede abrirlo y no ha borrado nada. Exporta lo que aún se pueda leer, empieza de cero e importa ese archivo.',
+      'Mesura no puede abrirlo y no borró nada. Exporta lo que aún se pueda leer, empieza de cero e importa ese archivo.',
     export: 'Exportar lo legible',
     exportedAll: 'Se pudieron leer todos tus registros.',
     exportedPart: 'No se pudo leer una parte de: {{names}}. La exportación tiene el resto.',
@@ -82,7 +82,7 @@ export const account: typeof english = {
     confirm: 'Unir los diarios',
     decline: 'Dejarlos separados',
     done: 'Tus diarios ya están unidos.',
-    failed: 'No se pudieron unir los diarios. No se ha perdido nada. Inténtalo de nuevo.',
+    failed: 'No se pudieron unir los diarios. No se perdió nada. Inténtalo de nuevo.',
   },
   guestDiary: {
     title: 'Abrir el otro diario sin cuenta',

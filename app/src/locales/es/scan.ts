@@ -73,7 +73,7 @@ export const scan: typeof english = {
     quote: '«{{text}}»',
     examplesTitle: 'Prueba con un ejemplo',
     examples: {
-      egg: 'Dos huevos fritos con tostada y aguacate',
+      egg: 'Dos huevos fritos con pan tostado y aguacate',
       poultry: 'Pollo con {{weight}} de arroz y brócoli',
       grain: 'Espaguetis a la boloñesa y una copa de vino',
     },
@@ -151,7 +151,7 @@ export const scan: typeof english = {
     },
     pro: {
       title: 'Con Pro, también',
-      text: 'Tus últimos 14 días de totales, ayunos y pesos; lo que gastas; tus alimentos más frecuentes; y tus notas. El balance semanal envía los objetivos, las medias por día y comida, los ayunos y el cambio de peso de la semana.',
+      text: 'Tus últimos 14 días de totales, ayunos y pesos; lo que gastas; tus alimentos más frecuentes; y tus notas. El balance semanal envía los objetivos, los promedios por día y comida, los ayunos y el cambio de peso de la semana.',
     },
     recipient: {
       title: 'Quién recibe tus datos',

@@ -38,7 +38,7 @@ export const sampleFoods = {
   rice: defineFood(['White rice', 'Arroz blanco'], /\brice|arroz/, 'grain', 160, [130, 2.7, 28.2, 0.3]),
   quinoa: defineFood(['Quinoa', 'Quinoa'], /quin[ou]a/, 'grain', 160, [120, 4.4, 21.3, 1.9]),
   spaghetti: defineFood(['Spaghetti', 'Espaguetis'], /spaghetti|espagueti|pasta/, 'grain', 210, [158, 5.8, 30.9, 0.9]),
-  toast: defineFood(['Toast', 'Tostada'], /toast|tostada/, 'bread', 44, [290, 9, 54.5, 4]),
+  toast: defineFood(['Toast', 'Tostada'], /toast|tostad[ao]/, 'bread', 44, [290, 9, 54.5, 4]),
   beans: defineFood(['Black beans', 'Frijoles negros'], /bean|frijol|alubia/, 'legume', 86, [132, 8.9, 23.7, 0.5]),
   broccoli: defineFood(['Broccoli', 'Brócoli'], /brocc?oli/, 'vegetable', 80, [35, 2.4, 7.2, 0.4]),
   corn: defineFood(['Corn', 'Maíz'], /corn|maiz/, 'vegetable', 50, [96, 3.4, 21, 1.5]),
