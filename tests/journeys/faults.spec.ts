@@ -27,7 +27,9 @@ async function withholdCommit(page: Page, statementPrefix: string) {
 }
 
 const readExportText = (page: Page) =>
-  page.evaluate(() => mesuraDev.runtime.backup.buildExportText('everything'));
+  page.evaluate(async () =>
+    (await Array.fromAsync(mesuraDev.runtime.backup.writeExport('everything'))).join(''),
+  );
 
 const countFoodEntries = async (page: Page) =>
   JSON.parse(await readExportText(page)).foodEntries.length;

@@ -48,7 +48,7 @@ test('backup prompt', async ({ app, page, t, captureScreen }) => {
     }
     const lines = [1, 2, 3, 4, 5, 6, 7].map((day) => `2026-05-0${day},1900`);
     await importText(['Date,kcal', ...lines].join('\n'));
-    const file = JSON.parse(await backup.buildExportText('everything'));
+    const file = JSON.parse((await Array.fromAsync(backup.writeExport('everything'))).join(''));
     file.profile.createdAt = Date.UTC(2026, 4, 1);
     await importText(JSON.stringify(file));
   });

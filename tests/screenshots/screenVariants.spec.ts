@@ -80,8 +80,8 @@ test("the coach's offline advice", async ({ app, page, context, t, captureScreen
 });
 
 test("a guest's deletion, then an import on Welcome", async ({ app, page, t, captureScreen }) => {
-  const exportText = await page.evaluate(() =>
-    mesuraDev.runtime.backup.buildExportText('everything'),
+  const exportText = await page.evaluate(async () =>
+    (await Array.fromAsync(mesuraDev.runtime.backup.writeExport('everything'))).join(''),
   );
   await app.tap(t('settings:title'));
   await app.tap(t('account:deletion.title'));

@@ -1,5 +1,6 @@
 import { sql as statement } from 'drizzle-orm';
 import { dayTotals } from '@/db/schema/diary';
+import { readExportText } from '@/features/backup/testing/readExportText';
 import { importText } from '../../../tests/support/importText';
 import { openTestRuntime } from '../../../tests/support/runtime';
 import { countDumpedRows, readFixture } from '../../../tests/support/storedFormats';
@@ -64,7 +65,7 @@ describe.each([
 
   test('holds every exported record', async () => {
     const { version, ...expectedRecords } = JSON.parse(exportText);
-    const currentExport = JSON.parse(await runtime.backup.buildExportText('everything'));
+    const currentExport = JSON.parse(await readExportText(runtime.backup, 'everything'));
     expect(currentExport).toMatchObject(expectedRecords);
   });
 });

@@ -2,6 +2,7 @@ import { buildNotificationsRequest } from '@mesura/backend/notifications/prompt'
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { maskFigures } from '@mesura/core/reminders/aiText';
 import { notificationScripts } from '@mesura/dev-backend/model/notificationScripts';
+import { readExportText } from '@/features/backup/testing/readExportText';
 import { importText } from '../../../../tests/support/importText';
 import { setCachedPro } from '../../../../tests/support/pro';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
@@ -276,7 +277,7 @@ test('consent after a wipe and an import is not a renewal of the outdated one', 
   await flushPromises();
   await runtime.aiNotifications.setEnabled(true);
   const { backup, consent, reminders } = await restartRuntime();
-  const text = await backup.buildExportText('everything');
+  const text = await readExportText(backup, 'everything');
   await backup.wipe();
   await importText({ backup }, text);
 

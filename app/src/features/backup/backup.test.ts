@@ -6,17 +6,18 @@ import { importText, parseText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { exportedTables, sectionNames } from './tables';
 import { PINEAPPLE, populateAllTables, TODAY_LUNCH } from './testing/populateAllTables';
+import { readExportText } from './testing/readExportText';
 
 let exportText;
 
 beforeAll(async () => {
   const { runtime } = await openTestRuntime();
   await populateAllTables(runtime);
-  exportText = await runtime.backup.buildExportText('everything');
+  exportText = await readExportText(runtime.backup, 'everything');
 });
 
 const readExport = async (runtime) =>
-  JSON.parse(await runtime.backup.buildExportText('everything'));
+  JSON.parse(await readExportText(runtime.backup, 'everything'));
 
 function editExport(applyEdit) {
   const file = JSON.parse(exportText);

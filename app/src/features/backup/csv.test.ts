@@ -3,11 +3,12 @@ import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { serializeCsv } from './csv';
 import { PINEAPPLE, TODAY_LUNCH } from './testing/populateAllTables';
+import { readExportText } from './testing/readExportText';
 
 test('the diary CSV quotes names and leaves an unknown macro blank', async () => {
   const { runtime } = await openTestRuntime();
   await runtime.diary.log({ ...TODAY_LUNCH, source: 'manual', items: [PINEAPPLE] });
-  expect((await runtime.backup.buildExportText('diary')).split('\r\n')).toEqual([
+  expect((await readExportText(runtime.backup, 'diary')).split('\r\n')).toEqual([
     '\uFEFFDate,Meal,Dish,Food,Amount (g),kcal,Protein (g),Carbs (g),Fat (g),Time',
     '2027-01-07,Lunch,,"Piña, ""light""",150,75,0.75,19.65,,14:20',
   ]);
@@ -19,7 +20,7 @@ test.each([
 ])('the diary CSV has %s', async (_name, placement, expectedTime) => {
   const { runtime } = await openTestRuntime();
   await runtime.diary.log({ ...placement, source: 'manual', items: [PINEAPPLE] });
-  const csv = await runtime.backup.buildExportText('diary');
+  const csv = await readExportText(runtime.backup, 'diary');
   expect(csv.split(',').at(-1)).toBe(expectedTime);
 });
 
@@ -28,14 +29,14 @@ test('the diary CSV keeps every row in order across batches', async () => {
   const dates = daysFrom('2025-01-01', 350).flatMap((date) => [date, date, date]);
   const lines = dates.map((date) => `${date},Soup,90`).reverse();
   await importText(runtime, ['Date,Food,kcal', ...lines].join('\n'));
-  const [, ...rows] = (await runtime.backup.buildExportText('diary')).split('\r\n');
+  const [, ...rows] = (await readExportText(runtime.backup, 'diary')).split('\r\n');
   expect(rows.map((row) => row.split(',')[0])).toEqual(dates);
 });
 
 test("the weight CSV has both units and headers in the user's language", async () => {
   const { runtime } = await openTestRuntime({ person: { language: 'es' } });
   await runtime.weight.record({ kg: 80 });
-  expect(await runtime.backup.buildExportText('weights')).toBe(
+  expect(await readExportText(runtime.backup, 'weights')).toBe(
     '\uFEFFFecha,kg,lb\r\n2027-01-07,80,176.37',
   );
 });

@@ -7,6 +7,7 @@ import {
   zeroIndexRootPage,
   zeroPagesContaining,
 } from '../../../../tests/support/sqliteInMemory';
+import { readExportText } from './testing/readExportText';
 
 const ENTRY_COUNT = 300;
 /** An entry takes over 100 bytes of a 4,096-byte page. */
@@ -31,7 +32,7 @@ test.each([0, 150, ENTRY_COUNT - 1])(
   'an export loses only the damaged page of entry %d',
   async (index) => {
     const { backup } = await openDamagedRuntime(index);
-    const file = JSON.parse(await backup.buildExportText('everything'));
+    const file = JSON.parse(await readExportText(backup, 'everything'));
     expect(file.foodEntries.length).toBeGreaterThan(ENTRY_COUNT - MAX_ENTRIES_PER_PAGE);
   },
 );
@@ -39,7 +40,7 @@ test.each([0, 150, ENTRY_COUNT - 1])(
 test('an export skips a damaged last page in a bounded number of statements', async () => {
   const { backup } = await openDamagedRuntime(ENTRY_COUNT - 1);
   const initialCount = getStatementCount();
-  await backup.buildExportText('everything');
+  await readExportText(backup, 'everything');
   expect(getStatementCount() - initialCount).toBeLessThan(200);
 });
 
@@ -59,7 +60,7 @@ test.each([
     ]),
   );
   await zeroPagesContaining('mesura.db', 'last word');
-  const file = JSON.parse(await runtime.backup.buildExportText('everything'));
+  const file = JSON.parse(await readExportText(runtime.backup, 'everything'));
   expect(file.chatMessages.map(({ id }) => id)).toEqual(['before', 'after']);
 });
 
@@ -79,7 +80,7 @@ test('an export without its damaged profile restores the entries', async () => {
   const { runtime } = await openTestRuntime();
   await importText(runtime, 'Date,Food,kcal\n2026-01-01,Soup,90');
   await zeroPagesContaining('mesura.db', runtime.profile.current().id);
-  const text = await runtime.backup.buildExportText('everything');
+  const text = await readExportText(runtime.backup, 'everything');
   const { runtime: newPhone } = await openTestRuntime({ person: null });
   await importText(newPhone, text);
   expect(await newPhone.diary.entriesOn('2026-01-01')).toHaveLength(1);
@@ -87,10 +88,10 @@ test('an export without its damaged profile restores the entries', async () => {
 
 test('a wipe leaves a database that imports the salvaged export', async () => {
   const { backup } = await openDamagedRuntime();
-  const text = await backup.buildExportText('everything');
+  const text = await readExportText(backup, 'everything');
   await backup.wipe();
   await importText({ backup }, text);
-  expect(await backup.buildExportText('everything')).toBe(text);
+  expect(await readExportText(backup, 'everything')).toBe(text);
 });
 
 test('a wipe also repairs damage that deleting the rows does not read', async () => {

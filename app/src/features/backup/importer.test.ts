@@ -4,13 +4,14 @@ import { importText, parseText, previewText } from '../../../../tests/support/im
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { exportedTables } from './tables';
 import { PINEAPPLE, populateAllTables, TODAY_LUNCH } from './testing/populateAllTables';
+import { readExportText } from './testing/readExportText';
 
 const DATE = '2027-01-05';
 const FOODS_CSV = `Date,Meal,Food,Calories\n${DATE},Lunch,Taco,200\n${DATE},Lunch,Taco,200`;
 const TOTALS_CSV = `Date,Calories,Weight (kg)\n${DATE},1900,81.5`;
 const FASTS_CSV = `Date,Start,End,Hours\n${DATE},20:00,12:30,16`;
 
-const exportAll = ({ backup }) => backup.buildExportText('everything');
+const exportAll = ({ backup }) => readExportText(backup, 'everything');
 const readKcal = async ({ diary }, date = DATE) => (await diary.totalOn(date)).kcal;
 
 async function openWithImports(...texts) {
@@ -76,14 +77,14 @@ describe.each(['en', 'es'])("Mesura's CSVs in %s", (language) => {
   async function exportCsv(kind) {
     const { runtime } = await openTestRuntime({ person: { language } });
     await populateAllTables(runtime);
-    return { runtime, text: await runtime.backup.buildExportText(kind) };
+    return { runtime, text: await readExportText(runtime.backup, kind) };
   }
 
   test.each(['diary', 'weights'])('%s survives a round trip', async (kind) => {
     const { text } = await exportCsv(kind);
     const { runtime } = await openTestRuntime({ person: { language } });
     await importText(runtime, text);
-    expect(await runtime.backup.buildExportText(kind)).toBe(text);
+    expect(await readExportText(runtime.backup, kind)).toBe(text);
   });
 
   test.each(['diary', 'weights'])('%s adds nothing to the phone that wrote it', async (kind) => {

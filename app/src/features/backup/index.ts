@@ -40,12 +40,7 @@ export function createBackup(deps: Foundation & { reload: () => Promise<void> })
     recordBackup: () => backedUpOn.set(calendar.today()),
     postponedOn: settings.define<Day | null>('backupPostponedOn', null),
     countLoggedDays: () => db.read((sql) => sql.$count(dayTotals)),
-
-    async buildExportText(kind: ExportKind) {
-      let text = '';
-      for await (const chunk of writeExport(kind)) text += chunk;
-      return text;
-    },
+    writeExport,
 
     /** Resolves to false if the user declines a partial export. */
     async shareExport(

@@ -1,8 +1,9 @@
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { mergeDiary } from './mergeDiary';
 import { populateAllTables, TODAY_LUNCH } from './testing/populateAllTables';
+import { readExportText } from './testing/readExportText';
 
-const readExport = async ({ backup }) => JSON.parse(await backup.buildExportText('everything'));
+const readExport = async ({ backup }) => JSON.parse(await readExportText(backup, 'everything'));
 
 let source;
 let target;

@@ -1,6 +1,7 @@
 import { convertFromMl, convertToMl } from '@mesura/core/water/volume';
 import { importText, previewText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
+import { readExportText } from './testing/readExportText';
 
 const TODAY = '2027-01-07';
 
@@ -10,8 +11,8 @@ beforeEach(async () => {
   for (const date of ['2027-01-06', TODAY, TODAY]) {
     await runtime.water.addEntry({ date, ml: convertToMl('flOz', 8) });
   }
-  csv = await runtime.backup.buildExportText('water');
-  json = await runtime.backup.buildExportText('everything');
+  csv = await readExportText(runtime.backup, 'water');
+  json = await readExportText(runtime.backup, 'everything');
 });
 
 const readTotalFlOz = async () =>

@@ -3,6 +3,7 @@ import { importBatches } from '@/db/schema/imports';
 import { createPickedFile, importText, parseText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { populateAllTables } from './testing/populateAllTables';
+import { readExportText } from './testing/readExportText';
 
 const OVERSIZED_BYTES = 101 * 2 ** 20;
 
@@ -13,7 +14,7 @@ let restart;
 beforeAll(async () => {
   const oldPhone = await openTestRuntime();
   await populateAllTables(oldPhone.runtime);
-  exportText = await oldPhone.runtime.backup.buildExportText('everything');
+  exportText = await readExportText(oldPhone.runtime.backup, 'everything');
 });
 
 beforeEach(async () => {
@@ -31,7 +32,7 @@ function editExport(applyEdit) {
 
 async function importAndExport(text, chunkLength) {
   await runtime.backup.applyImport((await parseText(runtime, text, chunkLength)).source);
-  return JSON.parse(await runtime.backup.buildExportText('everything'));
+  return JSON.parse(await readExportText(runtime.backup, 'everything'));
 }
 
 describe('streaming', () => {

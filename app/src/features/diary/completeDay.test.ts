@@ -1,6 +1,7 @@
 import { buildDailyBrief } from '@mesura/core/coach/dailyBrief';
 import { compareWeeks } from '@mesura/core/coach/weeklyStats';
 import { daysFrom } from '@mesura/core/days';
+import { readExportText } from '@/features/backup/testing/readExportText';
 import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 
@@ -51,7 +52,7 @@ describe('confirmed low days', () => {
 
   test('stay revoked after the import of an older export', async () => {
     const [date] = LOW_DAYS;
-    const text = await runtime.backup.buildExportText('everything');
+    const text = await readExportText(runtime.backup, 'everything');
     await runtime.diary.setDayComplete(date, false);
     await importText(runtime, text);
     expect(await runtime.diary.totalsBetween(date, date)).toMatchObject([{ isComplete: false }]);

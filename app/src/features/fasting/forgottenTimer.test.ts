@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { fastSessions } from '@/db/schema/habits';
+import { readExportText } from '@/features/backup/testing/readExportText';
 import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { RICE } from '../../../../tests/support/startedRuntime';
@@ -84,7 +85,7 @@ describe('an imported fast of ten days', () => {
     clock.advance(11 * DAY_MS);
     const endAt = fast.startAt + 10 * DAY_MS;
     await source.db.write((sql) => sql.update(fastSessions).set({ endAt, state: 'completed' }));
-    const text = await source.backup.buildExportText('everything');
+    const text = await readExportText(source.backup, 'everything');
     const { runtime } = await openTestRuntime({ now: '2027-01-18T20:00:00+01:00' });
     await importText(runtime, text);
     return runtime;

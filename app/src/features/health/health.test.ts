@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@mesura/core/days';
+import { readExportText } from '@/features/backup/testing/readExportText';
 import { importText } from '../../../../tests/support/importText';
 import {
   flushPromises,
@@ -152,7 +153,7 @@ describe('the queue', () => {
   test('syncing an imported entry after a wipe replaces its earlier sample', async () => {
     const { runtime, clock, healthStore } = await startWithSync();
     const { id } = await logFood(runtime);
-    const text = await runtime.backup.buildExportText('everything');
+    const text = await readExportText(runtime.backup, 'everything');
     await runtime.backup.wipe();
     clock.advance(HOUR_MS);
     await importText(runtime, text);
@@ -164,7 +165,7 @@ describe('the queue', () => {
 describe('after an import on a new install', () => {
   async function reinstallFromExport({ backup }) {
     await flushPromises();
-    const text = await backup.buildExportText('everything');
+    const text = await readExportText(backup, 'everything');
     await backup.wipe();
     await importText({ backup }, text);
   }

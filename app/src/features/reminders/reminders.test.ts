@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@mesura/core/days';
 import { presetPlan } from '@mesura/core/fasting/plan';
 import { EVERY_DAY, getReminder } from '@mesura/core/reminders/reminder';
 import { SAMPLE_REGIONS } from '@mesura/dev-app/src/region/sampleRegions';
+import { readExportText } from '@/features/backup/testing/readExportText';
 import { importText } from '../../../../tests/support/importText';
 import { openTestRuntime } from '../../../../tests/support/runtime';
 import { flushPromises, logFood, startTestRuntime } from '../../../../tests/support/startedRuntime';
@@ -165,7 +166,7 @@ test('reminders and quiet hours survive a restart', async () => {
 test('an import schedules the imported reminders', async () => {
   const { runtime: source } = await openTestRuntime();
   await source.reminders.setEnabled(['dinner', 'fast_end'], true);
-  const text = await source.backup.buildExportText('everything');
+  const text = await readExportText(source.backup, 'everything');
   const { runtime, push } = await startTestRuntime({ person: null });
   await runtime.reminders.requestPermission();
   await importText(runtime, text);
