@@ -10,7 +10,7 @@ export const checkIn = {
   },
   unlock: 'Unlock with Pro',
   trend: {
-    thisWeek: '{{change}} this week',
+    weekChange: '{{change}} that week',
     noWeighIns: 'Weigh in a few times a week to see your trend.',
   },
   intake: {

@@ -12,7 +12,7 @@ export const checkIn: typeof english = {
   },
   unlock: 'Desbloquear con Pro',
   trend: {
-    thisWeek: '{{change}} esta semana',
+    weekChange: '{{change}} esa semana',
     noWeighIns: 'Pésate varias veces por semana para ver tu tendencia.',
   },
   intake: {

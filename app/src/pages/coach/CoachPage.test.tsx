@@ -3,6 +3,7 @@ import { createIdea } from '@mesura/core/ideas/testing/createIdea';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderRoute } from '../../../../tests/support/renderRoute';
 import { openTestRuntime } from '../../../../tests/support/runtime';
+import { logFood, RICE } from '../../../../tests/support/startedRuntime';
 
 const OFFLINE = { ok: false, failure: { kind: 'offline' } };
 const FREE_LIMIT = { ok: false, failure: { kind: 'limit', reason: 'free_limit' } };
@@ -86,4 +87,12 @@ test.each([
 
   await screen.findByText(/^You've used today's free allowance/);
   expect(navigation.getCurrentRoute().name).toBe('Coach');
+});
+
+test('in imperial units, the summary lists foods in ounces', async () => {
+  const { runtime } = await openTestRuntime({ person: { units: 'imperial' } });
+  await logFood(runtime, { items: [{ ...RICE, grams: 170 }] });
+  renderCoach(runtime);
+  await pressButton('What your coach sees');
+  expect(await screen.findByText(/ 6\soz/)).toBeTruthy();
 });

@@ -34,7 +34,7 @@ export function TrendHero({ report: { weight, goalWeight } }: { report: CheckInR
   }
 
   const changeKg = weight.weekChangeKg ?? weight.kgPerWeek;
-  const changeKey = weight.weekChangeKg === null ? 'progress:trend.perWeek' : 'trend.thisWeek';
+  const changeKey = weight.weekChangeKg === null ? 'progress:trend.perWeek' : 'trend.weekChange';
   return (
     <Hero style={styles.hero}>
       <View style={[layout.wrap, styles.header]}>

@@ -40,7 +40,7 @@ export function useSummaryText() {
   function formatFood(food: LoggedFood) {
     const portion = joinParts([
       `${t(`common:slots.${food.slot}`)}: ${food.name}`,
-      food.grams !== null && format.grams(food.grams),
+      food.grams !== null && format.foodWeight(food.grams),
     ]);
     return `${portion}\n${formatNutrients(food)}`;
   }

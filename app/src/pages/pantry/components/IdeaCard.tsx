@@ -72,7 +72,7 @@ export function IdeaCard({ idea, remaining, isLogged, onLog }: IdeaCardProps) {
         <View style={layout.fill}>
           <Text weight="semibold">{idea.name}</Text>
           <Text variant="secondary" color="secondary" numberOfLines={2}>
-            {`${ingredientNames}\u00a0·\u00a0${joinUnits(format.grams(idea.grams))}`}
+            {`${ingredientNames}\u00a0·\u00a0${joinUnits(format.foodWeight(idea.grams))}`}
           </Text>
         </View>
         <Icon icon={ChevronRight} size={16} color="secondary" />
