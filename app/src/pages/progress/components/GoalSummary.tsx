@@ -1,4 +1,4 @@
-import { projectGoalDate } from '@mesura/core/progress/weightGoal';
+import { computeGoalProgress, projectGoalDate } from '@mesura/core/progress/weightGoal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -11,7 +11,8 @@ import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
 import { radius, space } from '@/styles/tokens';
 
-export function GoalSummary() {
+/** Counts what is left from `displayedKg`, until a weigh-in reaches the goal. */
+export function GoalSummary({ displayedKg }: { displayedKg: number }) {
   const { t } = useTranslation('progress');
   const { colors } = useTheme();
   const format = useFormat();
@@ -21,7 +22,8 @@ export function GoalSummary() {
   const { data: weighIns = [] } = useRecentWeighIns();
   if (!goal) return null;
 
-  const projectedDate = goal.isReached ? null : projectGoalDate(weighIns, goal, today);
+  const progress = goal.isReached ? goal : computeGoalProgress(goal, displayedKg);
+  const projectedDate = progress.isReached ? null : projectGoalDate(weighIns, goal, today);
   return (
     <View accessible style={styles.summary}>
       <View style={[layout.wrap, styles.labels]}>
@@ -29,14 +31,17 @@ export function GoalSummary() {
           {formatGoal({ kg: goal.kg, projectedDate })}
         </Text>
         <Text variant="secondary" color="onForest">
-          {goal.isReached
+          {progress.isReached
             ? t('goal.reached')
-            : t('goal.remaining', { weight: format.weight(goal.remainingKg) })}
+            : t('goal.remaining', { weight: format.weight(progress.remainingKg) })}
         </Text>
       </View>
       <View style={[styles.bar, { backgroundColor: colors.glassLight }]}>
         <View
-          style={[styles.bar, { width: `${goal.fraction * 100}%`, backgroundColor: colors.gold }]}
+          style={[
+            styles.bar,
+            { width: `${progress.fraction * 100}%`, backgroundColor: colors.gold },
+          ]}
         />
       </View>
     </View>

@@ -56,6 +56,7 @@ export const TrendCard = memo(function TrendCard({ progress }: { progress: Progr
   const profile = useProfile();
   const latestEntry = useScreenStore(useRuntime().weight.store, (state) => state.latest);
   const { period, weightPoints, trend } = progress;
+  const displayedKg = trend?.kg ?? latestEntry?.kg ?? profile.weightKg;
   const fallbackTitle = t(latestEntry ? 'trend.lastWeight' : 'trend.startingWeight');
 
   return (
@@ -66,7 +67,7 @@ export const TrendCard = memo(function TrendCard({ progress }: { progress: Progr
             {trend ? t('trend.title') : fallbackTitle}
           </Text>
           <Text variant="hero" color="white">
-            {format.weightValue(trend?.kg ?? latestEntry?.kg ?? profile.weightKg)}
+            {format.weightValue(displayedKg)}
             <Text
               variant="heading"
               weight="regular"
@@ -86,7 +87,7 @@ export const TrendCard = memo(function TrendCard({ progress }: { progress: Progr
           {t(weightPoints.length === 0 ? 'trend.noWeighIns' : 'trend.oneWeighIn')}
         </Text>
       )}
-      <GoalSummary />
+      <GoalSummary displayedKg={displayedKg} />
     </Hero>
   );
 });
