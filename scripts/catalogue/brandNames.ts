@@ -21,6 +21,20 @@ const brandsByKey = new Map(
   ),
 );
 
+const brandPhrases = readTable(
+  'tables/brandPhrases.csv',
+  z.object({ phrase: z.string(), replacement: z.string() }),
+).map(({ phrase, replacement }) => ({
+  pattern: new RegExp(`\\b${phrase}\\b(?!['’])`, 'i'),
+  replacement,
+}));
+
+const replaceBrandPhrases = (description: string) =>
+  brandPhrases.reduce(
+    (text, { pattern, replacement }) => text.replace(pattern, replacement),
+    description,
+  );
+
 /** Finds the first listed brand in `words`, with the range of words that spell it. */
 function findBrand(words: string[]) {
   const keys = words.map(buildBrandKey);
@@ -56,7 +70,7 @@ function removeRepeatedPhrases(name: string) {
 
 /** Returns the brand, then the product without its pack size. Undefined if no listed brand occurs. */
 export function cleanBrandedName(description: string): string | undefined {
-  const words = description.replace(/[®™]|\((R|TM)\)/gi, '').split(/\s+/);
+  const words = replaceBrandPhrases(description.replace(/[®™]|\((R|TM)\)/gi, '')).split(/\s+/);
   const match = findBrand(words);
   if (!match) return undefined;
   const product = words
@@ -68,6 +82,16 @@ export function cleanBrandedName(description: string): string | undefined {
     .replace(/\([\s/]*\)/g, '');
   const name = `${match.brand} ${convertToTitleCase(product)}`;
   return removeRepeatedPhrases(name.replace(/\s+/g, ' '));
+}
+
+/** "Kellogg's, Eggo, Waffles" gives "Eggo, Waffles". A name with one brand is unchanged. */
+export function removeParentBrand(name: string) {
+  const words = name.split(' ');
+  const parent = findBrand(words);
+  const productWords = words.slice(parent?.end);
+  return parent?.start === 0 && findBrand(productWords)?.start === 0
+    ? productWords.join(' ')
+    : name;
 }
 
 /** SR28 writes only the brand in capitals. */

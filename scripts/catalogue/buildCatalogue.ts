@@ -7,6 +7,7 @@ import { cleanLegacyBrandName } from './brandNames';
 import { readEverydayFoods } from './everyday';
 import type { FoodDataRow } from './foodDataCentral';
 import { buildPreparedFoods } from './preparedFoods';
+import { addPreparedSynonyms } from './preparedSynonyms';
 import productFile from './products.json';
 import { addRegionalNames } from './regionalNames';
 import { removeNearDuplicates } from './removeNearDuplicates';
@@ -23,9 +24,10 @@ function markLiquid(food: CatalogueFood): CatalogueFood {
   return { ...food, isLiquid: (isDrink || OTHER_LIQUID.test(name.en)) && !DRY_FORM.test(name.en) };
 }
 
-function addSpanishName(food: CatalogueFood): CatalogueFood {
+/** A translation among `everydayNames` is skipped, since Search would list that name twice. */
+function addSpanishName(food: CatalogueFood, everydayNames: Set<string>): CatalogueFood {
   const es = translateName(food.name.en);
-  if (!es) return food;
+  if (!es || everydayNames.has(es)) return food;
   // A regional noun may have another gender than the generated adjectives, so it is not displayed.
   const translatedFood = { ...food, name: { ...food.name, es } };
   return { ...translatedFood, synonyms: addRegionalNames(translatedFood).synonyms };
@@ -58,9 +60,14 @@ export function buildCatalogue(
     buildBrandedFoods(brandedRows).sort(compareNameLengths),
     legacyBrands,
   );
+  const everydayNames = new Set(
+    everyday.flatMap(({ name, regionalNames }) => [name.es, ...Object.values(regionalNames ?? {})]),
+  );
+  const translateFood = (food: CatalogueFood) => addSpanishName(food, everydayNames);
   const catalogueFoods = [
     ...everyday,
-    ...[...prepared, ...generic].map(addSpanishName),
+    ...prepared.map(translateFood).map(addPreparedSynonyms),
+    ...generic.map(translateFood),
     ...legacyBrands,
     ...labelledBrands,
     ...readBrandEstimates([...usdaFoods, ...everyday]),

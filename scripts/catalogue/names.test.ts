@@ -1,12 +1,14 @@
-import { cleanBrandedName, cleanLegacyBrandName } from './brandNames';
+import { cleanBrandedName, cleanLegacyBrandName, removeParentBrand } from './brandNames';
 import { cleanSurveyName } from './preparedFoods';
 import { removeNearDuplicates } from './removeNearDuplicates';
-import { translateName } from './translateName';
+import { translateName, translateWords } from './translateName';
 
 test.each([
   ['Coca-Cola Cherry Cans, 12 fl oz, 15 Pack', 'Coca-Cola Cherry'],
   ['OREO COOKIES DOUBLE STUF 1X12.2 OZ', 'Oreo Cookies Double Stuf'],
   ['CHOBANI, PEACH GREEK YOGURT, PEACH', 'Chobani Peach Greek Yogurt'],
+  ['DIET MTN DEW 7.5 FLUID OUNCES CAN', 'Mountain Dew Diet'],
+  ['TRIPLE ZERO NONFAT YOGURT', 'Oikos Triple Zero Nonfat Yogurt'],
   ['ONE OF A KIND COOKIES', undefined],
 ])('cleanBrandedName(%j) returns %j', (description, expected) => {
   expect(cleanBrandedName(description)).toBe(expected);
@@ -14,6 +16,13 @@ test.each([
 
 test('cleanLegacyBrandName drops the food group and the capitals', () => {
   expect(cleanLegacyBrandName('Candies, KIT KAT Wafer Bar')).toBe('Kit Kat Wafer Bar');
+});
+
+test.each([
+  ["Kellogg's, Eggo, Waffles", 'Eggo, Waffles'],
+  ["Kellogg's Corn Flakes", "Kellogg's Corn Flakes"],
+])('removeParentBrand(%j) returns %j', (name, expected) => {
+  expect(removeParentBrand(name)).toBe(expected);
 });
 
 test.each([
@@ -30,6 +39,10 @@ test.each([
   ['Chicken xyzzy', undefined],
 ])('translateName(%j) returns %j', (name, expected) => {
   expect(translateName(name)).toBe(expected);
+});
+
+test('translateWords keeps the words that the vocabulary lacks', () => {
+  expect(translateWords('Xyzzy french fries')).toBe('xyzzy patatas fritas');
 });
 
 test.each([

@@ -32,6 +32,17 @@ function matchEntries(stems: string[]): Entry[] | undefined {
   return undefined;
 }
 
+/** Translates the longest vocabulary entry at each index, and keeps any word that has none. */
+export function translateWords(text: string): string {
+  const words = splitWords(text);
+  for (let length = words.length; length > 0; length -= 1) {
+    const entry = vocabulary.get(listStems(words.slice(0, length).join(' ')).join(' '));
+    if (!entry && length > 1) continue;
+    return `${entry?.es ?? words[0]} ${translateWords(words.slice(length).join(' '))}`.trim();
+  }
+  return '';
+}
+
 function inflectModifier({ es, role }: Entry, noun: Entry) {
   if (role !== 'adjective') return es;
   const singular = noun.role.startsWith('f') ? es.replace(/o$/, 'a') : es;

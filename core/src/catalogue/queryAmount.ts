@@ -76,8 +76,9 @@ const findValue = <Value>(table: [string, Value][], word: string) =>
 /** A numerator has one digit, so that the lean ratio in "93/7 ground beef" is not a fraction. */
 const NUMBER = '(?:\\d+ )?\\d/\\d+|\\d*[.,]?\\d+';
 const UNIT = joinPatterns([...STANDARD_UNITS, ...MEASURES_BY_UNIT]);
+/** A food cannot start with "con", so "libra" is not a unit in "cuarto de libra con queso". */
 const LEADING_AMOUNT = new RegExp(
-  `^(?:(${NUMBER})(?: ?x)?|(${joinPatterns(COUNT_BY_WORD)})\\b)?(?: ?(${UNIT})\\.?)? (?:of |de )?(.+)$`,
+  `^(?:(${NUMBER})(?: ?x)?|(${joinPatterns(COUNT_BY_WORD)})\\b)?(?: ?(${UNIT})\\.?)? (?:of |de )?(?!con |with )(.+)$`,
 );
 const TRAILING_AMOUNT = new RegExp(`^(.+?),? (?:(${NUMBER}) ?(${UNIT})|x ?(${NUMBER}))$`);
 const HALF_SUFFIX = / (?:y medi[oa]|and a half)(?= (?:de|of) |$)/;

@@ -42,6 +42,10 @@ function scoreCandidate(name: IndexedName, words: QueryWord[], language: Languag
   return name.language && name.language !== language ? score - OTHER_LANGUAGE_PENALTY : score;
 }
 
+/** A branded food's other wordings count only if the query has the brand, which is their first term. */
+const isEligibleName = ({ source, isDisplayed, terms }: IndexedName, words: QueryWord[]) =>
+  source !== 'branded' || isDisplayed || words.some(({ term }) => term === terms[0]);
+
 /** Returns each food's best name, best first. */
 function rankNames(names: IndexedName[], words: QueryWord[], language: Language) {
   const isOwnLanguage = (name: IndexedName) => (name.language ?? language) === language;
@@ -71,7 +75,8 @@ export async function rankFoods(
   limit: number,
 ): Promise<FoodMatch[]> {
   const words = parseQueryWords(query);
-  const bestNames = rankNames(await library.findNames(words), words, locale.language);
+  const names = (await library.findNames(words)).filter((name) => isEligibleName(name, words));
+  const bestNames = rankNames(names, words, locale.language);
   const foods = await library.findFoods([...bestNames.keys()].slice(0, limit));
   // The index flags every dialect's name as displayed, so the bonus is recomputed for `locale`.
   const scoredMatches = foods.map((food) => {
@@ -81,7 +86,9 @@ export async function rankFoods(
       return { match: { food, name }, score: score + DISPLAY_NAME_BONUS };
     }
     const synonym = listNames(food, bestName.language ?? locale.language)[bestName.position];
-    return { match: { food, name, matchedName: synonym && capitalise(synonym) }, score };
+    // The index also has other wordings of `name`, under its own position.
+    const matchedName = synonym && synonym !== name ? capitalise(synonym) : undefined;
+    return { match: { food, name, matchedName }, score };
   });
   return scoredMatches.sort((a, b) => b.score - a.score).map(({ match }) => match);
 }

@@ -207,3 +207,24 @@ test.each([
 ])('%j has isLiquid %s', async (query, expected) => {
   expect((await findFirstMatch(query)).food.isLiquid).toBe(expected);
 });
+
+test.each([
+  ['cuarto de libra con queso', "Cuarto de Libra con queso (McDonald's)"],
+  ['un cuarto de libra con queso', "Cuarto de Libra con queso (McDonald's)"],
+  ['un cuarto de pollo', 'Pollo rostizado'],
+])('the quarter in %j belongs to the name of %j', async (query, expectedName) => {
+  const { matches, amount } = await searchFoods(query, 'es', 'MX');
+  expect([matches[0].name, amount]).toEqual([expectedName, undefined]);
+});
+
+test.each([
+  ['MX', 'caldo-pollo'],
+  ['ES', '06194'],
+])('in region %s, "caldo de pollo" ranks %s first', async (regionCode, expectedId) => {
+  expect((await findFirstMatch('caldo de pollo', 'es', regionCode)).food.id).toBe(expectedId);
+});
+
+test('lists the name "Frijoles" once', async () => {
+  const names = await searchNames('frijoles', 'es', 'MX');
+  expect(names.filter((name) => name === 'Frijoles')).toHaveLength(1);
+});

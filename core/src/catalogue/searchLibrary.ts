@@ -21,6 +21,8 @@ const FEW_MATCHES = 2;
 const RELATED_CANDIDATE_LIMIT = 10;
 /** A typo, so that the spelling terms are loaded too. */
 const WARM_UP_QUERY = 'chiken';
+/** "Un cuarto de pollo" is one of the food named "cuarto de pollo". */
+const ARTICLE_BEFORE_QUARTER = /^un (?=cuarto )/i;
 
 const normalizePhrase = (text: string) => ` ${splitWords(text).join(' ')}`;
 
@@ -82,9 +84,10 @@ export async function searchLibrary(
   const findMatches: MatchFinder = (text) => rankFoods(library, text, locale, limit);
   const { foodQuery, amount } = splitQueryAmount(query);
   if (amount && 'count' in amount) {
-    const matches = await findMatches(query);
-    if (matches.some((match) => isNamedByPhrase(match, query))) {
-      return { matches, matchedQuery: query, isSimilar: false };
+    const phrase = query.replace(ARTICLE_BEFORE_QUARTER, '');
+    const matches = await findMatches(phrase);
+    if (matches.some((match) => isNamedByPhrase(match, phrase))) {
+      return { matches, matchedQuery: phrase, isSimilar: false };
     }
   }
 
