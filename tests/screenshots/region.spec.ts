@@ -29,6 +29,7 @@ test('12-hour clock and Sunday first', async ({ app, page, language, t, captureS
   await page.getByLabel(t('reminders:editor.time'), { exact: true }).fill('23:00');
   await captureScreen('region-reminder-editor');
   await app.tap(t('close'));
+  await app.tap(t('discard.confirm'));
   await openRow('reminders:quietHours.title');
   await captureScreen('region-quiet-hours');
 });
