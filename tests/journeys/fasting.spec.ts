@@ -102,7 +102,7 @@ test.describe('on the Fasting tab', () => {
     await app.tap('End fast');
     await app.tap('Save');
 
-    await expect(app.text('No streak yet')).toBeVisible();
+    await expect(app.text('No streak')).toBeVisible();
     await app.tap('History');
     await expect(app.button(/^16 h, Fri 8 Jan.*Completed$/)).toBeVisible();
   });
@@ -168,7 +168,7 @@ test.describe('on the Fasting tab', () => {
     await app.tap('Delete fast');
     await app.tap('Back');
 
-    await expect(app.text('No streak yet')).toBeVisible();
+    await expect(app.text('No streak')).toBeVisible();
   });
 });
 

@@ -1,7 +1,7 @@
 export const fasting = {
   title: 'Fasting',
   planSummary: '{{fasting}} h fast, {{eating}} h eating window',
-  streak_zero: 'No streak yet',
+  streak_zero: 'No streak',
   streak_one: '1-day streak',
   streak_other: '{{count}}-day streak',
   schedule: 'Schedule',

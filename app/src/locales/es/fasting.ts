@@ -3,7 +3,7 @@ import type { fasting as english } from '../en/fasting';
 export const fasting: typeof english = {
   title: 'Ayuno',
   planSummary: '{{fasting}} h de ayuno, {{eating}}\u00a0h\u00a0para\u00a0comer',
-  streak_zero: 'Aún sin racha',
+  streak_zero: 'Sin racha',
   streak_one: 'Racha de 1 día',
   streak_other: 'Racha de {{count}} días',
   schedule: 'Horario',
