@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
+import { memoizeByObject } from '@mesura/core/memoize';
 import { sum } from '@mesura/core/numbers';
 import type OpenAI from 'openai';
 import type { ModelRequest } from '../ai/model';
 import { removeUnsupportedKeywords } from '../ai/portableSchema';
-import { memoizeByObject } from '../memoizeByObject';
 import type { ModelSettings } from '../settings';
 
 const PHOTO_URL_PREFIX = 'data:image/jpeg;base64,';

@@ -1,8 +1,8 @@
 import path from 'node:path';
+import { memoizeByObject } from '@mesura/core/memoize';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, type PoolClient } from 'pg';
-import { memoizeByObject } from '../memoizeByObject';
 import { DatabaseConnectionError, isTransientDatabaseError } from './errors';
 
 /** For obtaining a connection, and for each statement outside migrations. */

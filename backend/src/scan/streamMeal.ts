@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ScanItem, StreamedItem } from '@mesura/core/contract/scan';
+import { memoizeByObject } from '@mesura/core/memoize';
 import {
   createItemResolver,
   formatItem,
@@ -13,7 +14,6 @@ import { mergeDuplicates } from '@mesura/core/recognition/mergeDuplicates';
 import { modelItem } from '@mesura/core/recognition/modelReply';
 import type { Ask } from '../ai/model';
 import { parseStreamedItems } from '../ai/parseStreamedItems';
-import { memoizeByObject } from '../memoizeByObject';
 import { buildMealRequest } from './prompt';
 import { parseMeal } from './recognizeMeal';
 
