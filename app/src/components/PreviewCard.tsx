@@ -1,31 +1,29 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { size, space } from '@/styles/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
-import { ListGroup } from './ListGroup';
 import { Text } from './Text';
 
 interface PreviewCardProps {
   title: string;
-  onSeeAll: () => void;
+  /** Opens the full list. */
+  action: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
-/** A titled card for the first rows of a longer list. */
-export function PreviewCard({ title, onSeeAll, children }: PreviewCardProps) {
-  const { t } = useTranslation();
+/** A titled card that previews a longer list. */
+export function PreviewCard({ title, action, children }: PreviewCardProps) {
   return (
     <Card padding={0} style={styles.card}>
       <View style={[layout.spread, styles.header]}>
         <Text role="heading" weight="semibold" style={styles.title}>
           {title}
         </Text>
-        <Button label={t('seeAll')} variant="text" size="small" onPress={onSeeAll} />
+        <Button {...action} variant="text" size="small" />
       </View>
-      <ListGroup plain>{children}</ListGroup>
+      {children}
     </Card>
   );
 }

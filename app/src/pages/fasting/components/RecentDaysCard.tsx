@@ -4,8 +4,7 @@ import { clamp } from '@mesura/core/numbers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { PreviewCard } from '@/components/PreviewCard';
 import { Text } from '@/components/Text';
 import { useScreenStore } from '@/hooks/screenVisibility';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,7 +12,7 @@ import { useNavigator } from '@/navigation/useNavigator';
 import { useRuntime } from '@/runtime/context';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/theme';
-import { size, space } from '@/styles/tokens';
+import { space } from '@/styles/tokens';
 
 const BAR_HEIGHT_RANGE = { min: 5, max: 96 };
 /** The scale is fixed to the goal, so that one extended fast does not flatten the other bars. */
@@ -36,18 +35,10 @@ export function RecentDaysCard({ days }: { days: FastingDay[] }) {
   });
 
   return (
-    <Card style={styles.card}>
-      <View style={[layout.spread, styles.header]}>
-        <Text role="heading" weight="semibold" style={styles.title}>
-          {t('chart.title', { count: days.length })}
-        </Text>
-        <Button
-          label={t('history.title')}
-          variant="text"
-          size="small"
-          onPress={() => navigation.navigate('FastHistory')}
-        />
-      </View>
+    <PreviewCard
+      title={t('chart.title', { count: days.length })}
+      action={{ label: t('history.title'), onPress: () => navigation.navigate('FastHistory') }}
+    >
       <View
         accessible
         role="img"
@@ -70,19 +61,17 @@ export function RecentDaysCard({ days }: { days: FastingDay[] }) {
           <View key={day.date} style={[styles.bar, getBarStyle(day)]} />
         ))}
       </View>
-    </Card>
+    </PreviewCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingBottom: space.md },
-  title: { ...layout.shrink, paddingVertical: space.sm },
-  header: { minHeight: size.touch, marginRight: -space.sm },
   chart: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     height: BAR_HEIGHT_RANGE.max,
+    marginBottom: space.sm,
   },
   bar: { width: '4.6%', borderRadius: 7 },
 });
