@@ -46,22 +46,30 @@ function resolveSlot(
   return slotAt(((Number(hour) % 12) + (meridiem === 'p' ? 12 : 0)) * 60, language);
 }
 
+/** Returns a function that appends to `key` its occurrence number, so that equal rows differ. */
+function createIdGenerator() {
+  const occurrences = new Map<string, number>();
+  return (key: string) => {
+    const occurrence = (occurrences.get(key) ?? 0) + 1;
+    occurrences.set(key, occurrence);
+    return `${key}:${occurrence}`;
+  };
+}
+
 /** Ids derive from the content, so a later export of the same rows yields the same ids. */
 function buildFoodEntries({ foods }: History, context: RecordContext): WithRow<FoodEntry>[] {
   const { now, timeZone, totalNames } = context;
-  const occurrences = new Map<string, number>();
+  const generateId = createIdGenerator();
   const foldName = memoize(foldText);
   const getEndOfDay = memoize((date: Day) => instantOf(addDays(date, 1), 0, timeZone));
   return foods.map((food) => {
     const { row, date, eatenAt, meal, dish, name } = food;
     const key = `import:${date}:${encodeLabel(foldName(name || meal))}:${Math.round(food.kcal)}`;
-    const occurrence = (occurrences.get(key) ?? 0) + 1;
-    occurrences.set(key, occurrence);
     const grams = food.grams ?? UNWEIGHED_GRAMS;
     const slot = resolveSlot(foldName(meal), food, context);
     return {
       row,
-      id: `${key}:${occurrence}`,
+      id: generateId(key),
       date,
       slot,
       source: name ? 'imported' : 'importedTotal',
@@ -97,14 +105,11 @@ const buildWeightEntries = ({ weights }: History, { timeZone }: RecordContext) =
   }));
 
 function buildWaterEntries({ water }: History, { timeZone }: RecordContext) {
-  const occurrences = new Map<string, number>();
+  const generateId = createIdGenerator();
   return water.map(({ row, date, ml, drunkAt }) => {
-    const key = getWaterKey({ date, ml });
-    const occurrence = (occurrences.get(key) ?? 0) + 1;
-    occurrences.set(key, occurrence);
     // `findDrunkAt` would take an instant within the day for the time of the drink.
     const loggedAt = drunkAt ?? instantOf(addDays(date, 1), 0, timeZone);
-    return { row, id: `${key}:${occurrence}`, date, ml, loggedAt };
+    return { row, id: generateId(getWaterKey({ date, ml })), date, ml, loggedAt };
   });
 }
 
