@@ -5,8 +5,6 @@ type AsyncMethodName<Target> = {
   [Name in keyof Target]: Target[Name] extends AsyncFunction ? Name : never;
 }[keyof Target];
 
-export type Lifetime = ReturnType<typeof createLifetime>;
-
 const suspendForever = () => new Promise<never>(() => undefined);
 
 /**

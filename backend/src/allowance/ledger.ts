@@ -41,7 +41,7 @@ interface Reservation {
   holdMs: number;
 }
 
-/** Holds a place in the allowance, or throws a 429. Returns the id to settle. */
+/** Reserves one call of the allowance, or throws a 429. Returns the id for `settleCall`. */
 export const reserve = (db: Database, { timeZone, attempt, holdMs }: Reservation, now: Date) =>
   runTransaction(db, async (sql): Promise<string> => {
     const { accountId, purchaseKey } = attempt;

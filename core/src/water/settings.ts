@@ -9,8 +9,6 @@ export interface StoredWaterSettings {
   isHidden: boolean;
 }
 
-export type WaterSettings = ReturnType<typeof resolveWaterSettings>;
-
 export const INITIAL_WATER_SETTINGS: StoredWaterSettings = {
   unit: null,
   goalMl: null,

@@ -15,8 +15,6 @@ interface Account {
   email: string | null;
 }
 
-export type DiaryRegistry = Awaited<ReturnType<typeof openDiaryRegistry>>;
-
 /**
  * Records which diary is open and whose the others are. The `switchTo…` methods may run only while
  * no diary's database is open. They await `beforeSwitch` before they record another open diary.

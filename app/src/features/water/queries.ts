@@ -11,8 +11,6 @@ import { between, count, desc, eq, min, sql as raw } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { waterEntries } from '@/db/schema/water';
 
-export type WaterProgress = Awaited<ReturnType<typeof readWaterProgress>>;
-
 const { date, ml, loggedAt } = waterEntries;
 
 /** Newest first. */

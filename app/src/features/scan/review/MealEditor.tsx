@@ -57,7 +57,7 @@ export function MealEditor({
   const { t } = useTranslation('review');
   const format = useFormat();
   const corrections = useCorrections(review.items);
-  // The photo gives up one more row, so that a fifth food shows too.
+  // The photo shrinks by one more row's height, so that a fifth food is visible.
   const rowCount = VISIBLE_ROW_COUNT + (review.items.length > VISIBLE_ROW_COUNT ? 1 : 0);
   const sheetHeight = FIXED_CONTENT_HEIGHT + rowCount * FOOD_ROW_HEIGHT;
   const heroHeight = useHeroHeight(sheetHeight, photoUris.length > 0);
