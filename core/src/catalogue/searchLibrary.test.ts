@@ -142,6 +142,8 @@ test.each([
   ['bud light', /Bud Light/],
   ['spicy tuna roll', /Spicy tuna roll/],
   ['cheez its', /Cheez-It/],
+  ['wheat thins', /Wheat Thins/],
+  ['steak fajitas', /Fajita, beef/],
   ['egg mcmuffin', /Egg McMuffin/],
   ['bibimbap', /Bibimbap/],
 ])('%j is a real match', async (query, expectedName) => {

@@ -1,10 +1,13 @@
+import { languages } from '../language';
 import type { Locale } from './dialects';
+import { listNames } from './food';
 import type { FoodLibrary } from './library';
+import { satisfiesQualifier, splitQualifiers } from './qualifiers';
 import { hasAccompaniment, listBroaderQueries, simplifyQuery } from './query';
 import { splitQueryAmount, type QueryAmount } from './queryAmount';
 import { rankFoods, type FoodMatch } from './rankFoods';
 import { correctSpelling, removeUnknownWords } from './spelling';
-import { splitWords } from './words';
+import { splitWords, termsOf } from './words';
 
 export interface LibraryResults {
   matches: FoodMatch[];
@@ -40,18 +43,44 @@ function isWeakMatch({ food, name }: FoodMatch, query: string) {
   return splitWords(name)[0] !== splitWords(query)[0];
 }
 
-/** Matches every word of `query`, or every word but its size and cooking method. */
+/** In "wheat thins", "thins" is part of a brand's name and not a cut. */
+const isExactBrandedName = ({ food, name }: FoodMatch, query: string) =>
+  food.source === 'branded' && termsOf(name).join() === termsOf(query).join();
+
+/** Matches `query` without its qualifiers, and keeps the foods that satisfy all of them. */
+async function findQualifiedMatches(findMatches: MatchFinder, query: string) {
+  const { foodQuery, qualifiers } = splitQualifiers(query);
+  const candidates = foodQuery && qualifiers.length > 0 ? await findMatches(foodQuery) : [];
+  const foodTerms = termsOf(foodQuery);
+  // A prefix or part of a name is not enough: "sal natural" is not "Salmón".
+  const hasWholeName = ({ food }: FoodMatch) =>
+    languages
+      .flatMap((language) => listNames(food, language))
+      .some((name) => termsOf(name).join() === foodTerms.join());
+  const matches = candidates.filter(
+    (match) =>
+      qualifiers.every((qualifier) => satisfiesQualifier(match.food, qualifier)) &&
+      hasWholeName(match),
+  );
+  return { matches, matchedQuery: foodQuery };
+}
+
+/** Matches every word of `query`, or every word but its size, cooking method and qualifiers. */
 async function findRealMatches(findMatches: MatchFinder, query: string) {
   const literalMatches = await findMatches(query);
   const literal = { matches: literalMatches, matchedQuery: query };
   const [bestMatch] = literalMatches;
   if (bestMatch?.food.source === 'everyday') return literal;
+  if (bestMatch && isExactBrandedName(bestMatch, query)) return literal;
 
   const simpleQuery = simplifyQuery(query);
   const simpleMatches = simpleQuery === query ? literalMatches : await findMatches(simpleQuery);
   if (hasAccompaniment(query) && (!bestMatch || isWeakMatch(bestMatch, query))) {
     const matches = simpleMatches.filter((match) => !isWeakMatch(match, simpleQuery));
     return { matches, matchedQuery: simpleQuery };
+  }
+  if (!bestMatch && simpleMatches.length === 0) {
+    return findQualifiedMatches(findMatches, simpleQuery);
   }
   if (!bestMatch) return { matches: simpleMatches, matchedQuery: simpleQuery };
 
