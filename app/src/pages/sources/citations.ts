@@ -64,7 +64,7 @@ export const CITATIONS = {
   timeRestrictedEating: {
     title: 'Time-Restricted Eating: Watching the Clock to Treat Obesity',
     publisher: 'Cell Metabolism, 2024 · PubMed',
-    url: 'http://www.pubmed.gov/38176412/',
+    url: 'https://www.pubmed.gov/38176412/',
   },
   oneMealTrial: {
     title: 'A Controlled Trial of Reduced Meal Frequency without Caloric Restriction',
@@ -94,7 +94,7 @@ export const CITATIONS = {
   atwaterFactors: {
     title: 'Primary Energy Sources',
     publisher: 'University of Minnesota',
-    url: 'http://www.ncc.umn.edu/products/nutrients-nutrient-ratios-and-other-food-components/primary-energy-sources/',
+    url: 'https://www.ncc.umn.edu/products/nutrients-nutrient-ratios-and-other-food-components/primary-energy-sources/',
   },
   nutrition5k: {
     title: 'Nutrition5k: Towards Automatic Nutritional Understanding of Generic Food',
