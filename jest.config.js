@@ -45,6 +45,8 @@ module.exports = {
   testTimeout: 60_000,
   // A test file runs up to two busy backends of 11 connections each; PostgreSQL's default is 100.
   maxWorkers: Math.min(4, availableParallelism()),
+  // A worker otherwise grows to several GB, and then needs more than Jest's 500 ms to exit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
