@@ -60,6 +60,7 @@ export const review = {
     nutrients: 'Your usual values',
   },
   oil: {
+    mealTotal: '{{kcal}} in all',
     title: 'Cooking oil',
     action: 'Oil',
     included:

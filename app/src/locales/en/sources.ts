@@ -90,7 +90,7 @@ export const sources = {
       title: 'Before you fast',
       value: 'Ask a doctor first',
       explanation:
-        'Fasting has side effects and its long-term safety is not yet known, so we urge this most if you are pregnant or breastfeeding, have diabetes, take medicine with food or have ever had an eating disorder.',
+        'Fasting has side effects and its long-term safety is not yet known. Ask a doctor, especially if you are pregnant or breastfeeding, have diabetes, take medicine with food or have ever had an eating disorder.',
     },
     schedules: {
       title: 'Daily schedules',

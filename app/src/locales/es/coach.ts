@@ -147,7 +147,7 @@ export const coach: typeof english = {
     notFasting: 'Sin ayuno en curso',
     perWeek: '{{change}} por semana',
     recentDays: 'Últimos 14 días',
-    dayTarget: 'Objetivo: {{kcal}}',
+    dayTarget: 'Objetivo de {{kcal}}',
   },
   clear: {
     action: 'Borrar conversación',

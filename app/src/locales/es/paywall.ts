@@ -90,7 +90,7 @@ export const paywall: typeof english = {
     message: 'Una frase basta para registrar tu comida',
     typed: 'Tú escribes',
     exampleText: 'Huevos, pan y café',
-    locked: 'Y estrena cada novedad',
+    locked: 'Esto y cada novedad, antes que nadie',
   },
   comparison: {
     open: 'Comparar Gratis y Pro',

@@ -110,7 +110,7 @@ export const reminders: typeof english = {
     title: 'Notificaciones con IA',
     headline: 'Un aviso que conoce tu\u00a0día',
     description:
-      'Hasta dos al día, escritas por tu coach a partir de tu meta y tus últimos registros.',
+      'Hasta dos notificaciones al día, escritas por tu coach a partir de tu meta y tus últimos registros.',
     toggle: 'Recibir notificaciones con IA',
     unlock: 'Desbloquear con Pro',
     timesTitle: 'Cuándo',

@@ -70,6 +70,7 @@ export const review: typeof english = {
     nutrients: 'Tus valores de siempre',
   },
   oil: {
+    mealTotal: '{{kcal}} en total',
     title: 'Aceite de cocina',
     action: 'Aceite',
     included:

@@ -92,7 +92,7 @@ export const sources: typeof english = {
       title: 'Antes de ayunar',
       value: 'Consulta primero a un médico',
       explanation:
-        'El ayuno tiene efectos secundarios y aún no se conoce su seguridad a largo plazo, por eso insistimos si estás embarazada o en lactancia, tienes diabetes, tomas medicamentos con comida o has tenido un trastorno alimentario.',
+        'El ayuno tiene efectos secundarios y aún no se conoce su seguridad a largo plazo. Consulta a un médico, sobre todo si estás embarazada o en lactancia, tienes diabetes, tomas medicamentos con comida o has tenido un trastorno alimentario.',
     },
     schedules: {
       title: 'Horarios diarios',

@@ -6,7 +6,6 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { KcalText } from '@/features/foods/components/KcalText';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/runtime/context';
 import type { ReviewEditor } from '../reviewEditor';
@@ -27,7 +26,11 @@ export function OilSheet({ editor, onClose }: { editor: ReviewEditor; onClose: (
   return (
     <Sheet
       title={name}
-      trailing={<KcalText kcal={totals.kcal} variant="body" />}
+      trailing={
+        <Text variant="secondary" color="secondary">
+          {t('oil.mealTotal', { kcal: format.kcal(totals.kcal) })}
+        </Text>
+      }
       footer={<Button label={t('common:done')} onPress={onClose} />}
       onClose={onClose}
     >
