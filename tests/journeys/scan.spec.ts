@@ -62,7 +62,7 @@ test.describe('with AI consent', () => {
     await app.tap('Done');
     await pressShutter(page);
     await expect(getReviewItem(page, 'White rice')).toContainText('180 g');
-    await expect(app.button('Share eaten: 50%')).toBeVisible();
+    await expect(app.button('Part eaten: 50%')).toBeVisible();
   });
 
   test('acceptance check 10: offline, the scan shows the offline message and manual logging works', async ({

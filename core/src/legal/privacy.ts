@@ -11,7 +11,7 @@ const en: LegalDocument = {
       heading: 'What stays on your phone',
       paragraphs: [
         'Your profile, meals, water, fasts, weight, weekly check-ins, pantry, meal ideas, coach notes and coach conversation are stored only on your phone, and are left out of cloud backups. We hold no copy.',
-        'Each person who uses the phone has their own diary. Signing out locks yours, unless you choose to keep using it without an account. To recognise you when you sign in again, the phone keeps your account number and a scrambled code of your email address.',
+        'Each person who uses the phone has their own diary. Signing out locks yours, unless you choose to keep using it without an account. To recognize you when you sign in again, the phone keeps your account number and a scrambled code of your email address.',
         'The photos of an unsaved scan wait on your phone, also outside backups. They are deleted when you save or discard the scan, when you delete your data, or the first time the app runs after 48 hours.',
       ],
     },

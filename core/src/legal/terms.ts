@@ -11,7 +11,7 @@ const en: LegalDocument = {
       id: 'eligibility',
       heading: 'Who can use Mesura',
       paragraphs: [
-        'You must be 18 or older. By using Mesura you accept these terms, and we give you a personal, non-transferable licence to use it on your devices.',
+        'You must be 18 or older. By using Mesura you accept these terms, and we give you a personal, non-transferable license to use it on your devices.',
       ],
     },
     {

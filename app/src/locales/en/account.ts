@@ -61,7 +61,7 @@ export const account = {
       "Mesura can't open it, and has deleted nothing. Export what can still be read, start fresh, then import that file.",
     export: 'Export what can be read',
     exportedAll: 'All your records could be read.',
-    exportedPart: "Some of these couldn't be read: {{names}}. The export has the rest.",
+    exportedPart: "Some data couldn't be read: {{names}}. The export has the rest.",
     profile: 'Your profile',
     unreadable:
       'Nothing in it could be read. After starting fresh, you can import an earlier export.',

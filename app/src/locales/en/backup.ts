@@ -30,7 +30,7 @@ export const backup = {
     damaged: {
       title: 'Part of your diary is damaged',
       message:
-        "Some of these couldn't be read: {{names}}. Export the rest. To repair the diary, delete your data in Settings and import that file.",
+        "Some data couldn't be read: {{names}}. Export the rest. To repair the diary, delete your data in Settings and import that file.",
       confirm: 'Export the rest',
       useEverything: 'Part of your diary is damaged. Export Everything to save the rest.',
     },
@@ -108,7 +108,8 @@ export const backup = {
       malformedJson:
         'That export is incomplete or was changed. Export it again from your other phone.',
       newerVersion: 'That export comes from a newer Mesura. Update the app, then try again.',
-      invalidValue: 'That export has a missing or impossible value at {{path}}.',
+      invalidValue:
+        'That export is damaged: its field “{{path}}” is missing or invalid. Export your diary again.',
     },
   },
   columns: {

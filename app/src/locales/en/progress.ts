@@ -46,7 +46,7 @@ export const progress = {
   },
   goal: {
     title: 'Goal weight',
-    optional: 'Optional. See when you could reach it.',
+    optional: 'Optional. See your goal date.',
     add: 'Add',
     remove: 'Remove goal weight',
     tooLow: 'The lowest healthy goal for your height is {{weight}}.',

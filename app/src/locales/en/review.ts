@@ -97,7 +97,7 @@ export const review = {
   },
   share: {
     action: 'Ate all',
-    title: 'Share eaten',
+    title: 'Part eaten',
     question: 'How much did you eat?',
     hint: 'Sets every food at once. Drinks stay as they are.',
     itemTitle: 'How much of it did you eat?',

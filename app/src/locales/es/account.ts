@@ -64,7 +64,7 @@ export const account: typeof english = {
       'Mesura no puede abrirlo y no borró nada. Exporta lo que aún se pueda leer, empieza de cero e importa ese archivo.',
     export: 'Exportar lo legible',
     exportedAll: 'Se pudieron leer todos tus registros.',
-    exportedPart: 'No se pudo leer una parte de: {{names}}. La exportación tiene el resto.',
+    exportedPart: 'No se pudieron leer algunos datos: {{names}}. La exportación tiene el resto.',
     profile: 'Tu perfil',
     unreadable:
       'No se pudo leer nada. Tras empezar de cero, puedes importar una exportación anterior.',

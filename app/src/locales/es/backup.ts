@@ -43,7 +43,7 @@ export const backup: typeof english = {
     damaged: {
       title: 'Parte de tu diario está dañada',
       message:
-        'No se pudo leer una parte de: {{names}}. Exporta el resto. Para reparar el diario, elimina tus datos en Ajustes e importa ese archivo.',
+        'No se pudieron leer algunos datos: {{names}}. Exporta el resto. Para reparar el diario, elimina tus datos en Ajustes e importa ese archivo.',
       confirm: 'Exportar el resto',
       useEverything: 'Parte de tu diario está dañada. Exporta Todo para salvar el resto.',
     },
@@ -120,7 +120,8 @@ export const backup: typeof english = {
         'El archivo está incompleto o se modificó. Vuelve a exportarlo desde tu otro teléfono.',
       newerVersion:
         'El archivo es de una versión más reciente de Mesura. Actualiza la app e inténtalo de nuevo.',
-      invalidValue: 'En el archivo falta un valor, o es imposible, en {{path}}.',
+      invalidValue:
+        'El archivo está dañado: el campo «{{path}}» falta o no es válido. Exporta tu diario de nuevo.',
     },
   },
   columns: {

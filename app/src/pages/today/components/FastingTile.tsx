@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useEndFast, useFastingStatus, useStartFast } from '@/features/fasting/hooks';
@@ -55,7 +55,7 @@ export function FastingTile() {
       onPress={() => navigation.navigate('Tabs', { screen: 'Fasting' })}
       action={
         active
-          ? { icon: Square, label: t('end'), onPress: endFast }
+          ? { icon: CircleStop, label: t('end'), onPress: endFast }
           : { icon: Play, label: t('start'), onPress: startFast }
       }
     />
