@@ -1,7 +1,7 @@
 import type { barcode as english } from '../en/barcode';
 
 export const barcode: typeof english = {
-  option: { title: 'Código', hint: 'De un envase' },
+  option: { title: 'Código de barras', hint: 'Para envasados' },
   camera: {
     title: 'Escanear código',
     subtitle: 'Funciona sin conexión',
