@@ -18,7 +18,7 @@ export const paywall = {
   checkIn: {
     benefit: 'A check-in every week',
     title: 'Your week, reviewed',
-    message: 'Log for a few weeks, and your target adapts to you',
+    message: 'Log a few weeks, and your target adapts',
     readyMessage: 'From your {{loggedDays}} logged days and {{weighIns}} weigh-ins',
     trend: 'Your trend',
     exampleTrend: 'Weight trend',

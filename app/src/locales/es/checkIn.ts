@@ -5,7 +5,7 @@ export const checkIn: typeof english = {
   card: {
     ready: 'Tu balance semanal está listo',
     announcement: 'Tu balance está listo',
-    newTarget: 'Cuánto gastas y tu nuevo objetivo',
+    newTarget: 'Tu gasto y tu nuevo objetivo',
     summary: 'Tu tendencia, tus comidas y lo que gastas',
     missing: 'Para tu objetivo: {{missing}}',
     dismiss: 'Ocultar el balance',

@@ -58,7 +58,7 @@ export const paywall: typeof english = {
     usedUpMessage: 'Sigue ahora o recibe {{limit}} más {{resetTime}}.',
     question: '¿Cómo llego a {{protein}} de proteína?',
     reply: 'Veamos tus últimos 14 días…',
-    locked: '{{limit}} al día, con 14 días a la vista',
+    locked: '{{limit}} mensajes al día',
   },
   ideas: {
     benefit: 'Ideas con tu despensa',

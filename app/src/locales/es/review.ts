@@ -38,7 +38,7 @@ export const review: typeof english = {
       'El tamaño de la porción es la mayor fuente de error. Pon la comida en una báscula y toca «Pesar» para reducir el margen.',
     weighed: 'El margen es menor porque indicaste las cantidades.',
     source:
-      'Se basa en estimaciones de IA con fotos de 100 platos de comedor pesados del estudio Nutrition5k.',
+      'Se basa en estimaciones de IA de 100 platos del estudio Nutrition5k, pesados en báscula.',
   },
   remaining: {
     ringLabel: 'Objetivo de calorías consumido tras esta comida',

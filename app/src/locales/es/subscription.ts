@@ -183,7 +183,7 @@ export const subscription: typeof english = {
     earlyAccess: 'Acceso anticipado',
     included: 'Incluido en Pro',
     restored: 'Pro está activo en este teléfono.',
-    dataIsKept: 'Si Pro termina, conservas el acceso a todo tu diario.',
+    dataIsKept: 'Si Pro termina, conservas tu diario.',
   },
   changePlan: {
     confirm: 'Cambiar a {{rate}}',

@@ -44,7 +44,8 @@ export function CoachPage() {
   const isShortWindow = useIsShortWindow();
   const hasBanner = !isOnline || chat.errorMessage !== null;
   const isLargeText = useIsLargeText();
-  const hasSpaceForBrief = !isKeyboardOpen && !(isShortWindow && (hasBanner || isLargeText));
+  const hasTallContent = hasBanner || isLargeText || isMealOffered;
+  const hasSpaceForBrief = !isKeyboardOpen && !(isShortWindow && hasTallContent);
   const isBriefVisible = !isShowingAdvice && hasSpaceForBrief;
 
   const sourcesLink = isKeyboardOpen ? null : <SourcesLink topic="coach" />;

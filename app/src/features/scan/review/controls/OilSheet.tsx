@@ -41,8 +41,10 @@ export function OilSheet({ editor, onClose }: { editor: ReviewEditor; onClose: (
             <ListRow
               key={level}
               title={t(`oil.levels.${level}`)}
-              value={
-                level !== 'none' && `${t(`oil.spoons.${level}`)}, ${format.grams(OIL_GRAMS[level])}`
+              subtitle={
+                level === 'none'
+                  ? undefined
+                  : `${t(`oil.spoons.${level}`)}, ${format.grams(OIL_GRAMS[level])}`
               }
               selected={level === getOilLevel(oilG)}
               onPress={() => editor.applyEdit(setOilLevel(level, { id: newId(), name }))}
