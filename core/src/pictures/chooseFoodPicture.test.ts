@@ -14,6 +14,7 @@ test.each([
   ['Apple pie', 'pie'],
   ['Zumo de naranja', 'juice'],
   ['Chicken soup', 'stew'],
+  ['Chili con carne', 'stew'],
 ])('prefers the preparation to the ingredient in %s', (name, expected) => {
   expect(chooseFoodPicture(name)).toBe(expected);
 });

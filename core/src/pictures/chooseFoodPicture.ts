@@ -3,7 +3,7 @@ import type { FoodKind } from '../foodKinds';
 import { KIND_PICTURES, PICTURE_KEYWORDS, type FoodPictureName } from './pictureKeywords';
 
 /** Separates a name's main food from its accompaniments: "oats | with banana". */
-const ACCOMPANIMENT_SEPARATOR = /[,(]| (?:with|and|in|on|con|y|en|al|a la) /i;
+const ACCOMPANIMENT_SEPARATOR = /[,(]| (?:with|and|in|on|con(?! carne)|y|en|al|a la) /i;
 
 /** Kinds that do not look like the ingredients in their names, such as banana bread. */
 const PROCESSED_KINDS: FoodKind[] = [

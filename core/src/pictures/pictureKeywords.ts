@@ -15,7 +15,7 @@ export const PICTURE_KEYWORDS = {
   },
   soup: {
     noodles: 'ramen, pho',
-    stew: 'soup, stew, broth, chowder, sopa, guiso, estofado, caldo, potaje, gazpacho, pozole',
+    stew: 'soup, stew, broth, chowder, chili con carne, sopa, guiso, estofado, caldo, potaje, gazpacho, pozole',
   },
   salad: { salad: 'salad, coleslaw, ensalada, ensaladilla' },
   sauce: {

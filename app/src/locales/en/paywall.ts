@@ -56,7 +56,7 @@ export const paywall = {
     usedUpMessage: 'Keep talking now, or get {{limit}} more {{resetTime}}.',
     question: 'How do I reach {{protein}} of protein?',
     reply: "Let's look at your last 14 days…",
-    locked: '{{limit}} messages a day, 14 days in view',
+    locked: '{{limit}} messages a day',
   },
   ideas: {
     benefit: 'Ideas from your pantry',
